@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { articleSchema } from './article';
+
+export const changeSchema = articleSchema
+  .pick({ id: true, sourceId: true, category: true, publishedAt: true })
+  .extend({
+    number: z.int().min(1),
+    /** An `updated` article may have moved: `category` is always where it is now. */
+    kind: z.enum(['added', 'updated', 'removed']),
+  });
+export type Change = z.infer<typeof changeSchema>;
+
+/** The one document that the app polls for news. */
+export const changeListSchema = z.object({
+  latestChange: z.int().min(0),
+  /** The front page's `builtAt`, so that the app rereads it only when it differs. */
+  frontPageBuiltAt: z.int(),
+  /** The most recent changes, oldest first, numbered without gaps. */
+  changes: z.array(changeSchema),
+});
+export type ChangeList = z.infer<typeof changeListSchema>;

@@ -1,0 +1,10 @@
+/** Where clients find things in Firestore. Server-only paths stay in the backend. */
+export const PATHS = {
+  articles: 'articles',
+  sources: 'sources',
+  topics: 'topics',
+  frontPage: 'public/frontPage',
+  changeList: 'public/changeList',
+} as const;
+
+export const FUNCTIONS_REGION = 'europe-west3';

@@ -1,0 +1,33 @@
+import { defineConfig } from 'vitest/config';
+
+const emulatorTests = '**/*.emulator.test.ts';
+
+export default defineConfig({
+  resolve: { alias: { '@': new URL('mobile/src', import.meta.url).pathname } },
+  test: {
+    setupFiles: ['dev/test/seedProperties.ts'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{core,backend,mobile,dev}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', emulatorTests],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulators',
+          include: [`{backend,mobile,dev}/${emulatorTests}`],
+          globalSetup: ['dev/test/startEmulators.ts'],
+          // The files share one database, which each test clears.
+          fileParallelism: false,
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});
