@@ -4,6 +4,7 @@ const emulatorTests = '**/*.emulator.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': new URL('mobile/src', import.meta.url).pathname } },
+  ssr: { resolve: { conditions: ['local', 'node'] } },
   test: {
     setupFiles: ['dev/test/seedProperties.ts'],
     projects: [

@@ -1,0 +1,1 @@
+export const isExemptOrigin = (origin: string) => origin === process.env.VRELO_PORTALS_ORIGIN;
