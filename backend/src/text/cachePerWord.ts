@@ -1,0 +1,20 @@
+const WORDS_KEPT = 150_000;
+
+/**
+ * Remembers `compute` for each word. News repeats its words so much that starting afresh when full
+ * costs less than keeping a least-recently-used order on every look-up.
+ */
+export function cachePerWord<Value extends object | string | number | boolean | null>(
+  compute: (word: string) => Value,
+): (word: string) => Value {
+  const known = new Map<string, Value>();
+  return (word) => {
+    let value = known.get(word);
+    if (value === undefined) {
+      if (known.size >= WORDS_KEPT) known.clear();
+      value = compute(word);
+      known.set(word, value);
+    }
+    return value;
+  };
+}

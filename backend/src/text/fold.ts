@@ -1,0 +1,17 @@
+/** Serbian Cyrillic, and the Latin letters that Unicode cannot split into a base and a mark. */
+// prettier-ignore
+const PLAIN_LETTERS: Readonly<Record<string, string>> = {
+  а: 'a', б: 'b', в: 'v', г: 'g', д: 'd', ђ: 'dj', е: 'e', ж: 'z', з: 'z', и: 'i',
+  ј: 'j', к: 'k', л: 'l', љ: 'lj', м: 'm', н: 'n', њ: 'nj', о: 'o', п: 'p', р: 'r',
+  с: 's', т: 't', ћ: 'c', у: 'u', ф: 'f', х: 'h', ц: 'c', ч: 'c', џ: 'dz', ш: 's',
+  đ: 'dj', ð: 'dj', ı: 'i', ł: 'l', ø: 'o', æ: 'ae', ß: 'ss',
+};
+
+/** Lower-case Latin without diacritics: both "Ђоковић" and "Đoković" become "djokovic". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|\u00ad/g, '')
+    .replace(/[ß-џ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
