@@ -23,6 +23,7 @@ export default defineConfig({
           name: 'emulators',
           include: [`{backend,mobile,dev}/${emulatorTests}`],
           globalSetup: ['dev/test/startEmulators.ts'],
+          setupFiles: ['dev/test/clearBeforeEach.ts'],
           // The files share one database, which each test clears.
           fileParallelism: false,
           testTimeout: 120_000,

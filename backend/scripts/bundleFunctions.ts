@@ -1,0 +1,50 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build, type Metafile } from 'esbuild';
+import backend from '../package.json' with { type: 'json' };
+
+/** The Firebase CLI looks for the first two by name, and sharp is native. */
+const INSTALLED_ON_DEPLOY = ['firebase-admin', 'firebase-functions', 'sharp'] as const;
+
+/** Bundled CommonJS packages still `require` Node's own modules. */
+const REQUIRE_SHIM = `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+interface BundleOptions {
+  entry: string;
+  outDir: string;
+  conditions?: string[];
+}
+
+/** Writes a folder that Cloud Functions can install and run without the workspace. */
+export async function bundleFunctions({
+  entry,
+  outDir,
+  conditions = [],
+}: BundleOptions): Promise<Metafile> {
+  const { metafile } = await build({
+    entryPoints: [entry],
+    outfile: join(outDir, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    conditions,
+    external: [...INSTALLED_ON_DEPLOY],
+    banner: { js: REQUIRE_SHIM },
+    metafile: true,
+  });
+  const manifest = {
+    name: 'vrelo-functions',
+    version: backend.version,
+    private: true,
+    type: 'module',
+    main: 'index.js',
+    engines: { node: '24' },
+    dependencies: Object.fromEntries(
+      INSTALLED_ON_DEPLOY.map((name) => [name, backend.dependencies[name]]),
+    ),
+  };
+  await writeFile(join(outDir, 'package.json'), JSON.stringify(manifest, null, 2));
+  return metafile;
+}

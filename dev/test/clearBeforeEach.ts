@@ -1,0 +1,4 @@
+import { beforeEach } from 'vitest';
+import { clearStack } from '../stack/clearStack';
+
+beforeEach(clearStack);
