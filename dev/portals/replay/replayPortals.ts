@@ -1,0 +1,46 @@
+import { DAY, HOUR } from '@vrelo/core';
+import express from 'express';
+import { logoPng } from '../pictures/render';
+import { servePortals, type PortalsOptions, type RunningPortals } from '../serve';
+import { groupByPortal, headlinesXml, moveToPresent } from './headlineFeeds';
+import { readHeadlines } from './headlines';
+
+/** Over a day, so that the first ingestion still finds the file's oldest headlines. */
+const FEED_SPAN = DAY + HOUR;
+
+/** Serves a headlines file as one feed per portal: a day of it at once, the rest in real time. */
+export async function startReplayPortals(
+  options: PortalsOptions & { file: string },
+): Promise<RunningPortals> {
+  const { file, origin, clock = Date.now } = options;
+  const portals = groupByPortal(moveToPresent(await readHeadlines(file), clock()));
+  const site = express();
+
+  portals.forEach(({ id, homeUrl, headlines }, index) => {
+    // With a logo in the feed, nothing asks the real portal for its icon.
+    const channel = { title: id, homeUrl, logoUrl: `${origin}/${id}/logo.png` };
+    const logo = {
+      name: id,
+      colour: `hsl(${Math.round((360 * index) / portals.length)}, 65%, 34%)`,
+    };
+    site.get(`/${id}/logo.png`, async (_, response) =>
+      response.type('png').send(await logoPng(logo)),
+    );
+    site.get(`/${id}/feed`, (_, response) => {
+      const now = clock();
+      const listed = headlines.filter(
+        ({ publishedAt }) => publishedAt <= now && publishedAt > now - FEED_SPAN,
+      );
+      response.type('xml').send(headlinesXml(channel, listed));
+    });
+  });
+
+  const catalogue = portals.map(({ id, homeUrl }) => ({
+    id,
+    name: id,
+    homeUrl,
+    feeds: [{ url: `${origin}/${id}/feed`, section: null }],
+    sectionMap: {},
+  }));
+  return servePortals(site, catalogue, options);
+}

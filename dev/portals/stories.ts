@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { CATEGORIES, type Category } from '@vrelo/core';
+import * as z from 'zod';
+import { isSceneName, type SceneName } from './pictures/scenes';
+import { PORTAL_IDS } from './portals';
+
+const storySchema = z.object({
+  scene: z.custom<SceneName>(isSceneName).nullable(),
+  /** One event, as each portal that covers it words it. Always in the Latin script. */
+  reports: z.array(
+    z.object({ portal: z.enum(PORTAL_IDS), title: z.string(), summary: z.string() }),
+  ),
+});
+
+const newsFileSchema = z.object({
+  features: z.array(storySchema),
+  briefs: z.array(storySchema),
+  videos: z.array(storySchema).default([]),
+});
+
+export type StoryKind = keyof z.infer<typeof newsFileSchema>;
+export type Story = z.infer<typeof storySchema> & { category: Category };
+
+function readNewsFile(category: Category) {
+  const file = new URL(`news/${category}.json`, import.meta.url);
+  return newsFileSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+}
+
+/** Every story of a kind, with each category spread evenly from first to last. */
+export function runningOrder(kind: StoryKind): Story[] {
+  return CATEGORIES.flatMap((category, rank) =>
+    readNewsFile(category)[kind].map((story, index, all) => ({
+      story: { ...story, category },
+      place: (index + rank / CATEGORIES.length) / all.length,
+    })),
+  )
+    .sort((a, b) => a.place - b.place)
+    .map(({ story }) => story);
+}
