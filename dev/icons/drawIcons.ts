@@ -1,0 +1,23 @@
+// Draws the app's icons from mobile/assets/mark.svg: `npx tsx dev/icons/drawIcons.ts`.
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+import { BRAND_COLOUR } from '../../mobile/src/theme/tokens';
+
+const ICONS = [
+  { file: 'icon.png', size: 1024, markSize: 1024, ground: BRAND_COLOUR, radius: 0 },
+  // Android crops to the middle two thirds, and draws the ground itself.
+  { file: 'adaptive-icon.png', size: 1024, markSize: 640, ground: 'none', radius: 0 },
+  { file: 'logo.png', size: 416, markSize: 416, ground: BRAND_COLOUR, radius: 104 },
+];
+
+const asset = (file: string) =>
+  fileURLToPath(new URL(`../../mobile/assets/${file}`, import.meta.url));
+
+for (const { file, size, markSize, ground, radius } of ICONS) {
+  const mark = await sharp(asset('mark.svg')).resize(markSize).toBuffer();
+  const tile = `<svg width="${size}" height="${size}"><rect width="100%" height="100%" rx="${radius}" fill="${ground}"/></svg>`;
+  await sharp(Buffer.from(tile))
+    .composite([{ input: mark }])
+    .png({ palette: true })
+    .toFile(asset(file));
+}

@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { BRAND_COLOUR, PALETTES } from './src/theme/tokens.ts';
+
+const APP_ID = 'ba.vrelo.app';
+
+const config: ExpoConfig = {
+  name: 'Vrelo',
+  slug: 'vrelo',
+  scheme: 'vrelo',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOUR,
+    },
+  },
+  web: { output: 'single', favicon: './assets/logo.png' },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 104,
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
+      },
+    ],
+  ],
+  extra: {
+    firebase: {
+      apiKey: process.env.FIREBASE_API_KEY,
+      projectId: process.env.FIREBASE_PROJECT_ID,
+      appId: process.env.FIREBASE_APP_ID,
+    },
+  },
+};
+
+export default config;

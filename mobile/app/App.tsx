@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@/api/queryClient';
+import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
+import { useStoredDataReady } from '@/hooks/useStoredDataReady';
+import { FONT_FILES } from '@/theme/fontFiles';
+import { RootNavigator } from './RootNavigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasStoredData = useStoredDataReady();
+  useInterfaceLanguage();
+
+  // The news in the system's font is better than none.
+  const isReady = hasStoredData && (hasFonts || fontError !== null);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          {isReady && <RootNavigator onReady={SplashScreen.hide} />}
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

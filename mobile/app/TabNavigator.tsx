@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardScreen } from '@/components/navigation/ScreenGuard';
+import type { TabRoutes } from '@/components/navigation/routes';
+import { Icon } from '@/components/ui/Icon';
+import { useColours } from '@/hooks/useColours';
+import { COLUMN_WIDTH, TAB_BAR_HEIGHT, TAB_LABEL } from '@/theme/tokens';
+import { CategoriesScreen } from './screens/CategoriesScreen';
+import { HomeScreen } from './screens/HomeScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Home: 'newspaper', Categories: 'grid' } as const;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  return (
+    <Tabs.Navigator
+      screenLayout={guardScreen}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TAB_LABEL,
+        // As in the system's own tab bars, where larger labels would be cut short.
+        tabBarAllowFontScaling: false,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right, (width - COLUMN_WIDTH) / 2),
+        },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            size={24}
+            tone={focused ? 'accent' : 'muted'}
+          />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Categories" component={CategoriesScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,16 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { RootRoutes } from '@/components/navigation/routes';
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    // Puts the tabs under a screen that a link opened, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Categories: 'category/:category?' } },
+      Article: 'article/:id',
+      CategoryOrder: 'category-order',
+    },
+  },
+};

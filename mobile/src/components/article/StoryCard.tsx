@@ -1,0 +1,80 @@
+import type { Article } from '@vrelo/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsRead } from '@/hooks/useIsRead';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
+import { useSource } from '@/hooks/useSource';
+import { CategoryLabel } from './CategoryLabel';
+import { StoryByline } from './StoryByline';
+import { StoryPicture } from './StoryPicture';
+
+const HEADLINE_LINES = { thumbnail: 4, cover: 3, band: 5 };
+
+export interface StoryCardProps {
+  article: Article;
+  variant?: 'row' | 'lead';
+  /** Keeps the picture's place without downloading it, while the card is far out of sight. */
+  isPictureHeld?: boolean;
+}
+
+export const StoryCard = memo(function StoryCard({
+  article,
+  variant = 'row',
+  isPictureHeld = false,
+}: StoryCardProps) {
+  const { id, title, category, imageUrl, sourceCount } = article;
+  const { t } = useTranslation('story');
+  const navigation = useRootNavigation();
+  const source = useSource(article.sourceId);
+  const isRead = useIsRead(id);
+  const age = useRelativeTime(article.publishedAt);
+  const hasLargeText = useHasLargeText();
+  if (!source) return null;
+
+  const wideShape = imageUrl === null ? 'band' : 'cover';
+  const shape = variant === 'lead' || hasLargeText ? wideShape : 'thumbnail';
+  const picture = (
+    <StoryPicture url={isPictureHeld ? null : imageUrl} category={category} shape={shape} />
+  );
+  const spoken = [
+    title,
+    source.name,
+    t(`category.${category}`),
+    age,
+    sourceCount > 1 && t('sources', { count: sourceCount }),
+    isRead && t('alreadyRead'),
+  ];
+
+  return (
+    <Touchable
+      testID="story-card"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      className="grow overflow-hidden rounded-card border border-line/70 bg-card"
+      onPress={() => navigation.navigate('Article', { id }, { pop: true })}
+    >
+      {shape !== 'thumbnail' && picture}
+      <View className="grow justify-between gap-2 px-4 pb-3 pt-4">
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-1">
+            <CategoryLabel category={category} />
+            <Text
+              testID="story-title"
+              variant={variant === 'lead' && !hasLargeText ? 'lead' : 'headline'}
+              tone={isRead ? 'muted' : 'ink'}
+              numberOfLines={hasLargeText ? undefined : HEADLINE_LINES[shape]}
+            >
+              {title}
+            </Text>
+          </View>
+          {shape === 'thumbnail' && picture}
+        </View>
+        <StoryByline source={source} age={age} sourceCount={sourceCount} />
+      </View>
+    </Touchable>
+  );
+});

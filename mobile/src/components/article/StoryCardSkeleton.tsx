@@ -1,0 +1,31 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import type { StoryCardProps } from './StoryCard';
+import { PICTURE_SHAPES } from './StoryPicture';
+
+type StoryCardSkeletonProps = Pick<StoryCardProps, 'variant'>;
+
+export function StoryCardSkeleton({ variant = 'row' }: StoryCardSkeletonProps) {
+  return (
+    <View
+      aria-hidden
+      testID="story-skeleton"
+      className="overflow-hidden rounded-card border border-line/70 bg-card"
+    >
+      <View className="motion-safe:animate-pulse">
+        {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
+        <View className="gap-3 p-4">
+          <View className="flex-row gap-3">
+            <View className="flex-1 gap-2.5">
+              <View className="h-3 w-16 rounded-full bg-line" />
+              <View className="h-4 w-11/12 rounded-full bg-line" />
+              <View className="h-4 w-2/3 rounded-full bg-line" />
+            </View>
+            {variant === 'row' && <View className={clsx('bg-line', PICTURE_SHAPES.thumbnail)} />}
+          </View>
+          <View className="h-4 w-2/5 rounded-full bg-line" />
+        </View>
+      </View>
+    </View>
+  );
+}

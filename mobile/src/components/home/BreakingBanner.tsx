@@ -1,0 +1,40 @@
+import type { Article } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useSource } from '@/hooks/useSource';
+
+interface BreakingBannerProps {
+  article: Article;
+}
+
+export function BreakingBanner({ article }: BreakingBannerProps) {
+  const { t } = useTranslation('home');
+  const navigation = useRootNavigation();
+  const source = useSource(article.sourceId);
+  const hasLargeText = useHasLargeText();
+  if (!source) return null;
+
+  return (
+    <Touchable
+      aria-label={`${t('breaking')}: ${article.title}, ${source.name}`}
+      className="mx-4 flex-row items-center gap-3 rounded-control bg-danger px-3.5 py-3"
+      onPress={() => navigation.navigate('Article', { id: article.id })}
+    >
+      {!hasLargeText && <Icon name="flash" size={22} tone="on-danger" />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="overline" tone="on-danger">
+          {`${t('breaking')} · ${source.name}`}
+        </Text>
+        <Text variant="headline" tone="on-danger" numberOfLines={hasLargeText ? undefined : 3}>
+          {article.title}
+        </Text>
+      </View>
+      {!hasLargeText && <Icon name="chevron-forward" size={18} tone="on-danger" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useFrontPage } from '@/hooks/useFrontPage';
+import { BreakingBanner } from './BreakingBanner';
+import { TopStories } from './TopStories';
+
+/** All that Home shows above the rows of Latest. */
+export function FrontPage() {
+  const { t } = useTranslation('home');
+  const { breaking, topStories } = useFrontPage();
+  return (
+    <View className="gap-4">
+      {breaking && <BreakingBanner article={breaking} />}
+      {topStories.length > 0 && <TopStories articles={topStories} />}
+      <SectionTitle title={t('latest')} />
+    </View>
+  );
+}

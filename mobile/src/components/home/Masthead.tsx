@@ -1,0 +1,34 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { formatDay } from '@/i18n/dates';
+import logo from '../../../assets/logo.png';
+
+const LOGO_SIZE = { width: 32, height: 32 };
+
+interface MastheadProps {
+  children?: ReactNode;
+}
+
+export function Masthead({ children }: MastheadProps) {
+  const { t, i18n } = useTranslation();
+  const today = useNow((now) => startOfDay(now).getTime());
+  return (
+    <ScreenTitle
+      title={t('appName')}
+      leading={<Image source={logo} accessibilityLabel="" style={LOGO_SIZE} />}
+    >
+      <View className="min-w-28 flex-1 flex-row items-center justify-end gap-2">
+        <Text variant="caption" tone="muted" className="shrink text-right">
+          {formatDay(today, i18n.language)}
+        </Text>
+        {children}
+      </View>
+    </ScreenTitle>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Article } from '@vrelo/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StoryCard } from '@/components/article/StoryCard';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { COLUMN_WIDTH, GUTTER } from '@/theme/tokens';
+
+const CARD_SHARE = 0.8;
+
+/** The card that peeks in, and the one after it. The rest cost no data until the reader swipes. */
+const PICTURES_AHEAD = 2;
+
+interface TopStoriesProps {
+  articles: readonly Article[];
+}
+
+export function TopStories({ articles }: TopStoriesProps) {
+  const { t } = useTranslation('home');
+  const [furthestSeen, setFurthestSeen] = useState(0);
+  const cardWidth = Math.round(Math.min(useWindowDimensions().width, COLUMN_WIDTH) * CARD_SHARE);
+  const step = cardWidth + GUTTER;
+
+  // Every card is mounted, so the tallest sets the height once and Latest never jumps.
+  return (
+    <View testID="top-stories">
+      <SectionTitle title={t('topStories')} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={step}
+        decelerationRate="fast"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setFurthestSeen(Math.max(furthestSeen, Math.round(nativeEvent.contentOffset.x / step)))
+        }
+        className="web:snap-x web:snap-mandatory web:scroll-px-4"
+        contentContainerClassName="gap-4 px-4"
+      >
+        {articles.map((article, index) => (
+          <View key={article.id} className="web:snap-start" style={{ width: cardWidth }}>
+            <StoryCard
+              article={article}
+              variant="lead"
+              isPictureHeld={index > furthestSeen + PICTURES_AHEAD}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

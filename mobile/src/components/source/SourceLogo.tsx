@@ -1,0 +1,43 @@
+import type { Source } from '@vrelo/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { Text } from '@/components/ui/Text';
+import { monogramOf } from './monogram';
+
+interface SourceLogoProps {
+  source: Source;
+  size: number;
+}
+
+/** The portal's logo, and its initial until that has loaded or when it never does. */
+export function SourceLogo({ source, size }: SourceLogoProps) {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const { initial, colour } = monogramOf(source);
+  return (
+    <View
+      aria-hidden
+      className="overflow-hidden"
+      style={{ width: size, height: size, borderRadius: size * 0.28 }}
+    >
+      {loadedUrl === source.logoUrl ? (
+        <View className="flex-1 bg-paper" />
+      ) : (
+        <Text
+          weight="bold"
+          tone="paper"
+          allowFontScaling={false}
+          className="text-center"
+          style={{ backgroundColor: colour, fontSize: size * 0.58, lineHeight: size }}
+        >
+          {initial}
+        </Text>
+      )}
+      <RemoteImage
+        url={source.logoUrl}
+        contentFit="contain"
+        onLoad={() => setLoadedUrl(source.logoUrl)}
+      />
+    </View>
+  );
+}

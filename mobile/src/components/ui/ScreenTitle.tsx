@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+interface ScreenTitleProps {
+  title: string;
+  leading?: ReactNode;
+  /** Shown at the far end of the row, or under the title when there is no room. */
+  children?: ReactNode;
+}
+
+export function ScreenTitle({ title, leading, children }: ScreenTitleProps) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+      <View className="min-h-touch max-w-full flex-row items-center gap-2.5">
+        {leading}
+        <Text role="heading" variant="title" className="shrink">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

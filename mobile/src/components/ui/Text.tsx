@@ -1,0 +1,61 @@
+import { clsx } from 'clsx';
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColourRole } from '@/theme/tokens';
+
+/** DM Sans and Syne have no Cyrillic, which takes the system's sans at the same weight. */
+const FACES = {
+  regular: { latin: 'font-sans', cyrillic: 'font-normal' },
+  semibold: { latin: 'font-sans-semibold', cyrillic: 'font-semibold' },
+  bold: { latin: 'font-sans-bold', cyrillic: 'font-bold' },
+  display: { latin: 'font-display', cyrillic: 'font-bold' },
+};
+
+const VARIANTS = {
+  display: { size: 'text-display tracking-[-0.7px]', face: 'display' },
+  title: { size: 'text-title tracking-[-0.5px]', face: 'display' },
+  heading: { size: 'text-heading tracking-[-0.3px]', face: 'display' },
+  section: { size: 'text-section tracking-[-0.2px]', face: 'display' },
+  lead: { size: 'text-lead', face: 'bold' },
+  headline: { size: 'text-headline', face: 'bold' },
+  body: { size: 'text-body', face: 'regular' },
+  detail: { size: 'text-detail', face: 'regular' },
+  caption: { size: 'text-caption', face: 'regular' },
+  overline: { size: 'text-caption tracking-[0.5px]', face: 'bold' },
+} as const;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: 'regular' | 'semibold' | 'bold';
+  tone?: ColourRole;
+}
+
+function hasCyrillic(content: unknown): boolean {
+  if (typeof content === 'string') return /[\u0400-\u04FF]/.test(content);
+  if (Array.isArray(content)) return content.some(hasCyrillic);
+  return isValidElement<PropsWithChildren>(content) && hasCyrillic(content.props.children);
+}
+
+/** "BiH" is never upper-cased, so a style cannot do this. */
+function inCapitals(content: ReactNode): ReactNode {
+  return Children.map(content, (part) =>
+    typeof part === 'string' ? part.toUpperCase().replace(/\bBIH\b/g, 'BiH') : part,
+  );
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'ink',
+  className,
+  children,
+  ...props
+}: TextProps) {
+  const { size, face } = VARIANTS[variant];
+  const font = FACES[weight ?? face][hasCyrillic(children) ? 'cyrillic' : 'latin'];
+  return (
+    <NativeText className={clsx(size, font, `text-${tone}`, className)} {...props}>
+      {variant === 'overline' ? inCapitals(children) : children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,4 @@
+export { article } from './article';
+export { common } from './common';
+export { home } from './home';
+export { story } from './story';
