@@ -1,0 +1,22 @@
+import { FUNCTIONS_REGION } from '@vrelo/core';
+import Constants from 'expo-constants';
+import { initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { Platform } from 'react-native';
+
+/** The gateway serves the web app itself. A phone finds it on the computer that runs Metro. */
+function findGateway(): { host: string; port: number } {
+  if (Platform.OS === 'web') return { host: location.hostname, port: Number(location.port) };
+  const metro = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  return { host: metro.hostname, port: Number(process.env.EXPO_PUBLIC_GATEWAY_PORT) };
+}
+
+const app = initializeApp({ projectId: 'demo-vrelo', apiKey: 'local' });
+const { host, port } = findGateway();
+
+export const firestore = getFirestore(app);
+export const functions = getFunctions(app, FUNCTIONS_REGION);
+
+connectFirestoreEmulator(firestore, host, port);
+connectFunctionsEmulator(functions, host, port);

@@ -1,0 +1,62 @@
+import {
+  articleSchema,
+  idSchema,
+  PAGE_SIZE,
+  PATHS,
+  type Article,
+  type ArticleCursor,
+} from '@vrelo/core';
+import {
+  collection,
+  documentId,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore/lite';
+import * as z from 'zod';
+import { firestore } from '@/config/firebase';
+import { categoryOfList, type ListKey } from '@/lists/listKey';
+import type { Page } from '@/lists/newsServer';
+import { validArticles, validItemsOf } from './schemas';
+
+const validCursors = validItemsOf(
+  articleSchema.pick({ publishedAt: true }).extend({ id: z.string() }),
+);
+
+async function readDocuments(...constraints: QueryConstraint[]): Promise<unknown[]> {
+  const articles = collection(firestore, PATHS.articles);
+  const { docs } = await getDocs(query(articles, ...constraints, limit(PAGE_SIZE)));
+  return docs.map((document) => ({ ...document.data(), id: document.id }));
+}
+
+export async function fetchPage(key: ListKey, after: ArticleCursor | null): Promise<Page> {
+  const category = categoryOfList(key);
+  const documents = await readDocuments(
+    ...(category ? [where('category', '==', category)] : []),
+    orderBy('publishedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    ...(after ? [startAfter(after.publishedAt, after.id)] : []),
+  );
+  // Invalid documents still fill the page and move the cursor, or they would end the list early.
+  const isFull = documents.length === PAGE_SIZE;
+  return {
+    articles: validArticles.parse(documents),
+    next: (isFull ? validCursors.parse(documents).at(-1) : null) ?? null,
+  };
+}
+
+/** Those that still exist, of at most a page of ids. */
+export async function fetchArticles(ids: string[]): Promise<Article[]> {
+  return validArticles.parse(await readDocuments(where(documentId(), 'in', ids)));
+}
+
+/** The id may come from a link, and so be anything. */
+export async function fetchArticle(id: string): Promise<Article | null> {
+  if (!idSchema.safeParse(id).success) return null;
+  const [article] = await fetchArticles([id]);
+  return article ?? null;
+}

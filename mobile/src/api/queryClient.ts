@@ -1,0 +1,22 @@
+import { QueryClient, type QueryFunction } from '@tanstack/react-query';
+import { MINUTE } from '@vrelo/core';
+import { withDeadline } from './deadline';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 5 * MINUTE,
+      // Offline, a read fails at once and shows its retry button, rather than pausing unseen.
+      networkMode: 'always',
+      retry: false,
+      refetchOnReconnect: true,
+      refetchOnWindowFocus: false,
+    },
+  },
+});
+
+/** A query function that fails when overdue, and recovers by itself if the answer still comes. */
+export function readInTime<T>(read: () => Promise<T>): QueryFunction<T> {
+  return ({ client, queryKey }) =>
+    withDeadline(read(), (answer) => client.setQueryData(queryKey, answer));
+}

@@ -1,0 +1,12 @@
+import type { Source } from '@vrelo/core';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { newsDesk } from '@/store/news';
+
+/** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
+export function useSource(id: string): Source | undefined {
+  return useStore(
+    newsDesk.store,
+    useShallow(({ frontPage }) => frontPage?.sources.find((source) => source.id === id)),
+  );
+}

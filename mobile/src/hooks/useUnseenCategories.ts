@@ -1,0 +1,14 @@
+import type { Category } from '@vrelo/core';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { unseenCategoriesOf } from '@/lists/unseenNews';
+import { newsDesk } from '@/store/news';
+
+/** The categories with news since the reader last looked at them. */
+export function useUnseenCategories(): ReadonlySet<Category> {
+  const filter = useStore(newsDesk.store, (desk) => desk.filter);
+  return useStore(
+    newsDesk.unseen,
+    useShallow((unseen) => unseenCategoriesOf(unseen, filter)),
+  );
+}

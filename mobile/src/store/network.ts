@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+const UNMETERED_TYPES: readonly string[] = ['wifi', 'ethernet'];
+
+/** An unknown network counts as cellular: a wrong guess must not spend prepaid data. */
+export const useNetwork = create(() => ({ isConnected: true, isCellular: true }));
+
+export function watchNetwork(): () => void {
+  // The check would call a Google address. Our own reads show whether the server is reachable.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected, type }) => {
+    useNetwork.setState({
+      isConnected: isConnected !== false,
+      isCellular: !UNMETERED_TYPES.includes(type),
+    });
+  });
+}

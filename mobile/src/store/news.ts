@@ -1,0 +1,16 @@
+import { fetchArticles, fetchPage } from '@/api/articles';
+import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
+import { queryClient } from '@/api/queryClient';
+import { NewsDesk } from '@/lists/NewsDesk';
+import { usePreferences } from './preferences';
+
+export const newsDesk = new NewsDesk(
+  { fetchPage, fetchArticles, fetchFrontPage, fetchChangeList },
+  usePreferences,
+);
+
+/** Deletes what can be downloaded again, and nothing of the reader's own. False if it failed. */
+export function clearCache(): Promise<boolean> {
+  queryClient.removeQueries({ type: 'inactive' });
+  return newsDesk.clearSavedCopies();
+}

@@ -1,0 +1,34 @@
+import { CATEGORIES, categorySchema, idSchema } from '@vrelo/core';
+import * as z from 'zod';
+import { create } from 'zustand';
+import { validItemsOf } from '@/api/schemas';
+import { deviceRecord, keepOnDevice } from './deviceRecord';
+
+/** Each field falls back by itself, so a damaged or newly added one resets no other. */
+const preferencesSchema = z.object({
+  /** Null follows the device. */
+  language: z.enum(['bs', 'en']).nullable().catch(null),
+  autoplay: z.enum(['always', 'wifi', 'never']).catch('wifi'),
+  dataSaver: z.boolean().catch(false),
+  hiddenSourceIds: validItemsOf(idSchema).catch([]),
+  categoryOrder: validItemsOf(categorySchema)
+    .transform((order) => [...new Set([...order, ...CATEGORIES])])
+    .catch([...CATEGORIES]),
+  lastCategory: categorySchema.catch(CATEGORIES[0]),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const usePreferences = create<Preferences>(() => preferencesSchema.parse({}));
+
+export function restorePreferences(): Promise<void> {
+  return keepOnDevice(usePreferences, deviceRecord('preferences', preferencesSchema));
+}
+
+export function setPreferences(changed: Partial<Preferences>): void {
+  usePreferences.setState(changed);
+}
+
+export function setSourceHidden(sourceId: string, isHidden: boolean): void {
+  const others = usePreferences.getState().hiddenSourceIds.filter((id) => id !== sourceId);
+  setPreferences({ hiddenSourceIds: isHidden ? [...others, sourceId] : others });
+}
