@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { useStoryList } from '@/hooks/useStoryList';
+import { Spinner } from './Spinner';
+
+export interface ListEndProps {
+  more: ReturnType<typeof useStoryList>['more'];
+  onLoadMore: () => void;
+}
+
+/** What follows the last row. Its states share one height, so that a change moves nothing. */
+export function ListEnd({ more, onLoadMore }: ListEndProps) {
+  const { t } = useTranslation(['feed', 'common']);
+  return (
+    <View
+      aria-live="polite"
+      className="min-h-16 flex-row flex-wrap items-center justify-center gap-x-2 px-3 pb-3"
+    >
+      {more === 'loading' && <Spinner />}
+      {more === 'manual' && <Button kind="plain" label={t('loadMore')} onPress={onLoadMore} />}
+      {more === 'failed' && (
+        <>
+          <Text variant="detail" tone="muted" className="shrink grow px-3">
+            {t('loadMoreFailed')}
+          </Text>
+          <Button kind="plain" label={t('common:retry')} onPress={onLoadMore} />
+        </>
+      )}
+      {more === 'end' && (
+        <>
+          <Icon name="checkmark-circle" tone="muted" />
+          <Text variant="detail" tone="muted" className="shrink text-center">
+            {t('end')}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StoryCardSkeleton } from '@/components/article/StoryCardSkeleton';
+
+const CARDS_TO_FILL_A_SCREEN = 4;
+
+interface ListSkeletonProps {
+  withLead: boolean;
+}
+
+export function ListSkeleton({ withLead }: ListSkeletonProps) {
+  const { t } = useTranslation('common');
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 px-4 pb-3">
+      {Array.from({ length: CARDS_TO_FILL_A_SCREEN }, (_, place) => (
+        <StoryCardSkeleton key={place} variant={withLead && place === 0 ? 'lead' : 'row'} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStoryList } from '@/hooks/useStoryList';
+import type { ListKey } from '@/lists/listKey';
+import { ListEnd } from './ListEnd';
+import { ListStandIn, type EmptyNotice } from './ListStandIn';
+import { NewStoriesButton } from './NewStoriesButton';
+import { OfflineStrip } from './OfflineStrip';
+import { RefreshSpinner } from './RefreshSpinner';
+import { StoryScroller } from './StoryScroller';
+import type { StoryRow } from './storyRows';
+
+export interface StoryListHandle {
+  /** Goes to the top, and refreshes when already there. `useScrollToTop` calls it by this name. */
+  scrollToTop: () => void;
+  refresh: () => void;
+}
+
+interface StoryListProps {
+  listKey: ListKey;
+  emptyNotice: EmptyNotice;
+  /** Scrolls with the rows. Like `emptyNotice`, it redraws the list unless it is memoised. */
+  header?: ReactNode;
+  withLead?: boolean;
+  /** False for a list that waits out of sight: it keeps its rows and its place, and reads nothing. */
+  isActive?: boolean;
+  ref?: Ref<StoryListHandle>;
+}
+
+export function StoryList({
+  listKey,
+  emptyNotice,
+  header,
+  withLead = false,
+  isActive = true,
+  ref,
+}: StoryListProps) {
+  const isFocused = useIsFocused();
+  const list = useStoryList(listKey, isActive && isFocused);
+  const { status, more, loadMore, refresh, setAtTop } = list;
+  const scrollerRef = useRef<FlashListRef<StoryRow>>(null);
+  const isAtTop = useRef(true);
+  const [stripHeight, setStripHeight] = useState(0);
+
+  const hasStrip = list.isOffline && status === 'ready';
+  const onRefresh = useCallback(() => void refresh(), [refresh]);
+  const onLoadMore = useCallback(() => void loadMore(), [loadMore]);
+  const onAtTop = useCallback(
+    (value: boolean) => {
+      isAtTop.current = value;
+      setAtTop(value);
+    },
+    [setAtTop],
+  );
+
+  async function goToTop() {
+    if (!isAtTop.current) await scrollerRef.current?.scrollToIndex({ index: 0, animated: true });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => void (isAtTop.current ? refresh() : goToTop()),
+    refresh: () => void goToTop().then(refresh),
+  }));
+
+  const footer = useMemo(
+    () =>
+      status === 'ready' ? (
+        <ListEnd more={more} onLoadMore={onLoadMore} />
+      ) : (
+        <ListStandIn {...{ status, more, withLead, emptyNotice, onRefresh, onLoadMore }} />
+      ),
+    [status, more, withLead, emptyNotice, onRefresh, onLoadMore],
+  );
+
+  return (
+    <View className="flex-1">
+      {/* These float, so that their coming and going moves no row. */}
+      <View className="absolute inset-x-0 top-0 z-10" style={styles.touchesPassThrough}>
+        {hasStrip && <OfflineStrip onRetry={onRefresh} onHeight={setStripHeight} />}
+        {list.isRefreshing && <RefreshSpinner />}
+        {list.newCount > 0 && !list.isRefreshing && (
+          <NewStoriesButton
+            count={list.newCount}
+            onPress={() => void goToTop().then(list.showNew)}
+          />
+        )}
+      </View>
+      <StoryScroller
+        ref={scrollerRef}
+        articles={list.articles}
+        withLead={withLead}
+        topInset={hasStrip ? stripHeight : 0}
+        header={header}
+        footer={footer}
+        isRefreshing={list.isRefreshing}
+        onRefresh={onRefresh}
+        onNearEnd={status === 'ready' && more === 'idle' ? onLoadMore : undefined}
+        onAtTop={onAtTop}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ touchesPassThrough: { pointerEvents: 'box-none' } });

@@ -1,0 +1,35 @@
+import type { Article } from '@vrelo/core';
+import { startOfDay } from 'date-fns/startOfDay';
+
+export type StoryRow =
+  | { kind: 'top'; key: string }
+  | { kind: 'day'; key: string; day: number }
+  | { kind: 'lead' | 'row'; key: string; article: Article };
+
+/**
+ * FlashList holds the first visible row still when rows change. With this one always first, new
+ * stories come into view for a reader at the top, and move nothing for a reader further down.
+ */
+const TOP_ROW: StoryRow = { kind: 'top', key: 'top' };
+
+export const dayOf = (time: number) => startOfDay(time).getTime();
+
+interface RowOptions {
+  /** The start of the reader's present day, whose stories need no divider. */
+  today: number;
+  withLead: boolean;
+}
+
+export function storyRowsOf(articles: readonly Article[], { today, withLead }: RowOptions) {
+  const rows: StoryRow[] = [TOP_ROW];
+  let day = today;
+  for (const [index, article] of articles.entries()) {
+    if (article.publishedAt < day) {
+      day = dayOf(article.publishedAt);
+      rows.push({ kind: 'day', key: `day/${day}`, day });
+    }
+    const isLead = withLead && index === 0 && article.imageUrl !== null;
+    rows.push({ kind: isLead ? 'lead' : 'row', key: article.id, article });
+  }
+  return rows;
+}

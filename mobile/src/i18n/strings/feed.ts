@@ -1,0 +1,29 @@
+import { inBothLanguages } from '../inBothLanguages';
+
+export const feed = inBothLanguages({
+  en: {
+    offline: 'Offline – showing saved copy',
+    reconnect: 'Retry',
+    unavailable: 'No news yet. Check your connection.',
+    allHidden: 'The stories here are from sources that you have hidden.',
+    newStories_one: '{{count}} new story',
+    newStories_other: '{{count}} new stories',
+    yesterday: 'Yesterday',
+    loadMore: 'Load more',
+    loadMoreFailed: "Couldn't load more",
+    end: "You've reached the end",
+  },
+  bs: {
+    offline: 'Nema interneta – prikazane su ranije učitane vijesti',
+    reconnect: 'Osvježi',
+    unavailable: 'Još nema vijesti. Provjerite internetsku vezu.',
+    allHidden: 'Ovdje su samo vijesti iz izvora koje ste sakrili.',
+    newStories_one: '{{count}} nova vijest',
+    newStories_few: '{{count}} nove vijesti',
+    newStories_other: '{{count}} novih vijesti',
+    yesterday: 'Jučer',
+    loadMore: 'Učitaj još',
+    loadMoreFailed: 'Učitavanje nije uspjelo',
+    end: 'Stigli ste do kraja',
+  },
+});
