@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { CategoryOrderList } from '@/components/category/CategoryOrderList';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+
+export function CategoryOrderScreen() {
+  const { t } = useTranslation(['categories', 'common']);
+  const navigation = useRootNavigation();
+  return (
+    // An iOS sheet already starts below the status bar.
+    <Screen edges={Platform.OS === 'ios' ? ['bottom'] : ['top', 'bottom']}>
+      <ScreenTitle title={t('order.title')}>
+        <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
+      </ScreenTitle>
+      <CategoryOrderList />
+    </Screen>
+  );
+}

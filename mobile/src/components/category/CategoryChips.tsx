@@ -1,0 +1,71 @@
+import type { Category } from '@vrelo/core';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useUnseenCategories } from '@/hooks/useUnseenCategories';
+import { CategoryChip } from './CategoryChip';
+import { tabListKeys } from './keyboard';
+import { useCentredChip } from './useCentredChip';
+
+interface CategoryChipsProps {
+  order: readonly Category[];
+  chosen: Category;
+  width: number;
+  onChoose: (category: Category) => void;
+  onChooseAgain: () => void;
+}
+
+export function CategoryChips({
+  order,
+  chosen,
+  width,
+  onChoose,
+  onChooseAgain,
+}: CategoryChipsProps) {
+  const { t } = useTranslation('categories');
+  const unseen = useUnseenCategories();
+  const { rowRef, contentRef, chipRef, centre } = useCentredChip(chosen, order, width);
+  const chosenByKey = useRef<Category>(null);
+
+  const actionOf = (category: Category) => (category === chosen ? onChooseAgain : onChoose);
+
+  function pressByKey(category: Category) {
+    chosenByKey.current = category;
+    actionOf(category)(category);
+  }
+
+  useEffect(() => {
+    if (chosenByKey.current === chosen) chipRef.current?.focus();
+    chosenByKey.current = null;
+  }, [chipRef, chosen]);
+
+  return (
+    <ScrollView
+      ref={rowRef}
+      horizontal
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      onContentSizeChange={centre}
+    >
+      <View
+        ref={contentRef}
+        role="tablist"
+        aria-label={t('title')}
+        className="flex-row gap-2 px-4 pb-1.5 pt-0.5"
+        {...tabListKeys(order, chosen, pressByKey)}
+      >
+        {order.map((category) => (
+          <CategoryChip
+            key={category}
+            ref={category === chosen ? chipRef : undefined}
+            category={category}
+            isChosen={category === chosen}
+            hasNews={category !== chosen && unseen.has(category)}
+            onPress={actionOf(category)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

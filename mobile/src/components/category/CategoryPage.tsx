@@ -1,0 +1,61 @@
+import type { Category } from '@vrelo/core';
+import { memo, useMemo, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { categoryList } from '@/lists/listKey';
+import { CATEGORY_ICONS } from '@/theme/categoryIcons';
+import { panelFocus } from './keyboard';
+
+interface CategoryPageProps {
+  category: Category;
+  place: number;
+  width: number;
+  isChosen: boolean;
+  isNeighbour: boolean;
+  ref?: Ref<StoryListHandle>;
+}
+
+/**
+ * Draws nothing until it is chosen or next to the chosen page. From then on it stays, with about
+ * a screenful of rows, so that coming back costs no drawing and finds the exact place.
+ */
+export const CategoryPage = memo(function CategoryPage({
+  category,
+  place,
+  width,
+  isChosen,
+  isNeighbour,
+  ref,
+}: CategoryPageProps) {
+  const { t } = useTranslation(['categories', 'story']);
+  const [isDrawn, setIsDrawn] = useState(false);
+  const emptyNotice = useMemo(
+    () => ({ icon: CATEGORY_ICONS[category], tone: category, title: t('empty') }),
+    [category, t],
+  );
+
+  if (!isDrawn) {
+    if (isChosen || isNeighbour) setIsDrawn(true);
+    return null;
+  }
+  return (
+    <View
+      testID={`page-${category}`}
+      role="tabpanel"
+      aria-label={t(`story:category.${category}`)}
+      aria-hidden={!isChosen}
+      {...panelFocus(isChosen)}
+      className="absolute inset-y-0"
+      style={{ left: place * width, width }}
+    >
+      <StoryList
+        ref={ref}
+        listKey={categoryList(category)}
+        isActive={isChosen}
+        emptyNotice={emptyNotice}
+        withLead
+      />
+    </View>
+  );
+});

@@ -1,0 +1,48 @@
+import { CATEGORIES, type Category } from '@vrelo/core';
+import { useMemo, type Ref } from 'react';
+import type { StoryListHandle } from '@/components/feed/StoryList';
+import { useListPrefetch } from '@/hooks/useListPrefetch';
+import { useSettled } from '@/hooks/useSettled';
+import { categoryList } from '@/lists/listKey';
+import { CategoryPage } from './CategoryPage';
+import { Pager } from './Pager';
+
+interface CategoryPagesProps {
+  order: readonly Category[];
+  chosen: Category;
+  width: number;
+  onChoose: (category: Category) => void;
+  /** Receives the chosen category's list. */
+  ref: Ref<StoryListHandle>;
+}
+
+export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryPagesProps) {
+  const settled = useSettled(chosen);
+  const neighbours = useMemo(
+    () => order.filter((_, place) => Math.abs(place - order.indexOf(settled)) === 1),
+    [order, settled],
+  );
+  useListPrefetch(useMemo(() => neighbours.map(categoryList), [neighbours]));
+
+  return (
+    <Pager
+      pageCount={order.length}
+      pageWidth={width}
+      index={order.indexOf(chosen)}
+      onSwipe={(place) => onChoose(order[place] ?? chosen)}
+    >
+      {/* Not in the reader's order: a view that is moved among its siblings loses its place. */}
+      {CATEGORIES.map((category) => (
+        <CategoryPage
+          key={category}
+          ref={category === chosen ? ref : undefined}
+          category={category}
+          place={order.indexOf(category)}
+          width={width}
+          isChosen={category === chosen}
+          isNeighbour={neighbours.includes(category)}
+        />
+      ))}
+    </Pager>
+  );
+}
