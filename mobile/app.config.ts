@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { BRAND_COLOUR, PALETTES } from './src/theme/tokens.ts';
+import { brand, dark, light } from './src/theme/colours.json';
 
 const APP_ID = 'ba.vrelo.app';
 
@@ -17,7 +17,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: BRAND_COLOUR,
+      backgroundColor: brand,
     },
   },
   web: { output: 'single', favicon: './assets/logo.png' },
@@ -29,8 +29,8 @@ const config: ExpoConfig = {
       {
         image: './assets/logo.png',
         imageWidth: 104,
-        backgroundColor: PALETTES.light.page,
-        dark: { backgroundColor: PALETTES.dark.page },
+        backgroundColor: light.page,
+        dark: { backgroundColor: dark.page },
       },
     ],
   ],

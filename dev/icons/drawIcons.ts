@@ -1,13 +1,13 @@
 // Draws the app's icons from mobile/assets/mark.svg: `npx tsx dev/icons/drawIcons.ts`.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { BRAND_COLOUR } from '../../mobile/src/theme/tokens';
+import colours from '../../mobile/src/theme/colours.json' with { type: 'json' };
 
 const ICONS = [
-  { file: 'icon.png', size: 1024, markSize: 1024, ground: BRAND_COLOUR, radius: 0 },
+  { file: 'icon.png', size: 1024, markSize: 1024, ground: colours.brand, radius: 0 },
   // Android crops to the middle two thirds, and draws the ground itself.
   { file: 'adaptive-icon.png', size: 1024, markSize: 640, ground: 'none', radius: 0 },
-  { file: 'logo.png', size: 416, markSize: 416, ground: BRAND_COLOUR, radius: 104 },
+  { file: 'logo.png', size: 416, markSize: 416, ground: colours.brand, radius: 104 },
 ];
 
 const asset = (file: string) =>

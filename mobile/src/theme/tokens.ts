@@ -1,66 +1,10 @@
-const light = {
-  page: '#FAFAFA',
-  card: '#FFFFFF',
-  bar: '#FFFFFF',
-  subtle: '#F4F4F5',
-  line: '#E4E4E7',
-  ink: '#18181B',
-  muted: '#52525B',
-  accent: '#0059CC',
-  'accent-tint': '#E6F0FF',
-  'on-accent': '#FFFFFF',
-  danger: '#DC2626',
-  'on-danger': '#FFFFFF',
-  highlight: '#FEF08A',
-  caution: '#78350F',
-  'caution-tint': '#FEF3C7',
-  /** Portals draw their logos for a white page. */
-  paper: '#FFFFFF',
+// JSON, because the app config reads the splash's colours and cannot import TypeScript.
+import colours from './colours.json';
 
-  politics: '#1D4ED8',
-  bih: '#6D28D9',
-  world: '#0F766E',
-  sport: '#B45309',
-  entertainment: '#BE185D',
-  crime: '#B91C1C',
-  economy: '#047857',
-  other: '#52525B',
-};
-
-export type ColourRole = keyof typeof light;
+export type ColourRole = keyof typeof colours.light;
 export type Palette = Record<ColourRole, string>;
 
-const dark: Palette = {
-  page: '#000000',
-  card: '#18181B',
-  bar: '#000000',
-  subtle: '#27272A',
-  line: '#27272A',
-  ink: '#FFFFFF',
-  muted: '#A1A1AA',
-  accent: '#66A7FF',
-  'accent-tint': '#002C66',
-  'on-accent': '#09090B',
-  danger: '#DC2626',
-  'on-danger': '#FFFFFF',
-  highlight: '#713F12',
-  caution: '#FDE68A',
-  'caution-tint': '#422006',
-  paper: '#FFFFFF',
-
-  politics: '#93C5FD',
-  bih: '#C4B5FD',
-  world: '#5EEAD4',
-  sport: '#FCD34D',
-  entertainment: '#F9A8D4',
-  crime: '#FCA5A5',
-  economy: '#6EE7B7',
-  other: '#D4D4D8',
-};
-
-export const PALETTES = { light, dark };
-
-export const BRAND_COLOUR = '#006FFF';
+export const PALETTES: Record<'light' | 'dark', Palette> = colours;
 
 /** Grounds for the white initial of a source that has no logo. */
 export const MONOGRAM_COLOURS = [

@@ -1,0 +1,95 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+import { fetchArticle, fetchPage } from '@/api/articles';
+import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
+import * as body from '@/components/article/StoryBody';
+import { setPreferences } from '@/store/preferences';
+import { anArticle, aSource, NOW } from '../../core/test/builders';
+import { App } from './App';
+
+jest.mock('@/api/articles');
+jest.mock('@/api/publicDocuments');
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
+jest.useFakeTimers({ now: NOW });
+
+const story = anArticle({ title: 'Otvorena nova staza', category: 'sport' });
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const heading = (name) => screen.findByRole('heading', { name });
+
+function openApp(link = null) {
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<App />);
+}
+
+beforeEach(() => {
+  const versions = { builtAt: NOW, frontPageBuiltAt: NOW, frontPageUrgentAt: 0, latestChange: 0 };
+  fetchFrontPage.mockResolvedValue({ ...versions, sources: [aSource()], candidates: [] });
+  fetchChangeList.mockResolvedValue({ ...versions, changes: [] });
+  fetchPage.mockResolvedValue({ articles: [story], next: null });
+  fetchArticle.mockImplementation(async (id) => ({ ...story, id }));
+  useLocales.mockReturnValue([{ languageCode: 'en' }]);
+  setPreferences({ language: null });
+});
+
+it("speaks the device's language until the reader chooses one", async () => {
+  useLocales.mockReturnValue([{ languageCode: 'hr' }]);
+  openApp();
+  expect(await heading('Najnovije')).toBeOnTheScreen();
+
+  act(() => setPreferences({ language: 'en' }));
+
+  expect(await heading('Latest')).toBeOnTheScreen();
+});
+
+it('leads from a card to its article, and on to the portal', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No browser')).mockResolvedValue(true);
+  openApp();
+  await press(/^Otvorena nova staza/);
+  expect(await screen.findByText(story.summary)).toBeOnTheScreen();
+
+  await press('Read full story at Miljacka');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn't open the page/);
+
+  await press('Read full story at Miljacka');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(story.url);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('goes back to Home from an article that a link opened', async () => {
+  openApp(`vrelo://article/${story.id}`);
+  expect(await heading(story.title)).toBeOnTheScreen();
+
+  await press('Back');
+
+  expect(await heading('Latest')).toBeOnTheScreen();
+});
+
+it('offers to retry an article that could not be loaded', async () => {
+  fetchArticle.mockRejectedValue(new Error('Offline'));
+  openApp('vrelo://article/daleko');
+  await screen.findByText(/Couldn't load the article/, {}, { timeout: 20_000 });
+
+  fetchArticle.mockResolvedValue({ ...story, id: 'daleko' });
+  await press('Retry');
+
+  expect(await heading(story.title)).toBeOnTheScreen();
+});
+
+it('keeps a crash inside its screen, with a way back', async () => {
+  const spies = [
+    jest.spyOn(console, 'error').mockReturnValue(),
+    jest.spyOn(body, 'StoryBody').mockImplementation(() => {
+      throw new Error('A bug');
+    }),
+  ];
+  openApp(`vrelo://article/${story.id}`);
+  expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
+  for (const spy of spies) spy.mockRestore();
+
+  await press('Back');
+
+  expect(await heading('Latest')).toBeOnTheScreen();
+});

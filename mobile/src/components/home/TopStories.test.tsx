@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
+import { anArticle, aSource } from '../../../../core/test/builders';
+import { renderScreen } from '../../../test/renderScreen';
+import { TopStories } from './TopStories';
+
+const mockSource = aSource();
+jest.mock('@/hooks/useSource', () => ({ useSource: () => mockSource }));
+
+const pictures = () =>
+  screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.source !== mockSource.logoUrl);
+
+it('downloads pictures only as the reader swipes towards them, and keeps them', () => {
+  const articles = Array.from({ length: 10 }, (_, index) =>
+    anArticle({ imageUrl: `https://miljacka.example/${index}.jpg` }),
+  );
+  renderScreen(<TopStories articles={articles} />);
+  const carousel = screen.UNSAFE_getByType(ScrollView);
+  const swipeTo = (index) =>
+    fireEvent.scroll(carousel, {
+      nativeEvent: { contentOffset: { x: index * carousel.props.snapToInterval, y: 0 } },
+    });
+  expect(pictures()).toHaveLength(3);
+
+  swipeTo(4);
+  swipeTo(0);
+
+  expect(pictures()).toHaveLength(7);
+});

@@ -1,0 +1,50 @@
+import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { formatAge, formatDay, formatTimeOfDay } from './dates';
+
+describe('formatAge', () => {
+  it.each([
+    [MINUTE, 'prije 1 minutu', '1 minute ago'],
+    [4 * MINUTE, 'prije 4 minute', '4 minutes ago'],
+    [12 * MINUTE, 'prije 12 minuta', '12 minutes ago'],
+    [22 * MINUTE, 'prije 22 minute', '22 minutes ago'],
+    [HOUR - 1, 'prije 59 minuta', '59 minutes ago'],
+    [11 * HOUR, 'prije 11 sati', '11 hours ago'],
+    [21 * HOUR, 'prije 21 sat', '21 hours ago'],
+    [DAY - 1, 'prije 23 sata', '23 hours ago'],
+    [2 * DAY, 'prije 2 dana', '2 days ago'],
+    [21 * DAY, 'prije 21 dan', '21 days ago'],
+    [65 * DAY, 'prije 2 mjeseca', '2 months ago'],
+  ])('words %d ms as "%s"', (age, bosnian, english) => {
+    expect([formatAge(age, 'bs'), formatAge(age, 'en')]).toEqual([bosnian, english]);
+  });
+
+  it('counts whole elapsed hours, in both languages', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: HOUR, max: DAY - 1 }),
+        fc.constantFrom('bs', 'en'),
+        (age, language) => {
+          expect(Number(/\d+/.exec(formatAge(age, language))[0])).toBe(Math.floor(age / HOUR));
+        },
+      ),
+    );
+  });
+});
+
+describe('calendar dates', () => {
+  const morning = new Date(2027, 7, 5, 7, 5).getTime();
+
+  it('spells August the Bosnian way', () => {
+    expect(formatDay(morning, 'bs')).toBe('četvrtak, 5. august');
+  });
+
+  it('puts the day first in English', () => {
+    expect(formatDay(morning, 'en')).toBe('Thursday, 5 August');
+  });
+
+  it('tells the time by the 24-hour clock', () => {
+    expect(formatTimeOfDay(morning + 12 * HOUR)).toBe('19:05');
+  });
+});
