@@ -15,6 +15,8 @@ export const changeListSchema = z.object({
   latestChange: z.int().min(0),
   /** The front page's `builtAt`, so that the app rereads it only when it differs. */
   frontPageBuiltAt: z.int(),
+  /** The `builtAt` of the last front page that changed the sources or the breaking news. */
+  frontPageUrgentAt: z.int(),
   /** The most recent changes, oldest first, numbered without gaps. */
   changes: z.array(changeSchema),
 });

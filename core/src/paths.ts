@@ -5,6 +5,9 @@ export const PATHS = {
   topics: 'topics',
   frontPage: 'public/frontPage',
   changeList: 'public/changeList',
+  editors: 'editors',
+  sourceSetups: 'sourceSetups',
+  lastIngestion: 'reports/lastIngestion',
 } as const;
 
 export const FUNCTIONS_REGION = 'europe-west3';

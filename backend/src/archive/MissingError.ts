@@ -1,0 +1,8 @@
+/** An edit named something that is not stored, or no longer is. Nothing was written. */
+export class MissingError extends Error {
+  override readonly name = 'MissingError';
+
+  constructor(kind: 'article' | 'topic' | 'source', id: string) {
+    super(`There is no ${kind} "${id}"`);
+  }
+}

@@ -1,0 +1,27 @@
+import { idSchema, instantSchema } from '@vrelo/core';
+import * as z from 'zod';
+import { unpack } from '../../db/packed';
+import { readAll, type Reader } from '../../db/readAll';
+import { refs } from '../../db/refs';
+
+const shardEntrySchema = z.object({
+  /** The UTC day, then a random part: a busy day has several shards, each for a span of time. */
+  id: z.string(),
+  version: z.string(),
+  oldest: instantSchema,
+  newest: instantSchema,
+});
+export type ShardEntry = z.infer<typeof shardEntrySchema>;
+
+const manifestSchema = z.object({
+  /** Oldest first. Neighbours may share an instant, but overlap no further. */
+  shards: z.array(shardEntrySchema),
+  /** The sources whose first import is complete. */
+  importedSourceIds: z.array(idSchema),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export async function readManifest(reader: Reader): Promise<Manifest> {
+  const [snapshot] = await readAll(reader, [refs.manifest]);
+  return snapshot ? unpack(snapshot, manifestSchema) : { shards: [], importedSourceIds: [] };
+}

@@ -1,0 +1,96 @@
+import { importanceOf, TOP_STORY_WINDOW, type Article } from '@vrelo/core';
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { db } from '../db/firestore';
+import { pack } from '../db/packed';
+import { refs } from '../db/refs';
+import { readManifest } from './shards/manifest';
+import { ArticleEdits } from './writer/ArticleEdits';
+import { pickCandidates } from './writer/candidates';
+import { PendingArticles } from './writer/PendingArticles';
+import { PendingPages } from './writer/PendingPages';
+import { PendingRows } from './writer/PendingRows';
+import { PendingSources } from './writer/PendingSources';
+import { PendingTopics } from './writer/PendingTopics';
+
+/** Keeps a write short, so that an editor never waits long behind ingestion. */
+export const ARTICLES_PER_WRITE = 200;
+/** A commit holds 10 MiB, and each of this many scattered articles may rewrite a full shard. */
+export const SHARDS_PER_WRITE = 24;
+
+/** All that can be done to the news. Await each call before making the next. */
+export interface ArchiveEdit {
+  articles: ArticleEdits;
+  rows: Pick<PendingRows, 'open' | 'get' | 'filter' | 'oldestTime'>;
+  topics: Pick<PendingTopics, 'find' | 'create' | 'update' | 'membersOf'>;
+  sources: Pick<PendingSources, 'find' | 'put' | 'update'>;
+  finishFirstImport(sourceId: string): void;
+}
+
+/** An article that has just joined its topic. */
+export interface TopicArrival {
+  article: Article;
+  /** It is part of a new source's backlog, so it is no news to the topic's followers. */
+  isFirstImport: boolean;
+}
+
+/**
+ * The only way that articles, topics and sources are written. `work` says what changes; counts,
+ * importance, shards, the front page and the change list follow in the same transaction.
+ * `work` runs again when writers collide, so it must have no other effect.
+ */
+export function writeArchive<T>(
+  now: number,
+  work: (edit: ArchiveEdit) => T | Promise<T>,
+): Promise<{ result: T; arrivals: TopicArrival[] }> {
+  const attempt = async (tx: Transaction) => {
+    const pending = await begin(tx, now);
+    const { manifest, articles, rows, topics, sources, pages } = pending;
+    const imported = new Set(manifest.importedSourceIds);
+    const result = await work({
+      articles: new ArticleEdits(pending, now),
+      rows,
+      topics,
+      sources,
+      finishFirstImport: (sourceId) => imported.add(sourceId),
+    });
+
+    await settleTopics(pending, now);
+    const shown = rows.filter(({ sourceId }) => pages.isShown(sourceId));
+    const candidates = await articles.find(pickCandidates(shown, now).map(({ id }) => id));
+    const arrivals = (await articles.find(topics.joinedIds())).map((article) => ({
+      article,
+      isFirstImport: !manifest.importedSourceIds.includes(article.sourceId),
+    }));
+
+    articles.write(now);
+    topics.write();
+    sources.write();
+    pages.write(candidates, now);
+    const nextManifest = { shards: rows.write(), importedSourceIds: [...imported] };
+    if (!isEqual(nextManifest, manifest)) tx.set(refs.manifest, pack(nextManifest));
+    return { result, arrivals };
+  };
+  return db.runTransaction(attempt, { maxAttempts: 10 });
+}
+
+async function begin(tx: Transaction, now: number) {
+  const manifest = await readManifest(tx);
+  const pages = await PendingPages.read(tx);
+  const rows = new PendingRows(tx, manifest.shards);
+  await rows.open([{ from: now - TOP_STORY_WINDOW, to: Infinity }]);
+  const articles = new PendingArticles(tx, pages.storedPage.candidates);
+  const topics = new PendingTopics(tx, rows, articles, now);
+  return { manifest, pages, rows, articles, topics, sources: new PendingSources(tx, pages) };
+}
+
+type Pending = Awaited<ReturnType<typeof begin>>;
+
+async function settleTopics({ topics, articles, rows }: Pending, now: number): Promise<void> {
+  for (const member of await topics.settle()) {
+    const { id, sourceCount } = member;
+    articles.setCoverage(id, { sourceCount, importance: importanceOf(member, now) });
+    const row = rows.get(id);
+    if (row) await rows.put({ ...row, sourceCount });
+  }
+}

@@ -1,0 +1,19 @@
+import { PATHS } from '@vrelo/core';
+import { db } from './firestore';
+
+export const refs = {
+  articles: db.collection(PATHS.articles),
+  topics: db.collection(PATHS.topics),
+  sources: db.collection(PATHS.sources),
+  sourceSetups: db.collection(PATHS.sourceSetups),
+  frontPage: db.doc(PATHS.frontPage),
+  changeList: db.doc(PATHS.changeList),
+  lastIngestion: db.doc(PATHS.lastIngestion),
+
+  // No rule opens the rest to any client.
+  shards: db.collection('shards'),
+  tombstones: db.collection('tombstones'),
+  feedMemories: db.collection('feedMemories'),
+  manifest: db.doc('server/manifest'),
+  leases: db.collection('leases'),
+};

@@ -1,0 +1,53 @@
+import { ingestionReportSchema, SECOND, type IngestionReport } from '@vrelo/core';
+import { isEqual } from 'es-toolkit';
+import pMap from 'p-map';
+import { storeDrafts } from '../archive/storeDrafts';
+import { writeArchive, type TopicArrival } from '../archive/writeArchive';
+import { underLease } from '../db/lease';
+import { refs } from '../db/refs';
+import { readEnabledSources } from '../sources/readEnabledSources';
+import { adoptLogos } from './adoptLogos';
+import { recallFeeds, rememberFeeds } from './feedMemory';
+import { INGEST_INTERVAL } from './health';
+import { pollSource, type SourcePoll } from './pollSource';
+
+/** Also the lease's length, so a run that was killed never holds up the next. */
+export const INGEST_TIMEOUT = INGEST_INTERVAL - 30 * SECOND;
+const PORTALS_AT_ONCE = 16;
+
+export interface Ingestion {
+  report: IngestionReport;
+  arrivals: TopicArrival[];
+}
+
+/** Reads every enabled source's feeds into the archive. Null means that another run is at it. */
+export function ingestFeeds(now: number): Promise<Ingestion | null> {
+  return underLease({ name: 'ingest', now, duration: INGEST_TIMEOUT }, async () => {
+    const start = performance.now();
+    const polls = await pollSources(now);
+    const drafts = polls.flatMap((poll) => poll.drafts);
+    const { arrivals, ...counts } = await storeDrafts(drafts, now);
+    // Any write ranks the front page afresh, so this one keeps it current when there is no news.
+    await writeArchive(now, (edit) => adoptLogos(edit, polls));
+
+    // Saved last: after a run that dies earlier, the next is sent the same items again.
+    const changed = polls.filter((poll) => !isEqual(poll.memories, poll.memoriesBefore));
+    await Promise.all(changed.map(({ source, memories }) => rememberFeeds(source.id, memories)));
+
+    const duration = Math.round(performance.now() - start);
+    const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };
+    await refs.lastIngestion.set(report);
+    return { report, arrivals };
+  });
+}
+
+async function pollSources(now: number): Promise<SourcePoll[]> {
+  const [sources, lastRun] = await Promise.all([readEnabledSources(), refs.lastIngestion.get()]);
+  const health = lastRun.exists ? ingestionReportSchema.parse(lastRun.data()).feeds : [];
+  const memories = await recallFeeds(sources.map(({ id }) => id));
+  return pMap(
+    sources,
+    (source) => pollSource(source, { memories: memories.get(source.id) ?? [], health }, now),
+    { concurrency: PORTALS_AT_ONCE },
+  );
+}

@@ -1,0 +1,28 @@
+import { newestFirst } from '@vrelo/core';
+import { contentHashOf } from '../archive/content';
+import type { ArticleDraft } from '../feeds/draft';
+import type { FeedMemory } from './feedMemory';
+
+/** Fills about half a document. Items beyond it are looked up whenever their feed changes. */
+const LISTED_PER_SOURCE = 20_000;
+
+export function listingOf(drafts: readonly ArticleDraft[], feedCount: number) {
+  const newest = drafts.toSorted(newestFirst).slice(0, LISTED_PER_SOURCE / feedCount);
+  return Object.fromEntries(newest.map((draft) => [draft.id, contentHashOf(draft)]));
+}
+
+/**
+ * The drafts that are new to the source, or that this very feed has reworded. Each feed is compared
+ * with itself, so two feeds that word an article differently do not take turns rewriting it.
+ */
+export function newsAmong(
+  drafts: readonly ArticleDraft[],
+  own: FeedMemory | undefined,
+  ofSource: readonly FeedMemory[],
+): ArticleDraft[] {
+  return drafts.filter((draft) => {
+    const listed = own?.listing[draft.id];
+    if (listed !== undefined) return listed !== contentHashOf(draft);
+    return !ofSource.some(({ listing }) => draft.id in listing);
+  });
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { feedFaultSchema } from './feedFault';
+import { idSchema, webUrlSchema } from './fields';
+import { instantSchema } from './time';
+
+export const feedHealthSchema = z.object({
+  sourceId: idSchema,
+  url: webUrlSchema,
+  checkedAt: instantSchema,
+  lastSuccessAt: instantSchema.nullable(),
+  /** Usable and unusable items, when the feed was last read in full. */
+  itemCount: z.int().min(0),
+  skippedCount: z.int().min(0),
+  /** Null while the feed works. */
+  failure: z
+    .object({
+      fault: feedFaultSchema,
+      detail: z.string().nullable(),
+      since: instantSchema,
+      attempts: z.int().min(1),
+      retryAt: instantSchema,
+    })
+    .nullable(),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+/** What editors see of the last ingestion run that finished. */
+export const ingestionReportSchema = z.object({
+  startedAt: instantSchema,
+  duration: z.int().min(0),
+  addedCount: z.int().min(0),
+  revisedCount: z.int().min(0),
+  /** Every feed of every enabled source. */
+  feeds: z.array(feedHealthSchema),
+});
+export type IngestionReport = z.infer<typeof ingestionReportSchema>;
