@@ -1,0 +1,58 @@
+import pMap from 'p-map';
+import { FeedError } from '../src/http/FeedError';
+import { articlesOf } from './preview/articlesOf';
+import { asJsonLines, asReport } from './preview/output';
+import { parseOptions, USAGE, type PreviewOptions } from './preview/options';
+import { readSource, type SourceReading } from './preview/readSource';
+
+const PARALLEL_READS = 8;
+
+async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void> {
+  const attempts = await pMap(addresses, (address) => tryToRead(address, now), {
+    concurrency: PARALLEL_READS,
+  });
+  const readings = attempts.filter((reading) => reading !== null);
+  const articles = articlesOf(
+    readings.flatMap(({ drafts }) => drafts),
+    now,
+  );
+  process.stdout.write(asJson ? asJsonLines(articles) : asReport(readings, articles));
+}
+
+async function tryToRead(address: string, now: number): Promise<SourceReading | null> {
+  try {
+    const reading = await readSource(address, now);
+    if (reading.skipped > 0) {
+      console.error(
+        `${address}: items skipped for lack of a title or a web link: ${reading.skipped}`,
+      );
+    }
+    return reading;
+  } catch (error) {
+    console.error(`${address}: ${causeOf(error)}`);
+    process.exitCode = 1;
+    return null;
+  }
+}
+
+function causeOf(error: unknown): string {
+  if (error instanceof FeedError) return error.message;
+  if (!(error instanceof Error && 'code' in error)) throw error;
+  if (error.code === 'ENOENT') return 'No such file (a url starts with http:// or https://)';
+  return error.code === 'EISDIR' ? 'This is a directory, not a feed' : error.message;
+}
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+const parsed = parseOptions(process.argv.slice(2));
+if (parsed === 'help') {
+  console.log(USAGE);
+} else if ('problem' in parsed) {
+  console.error(`${parsed.problem}\n\n${USAGE}`);
+  process.exitCode = 2;
+} else {
+  await preview(parsed);
+}

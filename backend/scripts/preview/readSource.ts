@@ -1,0 +1,54 @@
+import { createReadStream } from 'node:fs';
+import { resolve } from 'node:path';
+import type { FeedDocument, FeedItem } from '../../src/feeds/parse/feedModel';
+import { parseFeed } from '../../src/feeds/parse/parseFeed';
+import { normaliseFeed, type FeedContext, type FeedReading } from '../../src/feeds/readFeed';
+import { isWithinSite, siteOf } from '../../src/feeds/url/webUrl';
+import { readWithinLimit } from '../../src/http/readWithinLimit';
+import { CATALOGUE } from '../../src/sources/catalogue';
+
+const ID_MAX_LENGTH = 64;
+const FILE_CHUNK_BYTES = 1024 * 1024;
+
+export interface SourceReading extends FeedReading {
+  address: string;
+  sourceId: string;
+}
+
+export async function readSource(address: string, now: number): Promise<SourceReading> {
+  const feed = parseFeed(await load(address));
+  const { source, feedSection } = sourceOf(commonestSiteOf(feed.items), address);
+  return { address, sourceId: source.id, ...normaliseFeed(feed, { source, feedSection, now }) };
+}
+
+async function load(address: string): Promise<FeedDocument> {
+  if (/^https?:/i.test(address)) {
+    // Loading the HTTP client takes longer than reading most files.
+    const { download } = await import('../../src/http/download');
+    return download(address);
+  }
+  // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
+  const path = address.startsWith('file://')
+    ? new URL(address)
+    : resolve(process.env.INIT_CWD ?? '', address);
+  const file = createReadStream(path, { highWaterMark: FILE_CHUNK_BYTES });
+  return { bytes: await readWithinLimit(file), url: address, contentType: null };
+}
+
+function sourceOf(site: string, address: string): Omit<FeedContext, 'now'> {
+  const listed = CATALOGUE.find(({ homeUrl }) => isWithinSite(site, siteOf(new URL(homeUrl))));
+  const id = site.replace(/^[\W_]+|[^\w.-]/g, '').slice(0, ID_MAX_LENGTH) || 'unknown';
+  return {
+    source: listed ?? { id, sectionMap: {} },
+    feedSection: listed?.feeds.find(({ url }) => url === address)?.section ?? null,
+  };
+}
+
+/** One sponsored link to another site must not rename the source. */
+function commonestSiteOf(items: readonly FeedItem[]): string {
+  const counts = new Map<string, number>();
+  for (const site of items.flatMap(({ url }) => (url ? siteOf(url) : []))) {
+    counts.set(site, (counts.get(site) ?? 0) + 1);
+  }
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0] ?? '';
+}

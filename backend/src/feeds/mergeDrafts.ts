@@ -1,0 +1,28 @@
+import type { ArticleDraft } from './draft';
+
+/** The part of an article that its publisher can still change once it is stored. */
+export type ArticleContent = Pick<
+  ArticleDraft,
+  'url' | 'title' | 'summary' | 'imageUrl' | 'videoUrl'
+>;
+
+/** A portal's feeds differ in what they carry, so a missing picture or summary erases nothing. */
+export function mergeContent(preferred: ArticleContent, fallback: ArticleContent): ArticleContent {
+  return {
+    url: preferred.url,
+    title: preferred.title,
+    summary: preferred.summary || fallback.summary,
+    imageUrl: preferred.imageUrl ?? fallback.imageUrl,
+    videoUrl: preferred.videoUrl ?? fallback.videoUrl,
+  };
+}
+
+/** The first draft of an article wins, and later ones fill its gaps. */
+export function mergeRepeats(drafts: readonly ArticleDraft[]): ArticleDraft[] {
+  const byId = new Map<string, ArticleDraft>();
+  for (const draft of drafts) {
+    const first = byId.get(draft.id);
+    byId.set(draft.id, first ? { ...first, ...mergeContent(first, draft) } : draft);
+  }
+  return [...byId.values()];
+}

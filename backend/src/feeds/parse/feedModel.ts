@@ -1,0 +1,40 @@
+/** A feed's bytes, and what is known about where they came from. */
+export interface FeedDocument {
+  bytes: Uint8Array;
+  /** Anything but an http(s) url, such as a file's path, gives relative links no base. */
+  url: string;
+  contentType: string | null;
+}
+
+/** Every version of RSS and Atom is read into this one model. */
+export interface ParsedFeed {
+  items: FeedItem[];
+  logoUrl: string | null;
+}
+
+export interface FeedItem {
+  url: URL | null;
+  titleHtml: string;
+  /** The description, then the full content. */
+  bodies: ItemBody[];
+  /** As written, the time of publication before the time of the last change. */
+  dates: string[];
+  tags: string[];
+  attachments: MediaFile[];
+  /** What `xml:base` says. Without it, media are relative to the article. */
+  base: string | null;
+}
+
+export interface ItemBody {
+  html: string;
+  base: string | null;
+}
+
+/** A file that an item points at, with whatever the item claims about it. */
+export interface MediaFile {
+  address: string;
+  /** A MIME type, its first half alone ("image"), or empty. */
+  type: string;
+  width: number | null;
+  height: number | null;
+}

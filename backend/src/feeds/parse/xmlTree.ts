@@ -1,0 +1,108 @@
+import { Parser, type Handler } from 'htmlparser2';
+import { FeedError } from '../../http/FeedError';
+import { XmlNames } from './xmlNames';
+
+const MAX_DEPTH = 500;
+const MAX_ELEMENTS = 400_000;
+
+const FEED_ROOTS = new Set(['rss', 'feed', 'rdf:rdf']);
+const HTML_START = /<(?:!doctype\s+html|html|head|body)[\s>]/i;
+const FEED_START = /<(?:\w+:)?(?:rss|feed|rdf)[\s>]/i;
+const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g;
+const CDATA_OR_STRAY_BRACKET =
+  /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(?!!--|![A-Z]|\?[a-z]|\/?[a-z_][\w:.-]*(?:[\s/][^<>]*)?>)/gi;
+
+/** Names of elements and attributes are in lower case. */
+export interface XmlElement {
+  name: string;
+  attributes: Record<string, string>;
+  children: XmlElement[];
+  /** The decoded text or, where there are child elements, the markup between the tags. */
+  content: string;
+}
+
+/**
+ * The root element of a feed. Forgives what portals get wrong, such as a bare `&` or `<` or an
+ * unclosed tag, and never expands a declared entity.
+ */
+export function parseFeedXml(text: string): XmlElement {
+  if (text.trim() === '') throw new FeedError('empty');
+  const feedStart = text.search(FEED_START);
+  if (HTML_START.test(feedStart < 0 ? text : text.slice(0, feedStart))) {
+    throw new FeedError('htmlPage');
+  }
+  if (feedStart >= 0 && !text.includes('>', feedStart)) throw new FeedError('cutOff');
+  const xml = text.replace(CDATA_OR_STRAY_BRACKET, (match) => (match === '<' ? '&lt;' : match));
+  return new TreeBuilder(xml).build();
+}
+
+class TreeBuilder implements Partial<Handler> {
+  private readonly names = new XmlNames();
+  private readonly open: { element: XmlElement; contentStart: number }[] = [];
+  private readonly parser = new Parser(this, {
+    xmlMode: true,
+    lowerCaseTags: true,
+    lowerCaseAttributeNames: true,
+  });
+  private root: XmlElement | null = null;
+  private elementCount = 0;
+
+  constructor(private readonly xml: string) {}
+
+  build(): XmlElement {
+    // Not `end`, which would close whatever a cut-off document left open.
+    this.parser.write(this.xml);
+    if (!this.root) throw new FeedError('notFeed');
+    if (this.open.length > 0) throw new FeedError('cutOff');
+    return this.root;
+  }
+
+  onattribute(name: string, value: string): void {
+    this.names.declare(name, value);
+  }
+
+  onopentag(tag: string, attributes: Record<string, string>): void {
+    if (++this.elementCount > MAX_ELEMENTS) throw new FeedError('tooLarge');
+    if (this.open.length >= MAX_DEPTH) throw new FeedError('tooDeep', `> ${MAX_DEPTH}`);
+    const name = this.names.usualName(tag);
+    // Before the root there may be a server's warnings, in HTML.
+    if (!this.root && !FEED_ROOTS.has(name)) return;
+    const element = { name, attributes, children: [], content: '' };
+    this.root ??= element;
+    this.open.at(-1)?.element.children.push(element);
+    this.open.push({ element, contentStart: this.parser.endIndex + 1 });
+  }
+
+  ontext(text: string): void {
+    const element = this.open.at(-1)?.element;
+    if (element?.children.length === 0) element.content += text;
+  }
+
+  onclosetag(): void {
+    const closed = this.open.pop();
+    if (!closed) return;
+    if (closed.element.children.length > 0) {
+      closed.element.content = this.xml.slice(closed.contentStart, this.parser.startIndex);
+    }
+    if (this.open.length === 0) this.parser.pause();
+  }
+}
+
+export function childNamed(parent: XmlElement | undefined, name: string): XmlElement | undefined {
+  return parent?.children.find((child) => child.name === name);
+}
+
+/** The children that have one of `names`, in the order of `names`. */
+export function childrenNamed(parent: XmlElement, ...names: string[]): XmlElement[] {
+  const found: XmlElement[] = [];
+  for (const name of names) {
+    for (const child of parent.children) if (child.name === name) found.push(child);
+  }
+  return found;
+}
+
+/** An element's content, the same whether it was escaped, in CDATA or written out as XHTML. */
+export function contentOf(element: XmlElement | undefined): string {
+  const content = element?.content ?? '';
+  return (content.includes(']]>') ? content.replace(CDATA_MARKS, '') : content).trim();
+}

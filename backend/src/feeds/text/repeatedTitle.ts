@@ -1,0 +1,60 @@
+const ELLIPSIS = /\s?(?:\.{3,}|…)$/;
+/** A section, a date or a byline, as in "SVIJET 7.1.2027 | 14:05 | Objavio: N. N. TITLE". */
+const BYLINE = /^[^|]{0,60} \| .{0,160}$/s;
+const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n)[\s|–—-]*/;
+const NEW_SENTENCE = /^ ["'„“‘»]?\p{Lu}/u;
+/** A shorter title may well be how a sentence begins: "Uhapšen ministar" + " Marko Marković…". */
+const UNMISTAKABLE_WORDS = 5;
+const BEFORE_TITLE = / [|-](?: |(?=\.{3}$|…$))|[.!?…]"?\s(?![|-])|\n/g;
+const PORTAL_NAME = /^[\s.…]*(?:[|-].{0,40})?$/;
+const UNMISTAKABLE_START = 20;
+
+/** Lower case, with one kind of quote and dash. Every character keeps its position. */
+export function comparable(text: string): string {
+  return text
+    .replace(/['„“”‘’«»–—İ]/g, (mark) => (mark === 'İ' ? 'i' : '–—'.includes(mark) ? '-' : '"'))
+    .toLowerCase();
+}
+
+/** Removes the title from either end of a summary, unless it is part of a sentence there. */
+export function withoutRepeatedTitle(summary: string, title: string): string {
+  const text = comparable(summary);
+  const headline = comparable(title);
+  if (headline.startsWith(text.replace(/\s?[.…]{1,4}$/, ''))) return '';
+  const start = endOfLeadingTitle(summary, text, headline);
+  const end = startOfTrailingTitle(text, headline);
+  if (end === null) return summary.slice(start);
+  // Some portals join the two as "Summary. ... - Title".
+  return summary.slice(start, end).replace(/(?<=[.!?…"'”“]) \.{3}$/, '');
+}
+
+function endOfLeadingTitle(summary: string, text: string, headline: string): number {
+  const at = text.indexOf(headline);
+  if (at < 0 || (at > 0 && !BYLINE.test(text.slice(0, at)))) return 0;
+  const end = at + headline.length;
+  const rest = summary.slice(end);
+  const separator = AFTER_TITLE.exec(rest)?.[0];
+  if (separator) return end + separator.length;
+  const standsAlone =
+    at > 0 || /[.!?…)]$/.test(headline) || headline.split(' ').length >= UNMISTAKABLE_WORDS;
+  return standsAlone && NEW_SENTENCE.test(rest) ? end + 1 : 0;
+}
+
+function startOfTrailingTitle(text: string, headline: string): number | null {
+  for (const { 0: separator, index } of text.matchAll(BEFORE_TITLE)) {
+    const tail = text.slice(index + separator.length);
+    const isJoined = separator.startsWith(' ');
+    if (repeats(tail, headline, isJoined ? 0 : UNMISTAKABLE_START)) {
+      return isJoined ? index : index + separator.trimEnd().length;
+    }
+  }
+  return null;
+}
+
+function repeats(tail: string, headline: string, shortestStart: number): boolean {
+  if (tail.startsWith(headline)) return PORTAL_NAME.test(tail.slice(headline.length));
+  if (tail.length > headline.length + '...'.length) return false;
+  const start = tail.replace(ELLIPSIS, '');
+  const shortest = start === tail ? UNMISTAKABLE_START : shortestStart;
+  return start.length >= shortest && headline.startsWith(start);
+}

@@ -1,0 +1,60 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { HOME_TIME_ZONE, HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { calendarDayIn } from './calendarDay';
+
+const MAX_LENGTH = 100;
+
+const ZONE_HOURS: Partial<Record<string, number>> = {
+  ...{ Z: 0, UT: 0, UTC: 0, GMT: 0, WET: 0, WEST: 1, BST: 1 },
+  ...{ CET: 1, CEST: 2, MEZ: 1, MESZ: 2, EET: 2, EEST: 3, MSK: 3 },
+  ...{ EST: -5, EDT: -4, CST: -6, CDT: -5, MST: -7, MDT: -6, PST: -8, PDT: -7 },
+};
+
+const CLOCK =
+  /(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:[.,]\d+)?))? ?(?:h\b|(?<half>[AaPp])\.?[Mm]\b\.?)? ?\(?(?<zone>[A-Z]{1,4}\b|z\b|gmt|utc|ces?t)? ?(?:(?<sign>[+-])(?<offsetHours>\d\d?):?(?<offsetMinutes>\d\d)?(?![\d.]))?/;
+/** The "14.05" of "7.1.2027. u 14.05". */
+const DOTTED_CLOCK = /(?<=\d{4}\D{1,12}\b\d\d?)[.h](?=\d\d(?![\d:]))/;
+const UNIX_TIME = /^\d{10}(?:\d{3})?$/;
+
+type Clock = Partial<Record<string, string>>;
+
+/** The instant that a feed's date means, or null. With no zone, it is Sarajevo's time. */
+export function parseTime(written: string): number | null {
+  if (written.length > MAX_LENGTH) return null;
+  if (UNIX_TIME.test(written)) return Number(written.padEnd(13, '0'));
+
+  const spaced = written.replace(/\s+/g, ' ');
+  const text = spaced.includes(':') ? spaced : spaced.replace(DOTTED_CLOCK, ':');
+  const match = CLOCK.exec(text);
+  const clock: Clock = match?.groups ?? {};
+  const day = calendarDayIn(match ? text.replace(match[0], ' ') : text);
+  const sinceMidnight = sinceMidnightOf(clock);
+  if (day === null || sinceMidnight === null) return null;
+
+  const wallTime = day + sinceMidnight;
+  const offset = offsetOf(clock, wallTime);
+  return offset === null ? null : wallTime - offset;
+}
+
+/** How far Sarajevo's clocks are ahead of UTC at an instant. */
+export function homeOffsetAt(instant: number): number {
+  return tzOffset(HOME_TIME_ZONE, new Date(instant)) * MINUTE;
+}
+
+function sinceMidnightOf({ hour = '0', minute = '0', second = '0', half }: Clock): number | null {
+  const seconds = Number(second.replace(',', '.'));
+  if (Number(hour) > 24 || Number(minute) > 59 || seconds >= 61) return null;
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  return hours * HOUR + Number(minute) * MINUTE + Math.round(seconds * SECOND);
+}
+
+function offsetOf(clock: Clock, wallTime: number): number | null {
+  const { zone, sign, offsetHours, offsetMinutes = '0' } = clock;
+  if (sign) {
+    return (sign === '-' ? -1 : 1) * (Number(offsetHours) * HOUR + Number(offsetMinutes) * MINUTE);
+  }
+  // Clocks change at 01:00 UTC, so reading the time as winter's finds the right side of a change.
+  if (!zone) return homeOffsetAt(wallTime - HOUR);
+  const hours = ZONE_HOURS[zone.toUpperCase()];
+  return hours === undefined ? null : hours * HOUR;
+}
