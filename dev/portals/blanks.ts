@@ -1,5 +1,5 @@
 import { cycle } from './cycle';
-import places from './news/places.json';
+import places from './news/places.json' with { type: 'json' };
 
 /**
  * Fills a story's blanks, differently at each `turn`: `{grad}`, `{grada}` and `{gradu}` are the

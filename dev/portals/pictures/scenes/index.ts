@@ -1,4 +1,23 @@
-export type SceneName = string;
-export const isSceneName = (name: unknown): name is SceneName => typeof name === 'string';
-export const sceneSvg = (name: SceneName, seed: number) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="675"><rect width="1200" height="675" fill="hsl(${(seed + name.length) % 360},60%,50%)"/></svg>`;
+import { seededDice } from '../dice';
+import { mirrored, svgOf } from '../shapes';
+import * as business from './business';
+import * as civic from './civic';
+import * as culture from './culture';
+import * as everyday from './everyday';
+import * as nature from './nature';
+import * as sport from './sport';
+import * as streets from './streets';
+
+const SCENES = { ...business, ...civic, ...culture, ...everyday, ...nature, ...sport, ...streets };
+
+export type SceneName = keyof typeof SCENES;
+
+export const isSceneName = (name: unknown): name is SceneName =>
+  typeof name === 'string' && Object.hasOwn(SCENES, name);
+
+export function sceneSvg(name: SceneName, seed: number): string {
+  const dice = seededDice(seed);
+  const drawing = SCENES[name](dice);
+  // A mirror would turn a chart's growth into decline.
+  return svgOf(name === 'chart' ? drawing : dice.pick([drawing, mirrored(drawing)]));
+}
