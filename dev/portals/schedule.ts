@@ -76,12 +76,13 @@ function articlesBetween(rota: Rota, since: number, until: number): SampleArticl
 function articlesInSlot(rota: Rota, slot: number): SampleArticle[] {
   const { category, scene, reports } = cycle(rota.stories, slot);
   const event = slot * 10 + ROTAS.indexOf(rota);
+  const round = Math.floor(slot / rota.stories.length);
   // Neighbouring stories get different places, and each round moves every story to the next one.
-  const turn = Math.floor(slot / rota.stories.length) + (slot % rota.stories.length) * 7;
+  const turn = round + (slot % rota.stories.length) * 7;
 
   return reports.map((report, index) => {
     const { sections, sectionsIn } = PORTALS[report.portal];
-    const title = fillBlanks(report.title, turn);
+    const title = fillBlanks(cycle(report.titles, round), turn);
     const folder = sectionsIn === 'url' ? `${slugOf(sections[category])}/` : '';
     const number = event * 10 + index;
     return {

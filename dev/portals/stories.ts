@@ -4,12 +4,17 @@ import * as z from 'zod';
 import { isSceneName, type SceneName } from './pictures/scenes';
 import { PORTAL_IDS } from './portals';
 
+const reportSchema = z.object({
+  portal: z.enum(PORTAL_IDS),
+  /** A story that comes round again takes its next title. */
+  titles: z.array(z.string()).min(1),
+  summary: z.string(),
+});
+
 const storySchema = z.object({
   scene: z.custom<SceneName>(isSceneName).nullable(),
   /** One event, as each portal that covers it words it. Always in the Latin script. */
-  reports: z.array(
-    z.object({ portal: z.enum(PORTAL_IDS), title: z.string(), summary: z.string() }),
-  ),
+  reports: z.array(reportSchema),
 });
 
 const newsFileSchema = z.object({

@@ -1,14 +1,24 @@
 import { seededDice } from '../dice';
 import { mirrored, svgOf } from '../shapes';
+import * as ballGames from './ballGames';
 import * as business from './business';
 import * as civic from './civic';
 import * as culture from './culture';
 import * as everyday from './everyday';
 import * as nature from './nature';
-import * as sport from './sport';
+import * as races from './races';
 import * as streets from './streets';
 
-const SCENES = { ...business, ...civic, ...culture, ...everyday, ...nature, ...sport, ...streets };
+const SCENES = {
+  ...ballGames,
+  ...business,
+  ...civic,
+  ...culture,
+  ...everyday,
+  ...nature,
+  ...races,
+  ...streets,
+};
 
 export type SceneName = keyof typeof SCENES;
 

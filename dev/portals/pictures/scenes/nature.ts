@@ -119,7 +119,7 @@ export const rain: Scene = (dice) => {
     times(70, () =>
       line(`M${dice.between(0, 1220)} ${dice.between(80, 660)}l-12 36`, '#FFFFFF77', 4),
     ),
-    times(6, (i) => at(i * 240, dice.between(90, 140), cloud('#C9D6E8'), { scale: 1.7 })),
+    times(6, (i) => at(i * 240, dice.between(130, 190), cloud('#C9D6E8'), { scale: 1.15 })),
     at(600, 390, umbrella, { turn: dice.between(6, 18) }),
   ];
 };

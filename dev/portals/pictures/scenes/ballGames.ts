@@ -1,11 +1,9 @@
 import {
   BLUE,
   CHALK,
-  DAYLIGHTS,
   GLOW,
   GOLD,
   INK,
-  LAMP,
   NIGHTS,
   PAPER,
   RED,
@@ -13,7 +11,7 @@ import {
   STUDIOS,
   WHITE,
 } from '../palettes';
-import { confetti, countryside, pines, studio, tabletop } from '../props';
+import { studio } from '../props';
 import {
   at,
   backdrop,
@@ -95,6 +93,24 @@ export const goal: Scene = (dice) => {
   ];
 };
 
+export const handball: Scene = (dice) => {
+  const panels = times(3, (i) =>
+    at(0, 0, line('M0-30Q70-50 76-104', WHITE, 24), { turn: i * 120 }),
+  );
+  return [
+    backdrop(dice.pick(STUDIOS)),
+    ground(470, '#E0A15E'),
+    net(320, 110, 14, 9),
+    line('M320 470V110h560V470M100 474q500 300 1000 0', WHITE, 18),
+    [311, 871].map((x) => times(4, (i) => box(x, 150 + i * 84, 18, 42, RED))),
+    times(7, (i) => box(328 + i * 84, 101, 42, 18, RED)),
+    at(dice.between(540, 660), 370, ball(BLUE, panels), {
+      scale: 0.85,
+      turn: dice.between(0, 119),
+    }),
+  ];
+};
+
 export const basketball: Scene = (dice) => {
   const seams = line(
     `M-150 0H150M0-150V150M-104-108q84 108 0 216M104-108q-84 108 0 216${oval(0, 0, 150)}`,
@@ -161,63 +177,3 @@ export const tennis: Scene = (dice) => {
     }),
   ];
 };
-
-export const track: Scene = (dice) => {
-  const stopwatch = [
-    box(-30, -205, 60, 50, INK, 10),
-    disc(0, 0, 165, INK),
-    disc(0, 0, 142, WHITE),
-    times(12, (i) => at(0, 0, line('M0-124v16', INK, 6), { turn: i * 30 })),
-    at(0, 0, line('M0 20V-100', RED, 10), { turn: dice.between(20, 340) }),
-    disc(0, 0, 14, INK),
-  ];
-  return [
-    ground(0, dice.pick(['#C8553D', '#2F6FC4'])),
-    times(9, (i) => line(oval(0, 760, 480 + i * 110, 300 + i * 80), CHALK, 6)),
-    disc(0, 760, 476, '#38A15D', 296),
-    at(620, 350, stopwatch, { turn: 12, scale: 1.1 }),
-  ];
-};
-
-export const pool: Scene = (dice) => [
-  backdrop(['#0E7FC0', '#46CDE3']),
-  times(40, () =>
-    line(`M${dice.between(-40, 1180)} ${dice.between(0, 675)}q20-14 40 0t40 0`, '#FFFFFF44', 5),
-  ),
-  [120, 560].map((y) => times(40, (i) => box(i * 30, y, 26, 24, i % 8 < 4 ? RED : WHITE, 8))),
-  line('M400 410L600 380L520 250L690 215', '#F2B88F', 52),
-  disc(715, 355, 62, '#F2B88F'),
-  shape('M650 372a66 66 0 1 1 128-36z', dice.pick([RED, GOLD, INK])),
-  disc(742, 362, 20, INK, 13),
-  line('M300 425q38-36 75 0t75 0t75 0t75 0t75 0t75 0t75 0t75 0', WHITE, 38),
-];
-
-export const bicycle: Scene = (dice) => {
-  const light = dice.pick(DAYLIGHTS);
-  const spokedWheel = [
-    times(8, (i) => at(0, 0, line('M-105 0H105', CHALK, 2), { turn: i * 22.5 })),
-    line(oval(0, 0, 110), INK, 14),
-  ];
-  return [
-    countryside(dice, light),
-    pines(dice, 550, light.near),
-    ground(550, '#D9C7A3'),
-    [425, 775].map((x) => at(x, 480, spokedWheel)),
-    line(
-      'M425 480l105-170h200L580 480zM580 480l-60-205M775 480l-58-220',
-      dice.pick([RED, GOLD, WHITE]),
-      16,
-    ),
-    line(`M485 270h70M717 258h56a28 28 0 0 1 0 56${oval(580, 480, 18)}`, INK, 16),
-  ];
-};
-
-export const trophy: Scene = (dice) => [
-  tabletop(dice),
-  confetti(dice),
-  line('M480 180h-70q-6 130 110 150M720 180h70q6 130-110 150', '#E59A12', 22),
-  shape('M465 130h270q6 230-110 275v55l55 50H520l55-50v-55q-116-45-110-275', GOLD),
-  line('M510 170q2 110 40 165', LAMP, 16),
-  box(485, 505, 230, 80, INK, 10),
-  box(550, 530, 100, 30, LAMP, 4),
-];
