@@ -1,7 +1,11 @@
+import type { Article } from '@vrelo/core';
 import { useStore } from 'zustand';
-import type { HomeHighlights } from '@/lists/Highlights';
+import { useShallow } from 'zustand/react/shallow';
 import { newsDesk } from '@/store/news';
 
-export function useFrontPage(): HomeHighlights {
-  return useStore(newsDesk.highlights.store);
+export function useFrontPage(): { breaking: Article | null; topStories: Article[] } {
+  return useStore(
+    newsDesk.frontPage.store,
+    useShallow(({ breaking, topStories }) => ({ breaking, topStories })),
+  );
 }

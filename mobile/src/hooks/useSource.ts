@@ -6,7 +6,7 @@ import { newsDesk } from '@/store/news';
 /** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
 export function useSource(id: string): Source | undefined {
   return useStore(
-    newsDesk.store,
-    useShallow(({ frontPage }) => frontPage?.sources.find((source) => source.id === id)),
+    newsDesk.frontPage.store,
+    useShallow(({ page }) => page?.sources.find((source) => source.id === id)),
   );
 }

@@ -13,7 +13,8 @@ type Story = { retry: () => void } & (
 
 /** The device's copy shows at once, and is read again only if it may be out of date. */
 export function useStory(id: string): Story {
-  const { frontPage, isOffline } = useStore(newsDesk.store);
+  const frontPage = useStore(newsDesk.frontPage.store, (front) => front.page);
+  const isOffline = useStore(newsDesk.isOffline);
   const copy = useMemo(() => newsDesk.find(id), [id]);
   const { data, isError, refetch } = useQuery({
     queryKey: ['article', id],

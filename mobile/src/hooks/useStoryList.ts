@@ -9,8 +9,8 @@ import { newsDesk } from '@/store/news';
 /** Only an active list, the one that the reader looks at, loads by itself and loses its dot. */
 export function useStoryList(key: ListKey, isActive = true) {
   const { store } = newsDesk.list(key);
-  const filter = useStore(newsDesk.store, (desk) => desk.filter);
-  const isOffline = useStore(newsDesk.store, (desk) => desk.isOffline);
+  const filter = useStore(newsDesk.frontPage.store, (front) => front.filter);
+  const isOffline = useStore(newsDesk.isOffline);
   const rows = useStore(store, (list) => list.rows);
   const summary = useStore(
     store,

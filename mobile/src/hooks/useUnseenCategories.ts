@@ -6,7 +6,7 @@ import { newsDesk } from '@/store/news';
 
 /** The categories with news since the reader last looked at them. */
 export function useUnseenCategories(): ReadonlySet<Category> {
-  const filter = useStore(newsDesk.store, (desk) => desk.filter);
+  const filter = useStore(newsDesk.frontPage.store, (front) => front.filter);
   return useStore(
     newsDesk.unseen,
     useShallow((unseen) => unseenCategoriesOf(unseen, filter)),

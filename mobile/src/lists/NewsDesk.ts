@@ -1,93 +1,71 @@
-import { MINUTE, type Article, type ChangeList, type FrontPage } from '@vrelo/core';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
-import { validFrontPage } from '@/api/schemas';
+import { MINUTE, type ChangeList } from '@vrelo/core';
+import { createStore } from 'zustand/vanilla';
 import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
-import { isOutdated } from './contents';
+import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
-import { Highlights } from './Highlights';
+import { FrontPageDesk, type HiddenSources } from './FrontPageDesk';
 import { categoryOfList, LIST_KEYS, type ListKey } from './listKey';
-import type { Surroundings } from './listState';
 import type { NewsServer } from './newsServer';
 import { PagedList } from './PagedList';
 import { SavedList } from './SavedList';
-import { sourceFilterOf } from './sourceFilter';
 import { unseenNewsSchema, withCategorySeen, withChangeList, type UnseenNews } from './unseenNews';
 import { WatchedDocument } from './WatchedDocument';
 
 const CHECK_INTERVAL = MINUTE;
+/** A reader who has been away this long expects other top stories. */
+const LONG_ABSENCE = 30 * MINUTE;
 
-const savedFrontPage = deviceRecord('frontPage', validFrontPage);
-
-interface DeskState extends Surroundings {
-  frontPage: FrontPage | null;
-}
-
-type HiddenSources = Pick<StoreApi<{ hiddenSourceIds: string[] }>, 'getState' | 'subscribe'>;
-
-/** Keeps the lists, Home's highlights and the chips' dots in step with the server. */
+/** Keeps the lists, the front page and the chips' dots in step with the server's change list. */
 export class NewsDesk {
-  readonly store = createStore<DeskState>(() => ({
-    frontPage: null,
-    filter: null,
-    isOffline: false,
-  }));
+  readonly frontPage: FrontPageDesk;
   readonly unseen = createStore<UnseenNews>(() => ({ latestChange: null, arrivals: [] }));
-  readonly highlights = new Highlights(this.store.getState);
+  readonly isOffline = createStore(() => false);
 
   private readonly lists = new Map<ListKey, PagedList>();
   private readonly savedLists: SavedList[];
-  private readonly frontPage: WatchedDocument<FrontPage>;
   private readonly changeList: WatchedDocument<ChangeList>;
   private heard: ChangeList | null = null;
   private checkedAt = -Infinity;
   private isConnected = true;
-  /** Set at launch, after a gap and on the reader's request: the carousel may then change. */
-  private wantsNewCarousel = true;
 
   constructor(
     private readonly server: NewsServer,
-    private readonly preferences: HiddenSources,
+    preferences: HiddenSources,
   ) {
+    const isHomeAtTop = () => this.list('latest').isAtTop;
+    this.frontPage = new FrontPageDesk(server.fetchFrontPage, preferences, isHomeAtTop);
+    this.changeList = new WatchedDocument(server.fetchChangeList, (list) => this.hear(list));
     this.savedLists = LIST_KEYS.map((key) => new SavedList(this.list(key), this.getFilter));
-    this.frontPage = new WatchedDocument(
-      () => server.fetchFrontPage(),
-      (page) => this.takeFrontPage(page),
-    );
-    this.changeList = new WatchedDocument(
-      () => server.fetchChangeList(),
-      (list) => this.takeChangeList(list),
-    );
-    this.frontPage.hasFailed.subscribe(() => this.updateOffline());
+
     this.changeList.hasFailed.subscribe(() => this.updateOffline());
-    preferences.subscribe(() => this.updateFilter());
+    this.frontPage.document.hasFailed.subscribe(() => this.updateOffline());
+    this.frontPage.store.subscribe(({ filter }, before) => {
+      if (filter !== before.filter) for (const list of this.activeLists) list.keepUp();
+    });
   }
 
   list(key: ListKey): PagedList {
-    const list = this.lists.get(key) ?? new PagedList(key, this.server, this.getFilter);
+    const list =
+      this.lists.get(key) ?? new PagedList(key, this.server, this.getFilter, this.onAnswer);
     this.lists.set(key, list);
     return list;
   }
 
   /** Shows what the device holds, without the network. Call it once, before all else. */
   async restore(): Promise<void> {
-    const [frontPage] = await Promise.all([
-      savedFrontPage.read(),
+    await Promise.all([
+      this.frontPage.restore(),
       keepOnDevice(this.unseen, deviceRecord('unseenNews', unseenNewsSchema)),
       ...this.savedLists.map((saved) => saved.restore()),
     ]);
-    this.store.setState({ frontPage });
-    this.updateFilter();
   }
 
   /** Checks for news once a minute, until the returned function is called. */
   watch(): () => void {
     let timer: ReturnType<typeof setTimeout>;
-    // The distance, not the difference, so that setting the clock back does not stop the checks.
-    const wait = () => CHECK_INTERVAL - Math.abs(Date.now() - this.checkedAt);
     const tick = () => {
-      if (wait() <= 0) void this.check();
-      timer = setTimeout(tick, wait());
+      if (this.sinceCheck >= CHECK_INTERVAL) this.catchUp({ withCheck: true });
+      timer = setTimeout(tick, CHECK_INTERVAL - this.sinceCheck);
     };
     tick();
     return () => clearTimeout(timer);
@@ -97,7 +75,8 @@ export class NewsDesk {
   visit(key: ListKey): () => void {
     const list = this.list(key);
     list.isActive = true;
-    this.attendTo(list);
+    this.markSeen(list);
+    void list.load();
     return () => {
       list.isActive = false;
     };
@@ -105,30 +84,25 @@ export class NewsDesk {
 
   /** Loads first pages ahead of a visit, after the list on screen has had the network. */
   async prefetch(keys: readonly ListKey[]): Promise<void> {
-    await Promise.all([...this.lists.values()].map((list) => list.whenIdle()));
-    if (this.store.getState().isOffline) return;
-    const unchecked = keys
-      .map((key) => this.list(key))
-      .filter((list) => list.state.sync === 'unchecked');
-    await Promise.all(unchecked.map((list) => list.load()));
+    await Promise.all(this.activeLists.map((list) => list.whenIdle()));
+    if (this.isOffline.getState() || this.activeLists.some(({ state }) => state.hasFailed)) return;
+    for (const key of keys) this.list(key).keepUp();
   }
 
   setAtTop(key: ListKey, isAtTop: boolean): void {
     if (this.list(key).isAtTop === isAtTop) return;
     this.list(key).isAtTop = isAtTop;
-    this.renewBanner();
+    this.frontPage.renewBanner();
   }
 
   setConnected(isConnected: boolean): void {
-    if (this.isConnected === isConnected) return;
     this.isConnected = isConnected;
     this.updateOffline();
   }
 
-  /** After a failure, tries again without waiting for the next check. */
+  /** Tries again whatever has failed, without waiting for the next check. */
   recover(): void {
-    if (this.store.getState().isOffline) void this.check();
-    else this.attendToActiveLists();
+    this.catchUp({ withCheck: this.isOffline.getState() });
   }
 
   async refresh(key: ListKey): Promise<void> {
@@ -142,100 +116,74 @@ export class NewsDesk {
     await Promise.all([this.list(key).showNew(), this.renewHome(key)]);
   }
 
-  /** The device's best copy of an article, and whether it is known to be up to date. */
-  find(id: string): { article: Article; isCurrent: boolean } | undefined {
-    const copiesIn = (articles: readonly Article[], isCurrent: boolean) =>
-      articles.filter((article) => article.id === id).map((article) => ({ article, isCurrent }));
-    const copies = [...this.lists.values()]
-      .flatMap(({ state }) => copiesIn(state.rows, state.sync === 'live' && !isOutdated(state, id)))
-      .concat(copiesIn(this.highlights.onShow, false));
-    return copies.find(({ isCurrent }) => isCurrent) ?? copies[0];
+  find(id: string): Copy | undefined {
+    const states = [...this.lists.values()].map(({ state }) => state);
+    return findCopy(id, states, this.frontPage.onShow);
   }
 
-  /** Deletes the saved articles of the lists and front page. False if the device refused. */
+  /** False if the device refused. What is on screen stays there. */
   async clearSavedCopies(): Promise<boolean> {
-    const { frontPage } = this.store.getState();
-    const cleared = await Promise.all([
-      // Without the sources, the rows that are saved from now on could not be shown offline.
-      !frontPage || savedFrontPage.write({ ...frontPage, candidates: [] }),
-      ...this.savedLists.map((saved) => saved.clear()),
-    ]);
-    return cleared.every(Boolean);
+    const lists = this.savedLists.map((saved) => saved.clear());
+    return (await Promise.all([this.frontPage.clearSavedCopy(), ...lists])).every(Boolean);
   }
 
-  private readonly getFilter = () => this.store.getState().filter;
+  private readonly getFilter = () => this.frontPage.store.getState().filter;
+
+  /** A list's answer shows that a failed check is history, so the offline strip can go. */
+  private readonly onAnswer = () => this.changeList.hasFailed.setState(false);
+
+  private get activeLists(): PagedList[] {
+    return [...this.lists.values()].filter(({ isActive }) => isActive);
+  }
+
+  /** A distance, so that setting the device's clock back does not stop the checks. */
+  private get sinceCheck(): number {
+    return Math.abs(Date.now() - this.checkedAt);
+  }
+
+  private catchUp({ withCheck }: { withCheck: boolean }): void {
+    if (withCheck) void this.check();
+    for (const list of this.activeLists) void list.load();
+  }
 
   private async check(): Promise<void> {
+    if (this.sinceCheck > LONG_ABSENCE) this.frontPage.expire();
     this.checkedAt = Date.now();
-    this.renewBanner();
-    await Promise.all([this.changeList.read(), this.readFrontPageIfDue()]);
-  }
-
-  private async readFrontPageIfDue(): Promise<void> {
-    const builtAt = this.store.getState().frontPage?.builtAt ?? 0;
-    const isUrgent = (this.heard?.frontPageUrgentAt ?? 0) > builtAt;
-    if (isUrgent || this.wantsNewCarousel) await this.frontPage.read();
+    // Without an earlier change list, this one cannot show what a list has missed since it loaded.
+    for (const list of this.lists.values()) {
+      if (!this.heard && list.state.sync === 'live') list.markGap();
+    }
+    this.frontPage.renewBanner();
+    await Promise.all([this.changeList.read(), this.frontPage.readIfDue()]);
   }
 
   private async renewHome(key: ListKey): Promise<void> {
-    if (key !== 'latest' || this.changeList.hasFailed.getState()) return;
-    if (this.heard?.frontPageBuiltAt === this.store.getState().frontPage?.builtAt) {
-      this.highlights.renewAll();
-    } else {
-      this.wantsNewCarousel = true;
-      await this.frontPage.read();
-    }
+    if (key === 'latest' && !this.isOffline.getState()) await this.frontPage.renew();
   }
 
-  private takeFrontPage(frontPage: FrontPage): void {
-    this.store.setState({ frontPage });
-    void savedFrontPage.write(frontPage);
-    this.updateFilter();
-    if (this.wantsNewCarousel) this.highlights.renewAll();
-    else this.renewBanner();
-    this.wantsNewCarousel = false;
-  }
-
-  private takeChangeList(changeList: ChangeList): void {
+  private hear(changeList: ChangeList): void {
     const { notices, hasGap } = freshChanges(changeList, this.heard);
     this.heard = changeList;
-    this.wantsNewCarousel ||= hasGap;
     for (const list of this.lists.values()) {
       if (hasGap) list.markGap();
       list.hear(notices);
     }
-    this.highlights.hear(notices);
+    if (hasGap) this.frontPage.expire();
+    this.frontPage.hear(changeList);
     this.unseen.setState((unseen) => withChangeList(unseen, changeList));
-    this.attendToActiveLists();
-    void this.readFrontPageIfDue();
+    for (const list of this.activeLists) {
+      this.markSeen(list);
+      list.keepUp();
+    }
   }
 
-  private attendToActiveLists(): void {
-    for (const list of this.lists.values()) if (list.isActive) this.attendTo(list);
-  }
-
-  private attendTo(list: PagedList): void {
-    this.unseen.setState((unseen) => withCategorySeen(unseen, categoryOfList(list.key)));
-    void list.load();
-  }
-
-  /** A banner that came or went further up would shift the rows that are being read. */
-  private renewBanner(): void {
-    if (this.list('latest').isAtTop) this.highlights.renewBanner();
-  }
-
-  private updateFilter(): void {
-    const { frontPage, filter: before } = this.store.getState();
-    if (!frontPage) return;
-    const filter = sourceFilterOf(frontPage.sources, this.preferences.getState().hiddenSourceIds);
-    if (shallow(filter.shown, before?.shown) && shallow(filter.hidden, before?.hidden)) return;
-    this.store.setState({ filter });
-    this.highlights.renewAll();
-    this.attendToActiveLists();
+  private markSeen({ key }: PagedList): void {
+    this.unseen.setState((unseen) => withCategorySeen(unseen, categoryOfList(key)));
   }
 
   private updateOffline(): void {
-    const hasFailed = this.frontPage.hasFailed.getState() || this.changeList.hasFailed.getState();
-    this.store.setState({ isOffline: hasFailed || !this.isConnected });
+    const documents = [this.changeList, this.frontPage.document];
+    const hasFailed = documents.some((document) => document.hasFailed.getState());
+    this.isOffline.setState(hasFailed || !this.isConnected);
   }
 }

@@ -1,6 +1,5 @@
 import { PAGE_SIZE, type Article, type ArticleCursor } from '@vrelo/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { withDeadline } from '@/api/deadline';
 import {
   arrivalsOf,
   isOutdated,
@@ -15,6 +14,7 @@ import { JobQueue } from './JobQueue';
 import type { ListKey } from './listKey';
 import { blankList, type ListState } from './listState';
 import type { NewsServer } from './newsServer';
+import { Requests } from './Requests';
 import { onlyShown, type SourceFilter } from './sourceFilter';
 
 const MAX_REFILLS = 5;
@@ -28,15 +28,15 @@ export class PagedList {
   isAtTop = true;
 
   private readonly jobs = new JobQueue<'load' | 'reload' | 'showNew' | 'fill'>();
-  /** How many rows the reader has asked to see. */
-  private wanted = 0;
-  /** Rises with each first page that lands, so that an overdue one cannot undo a later one. */
-  private edition = 0;
+  private readonly requests = new Requests();
+  /** How many rows the reader has asked to see, and how many more pages may be spent on that. */
+  private demand = { rows: 0, pages: 0 };
 
   constructor(
     readonly key: ListKey,
     private readonly server: NewsServer,
     private readonly getFilter: () => SourceFilter | null,
+    private readonly onAnswer: () => void,
   ) {
     this.store = createStore(() => blankList(key));
   }
@@ -46,35 +46,42 @@ export class PagedList {
   }
 
   showSavedCopy(rows: readonly Article[]): void {
-    if (this.edition === 0) this.store.setState({ rows, next: rows.at(-1) ?? null });
+    if (this.state.sync === 'unchecked') this.store.setState({ rows, next: rows.at(-1) ?? null });
   }
 
   /** Reads what the list lacks. One that is up to date reads nothing. */
   async load(): Promise<void> {
-    await this.jobs.run('load', async () => {
-      if (this.state.sync === 'unchecked') await this.attempt(this.readFirstPage('unasked'));
-      else if (this.state.hasFailed) this.store.setState({ hasFailed: false });
+    await this.run('load', async () => {
+      let isAnswered = true;
+      // A gap voids the request in flight, and the page is then asked for again.
+      while (isAnswered && this.isFirstPageDue) isAnswered = await this.readFirstPage();
+      return isAnswered;
     });
     // With nothing on screen there is nothing to move, so arrivals need not wait for a tap.
-    if (this.shownCount === 0 && this.shown(arrivalsOf(this.state)).length > 0) {
+    if (this.state.sync === 'live' && this.shownCount === 0 && this.hasArrivals)
       await this.showNew();
-    }
-    if (this.state.paging !== 'manual') await this.fill();
   }
 
-  async reload(): Promise<void> {
-    await this.jobs.run('reload', () => this.attempt(this.readFirstPage('asked')));
+  /** Like `load`, but repeats no failed request: on a slow network its answer may be on the way. */
+  keepUp(): void {
+    if (!this.state.hasFailed && this.state.paging !== 'failed') void this.load();
+  }
+
+  reload(): Promise<void> {
+    return this.run('reload', () => this.readFirstPage({ isAskedFor: true }));
+  }
+
+  showNew(): Promise<void> {
+    return this.run('showNew', () => this.readNews());
+  }
+
+  async loadMore(): Promise<void> {
+    if (this.state.paging === 'loading' || !this.state.next) return;
+    this.demand = { rows: this.shownCount + PAGE_SIZE, pages: 1 + MAX_REFILLS };
+    this.store.setState({ paging: 'loading' });
+    // The call may come from rendering the last page, whose job is too far along to be joined.
+    await this.whenIdle();
     await this.fill();
-  }
-
-  async showNew(): Promise<void> {
-    await this.jobs.run('showNew', () => this.attempt(this.readNews()));
-    await this.fill();
-  }
-
-  loadMore(): Promise<void> {
-    if (this.state.paging !== 'loading') this.wanted = this.shownCount + PAGE_SIZE;
-    return this.fill(1 + MAX_REFILLS);
   }
 
   whenIdle(): Promise<unknown> {
@@ -88,6 +95,7 @@ export class PagedList {
 
   /** Changes were missed, so only a fresh first page can be trusted. */
   markGap(): void {
+    this.requests.discardAwaited();
     this.store.setState({ sync: 'unchecked', notices: new Map() });
   }
 
@@ -99,63 +107,85 @@ export class PagedList {
     return this.shown(this.state.rows).length;
   }
 
+  private get hasArrivals(): boolean {
+    return this.shown(arrivalsOf(this.state)).length > 0;
+  }
+
+  /** A list that is behind with no button to tap catches up once the reader is back at its top. */
+  private get isFirstPageDue(): boolean {
+    const { sync } = this.state;
+    return sync === 'unchecked' || (sync === 'behind' && this.isAtTop && !this.hasArrivals);
+  }
+
   /** Where to read on, while the reader has fewer rows than asked for and more could be shown. */
   private get dueCursor(): ArticleCursor | null {
-    return this.getFilter()?.shown.size && this.shownCount < this.wanted ? this.state.next : null;
+    const isShort = this.getFilter()?.shown.size && this.shownCount < this.demand.rows;
+    return isShort ? this.state.next : null;
   }
 
-  private async attempt(
-    read: Promise<void>,
-    onFailure: Partial<ListState> = { hasFailed: true },
-  ): Promise<void> {
-    try {
-      await withDeadline(read, () => void this.fill());
-    } catch {
-      this.store.setState(onFailure);
-    }
+  private async run(name: 'load' | 'reload' | 'showNew', read: () => Promise<boolean>) {
+    await this.jobs.run(name, async () => this.store.setState({ hasFailed: !(await read()) }));
+    if (!this.state.hasFailed) await this.fill();
   }
 
-  private fill(maxPages = MAX_REFILLS): Promise<void> {
-    return this.jobs.run('fill', async () => {
-      for (let pages = 0; this.dueCursor && pages < maxPages; pages++) {
-        this.store.setState({ paging: 'loading' });
-        await this.attempt(this.readNextPage(this.dueCursor), { paging: 'failed' });
-        if (this.state.paging === 'failed') return;
-      }
-      this.store.setState({ paging: this.dueCursor ? 'manual' : 'idle' });
+  private send<T>(
+    request: Promise<T>,
+    apply: (answer: T, isLate: boolean) => Partial<ListState>,
+  ): Promise<boolean> {
+    return this.requests.send(request, (answer, isLate) => {
+      this.store.setState({ ...apply(answer, isLate), hasFailed: false });
+      this.onAnswer();
+      if (isLate) void this.fill();
     });
   }
 
-  private async readFirstPage(cause: 'asked' | 'unasked'): Promise<void> {
-    const { edition, state: before } = this;
-    const page = await this.server.fetchPage(this.key, null);
-    if (edition !== this.edition) return;
-    this.edition++;
-    if (cause === 'unasked' && !this.isAtTop && this.shownCount > 0) {
-      const contents = withArrivals(this.state, page.articles);
-      this.store.setState({ ...contents, sync: 'behind', hasFailed: false });
-    } else {
-      this.wanted = PAGE_SIZE;
-      const contents = withFirstPage(this.state, page, before.notices);
-      this.store.setState({ ...contents, sync: 'live', hasFailed: false, paging: 'loading' });
-    }
+  private fill(): Promise<void> {
+    return this.jobs.run('fill', async () => this.store.setState({ paging: await this.readOn() }));
   }
 
-  private async readNextPage(after: ArticleCursor): Promise<void> {
+  private async readOn(): Promise<ListState['paging']> {
+    while (this.dueCursor) {
+      if (this.demand.pages <= 0) return 'manual';
+      this.store.setState({ paging: 'loading' });
+      if (!(await this.readNextPage(this.dueCursor))) return 'failed';
+    }
+    // Hiding a source may leave the list short again.
+    this.demand.pages = MAX_REFILLS;
+    return 'idle';
+  }
+
+  private readFirstPage({ isAskedFor = false } = {}): Promise<boolean> {
     const asked = this.state.notices;
-    const page = await this.server.fetchPage(this.key, after);
-    if (this.state.next === after) this.store.setState(withNextPage(this.state, page, asked));
+    return this.send(this.server.fetchPage(this.key, null), (page, isLate) => {
+      const mayMoveRows = this.isAtTop || this.shownCount === 0 || (isAskedFor && !isLate);
+      if (!mayMoveRows) return { ...withArrivals(this.state, page.articles), sync: 'behind' };
+      this.demand = { rows: PAGE_SIZE, pages: MAX_REFILLS };
+      // Loading until the refills are done, or a page of hidden rows would flash as an empty list.
+      return { ...withFirstPage(this.state, page, asked), sync: 'live', paging: 'loading' };
+    });
+  }
+
+  private readNextPage(after: ArticleCursor): Promise<boolean> {
+    const asked = this.state.notices;
+    return this.send(this.server.fetchPage(this.key, after), (page) => {
+      if (this.state.next !== after) return {};
+      this.demand.pages--;
+      return withNextPage(this.state, page, asked);
+    });
   }
 
   /** Arrivals and outdated rows by id, unless the first page is cheaper or the only safe way. */
-  private async readNews(): Promise<void> {
+  private async readNews(): Promise<boolean> {
     const before = this.state;
     const outdated = before.rows.filter(({ id }) => isOutdated(before, id));
     const ids = this.shown([...arrivalsOf(before), ...outdated]).map(({ id }) => id);
-    if (before.sync !== 'live' || ids.length > PAGE_SIZE) return this.readFirstPage('asked');
-    if (ids.length === 0) return;
-    const articles = await this.server.fetchArticles(ids);
-    const contents = withFetched(this.state, { ids, articles }, before.notices);
-    this.store.setState({ ...contents, hasFailed: false });
+    if (before.sync !== 'live' || ids.length > PAGE_SIZE) {
+      return this.readFirstPage({ isAskedFor: true });
+    }
+    if (ids.length === 0) return true;
+    return this.send(this.server.fetchArticles(ids), (articles, isLate) =>
+      // The reader has given up waiting and reads on, so the arrivals stay behind their button.
+      isLate && !this.isAtTop ? {} : withFetched(this.state, { ids, articles }, before.notices),
+    );
   }
 }

@@ -26,7 +26,8 @@ export class SavedList {
     this.rows = (await this.record.read()) ?? [];
     this.list.showSavedCopy(this.rows);
     this.list.store.subscribe((state, before) => {
-      if (state.rows !== before.rows || state.notices !== before.notices) this.save(state);
+      const hasLostRow = this.rows.some(({ id }) => isGone(state, id));
+      if (hasLostRow || state.rows !== before.rows) this.save(state);
     });
   }
 

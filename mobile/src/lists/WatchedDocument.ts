@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { withDeadline } from '@/api/deadline';
 import { JobQueue } from './JobQueue';
+import { Requests } from './Requests';
 
-/** A document that is read again and again. A late answer is used unless a newer one has come. */
+/** A document that is read again and again, by one request at a time. */
 export class WatchedDocument<T> {
   readonly hasFailed = createStore(() => false);
   private readonly jobs = new JobQueue<'read'>();
-  private requests = 0;
-  private newestAnswered = 0;
+  private readonly requests = new Requests();
 
   constructor(
     private readonly fetch: () => Promise<T>,
@@ -15,16 +14,12 @@ export class WatchedDocument<T> {
   ) {}
 
   read(): Promise<void> {
-    return this.jobs.run('read', () =>
-      withDeadline(this.request(++this.requests)).catch(() => this.hasFailed.setState(true)),
-    );
-  }
-
-  private async request(serial: number): Promise<void> {
-    const document = await this.fetch();
-    if (serial < this.newestAnswered) return;
-    this.newestAnswered = serial;
-    this.onAnswer(document);
-    this.hasFailed.setState(false);
+    return this.jobs.run('read', async () => {
+      const isAnswered = await this.requests.send(this.fetch(), (document) => {
+        this.onAnswer(document);
+        this.hasFailed.setState(false);
+      });
+      this.hasFailed.setState(!isAnswered);
+    });
   }
 }

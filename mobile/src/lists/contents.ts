@@ -71,6 +71,12 @@ export function withNextPage(contents: Contents, page: Page, asked: Notices): Co
   return withoutGoneRows({ ...contents, rows, next: page.next, notices });
 }
 
+/** A story's growth is not in the change list, but its newest article brings the count along. */
+function withSourceCountOf(fresh: readonly Article[], row: Article): Article {
+  const sibling = row.topicId && fresh.find(({ topicId }) => topicId === row.topicId);
+  return sibling ? { ...row, sourceCount: sibling.sourceCount } : row;
+}
+
 /** Puts what was fetched by id in its place. An id that brought nothing no longer exists. */
 export function withFetched(
   contents: Contents,
@@ -82,7 +88,9 @@ export function withFetched(
     (article) =>
       awaited.has(article.id) && belongsTo(contents.key, article) && isPassed(contents, article),
   );
-  const others = contents.rows.filter(({ id }) => !awaited.has(id));
+  const others = contents.rows
+    .filter(({ id }) => !awaited.has(id))
+    .map((row) => withSourceCountOf(fetched, row));
   return withoutGoneRows({
     ...contents,
     rows: [...fetched, ...others].sort(newestFirst),

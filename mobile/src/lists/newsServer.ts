@@ -9,8 +9,8 @@ export interface Page {
 
 /** All that the lists ask of the backend. The lists apply the deadline themselves. */
 export interface NewsServer {
-  fetchPage(key: ListKey, after: ArticleCursor | null): Promise<Page>;
-  fetchArticles(ids: string[]): Promise<Article[]>;
-  fetchFrontPage(): Promise<FrontPage>;
-  fetchChangeList(): Promise<ChangeList>;
+  fetchPage: (key: ListKey, after: ArticleCursor | null) => Promise<Page>;
+  fetchArticles: (ids: string[]) => Promise<Article[]>;
+  fetchFrontPage: () => Promise<FrontPage>;
+  fetchChangeList: () => Promise<ChangeList>;
 }

@@ -1,0 +1,138 @@
+import {
+  pickBreaking,
+  pickTopStories,
+  type Article,
+  type ChangeList,
+  type FrontPage,
+} from '@vrelo/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { validFrontPage } from '@/api/schemas';
+import { deviceRecord } from '@/store/deviceRecord';
+import { onlyShown, sourceFilterOf, type SourceFilter } from './sourceFilter';
+import { WatchedDocument } from './WatchedDocument';
+
+const savedPage = deviceRecord('frontPage', validFrontPage);
+
+export type HiddenSources = Pick<StoreApi<{ hiddenSourceIds: string[] }>, 'getState' | 'subscribe'>;
+
+interface FrontPageState {
+  page: FrontPage | null;
+  filter: SourceFilter | null;
+  breaking: Article | null;
+  topStories: Article[];
+}
+
+/**
+ * The sources, and Home's banner and carousel. The page is large and changes with most ingestions,
+ * so unasked it is downloaded only for an urgent change, and even then the carousel holds still.
+ */
+export class FrontPageDesk {
+  readonly store = createStore<FrontPageState>(() => ({
+    page: null,
+    filter: null,
+    breaking: null,
+    topStories: [],
+  }));
+  readonly document: WatchedDocument<FrontPage>;
+
+  private heard: ChangeList | null = null;
+  private readonly removedIds = new Set<string>();
+  private isRenewalDue = false;
+
+  constructor(
+    fetch: () => Promise<FrontPage>,
+    private readonly preferences: HiddenSources,
+    private readonly isHomeAtTop: () => boolean,
+  ) {
+    this.document = new WatchedDocument(fetch, (page) => this.take(page));
+    preferences.subscribe(() => this.updateFilter());
+  }
+
+  get onShow(): Article[] {
+    const { breaking, topStories } = this.store.getState();
+    return breaking ? [breaking, ...topStories] : topStories;
+  }
+
+  async restore(): Promise<void> {
+    this.store.setState({ page: await savedPage.read() });
+    this.updateFilter();
+  }
+
+  /** The sources stay: without them, the rows that are saved next could not be shown offline. */
+  async clearSavedCopy(): Promise<boolean> {
+    return !this.page || savedPage.write({ ...this.page, candidates: [] });
+  }
+
+  /** The next read downloads the page, and may change the carousel. */
+  expire(): void {
+    this.isRenewalDue = true;
+  }
+
+  async readIfDue(): Promise<void> {
+    const isUrgent = (this.heard?.frontPageUrgentAt ?? 0) > (this.page?.builtAt ?? 0);
+    if (isUrgent || this.isRenewalDue) await this.document.read();
+  }
+
+  /** At the reader's request. A page that has not changed is only ranked afresh. */
+  async renew(): Promise<void> {
+    if (this.heard?.frontPageBuiltAt === this.page?.builtAt) this.pickAll();
+    else this.expire();
+    await this.readIfDue();
+  }
+
+  hear(changeList: ChangeList): void {
+    this.heard = changeList;
+    for (const { id, kind } of changeList.changes) if (kind === 'removed') this.removedIds.add(id);
+    if (this.page?.candidates.some(this.isRemoved)) this.keep(this.page);
+    // A removed article must not stay on show, even at the price of a jump.
+    if (this.onShow.some(this.isRemoved)) this.pickAll();
+    if (!this.document.hasFailed.getState()) void this.readIfDue();
+  }
+
+  /** Only at the top: a banner that came or went further up would shift the rows being read. */
+  renewBanner(): void {
+    if (this.isHomeAtTop()) this.store.setState({ breaking: this.pick().breaking });
+  }
+
+  private get page(): FrontPage | null {
+    return this.store.getState().page;
+  }
+
+  private readonly isRemoved = ({ id }: Article) => this.removedIds.has(id);
+
+  private take(page: FrontPage): void {
+    this.keep(page);
+    this.updateFilter();
+    if (this.isRenewalDue) this.pickAll();
+    else this.renewBanner();
+    this.isRenewalDue = false;
+  }
+
+  private keep({ candidates, ...rest }: FrontPage): void {
+    const page = { ...rest, candidates: candidates.filter((article) => !this.isRemoved(article)) };
+    this.store.setState({ page });
+    void savedPage.write(page);
+  }
+
+  private updateFilter(): void {
+    const { page, filter: before } = this.store.getState();
+    if (!page) return;
+    const filter = sourceFilterOf(page.sources, this.preferences.getState().hiddenSourceIds);
+    if (shallow(filter.shown, before?.shown) && shallow(filter.hidden, before?.hidden)) return;
+    this.store.setState({ filter });
+    this.pickAll();
+  }
+
+  private pickAll(): void {
+    this.store.setState(this.pick());
+  }
+
+  private pick(): Pick<FrontPageState, 'breaking' | 'topStories'> {
+    const candidates = onlyShown(this.page?.candidates ?? [], this.store.getState().filter);
+    return {
+      breaking: pickBreaking(candidates, Date.now())[0] ?? null,
+      topStories: pickTopStories(candidates, Date.now()),
+    };
+  }
+}

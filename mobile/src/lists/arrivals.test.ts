@@ -1,0 +1,279 @@
+import { launch, pass, start } from './test/launch';
+import { DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { Newsroom } from './test/newsroom';
+
+const SPORT = 'category/sport';
+
+let server;
+let rows;
+beforeEach(() => {
+  server = new Newsroom();
+  rows = server.publishMany(50).slice(0, 20);
+});
+
+describe('checking for news', () => {
+  test('costs one read a minute, even as the front page changes', async () => {
+    await launch(server);
+    server.publish();
+    await pass(3 * MINUTE);
+    expect(server.takeBill()).toEqual({ reads: 3, requests: Array(3).fill('changeList') });
+  });
+
+  test('stops in the background, and does not hurry on a quick return', async () => {
+    const app = await launch(server);
+    app.stopWatching();
+    const stop = app.desk.watch();
+    await pass(30 * SECOND);
+    stop();
+    await pass(10 * MINUTE);
+    expect(server.requests).toEqual([]);
+    app.desk.watch();
+    await pass();
+    expect(server.requests).toEqual(['changeList']);
+  });
+
+  test('goes on when the clock is set back', async () => {
+    await launch(server);
+    vi.setSystemTime(Date.now() - DAY);
+    await pass(MINUTE);
+    expect(server.requests).toContain('changeList');
+  });
+});
+
+describe('arrivals', () => {
+  test('wait behind a count, late ones too, and are fetched by id', async () => {
+    const app = await launch(server, { key: 'category/bih', hidden: ['neretva'] });
+    const fresh = server.publish();
+    const late = server.publish({ publishedAt: rows[4].publishedAt - 1 });
+    server.publish({ sourceId: 'neretva' });
+    server.publish({ category: 'sport' });
+    server.publish({ publishedAt: Date.now() - DAY });
+    await pass(MINUTE);
+    expect(app.view()).toMatchObject({ newCount: 2, articles: rows });
+
+    server.takeBill();
+    await app.showNew();
+    expect(server.takeBill()).toEqual({ requests: ['byId'], reads: 2 });
+    expect(app.view()).toMatchObject({
+      newCount: 0,
+      articles: [fresh, ...rows.slice(0, 5), late, ...rows.slice(5)],
+    });
+  });
+
+  test('are not lost between the first page and the first check', async () => {
+    const { fetchChangeList } = server;
+    server.fetchChangeList = async () => {
+      await new Promise((resolve) => setTimeout(resolve, 20));
+      server.publish();
+      return fetchChangeList();
+    };
+    expect((await launch(server)).view()).toMatchObject({ newCount: 1, articles: rows });
+  });
+
+  test('keep waiting when fetching them fails', async () => {
+    const app = await launch(server);
+    server.publish();
+    await pass(MINUTE);
+    server.network = () => ({ fails: true });
+    await app.showNew();
+    expect(app.view()).toMatchObject({ newCount: 1, isOffline: true, articles: rows });
+  });
+
+  test('of more than a page come as a first page', async () => {
+    const app = await launch(server, { key: 'category/bih' });
+    for (let count = 0; count < 45; count++) server.publish();
+    await pass(MINUTE);
+    expect(app.view().newCount).toBe(45);
+    server.takeBill();
+    await app.showNew();
+    expect(server.takeBill().reads).toBe(20);
+    expect(app.view().articles).toEqual(server.listOf('latest').slice(0, 20));
+  });
+
+  test('need no tap in an empty list', async () => {
+    const app = await launch(server, { key: SPORT });
+    const first = server.publish({ category: 'sport' });
+    await pass(MINUTE);
+    expect(app.view()).toMatchObject({ status: 'ready', newCount: 0, articles: [first] });
+  });
+
+  test("raise the source count of their story's other rows", async () => {
+    server.edit(rows[0].id, { topicId: 'storm', sourceCount: 2 });
+    const app = await launch(server);
+    server.publish({ topicId: 'storm', sourceCount: 3 });
+    await pass(MINUTE);
+    await app.showNew();
+    const counts = app.view().articles.map(({ sourceCount }) => sourceCount);
+    expect(counts.slice(0, 3)).toEqual([3, 3, 1]);
+  });
+});
+
+describe('an article', () => {
+  test('that is removed leaves the list and the carousel', async () => {
+    const app = await launch(server);
+    server.remove(rows[0].id);
+    await pass(MINUTE);
+    expect(app.view().articles.slice(0, 19)).toEqual(rows.slice(1));
+    expect(app.front().topStories).toEqual(rows.slice(1, 11));
+  });
+
+  test('that is moved leaves one category and arrives in the other', async () => {
+    const match = server.publish({ category: 'sport' });
+    const app = await launch(server, { key: 'category/bih' });
+    await app.open(SPORT);
+    const moved = server.edit(rows[0].id, { category: 'sport' });
+    await pass(MINUTE);
+    expect(app.view('category/bih').articles).toEqual(rows.slice(1));
+    expect(app.view()).toMatchObject({ newCount: 1, articles: [match] });
+    await app.showNew();
+    expect(app.view().articles).toEqual([match, moved]);
+  });
+
+  test('that is reworded is no news, but is read again with the next news', async () => {
+    const app = await launch(server);
+    expect(app.desk.find(rows[0].id)).toEqual({ article: rows[0], isCurrent: true });
+    const reworded = server.edit(rows[0].id, { title: 'Ispravka' });
+    await pass(MINUTE);
+    expect(app.view()).toMatchObject({ newCount: 0, articles: rows });
+    expect(app.desk.find(rows[0].id).isCurrent).toBe(false);
+
+    const fresh = server.publish();
+    await pass(MINUTE);
+    await app.showNew();
+    expect(app.view().articles).toEqual([fresh, reworded, ...rows.slice(1)]);
+  });
+});
+
+describe('after a gap in the changes', () => {
+  const missChanges = () => {
+    server.keptChanges = 2;
+    const missed = server.publish();
+    server.publishMany(2, { category: 'sport' });
+    return pass(MINUTE).then(() => missed);
+  };
+
+  test('a list at its top reloads', async () => {
+    const app = await launch(server, { key: 'category/bih' });
+    const missed = await missChanges();
+    expect(app.view().articles).toEqual([missed, ...rows.slice(0, 19)]);
+  });
+
+  test('a list that is being read waits for a tap', async () => {
+    const app = await launch(server, { key: 'category/bih' });
+    app.desk.setAtTop('category/bih', false);
+    const missed = await missChanges();
+    expect(app.view()).toMatchObject({ newCount: 1, articles: rows });
+    await app.showNew();
+    expect(app.view().articles[0]).toEqual(missed);
+  });
+
+  test('a list reloads even if no check had answered before the gap', async () => {
+    server.network = (request) => ({ fails: request === 'changeList' });
+    const app = await launch(server, { key: 'category/bih' });
+    server.network = () => ({});
+    const missed = await missChanges();
+    expect(app.view().articles[0]).toEqual(missed);
+  });
+
+  test('a list out of sight reloads only when it is visited', async () => {
+    const app = await launch(server, { key: 'category/bih' });
+    await app.open(SPORT);
+    const missed = await missChanges();
+    expect(app.view('category/bih').articles).toEqual(rows);
+    await app.open('category/bih');
+    expect(app.view().articles[0]).toEqual(missed);
+  });
+});
+
+describe('a dot', () => {
+  test('marks news since the last look, and survives a restart', async () => {
+    let app = await launch(server, { key: 'category/world' });
+    expect(app.dots()).toEqual([]);
+    server.publish({ category: 'sport' });
+    server.publish({ category: 'world' });
+    await pass(MINUTE);
+    expect(app.dots()).toEqual(['sport']);
+
+    app = await start(server);
+    expect(app.dots()).toEqual(['sport']);
+    await app.open(SPORT);
+    expect((await launch(server)).dots()).toEqual([]);
+  });
+
+  test('marks what came while the app was closed', async () => {
+    await launch(server);
+    server.publish({ category: 'crime' });
+    expect((await launch(server)).dots()).toEqual(['crime']);
+  });
+
+  test('ignores hidden sources, rewording and removed articles', async () => {
+    const app = await launch(server, { hidden: ['neretva'] });
+    server.publish({ category: 'sport', sourceId: 'neretva' });
+    server.edit(rows[0].id, { title: 'Ispravka' });
+    server.remove(server.publish({ category: 'crime' }).id);
+    await pass(MINUTE);
+    expect(app.dots()).toEqual([]);
+    await app.hide([]);
+    expect(app.dots()).toEqual(['sport']);
+  });
+
+  test('is not crowded out by a busy hidden source, and takes bounded room', async () => {
+    const app = await launch(server, { hidden: ['neretva'] });
+    server.publish({ category: 'sport' });
+    server.publishMany(90, { category: 'sport', sourceId: 'neretva' });
+    await pass(MINUTE);
+    expect(app.dots()).toEqual(['sport']);
+    expect(app.desk.unseen.getState().arrivals).toHaveLength(4);
+  });
+});
+
+describe('the front page', () => {
+  test('shows a breaking flag within a minute, while the carousel holds still', async () => {
+    const app = await launch(server);
+    const { topStories } = app.front();
+    const breaking = server.edit(rows[15].id, { isBreaking: true });
+    await pass(MINUTE);
+    expect(app.front().breaking).toEqual(breaking);
+    expect(app.front().topStories).toBe(topStories);
+
+    server.takeBill();
+    await app.refresh();
+    expect(app.front().topStories[0]).toEqual(breaking);
+    expect(server.requests).not.toContain('frontPage');
+  });
+
+  test('holds the banner back until the reader returns to the top', async () => {
+    const app = await launch(server);
+    app.desk.setAtTop('latest', false);
+    const breaking = server.publish({ isBreaking: true });
+    await pass(MINUTE);
+    expect(app.front().breaking).toBeNull();
+    app.desk.setAtTop('latest', true);
+    expect(app.front().breaking).toEqual(breaking);
+  });
+
+  test('drops the banner at six hours', async () => {
+    server.articles.clear();
+    server.publish({ isBreaking: true, publishedAt: Date.now() - 6 * HOUR + MINUTE });
+    const app = await launch(server);
+    expect(app.front().breaking).not.toBeNull();
+    await pass(MINUTE);
+    expect(app.front().breaking).toBeNull();
+  });
+
+  test('is renewed with the new stories, and after a long absence', async () => {
+    const app = await launch(server);
+    const first = server.publish({ isTop: true });
+    await pass(MINUTE);
+    await app.showNew();
+    expect(app.front().topStories[0]).toEqual(first);
+
+    app.stopWatching();
+    await pass(HOUR);
+    const second = server.publish({ isTop: true });
+    app.desk.watch();
+    await pass();
+    expect(app.front().topStories[0]).toEqual(second);
+  });
+});
