@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshButton } from '@/components/feed/RefreshButton';
 import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
@@ -10,8 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 const frontPage = <FrontPage />;
 
 export function HomeScreen() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('feed');
   const list = useRef<StoryListHandle>(null);
+  const emptyNotice = useMemo(() => ({ icon: 'newspaper', title: t('unavailable') }) as const, [t]);
   useScrollToTop(list);
 
   return (
@@ -19,12 +20,7 @@ export function HomeScreen() {
       <Masthead>
         <RefreshButton onPress={() => list.current?.refresh()} />
       </Masthead>
-      <StoryList
-        ref={list}
-        listKey="latest"
-        header={frontPage}
-        emptyNotice={{ icon: 'newspaper', title: t('empty') }}
-      />
+      <StoryList ref={list} listKey="latest" header={frontPage} emptyNotice={emptyNotice} />
     </Screen>
   );
 }

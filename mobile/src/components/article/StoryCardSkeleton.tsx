@@ -1,18 +1,20 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { StoryCardProps } from './StoryCard';
 import { PICTURE_SHAPES } from './StoryPicture';
 
 type StoryCardSkeletonProps = Pick<StoryCardProps, 'variant'>;
 
 export function StoryCardSkeleton({ variant = 'row' }: StoryCardSkeletonProps) {
+  const isMotionReduced = useReducedMotion();
   return (
     <View
       aria-hidden
       testID="story-skeleton"
       className="overflow-hidden rounded-card border border-line/70 bg-card"
     >
-      <View className="motion-safe:animate-pulse">
+      <View className={clsx(!isMotionReduced && 'animate-pulse')}>
         {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
         <View className="gap-3 p-4">
           <View className="flex-row gap-3">

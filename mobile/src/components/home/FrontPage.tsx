@@ -9,10 +9,12 @@ import { TopStories } from './TopStories';
 export function FrontPage() {
   const { t } = useTranslation('home');
   const { breaking, topStories } = useFrontPage();
+  const [leading] = topStories;
   return (
     <View className="gap-4">
       {breaking && <BreakingBanner article={breaking} />}
-      {topStories.length > 0 && <TopStories articles={topStories} />}
+      {/* The key takes the carousel back to its start when another story leads. */}
+      {leading && <TopStories key={leading.id} articles={topStories} />}
       <SectionTitle title={t('latest')} />
     </View>
   );

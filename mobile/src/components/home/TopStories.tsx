@@ -1,10 +1,11 @@
 import type { Article } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { COLUMN_WIDTH, GUTTER } from '@/theme/tokens';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { GUTTER } from '@/theme/tokens';
 
 const CARD_SHARE = 0.8;
 
@@ -18,7 +19,7 @@ interface TopStoriesProps {
 export function TopStories({ articles }: TopStoriesProps) {
   const { t } = useTranslation('home');
   const [furthestSeen, setFurthestSeen] = useState(0);
-  const cardWidth = Math.round(Math.min(useWindowDimensions().width, COLUMN_WIDTH) * CARD_SHARE);
+  const cardWidth = Math.round(useColumnWidth() * CARD_SHARE);
   const step = cardWidth + GUTTER;
 
   // Every card is mounted, so the tallest sets the height once and Latest never jumps.

@@ -14,14 +14,15 @@ interface SourceLogoProps {
 export function SourceLogo({ source, size }: SourceLogoProps) {
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const { initial, colour } = monogramOf(source);
+  const borderRadius = size * 0.28;
   return (
     <View
       aria-hidden
       className="overflow-hidden"
-      style={{ width: size, height: size, borderRadius: size * 0.28 }}
+      style={{ width: size, height: size, borderRadius }}
     >
       {loadedUrl === source.logoUrl ? (
-        <View className="flex-1 bg-paper" />
+        <View className="m-px flex-1 bg-paper" style={{ borderRadius }} />
       ) : (
         <Text
           weight="bold"
