@@ -1,11 +1,12 @@
 import { ARTICLE_RETENTION, MINUTE, newestFirst } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import type { ArticleDraft } from '../feeds/draft';
-import { contentHashOf, mergeContent } from './content';
+import { mergeContent, mergeRepeats } from '../feeds/mergeDrafts';
+import { contentHashOf } from './contentHash';
 import { linkToTopics } from './linkToTopics';
 import {
   ARTICLES_PER_WRITE,
-  SHARDS_PER_WRITE,
+  SCATTERED_PER_WRITE,
   writeArchive,
   type ArchiveEdit,
   type TopicArrival,
@@ -45,7 +46,7 @@ export async function storeDrafts(
   }
 
   // Written apart, since a draft's date need not be near the time stored for it.
-  for (const batch of chunk(changed, SHARDS_PER_WRITE)) {
+  for (const batch of chunk(changed, SCATTERED_PER_WRITE)) {
     const { result } = await writeArchive(now, async (edit) => {
       const revisions = await changedAmong(edit, batch);
       for (const { id, content } of revisions) await edit.articles.update(id, content);
@@ -56,23 +57,13 @@ export async function storeDrafts(
   return receipt;
 }
 
-/** The first draft of an article wins, and later ones fill its gaps. */
-function mergeRepeats(drafts: readonly ArticleDraft[]): ArticleDraft[] {
-  const byId = new Map<string, ArticleDraft>();
-  for (const draft of drafts) {
-    const first = byId.get(draft.id);
-    byId.set(draft.id, first ? { ...first, ...mergeContent(first, draft) } : draft);
-  }
-  return [...byId.values()];
-}
-
 function* batchesOf(oldestFirst: readonly ArticleDraft[]): Generator<ArticleDraft[]> {
   let batch: ArticleDraft[] = [];
   let spans = new Set<number>();
   for (const draft of oldestFirst) {
     batch.push(draft);
     spans.add(Math.floor(draft.publishedAt / SHORTEST_SHARD_SPAN));
-    if (batch.length < ARTICLES_PER_WRITE && spans.size < SHARDS_PER_WRITE) continue;
+    if (batch.length < ARTICLES_PER_WRITE && spans.size < SCATTERED_PER_WRITE) continue;
     yield batch;
     batch = [];
     spans = new Set();

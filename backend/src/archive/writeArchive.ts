@@ -15,8 +15,8 @@ import { PendingTopics } from './writer/PendingTopics';
 
 /** Keeps a write short, so that an editor never waits long behind ingestion. */
 export const ARTICLES_PER_WRITE = 200;
-/** A commit holds 10 MiB, and each of this many scattered articles may rewrite a full shard. */
-export const SHARDS_PER_WRITE = 24;
+/** A commit holds 10 MiB, and each of this many scattered articles may rewrite two full shards. */
+export const SCATTERED_PER_WRITE = 16;
 
 /** All that can be done to the news. Await each call before making the next. */
 export interface ArchiveEdit {

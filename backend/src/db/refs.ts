@@ -13,7 +13,7 @@ export const refs = {
   // No rule opens the rest to any client.
   shards: db.collection('shards'),
   tombstones: db.collection('tombstones'),
-  feedMemories: db.collection('feedMemories'),
+  sourceMemories: db.collection('sourceMemories'),
   manifest: db.doc('server/manifest'),
   leases: db.collection('leases'),
 };

@@ -6,10 +6,10 @@ import { writeArchive, type TopicArrival } from '../archive/writeArchive';
 import { underLease } from '../db/lease';
 import { refs } from '../db/refs';
 import { readEnabledSources } from '../sources/readEnabledSources';
-import { adoptLogos } from './adoptLogos';
-import { recallFeeds, rememberFeeds } from './feedMemory';
 import { INGEST_INTERVAL } from './health';
+import { adoptLogo } from './logos';
 import { pollSource, type SourcePoll } from './pollSource';
+import { NO_MEMORY, recallSources, rememberSource } from './sourceMemory';
 
 /** Also the lease's length, so a run that was killed never holds up the next. */
 export const INGEST_TIMEOUT = INGEST_INTERVAL - 30 * SECOND;
@@ -28,11 +28,13 @@ export function ingestFeeds(now: number): Promise<Ingestion | null> {
     const drafts = polls.flatMap((poll) => poll.drafts);
     const { arrivals, ...counts } = await storeDrafts(drafts, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
-    await writeArchive(now, (edit) => adoptLogos(edit, polls));
+    await writeArchive(now, async (edit) => {
+      for (const poll of polls) await adoptLogo(edit, poll);
+    });
 
     // Saved last: after a run that dies earlier, the next is sent the same items again.
-    const changed = polls.filter((poll) => !isEqual(poll.memories, poll.memoriesBefore));
-    await Promise.all(changed.map(({ source, memories }) => rememberFeeds(source.id, memories)));
+    const changed = polls.filter(({ before, after }) => !isEqual(before, after));
+    await Promise.all(changed.map(({ sourceId, after }) => rememberSource(sourceId, after)));
 
     const duration = Math.round(performance.now() - start);
     const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };
@@ -44,10 +46,10 @@ export function ingestFeeds(now: number): Promise<Ingestion | null> {
 async function pollSources(now: number): Promise<SourcePoll[]> {
   const [sources, lastRun] = await Promise.all([readEnabledSources(), refs.lastIngestion.get()]);
   const health = lastRun.exists ? ingestionReportSchema.parse(lastRun.data()).feeds : [];
-  const memories = await recallFeeds(sources.map(({ id }) => id));
+  const memories = await recallSources(sources.map(({ id }) => id));
   return pMap(
     sources,
-    (source) => pollSource(source, { memories: memories.get(source.id) ?? [], health }, now),
+    (source) => pollSource(source, { memory: memories.get(source.id) ?? NO_MEMORY, health }, now),
     { concurrency: PORTALS_AT_ONCE },
   );
 }

@@ -1,7 +1,7 @@
 import { newestFirst } from '@vrelo/core';
-import { contentHashOf } from '../archive/content';
+import { contentHashOf } from '../archive/contentHash';
 import type { ArticleDraft } from '../feeds/draft';
-import type { FeedMemory } from './feedMemory';
+import type { FeedMemory } from './sourceMemory';
 
 /** Fills about half a document. Items beyond it are looked up whenever their feed changes. */
 const LISTED_PER_SOURCE = 20_000;

@@ -5,7 +5,7 @@ import { readFeed } from '../feeds/readFeed';
 import { download } from '../http/download';
 import { FeedError } from '../http/FeedError';
 import type { SourceWithSetup } from '../sources/readEnabledSources';
-import type { FeedMemory } from './feedMemory';
+import type { FeedMemory } from './sourceMemory';
 import { afterFailure, afterSuccess, isDue } from './health';
 import { listingOf, newsAmong } from './listing';
 
@@ -43,13 +43,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     return {
       drafts: newsAmong(drafts, memory, memories),
       health: { ...afterSuccess(health, now), itemCount: drafts.length, skippedCount: skipped },
-      memory: {
-        url: feed.url,
-        etag,
-        lastModified,
-        logoUrl: logoUrl ?? memory?.logoUrl ?? null,
-        listing,
-      },
+      memory: { url: feed.url, etag, lastModified, logoUrl, listing },
     };
   } catch (error) {
     return { drafts: [], health: afterFailure(health, asFeedError(error, feed), now), memory };

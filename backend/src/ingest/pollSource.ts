@@ -2,40 +2,42 @@ import type { FeedHealth } from '@vrelo/core';
 import pMap from 'p-map';
 import type { ArticleDraft } from '../feeds/draft';
 import type { SourceWithSetup } from '../sources/readEnabledSources';
-import type { FeedMemory } from './feedMemory';
 import { untriedFeed } from './health';
+import { findLogo } from './logos';
 import { pollFeed } from './pollFeed';
+import type { SourceMemory } from './sourceMemory';
 
 const CONNECTIONS_PER_PORTAL = 4;
 
 export interface SourcePoll {
-  source: SourceWithSetup;
+  sourceId: string;
   /** In the order of the source's feeds, so that its first feed's wording wins. */
   drafts: ArticleDraft[];
   health: FeedHealth[];
-  memoriesBefore: readonly FeedMemory[];
-  memories: FeedMemory[];
+  before: SourceMemory;
+  after: SourceMemory;
 }
 
 export async function pollSource(
   source: SourceWithSetup,
-  before: { memories: readonly FeedMemory[]; health: readonly FeedHealth[] },
+  last: { memory: SourceMemory; health: readonly FeedHealth[] },
   now: number,
 ): Promise<SourcePoll> {
-  const { memories } = before;
+  const before = last.memory;
   const healthOf = (url: string) =>
-    before.health.find((health) => health.sourceId === source.id && health.url === url) ??
+    last.health.find((health) => health.sourceId === source.id && health.url === url) ??
     untriedFeed(source.id, url, now);
   const polls = await pMap(
     source.feeds,
-    (feed) => pollFeed({ source, feed, memories, health: healthOf(feed.url) }, now),
+    (feed) => pollFeed({ source, feed, memories: before.feeds, health: healthOf(feed.url) }, now),
     { concurrency: CONNECTIONS_PER_PORTAL },
   );
+  const feeds = polls.flatMap(({ memory }) => memory ?? []);
   return {
-    source,
+    sourceId: source.id,
     drafts: polls.flatMap(({ drafts }) => drafts),
     health: polls.map(({ health }) => health),
-    memoriesBefore: memories,
-    memories: polls.flatMap(({ memory }) => memory ?? []),
+    before,
+    after: { feeds, logoUrl: await findLogo(source.homeUrl, { ...before, feeds }) },
   };
 }

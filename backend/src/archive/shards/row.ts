@@ -1,7 +1,7 @@
 import { articleSchema, type Article } from '@vrelo/core';
 import * as z from 'zod';
 import { storyTermsOf, storyTermsSchema } from '../../topics/storyTerms';
-import { contentHashOf } from '../content';
+import { contentHashOf } from '../contentHash';
 
 /** What deduplication, linking, ranking, retention and search know of an article. */
 export const rowSchema = articleSchema

@@ -1,5 +1,5 @@
 import { importanceOf, type Article } from '@vrelo/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual, toMerged } from 'es-toolkit';
 import type { ArticleDraft } from '../../feeds/draft';
 import { MissingError } from '../MissingError';
 import { rowOf, type Row } from '../shards/row';
@@ -49,7 +49,7 @@ export class ArticleEdits {
 
   async update(id: string, patch: ArticlePatch): Promise<void> {
     const before = await this.open(id);
-    const after = { ...before, ...patch };
+    const after = toMerged(before, patch);
     if (isEqual(before, after)) return;
     if (after.topicId !== before.topicId) {
       if (before.topicId !== null) await this.pending.topics.leave(before.topicId, id);

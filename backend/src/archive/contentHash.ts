@@ -1,0 +1,7 @@
+import { fingerprintOf } from '../db/fingerprint';
+import type { ArticleContent } from '../feeds/mergeDrafts';
+
+/** Leaves out the link, which follows a reworded title but is no reason to write by itself. */
+export function contentHashOf({ title, summary, imageUrl, videoUrl }: ArticleContent): string {
+  return fingerprintOf(JSON.stringify([title, summary, imageUrl, videoUrl]));
+}

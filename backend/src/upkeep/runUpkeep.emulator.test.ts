@@ -1,0 +1,52 @@
+import { ARTICLE_RETENTION, DAY, HOUR, TOPIC_ARCHIVE_AGE } from '@vrelo/core';
+import { beforeEach, expect, test } from 'vitest';
+import { NOW } from '../../../core/test/builders';
+import { allOf, dataOf, expectConsistentArchive, storedTopic } from '../../test/archiveState';
+import { addSources, aDraft } from '../../test/drafts';
+import { groupArticles, moveArticle } from '../../test/topicActions';
+import { storeDrafts } from '../archive/storeDrafts';
+import { refs } from '../db/refs';
+import { runUpkeep } from './runUpkeep';
+
+const older = aDraft({ publishedAt: NOW - 2 * DAY });
+const newer = aDraft({ sourceId: 'una' });
+
+beforeEach(async () => {
+  await addSources();
+  await storeDrafts([older, newer], NOW);
+  await groupArticles('budget', [older, newer], NOW);
+});
+
+test('a topic is archived after seven quiet days, and a new article revives it', async () => {
+  const later = NOW + TOPIC_ARCHIVE_AGE;
+  await runUpkeep(later - 1);
+  expect(await storedTopic('budget')).toMatchObject({ status: 'active' });
+  await runUpkeep(later);
+  expect(await storedTopic('budget')).toMatchObject({ status: 'archived' });
+
+  const sequel = aDraft({ publishedAt: later });
+  await storeDrafts([sequel], later);
+  await moveArticle(sequel.id, 'budget', later);
+  expect(await storedTopic('budget')).toMatchObject({ status: 'active', lastArticleAt: later });
+});
+
+test('articles expire unannounced after 90 days, and their topic with the last', async () => {
+  const backlog = Array.from({ length: 230 }, () => aDraft({ publishedAt: NOW - HOUR }));
+  await storeDrafts(backlog, NOW);
+  const { latestChange } = await dataOf(refs.changeList);
+  const end = NOW + ARTICLE_RETENTION;
+
+  await runUpkeep(end - 1);
+  expect(await expectConsistentArchive(end - 1)).toMatchObject([{ id: newer.id, sourceCount: 1 }]);
+  await runUpkeep(end);
+  expect(await expectConsistentArchive(end)).toEqual([]);
+  expect([...(await allOf(refs.topics)), ...(await allOf(refs.shards))]).toEqual([]);
+  expect(await dataOf(refs.changeList)).toMatchObject({ latestChange });
+});
+
+test('an expired article does not come back under a new date', async () => {
+  const later = NOW + 400 * DAY;
+  await runUpkeep(later);
+  await storeDrafts([{ ...newer, publishedAt: later }], later);
+  expect(await allOf(refs.articles)).toEqual([]);
+});
