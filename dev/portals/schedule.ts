@@ -5,7 +5,7 @@ import { cycle } from './cycle';
 import { inScriptOf, PORTALS, type PortalId } from './portals';
 import { runningOrder, type Story } from './stories';
 
-export const VIDEO_PATH = '/media/panorama.mp4';
+const VIDEO_PATH = '/media/panorama.mp4';
 
 export interface SampleArticle {
   portal: PortalId;
@@ -34,7 +34,7 @@ const FEATURE_SPAN = 3 * DAY;
 const VIDEO_SPAN = 6 * HOUR;
 const BRIEF_SPAN = HOUR;
 /** How long each portal takes to follow the one before it on a shared story. */
-const FOLLOW_UP = 17 * MINUTE;
+const FOLLOW_UP = 26 * MINUTE;
 
 const featureStories = runningOrder('features');
 const features: Rota = {

@@ -23,7 +23,7 @@ const newsFileSchema = z.object({
   videos: z.array(storySchema).default([]),
 });
 
-export type StoryKind = keyof z.infer<typeof newsFileSchema>;
+type StoryKind = keyof z.infer<typeof newsFileSchema>;
 export type Story = z.infer<typeof storySchema> & { category: Category };
 
 function readNewsFile(category: Category) {

@@ -1,7 +1,7 @@
 import type { Dice } from './dice';
 
-export const WIDTH = 1200;
-export const HEIGHT = 675;
+const WIDTH = 1200;
+const HEIGHT = 675;
 
 /** SVG elements, back to front. */
 export type Drawing = string | readonly Drawing[];
