@@ -18,9 +18,9 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import { firestore } from '@/config/firebase';
 import { categoryOfList, type ListKey } from '@/lists/listKey';
 import type { Page } from '@/lists/newsServer';
+import { firestore } from './firestore';
 import { validArticles, validItemsOf } from './schemas';
 
 const validCursors = validItemsOf(

@@ -92,5 +92,5 @@ test('every article is shown exactly once and in order, whatever happens meanwhi
       expect(app.view()).toMatchObject({ more: 'end', isOffline: false, isRefreshing: false });
       expect(app.view().articles.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
     }),
-    { numRuns: Number(process.env.RUNS ?? 200), endOnFailure: true },
+    { numRuns: 200 },
   ));
