@@ -1,8 +1,11 @@
 import type { Category } from '@vrelo/core';
-import { type Filing, sectionKindsOf } from './sections';
+import model from './categories.model.json' with { type: 'json' };
+import { featuresOf, type FiledStory } from './features';
+import { likeliestCategory } from './model';
 
-export function categorise(story: Filing & { title: string; summary: string }): Category {
-  const kind = sectionKindsOf(story).at(-1) ?? 'other';
-  if (kind === 'local') return 'bih';
-  return kind === 'magazine' ? 'other' : kind;
+const weights = new Int8Array(Buffer.from(model.weights, 'base64'));
+
+/** Weighs where the portal filed a story against what its title and summary say. */
+export function categorise(story: FiledStory): Category {
+  return likeliestCategory(featuresOf(story), weights);
 }

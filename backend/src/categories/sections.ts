@@ -60,7 +60,7 @@ const KIND_BY_NAME = new Map(
 
 /** "Crna hronika", "crna-hronika" and "Црна хроника" are one name, as are all years' "Izbori". */
 function plainName(section: string): string {
-  return foldText(section).replace(/20\d\d|[^a-z\d]/g, '');
+  return foldText(section).replace(/(?<=.)20\d\d$|[^a-z\d]/g, '');
 }
 
 /** The folders of a url's path. Its last part is the article itself. */

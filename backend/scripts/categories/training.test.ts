@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+import { featuresOf } from '../../src/categories/features';
+import { likeliestCategory } from '../../src/categories/model';
+import { foldsBy } from './holdOut';
+import { marksOf } from './marks';
+import { selfTrain } from './selfTrain';
+
+function sample(title, fields = {}) {
+  const url = `https://portal.example/${title}`;
+  const story = { title, summary: '', url, tags: [], feedSection: null, sectionMap: {} };
+  return { portal: 'a', day: '2027-01-01', url, title, features: featuresOf(story), ...fields };
+}
+
+describe('selfTrain', () => {
+  const data = {
+    labelled: [sample('lopta mreža', { category: 'sport' })],
+    extra: [sample('novac račun', { category: 'economy' })],
+    unlabelled: [sample('lopta kopačke'), sample('novac štednja')],
+  };
+
+  it('learns words that only unlabelled rows hold', () => {
+    const weights = selfTrain(data);
+    expect(likeliestCategory(sample('kopačke').features, weights)).toBe('sport');
+    expect(likeliestCategory(sample('štednja').features, weights)).toBe('economy');
+  });
+
+  it('gives the same weights for the same data', () => {
+    expect(Buffer.from(selfTrain(data)).equals(Buffer.from(selfTrain(data)))).toBe(true);
+  });
+});
+
+describe('foldsBy', () => {
+  const labelled = ['Otvoren novi most preko rijeke', 'Drugi', 'Treći', 'Četvrti', 'Peti'].map(
+    (title, index) => sample(title, { portal: 'abcde'[index] }),
+  );
+  const others = [
+    sample('FOTO: Otvoren most preko rijeke', { portal: 'z' }),
+    sample('Vijest s istog portala', { portal: 'a' }),
+    sample('Zatvoren stari most', { portal: 'z' }),
+  ];
+  const folds = foldsBy('portal', { labelled, extra: others, unlabelled: others });
+
+  it('tests each labelled row once, and no other', () => {
+    expect(folds.flatMap(({ test }) => test)).toEqual(labelled);
+  });
+
+  it("keeps the tested portal's rows and copies of its titles out of training", () => {
+    const fair = others.slice(2);
+    expect(folds[0].training).toEqual({
+      labelled: labelled.slice(1),
+      extra: fair,
+      unlabelled: fair,
+    });
+  });
+});
+
+it('marks an answer right when it is either label', () => {
+  const { right, macroF1, confusion } = marksOf([
+    { category: 'sport', given: 'sport' },
+    { category: 'politics', alsoRight: 'bih', given: 'bih' },
+    { category: 'crime', given: 'crime' },
+    { category: 'crime', alsoRight: 'world', given: 'bih' },
+  ]);
+  expect(right).toBe(0.75);
+  expect(confusion.crime).toMatchObject({ crime: 1, bih: 1, world: 0, F1: 0.67 });
+  expect(macroF1).toBeCloseTo((1 + 2 / 3 + 2 / 3) / 8);
+});
