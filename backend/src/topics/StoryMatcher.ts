@@ -1,8 +1,12 @@
-import { HOUR } from '@vrelo/core';
+import { TOPIC_LINK_WINDOW } from '@vrelo/core';
+import { cosine } from './bag';
+import { StoryIndex, type IndexedStory } from './StoryIndex';
+import { StoryProfile } from './StoryProfile';
 import type { StoryTerms } from './storyTerms';
+import { isOneStory, verdictOf } from './verdict';
 
-/** How far apart in time two articles may be and still link. */
-export const LINK_WINDOW = 2 * HOUR;
+/** Every member must resemble its topic's first article, so that links cannot drift in a chain. */
+const LEAST_COSINE_TO_FIRST = { title: 0.35, text: 0.2 };
 
 export interface StoryEntry {
   readonly id: string;
@@ -12,17 +16,73 @@ export interface StoryEntry {
   readonly terms: StoryTerms;
 }
 
+interface Story extends IndexedStory {
+  readonly id: string;
+  topicId: string | null;
+}
+
+/** The stories of one linking run and their topics. Add them oldest first. */
 export class StoryMatcher {
-  readonly #byTitle = new Map<string, StoryEntry[]>();
+  readonly #index = new StoryIndex<Story>();
+  readonly #firstByTopic = new Map<string, Story>();
 
-  add(entry: StoryEntry): void {
-    this.#byTitle.set(entry.terms.title, [...(this.#byTitle.get(entry.terms.title) ?? []), entry]);
+  add({ id, sourceId, publishedAt, topicId, terms }: StoryEntry): Story {
+    const story = { id, sourceId, publishedAt, topicId, profile: new StoryProfile(terms) };
+    this.#index.add(story);
+    if (topicId !== null) this.assign(story, topicId);
+    return story;
   }
 
-  match(entry: StoryEntry): StoryEntry | null {
-    const isNear = (other: StoryEntry) =>
-      other.sourceId !== entry.sourceId &&
-      Math.abs(other.publishedAt - entry.publishedAt) <= LINK_WINDOW;
-    return this.#byTitle.get(entry.terms.title)?.find(isNear) ?? null;
+  assign(story: Story, topicId: string): void {
+    story.topicId = topicId;
+    if (!this.#firstByTopic.has(topicId)) this.#firstByTopic.set(topicId, story);
   }
+
+  /**
+   * The stories to share a topic with this one. The first is the best match, which may have a
+   * topic already; the others have none yet.
+   */
+  matchesOf(story: Story): Story[] {
+    const matches: Story[] = [];
+    const rivals: Story[] = [];
+    for (const other of this.#index.lookalikesOf(story, TOPIC_LINK_WINDOW)) {
+      const verdict = verdictOf(story.profile, other.profile);
+      if (isOneStory(verdict)) matches.push(other);
+      else if (verdict === 'rival') rivals.push(other);
+    }
+
+    const unlinked = matches.filter(({ topicId }) => topicId === null);
+    // An existing topic comes first, so that one story is not split in two.
+    const best = matches.find((match) => this.#mayJoin(story, match, rivals)) ?? unlinked.shift();
+    if (!best) return [];
+
+    const group = [best];
+    for (const other of unlinked) {
+      const members = [this.#firstOf(best), ...group];
+      if (members.every((member) => mayShareTopic(other.profile, member.profile)))
+        group.push(other);
+    }
+    return group;
+  }
+
+  #firstOf(member: Story): Story {
+    return (member.topicId === null ? null : this.#firstByTopic.get(member.topicId)) ?? member;
+  }
+
+  #mayJoin({ profile }: Story, member: Story, rivals: readonly Story[]): boolean {
+    if (member.topicId === null) return false;
+    // A member's own headline takes the topic nowhere new.
+    if (cosine(profile.title, member.profile.title) === 1) return true;
+    if (rivals.some(({ topicId }) => topicId === member.topicId)) return false;
+    return mayShareTopic(profile, this.#firstOf(member).profile);
+  }
+}
+
+function mayShareTopic(a: StoryProfile, b: StoryProfile): boolean {
+  const verdict = verdictOf(a, b);
+  if (verdict !== 'different') return isOneStory(verdict);
+  return (
+    cosine(a.title, b.title) >= LEAST_COSINE_TO_FIRST.title ||
+    cosine(a.text, b.text) >= LEAST_COSINE_TO_FIRST.text
+  );
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { newestFirst } from '@vrelo/core';
+import { newestFirst, type ArticleCursor } from '@vrelo/core';
 import { StoryMatcher, type StoryEntry } from './StoryMatcher';
 
 export interface StoryLinks {
@@ -9,6 +9,16 @@ export interface StoryLinks {
   readonly newTopics: readonly { readonly id: string; readonly firstArticleId: string }[];
 }
 
+const oldestFirst = (a: ArticleCursor, b: ArticleCursor) => newestFirst(b, a);
+
+/** Named after its first two articles, so that a repeated run makes the same topic. */
+const topicIdOf = (firstId: string, secondId: string) =>
+  createHash('sha256').update(`${firstId} ${secondId}`).digest('hex').slice(0, 20);
+
+/**
+ * Links fresh articles to each other and to stored ones; no article ever changes its topic.
+ * `stored` needs the articles within the link window of a fresh one, and their topics' first.
+ */
 export function linkStories(
   stored: readonly StoryEntry[],
   fresh: readonly StoryEntry[],
@@ -16,18 +26,21 @@ export function linkStories(
   const matcher = new StoryMatcher();
   const topicIds = new Map<string, string>();
   const newTopics = [];
-  for (const entry of stored) matcher.add(entry);
-  for (const entry of fresh.toSorted((a, b) => newestFirst(b, a))) {
-    const match = matcher.match(entry);
-    matcher.add(entry);
-    if (!match) continue;
-    let id = match.topicId ?? topicIds.get(match.id);
-    if (id === undefined) {
-      id = createHash('sha256').update(`${match.id} ${entry.id}`).digest('hex').slice(0, 20);
-      newTopics.push({ id, firstArticleId: (newestFirst(entry, match) < 0 ? match : entry).id });
-      topicIds.set(match.id, id);
+
+  for (const entry of stored.toSorted(oldestFirst)) matcher.add(entry);
+  for (const entry of fresh.toSorted(oldestFirst)) {
+    const story = matcher.add(entry);
+    const matches = story.topicId === null ? matcher.matchesOf(story) : [];
+    const [first, second, ...later] = [story, ...matches].sort(oldestFirst);
+    if (!first || !second) continue;
+
+    const existingId = matches[0]?.topicId ?? null;
+    const topicId = existingId ?? topicIdOf(first.id, second.id);
+    if (existingId === null) newTopics.push({ id: topicId, firstArticleId: first.id });
+    for (const joining of [first, second, ...later].filter((member) => member.topicId === null)) {
+      matcher.assign(joining, topicId);
+      topicIds.set(joining.id, topicId);
     }
-    topicIds.set(entry.id, id);
   }
   return { topicIds, newTopics };
 }

@@ -1,18 +1,37 @@
 import * as z from 'zod';
+import { cachePerWord } from '../text/cachePerWord';
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
+import { isCommonWord } from './commonWords';
 
-/** What linking and search know of an article: distinct stems in reading order, joined by spaces. */
+/** What linking and search know of an article: the stems of its words in order, joined by spaces. */
 export const storyTermsSchema = z.object({
   title: z.string(),
   summary: z.string(),
-  /** The stems, from either, that the publisher wrote as proper names. */
+  /** Those of the title's stems that are proper names. */
   names: z.string(),
 });
 export type StoryTerms = z.infer<typeof storyTermsSchema>;
 
-const stemsOf = (text: string) => [...new Set(wordsOf(text).map(stemOf))].join(' ');
+/** A capital proves a name only after a lower-case word: not at a start, and not amid shouting. */
+const CAPITALISED_MID_SENTENCE = /(?<=\p{Ll},? )\p{Lu}\p{Ll}+/gu;
+
+const isCapitalised = cachePerWord((word) => /^[\p{Lu}\p{Lt}]./u.test(word));
+
+function namesIn(title: string, words: readonly string[]): string[] {
+  const certain: readonly string[] = title.match(CAPITALISED_MID_SENTENCE) ?? [];
+  return words.filter(
+    (word) => isCapitalised(word) && (certain.includes(word) || !isCommonWord(stemOf(word))),
+  );
+}
+
+const joinStems = (words: readonly string[]) => words.map(stemOf).join(' ');
 
 export function storyTermsOf(title: string, summary: string): StoryTerms {
-  return { title: stemsOf(title), summary: stemsOf(summary), names: '' };
+  const titleWords = wordsOf(title);
+  return {
+    title: joinStems(titleWords),
+    summary: joinStems(wordsOf(summary)),
+    names: joinStems(namesIn(title, titleWords)),
+  };
 }

@@ -1,0 +1,54 @@
+import { DAY } from '@vrelo/core';
+import { cosine } from '../../src/topics/bag';
+import { StoryIndex, type IndexedStory } from '../../src/topics/StoryIndex';
+import { StoryProfile } from '../../src/topics/StoryProfile';
+import { storyTermsOf } from '../../src/topics/storyTerms';
+import { dayOf, type Headline, type LabelledPair } from './corpus';
+
+export interface Example {
+  readonly a: StoryProfile;
+  readonly b: StoryProfile;
+  readonly label: LabelledPair['label'] | 'distant';
+  readonly day: number;
+}
+
+const LEAST_DISTANCE = 4 * DAY;
+const LOOKALIKE_TITLE_COSINE = 0.4;
+const REPRINT_COSINE = 0.7;
+
+const profileOf = ({ title, summary }: Headline) => new StoryProfile(storyTermsOf(title, summary));
+
+/** Look-alike titles that are days apart: mostly separate events, and they need no labelling. */
+function distantExamples(stream: readonly Headline[]): Example[] {
+  const stories = stream.map((headline) => ({
+    sourceId: headline.portal,
+    publishedAt: headline.publishedAt,
+    profile: profileOf(headline),
+  }));
+  const distant = new StoryIndex<IndexedStory>();
+  const waiting = stories.values();
+  let next = waiting.next().value;
+
+  return stories.flatMap((story) => {
+    for (
+      ;
+      next && next.publishedAt < story.publishedAt - LEAST_DISTANCE;
+      next = waiting.next().value
+    ) {
+      distant.add(next);
+    }
+    const [a, b] = [story.profile, distant.lookalikesOf(story, Infinity)[0]?.profile];
+    return b &&
+      cosine(a.title, b.title) >= LOOKALIKE_TITLE_COSINE &&
+      cosine(a.text, b.text) < REPRINT_COSINE
+      ? [{ a, b, label: 'distant', day: dayOf(story) }]
+      : [];
+  });
+}
+
+export function examplesOf(pairs: readonly LabelledPair[], stream: readonly Headline[]): Example[] {
+  return [
+    ...pairs.map(({ a, b, label }) => ({ a: profileOf(a), b: profileOf(b), label, day: dayOf(a) })),
+    ...distantExamples(stream),
+  ];
+}

@@ -1,0 +1,21 @@
+import { writeFileSync } from 'node:fs';
+import { readCorpus } from './topics/corpus';
+import { learnCommonWords } from './topics/learnCommonWords';
+
+function saveModel(name: string, model: unknown): void {
+  const json = `${JSON.stringify(model, null, 2)}\n`;
+  writeFileSync(new URL(`../src/topics/${name}.model.json`, import.meta.url), json);
+  console.log(`${name}.model.json: ${Math.ceil(json.length / 1000)} KB`);
+}
+
+const { stream, pairs } = readCorpus();
+
+// Each step runs on the model saved before it, so its code is loaded only then.
+saveModel('commonWords', learnCommonWords(stream));
+
+const { learnKeyWeights } = await import('./topics/learnKeyWeights');
+saveModel('keyWeights', learnKeyWeights(stream));
+
+const { examplesOf } = await import('./topics/examples');
+const { learnSameStory } = await import('./topics/learnSameStory');
+saveModel('sameStory', learnSameStory(examplesOf(pairs, stream)));

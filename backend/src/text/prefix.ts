@@ -1,0 +1,15 @@
+import { spellingOf, stemOf } from './stem';
+import { IRREGULAR_FORMS } from './stemExceptions';
+import { wordsOf } from './words';
+
+/** The rest of a word that was cut where its stem differs from its spelling: minista|r, izbori|ma. */
+const COMPLETIONS = ['', ...wordsOf('a o m g h j v c l n r t nj i ima ma am ac ca')];
+
+/** Tells which stems belong to a word that begins with `unfinishedWord`. */
+export function prefixMatcherOf(unfinishedWord: string): (stem: string) => boolean {
+  const typed = spellingOf(unfinishedWord);
+  const irregular = [...IRREGULAR_FORMS.keys()].filter((form) => form.startsWith(typed));
+  const completed = new Set([...COMPLETIONS.map((rest) => typed + rest), ...irregular].map(stemOf));
+  const beginnings = [typed.replaceAll(',', '.'), typed.replaceAll('.', '')];
+  return (stem) => completed.has(stem) || beginnings.some((start) => stem.startsWith(start));
+}

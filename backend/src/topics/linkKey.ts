@@ -1,0 +1,46 @@
+import { stemOf } from '../text/stem';
+import { isCommonWord } from './commonWords';
+import * as lists from './wordLists';
+
+/** The details that tell two look-alike headlines apart. Only details of one kind can disagree. */
+export type DetailKind = 'name' | 'number' | 'weekday' | 'relativeDay' | 'month';
+
+/** A word as linking sees it: coarser than a stem, so that "sudar" meets "sudarili". */
+export interface LinkKey {
+  readonly key: string;
+  readonly kind: DetailKind | null;
+}
+
+const COMMON_KEY_LENGTH = 5;
+const PLACE_ADJECTIVE_SUFFIX = /(?<=...)(?:sk|(?<=c)k)$/;
+const LONG_NAME = new RegExp(`\\b(?:${[...lists.LONG_NAMES.keys()].join('|')})\\b`, 'g');
+const SHORTENED_NAMES = new Set(lists.LONG_NAMES.values());
+const LISTED_DETAILS = [
+  ['number', lists.NUMBER_WORDS],
+  ['weekday', lists.WEEKDAYS],
+  ['relativeDay', lists.RELATIVE_DAYS],
+  ['month', lists.MONTHS],
+] as const;
+
+/** Splits stored stems, with a long name such as "Banja Luka" as one. */
+export function splitStems(stems: string, limit?: number): string[] {
+  return stems.replace(LONG_NAME, (name) => lists.LONG_NAMES.get(name) ?? name).split(' ', limit);
+}
+
+/** Null for a word that says nothing about the story. */
+export function linkKeyOf(publishedStem: string): LinkKey | null {
+  const stem = lists.SYNONYMS.get(publishedStem) ?? publishedStem;
+  if (stem === '' || lists.FUNCTION_WORDS.has(stem) || lists.DECORATIONS.has(stem)) return null;
+  if (SHORTENED_NAMES.has(stem)) return { key: stem, kind: 'name' };
+  if (/^\d/.test(stem)) return { key: stem, kind: 'number' };
+  for (const [kind, words] of LISTED_DETAILS) {
+    const key = words.get(stem);
+    if (key !== undefined) return { key, kind };
+  }
+  if (PLACE_ADJECTIVE_SUFFIX.test(stem)) {
+    const place = stemOf(stem.replace(PLACE_ADJECTIVE_SUFFIX, ''));
+    if (!isCommonWord(place)) return { key: place, kind: 'name' };
+  }
+  // Names stay whole: Austrija is not Australija.
+  return { key: isCommonWord(stem) ? stem.slice(0, COMMON_KEY_LENGTH) : stem, kind: null };
+}

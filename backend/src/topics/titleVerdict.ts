@@ -1,0 +1,53 @@
+import type { KeyCode } from './bag';
+import { sidesWithOwnDetail } from './evidence';
+import type { DetailKind } from './linkKey';
+import type { Detail, StoryProfile } from './StoryProfile';
+
+const NEAR_IDENTICAL_SHARE = 0.8;
+const FEWEST_WORDS_UNDER_A_KICKER = 3;
+
+function countShared(a: readonly KeyCode[], b: readonly KeyCode[]): number {
+  let shared = 0;
+  for (const code of a) if (b.includes(code)) shared++;
+  return shared;
+}
+
+/** The same words in any order with hardly a change, or one headline with a kicker or a tail. */
+function areNearIdentical(a: readonly KeyCode[], b: readonly KeyCode[], shared: number): boolean {
+  if (2 * shared >= NEAR_IDENTICAL_SHARE * (a.length + b.length)) return true;
+  const [short, long] = a.length <= b.length ? [a, b] : [b, a];
+  if (shared < short.length || shared < FEWEST_WORDS_UNDER_A_KICKER) return false;
+  return [long.slice(0, shared), long.slice(-shared)].some(
+    (end) => countShared(end, short) === shared,
+  );
+}
+
+const detailsOnlyIn = (story: StoryProfile, other: StoryProfile) =>
+  story.details.filter(({ code }) => !other.title.codes.includes(code));
+
+const disputedAmong = (own: readonly Detail[], others: readonly Detail[]) =>
+  own.filter(({ kind }) => others.some((other) => other.kind === kind));
+
+const titleWithout = ({ title }: StoryProfile, details: readonly Detail[]) =>
+  title.codes.filter((code) => !details.some((detail) => detail.code === code));
+
+/**
+ * What near-identical titles settle by themselves: 'same', or the kind of detail that makes them
+ * two stories. Null when the titles are further apart, and the summaries must help.
+ */
+export function titleVerdictOf(a: StoryProfile, b: StoryProfile): 'same' | DetailKind | null {
+  const shared = countShared(a.title.codes, b.title.codes);
+  const [ownA, ownB] = [detailsOnlyIn(a, b), detailsOnlyIn(b, a)];
+  const disputed = disputedAmong(ownA, ownB);
+  const [restA, restB] = [titleWithout(a, disputed), titleWithout(b, disputedAmong(ownB, ownA))];
+  if (!areNearIdentical(restA, restB, shared)) return null;
+
+  if (disputed.length === 0) {
+    // A detail that stands in place of another word may be a difference: "treći" for "uvodni".
+    const swapsWords = Math.min(restA.length, restB.length) > shared;
+    return swapsWords && ownA.length + ownB.length > 0 ? null : 'same';
+  }
+  // Reworded titles may each have picked another detail of one story, as the summaries would show.
+  const sidesNeeded = Math.max(restA.length, restB.length) > shared ? 2 : 1;
+  return disputed.find(({ kind }) => sidesWithOwnDetail(a, b, kind) >= sidesNeeded)?.kind ?? null;
+}
