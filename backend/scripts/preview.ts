@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import pMap from 'p-map';
 import { FeedError } from '../src/http/FeedError';
 import { articlesOf } from './preview/articlesOf';
@@ -16,7 +17,7 @@ async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void
     readings.flatMap(({ drafts }) => drafts),
     now,
   );
-  process.stdout.write(asJson ? asJsonLines(articles) : asReport(readings, articles));
+  Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }
 
 async function tryToRead(address: string, now: number): Promise<SourceReading | null> {

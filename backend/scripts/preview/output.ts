@@ -1,8 +1,13 @@
 import { HOME_TIME_ZONE, type Article } from '@vrelo/core';
 import type { SourceReading } from './readSource';
 
-export function asJsonLines(articles: readonly Article[]): string {
-  return articles.map((article) => `${JSON.stringify(publicFieldsOf(article))}\n`).join('');
+const LINES_PER_WRITE = 50;
+
+export function* asJsonLines(articles: readonly Article[]): Generator<string> {
+  for (let start = 0; start < articles.length; start += LINES_PER_WRITE) {
+    const batch = articles.slice(start, start + LINES_PER_WRITE);
+    yield batch.map((article) => `${JSON.stringify(publicFieldsOf(article))}\n`).join('');
+  }
 }
 
 /** For people: each feed with its articles. An article that two feeds share is under the first. */

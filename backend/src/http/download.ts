@@ -1,12 +1,13 @@
 import { isExemptOrigin } from '#exemptOrigin';
 import { SECOND } from '@vrelo/core';
-import got, { HTTPError, MaxRedirectsError, ReadError, RequestError, type Agents } from 'got';
+import got, { RequestError, type Agents, type PlainResponse } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { FeedError } from './FeedError';
 import { readWithinLimit } from './readWithinLimit';
 
 const DEADLINE = 15 * SECOND;
 const MAX_REDIRECTS = 8;
+const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 const USER_AGENT = 'Vrelo/1.0 (news aggregator; feed reader)';
 const FEED_TYPES = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.5';
 
@@ -37,66 +38,77 @@ export interface Download {
 }
 
 /** Fetches from the public internet only. Every failure is a `FeedError`. */
-export async function download(url: string, options: DownloadOptions = {}): Promise<Download> {
-  const { etag = null, lastModified = null, accept = FEED_TYPES, deadline = DEADLINE } = options;
-  const signal = AbortSignal.timeout(deadline);
+export async function download(address: string, options: DownloadOptions = {}): Promise<Download> {
+  const { deadline = DEADLINE } = options;
+  const clock = new AbortController();
+  const timer = setTimeout(() => clock.abort(), deadline);
   try {
-    const request = got.stream(url, {
-      agent: agentsFor(url),
-      signal,
-      maxRedirects: MAX_REDIRECTS,
-      headers: {
-        accept,
-        'user-agent': USER_AGENT,
-        'if-none-match': etag ?? undefined,
-        'if-modified-since': lastModified ?? undefined,
-      },
-      hooks: {
-        beforeRedirect: [
-          (next) => {
-            next.agent = agentsFor(String(next.url));
-          },
-        ],
-      },
-    });
-    const bytes = await readWithinLimit(request, options.maxBytes);
-    const { response } = request;
-    const notModified = response?.statusCode === 304;
-    return {
-      notModified,
-      bytes,
-      url: response?.url ?? url,
-      contentType: response?.headers['content-type'] ?? null,
-      etag: response?.headers.etag ?? (notModified ? etag : null),
-      lastModified: response?.headers['last-modified'] ?? (notModified ? lastModified : null),
-    };
+    let url = webUrlOf(address);
+    for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {
+      const answer = await askOnce(url, options, clock.signal);
+      if (!(answer instanceof URL)) return answer;
+      url = answer;
+    }
+    throw new FeedError('tooManyRedirects');
   } catch (error) {
-    throw signal.aborted ? new FeedError('timeout', `${deadline / SECOND} s`) : explain(error);
+    if (clock.signal.aborted) throw new FeedError('timeout', `${deadline / SECOND} s`);
+    throw error instanceof FeedError ? error : explain(error);
+  } finally {
+    clearTimeout(timer);
   }
 }
 
-/** Chosen again at every hop, so that the exempt origin cannot pass its exemption on. */
-function agentsFor(address: string): Agents {
-  const url = URL.parse(address);
-  if (url?.protocol !== 'http:' && url?.protocol !== 'https:') {
-    throw new FeedError('invalidAddress');
+/** The document, or where it has moved. */
+async function askOnce(
+  url: URL,
+  { etag = null, lastModified = null, accept = FEED_TYPES, maxBytes }: DownloadOptions,
+  signal: AbortSignal,
+): Promise<Download | URL> {
+  const request = got.stream(url, {
+    agent: isExemptOrigin(url.origin) ? { http: false, https: false } : PUBLIC_ONLY,
+    signal,
+    // Left to itself, got reads the body of a redirect or an error with no limit on its size.
+    followRedirect: false,
+    throwHttpErrors: false,
+    headers: {
+      accept,
+      'user-agent': USER_AGENT,
+      'if-none-match': etag ?? undefined,
+      'if-modified-since': lastModified ?? undefined,
+    },
+  });
+  try {
+    const { statusCode, headers } = await new Promise<PlainResponse>((resolve, reject) => {
+      request.on('response', resolve).on('error', reject);
+    });
+    const notModified = statusCode === 304;
+    if (REDIRECTS.has(statusCode) && headers.location) {
+      // Node reads headers as Latin-1, but portals send their slugs' letters as UTF-8.
+      return webUrlOf(Buffer.from(headers.location, 'latin1').toString(), url.href);
+    }
+    if (statusCode >= 300 && !notModified) throw new FeedError('httpStatus', `HTTP ${statusCode}`);
+    return {
+      notModified,
+      bytes: await readWithinLimit(request, maxBytes),
+      url: url.href,
+      contentType: headers['content-type'] ?? null,
+      etag: headers.etag ?? (notModified ? etag : null),
+      lastModified: headers['last-modified'] ?? (notModified ? lastModified : null),
+    };
+  } finally {
+    request.destroy();
   }
-  return isExemptOrigin(url.origin) ? { http: false, https: false } : PUBLIC_ONLY;
+}
+
+function webUrlOf(address: string, base?: string): URL {
+  const url = URL.parse(address, base);
+  if (url?.protocol === 'http:' || url?.protocol === 'https:') return url;
+  throw new FeedError('invalidAddress');
 }
 
 function explain(error: unknown): FeedError {
-  if (error instanceof FeedError) return error;
   if (!(error instanceof RequestError)) return new FeedError('unreachable');
-  const { cause, code, message } = error;
-  if (cause instanceof FeedError) return cause;
   // request-filtering-agent gives its refusals neither a class nor a code.
-  if (message.includes('is not allowed. Because')) return new FeedError('privateAddress');
-  if (code === 'ERR_INVALID_URL' || code === 'ERR_UNSUPPORTED_PROTOCOL') {
-    return new FeedError('invalidAddress');
-  }
-  if (error instanceof HTTPError) {
-    return new FeedError('httpStatus', `HTTP ${error.response.statusCode}`);
-  }
-  if (error instanceof MaxRedirectsError) return new FeedError('tooManyRedirects');
-  return new FeedError(error instanceof ReadError ? 'cutOff' : 'unreachable', code);
+  if (error.message.includes('is not allowed. Because')) return new FeedError('privateAddress');
+  return new FeedError(error.response ? 'cutOff' : 'unreachable', error.code);
 }

@@ -12,7 +12,8 @@ export function embeddedMediaOf(
   attributes: Attributes,
   parentTag: string | undefined,
 ): MediaFile[] {
-  const { src, type = 'video', poster } = attributes;
+  // What a browser plays without being told its type is nearly always MP4.
+  const { src, type = 'video/mp4', poster } = attributes;
   if (tag === 'img') return imageOf(attributes);
   if (tag === 'video') return [...fileAt(src, type), ...fileAt(poster, 'image')];
   return tag === 'source' && parentTag === 'video' ? fileAt(src, type) : [];

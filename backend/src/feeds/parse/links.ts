@@ -25,7 +25,7 @@ export function itemUrlOf(item: XmlElement, base: string | null): URL | null {
     resolveWebUrl(contentOf(childNamed(item, 'feedburner:origlink')), null) ??
     pageLinkOf(item, base) ??
     permalinkOf(item, base) ??
-    resolveWebUrl(item.attributes['rdf:about'], null)
+    resolveWebUrl(rdfAboutOf(item), null)
   );
 }
 
@@ -46,4 +46,8 @@ function permalinkOf(item: XmlElement, base: string | null): URL | null {
   if (claim === 'false') return null;
   const address = contentOf(id);
   return resolveWebUrl(address, claim === 'true' || address.startsWith('/') ? base : null);
+}
+
+function rdfAboutOf({ attributes }: XmlElement): string | undefined {
+  return Object.entries(attributes).find(([name]) => name.endsWith(':about'))?.[1];
 }

@@ -33,7 +33,7 @@ const LOGOS = ['image', 'logo', 'icon', 'webfeeds:icon', 'itunes:image'];
 export function parseFeed({ bytes, url, contentType }: FeedDocument): ParsedFeed {
   const root = parseFeedXml(decodeDocument(bytes, contentType));
   const channel = childNamed(root, 'channel') ?? root;
-  // RSS 1.0 keeps its items and its image beside the channel.
+  // RSS 1.0 keeps its image beside the channel.
   const holders = [...new Set([channel, root])];
   const feedBase = feedBaseOf(channel, url);
   const base = holders.reduceRight<string | null>(
@@ -44,14 +44,18 @@ export function parseFeed({ bytes, url, contentType }: FeedDocument): ParsedFeed
     .flatMap((holder) => childrenNamed(holder, ...LOGOS))
     .map((logo) => resolveWebUrl(addressOf(logo), base ?? feedBase));
   return {
-    items: holders.flatMap(itemsIn).map((item) => parseItem(item, base, feedBase)),
+    items: itemsIn(root).map((item) => parseItem(item, base, feedBase)),
     logoUrl: logos.find((logo) => logo !== null)?.href ?? null,
   };
 }
 
-/** An item that lacks its end tag holds the ones that follow it. */
-function itemsIn(holder: XmlElement): XmlElement[] {
-  return childrenNamed(holder, 'item', 'entry').flatMap((item) => [item, ...itemsIn(item)]);
+/** At any depth, since an element that lacks its end tag holds the items that follow it. */
+function itemsIn(holder: XmlElement, found: XmlElement[] = []): XmlElement[] {
+  for (const child of holder.children) {
+    if (child.name === 'item' || child.name === 'entry') found.push(child);
+    itemsIn(child, found);
+  }
+  return found;
 }
 
 function parseItem(item: XmlElement, outerBase: string | null, feedBase: string | null): FeedItem {

@@ -1,16 +1,37 @@
 import { comparable } from './repeatedTitle';
 
+const anyOf = (...patterns: RegExp[]) => patterns.map(({ source }) => source).join('|');
+
 /** "The post TITLE appeared first on PORTAL", as WordPress and its translators word it. */
-const FOOTER_VERB =
-  /\s(?:appeared first|first appeared|(?:se|je) prv(?:i puta?|o) (?:pojavi|objavlj)\S*|(?:se |je )?(?:pojav|objavlj)\S* (?:se |je )?prv(?:i puta?|o)|prv(?:i puta?|o) (?:se|je) (?:pojav|objavlj)\S*|(?:се|је) прв(?:и пут|о) (?:појави|објављ)\S*|(?:се |је )?(?:појав|објављ)\S* (?:се |је )?прв(?:и пут|о)) (?:on|na|на)\s.{1,150}$/s;
+const APPEARED_FIRST = anyOf(
+  /appeared first|first appeared/,
+  /(?:se|je) prv(?:i puta?|o) (?:pojav|objavlj)\S*/,
+  /(?:se |je )?(?:pojav|objavlj)\S* (?:se |je )?prv(?:i puta?|o)/,
+  /prv(?:i puta?|o) (?:se|je) (?:pojav|objavlj)\S*/,
+  /(?:се|је) прв(?:и пут|о) (?:појав|објављ)\S*/,
+  /(?:се |је )?(?:појав|објављ)\S* (?:се |је )?прв(?:и пут|о)/,
+  /прв(?:и пут|о) (?:се|је) (?:појав|објављ)\S*/,
+);
+const FOOTER_VERB = new RegExp(`\\s(?:${APPEARED_FIRST}) (?:on|na|на)\\s.{1,150}$`, 's');
 const FOOTER_NOUN =
   /(?<=^|[\s.…\]])(?:The post|The article|Post|Vijest|Vest|Objava|Članak|Tekst|Вијест|Вест|Објава|Чланак|Текст)\s/g;
 
 const READ_MORE =
-  /(?<=^|[.!?…\]"”“]\s?|\n)[[(]?(?:Read more|Pročitaj(?:te)? (?:više|još|cijeli \S+)|Saznaj(?:te)? više|Opširnije|Detaljnije|Više|Прочитај(?:те)? више|Опширније|Детаљније)(?: na \S+)?[\s.…:»›>→\])]*$/i;
+  /(?<=^|[.!?…\]"”“]\s?|\n)[[(]?(?:Read more|Pročitaj(?:te)? (?:više|još|cijel[iu] \S+)|Saznaj(?:te)? više|Opširnije|Detaljnije|Više|Прочитај(?:те)? више|Опширније|Детаљније)(?: (?:na|на) \S+)?[\s.…:»›>→\])]*$/gi;
+const READ_MORE_REACH = 70;
 const CONTINUE_READING = /(?:Continue reading|Nastavi(?:te)? (?:čitati|sa? čitanjem)).{0,320}$/s;
-const INSERTS =
-  /(?:Tekst|Članak) se nastavlja (?:ispod|nakon) oglasa\s?|View this post on Instagram(?:\sA post shared by [^)]{0,80}\)?)?\s?|\(adsbygoogle =.{0,60}?\.push\(\{\}\);?\s?|\[caption .{0,600}?\[\/caption\]\s?|\[\/?(?:gallery|embed|video|vc_\w+)(?: \w+=[^\]]{0,300})\]\s?|\[\/\w+\]\s?|^https?:\/\/\S+\s?|:=:https?:\/\/\S+/g;
+/** What is left of advertisements, embedded posts, shortcodes and links. */
+const INSERTS = new RegExp(
+  `(?:${anyOf(
+    /(?:Tekst|Članak)(?: članka)? se nastavlja (?:ispod|nakon) (?:oglasa|banera)/,
+    /\(adsbygoogle =.{0,60}?\.push\(\{\}\);?/,
+    /View this post on Instagram(?:\sA post shared by [^)]{0,80}\)?)?/,
+    /\[caption .{0,600}?\[\/caption\]|\[[a-z_]+ \w+=[^\]]{0,300}\]|\[\/[a-z_]+\]/,
+    /^https?:\/\/\S+/,
+    /-{3,}(?=\s|$)|_{3,}/,
+  )})\\s?|:=:https?://\\S+`,
+  'g',
+);
 
 /** A description scraped from the top of the page: the ticker, the menu and the counters. */
 const PAGE_HEADER = /^BREAKING .{0,250} Naslovnica | \d+ komentara \d+ prikaza/;
@@ -19,18 +40,21 @@ const EXCERPT_MARK = /\s?[[(](?:…|\.{3})[\])]$/;
 /** Removes what the portal's software added to a summary. */
 export function withoutBoilerplate(text: string, title: string): string {
   if (PAGE_HEADER.test(text)) return '';
-  return withoutFooter(text, title)
-    .replace(INSERTS, '')
-    .replace(CONTINUE_READING, '')
-    .replace(READ_MORE, '')
+  const story = withoutFooter(text, title).replace(INSERTS, '').replace(CONTINUE_READING, '');
+  return withoutReadMore(story)
     .trim()
     .replace(EXCERPT_MARK, (_, at: number, whole: string) =>
       /[.!?…]/.test(whole.charAt(at - 1)) ? '' : '…',
     );
 }
 
+function withoutReadMore(text: string): string {
+  READ_MORE.lastIndex = Math.max(0, text.length - READ_MORE_REACH);
+  return text.slice(0, READ_MORE.exec(text)?.index);
+}
+
 function withoutFooter(text: string, title: string): string {
-  const verbAt = text.search(FOOTER_VERB);
+  const verbAt = /first|prv|прв/.test(text) ? text.search(FOOTER_VERB) : -1;
   if (verbAt < 0) return text;
   const nouns = [...text.slice(0, verbAt).matchAll(FOOTER_NOUN)];
   // "Vijest o ostavci se prvi put pojavila na mrežama" is news, so the words alone are no proof.

@@ -1,8 +1,11 @@
 const ELLIPSIS = /\s?(?:\.{3,}|…)$/;
 /** A section, a date or a byline, as in "SVIJET 7.1.2027 | 14:05 | Objavio: N. N. TITLE". */
 const BYLINE = /^[^|]{0,60} \| .{0,160}$/s;
-const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n)[\s|–—-]*/;
-const NEW_SENTENCE = /^ ["'„“‘»]?\p{Lu}/u;
+/** The few words above a headline, which run into it with no punctuation. */
+const KICKER = /^(?:\p{L}+\s){1,6}$/u;
+const ONLY_MARKS = /^[\s.…|–—-]*$/;
+const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n|$)[\s|–—-]*/;
+const NEW_SENTENCE = /^\s["'„“‘»]?\p{Lu}/u;
 /** A shorter title may well be how a sentence begins: "Uhapšen ministar" + " Marko Marković…". */
 const UNMISTAKABLE_WORDS = 5;
 const BEFORE_TITLE = / [|-](?: |(?=\.{3}$|…$))|[.!?…]"?\s(?![|-])|\n/g;
@@ -30,13 +33,18 @@ export function withoutRepeatedTitle(summary: string, title: string): string {
 
 function endOfLeadingTitle(summary: string, text: string, headline: string): number {
   const at = text.indexOf(headline);
-  if (at < 0 || (at > 0 && !BYLINE.test(text.slice(0, at)))) return 0;
+  if (at < 0) return 0;
   const end = at + headline.length;
+  const before = summary.slice(0, at);
+  const isLong = headline.split(' ').length >= UNMISTAKABLE_WORDS;
+  const followsKicker = isLong && KICKER.test(before) && NEW_SENTENCE.test(summary.slice(at - 1));
+  const followsHeader = followsKicker || BYLINE.test(before);
+  if (!followsHeader && !ONLY_MARKS.test(before)) return 0;
+
   const rest = summary.slice(end);
   const separator = AFTER_TITLE.exec(rest)?.[0];
-  if (separator) return end + separator.length;
-  const standsAlone =
-    at > 0 || /[.!?…)]$/.test(headline) || headline.split(' ').length >= UNMISTAKABLE_WORDS;
+  if (separator !== undefined && !followsKicker) return end + separator.length;
+  const standsAlone = followsHeader || isLong || /[.!?…)]$/.test(headline);
   return standsAlone && NEW_SENTENCE.test(rest) ? end + 1 : 0;
 }
 

@@ -1,3 +1,4 @@
+import { cachePerWord } from '../../text/cachePerWord';
 import { foldText } from '../../text/fold';
 
 /** How each month begins in English, Bosnian, Serbian and Croatian. */
@@ -40,11 +41,11 @@ export function calendarDayIn(text: string): number | null {
   return null;
 }
 
-function monthIndexOf(month: string): number {
+const monthIndexOf = cachePerWord((month) => {
   if (month.length <= 2) return Number(month) - 1;
   const start = foldText(month).slice(0, 3);
   return MONTHS.findIndex((starts) => starts.includes(start));
-}
+});
 
 function fullYearOf(year: string): number {
   const number = Number(year);

@@ -12,8 +12,6 @@ const ZONE_HOURS: Partial<Record<string, number>> = {
 
 const CLOCK =
   /(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:[.,]\d+)?))? ?(?:h\b|(?<half>[AaPp])\.?[Mm]\b\.?)? ?\(?(?<zone>[A-Z]{1,4}\b|z\b|gmt|utc|ces?t)? ?(?:(?<sign>[+-])(?<offsetHours>\d\d?):?(?<offsetMinutes>\d\d)?(?![\d.]))?/;
-/** The "14.05" of "7.1.2027. u 14.05". */
-const DOTTED_CLOCK = /(?<=\d{4}\D{1,12}\b\d\d?)[.h](?=\d\d(?![\d:]))/;
 const UNIX_TIME = /^\d{10}(?:\d{3})?$/;
 
 type Clock = Partial<Record<string, string>>;
@@ -24,7 +22,7 @@ export function parseTime(written: string): number | null {
   if (UNIX_TIME.test(written)) return Number(written.padEnd(13, '0'));
 
   const spaced = written.replace(/\s+/g, ' ');
-  const text = spaced.includes(':') ? spaced : spaced.replace(DOTTED_CLOCK, ':');
+  const text = spaced.includes(':') ? spaced : withColons(spaced);
   const match = CLOCK.exec(text);
   const clock: Clock = match?.groups ?? {};
   const day = calendarDayIn(match ? text.replace(match[0], ' ') : text);
@@ -39,6 +37,14 @@ export function parseTime(written: string): number | null {
 /** How far Sarajevo's clocks are ahead of UTC at an instant. */
 export function homeOffsetAt(instant: number): number {
   return tzOffset(HOME_TIME_ZONE, new Date(instant)) * MINUTE;
+}
+
+/** Respells the clocks of "20270107T140500", "7.1.2027. u 14.05" and "07 Jan 27 1305 GMT". */
+function withColons(text: string): string {
+  return text
+    .replace(/^(\d{4})(\d\d)(\d\d)T?(\d\d)(\d\d)(\d\d)/, '$1-$2-$3 $4:$5:$6')
+    .replace(/(?<=\d{4}\D{0,12} \d\d?)[.h](?=\d\d(?!\d))/, ':')
+    .replace(/(?<=[a-z] \d{2,4} \d\d)(?=\d\d [A-Z+-])/, ':');
 }
 
 function sinceMidnightOf({ hour = '0', minute = '0', second = '0', half }: Clock): number | null {

@@ -1,11 +1,11 @@
-import { DAY } from '@vrelo/core';
+import { DAY, SECOND } from '@vrelo/core';
 import type { FeedItem } from '../parse/feedModel';
 import { homeOffsetAt, parseTime } from './parseTime';
 
 /** Anything older is an empty field that was printed as a date, such as 1 January 1970. */
 const EARLIEST = Date.UTC(1990, 0, 1);
 
-/** When each item was published, or null where the feed cannot be believed. */
+/** When each item was published, to the second, or null where the feed cannot be believed. */
 export function publicationTimesOf(items: readonly FeedItem[], now: number): (number | null)[] {
   const times = items.map(statedTimeOf);
   const hasClock = times.some((time) => time !== null && !isMidnight(time));
@@ -15,7 +15,7 @@ export function publicationTimesOf(items: readonly FeedItem[], now: number): (nu
 function statedTimeOf({ dates }: FeedItem): number | null {
   for (const date of dates) {
     const time = parseTime(date);
-    if (time !== null && time >= EARLIEST) return time;
+    if (time !== null && time >= EARLIEST) return time - (time % SECOND);
   }
   return null;
 }

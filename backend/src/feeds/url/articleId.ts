@@ -3,6 +3,8 @@ import { articleNumberOf } from './articleNumber';
 import { ownParametersOf, siteOf } from './webUrl';
 
 const ID_LENGTH = 20;
+/** Avaz serves the same articles on both hosts. Other portals' subdomains number their own. */
+const MIRROR_PREFIX = /^sport\.(?=avaz\.ba$)/;
 const AMP_PARAMETER = /^(?:amp(?:=(?:1|true)?)?|output(?:type)?=amp)$/i;
 
 /** The same for every spelling of an article's address. Stored articles depend on it not changing. */
@@ -11,7 +13,7 @@ export function articleIdOf(url: URL): string {
 }
 
 function canonicalFormOf(url: URL): string {
-  const site = siteOf(url);
+  const site = siteOf(url).replace(MIRROR_PREFIX, '');
   const segments = withPlainEscapes(url.pathname)
     .split('/')
     .filter((segment) => segment !== '' && segment !== 'amp');

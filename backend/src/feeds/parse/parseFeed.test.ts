@@ -1,0 +1,130 @@
+import { describe, expect, it } from 'vitest';
+import { cdata, draftOf, item, read, rss } from '../test/feeds';
+
+const LINK = 'https://portal.example/most';
+const titlesOf = (...args) => read(...args).drafts.map(({ title }) => title);
+
+describe('formats', () => {
+  it.each(
+    Object.entries({
+      'RSS 2.0': rss(
+        `<item><title>Most</title><link>${LINK}</link><x:description xmlns:x="urn:x">Tuđe</x:description>
+         <description>Otvoren je.</description><pubDate>Thu, 07 Jan 2027 13:05:00 GMT</pubDate></item>`,
+      ),
+      'RSS 1.0 with its own prefixes': `<r:RDF xmlns:r="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
+        xmlns:s="http://purl.org/rss/1.0/" xmlns:d="http://purl.org/dc/elements/1.1/"><s:channel/>
+        <s:item r:about="${LINK}"><s:title>Most</s:title><s:description>Otvoren je.</s:description>
+        <d:date>2027-01-07T13:05:00Z</d:date></s:item></r:RDF>`,
+      'Atom with XHTML': `<feed xmlns="http://www.w3.org/2005/Atom"><entry><title>Most</title>
+        <source><title>Agencija</title></source><link rel="replies" href="/k"/><link href="/most"/>
+        <updated>2027-01-08T10:00:00Z</updated><published>2027-01-07T13:05:00.250Z</published>
+        <content type="xhtml"><div><p>Otvoren</p><p><b>je</b>.</p></div></content></entry></feed>`,
+      'Atom 0.3': `<feed version="0.3"><entry><title>Most</title><id>${LINK}</id>
+        <issued>2027-01-07T14:05:00+01:00</issued><summary>Otvoren je.</summary></entry></feed>`,
+    }),
+  )('reads %s', (_, xml) => {
+    const publishedAt = Date.parse('2027-01-07T13:05:00Z');
+    expect(read(xml).drafts).toMatchObject([
+      { title: 'Most', url: LINK, summary: 'Otvoren je.', publishedAt },
+    ]);
+  });
+
+  it('reads a feed without items', () => {
+    expect(read(rss())).toEqual({ drafts: [], skipped: 0, logoUrl: null });
+  });
+});
+
+describe('encodings', () => {
+  const encoded = (prolog, title) => Buffer.from(prolog + rss(item({ title })), 'latin1');
+  const declaring = (name) => `<?xml version="1.0" encoding="${name}"?>`;
+
+  it.each([
+    ['windows-1250', encoded(declaring('windows-1250'), '\x8Aa\xE8'), null, 'Šač'],
+    ['windows-1251', encoded(declaring('windows-1251'), '\x80\xE0\xEA'), null, 'Ђак'],
+    ['a late declaration', encoded(`\r\n ${declaring('ISO-8859-2')}`, '\xA9a\xE8'), null, 'Šač'],
+    ['the header', encoded('', '\x8Aa\xE8'), 'text/xml; charset="cp1250"', 'Šač'],
+    ['UTF-16', Buffer.from(`\uFEFF${rss(item({ title: 'Šač' }))}`, 'utf16le'), null, 'Šač'],
+  ])('follows %s', (_, bytes, contentType, title) => {
+    expect(titlesOf(bytes, { contentType })).toEqual([title]);
+  });
+});
+
+describe('links', () => {
+  it.each([
+    ['a relative link', { link: ' /most ' }],
+    ['a link without a scheme', { link: '//portal.example/most' }],
+    ['a permalink', { link: '', rest: `<guid>${LINK}</guid>` }],
+    ['the link behind a proxy', { rest: `<feedburner:origLink>${LINK}</feedburner:origLink>` }],
+  ])('takes %s', (_, fields) => {
+    expect(draftOf(fields).url).toBe(LINK);
+  });
+
+  it('resolves against xml:base, and against the home page when the feed is a file', () => {
+    const based = `<rss xml:base="https://b.example/x/"><channel xml:base="y/">${item({ link: 'z' })}</channel></rss>`;
+    expect(read(based).drafts[0].url).toBe('https://b.example/x/y/z');
+    const saved = rss('<link>https://portal.example/</link>', item({ link: '/most' }));
+    expect(read(saved, { url: 'feed.xml' }).drafts[0].url).toBe(LINK);
+  });
+});
+
+describe('damage', () => {
+  const next = item({ title: 'Sljedeći', link: '/b' });
+
+  it.each([
+    'Kafa & čaj',
+    'R&B',
+    'a < b',
+    'Rast <5 posto',
+    'Ako je a<b, dobro',
+    'Volimo vas <3',
+    '<<Oluja>> stiže',
+  ])('keeps the unescaped title %s', (title) =>
+    expect(titlesOf(rss(item({ title }), next))).toEqual([title, 'Sljedeći']),
+  );
+
+  it.each([
+    ['unclosed HTML', rss(item({ rest: '<description>a<br>b<p>c</i></description>' }), next)],
+    ['an unclosed channel field', rss('<atom:link rel="self" href="/rss">', item(), next)],
+    ['an unclosed item', rss(item().replace('</item>', ''), next)],
+    ['control characters', rss(item({ title: 'Nas\x00\x1Blov' }), next)],
+    [
+      "a server's warning",
+      `<br /><b>Warning</b>: x<br /><?xml version="1.0"?>${rss(item(), next)}`,
+    ],
+    ['an appended page', `${rss(item(), next)}<html><script>if (a<b) c()`],
+  ])('survives %s', (_, xml) => expect(titlesOf(xml)).toEqual(['Naslov', 'Sljedeći']));
+
+  it('skips and counts bad items', () => {
+    const noLink = item({ link: '', rest: '<guid>4711</guid>' });
+    const xml = rss(item({ title: cdata('<br>') }), item({ link: 'javascript:x()' }), noLink, next);
+    expect(read(xml)).toMatchObject({ drafts: [{ title: 'Sljedeći' }], skipped: 3 });
+  });
+
+  it('never expands a declared entity', () => {
+    const levels = Array.from(
+      { length: 9 },
+      (_, n) => `<!ENTITY e${n + 1} "${`&e${n};`.repeat(10)}">`,
+    );
+    const doctype = `<!DOCTYPE rss [<!ENTITY e0 "ha">${levels.join('')}<!ENTITY f SYSTEM "${import.meta.url}">]>`;
+    expect(titlesOf(doctype + rss(item({ title: '&e9; &f;' })))).toEqual(['&e9; &f;']);
+  });
+
+  it.each([
+    ['empty', ' \n'],
+    ['htmlPage', '<!DOCTYPE html><title>Prijava</title><code><rss></rss></code>'],
+    ['htmlPage', '<?xml version="1.0"?><html><body>404</body></html>'],
+    ['notFeed', '{"items": []}'],
+    ['notFeed', '<urlset><url/></urlset>'],
+    ['tooDeep', rss('<a>'.repeat(200_000))],
+    ['tooLarge', rss('<a/>'.repeat(400_000))],
+  ])('names the fault %s', (fault, text) => {
+    expect(() => read(text)).toThrow(expect.objectContaining({ fault }));
+  });
+
+  it('knows a cut-off feed, wherever the cut falls', () => {
+    const xml = rss(item({ rest: `<description>${cdata('<p>Tekst</p>')}</description>` }), next);
+    for (let length = '<rss '.length; length < xml.length - 1; length++) {
+      expect(() => read(xml.slice(0, length))).toThrow('cut off');
+    }
+  });
+});

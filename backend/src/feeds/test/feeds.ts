@@ -1,0 +1,19 @@
+import { escapeUTF8 } from 'entities';
+import { readFeed } from '../readFeed';
+
+export const NOW = Date.parse('2027-08-01T12:00:00Z');
+
+export const cdata = (html) => `<![CDATA[${html}]]>`;
+export const escaped = escapeUTF8;
+
+export const item = ({ title = 'Naslov', link = 'https://portal.example/a', rest = '' } = {}) =>
+  `<item><title>${title}</title><link>${link}</link>${rest}</item>`;
+
+export const rss = (...parts) => `<rss version="2.0"><channel>${parts.join('\n')}</channel></rss>`;
+
+export function read(content, { url = 'https://portal.example/rss', contentType = null } = {}) {
+  const context = { source: { id: 'portal', sectionMap: {} }, feedSection: null, now: NOW };
+  return readFeed({ bytes: Buffer.from(content), url, contentType }, context);
+}
+
+export const draftOf = (fields) => read(rss(item(fields))).drafts[0];
