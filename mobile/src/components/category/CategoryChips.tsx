@@ -1,10 +1,9 @@
 import type { Category } from '@vrelo/core';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useUnseenCategories } from '@/hooks/useUnseenCategories';
 import { CategoryChip } from './CategoryChip';
-import { tabListKeys } from './keyboard';
+import { useTabListKeys } from './keyboard';
 import { useCentredChip } from './useCentredChip';
 
 interface CategoryChipsProps {
@@ -25,19 +24,13 @@ export function CategoryChips({
   const { t } = useTranslation('categories');
   const unseen = useUnseenCategories();
   const { rowRef, contentRef, chipRef, centre } = useCentredChip(chosen, order, width);
-  const chosenByKey = useRef<Category>(null);
-
   const actionOf = (category: Category) => (category === chosen ? onChooseAgain : onChoose);
-
-  function pressByKey(category: Category) {
-    chosenByKey.current = category;
-    actionOf(category)(category);
-  }
-
-  useEffect(() => {
-    if (chosenByKey.current === chosen) chipRef.current?.focus();
-    chosenByKey.current = null;
-  }, [chipRef, chosen]);
+  const keys = useTabListKeys({
+    tabs: order,
+    chosen,
+    chosenRef: chipRef,
+    onPress: (category) => actionOf(category)(category),
+  });
 
   return (
     <ScrollView
@@ -53,7 +46,7 @@ export function CategoryChips({
         role="tablist"
         aria-label={t('title')}
         className="flex-row gap-2 px-4 pb-1.5 pt-0.5"
-        {...tabListKeys(order, chosen, pressByKey)}
+        {...keys}
       >
         {order.map((category) => (
           <CategoryChip

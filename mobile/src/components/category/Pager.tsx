@@ -54,10 +54,13 @@ export function Pager({ pageCount, pageWidth, index, onSwipe, children }: PagerP
       onContentSizeChange={align}
       onScroll={follow}
     >
-      {children}
+      {/* The web snaps only to children, so each page has an empty one beneath it. */}
       {Array.from({ length: pageCount }, (_, stop) => (
-        <View key={stop} style={{ width: pageWidth, height: 0 }} />
+        <View key={stop} style={{ width: pageWidth }} />
       ))}
+      <View className="absolute inset-y-0 right-0" style={{ width: pageCount * pageWidth }}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

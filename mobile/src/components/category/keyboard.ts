@@ -1,30 +1,46 @@
-import type { KeyboardEvent } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useRef, type KeyboardEvent, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
 
 // The WAI-ARIA tabs pattern, as props. A phone moves its focus by itself, and needs none of them.
-const onTheWeb = <Props>(props: Props) => (Platform.OS === 'web' ? props : undefined);
+const isWeb = Platform.OS === 'web';
 
 /** Only the chosen tab is a stop for the Tab key. */
-export const tabStop = (isChosen: boolean) => onTheWeb({ tabIndex: isChosen ? 0 : -1 } as const);
+export const tabStop = (isChosen: boolean) => isWeb && ({ tabIndex: isChosen ? 0 : -1 } as const);
 
 /** Nothing in a page that is out of sight can take the focus. */
-export const panelFocus = (isChosen: boolean) => onTheWeb({ inert: !isChosen });
+export const panelFocus = (isChosen: boolean) => isWeb && { inert: !isChosen };
 
-export function tabListKeys<Tab>(tabs: readonly Tab[], chosen: Tab, onPress: (tab: Tab) => void) {
-  const index = tabs.indexOf(chosen);
-  const targets: Record<string, Tab | undefined> = {
-    ArrowLeft: tabs.at(index - 1),
-    ArrowRight: tabs.at((index + 1) % tabs.length),
-    Home: tabs.at(0),
-    End: tabs.at(-1),
-    ' ': chosen,
-  };
+interface TabList<Tab> {
+  tabs: readonly Tab[];
+  chosen: Tab;
+  chosenRef: RefObject<View | null>;
+  onPress: (tab: Tab) => void;
+}
+
+/** Arrows, Home and End choose a tab and take the focus along; Space presses the chosen one. */
+export function useTabListKeys<Tab>({ tabs, chosen, chosenRef, onPress }: TabList<Tab>) {
+  const chosenByKey = useRef<Tab>(null);
+
+  useEffect(() => {
+    if (chosenByKey.current === chosen) chosenRef.current?.focus();
+    chosenByKey.current = null;
+  }, [chosen, chosenRef]);
+
   function onKeyDown(event: KeyboardEvent) {
-    const target = targets[event.key];
+    const index = tabs.indexOf(chosen);
+    const target = {
+      ArrowLeft: tabs.at(index - 1),
+      ArrowRight: tabs.at((index + 1) % tabs.length),
+      Home: tabs.at(0),
+      End: tabs.at(-1),
+      ' ': chosen,
+    }[event.key];
     // With a modifier, an arrow belongs to the browser's history.
     if (target === undefined || event.altKey || event.metaKey) return;
     event.preventDefault();
+    chosenByKey.current = target;
     onPress(target);
   }
-  return onTheWeb({ onKeyDown });
+
+  return isWeb && { onKeyDown };
 }

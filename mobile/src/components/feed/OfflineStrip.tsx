@@ -15,7 +15,7 @@ export function OfflineStrip({ onRetry, onHeight }: OfflineStripProps) {
   const hasLargeText = useHasLargeText();
   return (
     <View
-      className="px-4 pb-2 pt-1"
+      className="bg-page px-4 pb-2 pt-1"
       onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
     >
       <View className="flex-row items-center gap-2 rounded-picture bg-caution-tint pl-3">

@@ -1,0 +1,85 @@
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { CATEGORIES } from '@vrelo/core';
+import { impactAsync } from 'expo-haptics';
+import { Linking } from 'react-native';
+import { fetchPage } from '@/api/articles';
+import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
+import { anArticle, aSource, NOW } from '../../../core/test/builders';
+import { App } from '../App';
+
+jest.mock('@/api/articles');
+jest.mock('@/api/publicDocuments');
+jest.mock('expo-haptics');
+jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
+jest.useFakeTimers({ now: NOW });
+
+const chip = (name) => screen.getByRole('tab', { name });
+
+async function open(link) {
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<App />);
+  await screen.findByText(/^Story in/);
+  resizePages(320);
+}
+
+function resizePages(width) {
+  fireEvent(screen.getByTestId('pager'), 'contentSizeChange', width * CATEGORIES.length);
+}
+
+function scrollPager(x, width = 320) {
+  const nativeEvent = { contentOffset: { x }, layoutMeasurement: { width } };
+  return act(async () => fireEvent.scroll(screen.getByTestId('pager'), { nativeEvent }));
+}
+
+beforeEach(() => {
+  impactAsync.mockClear();
+  fetchFrontPage.mockResolvedValue({ builtAt: NOW, sources: [aSource()], candidates: [] });
+  fetchChangeList.mockResolvedValue({ latestChange: 0, changes: [] });
+  fetchPage.mockImplementation(async (key) => {
+    const category = key.split('/')[1];
+    return { articles: [anArticle({ title: `Story in ${category}`, category })], next: null };
+  });
+});
+
+it('opens vrelo://category/sport, and another link while running', async () => {
+  await open('vrelo://category/sport');
+  expect(chip('Sport')).toBeSelected();
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: 'vrelo://category/crime' }));
+
+  expect(chip('Crime')).toBeSelected();
+  expect(impactAsync).not.toHaveBeenCalled();
+});
+
+it('answers a chip with a light haptic, and hides the page left behind from a screen reader', async () => {
+  await open('vrelo://category/sport');
+
+  await userEvent.press(chip('Economy'));
+
+  expect(impactAsync.mock.calls).toEqual([['light']]);
+  expect(await screen.findByText('Story in economy')).toBeOnTheScreen();
+  expect(screen.queryByText('Story in sport')).toBeNull();
+  expect(screen.getByText('Story in sport', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('follows a swipe once it is past halfway', async () => {
+  await open('vrelo://category/politics');
+
+  await scrollPager(150);
+  expect(chip('Politics')).toBeSelected();
+
+  await scrollPager(170);
+  await scrollPager(320);
+  expect(chip('BiH')).toBeSelected();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+it('does not take a change of width for a swipe', async () => {
+  await open('vrelo://category/crime');
+
+  await scrollPager(5 * 320, 640);
+
+  expect(chip('Crime')).toBeSelected();
+});
