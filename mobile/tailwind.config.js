@@ -52,6 +52,8 @@ module.exports = {
       addBase({
         ':root': variablesOf(light),
         '@media (prefers-color-scheme: dark)': { ':root': variablesOf(dark) },
+        // A browser shows this before the app draws, and colours its scrollbars by it.
+        body: { backgroundColor: 'rgb(var(--page))', colorScheme: 'light dark' },
       });
       addUtilities({ '.pressed-in': { transform: 'scale(0.98)' } });
     }),

@@ -1,6 +1,6 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { TabRoutes } from '@/components/navigation/routes';
@@ -23,6 +23,11 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       screenLayout={guardScreen}
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

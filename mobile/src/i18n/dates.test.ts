@@ -37,11 +37,11 @@ describe('calendar dates', () => {
   const morning = new Date(2027, 7, 5, 7, 5).getTime();
 
   it('spells August the Bosnian way', () => {
-    expect(formatDay(morning, 'bs')).toBe('četvrtak, 5. august');
+    expect(formatDay(morning, 'bs')).toBe('četvrtak, 5.\u00A0august');
   });
 
   it('puts the day first in English', () => {
-    expect(formatDay(morning, 'en')).toBe('Thursday, 5 August');
+    expect(formatDay(morning, 'en')).toBe('Thursday, 5\u00A0August');
   });
 
   it('tells the time by the 24-hour clock', () => {

@@ -28,11 +28,11 @@ const bosnian: Locale = {
   },
 };
 
-/** "četvrtak, 7. januar" or "Thursday, 7 January". */
+/** "četvrtak, 7. januar" or "Thursday, 7 January", which can wrap only after the comma. */
 export function formatDay(time: number, language: string): string {
   return language === 'bs'
-    ? format(time, 'EEEE, d. MMMM', { locale: bosnian })
-    : format(time, 'EEEE, d MMMM');
+    ? format(time, 'EEEE, d.\u00A0MMMM', { locale: bosnian })
+    : format(time, 'EEEE, d\u00A0MMMM');
 }
 
 export function formatTimeOfDay(time: number): string {

@@ -11,18 +11,29 @@ interface StoryBylineProps {
 }
 
 export function StoryByline({ source, age, sourceCount }: StoryBylineProps) {
+  // Each part leads with a 12-point gap. The row hangs out by as much, which clips the dot from
+  // a time that has wrapped. The margin on the right is the place of the card's action.
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1 pr-6">
-      <View className="min-h-6 max-w-full flex-row items-center gap-1.5">
-        <SourceLogo source={source} size={18} />
-        <Text variant="caption" weight="bold" numberOfLines={1} className="shrink">
-          {source.name}
-        </Text>
+    <View className="mr-6 overflow-hidden">
+      <View className="-ml-3 flex-row flex-wrap items-center">
+        <View className="min-h-6 max-w-full flex-row items-center gap-1.5 pl-3">
+          <SourceLogo source={source} size={18} />
+          <Text variant="caption" weight="bold" className="shrink">
+            {source.name}
+          </Text>
+        </View>
+        <View className="max-w-full flex-row items-center">
+          <View className="mx-[5px] size-0.5 rounded-full bg-muted" />
+          <Text variant="caption" tone="muted" className="shrink">
+            {age}
+          </Text>
+        </View>
+        {sourceCount > 1 && (
+          <View className="pl-3">
+            <SourceCountBadge count={sourceCount} />
+          </View>
+        )}
       </View>
-      <Text variant="caption" tone="muted" className="mr-1">
-        {`· ${age}`}
-      </Text>
-      {sourceCount > 1 && <SourceCountBadge count={sourceCount} />}
     </View>
   );
 }

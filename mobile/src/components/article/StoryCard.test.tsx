@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@vrelo/core';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
 import { useTextScale } from '@/hooks/useTextScale';
+import { useNetwork } from '@/store/network';
 import { markRead } from '@/store/readMarks';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
@@ -87,6 +88,17 @@ it('carries neither a picture nor its failure over when recycled', () => {
   screen.rerender(card({ imageUrl: SECOND_PICTURE }));
 
   expect(image(SECOND_PICTURE).props.recyclingKey).toBe(SECOND_PICTURE);
+});
+
+it('tries a picture again when the connection returns', () => {
+  useNetwork.setState({ isConnected: false });
+  renderScreen(card({ imageUrl: FIRST_PICTURE }));
+  fireEvent(image(FIRST_PICTURE), 'error');
+  expect(image(FIRST_PICTURE)).toBeUndefined();
+
+  act(() => useNetwork.setState({ isConnected: true }));
+
+  expect(image(FIRST_PICTURE)).toBeDefined();
 });
 
 it("shows the source's initial until its logo has loaded", () => {

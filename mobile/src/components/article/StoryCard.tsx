@@ -1,4 +1,5 @@
 import type { Article } from '@vrelo/core';
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { CategoryLabel } from './CategoryLabel';
 import { StoryByline } from './StoryByline';
 import { StoryPicture } from './StoryPicture';
 
-const HEADLINE_LINES = { thumbnail: 4, cover: 3, band: 5 };
+const HEADLINE_LINES = { thumbnail: 5, cover: 3, band: 5 };
 
 export interface StoryCardProps {
   article: Article;
@@ -53,12 +54,12 @@ export const StoryCard = memo(function StoryCard({
   return (
     <Touchable
       testID="story-card"
-      aria-label={spoken.filter(Boolean).join(', ')}
+      spokenAs={spoken.filter(Boolean).join(', ')}
       className="grow overflow-hidden rounded-card border border-line/70 bg-card"
       onPress={() => navigation.navigate('Article', { id }, { pop: true })}
     >
       {shape !== 'thumbnail' && picture}
-      <View className="grow justify-between gap-2 px-4 pb-3 pt-4">
+      <View className={clsx('justify-between gap-2 px-4 pb-3 pt-4', shape !== 'band' && 'grow')}>
         <View className="flex-row gap-3">
           <View className="flex-1 gap-1">
             <CategoryLabel category={category} />
@@ -75,6 +76,7 @@ export const StoryCard = memo(function StoryCard({
         </View>
         <StoryByline source={source} age={age} sourceCount={sourceCount} />
       </View>
+      {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
     </Touchable>
   );
 });

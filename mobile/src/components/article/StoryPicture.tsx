@@ -7,8 +7,8 @@ import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 import { PICTURE_FADE_MS } from '@/theme/tokens';
 
 export const PICTURE_SHAPES = {
-  thumbnail: 'size-thumbnail rounded-picture',
-  band: 'h-24 w-full',
+  thumbnail: 'size-[72px] rounded-picture min-[360px]:size-thumbnail',
+  band: 'min-h-24 w-full grow',
   cover: 'aspect-cover w-full',
   hero: 'aspect-video w-full',
 };

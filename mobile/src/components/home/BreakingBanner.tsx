@@ -21,7 +21,7 @@ export function BreakingBanner({ article }: BreakingBannerProps) {
 
   return (
     <Touchable
-      aria-label={`${t('breaking')}: ${article.title}, ${source.name}`}
+      spokenAs={`${t('breaking')}: ${article.title}, ${source.name}`}
       className="mx-4 flex-row items-center gap-3 rounded-control bg-danger px-3.5 py-3"
       onPress={() => navigation.navigate('Article', { id: article.id })}
     >

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/i18n/dates';
 import logo from '../../../assets/logo.png';
@@ -18,15 +19,19 @@ interface MastheadProps {
 export function Masthead({ children }: MastheadProps) {
   const { t, i18n } = useTranslation();
   const today = useNow((now) => startOfDay(now).getTime());
+  // The masthead never scrolls away, so it must not take a second row from the news.
+  const hasRoomForDate = !useHasLargeText();
   return (
     <ScreenTitle
       title={t('appName')}
       leading={<Image source={logo} accessibilityLabel="" style={LOGO_SIZE} />}
     >
-      <View className="min-w-28 flex-1 flex-row items-center justify-end gap-2">
-        <Text variant="caption" tone="muted" className="shrink text-right">
-          {formatDay(today, i18n.language)}
-        </Text>
+      <View className="flex-1 flex-row items-center justify-end gap-2">
+        {hasRoomForDate && (
+          <Text variant="caption" tone="muted" className="shrink text-right">
+            {formatDay(today, i18n.language)}
+          </Text>
+        )}
         {children}
       </View>
     </ScreenTitle>

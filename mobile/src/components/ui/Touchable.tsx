@@ -1,16 +1,23 @@
 import { clsx } from 'clsx';
 import type { ComponentProps } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-type TouchableProps = ComponentProps<typeof Pressable>;
+interface TouchableProps extends ComponentProps<typeof Pressable> {
+  /**
+   * What a phone's screen reader says for content of several parts. A browser reads the visible
+   * text itself, and WCAG 2.5.3 asks that no label reword it.
+   */
+  spokenAs?: string;
+}
 
 /** Anything that can be tapped, with the app's one pressed state. */
-export function Touchable({ className, ...props }: TouchableProps) {
+export function Touchable({ className, spokenAs, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
       role="button"
+      aria-label={Platform.OS === 'web' ? undefined : spokenAs}
       className={clsx(
         'active:opacity-80',
         !isMotionReduced && 'active:pressed-in',
