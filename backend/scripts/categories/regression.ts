@@ -1,5 +1,6 @@
 import { CATEGORIES } from '@vrelo/core';
-import { FEATURE_COUNT, type FeatureGroup, type Features } from '../../src/categories/features';
+import { FEATURE_COUNT } from '../../src/categories/featureIds';
+import type { FeatureGroup, Features } from '../../src/categories/features';
 import { scoresOf } from '../../src/categories/model';
 import type { Label } from './trainingData';
 
@@ -9,12 +10,13 @@ export interface Lesson extends Label {
   readonly trust: number;
 }
 
-const EPOCHS = 8;
+const EPOCHS = 6;
 const LEARNING_RATE = 0.25;
 const FIRST_STEP_DAMPING = 0.01;
 const ALSO_RIGHT_SHARE = 0.35;
 const SECTION_DROPOUT = 0.4;
-const TEXT_DROPOUT = 0.5;
+const TEXT_DROPOUT = 0.4;
+const SECTION_ONLY_SHARE = 0.1;
 
 /** The Park–Miller generator, so that the same files always give the same weights. */
 function repeatableRandom(): () => number {
@@ -32,6 +34,7 @@ function shuffled(lessons: readonly Lesson[], random: () => number): Lesson[] {
 
 /** Hides features at random, so that the model cannot lean on a section or on one month's names. */
 function withDropout({ sections, text }: Features, random: () => number): FeatureGroup[] {
+  if (random() < SECTION_ONLY_SHARE) return [sections];
   const thinned = text.map(({ ids, strength }) => ({
     ids: ids.filter(() => random() >= TEXT_DROPOUT),
     strength: strength / (1 - TEXT_DROPOUT),

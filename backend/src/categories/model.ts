@@ -6,15 +6,17 @@ export type Weights = Int8Array | Float32Array;
 
 const COLUMNS = CATEGORIES.length;
 
+function sumOf(ids: readonly number[], weights: Weights, column: number): number {
+  let sum = 0;
+  for (let i = 0; i < ids.length; i++) sum += weights[(ids[i] ?? 0) * COLUMNS + column] ?? 0;
+  return sum;
+}
+
 /** A score for each of `CATEGORIES`. */
 export function scoresOf(groups: readonly FeatureGroup[], weights: Weights): number[] {
   return CATEGORIES.map((_, column) => {
     let score = 0;
-    for (const { ids, strength } of groups) {
-      let sum = 0;
-      for (const id of ids) sum += weights[id * COLUMNS + column] ?? 0;
-      score += sum * strength;
-    }
+    for (const { ids, strength } of groups) score += strength * sumOf(ids, weights, column);
     return score;
   });
 }

@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import type { Category, SourceSetup } from '@vrelo/core';
+import { cachePerWord } from '../text/cachePerWord';
 import { foldText } from '../text/fold';
 
 /** Where a portal filed an article. */
@@ -11,7 +12,7 @@ export interface Filing {
 }
 
 /** What a section suggests. Unlike `bih`, `local` seldom holds politics; `magazine` is soft news. */
-export type SectionKind = Category | 'local' | 'magazine';
+type SectionKind = Category | 'local' | 'magazine';
 
 const NAMES_BY_KIND: [SectionKind, string][] = [
   [
@@ -59,13 +60,13 @@ const KIND_BY_NAME = new Map(
 );
 
 /** "Crna hronika", "crna-hronika" and "Црна хроника" are one name, as are all years' "Izbori". */
-function plainName(section: string): string {
-  return foldText(section).replace(/(?<=.)20\d\d$|[^a-z\d]/g, '');
-}
+const plainName = cachePerWord((section) =>
+  foldText(unescape(section)).replace(/(?<=.)20\d\d$|[^a-z\d]/g, ''),
+);
 
 /** The folders of a url's path. Its last part is the article itself. */
 function foldersOf(url: string): string[] {
-  return unescape(new URL(url).pathname).split('/').filter(Boolean).slice(0, -1);
+  return new URL(url).pathname.split('/').filter(Boolean).slice(0, -1);
 }
 
 /** What an article's sections suggest. A source's own mapping silences the common names. */
@@ -80,5 +81,6 @@ export function sectionKindsOf({ url, tags, feedSection, sectionMap }: Filing): 
 
   // Portals list the section first and keywords after it, and "Srbija" as a keyword says little.
   const sectionTag = tagNames.find((name) => KIND_BY_NAME.has(name)) ?? '';
-  return [...new Set([...sections, sectionTag].flatMap((name) => KIND_BY_NAME.get(name) ?? []))];
+  const kinds = [...sections, sectionTag].map((name) => KIND_BY_NAME.get(name));
+  return [...new Set(kinds.filter((kind) => kind !== undefined))];
 }

@@ -7,6 +7,9 @@ it.each([
   ['sarajevskog', 'homeTown'],
   ['gazi', 'abroad'],
   ['gazda', undefined],
+  ['tko', undefined],
+  ['nisu', undefined],
+  ['dijete', undefined],
   ['transferom', 'sport'],
 ])('puts %s on the list %s', (word, list) => {
   expect(listOf(word)).toBe(list);

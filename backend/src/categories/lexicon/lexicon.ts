@@ -1,26 +1,41 @@
+import { EMPTY_HASH, extendHash, hashOf } from '../hash';
 import { PLACE_WORDS } from './places';
 import { SUBJECT_WORDS } from './subjects';
 
-/**
- * The model learns a weight for each list, so a word that training never saw counts like the rest
- * of its list. Entries are folded. `sarajev*` takes any ending, and `gaz` only a case ending.
- */
-const LIST_BY_ENTRY = new Map(
-  Object.entries({ ...PLACE_WORDS, ...SUBJECT_WORDS }).flatMap(([list, entries]) =>
-    entries
-      .trim()
-      .split(/\s+/)
-      .map((entry) => [entry, list] as const),
-  ),
-);
+const CASE_ENDINGS = ['a', 'e', 'i', 'o', 'u', 'om', 'em'];
+/** A shorter entry is an abbreviation: "TK" must not match "tko". */
+const SHORTEST_STEM = 3;
 
-const CASE_ENDING = /(?:[aeiou]|om|em)$/;
+const listByPrefix = new Map<number, string>();
+const listByWord = new Map<number, string>();
 
-/** The name of the list that holds a folded word. The longest entry wins. */
-export function listOf(word: string): string | undefined {
-  let list = LIST_BY_ENTRY.get(word) ?? LIST_BY_ENTRY.get(word.replace(CASE_ENDING, ''));
-  for (let end = word.length; list === undefined && end > 2; end--) {
-    list = LIST_BY_ENTRY.get(`${word.slice(0, end)}*`);
+/** Entries are folded. `sarajev*` takes any ending, and `gaz` only a case ending. */
+function addEntry(entry: string, list: string): void {
+  if (entry.endsWith('*')) {
+    listByPrefix.set(hashOf(entry.slice(0, -1)), list);
+    return;
   }
-  return list;
+  listByWord.set(hashOf(entry), list);
+  if (entry.length < SHORTEST_STEM) return;
+  for (const form of CASE_ENDINGS.map((ending) => hashOf(entry + ending))) {
+    if (!listByWord.has(form)) listByWord.set(form, list);
+  }
+}
+
+for (const [list, entries] of Object.entries({ ...PLACE_WORDS, ...SUBJECT_WORDS })) {
+  for (const entry of entries.trim().split(/\s+/)) addEntry(entry, list);
+}
+
+/**
+ * The name of the list that holds a folded word; the longest entry wins. The model learns a weight
+ * for each list, so a word that training never saw counts like the rest of its list.
+ */
+export function listOf(word: string): string | undefined {
+  let hash = EMPTY_HASH;
+  let list: string | undefined;
+  for (let length = 1; length <= word.length; length++) {
+    hash = extendHash(hash, word.charCodeAt(length - 1));
+    if (length >= SHORTEST_STEM) list = listByPrefix.get(hash) ?? list;
+  }
+  return listByWord.get(hash) ?? list;
 }

@@ -2,65 +2,76 @@
 export const SUBJECT_WORDS = {
   sport: `
     fudbal* nogomet* kosark* rukomet* odbojk* tenis* vaterpol* atleti* plivac* skijas* slalom*
-    veleslalom* bokser* boksac* boks dzud* karat* maraton* biciklizm* futsal* olimpij* paraolimp*
-    utakmic* mec derbi* gol golov* golman* golgeter* penal ofsajd* poluvrem* poluvrijem* polufinal*
-    cetvrtfinal* prvenstv* turnir* lig prvoligas* premijerlig* kup baraz* kvalifikacij* selektor*
-    trener* reprezent* stadion* navijac* transfer* veznjak* stoper* remi remizir* mundijal* sportist*
-    sportas* fifa fife uefa uefe fiba nba nfl atp wta ufc mma fnc aba fk nk kk rk hsk nsbih euroli*
-    evroli* eurobasket* evrobasket* bundeslig* wimbledon* vimbldon* garros* zmajev* zeljeznicar*
-    zrinjsk* velez* dinam hajduk* partizan barcelon* barselon* liverpool* liverpul* arsenal*
-    chelse* celsi* juventus* bayern* bajern* borussi* borusij* psg* inter napoli* atalant* schalke*
-    fenerbah* tottenham* lakers* lejkers* dzek* barbarez* demirovic* kolasin* alajbegovic* nurkic*
-    djokovic* alcaraz* alkaras* alkaraz* sinner* siner* jokic* doncic* messi* mesi ronald*
-    mbapp* mbape* haaland* yamal* mourinh* murinj* guardiol* verstappen* ferstapen* dzumhur* pudar`,
+    veleslalom* bokser* boksac* boks dzud* karate karatist* kosarci maraton* biciklizm* futsal*
+    olimpij* paraolimp* utakmic* mec derbi* gol golov* golman* golgeter* penal ofsajd* poluvrem*
+    poluvrijem* polufinal* cetvrtfinal* prvenstv* turnir* lig prvoligas* premijerlig* kup baraz*
+    kvalifikacij* selektor* trener* reprezent* stadion* navijac* transfer* veznjak* stoper* remi
+    remizir* mundijal* sportist* sportas* fifa fife uefa uefe fiba nba nfl atp wta ufc mma fnc aba
+    fk nk kk rk hsk nsbih euroli* evroli* eurobasket* evrobasket* bundeslig* wimbledon* vimbldon*
+    garros* zmajev* zeljeznicar* zrinjsk* velez* dinam hajduk* partizan barcelon* barselon*
+    liverpool* liverpul* arsenal* chelse* celsi* juventus* bayern* bajern* borussi* borusij* psg*
+    inter napoli* atalant* schalke* fenerbah* tottenham* lakers* lejkers* dzek* barbarez*
+    demirovic* kolasin* alajbegovic* nurkic* djokovic* alcaraz* alkaras* alkaraz* sinner* siner
+    jokic* doncic* messi* mesi ronald* mbapp* mbape* haaland* yamal* mourinh* murinj* guardiol*
+    verstappen* ferstapen* dzumhur* pudar`,
   entertainment: `
-    pjevac* pevac* glumac glumc* glumic* reditelj* redatelj* reziser* muzicar* muzick* glazb* reper*
-    kantautor* kompozitor* skladatelj* bend album* singl spot pjesm* koncert* turnej* festival* film*
-    serij kino kinima bioskop* pozoris* kazalis* teatar teatr* predstava predstave predstavu
-    oper balet* orkest* filharmon* izlozb* galerij* slikar* umjetni* knjizevn* roman poezij* pjesnik*
-    pisac pisc spisatelj* estrad* folker* rijaliti* reality* starlet* manekenk* influenser* voditeljic*
-    voditeljk* oskar* oscar* grammy* gremi* emmy* eurosong* evrovizij* eurovizij* holivud* hollywood*
-    netflix* netfliks* hbo sff merlin* colic* bren ceca cece severin* karleus* prijovic* halid*
-    beslic* thompson* rozg* kardashian* swift* beyonce* shakir* lopez`,
+    pjevac* pevac* glumac glumc* glumic* reditelj* redatelj* reziser* muzicar* muzick* glazb*
+    reper* kantautor* kompozitor* skladatelj* bend album* singl spot pjesm* koncert* turnej*
+    festival* film* serij kino kinima bioskop* pozoris* kazalis* teatar teatr* predstava predstave
+    predstavu oper balet* orkest* filharmon* izlozb* galerij* slikar* umjetni* knjizevn* roman
+    poezij* pjesnik* pisac pisc spisatelj* estrad* folker* rijaliti* reality* starlet* manekenk*
+    influenser* voditeljic* voditeljk* oskar* oscar* grammy* gremi* emmy* eurosong* evrovizij*
+    eurovizij* holivud* hollywood* netflix* netfliks* hbo sff merlin* colic* bren ceca cece
+    severin* karleus* prijovic* halid* beslic* thompson* rozg* kardashian* swift* beyonce* shakir*
+    lopez`,
+  celebrity: `
+    udala udaje ozenio vjenca* razvod* razvel* razveo zaruk zaruci* zarucni* vjerenic* vjeridb*
+    raskinu* izabranic* izabranik* ljubavni* romans pozira* bikini* badic* dekolte* oblin zgodn*
+    seksi ljepotic* miss slavn* fanov* obozavatelj* obozavaoc* pratitelj* pratioc* paparac* jenner`,
   economy: `
     cijen cen poskup* pojeftin* inflacij* kamat* kredit* bank banaka banci bankar* berz* burz*
     dionic* dionicar* obveznic* bitcoin* bitkoin* kriptovalut* valut* bdp* recesij* privred*
-    gospodarst* gospodarsk* ekonom* investi* ulaganj* izvoz* uvoz* carin* porez* pdv* akciz* trosarin*
-    doprinos fiskal* plat minimalac minimalc* penzij* penzion* mirovin* umirovljen* poslodav* sindikat*
-    nezaposlen* zaposljavanj* kompanij* tvrtk* firm preduzec* poduzec* preduzetni* poduzetni* fabrik*
-    fabric tvornic* proizvodnj* industrij* trzist* trgovac* potrosac* prihod* dobit profit* stecaj*
-    akvizicij* naft* barel* goriv dizel* benzin plin gas gasovod* plinovod* elektroprivred*
-    termoelektran* hidroelektran* vjetroelektran* solarn* rudnik* poljoprivred* podsticaj* poticaj*
-    subvencij* nekretnin* milijard* mmf* ecb* ebrd* opec* aviokompanij* ryanair* wizz*`,
+    gospodarst* gospodarsk* ekonom* investi* ulaganj* izvoz* uvoz* carin* porez* pdv* akciz*
+    trosarin* doprinos fiskal* plat minimalac minimalc* penzij* penzion* mirovin* umirovljen*
+    poslodav* sindikat* nezaposlen* zaposljavanj* kompanij* tvrtk* firm preduzec* poduzec*
+    preduzetni* poduzetni* fabrik* fabric tvornic* proizvodnj* industrij* trzist* trgovac*
+    potrosac* prihod* dividend* profit* stecaj* akvizicij* naft* barel* goriv dizel* benzin plin
+    gas gasovod* plinovod* elektroprivred* termoelektran* hidroelektran* vjetroelektran* solarn*
+    rudnik* poljoprivred* podsticaj* poticaj* subvencij* nekretnin* milijard* mmf* ecb* ebrd*
+    opec* aviokompanij* ryanair* wizz*`,
   crime: `
-    uhaps* uhic* uhit* hapsen* priveden* pritvor* osumnjic* optuzen* optuznic* osudjen*
-    presud* tuzilastv* tuziteljstv* policij* policaj* mup* pretres* zaplijen* oduzet* drog kokain*
-    marihuan* heroin* amfetamin* spid speed* diler* ubistv* ubojstv* ubic ubojic* ubio ubila ubijen*
-    femicid* izbo izboden* pucnjav* upucan* ranjen* pretuc* pretuk* silova* obljub* pedofil* zlostavlj*
-    pljack* opljack* razbojni* krad kradj* ukra ukrao ukrali ukraden* lopov* provaln* provalio
-    prevarant* krijumcar* sverc* nesrec* nezgod* udes* sudar* slijetanj* sletio pogin* povrijed*
-    ozlijed* stradao stradala utopi* uvidjaj* obdukcij* pozar* vatrogas* potjernic* bjegun*`,
+    uhaps* uhic* uhit* hapsen* priveden* pritvor* osumnjic* optuzen* optuznic* osudjen* presud
+    tuzilastv* tuziteljstv* policij* policaj* mup* pretres* zaplijen* oduzet* drog kokain*
+    marihuan* heroin* amfetamin* spid speed* diler* ubistv* ubojstv* ubic ubojic* ubio ubila
+    ubijen* femicid* izbo izboden* pucnjav* upucan* ranjen* pretuc* pretuk* silova* obljub*
+    pedofil* zlostavlj* pljack* opljack* razbojni* krad kradj* ukra ukrao ukrali ukraden* lopov*
+    provaln* provalio prevarant* krijumcar* sverc* nesrec* nezgod* udes* sudar* slijetanj* sletio
+    pogin* povrijed* ozlijed* stradao stradala utopi* uvidjaj* obdukcij* pozar* vatrogas*
+    potjernic* bjegun*`,
   government: `
-    izbor izborn* izborima predizborn* birac* glasac* kandidat* kandidatur* strank* stranack* koalicij*
-    opozicij* opozicion* oporb* parlament* skupstin* poslanik* poslanic* zastupni* delegat
-    predsjednistv* mandat* referendum* ustav ustavn* amandman* kvorum* veto smjen ostavk* sankcij*
-    ambasador* veleposlani* diplomat* politick* politicar* suverenitet* secesij* otcjepljenj*`,
+    izbor izborn* izborima predizborn* birac* glasac* kandidat* kandidatur* strank* stranack*
+    koalicij* opozicij* opozicion* oporb* parlament* skupstin* poslanik* poslanic* zastupni*
+    delegat predsjednistv* mandat* referendum* ustav ustavn* amandman* kvorum* veto smjen ostavk*
+    sankcij* ambasador* veleposlani* diplomat* politick* politicar* suverenitet* secesij*
+    otcjepljenj*`,
   war: `
-    raket* dron* bespilotn* projektil* granatir* bombard* ofanziv* ofenziv* invazij* primirj* front
-    vojsk* vojsci vojn* trup nuklearn* tenk* taoc* talac* mobilizacij* terorist* militant* pobunjeni*`,
+    raket* dron* bespilotn* projektil* granatir* bombard* ofanziv* ofenziv* invazij* primirj*
+    front vojsk* vojsci vojn* trup nuklearn* tenk* taoc* talac* mobilizacij* terorist* militant*
+    pobunjeni*`,
   society: `
     prognoz* suncan* oblacn* naoblac* kis pljusk* snijeg* padavin* oborin* grmljavin* meteo*
-    temperatur* stepeni stupnjeva magl poledic* kolovoz kolnik* obustav* guzv* radov* tramvaj*
-    trolejbus* parking* vodovod* vodosnabd* toplan* deponij* komunaln* zagadjen* skol*
-    ucenik* ucenic* nastavni* vrtic* student* fakultet* univerzitet* sveucilis* stipendij* mjestan*
-    naselj* opcin* opstin* humanitarn* godisnjic* obljetnic* obiljez* komemoracij* dzenaz* sehid*
-    parastos* ekshum* logoras* dzamij* bajram* ramazan* reis* muftij* liturgij* hram biskup* vjerni*`,
+    temperatur* stepeni stupnjeva magl poledic* kolnik* obustav* guzv* radov tramvaj* trolejbus*
+    parking* vodovod* vodosnabd* toplan* deponij* komunaln* zagadjen* skol* ucenik* ucenic*
+    nastavni* vrtic* student* fakultet* univerzitet* sveucilis* stipendij* mjestan* naselj* opcin*
+    opstin* humanitarn* godisnjic* obljetnic* obiljez* komemoracij* dzenaz* sehid* parastos*
+    ekshum* logoras* dzamij* bajram* ramazan* reis* muftij* liturgij* hram biskup* vjerni*`,
   living: `
-    horoskop* zodijak* astrolo* recept* sastoj* kolac* tort salat* dorucak dorucka namirnic* ishran*
-    prehran* dijet mrsav* smrsa* kalorij* vitamin* holesterol* kolesterol* imunitet* simptom* probav*
-    jetr nesanic* spavanj* vjezb* nutricionist* dermatolo* napitak napitk* caj trik* frizur* manikur*
-    smink* parfem* ljubim* ciscenj* biljk* naucni* znanstveni* astronom* arheolo* svemir* asteroid*
-    teleskop* dinosaur* viraln* iphone* ajfon* android* samsung* xiaomi* huawei* apple* google* gugl*
-    whatsapp* viber* chatgpt* openai* ai aplikacij* pametn* laptop* procesor* softver* robot*
-    playstation* suv bmw* audi* mercedes* toyot* volkswagen* porsche* renault* hyundai* hibrid*`,
+    horoskop* zodijak* astrolo* recept* sastoj* kolac* tort salat* dorucak dorucka namirnic*
+    ishran* prehran* dijeta dijetu mrsav* smrsa* kalorij* vitamin* holesterol* kolesterol*
+    imunitet* simptom* probav* jetr nesanic* spavanj* vjezb* nutricionist* dermatolo* napitak
+    napitk* caj trik* frizur* manikur* smink* parfem* ljubim* ciscenj* biljk* naucni* znanstveni*
+    astronom* arheolo* svemir* asteroid* teleskop* dinosaur* viraln* iphone* ajfon* android*
+    samsung* xiaomi* huawei* apple* google* gugl* whatsapp* viber* chatgpt* openai* ai aplikacij*
+    pametn* laptop* procesor* softver* robot* playstation* suv bmw* audij mercedes* toyot*
+    volkswagen* porsche* renault* hyundai* hibrid*`,
 };
