@@ -51,7 +51,7 @@ async function expectShardsToMatch(articles, now) {
 
   shardCache.clear();
   const rows = [...(await readShards(db, shards)).values()].flat();
-  const comparable = (row) =>
+  const comparable = ({ isKeptApart, ...row }) =>
     now - row.publishedAt < TOP_STORY_WINDOW ? row : { ...row, sourceCount: null };
   expect(sortBy(rows, ['id']).map(comparable)).toEqual(
     sortBy(articles, ['id']).map((article) => comparable(rowOf(article))),

@@ -1,3 +1,4 @@
+import { batchesOf } from '../src/archive/batches';
 import { writeArchive } from '../src/archive/writeArchive';
 
 export const moveArticle = (id, topicId, now) =>
@@ -9,8 +10,12 @@ export const groupArticles = (topicId, members, now) =>
     for (const { id } of members) await articles.update(id, { topicId });
   });
 
-export const mergeTopics = (from, topicId, now) =>
-  writeArchive(now, async ({ articles, topics }) => {
-    for (const { id } of await topics.membersOf(from)) await articles.update(id, { topicId });
-    await topics.update(from, { mergedInto: topicId, status: 'archived' });
+export async function mergeTopics(from, topicId, now) {
+  const { result: hasMore } = await writeArchive(now, async ({ articles, topics }) => {
+    const [batch, next] = batchesOf(await topics.membersOf(from));
+    for (const { id } of batch) await articles.update(id, { topicId });
+    if (!next) await topics.update(from, { mergedInto: topicId, status: 'archived' });
+    return Boolean(next);
   });
+  if (hasMore) await mergeTopics(from, topicId, now);
+}

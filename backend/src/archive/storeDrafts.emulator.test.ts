@@ -4,6 +4,7 @@ import { NOW } from '../../../core/test/builders';
 import { allOf, dataOf, expectConsistentArchive, storedArticle } from '../../test/archiveState';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft, SOURCE_IDS, wordsFor } from '../../test/drafts';
+import { moveArticle } from '../../test/topicActions';
 import { refs } from '../db/refs';
 import { editArticle, removeArticle } from './editArticle';
 import { SHARD_MAX_BYTES } from './shards/packShard';
@@ -85,6 +86,17 @@ test("a source's second article on a topic rewrites no other member", async () =
   const { writes } = await countOperations(() => storeDrafts([second], NOW));
   expect(writes.filter((path) => path.startsWith('articles'))).toEqual([`articles/${second.id}`]);
   expect(await allOf(refs.topics)).toMatchObject([{ articleCount: 3 }]);
+});
+
+test('an article that an editor took out of its topic is not linked back', async () => {
+  const stray = snow('drina');
+  await storeDrafts([snow('una'), snow('vrbas'), stray], NOW);
+  await moveArticle(stray.id, null, NOW);
+  await editArticle(stray.id, { isTop: true }, NOW);
+  await storeDrafts([snow('neretva'), stray], NOW);
+
+  expect(await storedArticle(stray)).toMatchObject({ topicId: null });
+  expect(await allOf(refs.topics)).toMatchObject([{ sourceIds: ['neretva', 'una', 'vrbas'] }]);
 });
 
 test('a late arrival links with a stored article across an old midnight', async () => {

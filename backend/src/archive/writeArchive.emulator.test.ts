@@ -104,3 +104,15 @@ test('a topic that spans two months grows without reopening its old shards', asy
   expect(await storedArticle(old.at(-1))).toMatchObject({ sourceCount: 2, importance: 10 });
   await expectConsistentArchive(NOW);
 });
+
+test('a topic too long for one write is merged in several', async () => {
+  const old = Array.from({ length: 40 }, (_, age) => aDraft({ publishedAt: NOW - age * DAY }));
+  await storeDrafts(old, NOW);
+  await groupArticles('campaign', old, NOW);
+  await groupArticles('elections', [una], NOW);
+  await mergeTopics('campaign', 'elections', NOW);
+
+  expect(await storedTopic('elections')).toMatchObject({ articleCount: 41 });
+  expect(await storedTopic('campaign')).toMatchObject({ mergedInto: 'elections' });
+  await expectConsistentArchive(NOW);
+});

@@ -13,15 +13,10 @@ import { PendingRows } from './writer/PendingRows';
 import { PendingSources } from './writer/PendingSources';
 import { PendingTopics } from './writer/PendingTopics';
 
-/** Keeps a write short, so that an editor never waits long behind ingestion. */
-export const ARTICLES_PER_WRITE = 200;
-/** A commit holds 10 MiB, and each of this many scattered articles may rewrite two full shards. */
-export const SCATTERED_PER_WRITE = 16;
-
 /** All that can be done to the news. Await each call before making the next. */
 export interface ArchiveEdit {
   articles: ArticleEdits;
-  rows: Pick<PendingRows, 'open' | 'get' | 'filter' | 'oldestTime'>;
+  rows: Pick<PendingRows, 'open' | 'get' | 'filter' | 'openOldest'>;
   topics: Pick<PendingTopics, 'find' | 'create' | 'update' | 'membersOf'>;
   sources: Pick<PendingSources, 'find' | 'put' | 'update'>;
   finishFirstImport(sourceId: string): void;
@@ -37,7 +32,8 @@ export interface TopicArrival {
 /**
  * The only way that articles, topics and sources are written. `work` says what changes; counts,
  * importance, shards, the front page and the change list follow in the same transaction.
- * `work` runs again when writers collide, so it must have no other effect.
+ * `work` runs again when writers collide, so it must have no other effect. Divide work on many
+ * articles with `batchesOf`.
  */
 export function writeArchive<T>(
   now: number,

@@ -116,6 +116,15 @@ test('an undated item keeps the time it was first seen, and stays gone once expi
   expect(await relistOn(91)).toEqual([]);
 });
 
+test('an item with a mistyped year is taken once the portal mends it', async () => {
+  await portals.addSource('una');
+  const item = anItem();
+  portals.list('una', [{ ...item, publishedAt: NOW - 365 * DAY }]);
+  expect((await ingestFeeds(NOW)).report.addedCount).toBe(0);
+  portals.list('una', [item]);
+  expect((await ingestFeeds(NOW + HOUR)).report.addedCount).toBe(1);
+});
+
 test("a source's logo follows its feed's image until an editor chooses one", async () => {
   await portals.addSource('una');
   const offer = async (logoUrl) => {

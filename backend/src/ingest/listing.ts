@@ -1,13 +1,18 @@
 import { newestFirst } from '@vrelo/core';
 import { contentHashOf } from '../archive/contentHash';
+import { isExpired } from '../archive/retention';
 import type { ArticleDraft } from '../feeds/draft';
 import type { FeedMemory } from './sourceMemory';
 
 /** Fills about half a document. Items beyond it are looked up whenever their feed changes. */
 const LISTED_PER_SOURCE = 20_000;
 
-export function listingOf(drafts: readonly ArticleDraft[], feedCount: number) {
-  const newest = drafts.toSorted(newestFirst).slice(0, LISTED_PER_SOURCE / feedCount);
+/** Leaves out what is too old to store, so that an item is taken once a mistyped year is mended. */
+export function listingOf(drafts: readonly ArticleDraft[], feedCount: number, now: number) {
+  const newest = drafts
+    .filter((draft) => !isExpired(draft, now))
+    .sort(newestFirst)
+    .slice(0, LISTED_PER_SOURCE / feedCount);
   return Object.fromEntries(newest.map((draft) => [draft.id, contentHashOf(draft)]));
 }
 

@@ -39,7 +39,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     const { etag, lastModified } = answer;
     const context = { source, feedSection: feed.section, now };
     const { drafts, skipped, logoUrl } = readFeed(answer, context);
-    const listing = listingOf(drafts, source.feeds.length);
+    const listing = listingOf(drafts, source.feeds.length, now);
     return {
       drafts: newsAmong(drafts, memory, memories),
       health: { ...afterSuccess(health, now), itemCount: drafts.length, skippedCount: skipped },

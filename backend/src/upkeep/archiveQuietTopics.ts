@@ -1,6 +1,7 @@
 import { TOPIC_ARCHIVE_AGE } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
-import { ARTICLES_PER_WRITE, writeArchive } from '../archive/writeArchive';
+import { BATCH_SIZE } from '../archive/batches';
+import { writeArchive } from '../archive/writeArchive';
 import { refs } from '../db/refs';
 
 export async function archiveQuietTopics(now: number): Promise<void> {
@@ -8,7 +9,7 @@ export async function archiveQuietTopics(now: number): Promise<void> {
   const quiet = refs.topics.where('status', '==', 'active').where('lastArticleAt', '<=', cutOff);
   const quietIds = (await quiet.select().get()).docs.map(({ id }) => id);
 
-  for (const ids of chunk(quietIds, ARTICLES_PER_WRITE)) {
+  for (const ids of chunk(quietIds, BATCH_SIZE)) {
     await writeArchive(now, async ({ topics }) => {
       for (const { id, lastArticleAt } of await topics.find(ids)) {
         // An article may have arrived since the query.

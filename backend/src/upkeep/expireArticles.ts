@@ -1,16 +1,16 @@
-import { ARTICLE_RETENTION } from '@vrelo/core';
-import { ARTICLES_PER_WRITE, writeArchive, type ArchiveEdit } from '../archive/writeArchive';
+import { BATCH_SIZE } from '../archive/batches';
+import { isExpired } from '../archive/retention';
+import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
 
 export async function expireArticles(now: number): Promise<void> {
-  const cutOff = now - ARTICLE_RETENTION;
-  const { result: count } = await writeArchive(now, (edit) => expireOldest(edit, cutOff));
+  const { result: count } = await writeArchive(now, (edit) => expireOldest(edit, now));
   if (count > 0) await expireArticles(now);
 }
 
 /** Opens only the oldest shard, so that a backlog of any size takes little memory. */
-async function expireOldest({ articles, rows }: ArchiveEdit, cutOff: number): Promise<number> {
-  await rows.open([{ from: -Infinity, to: Math.min(rows.oldestTime, cutOff) }]);
-  const expired = rows.filter((row) => row.publishedAt <= cutOff).slice(0, ARTICLES_PER_WRITE);
+async function expireOldest({ articles, rows }: ArchiveEdit, now: number): Promise<number> {
+  await rows.openOldest();
+  const expired = rows.filter((row) => isExpired(row, now)).slice(0, BATCH_SIZE);
   for (const row of expired) await articles.expire(row);
   return expired.length;
 }

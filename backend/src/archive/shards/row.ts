@@ -16,7 +16,12 @@ export const rowSchema = articleSchema
     // Exact while the article can rank. A growing topic does not reopen older shards for it.
     sourceCount: true,
   })
-  .extend({ contentHash: z.string(), terms: storyTermsSchema });
+  .extend({
+    contentHash: z.string(),
+    terms: storyTermsSchema,
+    /** An editor took it out of its topic, so ingestion must not link it again. */
+    isKeptApart: z.boolean(),
+  });
 export type Row = Readonly<z.infer<typeof rowSchema>>;
 
 /** Stemming is the costly part, so the terms of an `earlier` row with the same text are kept. */
@@ -24,5 +29,6 @@ export function rowOf(article: Article, earlier?: Row): Row {
   const { url, title, summary, imageUrl, videoUrl, importance, ingestedAt, ...facts } = article;
   const contentHash = contentHashOf(article);
   const terms = earlier?.contentHash === contentHash ? earlier.terms : storyTermsOf(title, summary);
-  return { ...facts, contentHash, terms };
+  const hadTopic = earlier !== undefined && (earlier.topicId !== null || earlier.isKeptApart);
+  return { ...facts, contentHash, terms, isKeptApart: hadTopic && article.topicId === null };
 }

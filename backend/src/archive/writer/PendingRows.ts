@@ -25,8 +25,8 @@ export class PendingRows {
     this.entries = [...entries];
   }
 
-  get oldestTime(): number {
-    return Math.min(...this.entries.map(({ oldest }) => oldest));
+  openOldest(): Promise<void> {
+    return this.load(this.entries.slice(0, 1));
   }
 
   async open(spans: readonly TimeSpan[]): Promise<void> {
