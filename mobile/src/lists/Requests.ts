@@ -6,13 +6,16 @@ export class Requests {
   private newestUsed = 0;
 
   /** Settles within the deadline. False if by then neither this request nor another had answered. */
-  async send<T>(request: Promise<T>, use: (answer: T, isLate: boolean) => void): Promise<boolean> {
+  async send<T>(
+    request: Promise<T>,
+    apply: (answer: T, isLate: boolean) => void,
+  ): Promise<boolean> {
     const serial = ++this.started;
     const usedBefore = this.newestUsed;
     const offer = (answer: T, isLate: boolean) => {
       if (serial <= this.newestUsed) return;
       this.newestUsed = serial;
-      use(answer, isLate);
+      apply(answer, isLate);
     };
     await withDeadline(request, (answer) => offer(answer, true)).then(
       (answer) => offer(answer, false),
