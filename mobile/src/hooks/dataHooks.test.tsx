@@ -1,12 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@vrelo/core';
+import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import * as articles from '@/api/articles';
 import * as documents from '@/api/publicDocuments';
 import { queryClient } from '@/api/queryClient';
 import { Newsroom } from '@/lists/test/newsroom';
+import { clearCache } from '@/store/news';
 import { setPreferences } from '@/store/preferences';
 import { useListPrefetch } from './useListPrefetch';
 import { useNewsWatch } from './useNewsWatch';
@@ -90,6 +93,17 @@ test('data saver allows prefetching only on a network that is known to be free',
   setNetwork('wifi');
   await pass();
   expect(server.requests).toContain('firstPage');
+});
+
+test('clearing the cache deletes lists and pictures, and keeps the preferences', async () => {
+  const clearPictures = jest.spyOn(Image, 'clearDiskCache');
+  setPreferences({ language: 'en' });
+  await mount(() => null);
+  expect(await AsyncStorage.getItem('vrelo/lists/latest')).toContain(rows[0].title);
+  expect(await clearCache()).toBe(true);
+  expect(await AsyncStorage.getItem('vrelo/lists/latest')).toBeNull();
+  expect(await AsyncStorage.getItem('vrelo/preferences')).toContain('"en"');
+  expect(clearPictures).toHaveBeenCalled();
 });
 
 describe('a story', () => {

@@ -39,6 +39,7 @@ export class FrontPageDesk {
   private heard: ChangeList | null = null;
   private readonly removedIds = new Set<string>();
   private isRenewalDue = false;
+  private isCarouselDue = false;
 
   constructor(
     fetch: () => Promise<FrontPage>,
@@ -90,9 +91,11 @@ export class FrontPageDesk {
     if (!this.document.hasFailed.getState()) void this.readIfDue();
   }
 
-  /** Only at the top: a banner that came or went further up would shift the rows being read. */
-  renewBanner(): void {
-    if (this.isHomeAtTop()) this.store.setState({ breaking: this.pick().breaking });
+  /** Only at the top: whatever came or went further up would shift the rows being read. */
+  showWhatIsDue(): void {
+    if (!this.isHomeAtTop()) return;
+    if (this.isCarouselDue) this.pickAll();
+    else this.store.setState({ breaking: this.pick().breaking });
   }
 
   private get page(): FrontPage | null {
@@ -104,9 +107,9 @@ export class FrontPageDesk {
   private take(page: FrontPage): void {
     this.keep(page);
     this.updateFilter();
-    if (this.isRenewalDue) this.pickAll();
-    else this.renewBanner();
+    this.isCarouselDue ||= this.isRenewalDue;
     this.isRenewalDue = false;
+    this.showWhatIsDue();
   }
 
   private keep({ candidates, ...rest }: FrontPage): void {
@@ -125,6 +128,7 @@ export class FrontPageDesk {
   }
 
   private pickAll(): void {
+    this.isCarouselDue = false;
     this.store.setState(this.pick());
   }
 

@@ -92,7 +92,7 @@ export class NewsDesk {
   setAtTop(key: ListKey, isAtTop: boolean): void {
     if (this.list(key).isAtTop === isAtTop) return;
     this.list(key).isAtTop = isAtTop;
-    this.frontPage.renewBanner();
+    this.frontPage.showWhatIsDue();
   }
 
   setConnected(isConnected: boolean): void {
@@ -153,7 +153,7 @@ export class NewsDesk {
     for (const list of this.lists.values()) {
       if (!this.heard && list.state.sync === 'live') list.markGap();
     }
-    this.frontPage.renewBanner();
+    this.frontPage.showWhatIsDue();
     await Promise.all([this.changeList.read(), this.frontPage.readIfDue()]);
   }
 

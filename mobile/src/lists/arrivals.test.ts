@@ -253,6 +253,17 @@ describe('the front page', () => {
     expect(app.front().breaking).toEqual(breaking);
   });
 
+  test('that lands after the reader has scrolled into the saved copy waits too', async () => {
+    await launch(server);
+    const breaking = server.publish({ isBreaking: true });
+    const app = await start(server);
+    app.desk.setAtTop('latest', false);
+    await pass();
+    expect(app.front()).toMatchObject({ breaking: null, topStories: rows.slice(0, 10) });
+    app.desk.setAtTop('latest', true);
+    expect(app.front()).toMatchObject({ breaking, topStories: [breaking, ...rows.slice(0, 9)] });
+  });
+
   test('drops the banner at six hours', async () => {
     server.articles.clear();
     server.publish({ isBreaking: true, publishedAt: Date.now() - 6 * HOUR + MINUTE });

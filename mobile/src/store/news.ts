@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { fetchArticles, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { queryClient } from '@/api/queryClient';
@@ -10,7 +11,8 @@ export const newsDesk = new NewsDesk(
 );
 
 /** Deletes what can be downloaded again, and nothing of the reader's own. False if it failed. */
-export function clearCache(): Promise<boolean> {
+export async function clearCache(): Promise<boolean> {
   queryClient.removeQueries({ type: 'inactive' });
+  await Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]);
   return newsDesk.clearSavedCopies();
 }
