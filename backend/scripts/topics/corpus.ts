@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { DAY } from '@vrelo/core';
 import * as z from 'zod';
 import { cleanSummary, cleanTitle } from '../../src/feeds/text/cleanText';
+import { readHtml } from '../../src/feeds/text/readHtml';
+import { readJsonLines } from '../jsonLines';
 
 const headlineSchema = z
   .object({
@@ -14,7 +14,7 @@ const headlineSchema = z
   })
   .transform((row) => {
     const title = cleanTitle(row.title);
-    return { ...row, title, summary: cleanSummary(row.summary ?? '', title) };
+    return { ...row, title, summary: cleanSummary(readHtml(row.summary ?? '').text, title) };
   });
 export type Headline = z.infer<typeof headlineSchema>;
 
@@ -24,12 +24,6 @@ const pairSchema = z.object({
   label: z.enum(['same', 'different']),
 });
 export type LabelledPair = z.infer<typeof pairSchema>;
-
-function readJsonLines<Row>(file: string, schema: z.ZodType<Row>): Row[] {
-  const bytes = readFileSync(file);
-  const lines = (file.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString().trim().split('\n');
-  return lines.map((line) => schema.parse(JSON.parse(line)));
-}
 
 export const dayOf = ({ publishedAt }: Pick<Headline, 'publishedAt'>) =>
   Math.floor(publishedAt / DAY);

@@ -20,7 +20,6 @@ const emptyModel = (): SameStoryModel => ({
   sharedWords: 0,
   sharedBeyondTitles: 0,
   namesDisagree: 0,
-  numbersDisagree: 0,
 });
 
 /** Logistic regression by gradient descent, on the pairs that the fixed rules leave open. */

@@ -9,6 +9,7 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 
 /** Lower-case Latin without diacritics: both "Ђоковић" and "Đoković" become "djokovic". */
 export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

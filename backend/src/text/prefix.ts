@@ -10,6 +10,7 @@ export function prefixMatcherOf(unfinishedWord: string): (stem: string) => boole
   const typed = spellingOf(unfinishedWord);
   const irregular = [...IRREGULAR_FORMS.keys()].filter((form) => form.startsWith(typed));
   const completed = new Set([...COMPLETIONS.map((rest) => typed + rest), ...irregular].map(stemOf));
-  const beginnings = [typed.replaceAll(',', '.'), typed.replaceAll('.', '')];
+  // The dot in "19.0" may be a decimal point, or the start of thousands.
+  const beginnings = [typed, typed.replaceAll('.', '').replaceAll(',', '.')];
   return (stem) => completed.has(stem) || beginnings.some((start) => stem.startsWith(start));
 }

@@ -19,7 +19,7 @@ const IRREGULAR_WORDS = `
   sajma sajam, teska tezak, radija radiom, video videa videu videom, tokija tokio,
   covjek ljudi ljude ljudima, dijete djeteta djetetu djetetom, kcerka kcerci, smrt smrcu,
   derbija derbi, taksija taksi, mesija mesi, messija messi, stolac stocu stoca, srbac srpcu srpca,
-  sokolac sokocu sokoca, unuk unuci unucima, svrha svrsi
+  sokolac sokocu sokoca, unuk unuci unucima, svrha svrsi, sadasnji sada
 `;
 
 export const IRREGULAR_FORMS: ReadonlyMap<string, string> = new Map(

@@ -1,6 +1,6 @@
-import { cachePerWord } from '../text/cachePerWord';
+import { chunkMapper } from '../text/chunkMapper';
 import { bagOf, codeOf, type Bag, type KeyCode } from './bag';
-import { linkKeyOf, splitStems, type DetailKind } from './linkKey';
+import { linkKeyOf, shortenNames, type DetailKind } from './linkKey';
 import type { StoryTerms } from './storyTerms';
 
 /** A summary says what happened at its start; the rest is background. */
@@ -11,15 +11,12 @@ export interface Detail {
   readonly kind: DetailKind;
 }
 
-const codedKeyOf = cachePerWord((stem) => {
+const codedKeysIn = chunkMapper((stem) => {
   const linkKey = linkKeyOf(stem);
   return linkKey && { code: codeOf(linkKey.key), kind: linkKey.kind };
 });
 
-const keysOf = (stems: string, limit?: number) =>
-  splitStems(stems, limit)
-    .map(codedKeyOf)
-    .filter((key) => key !== null);
+const keysOf = (stems: string, limit?: number) => codedKeysIn(shortenNames(stems), limit);
 
 /** An article's terms, prepared for comparing. */
 export class StoryProfile {

@@ -18,13 +18,22 @@ export const sidesWithOwnDetail = (a: StoryProfile, b: StoryProfile, kind: Detai
 const isNameIn = ({ details }: StoryProfile, code: KeyCode) =>
   details.some((detail) => detail.code === code && detail.kind === 'name');
 
+const follows = ({ text }: StoryProfile, code: KeyCode, before: KeyCode | undefined) =>
+  before !== undefined && text.codes[text.codes.indexOf(before) + 1] === code;
+
 /** The weight of the title words, from either article, that both mention. */
 function confirmedWeights(shared: Bag, a: StoryProfile, b: StoryProfile) {
   const confirmed = { names: 0, words: 0 };
+  let lastName: KeyCode | undefined;
   for (const code of shared.codes) {
-    if (isNameIn(a, code) || isNameIn(b, code)) confirmed.names += weightOf(code);
-    else if (a.title.codes.includes(code) || b.title.codes.includes(code))
+    if (isNameIn(a, code) || isNameIn(b, code)) {
+      // A surname after its first name is still one person.
+      if (!follows(a, code, lastName) || !follows(b, code, lastName))
+        confirmed.names += weightOf(code);
+      lastName = code;
+    } else if (a.title.codes.includes(code) || b.title.codes.includes(code)) {
       confirmed.words += weightOf(code);
+    }
   }
   return confirmed;
 }
@@ -41,7 +50,6 @@ export function evidenceOf(a: StoryProfile, b: StoryProfile) {
     sharedWords: Math.log1p(confirmed.words / PHRASE_WEIGHT),
     sharedBeyondTitles: (shared.total - inBothTitles) / Math.sqrt(restA * restB),
     namesDisagree: Number(sidesWithOwnDetail(a, b, 'name') === 2),
-    numbersDisagree: Number(sidesWithOwnDetail(a, b, 'number') === 2),
   };
 }
 export type Evidence = ReturnType<typeof evidenceOf>;

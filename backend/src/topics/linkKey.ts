@@ -14,24 +14,23 @@ export interface LinkKey {
 const COMMON_KEY_LENGTH = 5;
 const PLACE_ADJECTIVE_SUFFIX = /(?<=...)(?:sk|(?<=c)k)$/;
 const LONG_NAME = new RegExp(`\\b(?:${[...lists.LONG_NAMES.keys()].join('|')})\\b`, 'g');
-const SHORTENED_NAMES = new Set(lists.LONG_NAMES.values());
 const LISTED_DETAILS = [
+  ['name', lists.NAME_VARIANTS],
   ['number', lists.NUMBER_WORDS],
   ['weekday', lists.WEEKDAYS],
   ['relativeDay', lists.RELATIVE_DAYS],
   ['month', lists.MONTHS],
 ] as const;
 
-/** Splits stored stems, with a long name such as "Banja Luka" as one. */
-export function splitStems(stems: string, limit?: number): string[] {
-  return stems.replace(LONG_NAME, (name) => lists.LONG_NAMES.get(name) ?? name).split(' ', limit);
+/** Stored stems, with a long name such as "Banja Luka" made one. */
+export function shortenNames(stems: string): string {
+  return stems.replace(LONG_NAME, (name) => lists.LONG_NAMES.get(name) ?? name);
 }
 
 /** Null for a word that says nothing about the story. */
 export function linkKeyOf(publishedStem: string): LinkKey | null {
   const stem = lists.SYNONYMS.get(publishedStem) ?? publishedStem;
-  if (stem === '' || lists.FUNCTION_WORDS.has(stem) || lists.DECORATIONS.has(stem)) return null;
-  if (SHORTENED_NAMES.has(stem)) return { key: stem, kind: 'name' };
+  if (stem === '' || lists.EMPTY_WORDS.has(stem) || lists.DECORATIONS.has(stem)) return null;
   if (/^\d/.test(stem)) return { key: stem, kind: 'number' };
   for (const [kind, words] of LISTED_DETAILS) {
     const key = words.get(stem);

@@ -3,7 +3,7 @@ import { StoryProfile } from './StoryProfile';
 import type { StoryTerms } from './storyTerms';
 
 /** Below this similarity, two articles mostly share words by chance. */
-export const RELATED_SIMILARITY = 0.25;
+export const RELATED_SIMILARITY = 0.22;
 
 /** Measures articles against one, from 0 (no telling word in common) to 1 (the same words). */
 export function similarityTo(terms: StoryTerms): (other: StoryTerms) => number {

@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { cachePerWord } from '../text/cachePerWord';
+import { chunkMapper } from '../text/chunkMapper';
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
 import { isCommonWord } from './commonWords';
+import { ALSO_NAMES } from './wordLists';
 
 /** What linking and search know of an article: the stems of its words in order, joined by spaces. */
 export const storyTermsSchema = z.object({
@@ -14,24 +15,25 @@ export const storyTermsSchema = z.object({
 export type StoryTerms = z.infer<typeof storyTermsSchema>;
 
 /** A capital proves a name only after a lower-case word: not at a start, and not amid shouting. */
-const CAPITALISED_MID_SENTENCE = /(?<=\p{Ll},? )\p{Lu}\p{Ll}+/gu;
+const CAPITALISED_MID_SENTENCE = /(?<=\p{Ll},?) \p{Lu}[\p{Ll}\p{M}]+/gu;
 
-const isCapitalised = cachePerWord((word) => /^[\p{Lu}\p{Lt}]./u.test(word));
+const mayBeName = (stem: string) => !isCommonWord(stem) || ALSO_NAMES.has(stem);
 
-function namesIn(title: string, words: readonly string[]): string[] {
-  const certain: readonly string[] = title.match(CAPITALISED_MID_SENTENCE) ?? [];
-  return words.filter(
-    (word) => isCapitalised(word) && (certain.includes(word) || !isCommonWord(stemOf(word))),
-  );
-}
+const joinStems = (stems: readonly string[]) => stems.join(' ') || null;
 
-const joinStems = (words: readonly string[]) => words.map(stemOf).join(' ');
+const stemsIn = chunkMapper((chunk) => joinStems(wordsOf(chunk).map(stemOf)));
+
+const likelyNamesIn = chunkMapper((chunk) => {
+  if (chunk === chunk.toLowerCase()) return null;
+  const capitalised = wordsOf(chunk).filter((word) => /^[\p{Lu}\p{Lt}]./u.test(word));
+  return joinStems(capitalised.map(stemOf).filter(mayBeName));
+});
 
 export function storyTermsOf(title: string, summary: string): StoryTerms {
-  const titleWords = wordsOf(title);
+  const certainNames = stemsIn(title.match(CAPITALISED_MID_SENTENCE)?.join('') ?? '');
   return {
-    title: joinStems(titleWords),
-    summary: joinStems(wordsOf(summary)),
-    names: joinStems(namesIn(title, titleWords)),
+    title: stemsIn(title).join(' '),
+    summary: stemsIn(summary).join(' '),
+    names: likelyNamesIn(title).concat(certainNames.filter(isCommonWord)).join(' '),
   };
 }

@@ -22,8 +22,18 @@ function areNearIdentical(a: readonly KeyCode[], b: readonly KeyCode[], shared: 
   );
 }
 
+const plainWordsIn = ({ title, details }: StoryProfile) => title.codes.length - details.length;
+
+const timesIn = ({ details }: StoryProfile, code: KeyCode) =>
+  details.filter((detail) => detail.code === code).length;
+
+/** Numbers are counted, since 1:1 is not 1:0. */
 const detailsOnlyIn = (story: StoryProfile, other: StoryProfile) =>
-  story.details.filter(({ code }) => !other.title.codes.includes(code));
+  story.details.filter(({ code, kind }) =>
+    kind === 'number'
+      ? timesIn(story, code) > timesIn(other, code)
+      : !other.title.codes.includes(code),
+  );
 
 const disputedAmong = (own: readonly Detail[], others: readonly Detail[]) =>
   own.filter(({ kind }) => others.some((other) => other.kind === kind));
@@ -37,6 +47,8 @@ const titleWithout = ({ title }: StoryProfile, details: readonly Detail[]) =>
  */
 export function titleVerdictOf(a: StoryProfile, b: StoryProfile): 'same' | DetailKind | null {
   const shared = countShared(a.title.codes, b.title.codes);
+  if (2 * shared < Math.min(plainWordsIn(a), plainWordsIn(b))) return null;
+
   const [ownA, ownB] = [detailsOnlyIn(a, b), detailsOnlyIn(b, a)];
   const disputed = disputedAmong(ownA, ownB);
   const [restA, restB] = [titleWithout(a, disputed), titleWithout(b, disputedAmong(ownB, ownA))];

@@ -1,4 +1,49 @@
-/** A headline without its decorations, to name a topic. */
+import { stemOf } from '../text/stem';
+import { wordsOf } from '../text/words';
+import { StoryProfile } from './StoryProfile';
+import { storyTermsOf } from './storyTerms';
+import { DECORATIONS } from './wordLists';
+
+/** Where a label can stand. Outside brackets it is set off by a separator or by shouting. */
+const LABEL_PLACES = [
+  /[([][^()[\]]*[)\]]/gu,
+  /^(?:\p{L}+ ?[/+] ?)?\p{L}+(?: ?[:/|!]| [–-] )/u,
+  /^\p{L}+ ?\//u,
+  /^\p{Lu}+(?: ?[/+,] ?\p{Lu}+)?(?= \P{Ll})/u,
+  /[\s/]\p{Lu}+[ /+,]+\p{Lu}+$/u,
+  /[\s/]\p{Lu}+$/u,
+];
+const STRAY_SEPARATORS = /^[\s:/|–-]+(?!\d)|[\s:/|,–-]+$/g;
+
+/** Up to five shouted words, before a sentence that is not shouted. */
+const KICKER =
+  /^((?:(?:\p{Lu}+|BiH),? ){0,4}(?:\p{Lu}{3,}|BiH))(?:[:!]| [/|–-])? (\p{Lu} ?\p{L}*\p{Ll}.*)$/u;
+const FEWEST_WORDS_LEFT = 3;
+
+function isLabel(text: string): boolean {
+  const words = wordsOf(text).filter((word) => word.length > 1);
+  return words.length > 0 && words.every((word) => DECORATIONS.has(stemOf(word)));
+}
+
+const withoutLabelAt = (headline: string, place: RegExp) =>
+  headline
+    .replace(place, (text) => (isLabel(text) ? ' ' : text))
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[:,] )/g, '')
+    .replace(STRAY_SEPARATORS, '')
+    .trim();
+
+/** A kicker stays when it has a name, a number or a day that the rest of the headline lacks. */
+function withoutKicker(headline: string): string {
+  const [, kicker = '', rest = ''] = KICKER.exec(headline) ?? [];
+  const { details } = new StoryProfile(storyTermsOf(kicker, ''));
+  const { codes } = new StoryProfile(storyTermsOf(rest, '')).title;
+  const standsAlone =
+    codes.length >= FEWEST_WORDS_LEFT && details.every(({ code }) => codes.includes(code));
+  return standsAlone ? rest : headline;
+}
+
+/** A headline without labels such as "(FOTO)" and without a shouted kicker, to name a topic. */
 export function topicTitleOf(headline: string): string {
-  return headline.replace(/\s*\((?:foto|video)\)/gi, '').trim() || headline;
+  return withoutKicker(LABEL_PLACES.reduce(withoutLabelAt, headline)) || headline;
 }

@@ -17,17 +17,16 @@ export const MEASURES = [
   'sharedWords',
   'sharedBeyondTitles',
   'namesDisagree',
-  'numbersDisagree',
 ] as const satisfies (keyof Evidence)[];
 
-const DAY_KINDS = ['weekday', 'relativeDay', 'month'] as const;
+const DECISIVE_KINDS = ['number', 'weekday', 'relativeDay', 'month'] as const;
 
 /** The verdict where a fixed rule gives one, and otherwise the evidence for the model to weigh. */
 export function applyRules(a: StoryProfile, b: StoryProfile): Verdict | Evidence {
   const byTitles = titleVerdictOf(a, b);
   if (byTitles === 'same') return 'twin';
   if (byTitles !== null) return byTitles === 'name' ? 'rival' : 'different';
-  if (DAY_KINDS.some((kind) => sidesWithOwnDetail(a, b, kind) === 2)) return 'different';
+  if (DECISIVE_KINDS.some((kind) => sidesWithOwnDetail(a, b, kind) === 2)) return 'different';
 
   const evidence = evidenceOf(a, b);
   return evidence.namesDisagree && evidence.sharedNames === 0 ? 'rival' : evidence;

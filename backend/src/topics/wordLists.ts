@@ -20,12 +20,16 @@ export const DECORATIONS: ReadonlySet<string> = new Set(
   `),
 );
 
-export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
+/** Function words, then the exclamations of kickers. */
+export const EMPTY_WORDS: ReadonlySet<string> = new Set(
   stemsOf(`
     a ako ali bi bio bila biti će ćemo da do dok evo ga i ih ili im iz je jer još joj k ka kad kako
     kao ko kod koji li me mi mu na nad nakon nam nas ni njegov njen njih o od oko on ona oni ono ova
     ovaj ove ovi ovo ovog ovom ovu pa po pod poslije pred preko prema pri s sa sam se si smo su svoj
     sve šta što ta taj te tko to tokom tijekom tu u uz vam vas već za zbog
+
+    bravo detalji drama dramatično haos horor jezivo kaos nevjerovatno nevjerojatno skandal
+    skandalozno stravično strašno šok šokantno tragedija tuga tužna upravo užas užasno vijest
   `),
 );
 
@@ -42,12 +46,27 @@ export const SYNONYMS = groupsOf(`
   poslanik zastupnik, ambasada veleposlanstvo, ambasador veleposlanik, protest prosvjed,
   predsjednik predsednik, ljekar liječnik lekar doktor, univerzitet sveučilište, fabrika tvornica,
   gas plin, hljeb kruh hleb, vazduh zrak, muzika glazba, historija istorija povijest,
-  saopštio saopćio priopćio, vrijeme vreme, sedmica tjedan, van izvan, km maraka, sad usa,
-  evropa europa evropski europski, rusija rus ruski, španija španjolska španski, kina kineski,
-  švicarska švajcarska, rumunija rumunjska, holandija nizozemska, italija italijanski talijanski,
-  tuzla tuzlanski, amerika američki, trump tramp, biden bajden, macron makron, washington vašington,
-  bruxelles brisel, zelenski zelensky, fbih federacija
+  saopštio saopćio priopćio, vrijeme vreme, sedmica tjedan, van izvan, km maraka
 `);
+
+/** Names with more than one spelling, or with an adjective that no rule traces back to them. */
+export const NAME_VARIANTS = groupsOf(`
+  bih bh, rs, fbih federacija, banjaluka, eu, un, sad usa, ks, tk, njujork, tuzla tuzlanski,
+  livno livanjski, evropa europa evropski europski, rusija ruski, amerika američki,
+  španija španjolska španski, švicarska švajcarska, rumunija rumunjska, holandija nizozemska,
+  italija italijanski talijanski, turska, poljska, grčka, češka, danska, finska, irska,
+  francuska, švedska,
+  trump tramp, biden bajden, macron makron, washington vašington, bruxelles brisel,
+  zelenski zelensky
+`);
+
+/** Everyday words that are also places or clubs, and so count as names wherever capitalised. */
+export const ALSO_NAMES: ReadonlySet<string> = new Set(
+  stemsOf(`
+    Borac Brod Čelik Gaza Grude Ključ Niš Olovo Pale Prag Prozor Rijeka Rudar Rudo Sana Sava Sloboda
+    Široki Trnovo Visoko Vitez Zvezda
+  `),
+);
 
 export const NUMBER_WORDS = groupsOf(`
   1 jedan prvi, 2 dva dvije dve dvoje dvojica drugi, 3 tri troje trojica treći,
@@ -86,6 +105,5 @@ export const LONG_NAMES: ReadonlyMap<string, string> = new Map(
     'Kanton Sarajevo': 'KS',
     'Tuzlanski kanton': 'TK',
     'New York': 'Njujork',
-    bh: 'BiH',
   }).map(([long, short]) => [stemsOf(long).join(' '), stemOf(short)]),
 );

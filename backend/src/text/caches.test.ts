@@ -1,0 +1,34 @@
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import { cachePerWord } from './cachePerWord';
+import { chunkMapper } from './chunkMapper';
+
+const manyWords = Array.from({ length: 300_000 }, (_, index) => index.toString(36));
+
+test('cachePerWord computes a word once, and forgets rather than grow for ever', () => {
+  const onRiver = vi.fn();
+  const lengthOf = cachePerWord((word) => {
+    if (word === 'Una') onRiver();
+    return word.length;
+  });
+  expect([lengthOf('Una'), lengthOf('Una')]).toEqual([3, 3]);
+  expect(onRiver).toHaveBeenCalledTimes(1);
+
+  manyWords.forEach(lengthOf);
+  lengthOf('Una');
+  expect(onRiver).toHaveBeenCalledTimes(2);
+});
+
+test('chunkMapper gives what splitting and mapping would', () => {
+  const shoutedIn = chunkMapper((chunk) => chunk.toUpperCase() || null);
+  fc.assert(
+    fc.property(fc.string({ unit: fc.constantFrom(...'ač ж') }), fc.nat(8), (text, limit) => {
+      expect(shoutedIn(text, limit)).toEqual(text.toUpperCase().split(' ', limit).filter(Boolean));
+    }),
+  );
+});
+
+test('chunkMapper stays right with more words than slots', () => {
+  const chunks = chunkMapper((chunk) => chunk)(manyWords.join(' '));
+  expect(manyWords.filter((word, index) => chunks[index] !== word)).toEqual([]);
+});

@@ -1,0 +1,37 @@
+const SLOT_BITS = 18;
+const SPACE = 32;
+const [CHECK_FACTOR, SLOT_FACTOR] = [0x01000193, 0x2c1b3c6d];
+
+/**
+ * A cached `text.split(' ').map(compute)` that leaves out nulls. It hashes each chunk where it
+ * stands, which is two to four times faster than cutting out a string to look up. One hash picks
+ * the slot and another identifies the chunk in it; a newcomer takes the slot, which bounds the cache.
+ */
+export function chunkMapper<Value>(compute: (chunk: string) => Value | null) {
+  const checks = new Int32Array(1 << SLOT_BITS);
+  const cached = new Array<Value | null>(checks.length).fill(null);
+
+  return (text: string, mostChunks = text.length): Value[] => {
+    const values: Value[] = [];
+    for (let start = 0, count = 0; start < text.length && count < mostChunks; count++) {
+      let end = start;
+      let check = SLOT_FACTOR;
+      let hash = CHECK_FACTOR;
+      for (; end < text.length; end++) {
+        const code = text.charCodeAt(end);
+        if (code === SPACE) break;
+        check = Math.imul(check ^ code, CHECK_FACTOR);
+        hash = Math.imul(hash + code, SLOT_FACTOR);
+      }
+      const slot = hash >>> (32 - SLOT_BITS);
+      if (checks[slot] !== check) {
+        cached[slot] = compute(text.slice(start, end));
+        checks[slot] = check;
+      }
+      const value = cached[slot] ?? null;
+      if (value !== null) values.push(value);
+      start = end + 1;
+    }
+    return values;
+  };
+}
