@@ -4,8 +4,17 @@ import { mergeRepeats } from '../../src/feeds/mergeDrafts';
 import { linkStories } from '../../src/topics/linkStories';
 import { storyTermsOf } from '../../src/topics/storyTerms';
 
+/** An article as it is printed: with ISO times, and without the count that only ranking needs. */
+export interface PreviewArticle extends Omit<
+  Article,
+  'sourceCount' | 'publishedAt' | 'ingestedAt'
+> {
+  publishedAt: string;
+  ingestedAt: string;
+}
+
 /** The articles that one ingestion run would put into an empty database. */
-export function articlesOf(allDrafts: readonly ArticleDraft[], now: number): Article[] {
+export function articlesOf(allDrafts: readonly ArticleDraft[], now: number): PreviewArticle[] {
   const drafts = mergeRepeats(allDrafts);
   const entries = drafts.map(({ id, sourceId, publishedAt, title, summary }) => {
     return { id, sourceId, publishedAt, topicId: null, terms: storyTermsOf(title, summary) };
@@ -19,16 +28,30 @@ export function articlesOf(allDrafts: readonly ArticleDraft[], now: number): Art
     sourcesByTopic.set(topicId, (sourcesByTopic.get(topicId) ?? new Set<string>()).add(sourceId));
   }
 
+  const ingestedAt = new Date(now).toISOString();
   return drafts.map((draft) => {
     const topicId = topicIds.get(draft.id) ?? null;
     const sourceCount = sourcesByTopic.get(topicId)?.size ?? 1;
-    const standing = {
+    const { id, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt } = draft;
+    const importance = importanceOf(
+      { isBreaking: false, isTop: false, sourceCount, publishedAt },
+      now,
+    );
+    return {
+      id,
+      url,
+      sourceId,
+      title,
+      summary,
+      imageUrl,
+      videoUrl,
+      category,
+      topicId,
       isBreaking: false,
       isTop: false,
-      sourceCount,
-      publishedAt: draft.publishedAt,
+      importance,
+      publishedAt: new Date(publishedAt).toISOString(),
+      ingestedAt,
     };
-    const importance = importanceOf(standing, now);
-    return { topicId, importance, ingestedAt: now, ...standing, ...draft };
   });
 }

@@ -1,6 +1,9 @@
 import { resolveWebUrl, siteOf } from '../url/webUrl';
 import { childNamed, childrenNamed, contentOf, type XmlElement } from './xmlTree';
 
+/** Words, or an empty field printed by a template. Either would pass for a relative link. */
+const NO_LINK = /^(?:null|undefined|false|none|n\/a|-|[^\s/?]+\s[^/?]*)$/i;
+
 /** What a feed's links are relative to: its own address, unless another host serves it. */
 export function feedBaseOf(channel: XmlElement, documentUrl: string): string | null {
   const self = childrenNamed(channel, 'link').find((link) => link.attributes.rel === 'self');
@@ -32,7 +35,7 @@ export function itemUrlOf(item: XmlElement, base: string | null): URL | null {
 function pageLinkOf(parent: XmlElement, base: string | null): URL | null {
   for (const link of childrenNamed(parent, 'link')) {
     const { rel = 'alternate', type = 'html', href = contentOf(link) } = link.attributes;
-    if (rel !== 'alternate' || !type.includes('html')) continue;
+    if (rel !== 'alternate' || !type.includes('html') || NO_LINK.test(href)) continue;
     const url = resolveWebUrl(href, xmlBaseOf(link, base, null));
     if (url) return url;
   }

@@ -100,6 +100,10 @@ describe('damage', () => {
     expect(read(xml)).toMatchObject({ drafts: [{ title: 'Sljedeći' }], skipped: 3 });
   });
 
+  it.each(['null', 'nema linka', '#'])('does not take "%s" for a relative link', (link) => {
+    expect(read(rss(item({ link }))).skipped).toBe(1);
+  });
+
   it('never expands a declared entity', () => {
     const levels = Array.from(
       { length: 9 },

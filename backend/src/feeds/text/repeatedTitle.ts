@@ -3,11 +3,12 @@ const ELLIPSIS = /\s?(?:\.{3,}|…)$/;
 const BYLINE = /^[^|]{0,60} \| .{0,160}$/s;
 /** The few words above a headline, which run into it with no punctuation. */
 const KICKER = /^(?:\p{L}+\s){1,6}$/u;
+const MEDIA_LABEL = / \((?:foto|video|фото|видео)[^)]*\)$/;
 const ONLY_MARKS = /^[\s.…|–—-]*$/;
 const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n|$)[\s|–—-]*/;
 const NEW_SENTENCE = /^\s["'„“‘»]?\p{Lu}/u;
 /** A shorter title may well be how a sentence begins: "Uhapšen ministar" + " Marko Marković…". */
-const UNMISTAKABLE_WORDS = 5;
+const UNMISTAKABLE_WORDS = 4;
 const BEFORE_TITLE = / [|-](?: |(?=\.{3}$|…$))|[.!?…]"?\s(?![|-])|\n/g;
 const PORTAL_NAME = /^[\s.…]*(?:[|-].{0,40})?$/;
 const UNMISTAKABLE_START = 20;
@@ -24,7 +25,9 @@ export function withoutRepeatedTitle(summary: string, title: string): string {
   const text = comparable(summary);
   const headline = comparable(title);
   if (headline.startsWith(text.replace(/\s?[.…]{1,4}$/, ''))) return '';
-  const start = endOfLeadingTitle(summary, text, headline);
+  const start =
+    endOfLeadingTitle(summary, text, headline) ||
+    endOfLeadingTitle(summary, text, headline.replace(MEDIA_LABEL, ''));
   const end = startOfTrailingTitle(text, headline);
   if (end === null) return summary.slice(start);
   // Some portals join the two as "Summary. ... - Title".

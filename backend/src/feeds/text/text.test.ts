@@ -87,6 +87,10 @@ describe('a summary', () => {
     ['Građani traže više.', TITLE],
   ])('keeps the sentence: %s', (text, title) => expect(summaryOf(text, title)).toBe(text));
 
+  it('loses a title that is repeated without its label', () => {
+    expect(summaryOf(`${TITLE} - ${STORY}`, `${TITLE} (FOTO, VIDEO)`)).toBe(STORY);
+  });
+
   it('marks an excerpt that stops in mid-sentence', () => {
     expect(summaryOf('Radovi su [&hellip;]')).toBe('Radovi su…');
   });

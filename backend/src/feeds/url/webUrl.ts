@@ -9,8 +9,9 @@ const EDITION_PREFIX = /^(?:(?:www\d?|m|mobile|amp|lat|cir)\.)+(?=.+\.)/;
 
 /** An absolute http(s) url that can be stored and opened, or null. */
 export function resolveWebUrl(written: string | undefined, base: string | null): URL | null {
+  if (!written) return null;
   // Inside CDATA and HTML attributes, `&` is still escaped.
-  const address = decodeXML(written ?? '').trim();
+  const address = decodeXML(written).trim();
   if (address === '' || /^[#<]/.test(address)) return null;
   const url = URL.parse(address.replace(/^www\./, 'https://$&'), base ?? undefined);
   if (url?.protocol !== 'https:' && url?.protocol !== 'http:') return null;
