@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { CATEGORIES } from '@vrelo/core';
 import { impactAsync } from 'expo-haptics';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
@@ -14,7 +14,7 @@ jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' 
 jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
 jest.useFakeTimers({ now: NOW });
 
-const chip = (name) => screen.getByRole('tab', { name });
+const chip = (name) => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 
 async function open(link) {
   Linking.getInitialURL.mockResolvedValue(link);

@@ -6,6 +6,12 @@ import { renderScreen } from '../../test/renderScreen';
 import { CategoryOrderScreen } from './CategoryOrderScreen';
 
 jest.mock('expo-haptics');
+// There is no native scroll view here for Reanimated to follow.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  const useScrollOffset = () => reanimated.useSharedValue(0);
+  return { __esModule: true, ...reanimated, useScrollOffset, useScrollViewOffset: useScrollOffset };
+});
 jest.useFakeTimers();
 
 const actionsOf = (row) =>

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextScale } from '@/hooks/useTextScale';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
-import { tabStop } from './keyboard';
+import { TAB_ROLES, tabStop } from './tabSemantics';
 
 const ICON_SIZE = 16;
 const DOT_SIZE = 7;
@@ -34,7 +34,7 @@ export const CategoryChip = memo(function CategoryChip({
   return (
     <Touchable
       ref={ref}
-      role="tab"
+      {...TAB_ROLES.tab}
       aria-label={hasNews ? t('withNews', { name }) : name}
       aria-selected={isChosen}
       {...tabStop(isChosen)}

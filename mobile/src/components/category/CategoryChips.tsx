@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useUnseenCategories } from '@/hooks/useUnseenCategories';
 import { CategoryChip } from './CategoryChip';
-import { useTabListKeys } from './keyboard';
+import { TAB_ROLES, useTabListKeys } from './tabSemantics';
 import { useCentredChip } from './useCentredChip';
 
 interface CategoryChipsProps {
@@ -43,7 +43,8 @@ export function CategoryChips({
     >
       <View
         ref={contentRef}
-        role="tablist"
+        collapsable={false}
+        {...TAB_ROLES.list}
         aria-label={t('title')}
         className="flex-row gap-2 px-4 pb-1.5 pt-0.5"
         {...keys}

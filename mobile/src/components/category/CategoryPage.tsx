@@ -1,11 +1,11 @@
 import type { Category } from '@vrelo/core';
-import { memo, useMemo, useState, type Ref } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
 import { categoryList } from '@/lists/listKey';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
-import { panelFocus } from './keyboard';
+import { panelFocus } from './tabSemantics';
 
 interface CategoryPageProps {
   category: Category;
@@ -30,6 +30,8 @@ export const CategoryPage = memo(function CategoryPage({
 }: CategoryPageProps) {
   const { t } = useTranslation(['categories', 'story']);
   const [isDrawn, setIsDrawn] = useState(false);
+  // Waking a page restyles all its rows, which can wait until they have been painted.
+  const isAwake = useDeferredValue(isChosen);
   const emptyNotice = useMemo(
     () => ({ icon: CATEGORY_ICONS[category], tone: category, title: t('empty') }),
     [category, t],
@@ -42,17 +44,18 @@ export const CategoryPage = memo(function CategoryPage({
   return (
     <View
       testID={`page-${category}`}
+      collapsable={false}
       role="tabpanel"
       aria-label={t(`story:category.${category}`)}
-      aria-hidden={!isChosen}
-      {...panelFocus(isChosen)}
+      aria-hidden={!isAwake}
+      {...panelFocus(isAwake)}
       className="absolute inset-y-0"
       style={{ left: place * width, width }}
     >
       <StoryList
         ref={ref}
         listKey={categoryList(category)}
-        isActive={isChosen}
+        isActive={isAwake}
         emptyNotice={emptyNotice}
         withLead
       />

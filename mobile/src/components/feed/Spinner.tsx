@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useColours } from '@/hooks/useColours';
+import type { ColourRole } from '@/theme/tokens';
 
-export function Spinner() {
+interface SpinnerProps {
+  tone?: ColourRole;
+}
+
+export function Spinner({ tone = 'accent' }: SpinnerProps) {
   const { t } = useTranslation('common');
-  return <ActivityIndicator aria-label={t('loading')} color={useColours().accent} />;
+  return <ActivityIndicator aria-label={t('loading')} color={useColours()[tone]} />;
 }

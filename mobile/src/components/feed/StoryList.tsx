@@ -10,6 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStoryList } from '@/hooks/useStoryList';
 import type { ListKey } from '@/lists/listKey';
 import { ListEnd } from './ListEnd';
@@ -46,6 +47,7 @@ export function StoryList({
   ref,
 }: StoryListProps) {
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const list = useStoryList(listKey, isActive && isFocused);
   const { status, more, loadMore, refresh, setAtTop } = list;
   const scrollerRef = useRef<FlashListRef<StoryRow>>(null);
@@ -63,13 +65,19 @@ export function StoryList({
     [setAtTop],
   );
 
-  async function goToTop() {
-    if (!isAtTop.current) await scrollerRef.current?.scrollToIndex({ index: 0, animated: true });
+  async function goToTop({ animated } = { animated: !isMotionReduced }) {
+    if (!isAtTop.current) await scrollerRef.current?.scrollToIndex({ index: 0, animated });
+  }
+
+  // In this order, because rows that arrive during a glide would stop it short.
+  async function showNew() {
+    await list.showNew();
+    await goToTop();
   }
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => void (isAtTop.current ? refresh() : goToTop()),
-    refresh: () => void goToTop().then(refresh),
+    refresh: () => void goToTop({ animated: false }).then(refresh),
   }));
 
   const footer = useMemo(
@@ -89,10 +97,7 @@ export function StoryList({
         {hasStrip && <OfflineStrip onRetry={onRefresh} onHeight={setStripHeight} />}
         {list.isRefreshing && <RefreshSpinner />}
         {list.newCount > 0 && !list.isRefreshing && (
-          <NewStoriesButton
-            count={list.newCount}
-            onPress={() => void goToTop().then(list.showNew)}
-          />
+          <NewStoriesButton count={list.newCount} onShow={showNew} />
         )}
       </View>
       <StoryScroller

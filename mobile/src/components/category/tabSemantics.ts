@@ -1,7 +1,13 @@
 import { useEffect, useRef, type KeyboardEvent, type RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import { Platform, type AccessibilityProps, type View } from 'react-native';
 
-// The WAI-ARIA tabs pattern, as props. A phone moves its focus by itself, and needs none of them.
+/** iOS has no tab role: VoiceOver calls the buttons inside a tab bar its tabs. */
+export const TAB_ROLES: Record<'list' | 'tab', AccessibilityProps> =
+  Platform.OS === 'ios'
+    ? { list: { accessibilityRole: 'tabbar' }, tab: { role: 'button' } }
+    : { list: { role: 'tablist' }, tab: { role: 'tab' } };
+
+// The rest is the keyboard's part of the WAI-ARIA tabs pattern. A phone moves its focus by itself.
 const isWeb = Platform.OS === 'web';
 
 /** Only the chosen tab is a stop for the Tab key. */
