@@ -15,7 +15,7 @@ import { NO_MEMORY, recallSources, rememberSource } from './sourceMemory';
 export const INGEST_TIMEOUT = INGEST_INTERVAL - 30 * SECOND;
 const PORTALS_AT_ONCE = 16;
 
-export interface Ingestion {
+interface Ingestion {
   report: IngestionReport;
   arrivals: TopicArrival[];
 }

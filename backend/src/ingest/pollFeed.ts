@@ -17,7 +17,7 @@ interface FeedToPoll {
   memories: readonly FeedMemory[];
 }
 
-export interface FeedPoll {
+interface FeedPoll {
   drafts: ArticleDraft[];
   health: FeedHealth;
   memory: FeedMemory | undefined;

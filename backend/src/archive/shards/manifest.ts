@@ -19,7 +19,7 @@ const manifestSchema = z.object({
   /** The sources whose first import is complete. */
   importedSourceIds: z.array(idSchema),
 });
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 export async function readManifest(reader: Reader): Promise<Manifest> {
   const [snapshot] = await readAll(reader, [refs.manifest]);

@@ -11,7 +11,7 @@ export const SHARD_MAX_BYTES = 256 * 1024;
 /** News arrives at the new end, so a split leaves most of the room there. */
 const NEWER_SHARE = 0.2;
 
-export interface PackedShard {
+interface PackedShard {
   entry: ShardEntry;
   rows: readonly Row[];
   packed: Packed;

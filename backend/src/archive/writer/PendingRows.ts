@@ -6,7 +6,7 @@ import { dayOf, newShardId, packShard } from '../shards/packShard';
 import { readShards, shardCache } from '../shards/readShards';
 import type { Row } from '../shards/row';
 
-export interface TimeSpan {
+interface TimeSpan {
   from: number;
   to: number;
 }

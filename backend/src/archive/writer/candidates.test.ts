@@ -1,4 +1,4 @@
-import { MINUTE, pickBreaking, pickTopStories } from '@vrelo/core';
+import { HOUR, MINUTE, pickBreaking, pickTopStories } from '@vrelo/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anArticle, NOW } from '../../../../core/test/builders';
@@ -51,4 +51,14 @@ test('a day of 20,000 articles in widely covered stories needs four tellings of 
     }),
   );
   expect(pickCandidates(articles, NOW)).toHaveLength(40);
+});
+
+test.each([
+  ['lose a point of freshness', { sourceCount: 2, publishedAt: NOW - 5 * HOUR + MINUTE }],
+  ['turn a day old', { isTop: true, publishedAt: NOW - 24 * HOUR + MINUTE }],
+])('the eleventh story is kept when the ten ahead are about to %s', (_, fields) => {
+  const eleventh = anArticle();
+  const articles = [...Array.from({ length: 10 }, () => anArticle(fields)), eleventh];
+  expect(pickTopStories(articles, NOW)).not.toContain(eleventh);
+  expect(pickTopStories(pickCandidates(articles, NOW), NOW + 2 * MINUTE)[0]).toBe(eleventh);
 });
