@@ -24,6 +24,7 @@ test.each([
   ['MOSTAR DOBIO NOVI BAZEN', 'Mostar'],
   ['Vitez: Otvoren novi bazen', 'Vitez'],
   ['Počela akcija Mreža', 'Mreža'],
+  ['Hapšenja u akciji „Mreža“', 'Mreža'],
   ['Policija upozorava: Vozite oprezno', ''],
 ])('finds the names in "%s"', (title, names) => {
   expect(storyTermsOf(title, '').names).toBe(stemsOf(names));

@@ -15,7 +15,8 @@ export const storyTermsSchema = z.object({
 export type StoryTerms = z.infer<typeof storyTermsSchema>;
 
 /** A capital proves a name only after a lower-case word: not at a start, and not amid shouting. */
-const CAPITALISED_MID_SENTENCE = /(?<=\p{Ll},?) \p{Lu}[\p{Ll}\p{M}]+/gu;
+const CAPITALISED_MID_SENTENCE =
+  /(?<=\p{Ll},?) (?:\p{Lu}[\p{Ll}\p{M}]+|["„“']\p{Lu}\p{Ll}+["“”'])/gu;
 
 const mayBeName = (stem: string) => !isCommonWord(stem) || ALSO_NAMES.has(stem);
 
