@@ -27,6 +27,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   // Stored links hold the sample portals' address, so each address keeps its own data.
   const dir = join(LOCAL_DIR, `${news.kind}-${host}-${port}`);
   const dataDir = join(dir, 'data');
+  const appLog = join(dir, 'app.log');
   await mkdir(dir, { recursive: true });
   // A stored article never changes its time, so a replay can reach the present only from empty.
   if (news.kind === 'replay') await rm(dataDir, { recursive: true, force: true });
@@ -37,7 +38,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   console.log('2/4 Starting the emulators and the app server');
   const programs = await Promise.all([
     keep(startEmulators(stack, { dir, dataDir })),
-    keep(startMetro(stack, join(dir, 'app.log'))),
+    keep(startMetro(stack, appLog)),
   ]);
   await Promise.all(programs.map((program) => program.ready));
   await keep(startGateway(ports, { bindHost, app: loopbackOrigin(ports.metro) }));
@@ -47,7 +48,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   await loadCatalogue(catalogue, Date.now());
   await Promise.all([
     runJob(stack, 'ingest').then(() => console.log('4/4 Building the app')),
-    buildWebBundle(loopbackOrigin(ports.metro)),
+    buildWebBundle(loopbackOrigin(ports.metro), appLog),
   ]);
   await keep(startTicker(stack, news.kind === 'live' ? 5 * MINUTE : MINUTE));
 
@@ -56,10 +57,12 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
 }
 
 /** Metro builds on the first request, which would otherwise be a long blank page. */
-async function buildWebBundle(metro: string): Promise<void> {
+async function buildWebBundle(metro: string, logFile: string): Promise<void> {
   const page = await (await fetch(metro)).text();
   const bundle = /<script src="([^"]+)"/.exec(page)?.[1];
-  if (bundle) await (await fetch(new URL(bundle, metro))).arrayBuffer();
+  const built = bundle === undefined ? undefined : await fetch(new URL(bundle, metro));
+  if (!built?.ok) throw new Error(`The app did not build. See ${logFile}.`);
+  await built.body?.cancel();
 }
 
 function printAddresses(stack: StackAddress, { news, host }: StartOptions, dir: string): void {
