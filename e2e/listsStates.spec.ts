@@ -89,7 +89,7 @@ test('new stories, late ones too, wait behind a button', async ({ page }) => {
   await expect
     .poll(async () => (await headlinesInView(page)).map(({ title }) => title).slice(0, 4))
     .toEqual(['Gol', 'Penal', 'Utakmica 1', 'Zakašnjela']);
-  expect(await scrollOffset(page)).toBe(0);
+  await expect.poll(() => scrollOffset(page)).toBe(0);
 });
 
 test('neither a removal further up nor the offline strip moves the rows', async ({

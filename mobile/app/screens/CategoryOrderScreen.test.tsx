@@ -9,8 +9,8 @@ jest.mock('expo-haptics');
 // There is no native scroll view here for Reanimated to follow.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
-  const useScrollOffset = () => reanimated.useSharedValue(0);
-  return { __esModule: true, ...reanimated, useScrollOffset, useScrollViewOffset: useScrollOffset };
+  const useScrollViewOffset = () => reanimated.useSharedValue(0);
+  return { __esModule: true, ...reanimated, useScrollViewOffset };
 });
 jest.useFakeTimers();
 

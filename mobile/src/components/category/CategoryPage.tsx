@@ -1,5 +1,5 @@
 import type { Category } from '@vrelo/core';
-import { memo, useDeferredValue, useMemo, useState, type Ref } from 'react';
+import { memo, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
@@ -30,8 +30,6 @@ export const CategoryPage = memo(function CategoryPage({
 }: CategoryPageProps) {
   const { t } = useTranslation(['categories', 'story']);
   const [isDrawn, setIsDrawn] = useState(false);
-  // Waking a page restyles all its rows, which can wait until they have been painted.
-  const isAwake = useDeferredValue(isChosen);
   const emptyNotice = useMemo(
     () => ({ icon: CATEGORY_ICONS[category], tone: category, title: t('empty') }),
     [category, t],
@@ -47,15 +45,15 @@ export const CategoryPage = memo(function CategoryPage({
       collapsable={false}
       role="tabpanel"
       aria-label={t(`story:category.${category}`)}
-      aria-hidden={!isAwake}
-      {...panelFocus(isAwake)}
+      aria-hidden={!isChosen}
+      {...panelFocus(isChosen)}
       className="absolute inset-y-0"
       style={{ left: place * width, width }}
     >
       <StoryList
         ref={ref}
         listKey={categoryList(category)}
-        isActive={isAwake}
+        isActive={isChosen}
         emptyNotice={emptyNotice}
         withLead
       />
