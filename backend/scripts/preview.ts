@@ -1,22 +1,27 @@
 import { Readable } from 'node:stream';
-import pMap from 'p-map';
+import { pMapIterable } from 'p-map';
 import { FeedError } from '../src/http/FeedError';
 import { articlesOf } from './preview/articlesOf';
 import { asJsonLines, asReport } from './preview/output';
 import { parseOptions, USAGE, type PreviewOptions } from './preview/options';
 import { readSource, type SourceReading } from './preview/readSource';
+import { startLinker } from './preview/startLinker';
 
 const PARALLEL_READS = 8;
 
 async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void> {
-  const attempts = await pMap(addresses, (address) => tryToRead(address, now), {
+  const linker = startLinker();
+  const readings = [];
+  const attempts = pMapIterable(addresses, (address) => tryToRead(address, now), {
     concurrency: PARALLEL_READS,
   });
-  const readings = attempts.filter((reading) => reading !== null);
-  const articles = articlesOf(
-    readings.flatMap(({ drafts }) => drafts),
-    now,
-  );
+  for await (const reading of attempts) {
+    if (!reading) continue;
+    readings.push(reading);
+    linker.add(reading.drafts);
+  }
+  const drafts = readings.flatMap((reading) => reading.drafts);
+  const articles = articlesOf(drafts, await linker.finish(), now);
   Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }
 

@@ -20,7 +20,8 @@ const installedClient = {
 };
 
 await build({
-  entryPoints: [join(import.meta.dirname, 'preview.ts')],
+  absWorkingDir: import.meta.dirname,
+  entryPoints: { preview: 'preview.ts', linkWorker: 'preview/linkWorker.ts' },
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,

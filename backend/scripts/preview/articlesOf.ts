@@ -1,8 +1,7 @@
 import { importanceOf, type Article } from '@vrelo/core';
 import type { ArticleDraft } from '../../src/feeds/draft';
 import { mergeRepeats } from '../../src/feeds/mergeDrafts';
-import { linkStories } from '../../src/topics/linkStories';
-import { storyTermsOf } from '../../src/topics/storyTerms';
+import type { TopicIds } from './startLinker';
 
 /** An article as it is printed: with ISO times, and without the count that only ranking needs. */
 export interface PreviewArticle extends Omit<
@@ -14,13 +13,12 @@ export interface PreviewArticle extends Omit<
 }
 
 /** The articles that one ingestion run would put into an empty database. */
-export function articlesOf(allDrafts: readonly ArticleDraft[], now: number): PreviewArticle[] {
+export function articlesOf(
+  allDrafts: readonly ArticleDraft[],
+  topicIds: TopicIds,
+  now: number,
+): PreviewArticle[] {
   const drafts = mergeRepeats(allDrafts);
-  const entries = drafts.map(({ id, sourceId, publishedAt, title, summary }) => {
-    return { id, sourceId, publishedAt, topicId: null, terms: storyTermsOf(title, summary) };
-  });
-  const { topicIds } = linkStories([], entries);
-
   const sourcesByTopic = new Map<string | null, Set<string>>();
   for (const { id, sourceId } of drafts) {
     const topicId = topicIds.get(id);
