@@ -11,7 +11,7 @@ export interface Lesson extends Label {
 }
 
 const EPOCHS = 6;
-const LEARNING_RATE = 0.25;
+const LEARNING_RATE = 0.2;
 const FIRST_STEP_DAMPING = 0.01;
 const ALSO_RIGHT_SHARE = 0.35;
 const SECTION_DROPOUT = 0.4;

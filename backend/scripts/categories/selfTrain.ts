@@ -2,7 +2,7 @@ import { likeliestCategory } from '../../src/categories/model';
 import { fitWeights } from './regression';
 import type { TrainingData } from './trainingData';
 
-const TRUST_IN_GUESSES = 0.2;
+const TRUST_IN_GUESSES = 0.3;
 
 /** Only the order of the scores matters, so the scale need not be kept. */
 function asBytes(weights: Float32Array): Int8Array {
