@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { publish } from './support/newsroom';
+import { headline, headlinesInView, scrollBy } from './support/lists';
+import { publish, series } from './support/newsroom';
 
 const STORY = {
   title: 'Planinari obilježili novu stazu',
@@ -34,6 +35,21 @@ test('Back from a linked article leads to Home, where it is marked read', async 
 
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('story-card').first()).toHaveAccessibleName(/Already read$/);
+});
+
+test('Home keeps its place under Article, out of reach of the keyboard', async ({ page }) => {
+  await publish(series('Vijest', 20));
+  await page.goto('/');
+  await expect.poll(() => headlinesInView(page)).not.toEqual([]);
+  await scrollBy(page, 2200);
+  const before = await headlinesInView(page);
+
+  await headline(page, before[1].title).click();
+  await expect(page.getByRole('article')).toBeVisible();
+  await expect(page.locator('[data-testid=story-card]:not([inert] *)')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect.poll(() => headlinesInView(page)).toEqual(before);
 });
 
 test("an article's category label opens that category", async ({ page }) => {

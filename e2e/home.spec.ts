@@ -56,7 +56,7 @@ test('the banner shows breaking news for six hours, and opens it', async ({ page
     { title: 'Jutrošnji zastoj', publishedAt: Date.now() - 6 * HOUR },
     { title: 'Snijeg zatvorio prevoj', sourceId: 'una', publishedAt: Date.now() - 5 * HOUR },
   ]);
-  const banner = page.getByRole('button', { name: /^Breaking/ });
+  const banner = page.getByRole('button', { name: /^BREAKING/ });
   await editArticle(stale.id, { isBreaking: true }, Date.now());
   await page.goto('/');
   await expect(topStories(page)).toHaveCount(2);

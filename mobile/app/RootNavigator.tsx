@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/components/navigation/routes';
@@ -12,6 +13,10 @@ import { CategoryOrderScreen } from './screens/CategoryOrderScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+// On the web, any other presentation takes the covered screen out of the layout, and its lists
+// lose their place.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : undefined;
 
 interface RootNavigatorProps {
   onReady: () => void;
@@ -32,13 +37,16 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
       }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={guardScreen}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, presentation }}
+        screenLayout={guardScreen}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Article" component={ArticleScreen} getId={({ params }) => params.id} />
         <Stack.Screen
           name="CategoryOrder"
           component={CategoryOrderScreen}
-          options={{ presentation: 'modal' }}
+          options={{ presentation: presentation ?? 'modal' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

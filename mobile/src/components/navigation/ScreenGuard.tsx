@@ -3,6 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { DetailScreen } from './DetailScreen';
+import { FocusScope } from './FocusScope';
 
 function CrashNotice({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -20,5 +21,9 @@ function CrashNotice({ resetErrorBoundary }: FallbackProps) {
 
 /** A navigator's `screenLayout`: a crash stays inside its screen, which offers a way on. */
 export function guardScreen({ children }: { children: ReactElement }) {
-  return <ErrorBoundary FallbackComponent={CrashNotice}>{children}</ErrorBoundary>;
+  return (
+    <FocusScope>
+      <ErrorBoundary FallbackComponent={CrashNotice}>{children}</ErrorBoundary>
+    </FocusScope>
+  );
 }

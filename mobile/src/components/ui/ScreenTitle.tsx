@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { Text } from './Text';
 
 interface ScreenTitleProps {
@@ -10,11 +11,13 @@ interface ScreenTitleProps {
 }
 
 export function ScreenTitle({ title, leading, children }: ScreenTitleProps) {
+  // Like a system bar's title, it grows less than the text below, and so keeps to one row.
+  const variant = useHasLargeText() ? 'compactTitle' : 'title';
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
       <View className="min-h-touch max-w-full flex-row items-center gap-2.5">
         {leading}
-        <Text role="heading" variant="title" className="shrink">
+        <Text role="heading" variant={variant} maxFontSizeMultiplier={2} className="shrink">
           {title}
         </Text>
       </View>

@@ -16,6 +16,7 @@ const VARIANTS = {
   title: { size: 'text-title tracking-[-0.5px]', face: 'display' },
   heading: { size: 'text-heading tracking-[-0.3px]', face: 'display' },
   section: { size: 'text-section tracking-[-0.2px]', face: 'display' },
+  compactTitle: { size: 'text-headline tracking-[-0.5px]', face: 'display' },
   lead: { size: 'text-lead', face: 'bold' },
   headline: { size: 'text-headline', face: 'bold' },
   body: { size: 'text-body', face: 'regular' },
