@@ -1,3 +1,4 @@
+import axe from 'axe-core';
 import { expect, test } from './support/fixtures';
 import {
   chip,
@@ -176,7 +177,7 @@ test("an article's label opens its category", async ({ page }) => {
   await tab(page, 'Home').click();
   await headline(page, 'Utakmica 1').first().click();
 
-  await page.getByLabel('Sport', { exact: true }).filter({ visible: true }).click();
+  await page.getByRole('button', { name: 'Sport', exact: true }).click();
   await expectChosen(page, 'Sport');
   await expectCentred(page);
 });
@@ -230,4 +231,23 @@ test('turning the phone keeps the category', async ({ page }) => {
     await expectCentred(page);
     await expectChosen(page, 'Sport');
   }
+});
+
+test('axe finds no WCAG fault among the chips, their page or their order', async ({ page }) => {
+  await publish(sport(8));
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/category/sport');
+  await page.evaluate(axe.source);
+  const faults = () =>
+    page.evaluate(async () => {
+      const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+      const { violations } = await window.axe.run({ runOnly });
+      return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+    });
+  await expect(headline(page, 'Utakmica 1')).toBeVisible();
+  expect.soft(await faults()).toEqual([]);
+
+  await page.getByRole('button', { name: 'Reorder categories' }).click();
+  await page.getByRole('button', { name: 'Move up: Other' }).hover();
+  expect(await faults()).toEqual([]);
 });

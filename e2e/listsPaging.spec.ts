@@ -61,6 +61,7 @@ test('data saver on cellular loads nothing ahead', async ({ page }) => {
   await page.clock.fastForward('00:05');
   for (let screens = 0; screens < 4; screens++) await scrollBy(page, 500);
   expect(requests).toEqual(['sport']);
+  await expect(page.getByTestId('story-list')).toHaveCount(1);
 
   expect(await readDownTo(page, END)).toContain('Utakmica 30');
   expect(requests).toEqual(['sport', 'sport+']);

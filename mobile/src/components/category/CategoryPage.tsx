@@ -12,20 +12,21 @@ interface CategoryPageProps {
   place: number;
   width: number;
   isChosen: boolean;
-  isNeighbour: boolean;
+  /** The reader is likely to swipe here next. */
+  isExpected: boolean;
   ref?: Ref<StoryListHandle>;
 }
 
 /**
- * Draws nothing until it is chosen or next to the chosen page. From then on it stays, with about
- * a screenful of rows, so that coming back costs no drawing and finds the exact place.
+ * Draws nothing until it is chosen or expected. From then on it stays, with about a screenful of
+ * rows, so that coming back costs no drawing and finds the exact place.
  */
 export const CategoryPage = memo(function CategoryPage({
   category,
   place,
   width,
   isChosen,
-  isNeighbour,
+  isExpected,
   ref,
 }: CategoryPageProps) {
   const { t } = useTranslation(['categories', 'story']);
@@ -36,7 +37,7 @@ export const CategoryPage = memo(function CategoryPage({
   );
 
   if (!isDrawn) {
-    if (isChosen || isNeighbour) setIsDrawn(true);
+    if (isChosen || isExpected) setIsDrawn(true);
     return null;
   }
   return (

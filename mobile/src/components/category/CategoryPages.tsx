@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useMemo, type Ref } from 'react';
 import type { StoryListHandle } from '@/components/feed/StoryList';
+import { useIsSavingData } from '@/hooks/useIsSavingData';
 import { useListPrefetch } from '@/hooks/useListPrefetch';
 import { useSettled } from '@/hooks/useSettled';
 import { categoryList } from '@/lists/listKey';
@@ -17,6 +18,8 @@ interface CategoryPagesProps {
 }
 
 export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryPagesProps) {
+  // Drawing a page downloads its pictures.
+  const drawsAhead = !useIsSavingData();
   const settled = useSettled(chosen);
   const neighbours = useMemo(
     () => order.filter((_, place) => Math.abs(place - order.indexOf(settled)) === 1),
@@ -40,7 +43,7 @@ export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryP
           place={order.indexOf(category)}
           width={width}
           isChosen={category === chosen}
-          isNeighbour={neighbours.includes(category)}
+          isExpected={drawsAhead && neighbours.includes(category)}
         />
       ))}
     </Pager>
