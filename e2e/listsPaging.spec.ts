@@ -98,3 +98,15 @@ test('hidden sources are left out, and after five refills the reader is asked', 
   await expect(headline(page, 'Utakmica 150')).toBeVisible();
   await expect(shownList(page).getByText(END)).toBeVisible();
 });
+
+test('the Tab key follows recycled rows in their order on screen', async ({ page }) => {
+  await publish(sport(30));
+  await page.goto('/category/sport');
+  await page.getByRole('button', { name: /Utakmica 1 / }).focus();
+
+  for (const title of titlesOf(sport(25))) {
+    await expect(page.locator(':focus').getByTestId('story-title')).toHaveText(title);
+    await page.keyboard.press('Tab');
+    await scrollBy(page, 0);
+  }
+});

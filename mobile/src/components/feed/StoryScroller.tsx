@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { GRID } from '@/theme/tokens';
 import { DayDivider } from './DayDivider';
 import { Entrance } from './Entrance';
+import { OrderedCell } from './OrderedCell';
 import { dayOf, storyRowsOf, type StoryRow } from './storyRows';
 
 /** How many screens before the end the next page is asked for. */
@@ -79,6 +80,7 @@ export const StoryScroller = memo(function StoryScroller({
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
+      CellRendererComponent={OrderedCell}
       contentContainerStyle={GROW}
       ListFooterComponent={footer}
       ListFooterComponentStyle={GROW}
