@@ -18,6 +18,10 @@ function resolveLocalTwin(context, moduleName, platform) {
 }
 
 const config = getDefaultConfig(__dirname);
+// A module runs when it is first used, so the launch pays for no screen but the first.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 if (process.env.VRELO_LOCAL === '1') config.resolver.resolveRequest = resolveLocalTwin;
 
 module.exports = withNativeWind(config, {
