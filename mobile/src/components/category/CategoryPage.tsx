@@ -12,7 +12,7 @@ interface CategoryPageProps {
   place: number;
   width: number;
   isChosen: boolean;
-  /** The reader is likely to swipe here next. */
+  /** The reader is on the way here, or likely to swipe here next. */
   isExpected: boolean;
   ref?: Ref<StoryListHandle>;
 }

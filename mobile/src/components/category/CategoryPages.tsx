@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useMemo, type Ref } from 'react';
 import type { StoryListHandle } from '@/components/feed/StoryList';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useIsSavingData } from '@/hooks/useIsSavingData';
 import { useListPrefetch } from '@/hooks/useListPrefetch';
 import { useSettled } from '@/hooks/useSettled';
@@ -20,6 +21,8 @@ interface CategoryPagesProps {
 export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryPagesProps) {
   // Drawing a page downloads its pictures.
   const drawsAhead = !useIsSavingData();
+  // Waking a page restyles all its rows, which can wait until the pager has shown them.
+  const awake = useAfterPaint(chosen);
   const settled = useSettled(chosen);
   const neighbours = useMemo(
     () => order.filter((_, place) => Math.abs(place - order.indexOf(settled)) === 1),
@@ -38,12 +41,12 @@ export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryP
       {CATEGORIES.map((category) => (
         <CategoryPage
           key={category}
-          ref={category === chosen ? ref : undefined}
+          ref={category === awake ? ref : undefined}
           category={category}
           place={order.indexOf(category)}
           width={width}
-          isChosen={category === chosen}
-          isExpected={drawsAhead && neighbours.includes(category)}
+          isChosen={category === awake}
+          isExpected={category === chosen || (drawsAhead && neighbours.includes(category))}
         />
       ))}
     </Pager>
