@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import which from 'which';
 import { bundleFunctions } from '../../backend/scripts/bundleFunctions';
-import { functionSettings, jobRunnerUrl, type StackAddress } from './environment';
+import { functionSecrets, functionSettings, jobRunnerUrl, type StackAddress } from './environment';
 import type { Ports } from './ports';
 import { LOOPBACK, PROJECT_ID, ROOT } from './project';
 import { startProgram, type Program } from './service';
@@ -72,6 +72,7 @@ export async function writeProject(stack: StackAddress, dir: string): Promise<vo
     conditions: ['local'],
   });
   await writeFile(join(outDir, '.env.local'), toDotenv(functionSettings(stack)));
+  await writeFile(join(outDir, '.secret.local'), toDotenv(functionSecrets(stack)));
   await copyFile(join(ROOT, 'firestore.rules'), join(dir, 'firestore.rules'));
   await writeFile(join(dir, 'firebase.json'), JSON.stringify(firebaseConfig(stack.ports)));
 }

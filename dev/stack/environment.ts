@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@vrelo/core';
 import type { Ports } from './ports';
 import { LOOPBACK, loopbackOrigin, PROJECT_ID } from './project';
 
@@ -15,12 +16,21 @@ export function functionSettings(stack: StackAddress): Record<string, string> {
   return {
     METADATA_SERVER_DETECTION: 'none',
     VRELO_PORTALS_ORIGIN: portalsOrigin(stack),
+    MAIL_FROM: 'Vrelo <vijesti@vrelo.test>',
+    FUNCTIONS_URL: `${gatewayOrigin(stack)}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
+  };
+}
+
+export function functionSecrets({ ports }: StackAddress): Record<string, string> {
+  return {
+    SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}`,
+    SIGNING_KEY: 'a signing key that only local runs ever use',
   };
 }
 
 /** Points this process's backend code at the stack. Call it before importing that code. */
 export function enterStack(stack: StackAddress): void {
-  Object.assign(process.env, functionSettings(stack), {
+  Object.assign(process.env, functionSettings(stack), functionSecrets(stack), {
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${stack.ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${stack.ports.auth}`,

@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
 import sirv from 'sirv';
 import { FUNCTIONS_REGION } from '@vrelo/core';
+import { CONSOLE_DIR, CONSOLE_PATH } from './consoleBuild';
 import type { Ports } from './ports';
 import { loopbackOrigin, PROJECT_ID } from './project';
 import { serve, type Service } from './service';
@@ -36,11 +37,7 @@ export function startGateway(ports: Ports, { bindHost, app }: GatewayOptions): P
       proxy.web(request, response, { target }).catch(() => response.destroy());
     };
   const metro = app?.startsWith('http://') ? app : undefined;
-  const serveApp = metro
-    ? forwardTo(metro)
-    : app
-      ? sirv(app, { single: true, dev: true })
-      : refuseWith(404);
+  const serveApp = metro ? forwardTo(metro) : app ? serveFolder(app) : refuseWith(404);
 
   const server = createServer((request, response) => {
     const url = new URL(`http://gateway${request.url ?? '/'}`);
@@ -51,7 +48,8 @@ export function startGateway(ports: Ports, { bindHost, app }: GatewayOptions): P
       (authorization !== undefined && !USER_TOKEN.test(authorization));
 
     request.url = url.pathname + url.search;
-    if (!emulator) serveApp(request, response);
+    if (`${url.pathname}/`.startsWith(`${CONSOLE_PATH}/`)) serveConsole(request, response);
+    else if (!emulator) serveApp(request, response);
     else if (claimsAdmin) refuseWith(403)(request, response);
     else forwardTo(loopbackOrigin(ports[emulator]))(request, response);
   });
@@ -63,6 +61,13 @@ export function startGateway(ports: Ports, { bindHost, app }: GatewayOptions): P
   }
   return serve(server, ports.gateway, bindHost);
 }
+
+const serveFolder = (dir: string) => sirv(dir, { single: true, dev: true });
+
+const serveConsole: RequestListener = (request, response) => {
+  request.url = request.url?.replace(new RegExp(`^${CONSOLE_PATH}/?`), '/');
+  serveFolder(CONSOLE_DIR)(request, response);
+};
 
 const refuseWith =
   (status: number): RequestListener =>

@@ -5,6 +5,8 @@ const SERVICES = [
   'gateway',
   'metro',
   'portals',
+  'inbox',
+  'smtp',
   'firestore',
   'firestoreSocket',
   'auth',

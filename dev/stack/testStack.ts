@@ -1,11 +1,13 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startEmulators } from './emulators';
 import { currentStack, type StackAddress } from './environment';
 import { exportLocalWebApp } from './expo';
 import { startGateway } from './gateway';
+import { startMailServer } from './mailServer';
 import { choosePorts } from './ports';
-import { LOCAL_DIR, LOOPBACK } from './project';
+import { LOCAL_DIR, LOOPBACK, ROOT } from './project';
 import type { Service } from './service';
 
 export interface TestStack extends Service {
@@ -14,20 +16,23 @@ export interface TestStack extends Service {
 
 /** Empty emulators on free ports, so that tests can run beside `npm start` and each other. */
 export async function startTestStack(app?: string): Promise<TestStack & { dir: string }> {
-  await mkdir(LOCAL_DIR, { recursive: true });
-  const dir = await mkdtemp(join(LOCAL_DIR, 'test-'));
+  // Not in .local: the emulator would not notice changed functions below a hidden folder.
+  const dir = await mkdtemp(join(tmpdir(), 'vrelo-test-'));
+  await symlink(join(ROOT, 'node_modules'), join(dir, 'node_modules'));
   const address = { host: LOOPBACK, ports: await choosePorts() };
   const emulators = await startEmulators(address, { dir });
   const stopEmulators = () => void emulators.close();
   process.once('exit', stopEmulators);
   await emulators.ready;
   const gateway = await startGateway(address.ports, { bindHost: LOOPBACK, app });
+  const mail = await startMailServer(address.ports, dir);
   return {
     address,
     dir,
     async close() {
       process.off('exit', stopEmulators);
       await gateway.close();
+      await mail.close();
       await emulators.close();
       await rm(dir, { recursive: true, force: true });
     },
