@@ -1,4 +1,4 @@
-import type { Article } from '@vrelo/core';
+import type { Article, Source } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useIsRead } from '@/hooks/useIsRead';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useSource } from '@/hooks/useSource';
 import { CategoryLabel } from './CategoryLabel';
+import { highlighted, type Highlight } from './highlighted';
 import { StoryByline } from './StoryByline';
 import { StoryPicture } from './StoryPicture';
 
@@ -21,17 +22,25 @@ export interface StoryCardProps {
   variant?: 'row' | 'lead';
   /** Keeps the picture's place without downloading it, while the card is far out of sight. */
   isPictureHeld?: boolean;
+  /** A stored copy, which stands in once the source is disabled. */
+  source?: Source;
+  /** Matches in the title. */
+  highlights?: readonly Highlight[];
+  excerpt?: { text: string; highlights: readonly Highlight[] } | null;
 }
 
 export const StoryCard = memo(function StoryCard({
   article,
   variant = 'row',
   isPictureHeld = false,
+  source: storedSource,
+  highlights,
+  excerpt,
 }: StoryCardProps) {
   const { id, title, category, imageUrl, sourceCount } = article;
   const { t } = useTranslation('story');
   const navigation = useRootNavigation();
-  const source = useSource(article.sourceId);
+  const source = useSource(article.sourceId) ?? storedSource;
   const isRead = useIsRead(id);
   const age = useRelativeTime(article.publishedAt);
   const hasLargeText = useHasLargeText();
@@ -48,6 +57,7 @@ export const StoryCard = memo(function StoryCard({
     t(`category.${category}`),
     age,
     sourceCount > 1 && t('sources', { count: sourceCount }),
+    excerpt?.text,
     isRead && t('alreadyRead'),
   ];
 
@@ -69,11 +79,16 @@ export const StoryCard = memo(function StoryCard({
               tone={isRead ? 'muted' : 'ink'}
               numberOfLines={hasLargeText ? undefined : HEADLINE_LINES[shape]}
             >
-              {title}
+              {highlighted(title, highlights)}
             </Text>
           </View>
           {shape === 'thumbnail' && picture}
         </View>
+        {excerpt && (
+          <Text variant="detail" tone="muted">
+            {highlighted(excerpt.text, excerpt.highlights)}
+          </Text>
+        )}
         <StoryByline source={source} age={age} sourceCount={sourceCount} />
       </View>
       {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
