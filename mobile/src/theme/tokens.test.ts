@@ -17,7 +17,7 @@ function contrast(...pair) {
 }
 
 const TEXT_ON_GROUND = [
-  ...['ink', 'muted', 'accent', ...CATEGORIES].flatMap((text) =>
+  ...['ink', 'muted', 'accent', 'danger-ink', ...CATEGORIES].flatMap((text) =>
     ['page', 'card', 'bar', 'subtle'].map((ground) => [text, ground]),
   ),
   ...['accent', ...CATEGORIES].map((ground) => ['on-accent', ground]),
@@ -25,6 +25,7 @@ const TEXT_ON_GROUND = [
   ['on-danger', 'danger'],
   ['caution', 'caution-tint'],
   ['ink', 'highlight'],
+  ['ink', 'raised'],
 ];
 
 describe('contrast', () => {

@@ -3,8 +3,12 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const BLOCK = 'min-h-14 rounded-control px-5 py-3';
+
 const KINDS = {
-  filled: { frame: 'min-h-14 rounded-control bg-accent px-5 py-3', tone: 'on-accent' },
+  filled: { frame: `${BLOCK} bg-accent`, tone: 'on-accent' },
+  tinted: { frame: `${BLOCK} bg-accent-tint`, tone: 'accent' },
+  destructive: { frame: `${BLOCK} bg-danger`, tone: 'on-danger' },
   plain: { frame: 'min-h-touch min-w-touch px-3', tone: 'accent' },
 } as const;
 
@@ -13,10 +17,11 @@ interface ButtonProps {
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  leadingIcon?: IconName;
   disabled?: boolean;
 }
 
-export function Button({ label, kind = 'filled', icon, ...props }: ButtonProps) {
+export function Button({ label, kind = 'filled', icon, leadingIcon, ...props }: ButtonProps) {
   const { frame, tone } = KINDS[kind];
   return (
     <Touchable
@@ -24,6 +29,7 @@ export function Button({ label, kind = 'filled', icon, ...props }: ButtonProps) 
       className={clsx('flex-row items-center justify-center gap-2', frame)}
       {...props}
     >
+      {leadingIcon && <Icon name={leadingIcon} size={18} tone={tone} />}
       <Text variant="headline" tone={tone} className="shrink text-center">
         {label}
       </Text>

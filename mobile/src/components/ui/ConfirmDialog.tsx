@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { InlineError } from './InlineError';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** While the confirmed action runs, the dialog can be neither answered nor closed. */
+  isBusy?: boolean;
+  error?: string;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { isOpen, title, message, confirmLabel, onConfirm, onCancel, isBusy, error } = props;
+  const { t } = useTranslation();
+  const close = () => {
+    if (!isBusy) onCancel();
+  };
+  return (
+    <Overlay isOpen={isOpen} title={title} onClose={close} className="justify-center">
+      <View className="my-10 w-11/12 max-w-[360px] shrink rounded-card bg-card">
+        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pb-3 pt-6">
+          <Text role="heading" aria-level={2} variant="lead">
+            {title}
+          </Text>
+          <Text tone="muted">{message}</Text>
+          {error !== undefined && <InlineError message={error} />}
+          <View aria-busy={isBusy} className="gap-1 pt-3">
+            <Button kind="destructive" label={confirmLabel} disabled={isBusy} onPress={onConfirm} />
+            <Button kind="plain" label={t('cancel')} disabled={isBusy} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
