@@ -1,0 +1,100 @@
+import * as z from 'zod';
+import type { Callable } from './callable';
+import { idSchema } from './fields';
+import { TITLE_MAX_LENGTH } from './limits';
+import { DAY, instantSchema } from './time';
+
+/** Any headline fits, so the editor can always start from it. */
+export const PUSH_TEXT_MAX_LENGTH = TITLE_MAX_LENGTH;
+/** A device remembers an article for this long, so an older one could reach it twice. */
+export const PUSHABLE_AGE = 3 * DAY;
+/** The most follows, and the most hidden sources, that a device's record holds. */
+export const DEVICE_LIST_LIMIT = 500;
+
+const countSchema = z.int().min(0);
+const deviceListSchema = z.array(idSchema).max(DEVICE_LIST_LIMIT);
+
+export const pushContentSchema = z.object({
+  articleId: idSchema,
+  title: z.string(),
+  body: z.string(),
+});
+export type PushContent = z.infer<typeof pushContentSchema>;
+
+export const deviceSettingsSchema = z.object({
+  token: z.string().min(1).max(1000),
+  timezone: z.string().max(64),
+  language: z.enum(['bs', 'en']),
+  pushBreaking: z.boolean(),
+  pushTopics: z.boolean(),
+  topicIds: deviceListSchema,
+  hiddenSourceIds: deviceListSchema,
+});
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export const registerDeviceContract = {
+  name: 'registerDevice',
+  request: z.object({
+    /** Random, and known only to the installation. */
+    secret: z.uuidv4(),
+    /** Null withdraws the token. */
+    settings: deviceSettingsSchema.nullable(),
+  }),
+  response: z.null(),
+} satisfies Callable;
+
+/** Devices that want such pushes but did not get this one. Each counts under one reason. */
+export const heldBackSchema = z.object({
+  alreadySent: countSchema,
+  hiddenSource: countSchema,
+  dailyCap: countSchema,
+  quietHours: countSchema,
+});
+export type HeldBack = z.infer<typeof heldBackSchema>;
+
+export const pushRecordSchema = z.object({
+  id: idSchema,
+  articleId: idSchema,
+  /** `breaking` is any editor's push, with or without the article's flag. */
+  kind: z.enum(['breaking', 'topic']),
+  /** What the editor wrote, or the topic's title. */
+  text: z.string(),
+  sentAt: instantSchema,
+  /** A sweep finishes a send that was interrupted, or stops it if its article is gone or stale. */
+  status: z.enum(['sending', 'sent', 'stopped']),
+  /** Devices whose push the transport accepted. */
+  recipients: countSchema,
+  /** Devices whose push it refused, or has not confirmed. */
+  failed: countSchema,
+  heldBack: heldBackSchema,
+});
+export type PushRecord = z.infer<typeof pushRecordSchema>;
+
+export type PushRefusal =
+  'noChannel' | 'missingArticle' | 'sourceDisabled' | 'articleTooOld' | 'alreadySent';
+
+export const previewPushContract = {
+  name: 'previewPush',
+  request: z.object({ articleId: idSchema }),
+  response: z.object({
+    hasChannel: z.boolean(),
+    recipients: countSchema,
+    heldBack: heldBackSchema,
+  }),
+} satisfies Callable;
+export type PushPreview = z.infer<typeof previewPushContract.response>;
+
+export const pushTextSchema = z.string().trim().min(1).max(PUSH_TEXT_MAX_LENGTH);
+
+export const sendPushContract = {
+  name: 'sendPush',
+  request: z.object({ articleId: idSchema, text: pushTextSchema }),
+  response: pushRecordSchema,
+} satisfies Callable;
+
+export const pushReachContract = {
+  name: 'pushReach',
+  request: z.null(),
+  /** `devices` are those that want editors' pushes. */
+  response: z.object({ hasChannel: z.boolean(), devices: countSchema }),
+} satisfies Callable;
