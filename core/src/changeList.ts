@@ -5,6 +5,7 @@ export const changeSchema = articleSchema
   .pick({ id: true, sourceId: true, category: true, publishedAt: true })
   .extend({
     number: z.int().min(1),
+    topicId: articleSchema.shape.topicId.default(null),
     /** An `updated` article may have moved: `category` is always where it is now. */
     kind: z.enum(['added', 'updated', 'removed']),
   });

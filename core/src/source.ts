@@ -2,9 +2,13 @@ import * as z from 'zod';
 import { categorySchema } from './categories';
 import { idSchema, webUrlSchema } from './fields';
 
+/** Of a source, and of each of its sections. */
+export const SOURCE_NAME_MAX_LENGTH = 60;
+export const FEEDS_PER_SOURCE = 12;
+
 export const sourceSchema = z.object({
   id: idSchema,
-  name: z.string().min(1).max(60),
+  name: z.string().min(1).max(SOURCE_NAME_MAX_LENGTH),
   logoUrl: webUrlSchema,
   homeUrl: webUrlSchema,
   enabled: z.boolean(),
@@ -14,15 +18,17 @@ export type Source = z.infer<typeof sourceSchema>;
 export const feedAddressSchema = z.object({
   url: webUrlSchema,
   /** The portal's own name for the section, when the feed holds only that one. */
-  section: z.string().max(60).nullable(),
+  section: z.string().max(SOURCE_NAME_MAX_LENGTH).nullable(),
 });
 export type FeedAddress = z.infer<typeof feedAddressSchema>;
 
 /** How a source is read. Only editors and the server see it. */
 export const sourceSetupSchema = z.object({
-  feeds: z.array(feedAddressSchema).min(1).max(12),
+  feeds: z.array(feedAddressSchema).min(1).max(FEEDS_PER_SOURCE),
   /** Sections that mean something particular on this portal, such as `globus` → `world`. */
-  sectionMap: z.record(z.string().max(60), categorySchema),
+  sectionMap: z.record(z.string().max(SOURCE_NAME_MAX_LENGTH), categorySchema),
+  /** An editor chose the logo, so ingestion leaves it alone. */
+  hasChosenLogo: z.boolean().optional(),
 });
 export type SourceSetup = z.infer<typeof sourceSetupSchema>;
 

@@ -56,9 +56,16 @@ export class PendingPages {
 
   /** An article gets one entry however often it changes, and stays "added" if it is new. */
   announce(kind: Change['kind'], article: Omit<Change, 'number' | 'kind'>): void {
-    const { id, sourceId, category, publishedAt } = article;
+    const { id, sourceId, category, topicId, publishedAt } = article;
     const isNew = kind === 'updated' && this.changes.get(id)?.kind === 'added';
-    this.changes.set(id, { id, sourceId, category, publishedAt, kind: isNew ? 'added' : kind });
+    this.changes.set(id, {
+      id,
+      sourceId,
+      category,
+      topicId,
+      publishedAt,
+      kind: isNew ? 'added' : kind,
+    });
   }
 
   write(candidates: Article[], now: number): void {
