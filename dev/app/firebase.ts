@@ -12,11 +12,16 @@ function findGateway(): { host: string; port: number } {
   return { host: metro.hostname, port: Number(process.env.EXPO_PUBLIC_GATEWAY_PORT) };
 }
 
-const app = initializeApp({ projectId: 'demo-vrelo', apiKey: 'local' });
+const settings = { projectId: 'demo-vrelo', apiKey: 'local' };
 const { host, port } = findGateway();
+export const gatewayOrigin = `http://${host}:${port}`;
 
+export const app = initializeApp(settings);
+export const publicFirestore = getFirestore(initializeApp(settings, 'public'));
 export const firestore = getFirestore(app);
 export const functions = getFunctions(app, FUNCTIONS_REGION);
+export const functionsUrl = `${gatewayOrigin}/${settings.projectId}/${FUNCTIONS_REGION}`;
 
+connectFirestoreEmulator(publicFirestore, host, port);
 connectFirestoreEmulator(firestore, host, port);
 connectFunctionsEmulator(functions, host, port);

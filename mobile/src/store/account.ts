@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+import { deviceRecord } from './deviceRecord';
+
+const accountSchema = z.object({ uid: z.string(), email: z.string() });
+export type Account = z.infer<typeof accountSchema>;
+
+interface AccountState {
+  account: Account | null;
+  /** False for a moment at launch. Until then, a null account does not mean "signed out". */
+  isKnown: boolean;
+}
+
+export const useAccount = create<AccountState>(() => ({ account: null, isKnown: false }));
+
+/** Auth holds no address, and asks the network before it names its user. This does neither. */
+export const accountRecord = deviceRecord('account', accountSchema);
+
+export async function setAccount(account: Account | null): Promise<void> {
+  await (account ? accountRecord.write(account) : accountRecord.remove());
+  useAccount.setState({ account, isKnown: true });
+}
