@@ -2,10 +2,16 @@ import { create } from 'zustand';
 import { newsDesk } from '@/store/news';
 import { restorePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
+import { restoreRecentQueries } from '@/store/recentQueries';
 
 /** True once the device's records are read. The reading starts with the app, and never fails. */
 export const useStoredDataReady = create<boolean>((set) => {
-  const records = [restorePreferences(), restoreReadMarks(), newsDesk.restore()];
+  const records = [
+    restorePreferences(),
+    restoreReadMarks(),
+    restoreRecentQueries(),
+    newsDesk.restore(),
+  ];
   void Promise.all(records).then(() => set(true));
   return false;
 });

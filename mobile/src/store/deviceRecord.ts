@@ -3,6 +3,9 @@ import * as z from 'zod';
 import type { StoreApi } from 'zustand';
 
 const FORMAT_VERSION = 1;
+const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+const keyOf = (name: string) => `vrelo/${name}`;
 
 /** One value on the device, under its own key, so that a damaged one costs no other. */
 export interface DeviceRecord<T> {
@@ -21,13 +24,12 @@ const succeeds = (work: Promise<void>) =>
 
 /** Keep every record bounded: Android cannot read a value of more than about 2 MB. */
 export function deviceRecord<T>(name: string, schema: z.ZodType<T>): DeviceRecord<T> {
-  const key = `vrelo/${name}`;
-  const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: schema });
+  const key = keyOf(name);
   return {
     async read() {
       try {
         const text = await AsyncStorage.getItem(key);
-        return text === null ? null : envelopeSchema.parse(JSON.parse(text)).data;
+        return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
       } catch {
         return null;
       }
@@ -36,6 +38,13 @@ export function deviceRecord<T>(name: string, schema: z.ZodType<T>): DeviceRecor
       succeeds(AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }))),
     remove: () => succeeds(AsyncStorage.removeItem(key)),
   };
+}
+
+/** What follows `folder/` in the names of the records there. Null if the device cannot say. */
+export async function recordsIn(folder: string): Promise<string[] | null> {
+  const prefix = keyOf(`${folder}/`);
+  const keys = await AsyncStorage.getAllKeys().catch(() => null);
+  return keys?.flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : [])) ?? null;
 }
 
 /** Fills the store from the record, and from then on saves each change. */

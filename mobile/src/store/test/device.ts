@@ -11,6 +11,10 @@ vi.mock('@react-native-async-storage/async-storage', () => {
   };
   return {
     default: {
+      async getAllKeys() {
+        refuseIf(disk.isBroken);
+        return [...disk.records.keys()];
+      },
       async getItem(key) {
         refuseIf(disk.isBroken);
         return disk.records.get(key) ?? null;

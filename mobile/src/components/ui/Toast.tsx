@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { TAB_BAR_HEIGHT } from '@/theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = { briefly: 3000, toActOn: 8000 };
+
+interface Toast {
+  message: string;
+  tone?: 'failure';
+  action?: { label: string; onPress: () => void };
+}
+
+const useShownToast = create<Toast | null>(() => null);
+
+/** Says briefly what happened, in place of any earlier toast. */
+export function showToast(toast: Toast): void {
+  useShownToast.setState(toast, true);
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+const hideToast = () => useShownToast.setState(null, true);
+
+/** Mounted once, over every screen. */
+export function ToastHost() {
+  const toast = useShownToast();
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      hideToast,
+      SHOWN_MS[(toast.action ?? toast.tone) ? 'toActOn' : 'briefly'],
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View className="absolute w-full max-w-column self-center px-4 pb-3" style={{ bottom }}>
+      <Animated.View entering={FadeInDown.duration(200)}>
+        <ToastBar {...toast} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function ToastBar({ message, tone, action }: Toast) {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View
+      role="alert"
+      testID="toast"
+      className="min-h-12 flex-row flex-wrap items-center justify-end rounded-control bg-ink shadow-lg"
+    >
+      <View className="max-w-full grow flex-row items-center gap-2 px-4 py-3">
+        {tone === 'failure' && !hasLargeText && <Icon name="alert-circle" tone="page" />}
+        <Text variant="detail" weight="semibold" tone="page" className="shrink">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          className="min-h-touch justify-center px-4"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="detail" weight="bold" tone="page" className="underline">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import type * as z from 'zod';
+import { guessTimes } from './dating';
+import { isKept, keptIn, type Entry } from './entry';
+import { ShelfCopy } from './ShelfCopy';
+
+/** `full`: the shelf is at its limit. `unwritten`: the device refused, and nothing changed. */
+export type Outcome = 'done' | 'full' | 'unwritten';
+
+export interface Removal {
+  outcome: Outcome;
+  /** Puts the entry back in its place. */
+  undo?: () => Promise<Outcome>;
+}
+
+interface ShelfOptions<Content> {
+  folder: string;
+  contentSchema: z.ZodType<Content>;
+  limit: number;
+  now: () => number;
+}
+
+/** A reader's saves or follows. Changes run one at a time, and after the device has been read. */
+export class Shelf<Content> {
+  readonly store: ShelfCopy<Content>['store'];
+  private readonly copy: ShelfCopy<Content>;
+  private owner: string | null = null;
+  private lastChange: Promise<unknown> | undefined;
+
+  constructor(private readonly options: ShelfOptions<Content>) {
+    this.copy = new ShelfCopy(options.folder, options.contentSchema);
+    this.store = this.copy.store;
+  }
+
+  restore(): Promise<void> {
+    return this.inTurn(() => Promise.resolve());
+  }
+
+  add(id: string, content: Content): Promise<Outcome> {
+    return this.inTurn(() => this.addWithin(this.options.limit, id, content));
+  }
+
+  remove(id: string): Promise<Removal> {
+    return this.inTurn(async () => {
+      const { owner } = this;
+      const removed = this.copy.entries.get(id);
+      if (!isKept(removed)) return { outcome: 'done' };
+
+      // A shelf that a merge took over its limit still takes back what it held.
+      const limit = Math.max(this.options.limit, keptIn(this.copy.entries).length);
+      const undo = () =>
+        this.inTurn(async () =>
+          owner === this.owner ? this.addWithin(limit, id, removed.content, removed) : 'done',
+        );
+      const outcome = await this.act(id, null);
+      return outcome === 'done' ? { outcome, undo } : { outcome };
+    });
+  }
+
+  /** Gives an entry's place to its successor, which is written first so that a kill loses neither. */
+  replace(id: string, successorId: string, content: Content): Promise<void> {
+    return this.inTurn(async () => {
+      const replaced = this.copy.entries.get(id);
+      if (!isKept(replaced) || id === successorId) return;
+      const outcome = await this.addWithin(Infinity, successorId, content, replaced);
+      if (outcome === 'done') await this.act(id, null);
+    });
+  }
+
+  handTo(uid: string | null): Promise<void> {
+    return this.inTurn(() => {
+      this.owner = uid;
+      return this.copy.removeOthersThan(uid);
+    });
+  }
+
+  inTurn<Result>(change: (copy: ShelfCopy<Content>) => Promise<Result>): Promise<Result> {
+    const result = (this.lastChange ?? this.open()).then(() => change(this.copy));
+    this.lastChange = Promise.allSettled([result]);
+    return result;
+  }
+
+  /** Until Auth says who is signed in, it is whoever the stored data belongs to. */
+  private async open(): Promise<void> {
+    await this.copy.restore();
+    const owned = [this.copy.lastPull, ...this.copy.entries.values()].find((data) => data?.owner);
+    this.owner = owned?.owner ?? null;
+  }
+
+  private async addWithin(limit: number, id: string, content: Content, place?: Entry<Content>) {
+    if (isKept(this.copy.entries.get(id))) return 'done';
+    if (keptIn(this.copy.entries).length >= limit) return 'full';
+    return this.act(id, content, place);
+  }
+
+  private async act(id: string, content: Content | null, place?: Entry<Content>): Promise<Outcome> {
+    const { entries, lastPull } = this.copy;
+    const times = guessTimes(this.options.now(), { entries, clock: lastPull }, place);
+    const entry = { id, content, ...times, owner: this.owner, isSynced: false };
+    return (await this.copy.write([entry])) ? 'done' : 'unwritten';
+  }
+}

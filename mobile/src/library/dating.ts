@@ -1,0 +1,57 @@
+import { instantSchema, MINUTE } from '@vrelo/core';
+import * as z from 'zod';
+import type { Entries, Entry } from './entry';
+
+/** How far a slow answer can put a measured offset out. */
+const OFFSET_ERROR = MINUTE;
+
+export const clockReadingSchema = z.object({
+  serverTime: instantSchema,
+  /** What to add to the phone's clock to get the server's. */
+  offset: z.int(),
+});
+export type ClockReading = z.infer<typeof clockReadingSchema>;
+
+type Times = Pick<Entry<unknown>, 'actedAt' | 'addedAt' | 'guess'>;
+
+/**
+ * The times of an action that the reader makes at `deviceTime`: after every action that the phone
+ * knows, whatever its clock says. An undo names the entry whose `place` it takes back.
+ */
+export function guessTimes(
+  deviceTime: number,
+  known: { entries: Entries<unknown>; clock: ClockReading | null },
+  place?: Times,
+): Times {
+  let notBefore = (known.clock?.serverTime ?? 0) + 1;
+  let actedAt = Math.max(notBefore, deviceTime + (known.clock?.offset ?? 0));
+  for (const entry of known.entries.values()) {
+    actedAt = Math.max(actedAt, entry.actedAt + 1);
+    if (!entry.guess) notBefore = Math.max(notBefore, entry.actedAt + 1);
+  }
+  const guessedPlace = place ? (place.guess?.addedAt ?? null) : deviceTime;
+  return {
+    actedAt,
+    addedAt: place?.addedAt ?? actedAt,
+    guess: { actedAt: deviceTime, addedAt: guessedPlace, notBefore },
+  };
+}
+
+/** Moves guessed times onto the server's clock. */
+export function correctTimes(times: Times, { serverTime, offset }: ClockReading): Times {
+  const { guess } = times;
+  if (!guess) return times;
+
+  const correct = (deviceTime: number, guessed: number, notBefore: number) => {
+    const corrected = deviceTime + offset;
+    // An impossible time means that the clock was set after the action, so this offset is not its.
+    const isPossible =
+      corrected > notBefore - OFFSET_ERROR && corrected < serverTime + OFFSET_ERROR;
+    return Math.max(notBefore, Math.min(isPossible ? corrected : guessed, serverTime));
+  };
+  const actedAt = correct(guess.actedAt, times.actedAt, guess.notBefore);
+  if (times.addedAt === times.actedAt) return { actedAt, addedAt: actedAt, guess: null };
+
+  const addedAt = guess.addedAt === null ? times.addedAt : correct(guess.addedAt, times.addedAt, 0);
+  return { actedAt, addedAt: Math.min(addedAt, actedAt), guess: null };
+}
