@@ -1,18 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { StoryAbsence } from '@/components/article/StoryAbsence';
-import { StoryBody } from '@/components/article/StoryBody';
-import { DetailScreen } from '@/components/navigation/DetailScreen';
+import { Absence } from '@/components/article/Absence';
+import { StoryActions } from '@/components/article/StoryActions';
+import { StoryPage } from '@/components/article/StoryPage';
+import { StorySkeleton } from '@/components/article/StorySkeleton';
+import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/components/navigation/routes';
-import { useSource } from '@/hooks/useSource';
+import { Screen } from '@/components/ui/Screen';
 import { useStory } from '@/hooks/useStory';
 import { markRead } from '@/store/readMarks';
 
 type ArticleScreenProps = NativeStackScreenProps<RootRoutes, 'Article'>;
 
 export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
-  const { article, status, retry } = useStory(route.params.id);
-  const source = useSource(article?.sourceId ?? '');
+  const { status, article, source, retry } = useStory(route.params.id);
 
   useEffect(() => {
     if (!article) return;
@@ -21,12 +22,13 @@ export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
   }, [article, navigation]);
 
   return (
-    <DetailScreen>
-      {article && source ? (
-        <StoryBody article={article} source={source} />
+    <Screen>
+      <BackBar>{status === 'ready' && <StoryActions article={article} source={source} />}</BackBar>
+      {status === 'ready' ? (
+        <StoryPage article={article} source={source} />
       ) : (
-        <StoryAbsence status={status} onRetry={retry} />
+        <Absence subject="article" status={status} skeleton={<StorySkeleton />} onRetry={retry} />
       )}
-    </DetailScreen>
+    </Screen>
   );
 }

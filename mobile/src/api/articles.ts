@@ -18,9 +18,9 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import { categoryOfList, type ListKey } from '@/lists/listKey';
+import { categoryOfList, topicOfList, type ListKey } from '@/lists/listKey';
 import type { Page } from '@/lists/newsServer';
-import { firestore } from './firestore';
+import { publicFirestore } from './firestore';
 import { validArticles, validItemsOf } from './schemas';
 
 const validCursors = validItemsOf(
@@ -28,15 +28,17 @@ const validCursors = validItemsOf(
 );
 
 async function readDocuments(...constraints: QueryConstraint[]): Promise<unknown[]> {
-  const articles = collection(firestore, PATHS.articles);
+  const articles = collection(publicFirestore, PATHS.articles);
   const { docs } = await getDocs(query(articles, ...constraints, limit(PAGE_SIZE)));
   return docs.map((document) => ({ ...document.data(), id: document.id }));
 }
 
 export async function fetchPage(key: ListKey, after: ArticleCursor | null): Promise<Page> {
   const category = categoryOfList(key);
+  const topicId = topicOfList(key);
   const documents = await readDocuments(
     ...(category ? [where('category', '==', category)] : []),
+    ...(topicId ? [where('topicId', '==', topicId)] : []),
     orderBy('publishedAt', 'desc'),
     orderBy(documentId(), 'desc'),
     ...(after ? [startAfter(after.publishedAt, after.id)] : []),

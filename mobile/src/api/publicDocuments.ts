@@ -1,6 +1,6 @@
 import { PATHS, type ChangeList, type FrontPage } from '@vrelo/core';
 import { doc, getDoc } from 'firebase/firestore/lite';
-import { firestore } from './firestore';
+import { publicFirestore } from './firestore';
 import { validChangeList, validFrontPage } from './schemas';
 
 // Neither document exists until the server has ingested for the first time.
@@ -18,7 +18,7 @@ const changeListOrBlank = validChangeList.default({
 });
 
 async function readDocument(path: string): Promise<unknown> {
-  return (await getDoc(doc(firestore, path))).data();
+  return (await getDoc(doc(publicFirestore, path))).data();
 }
 
 export async function fetchFrontPage(): Promise<FrontPage> {

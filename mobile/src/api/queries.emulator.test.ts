@@ -15,7 +15,7 @@ vi.mock('@/config/firebase', async () => {
   const { initializeFirestore } = await import('firebase/firestore/lite');
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT });
   const host = process.env.FIRESTORE_EMULATOR_HOST;
-  return { firestore: initializeFirestore(app, { host, ssl: false }) };
+  return { publicFirestore: initializeFirestore(app, { host, ssl: false }) };
 });
 
 const idsOf = (articles) => articles.map(({ id }) => id);

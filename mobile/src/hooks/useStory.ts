@@ -1,35 +1,47 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Article } from '@vrelo/core';
-import { useMemo } from 'react';
+import type { Article, Save, Source } from '@vrelo/core';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { fetchArticle } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
 import { newsDesk } from '@/store/news';
+import { useSavedStory } from './useSavedStory';
+import { useSource } from './useSource';
 
 type Story = { retry: () => void } & (
-  | { status: 'ready'; article: Article }
-  | { status: 'loading' | 'missing' | 'unavailable'; article?: undefined }
+  | { status: 'ready'; article: Article; source: Source }
+  | { status: 'loading' | 'missing' | 'unavailable'; article?: undefined; source?: undefined }
 );
+
+export const storyQueryKey = (id: string) => ['article', id];
+
+/** Outlasts the save's removal, which would otherwise take the only copy off the screen. */
+function useLastSave(id: string): Save | undefined {
+  const save = useSavedStory(id);
+  const [last, setLast] = useState(save);
+  if (save && save !== last) setLast(save);
+  return last?.article.id === id ? last : undefined;
+}
 
 /** The device's copy shows at once, and is read again only if it may be out of date. */
 export function useStory(id: string): Story {
-  const frontPage = useStore(newsDesk.frontPage.store, (front) => front.page);
+  const areSourcesKnown = useStore(newsDesk.frontPage.store, (front) => front.page !== null);
   const isOffline = useStore(newsDesk.isOffline);
   const copy = useMemo(() => newsDesk.find(id), [id]);
+  const save = useLastSave(id);
   const { data, isError, refetch } = useQuery({
-    queryKey: ['article', id],
+    queryKey: storyQueryKey(id),
     queryFn: readInTime(() => fetchArticle(id)),
     enabled: !copy?.isCurrent,
   });
-  const article = copy?.isCurrent || data === undefined ? copy?.article : data;
+  const article = (copy?.isCurrent || data === undefined ? copy?.article : data) ?? save?.article;
+  const source = useSource(article?.sourceId ?? '') ?? save?.source;
   const retry = () => {
     newsDesk.recover();
     void refetch();
   };
 
-  if (article === null) return { status: 'missing', retry };
-  if (!article) return { status: isError ? 'unavailable' : 'loading', retry };
-  if (!frontPage) return { status: isOffline ? 'unavailable' : 'loading', retry };
-  const hasKnownSource = frontPage.sources.some((source) => source.id === article.sourceId);
-  return hasKnownSource ? { status: 'ready', article, retry } : { status: 'missing', retry };
+  if (article && source) return { status: 'ready', article, source, retry };
+  if (article ? areSourcesKnown : data === null) return { status: 'missing', retry };
+  return { status: (article ? isOffline : isError) ? 'unavailable' : 'loading', retry };
 }

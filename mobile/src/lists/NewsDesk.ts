@@ -4,7 +4,7 @@ import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
 import { FrontPageDesk, type HiddenSources } from './FrontPageDesk';
-import { categoryOfList, LIST_KEYS, type ListKey } from './listKey';
+import { categoryOfList, SAVED_LIST_KEYS, topicOfList, type ListKey } from './listKey';
 import type { NewsServer } from './newsServer';
 import { PagedList } from './PagedList';
 import { SavedList } from './SavedList';
@@ -14,6 +14,7 @@ import { WatchedDocument } from './WatchedDocument';
 const CHECK_INTERVAL = MINUTE;
 /** A reader who has been away this long expects other top stories. */
 const LONG_ABSENCE = 30 * MINUTE;
+const KEPT_TOPICS = 20;
 
 /** Keeps the lists, the front page and the chips' dots in step with the server's change list. */
 export class NewsDesk {
@@ -35,7 +36,7 @@ export class NewsDesk {
     const isHomeAtTop = () => this.list('latest').isAtTop;
     this.frontPage = new FrontPageDesk(server.fetchFrontPage, preferences, isHomeAtTop);
     this.changeList = new WatchedDocument(server.fetchChangeList, (list) => this.hear(list));
-    this.savedLists = LIST_KEYS.map((key) => new SavedList(this.list(key), this.getFilter));
+    this.savedLists = SAVED_LIST_KEYS.map((key) => new SavedList(this.list(key), this.getFilter));
 
     this.changeList.hasFailed.subscribe(() => this.updateOffline());
     this.frontPage.document.hasFailed.subscribe(() => this.updateOffline());
@@ -80,6 +81,14 @@ export class NewsDesk {
     return () => {
       list.isActive = false;
     };
+  }
+
+  /** A topic's screen has gone. Its rows stay, to show while the next visit reads them afresh. */
+  close(key: ListKey): void {
+    this.list(key).isAtTop = true;
+    this.list(key).markGap();
+    const idle = [...this.lists.values()].filter((list) => topicOfList(list.key) && !list.isActive);
+    for (const oldest of idle.slice(0, -KEPT_TOPICS)) this.lists.delete(oldest.key);
   }
 
   /** Loads first pages ahead of a visit, after the list on screen has had the network. */

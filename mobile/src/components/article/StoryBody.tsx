@@ -1,42 +1,51 @@
 import type { Article, Source } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isLoadable } from '@/components/source/isLoadable';
 import { SourceBadge } from '@/components/source/SourceBadge';
+import { TopicLink } from '@/components/topic/TopicLink';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useOpenOriginal } from '@/hooks/useOpenOriginal';
+import { usePictureUrl } from '@/hooks/usePictureUrl';
 import { CategoryLink } from './CategoryLink';
-import { FullStoryButton } from './FullStoryButton';
+import { Headline } from './Headline';
 import { StoryPicture } from './StoryPicture';
-
-/** Syne is wide: a longer headline, or one in capitals, would fill a phone's screen. */
-function suitsDisplayFace(title: string): boolean {
-  return title.length <= 100 && !/\p{Lu}{6}/u.test(title);
-}
+import { StoryVideo } from './StoryVideo';
 
 interface StoryBodyProps {
   article: Article;
   source: Source;
+  isPictureInView: boolean;
 }
 
-export function StoryBody({ article, source }: StoryBodyProps) {
-  const { title, summary, category, imageUrl } = article;
-  const hasLargeText = useHasLargeText();
+export function StoryBody({ article, source, isPictureInView }: StoryBodyProps) {
+  const { title, summary, category, videoUrl, topicId } = article;
+  const { t } = useTranslation('article');
+  const pictureUrl = usePictureUrl(article, 'wide');
+  const openOriginal = useOpenOriginal(article);
+  const hasVideo = videoUrl !== null && isLoadable(videoUrl);
   return (
     <View role="article" className="px-4">
       <View className="overflow-hidden rounded-card">
-        <StoryPicture url={imageUrl} category={category} shape={imageUrl ? 'hero' : 'band'} />
+        <StoryPicture
+          url={pictureUrl}
+          category={category}
+          shape={pictureUrl || hasVideo ? 'hero' : 'band'}
+        />
+        {hasVideo && <StoryVideo key={videoUrl} url={videoUrl} isInView={isPictureInView} />}
       </View>
       <CategoryLink category={category} />
       <View className="gap-4">
-        <Text
-          selectable
-          role="heading"
-          variant={suitsDisplayFace(title) && !hasLargeText ? 'heading' : 'lead'}
-        >
-          {title}
-        </Text>
+        <Headline text={title} />
         <SourceBadge source={source} publishedAt={article.publishedAt} />
         {summary !== '' && <Text selectable>{summary}</Text>}
-        <FullStoryButton url={article.url} sourceName={source.name} />
+        <Button
+          label={t('readFullStory', { source: source.name })}
+          icon="open-outline"
+          onPress={openOriginal}
+        />
+        {topicId !== null && <TopicLink topicId={topicId} />}
       </View>
     </View>
   );

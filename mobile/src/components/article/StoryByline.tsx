@@ -6,13 +6,13 @@ import { Text } from '@/components/ui/Text';
 
 interface StoryBylineProps {
   source: Source;
-  age: string;
-  sourceCount: number;
+  time: string;
+  sourceCount?: number;
 }
 
-export function StoryByline({ source, age, sourceCount }: StoryBylineProps) {
+export function StoryByline({ source, time, sourceCount = 1 }: StoryBylineProps) {
   // Each part leads with a 12-point gap. The row hangs out by as much, which clips the dot from
-  // a time that has wrapped. The margin on the right is the place of the card's action.
+  // a time that has wrapped. The margin on the right is the place of the bookmark.
   return (
     <View className="mr-6 overflow-hidden">
       <View className="-ml-3 flex-row flex-wrap items-center">
@@ -25,7 +25,7 @@ export function StoryByline({ source, age, sourceCount }: StoryBylineProps) {
         <View className="max-w-full flex-row items-center">
           <View className="mx-[5px] size-0.5 rounded-full bg-muted" />
           <Text variant="caption" tone="muted" className="shrink">
-            {age}
+            {time}
           </Text>
         </View>
         {sourceCount > 1 && (

@@ -1,18 +1,18 @@
-import type { Article, Source } from '@vrelo/core';
+import type { Article, Excerpt, Highlight, Source } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRootNavigation } from '@/components/navigation/routes';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsRead } from '@/hooks/useIsRead';
+import { usePictureUrl } from '@/hooks/usePictureUrl';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useSource } from '@/hooks/useSource';
 import { CategoryLabel } from './CategoryLabel';
-import { highlighted, type Highlight } from './highlighted';
+import { highlighted } from './highlighted';
 import { StoryByline } from './StoryByline';
+import { StoryFrame } from './StoryFrame';
 import { StoryPicture } from './StoryPicture';
 
 const HEADLINE_LINES = { thumbnail: 5, cover: 3, band: 5 };
@@ -26,7 +26,7 @@ export interface StoryCardProps {
   source?: Source;
   /** Matches in the title. */
   highlights?: readonly Highlight[];
-  excerpt?: { text: string; highlights: readonly Highlight[] } | null;
+  excerpt?: Excerpt | null;
 }
 
 export const StoryCard = memo(function StoryCard({
@@ -39,36 +39,31 @@ export const StoryCard = memo(function StoryCard({
 }: StoryCardProps) {
   const { id, title, category, imageUrl, sourceCount } = article;
   const { t } = useTranslation('story');
-  const navigation = useRootNavigation();
   const source = useSource(article.sourceId) ?? storedSource;
   const isRead = useIsRead(id);
   const age = useRelativeTime(article.publishedAt);
   const hasLargeText = useHasLargeText();
+  const isWide = variant === 'lead' || hasLargeText;
+  const pictureUrl = usePictureUrl(article, isWide ? 'wide' : 'thumbnail');
   if (!source) return null;
 
   const wideShape = imageUrl === null ? 'band' : 'cover';
-  const shape = variant === 'lead' || hasLargeText ? wideShape : 'thumbnail';
+  const shape = isWide ? wideShape : 'thumbnail';
   const picture = (
-    <StoryPicture url={isPictureHeld ? null : imageUrl} category={category} shape={shape} />
+    <StoryPicture url={isPictureHeld ? null : pictureUrl} category={category} shape={shape} />
   );
-  const spoken = [
-    title,
-    source.name,
+  const details = [
     t(`category.${category}`),
     age,
     sourceCount > 1 && t('sources', { count: sourceCount }),
     excerpt?.text,
-    isRead && t('alreadyRead'),
   ];
+  // A match must not be cut off.
+  const isUncut = hasLargeText || Boolean(highlights?.length);
 
   return (
-    <Touchable
-      testID="story-card"
-      spokenAs={spoken.filter(Boolean).join(', ')}
-      className="grow overflow-hidden rounded-card border border-line/70 bg-card"
-      onPress={() => navigation.navigate('Article', { id }, { pop: true })}
-    >
-      {shape !== 'thumbnail' && picture}
+    <StoryFrame {...{ article, source, isRead, details }} bookmarkAt="bottom">
+      {isWide && picture}
       <View className={clsx('justify-between gap-2 px-4 pb-3 pt-4', shape !== 'band' && 'grow')}>
         <View className="flex-row gap-3">
           <View className="flex-1 gap-1">
@@ -77,21 +72,20 @@ export const StoryCard = memo(function StoryCard({
               testID="story-title"
               variant={variant === 'lead' && !hasLargeText ? 'lead' : 'headline'}
               tone={isRead ? 'muted' : 'ink'}
-              numberOfLines={hasLargeText ? undefined : HEADLINE_LINES[shape]}
+              numberOfLines={isUncut ? undefined : HEADLINE_LINES[shape]}
             >
               {highlighted(title, highlights)}
             </Text>
           </View>
-          {shape === 'thumbnail' && picture}
+          {!isWide && picture}
         </View>
         {excerpt && (
           <Text variant="detail" tone="muted">
             {highlighted(excerpt.text, excerpt.highlights)}
           </Text>
         )}
-        <StoryByline source={source} age={age} sourceCount={sourceCount} />
+        <StoryByline source={source} time={age} sourceCount={sourceCount} />
       </View>
-      {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
-    </Touchable>
+    </StoryFrame>
   );
 });

@@ -1,20 +1,19 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pulse } from '@/components/feed/Pulse';
 import type { StoryCardProps } from './StoryCard';
 import { PICTURE_SHAPES } from './StoryPicture';
 
 type StoryCardSkeletonProps = Pick<StoryCardProps, 'variant'>;
 
 export function StoryCardSkeleton({ variant = 'row' }: StoryCardSkeletonProps) {
-  const isMotionReduced = useReducedMotion();
   return (
     <View
       aria-hidden
       testID="story-skeleton"
       className="overflow-hidden rounded-card border border-line/70 bg-card"
     >
-      <View className={clsx(!isMotionReduced && 'animate-pulse')}>
+      <Pulse>
         {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
         <View className="gap-3 p-4">
           <View className="flex-row gap-3">
@@ -27,7 +26,7 @@ export function StoryCardSkeleton({ variant = 'row' }: StoryCardSkeletonProps) {
           </View>
           <View className="h-4 w-2/5 rounded-full bg-line" />
         </View>
-      </View>
+      </Pulse>
     </View>
   );
 }

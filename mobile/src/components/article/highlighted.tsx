@@ -1,10 +1,6 @@
+import type { Highlight } from '@vrelo/core';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-
-export interface Highlight {
-  start: number;
-  end: number;
-}
 
 /** Children for a `Text`, whose face the marks inherit. The highlights are in order, and apart. */
 export function highlighted(text: string, highlights: readonly Highlight[] = []): ReactNode {

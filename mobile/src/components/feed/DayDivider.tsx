@@ -10,9 +10,10 @@ interface DayDividerProps {
 
 export function DayDivider({ day, today }: DayDividerProps) {
   const { t, i18n } = useTranslation('feed');
+  const names = { [today]: t('today'), [dayOf(today - 1)]: t('yesterday') };
   return (
     <Text role="heading" aria-level={2} variant="overline" tone="muted" className="px-5 pb-3 pt-2">
-      {day === dayOf(today - 1) ? t('yesterday') : formatDay(day, i18n.language)}
+      {names[day] ?? formatDay(day, i18n.language)}
     </Text>
   );
 }

@@ -6,17 +6,18 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface OfflineStripProps {
+  message?: string;
   onRetry: () => void;
-  onHeight: (height: number) => void;
+  onHeight?: (height: number) => void;
 }
 
-export function OfflineStrip({ onRetry, onHeight }: OfflineStripProps) {
+export function OfflineStrip({ message, onRetry, onHeight }: OfflineStripProps) {
   const { t } = useTranslation('feed');
   const hasLargeText = useHasLargeText();
   return (
     <View
       className="bg-page px-4 pb-2 pt-1"
-      onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => onHeight?.(event.nativeEvent.layout.height)}
     >
       <View className="flex-row items-center gap-2 rounded-picture bg-caution-tint pl-3">
         {!hasLargeText && <Icon name="cloud-offline" tone="caution" />}
@@ -28,7 +29,7 @@ export function OfflineStrip({ onRetry, onHeight }: OfflineStripProps) {
           tone="caution"
           className="flex-1 py-2"
         >
-          {t('offline')}
+          {message ?? t('offline')}
         </Text>
         <Touchable
           aria-label={t('reconnect')}

@@ -33,6 +33,8 @@ interface StoryListProps {
   /** Scrolls with the rows. Like `emptyNotice`, it redraws the list unless it is memoised. */
   header?: ReactNode;
   withLead?: boolean;
+  /** Headlines along a line of time, in place of cards. */
+  asTimeline?: boolean;
   /** False for a list that waits out of sight: it keeps its rows and its place, and reads nothing. */
   isActive?: boolean;
   ref?: Ref<StoryListHandle>;
@@ -43,6 +45,7 @@ export function StoryList({
   emptyNotice,
   header,
   withLead = false,
+  asTimeline = false,
   isActive = true,
   ref,
 }: StoryListProps) {
@@ -85,9 +88,11 @@ export function StoryList({
       status === 'ready' ? (
         <ListEnd more={more} onLoadMore={onLoadMore} />
       ) : (
-        <ListStandIn {...{ status, more, withLead, emptyNotice, onRefresh, onLoadMore }} />
+        <ListStandIn
+          {...{ status, more, withLead, asTimeline, emptyNotice, onRefresh, onLoadMore }}
+        />
       ),
-    [status, more, withLead, emptyNotice, onRefresh, onLoadMore],
+    [status, more, withLead, asTimeline, emptyNotice, onRefresh, onLoadMore],
   );
 
   return (
@@ -104,6 +109,7 @@ export function StoryList({
         ref={scrollerRef}
         articles={list.articles}
         withLead={withLead}
+        asTimeline={asTimeline}
         topInset={hasStrip ? stripHeight : 0}
         header={header}
         footer={footer}

@@ -3,17 +3,18 @@ import type { Article } from '@vrelo/core';
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
+import { TimelineEvent } from '@/components/topic/TimelineEvent';
 import { useColours } from '@/hooks/useColours';
-import { useIsSavingData } from '@/hooks/useIsSavingData';
 import { useNow } from '@/hooks/useNow';
+import { useScreensAhead } from '@/hooks/useScreensAhead';
 import { GRID } from '@/theme/tokens';
 import { DayDivider } from './DayDivider';
 import { Entrance } from './Entrance';
 import { OrderedCell } from './OrderedCell';
 import { dayOf, storyRowsOf, type StoryRow } from './storyRows';
 
-/** How many screens before the end the next page is asked for. */
-const SCREENS_AHEAD = { usually: 2, savingData: 0 };
+/** After the header and the first day's name. */
+const FIRST_EVENT_ROW = 2;
 const GROW = { flexGrow: 1 };
 
 const keyOf = (row: StoryRow) => row.key;
@@ -22,6 +23,7 @@ const kindOf = (row: StoryRow) => row.kind;
 interface StoryScrollerProps {
   articles: readonly Article[];
   withLead: boolean;
+  asTimeline: boolean;
   /** Room for what floats over the top of the list. */
   topInset: number;
   header: ReactNode;
@@ -37,6 +39,7 @@ interface StoryScrollerProps {
 export const StoryScroller = memo(function StoryScroller({
   articles,
   withLead,
+  asTimeline,
   topInset,
   header,
   footer,
@@ -47,11 +50,11 @@ export const StoryScroller = memo(function StoryScroller({
   ref,
 }: StoryScrollerProps) {
   const colours = useColours();
-  const isSavingData = useIsSavingData();
+  const screensAhead = useScreensAhead();
   const today = useNow(dayOf);
   const rows = useMemo(
-    () => storyRowsOf(articles, { today, withLead }),
-    [articles, today, withLead],
+    () => storyRowsOf(articles, { today, withLead, asTimeline }),
+    [articles, today, withLead, asTimeline],
   );
 
   const renderRow = useCallback<ListRenderItem<StoryRow>>(
@@ -62,6 +65,8 @@ export const StoryScroller = memo(function StoryScroller({
         <Entrance place={index - 1}>
           {row.kind === 'day' ? (
             <DayDivider day={row.day} today={today} />
+          ) : row.kind === 'event' ? (
+            <TimelineEvent article={row.article} isNewest={index === FIRST_EVENT_ROW} />
           ) : (
             <View className="px-4 pb-3">
               <StoryCard article={row.article} variant={row.kind} />
@@ -85,7 +90,7 @@ export const StoryScroller = memo(function StoryScroller({
       ListFooterComponent={footer}
       ListFooterComponentStyle={GROW}
       onEndReached={onNearEnd}
-      onEndReachedThreshold={SCREENS_AHEAD[isSavingData ? 'savingData' : 'usually']}
+      onEndReachedThreshold={screensAhead}
       onScroll={({ nativeEvent }) => onAtTop(nativeEvent.contentOffset.y < GRID)}
       refreshControl={
         <RefreshControl

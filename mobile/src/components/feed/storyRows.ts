@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 export type StoryRow =
   | { kind: 'top'; key: string }
   | { kind: 'day'; key: string; day: number }
-  | { kind: 'lead' | 'row'; key: string; article: Article };
+  | { kind: 'lead' | 'row' | 'event'; key: string; article: Article };
 
 /**
  * FlashList holds the first visible row still when rows change. With this one always first, new
@@ -15,21 +15,24 @@ const TOP_ROW: StoryRow = { kind: 'top', key: 'top' };
 export const dayOf = (time: number) => startOfDay(time).getTime();
 
 interface RowOptions {
-  /** The start of the reader's present day, whose stories need no divider. */
+  /** The start of the reader's present day, whose stories need no divider except in a timeline. */
   today: number;
   withLead: boolean;
+  asTimeline?: boolean;
 }
 
-export function storyRowsOf(articles: readonly Article[], { today, withLead }: RowOptions) {
+export function storyRowsOf(articles: readonly Article[], options: RowOptions) {
+  const { today, withLead, asTimeline } = options;
   const rows: StoryRow[] = [TOP_ROW];
-  let day = today;
+  let day = asTimeline ? Infinity : today;
+  const kind = asTimeline ? 'event' : 'row';
   for (const [index, article] of articles.entries()) {
     if (article.publishedAt < day) {
       day = dayOf(article.publishedAt);
       rows.push({ kind: 'day', key: `day/${day}`, day });
     }
     const isLead = withLead && index === 0 && article.imageUrl !== null;
-    rows.push({ kind: isLead ? 'lead' : 'row', key: article.id, article });
+    rows.push({ kind: isLead ? 'lead' : kind, key: article.id, article });
   }
   return rows;
 }

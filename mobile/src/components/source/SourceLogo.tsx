@@ -1,9 +1,9 @@
-import type { Source } from '@vrelo/core';
+import { isLoadable } from './isLoadable';
+import { monogramOf, type Source } from '@vrelo/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { monogramOf } from './monogram';
 
 interface SourceLogoProps {
   source: Source;
@@ -35,7 +35,7 @@ export function SourceLogo({ source, size }: SourceLogoProps) {
         </Text>
       )}
       <RemoteImage
-        url={source.logoUrl}
+        url={isLoadable(source.logoUrl) ? source.logoUrl : null}
         contentFit="contain"
         onLoad={() => setLoadedUrl(source.logoUrl)}
       />

@@ -43,7 +43,9 @@ export class Newsroom {
 
   listOf(key) {
     return [...this.articles.values()]
-      .filter(({ category }) => key === 'latest' || key === `category/${category}`)
+      .filter(({ category, topicId }) =>
+        ['latest', `category/${category}`, `topic/${topicId}`].includes(key),
+      )
       .sort(newestFirst);
   }
 
@@ -83,10 +85,10 @@ export class Newsroom {
     });
 
   write(kind, article) {
-    const { id, sourceId, category, publishedAt } = article;
+    const { id, sourceId, category, topicId, publishedAt } = article;
     this.articles.set(id, article);
     const number = this.changes.length + 1;
-    this.changes.push({ number, kind, id, sourceId, category, publishedAt });
+    this.changes.push({ number, kind, id, sourceId, category, topicId, publishedAt });
     this.builtAt++;
     if (article.isBreaking) this.urgentAt = this.builtAt;
     return article;

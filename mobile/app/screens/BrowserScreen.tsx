@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Absence } from '@/components/article/Absence';
+import { PortalBrowser } from '@/components/browser/PortalBrowser';
+import { Spinner } from '@/components/feed/Spinner';
+import { BackBar } from '@/components/navigation/BackBar';
+import type { RootRoutes } from '@/components/navigation/routes';
+import { Screen } from '@/components/ui/Screen';
+import { useStory } from '@/hooks/useStory';
+
+type BrowserScreenProps = NativeStackScreenProps<RootRoutes, 'Browser'>;
+
+export function BrowserScreen({ route }: BrowserScreenProps) {
+  const { status, article, retry } = useStory(route.params.articleId);
+  return (
+    <Screen edges={['top', 'bottom']}>
+      {status === 'ready' ? (
+        <PortalBrowser article={article} />
+      ) : (
+        <>
+          <BackBar />
+          <Absence subject="article" status={status} skeleton={<Spinner />} onRetry={retry} />
+        </>
+      )}
+    </Screen>
+  );
+}

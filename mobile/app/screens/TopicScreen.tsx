@@ -1,0 +1,38 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Absence } from '@/components/article/Absence';
+import { RefreshButton } from '@/components/feed/RefreshButton';
+import type { StoryListHandle } from '@/components/feed/StoryList';
+import { BackBar } from '@/components/navigation/BackBar';
+import type { RootRoutes } from '@/components/navigation/routes';
+import { TopicSkeleton } from '@/components/topic/TopicSkeleton';
+import { TopicTimeline } from '@/components/topic/TopicTimeline';
+import { Screen } from '@/components/ui/Screen';
+import { useFollowCarryOver } from '@/hooks/useFollowCarryOver';
+import { useTopic } from '@/hooks/useTopic';
+
+type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
+
+export function TopicScreen({ route, navigation }: TopicScreenProps) {
+  const { t } = useTranslation('topic');
+  const { status, topic, reread } = useTopic(route.params.id);
+  const listRef = useRef<StoryListHandle>(null);
+  useFollowCarryOver(route.params.id, topic);
+
+  const title = topic?.title;
+  useEffect(() => navigation.setOptions({ title }), [title, navigation]);
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <BackBar title={t('title')}>
+        {topic && <RefreshButton onPress={() => listRef.current?.refresh()} />}
+      </BackBar>
+      {status === 'ready' ? (
+        <TopicTimeline key={topic.id} ref={listRef} topic={topic} onRowsChange={reread} />
+      ) : (
+        <Absence subject="topic" status={status} skeleton={<TopicSkeleton />} onRetry={reread} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Article } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { useRelatedStories } from '@/hooks/useRelatedStories';
+import { StoryCard } from './StoryCard';
+import { StoryCardSkeleton } from './StoryCardSkeleton';
+
+interface RelatedStoriesProps {
+  article: Article;
+}
+
+export function RelatedStories({ article }: RelatedStoriesProps) {
+  const { t } = useTranslation(['article', 'common']);
+  const { stories, status, retry } = useRelatedStories(article);
+  // Most articles without a topic have nothing related, so nothing is promised for them.
+  const isAwaited = status !== 'ready' && article.topicId !== null;
+  if (stories.length === 0 && !isAwaited) return null;
+
+  return (
+    <View testID="related-stories" className="pt-6">
+      <SectionTitle title={t('related')} />
+      <View className="gap-3 px-4">
+        {stories.map((story) => (
+          <StoryCard key={story.id} article={story} />
+        ))}
+        {status === 'loading' && <StoryCardSkeleton />}
+        {status === 'unavailable' && (
+          <View className="items-center rounded-card bg-subtle px-4 pb-1 pt-4">
+            <Text variant="detail" tone="muted" className="max-w-full text-center">
+              {t('relatedUnavailable')}
+            </Text>
+            <Button kind="plain" label={t('common:retry')} onPress={retry} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useRootNavigation } from './routes';
+
+interface BackBarProps {
+  title?: string;
+  /** Actions, at the far end. */
+  children?: ReactNode;
+}
+
+export function BackBar({ title, children }: BackBarProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <View className="flex-row items-center gap-1 px-3.5 py-2">
+      {navigation.canGoBack() && (
+        <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
+      )}
+      <View className="flex-1 px-1.5">
+        {title !== undefined && (
+          <Text variant="lead" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

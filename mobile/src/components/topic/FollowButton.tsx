@@ -1,0 +1,44 @@
+import type { Topic } from '@vrelo/core';
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFollowToggle } from '@/hooks/useFollowToggle';
+
+interface FollowButtonProps {
+  topic: Topic;
+  shape: 'wide' | 'pill';
+}
+
+export function FollowButton({ topic, shape }: FollowButtonProps) {
+  const { t } = useTranslation('topic');
+  const { isFollowed, toggle } = useFollowToggle(topic);
+  // An archived topic sends nothing, so it can only be left.
+  if (topic.status === 'archived' && !isFollowed) return null;
+
+  const label = t(`${isFollowed ? 'following' : 'follow'}.${shape}`);
+  const icon = isFollowed ? 'checkmark' : 'notifications';
+  if (shape === 'wide') {
+    const kind = isFollowed ? 'tinted' : 'filled';
+    return <Button kind={kind} label={label} leadingIcon={icon} onPress={toggle} />;
+  }
+
+  const tone = isFollowed ? 'on-accent' : 'accent';
+  return (
+    <Touchable
+      aria-label={label}
+      className={clsx(
+        'min-h-touch flex-row items-center gap-1.5 rounded-full px-3.5',
+        isFollowed ? 'bg-accent' : 'bg-accent-tint',
+      )}
+      onPress={toggle}
+    >
+      <Icon name={icon} size={16} tone={tone} />
+      <Text variant="detail" weight="bold" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Topic } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Headline } from '@/components/article/Headline';
+import { Remark } from '@/components/article/Remark';
+import { SourceLogo } from '@/components/source/SourceLogo';
+import { Text } from '@/components/ui/Text';
+import { useShownSources } from '@/hooks/useShownSources';
+import { useStoryList } from '@/hooks/useStoryList';
+import { topicList } from '@/lists/listKey';
+import { FollowButton } from './FollowButton';
+
+interface TopicHeaderProps {
+  topic: Topic;
+}
+
+export function TopicHeader({ topic }: TopicHeaderProps) {
+  const { t } = useTranslation(['topic', 'story']);
+  const sources = useShownSources(topic.sourceIds);
+  const { articles, more } = useStoryList(topicList(topic.id), false);
+  // The topic's own count includes hidden sources' articles, so with those only the rows can tell.
+  const isCountKnown = more === 'end' || sources.length === topic.sourceIds.length;
+  const counts = [
+    isCountKnown && t('articles', { count: more === 'end' ? articles.length : topic.articleCount }),
+    t('story:sources', { count: sources.length }),
+  ];
+
+  return (
+    <View className="gap-3 px-4 pb-3">
+      <Headline text={topic.title} />
+      {sources.length > 0 && (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <View
+            accessible
+            role="img"
+            aria-label={sources.map(({ name }) => name).join(', ')}
+            className="max-w-full flex-row flex-wrap gap-1"
+          >
+            {sources.map((source) => (
+              <SourceLogo key={source.id} source={source} size={24} />
+            ))}
+          </View>
+          <Text variant="detail" tone="muted" className="max-w-full">
+            {counts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      )}
+      {topic.status === 'archived' && <Remark icon="archive-outline" text={t('archived')} />}
+      <FollowButton topic={topic} shape="wide" />
+    </View>
+  );
+}

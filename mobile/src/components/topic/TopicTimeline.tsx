@@ -1,0 +1,34 @@
+import type { Topic } from '@vrelo/core';
+import { useEffect, useMemo, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { topicList } from '@/lists/listKey';
+import { newsDesk } from '@/store/news';
+import { TopicHeader } from './TopicHeader';
+
+interface TopicTimelineProps {
+  topic: Topic;
+  /** The topic may have changed with its rows: it has other counts, or was merged away. */
+  onRowsChange: () => void;
+  ref: Ref<StoryListHandle>;
+}
+
+export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) {
+  const { t } = useTranslation('topic');
+  const listKey = topicList(topic.id);
+  const header = useMemo(() => <TopicHeader topic={topic} />, [topic]);
+  const emptyNotice = useMemo(() => ({ icon: 'layers', title: t('empty') }) as const, [t]);
+
+  useEffect(() => () => newsDesk.close(listKey), [listKey]);
+  useEffect(
+    () =>
+      newsDesk.list(listKey).store.subscribe(({ rows }, before) => {
+        if (rows !== before.rows) onRowsChange();
+      }),
+    [listKey, onRowsChange],
+  );
+
+  return (
+    <StoryList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />
+  );
+}
