@@ -9,14 +9,23 @@ interface AccountState {
   account: Account | null;
   /** False for a moment at launch. Until then, a null account does not mean "signed out". */
   isKnown: boolean;
+  /** The last session ended without the reader asking for it on this device. */
+  endedElsewhere: boolean;
 }
 
-export const useAccount = create<AccountState>(() => ({ account: null, isKnown: false }));
+export const useAccount = create<AccountState>(() => ({
+  account: null,
+  isKnown: false,
+  endedElsewhere: false,
+}));
 
 /** Auth holds no address, and asks the network before it names its user. This does neither. */
 export const accountRecord = deviceRecord('account', accountSchema);
 
-export async function setAccount(account: Account | null): Promise<void> {
+export async function setAccount(
+  account: Account | null,
+  { endedElsewhere = false } = {},
+): Promise<void> {
   await (account ? accountRecord.write(account) : accountRecord.remove());
-  useAccount.setState({ account, isKnown: true });
+  useAccount.setState({ account, isKnown: true, endedElsewhere });
 }

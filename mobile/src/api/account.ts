@@ -1,0 +1,40 @@
+import { deleteAccount, PATHS, requestCode, verifyCode, type Language } from '@vrelo/core';
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { doc, getDoc } from 'firebase/firestore/lite';
+import type * as z from 'zod';
+import { auth } from '@/config/firebaseAuth';
+import { callFunction } from './callFunction';
+import { firestore } from './firestore';
+
+export type Credentials = z.input<typeof verifyCode.request>;
+
+export function mailCode(email: string, language: Language) {
+  return callFunction(requestCode, { email, language });
+}
+
+/** Gives the uid. */
+export async function openSession(credentials: Credentials): Promise<string> {
+  const { token } = await callFunction(verifyCode, credentials);
+  return (await signInWithCustomToken(auth, token)).user.uid;
+}
+
+export function closeSession(): Promise<void> {
+  return signOut(auth);
+}
+
+/** Starts Auth, so that from now on requests carry its token. */
+export function watchUser(listener: (uid: string | null) => void): () => void {
+  return onAuthStateChanged(auth, (user) => listener(user?.uid ?? null));
+}
+
+/** True only on the server's word: a read that fails proves nothing. */
+export function isProfileGone(uid: string): Promise<boolean> {
+  return getDoc(doc(firestore, PATHS.users, uid)).then(
+    (profile) => !profile.exists(),
+    () => false,
+  );
+}
+
+export async function deleteOnServer(): Promise<void> {
+  await callFunction(deleteAccount, {});
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { Identity } from './Identity';
+
+interface SignedInRowProps {
+  email: string;
+}
+
+export function SignedInRow({ email }: SignedInRowProps) {
+  const { t } = useTranslation('account');
+  const { status, waitingCount } = useSyncStatus();
+  const signOut = useSignOut();
+  const state = status === 'waiting' && waitingCount === 0 ? 'offline' : status;
+  return (
+    <View className="flex-row flex-wrap items-center justify-end py-4 pl-4 pr-1">
+      <Identity title={email} detail={t(`sync.${state}`, { count: waitingCount })} />
+      <Button
+        kind="plain"
+        label={t('signOut.action')}
+        disabled={signOut.isBusy}
+        onPress={signOut.start}
+      />
+      <ConfirmDialog
+        isOpen={signOut.needsConfirming}
+        title={t('signOut.title')}
+        message={t('signOut.warning')}
+        confirmLabel={t('signOut.confirm')}
+        onConfirm={signOut.confirm}
+        onCancel={signOut.cancel}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import { inBothLanguages, SIGN_IN_PROBLEMS } from '@vrelo/core';
+
+export const account = inBothLanguages({
+  en: {
+    invitation: {
+      title: 'Sign in',
+      detail: 'Saved stories on every device, and a daily digest',
+    },
+    address: {
+      title: 'Sign in',
+      lead: "Keep your saved stories and topics on every device. We'll e-mail you a code, so there's no password.",
+      label: 'E-mail address',
+      example: 'name@example.com',
+      submit: 'Send code',
+      busy: 'Sending…',
+      privacy:
+        'Your first sign-in creates your account. The address is used only for codes, and for the digest if you turn it on.',
+    },
+    code: {
+      title: 'Enter the code',
+      lead: "We sent a six-digit code to {{email}}. It's good for {{minutes}} minutes.",
+      label: 'Six-digit code',
+      submit: 'Sign in',
+      busy: 'Checking…',
+      countdown: 'You can ask for a new code in {{time}}',
+      resend: 'Send a new code',
+      resent: "A new code is on its way. If you can't see it, look in your spam folder.",
+      changeAddress: 'Use another address',
+    },
+    problem: SIGN_IN_PROBLEMS.en,
+    sync: {
+      synced: 'Everything is synced',
+      syncing: 'Syncing…',
+      offline: 'Will sync when connected',
+      waiting_one: '{{count}} change is waiting to sync',
+      waiting_other: '{{count}} changes are waiting to sync',
+    },
+    signOut: {
+      action: 'Sign out',
+      title: "Some changes haven't synced",
+      warning:
+        'If you sign out now, your latest changes to saved stories and followed topics will be lost. To keep them, connect to the internet first.',
+      confirm: 'Sign out anyway',
+      elsewhere: "You've been signed out.",
+    },
+    deletion: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      warning:
+        "This deletes {{email}}, with its saved stories and followed topics, from Vrelo and from all your devices. It can't be undone.",
+      confirm: 'Delete for good',
+      busy: 'Deleting…',
+      failed: "The deletion didn't finish. Check your connection and try again.",
+      done: 'Your account has been deleted.',
+    },
+  },
+  bs: {
+    invitation: {
+      title: 'Prijavite se',
+      detail: 'Sačuvane vijesti na svim uređajima i dnevni pregled',
+    },
+    address: {
+      title: 'Prijavite se',
+      lead: 'Sačuvane vijesti i teme bit će na svim vašim uređajima. Šaljemo vam kod, pa lozinka nije potrebna.',
+      label: 'Adresa e-pošte',
+      example: 'ime@example.com',
+      submit: 'Pošalji kod',
+      busy: 'Slanje…',
+      privacy:
+        'Prvom prijavom otvarate račun. Adresu koristimo samo za kodove i za dnevni pregled, ako ga uključite.',
+    },
+    code: {
+      title: 'Unesite kod',
+      lead: 'Poslali smo šestocifreni kod na {{email}}. Kod važi {{minutes}} minuta.',
+      label: 'Šestocifreni kod',
+      submit: 'Prijavi se',
+      busy: 'Provjera…',
+      countdown: 'Novi kod možete zatražiti za {{time}}',
+      resend: 'Pošalji novi kod',
+      resent: 'Novi kod je poslan. Ako ga ne vidite, provjerite neželjenu poštu.',
+      changeAddress: 'Promijeni adresu',
+    },
+    problem: SIGN_IN_PROBLEMS.bs,
+    sync: {
+      synced: 'Sve je sinhronizovano',
+      syncing: 'Sinhronizacija…',
+      offline: 'Sinhronizacija čeka vezu',
+      waiting_one: '{{count}} izmjena čeka sinhronizaciju',
+      waiting_few: '{{count}} izmjene čekaju sinhronizaciju',
+      waiting_other: '{{count}} izmjena čeka sinhronizaciju',
+    },
+    signOut: {
+      action: 'Odjava',
+      title: 'Neke izmjene nisu sinhronizovane',
+      warning:
+        'Ako se sada odjavite, izgubit ćete posljednje izmjene sačuvanih vijesti i praćenih tema. Da ih zadržite, prvo se povežite na internet.',
+      confirm: 'Ipak se odjavi',
+      elsewhere: 'Odjavljeni ste.',
+    },
+    deletion: {
+      action: 'Izbriši račun',
+      title: 'Izbrisati račun?',
+      warning:
+        'Račun {{email}}, sačuvane vijesti i praćene teme bit će izbrisani s Vrela i sa svih vaših uređaja. To se ne može poništiti.',
+      confirm: 'Trajno izbriši',
+      busy: 'Brisanje…',
+      failed: 'Brisanje nije završeno. Provjerite vezu i pokušajte ponovo.',
+      done: 'Vaš račun je izbrisan.',
+    },
+  },
+});

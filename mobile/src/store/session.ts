@@ -1,0 +1,55 @@
+import {
+  closeSession,
+  deleteOnServer,
+  isProfileGone,
+  openSession,
+  watchUser,
+  type Credentials,
+} from '@/api/account';
+import { accountRecord, setAccount, useAccount } from './account';
+import { noteAddress, restoreSignInDraft } from './signInDraft';
+
+let stopWatching: (() => void) | undefined;
+
+const currentUid = () => useAccount.getState().account?.uid;
+
+/** Auth drops a user whom the server no longer knows, but keeps one while offline. */
+function watchSession(uid: string): void {
+  stopWatching?.();
+  stopWatching = watchUser((authUid) => {
+    if (authUid === uid) return;
+    stopWatching?.();
+    void setAccount(null, { endedElsewhere: true });
+  });
+}
+
+export async function restoreSession(): Promise<void> {
+  const [account] = await Promise.all([accountRecord.read(), restoreSignInDraft()]);
+  if (account) watchSession(account.uid);
+  useAccount.setState({ account, isKnown: true });
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  const uid = await openSession(credentials);
+  watchSession(uid);
+  await setAccount({ uid, email: credentials.email });
+  noteAddress('');
+}
+
+export async function signOut({ endedElsewhere = false } = {}): Promise<void> {
+  stopWatching?.();
+  // Auth may first wait out a silent network, so the device forgets the account without it.
+  await Promise.allSettled([setAccount(null, { endedElsewhere }), closeSession()]);
+}
+
+/** Signs this device out if the account was deleted on another. */
+export async function checkAccount(): Promise<void> {
+  const uid = currentUid();
+  if (uid !== undefined && (await isProfileGone(uid)) && uid === currentUid())
+    await signOut({ endedElsewhere: true });
+}
+
+export async function deleteOwnAccount(): Promise<void> {
+  await deleteOnServer();
+  await signOut();
+}
