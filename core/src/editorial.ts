@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { articleSchema } from './article';
 import type { Callable } from './callable';
 import { categorySchema } from './categories';
+import { digestCountsSchema } from './digest';
 import { feedFaultSchema } from './feedFault';
 import { ingestionReportSchema } from './feedHealth';
 import { idSchema } from './fields';
@@ -48,7 +49,7 @@ const overviewSchema = z.object({
   articlesToday: z.record(categorySchema, count),
   activeTopicCount: count,
   pushesToday: z.object({ count, recipients: count }),
-  digests: z.object({ subscribers: count, sent: count, failed: count, queued: count }),
+  digests: digestCountsSchema,
 });
 export type Overview = z.infer<typeof overviewSchema>;
 

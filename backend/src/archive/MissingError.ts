@@ -2,7 +2,10 @@
 export class MissingError extends Error {
   override readonly name = 'MissingError';
 
-  constructor(kind: 'article' | 'topic' | 'source', id: string) {
+  constructor(
+    readonly kind: 'article' | 'topic' | 'source',
+    id: string,
+  ) {
     super(`There is no ${kind} "${id}"`);
   }
 }

@@ -5,7 +5,7 @@ import { NOW } from '../../../core/test/builders';
 import { clearStack } from '../../../dev/stack/clearStack';
 import { expectConsistentArchive } from '../../test/archiveState';
 import { addSources, aDraft, SOURCE_IDS } from '../../test/drafts';
-import { groupArticles, mergeTopics, moveArticle } from '../../test/topicActions';
+import { addToTopic, createTopic, mergeTopics, takeOutOfTopic } from '../editorial/topicActions';
 import { setSourceEnabled } from '../sources/setSourceEnabled';
 import { runUpkeep } from '../upkeep/runUpkeep';
 import { editArticle, removeArticle } from './editArticle';
@@ -33,8 +33,10 @@ const ACTIONS = {
   toggleSource: ({ now }, { sourceId, choices }) => setSourceEnabled(sourceId, choices.isTop, now),
   flag: ({ now }, { a, choices }) => a && editArticle(a.id, choices, now),
   remove: ({ now, removed }, { a }) => a && removed.add(a.id) && removeArticle(a.id, now),
-  group: (world, { a, b }) => a && groupArticles(`t${++world.topicCount}`, [a, b], world.now),
-  move: ({ now }, { a, b }) => a && moveArticle(a.id, b.topicId, now),
+  group: (world, { a, b }) =>
+    a && createTopic({ id: `t${++world.topicCount}`, title: 'Tema' }, [a.id, b.id], world.now),
+  move: ({ now }, { a, b }) =>
+    a && (b.topicId ? addToTopic(b.topicId, [a.id], now) : takeOutOfTopic(a.topicId, a.id, now)),
   merge: ({ now }, { a, b }) =>
     a?.topicId && b.topicId && a.topicId !== b.topicId && mergeTopics(a.topicId, b.topicId, now),
 };

@@ -4,8 +4,8 @@ import { NOW } from '../../../core/test/builders';
 import { allOf, dataOf, expectConsistentArchive, storedArticle } from '../../test/archiveState';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft, SOURCE_IDS, wordsFor } from '../../test/drafts';
-import { moveArticle } from '../../test/topicActions';
 import { refs } from '../db/refs';
+import { takeOutOfTopic } from '../editorial/topicActions';
 import { editArticle, removeArticle } from './editArticle';
 import { SHARD_MAX_BYTES } from './shards/packShard';
 import { storeDrafts } from './storeDrafts';
@@ -91,7 +91,7 @@ test("a source's second article on a topic rewrites no other member", async () =
 test('an article that an editor took out of its topic is not linked back', async () => {
   const stray = snow('drina');
   await storeDrafts([snow('una'), snow('vrbas'), stray], NOW);
-  await moveArticle(stray.id, null, NOW);
+  await takeOutOfTopic((await storedArticle(stray)).topicId, stray.id, NOW);
   await editArticle(stray.id, { isTop: true }, NOW);
   await storeDrafts([snow('neretva'), stray], NOW);
 

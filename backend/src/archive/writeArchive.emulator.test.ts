@@ -9,16 +9,22 @@ import {
 } from '../../test/archiveState';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
-import { groupArticles, mergeTopics, moveArticle } from '../../test/topicActions';
 import { refs } from '../db/refs';
+import {
+  addToTopic,
+  createTopic,
+  mergeTopics,
+  renameTopic,
+  takeOutOfTopic,
+} from '../editorial/topicActions';
 import { setSourceEnabled } from '../sources/setSourceEnabled';
 import { editArticle } from './editArticle';
 import { MissingError } from './MissingError';
 import { storeDrafts } from './storeDrafts';
-import { writeArchive } from './writeArchive';
 
 const [una, vrbas, drina] = ['una', 'vrbas', 'drina'].map((sourceId) => aDraft({ sourceId }));
-const candidateIds = async () => (await dataOf(refs.frontPage)).candidates.map(({ id }) => id);
+const idsOf = (articles) => articles.map(({ id }) => id);
+const candidateIds = async () => idsOf((await dataOf(refs.frontPage)).candidates);
 const urgentAt = async () => (await dataOf(refs.changeList)).frontPageUrgentAt;
 
 beforeEach(async () => {
@@ -55,34 +61,36 @@ test('a disabled source leaves the front page at once, and the catalogue leaves 
 });
 
 test('a topic is created, renamed, taken from, and gone with its last article', async () => {
-  await groupArticles('budget', [una, vrbas], NOW);
-  await writeArchive(NOW, ({ topics }) => topics.update('budget', { title: 'Budžet' }));
+  await createTopic({ id: 'budget', title: 'Tema' }, [una.id, vrbas.id], NOW);
+  await renameTopic('budget', 'Budžet', NOW);
   expect(await storedTopic('budget')).toMatchObject({ title: 'Budžet', articleCount: 2 });
   expect(await storedArticle(una)).toMatchObject({ sourceCount: 2, importance: 20 });
 
-  await moveArticle(vrbas.id, null, NOW);
+  await takeOutOfTopic('budget', vrbas.id, NOW);
   expect(await storedArticle(una)).toMatchObject({ sourceCount: 1, importance: 15 });
   await expectConsistentArchive(NOW);
 
-  await moveArticle(una.id, null, NOW);
+  await takeOutOfTopic('budget', una.id, NOW);
   expect(await storedTopic('budget')).toBeUndefined();
 });
 
 test('a merged topic points to its successor and takes no more articles', async () => {
-  await groupArticles('budget', [una, vrbas], NOW);
-  await groupArticles('taxes', [drina], NOW);
+  await createTopic({ id: 'budget', title: 'Tema' }, [una.id, vrbas.id], NOW);
+  await createTopic({ id: 'taxes', title: 'Tema' }, [drina.id], NOW);
   await mergeTopics('taxes', 'budget', NOW);
 
   expect(await storedTopic('taxes')).toMatchObject({ mergedInto: 'budget', articleCount: 0 });
   expect(await storedArticle(una)).toMatchObject({ sourceCount: 3 });
-  await expect(moveArticle(una.id, 'taxes', NOW)).rejects.toThrow(MissingError);
+  await expect(addToTopic('taxes', [una.id], NOW)).rejects.toThrow(MissingError);
   await expectConsistentArchive(NOW);
 });
 
 test('an edit that names something missing writes nothing', async () => {
   const { writes } = await countOperations(async () => {
-    await expect(groupArticles('budget', [una, { id: 'gone' }], NOW)).rejects.toThrow(MissingError);
-    await expect(moveArticle(una.id, 'gone', NOW)).rejects.toThrow('There is no topic "gone"');
+    await expect(
+      createTopic({ id: 'budget', title: 'Tema' }, [una.id, 'gone'], NOW),
+    ).rejects.toThrow(MissingError);
+    await expect(addToTopic('gone', [una.id], NOW)).rejects.toThrow('There is no topic "gone"');
     await expect(setSourceEnabled('gone', false, NOW)).rejects.toThrow(MissingError);
   });
   expect(writes).toEqual([]);
@@ -94,10 +102,10 @@ test('a topic that spans two months grows without reopening its old shards', asy
   );
   const sameSource = aDraft();
   await storeDrafts([...old, sameSource], NOW);
-  await groupArticles('elections', old, NOW);
+  await createTopic({ id: 'elections', title: 'Tema' }, idsOf(old), NOW);
 
-  const { reads } = await countOperations(() => moveArticle(sameSource.id, 'elections', NOW));
-  const { writes } = await countOperations(() => moveArticle(una.id, 'elections', NOW));
+  const { reads } = await countOperations(() => addToTopic('elections', [sameSource.id], NOW));
+  const { writes } = await countOperations(() => addToTopic('elections', [una.id], NOW));
 
   expect(reads).toBeLessThanOrEqual(5);
   expect(writes.filter((path) => path.startsWith('shards'))).toHaveLength(1);
@@ -108,8 +116,8 @@ test('a topic that spans two months grows without reopening its old shards', asy
 test('a topic too long for one write is merged in several', async () => {
   const old = Array.from({ length: 40 }, (_, age) => aDraft({ publishedAt: NOW - age * DAY }));
   await storeDrafts(old, NOW);
-  await groupArticles('campaign', old, NOW);
-  await groupArticles('elections', [una], NOW);
+  await createTopic({ id: 'campaign', title: 'Tema' }, idsOf(old), NOW);
+  await createTopic({ id: 'elections', title: 'Tema' }, [una.id], NOW);
   await mergeTopics('campaign', 'elections', NOW);
 
   expect(await storedTopic('elections')).toMatchObject({ articleCount: 41 });

@@ -18,7 +18,7 @@ export interface ArchiveEdit {
   articles: ArticleEdits;
   rows: Pick<PendingRows, 'open' | 'get' | 'filter' | 'openOldest'>;
   topics: Pick<PendingTopics, 'find' | 'create' | 'update' | 'membersOf'>;
-  sources: Pick<PendingSources, 'find' | 'put' | 'update'>;
+  sources: Pick<PendingSources, 'all' | 'find' | 'setupsOf' | 'put' | 'update'>;
   finishFirstImport(sourceId: string): void;
 }
 
@@ -63,7 +63,11 @@ export function writeArchive<T>(
     topics.write();
     sources.write();
     pages.write(candidates, now);
-    const nextManifest = { shards: rows.write(), importedSourceIds: [...imported] };
+    const nextManifest = {
+      shards: rows.write(),
+      importedSourceIds: [...imported],
+      topicNames: topics.namesAfter(manifest.topicNames),
+    };
     if (!isEqual(nextManifest, manifest)) tx.set(refs.manifest, pack(nextManifest));
     return { result, arrivals };
   };

@@ -29,12 +29,12 @@ export function ingestFeeds(now: number): Promise<Ingestion | null> {
     const { arrivals, ...counts } = await storeDrafts(drafts, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
     await writeArchive(now, async (edit) => {
-      for (const poll of polls) await adoptLogo(edit, poll);
+      for (const { source, after } of polls) await adoptLogo(edit, source, after);
     });
 
     // Saved last: after a run that dies earlier, the next is sent the same items again.
     const changed = polls.filter(({ before, after }) => !isEqual(before, after));
-    await Promise.all(changed.map(({ sourceId, after }) => rememberSource(sourceId, after)));
+    await Promise.all(changed.map(({ source, after }) => rememberSource(source.id, after)));
 
     const duration = Math.round(performance.now() - start);
     const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };

@@ -1,5 +1,6 @@
 import type { ArchiveEdit } from '../archive/writeArchive';
 import { findPortalIcon, portalIconOf } from '../feeds/logo';
+import type { SourceWithSetup } from '../sources/readEnabledSources';
 import type { SourceMemory } from './sourceMemory';
 
 const siteOf = (url: string) => new URL(url).hostname.replace(/^www\./, '');
@@ -12,14 +13,14 @@ export async function findLogo(homeUrl: string, memory: SourceMemory): Promise<s
   return known ?? (hasAnswered ? findPortalIcon(homeUrl) : null);
 }
 
-/** Gives a source its newly found logo, unless an editor has chosen another. */
+/** Gives a source its newly found logo, unless an editor has chosen one. */
 export async function adoptLogo(
   { sources }: ArchiveEdit,
-  { sourceId, before, after }: { sourceId: string; before: SourceMemory; after: SourceMemory },
+  source: SourceWithSetup,
+  { logoUrl }: SourceMemory,
 ): Promise<void> {
-  if (after.logoUrl === null || after.logoUrl === before.logoUrl) return;
-  const [source] = await sources.find([sourceId]);
-  if (source && [before.logoUrl, portalIconOf(source.homeUrl)].includes(source.logoUrl)) {
-    sources.put({ ...source, logoUrl: after.logoUrl });
-  }
+  if (source.hasChosenLogo || logoUrl === null || logoUrl === source.logoUrl) return;
+  // An editor may have chosen one while the feeds were being read.
+  const [setup] = await sources.setupsOf([source.id]);
+  if (!setup?.hasChosenLogo) await sources.update(source.id, { logoUrl });
 }

@@ -10,7 +10,7 @@ import type { SourceMemory } from './sourceMemory';
 const CONNECTIONS_PER_PORTAL = 4;
 
 export interface SourcePoll {
-  sourceId: string;
+  source: SourceWithSetup;
   /** In the order of the source's feeds, so that its first feed's wording wins. */
   drafts: ArticleDraft[];
   health: FeedHealth[];
@@ -34,7 +34,7 @@ export async function pollSource(
   );
   const feeds = polls.flatMap(({ memory }) => memory ?? []);
   return {
-    sourceId: source.id,
+    source,
     drafts: polls.flatMap(({ drafts }) => drafts),
     health: polls.map(({ health }) => health),
     before,

@@ -16,7 +16,7 @@ export type FeedMemory = z.infer<typeof feedMemorySchema>;
 
 /** A source as it was when all of it had been stored. Losing this costs reads, never articles. */
 const sourceMemorySchema = z.object({
-  /** The logo that ingestion found. Any other on the source is an editor's choice. */
+  /** The logo that ingestion found, whether or not an editor has chosen another. */
   logoUrl: z.string().nullable(),
   feeds: z.array(feedMemorySchema),
 });
@@ -28,6 +28,10 @@ export async function recallSources(ids: readonly string[]): Promise<Map<string,
   const targets = ids.map((id) => refs.sourceMemories.doc(id));
   const snapshots = await readAll(db, targets);
   return new Map(snapshots.map((snapshot) => [snapshot.id, unpack(snapshot, sourceMemorySchema)]));
+}
+
+export async function forgetSource(id: string): Promise<void> {
+  await refs.sourceMemories.doc(id).delete();
 }
 
 export async function rememberSource(id: string, memory: SourceMemory): Promise<void> {

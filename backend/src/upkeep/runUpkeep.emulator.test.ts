@@ -3,9 +3,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { allOf, dataOf, expectConsistentArchive, storedTopic } from '../../test/archiveState';
 import { addSources, aDraft } from '../../test/drafts';
-import { groupArticles, moveArticle } from '../../test/topicActions';
 import { storeDrafts } from '../archive/storeDrafts';
 import { refs } from '../db/refs';
+import { addToTopic, createTopic } from '../editorial/topicActions';
 import { runUpkeep } from './runUpkeep';
 
 const older = aDraft({ publishedAt: NOW - 2 * DAY });
@@ -14,7 +14,7 @@ const newer = aDraft({ sourceId: 'una' });
 beforeEach(async () => {
   await addSources();
   await storeDrafts([older, newer], NOW);
-  await groupArticles('budget', [older, newer], NOW);
+  await createTopic({ id: 'budget', title: 'Tema' }, [older.id, newer.id], NOW);
 });
 
 test('a topic is archived after seven quiet days, and a new article revives it', async () => {
@@ -26,7 +26,7 @@ test('a topic is archived after seven quiet days, and a new article revives it',
 
   const sequel = aDraft({ publishedAt: later });
   await storeDrafts([sequel], later);
-  await moveArticle(sequel.id, 'budget', later);
+  await addToTopic('budget', [sequel.id], later);
   expect(await storedTopic('budget')).toMatchObject({ status: 'active', lastArticleAt: later });
 });
 

@@ -18,10 +18,14 @@ const manifestSchema = z.object({
   shards: z.array(shardEntrySchema),
   /** The sources whose first import is complete. */
   importedSourceIds: z.array(idSchema),
+  /** By topic id, the stems of each title that is no article's headline. The latest is last. */
+  topicNames: z.record(z.string(), z.string()).default({}),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export async function readManifest(reader: Reader): Promise<Manifest> {
   const [snapshot] = await readAll(reader, [refs.manifest]);
-  return snapshot ? unpack(snapshot, manifestSchema) : { shards: [], importedSourceIds: [] };
+  return snapshot
+    ? unpack(snapshot, manifestSchema)
+    : { shards: [], importedSourceIds: [], topicNames: {} };
 }

@@ -15,6 +15,18 @@ export class PendingSources {
     private readonly pages: PendingPages,
   ) {}
 
+  /** As stored, without this transaction's changes. */
+  async all(): Promise<Source[]> {
+    const { docs } = await this.tx.get(refs.sources);
+    return docs.map((snapshot) => sourceSchema.parse(snapshot.data()));
+  }
+
+  /** As stored, without this transaction's changes. */
+  async setupsOf(ids: readonly string[]): Promise<SourceSetup[]> {
+    const targets = ids.map((id) => refs.sourceSetups.doc(id));
+    return (await readAll(this.tx, targets)).map((setup) => sourceSetupSchema.parse(setup.data()));
+  }
+
   async find(ids: readonly string[]): Promise<Source[]> {
     const unread = ids.filter((id) => !this.sources.has(id)).map((id) => refs.sources.doc(id));
     const stored = await readAll(this.tx, unread);

@@ -3,6 +3,7 @@ import { isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../../db/readAll';
 import { refs } from '../../db/refs';
+import { storyTermsOf } from '../../topics/storyTerms';
 import { MissingError } from '../MissingError';
 import type { PendingArticles } from './PendingArticles';
 import type { PendingRows } from './PendingRows';
@@ -79,6 +80,20 @@ export class PendingTopics {
     const recounted = [];
     for (const open of this.openTopics.values()) recounted.push(await this.settleOne(open));
     return recounted.flat();
+  }
+
+  /** Search finds a topic through its headlines, and needs to be told of any other title. */
+  namesAfter(storedNames: Readonly<Record<string, string>>): Record<string, string> {
+    const names = new Map(Object.entries(storedNames));
+    for (const [id, { stored, topic, joinedIds }] of this.openTopics) {
+      const hasNewTitle = topic.title !== stored?.title;
+      if (hasNewTitle || topic.articleCount === 0) names.delete(id);
+      if (!hasNewTitle || topic.articleCount === 0) continue;
+      const name = storyTermsOf(topic.title, '').title;
+      const isHeadline = [...joinedIds].some((it) => this.rows.get(it)?.terms.title.includes(name));
+      if (!isHeadline) names.set(id, name);
+    }
+    return Object.fromEntries(names);
   }
 
   write(): void {

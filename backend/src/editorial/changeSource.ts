@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { SOURCE_LIMIT, type Source, type SourceChange, type SourceDetails } from '@vrelo/core';
+import { MissingError } from '../archive/MissingError';
+import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
+import { portalIconOf } from '../feeds/logo';
+import { siteOf } from '../feeds/url/webUrl';
+import { forgetSource, recallSources } from '../ingest/sourceMemory';
+import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { foldText } from '../text/fold';
+import { refusal } from './refusals';
+
+export async function applySourceChange(change: SourceChange, now: number) {
+  if (change.action === 'add') return { sourceId: await addSource(change.details, now) };
+  if (change.action === 'edit') await editSource(change.id, change.details, now);
+  else await setSourceEnabled(change.id, change.action === 'enable', now);
+  return { sourceId: change.id };
+}
+
+async function addSource(details: SourceDetails, now: number): Promise<string> {
+  // Short, because every row and every entry of the change list repeats it.
+  const id = randomUUID().slice(0, 8);
+  await writeArchive(now, async (edit) => {
+    const others = await edit.sources.all();
+    if (others.length >= SOURCE_LIMIT) throw refusal('tooManySources');
+    await refuseTwin(edit, others, details);
+    const { name, homeUrl, logoUrl, feeds } = details;
+    edit.sources.put(
+      { id, name, homeUrl, logoUrl: logoUrl ?? portalIconOf(homeUrl), enabled: true },
+      { feeds, sectionMap: {}, hasChosenLogo: logoUrl !== null },
+    );
+  });
+  return id;
+}
+
+async function editSource(id: string, details: SourceDetails, now: number): Promise<void> {
+  const { name, homeUrl, logoUrl, feeds } = details;
+  const memory = (await recallSources([id])).get(id);
+  const { result: hasMoved } = await writeArchive(now, async (edit) => {
+    const all = await edit.sources.all();
+    const source = all.find((stored) => stored.id === id);
+    const [setup] = await edit.sources.setupsOf([id]);
+    if (!source || !setup) throw new MissingError('source', id);
+    const others = all.filter((stored) => stored !== source);
+    await refuseTwin(edit, others, details);
+
+    const foundLogo = source.homeUrl === homeUrl ? memory?.logoUrl : null;
+    edit.sources.put(
+      { ...source, name, homeUrl, logoUrl: logoUrl ?? foundLogo ?? portalIconOf(homeUrl) },
+      { ...setup, feeds, hasChosenLogo: logoUrl !== null },
+    );
+    return source.homeUrl !== homeUrl;
+  });
+  // The remembered logo is that of the old home page.
+  if (hasMoved) await forgetSource(id);
+}
+
+/** An article belongs to the first source that lists it, so a feed's second source would get none. */
+async function refuseTwin({ sources }: ArchiveEdit, others: Source[], details: SourceDetails) {
+  if (others.some(({ name }) => foldText(name) === foldText(details.name))) {
+    throw refusal('nameInUse');
+  }
+  const setups = await sources.setupsOf(others.map(({ id }) => id));
+  const taken = new Set(setups.flatMap(({ feeds }) => feeds.map(({ url }) => feedKeyOf(url))));
+  if (details.feeds.some(({ url }) => taken.has(feedKeyOf(url)))) throw refusal('feedInUse');
+}
+
+function feedKeyOf(address: string): string {
+  const url = new URL(address);
+  return siteOf(url) + url.pathname.replace(/\/$/, '') + url.search;
+}

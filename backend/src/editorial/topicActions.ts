@@ -1,0 +1,95 @@
+import type { Article } from '@vrelo/core';
+import { uniq } from 'es-toolkit';
+import { batchesOf } from '../archive/batches';
+import { MissingError } from '../archive/MissingError';
+import { writeArchive, type ArchiveEdit, type TopicArrival } from '../archive/writeArchive';
+
+type Newcomer = Pick<Article, 'id' | 'publishedAt' | 'topicId'>;
+
+export function createTopic(
+  { id, title }: { id: string; title: string },
+  articleIds: readonly string[],
+  now: number,
+): Promise<TopicArrival[]> {
+  return gather(id, now, async (edit) => {
+    const [begun] = await edit.topics.find([id]);
+    if (!begun) edit.topics.create(id, title);
+    return chosenOutside(edit, id, articleIds);
+  });
+}
+
+export function addToTopic(
+  id: string,
+  articleIds: readonly string[],
+  now: number,
+): Promise<TopicArrival[]> {
+  return gather(id, now, (edit) => chosenOutside(edit, id, articleIds));
+}
+
+/** Leaves alone an article that another editor has moved in the meantime. */
+export async function takeOutOfTopic(id: string, articleId: string, now: number): Promise<void> {
+  await writeArchive(now, async ({ articles }) => {
+    const [article] = await articles.find([articleId]);
+    if (article?.topicId === id) await articles.update(articleId, { topicId: null });
+  });
+}
+
+export async function renameTopic(id: string, title: string, now: number): Promise<void> {
+  await writeArchive(now, async (edit) => {
+    await requireUnmerged(edit, id);
+    await edit.topics.update(id, { title });
+  });
+}
+
+export async function mergeTopics(id: string, intoId: string, now: number): Promise<void> {
+  if (id === intoId) return;
+  await gather(intoId, now, async (edit) => {
+    await requireUnmerged(edit, id);
+    return edit.topics.membersOf(id);
+  });
+}
+
+/**
+ * Moves articles into a topic, a batch to each write. Every write checks that the topic is still
+ * unmerged, so successors can form a chain but never a cycle.
+ */
+async function gather(
+  topicId: string,
+  now: number,
+  findNewcomers: (edit: ArchiveEdit) => Promise<Newcomer[]>,
+): Promise<TopicArrival[]> {
+  const { result, arrivals } = await writeArchive(now, async (edit) => {
+    const [batch = [], nextBatch] = batchesOf(await findNewcomers(edit));
+    await requireUnmerged(edit, topicId);
+    return { inheritedIds: await moveInto(edit, topicId, batch), isDone: !nextBatch };
+  });
+  const news = arrivals.filter(({ article }) => !result.inheritedIds.includes(article.id));
+  return result.isDone ? news : [...news, ...(await gather(topicId, now, findNewcomers))];
+}
+
+/**
+ * A topic that this empties is merged, so that its follows carry over. Gives the ids of the articles
+ * from such topics, which are no news to those followers.
+ */
+async function moveInto({ articles, topics }: ArchiveEdit, topicId: string, batch: Newcomer[]) {
+  for (const { id } of await articles.find(batch.map((newcomer) => newcomer.id))) {
+    await articles.update(id, { topicId });
+  }
+  const left = await topics.find(uniq(batch.flatMap((newcomer) => newcomer.topicId ?? [])));
+  const emptied = left.filter(({ articleCount }) => articleCount === 0);
+  for (const { id } of emptied)
+    await topics.update(id, { mergedInto: topicId, status: 'archived' });
+  return batch.filter((it) => emptied.some(({ id }) => id === it.topicId)).map(({ id }) => id);
+}
+
+async function chosenOutside({ articles }: ArchiveEdit, topicId: string, ids: readonly string[]) {
+  const found = await articles.find(uniq(ids));
+  const missingId = ids.find((id) => !found.some((article) => article.id === id));
+  if (missingId) throw new MissingError('article', missingId);
+  return found.filter((article) => article.topicId !== topicId);
+}
+
+async function requireUnmerged({ topics }: ArchiveEdit, id: string): Promise<void> {
+  const [topic] = await topics.find([id]);
+  if (topic?.mergedInto !== null) throw new MissingError('topic', id);
+}

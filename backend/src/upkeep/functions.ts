@@ -1,0 +1,7 @@
+import { scheduled } from '../triggers/scheduled';
+import { runUpkeep } from './runUpkeep';
+
+export const upkeep = scheduled(
+  { schedule: 'every 60 minutes', memory: '512MiB', timeoutSeconds: 540 },
+  runUpkeep,
+);
