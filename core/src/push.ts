@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { languageSchema } from './account';
 import type { Callable } from './callable';
 import { idSchema } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
@@ -23,8 +24,9 @@ export type PushContent = z.infer<typeof pushContentSchema>;
 
 export const deviceSettingsSchema = z.object({
   token: z.string().min(1).max(1000),
+  /** One that the server does not know counts as Sarajevo's. */
   timezone: z.string().max(64),
-  language: z.enum(['bs', 'en']),
+  language: languageSchema,
   pushBreaking: z.boolean(),
   pushTopics: z.boolean(),
   topicIds: deviceListSchema,
@@ -32,11 +34,13 @@ export const deviceSettingsSchema = z.object({
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 
+/** 32 random bytes, known only to one installation. */
+export const deviceSecretSchema = z.hex().length(64);
+
 export const registerDeviceContract = {
   name: 'registerDevice',
   request: z.object({
-    /** Random, and known only to the installation. */
-    secret: z.uuidv4(),
+    secret: deviceSecretSchema,
     /** Null withdraws the token. */
     settings: deviceSettingsSchema.nullable(),
   }),

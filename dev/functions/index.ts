@@ -1,10 +1,13 @@
 import { onRequest } from 'firebase-functions/https';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
-import { ingest, upkeep } from '../../backend/src/index';
+import { ingest, sendDigests, sweepPushes, upkeep } from '../../backend/src/index';
 
 export * from '../../backend/src/index';
+export { collectLocalPushes } from '../push/postbox';
 
-const jobs = new Map<string, ScheduleFunction>(Object.entries({ ingest, upkeep }));
+const jobs = new Map<string, ScheduleFunction>(
+  Object.entries({ ingest, sweepPushes, sendDigests, upkeep }),
+);
 
 /** Stands in for Cloud Scheduler: `/` lists the scheduled functions, and `/NAME` runs one. */
 export const runJob = onRequest({ timeoutSeconds: 540 }, async (request, response) => {

@@ -1,0 +1,117 @@
+import { pushRecordSchema, type PushRecord } from '@vrelo/core';
+import {
+  FieldPath,
+  FieldValue,
+  type DocumentReference,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { db } from '../db/firestore';
+import { deviceSchema, type Device } from './device';
+import { dropDeadTokens } from './deviceRecords';
+import { pushRefs } from './refs';
+import { NONE_HELD, withHolds, type Verdict } from './rules';
+import type { PushMessage, PushSender } from './sender';
+
+export const BATCH_SIZE = 250;
+
+/** `cursor` is the last device that the send has dealt with. */
+const progressSchema = pushRecordSchema.extend({ cursor: z.string().nullable().default(null) });
+type Progress = z.infer<typeof progressSchema>;
+
+type Judge = (device: Device) => Verdict;
+type Claim = PushMessage & { device: DocumentReference };
+
+interface Send {
+  /** If it is not stored yet, it will be once there is someone to send to. */
+  record: PushRecord;
+  audience: Query;
+  /** Asked before each batch, so that a send follows the news. Null stops it. */
+  currentJudge: () => Promise<Judge | null>;
+}
+
+export function blankRecord(
+  fields: Pick<PushRecord, 'kind' | 'articleId' | 'text' | 'sentAt'>,
+): PushRecord {
+  const { id } = pushRefs.records.doc();
+  return { ...fields, id, status: 'sending', recipients: 0, failed: 0, heldBack: NONE_HELD };
+}
+
+export function batchAfter(audience: Query, cursor: string | null): Query {
+  const batch = audience.orderBy(FieldPath.documentId()).limit(BATCH_SIZE);
+  return cursor === null ? batch : batch.startAfter(cursor);
+}
+
+/**
+ * Claims a batch in the devices' ledgers and only then sends it, so a crash can lose that batch but
+ * never repeats it. Calling it again, even at the same time, carries on from the record's cursor.
+ * Returns the earliest time at which a device that must wait can be tried again.
+ */
+export async function deliver(send: Send, sender: PushSender): Promise<{ retryAt: number }> {
+  let progress: Progress = { ...send.record, cursor: null };
+  let retryAt = Infinity;
+  while (progress.status === 'sending') {
+    const step = { before: progress, audience: send.audience, judge: await send.currentJudge() };
+    const batch = await db.runTransaction((tx) => claimBatch(tx, step), { maxAttempts: 20 });
+    if (batch.claims.length > 0) await transmit(batch.claims, progress.id, sender);
+    progress = batch.progress;
+    retryAt = Math.min(retryAt, ...batch.verdicts.map((verdict) => verdict.retryAt ?? Infinity));
+  }
+  return { retryAt };
+}
+
+interface Step {
+  before: Progress;
+  audience: Query;
+  judge: Judge | null;
+}
+
+interface Batch {
+  progress: Progress;
+  verdicts: Verdict[];
+  claims: Claim[];
+}
+
+async function claimBatch(tx: Transaction, step: Step): Promise<Batch> {
+  const stored = await tx.get(pushRefs.records.doc(step.before.id));
+  const before = stored.exists ? progressSchema.parse(stored.data()) : step.before;
+  if (before.status !== 'sending') return { progress: before, verdicts: [], claims: [] };
+  const batch = await claimDevices(tx, { ...step, before });
+  if (stored.exists || batch.claims.length > 0) tx.set(stored.ref, batch.progress);
+  return batch;
+}
+
+async function claimDevices(tx: Transaction, { before, audience, judge }: Step): Promise<Batch> {
+  if (!judge) return { progress: { ...before, status: 'stopped' }, verdicts: [], claims: [] };
+  const { docs } = await tx.get(batchAfter(audience, before.cursor));
+  const verdicts = [];
+  const claims = [];
+  for (const doc of docs) {
+    const device = deviceSchema.parse(doc.data());
+    const verdict = judge(device);
+    verdicts.push(verdict);
+    if (!verdict.claim) continue;
+    tx.update(doc.ref, { ledger: verdict.claim.ledger });
+    claims.push({ ...verdict.claim.content, token: device.token, device: doc.ref });
+  }
+  const progress: Progress = {
+    ...before,
+    cursor: docs.at(-1)?.id ?? before.cursor,
+    status: docs.length < BATCH_SIZE ? 'sent' : 'sending',
+    // Until the transport confirms them, so that a crash leaves no false send.
+    failed: before.failed + claims.length,
+    heldBack: withHolds(before.heldBack, verdicts),
+  };
+  return { progress, verdicts, claims };
+}
+
+async function transmit(claims: Claim[], recordId: string, sender: PushSender): Promise<void> {
+  const outcomes = await sender.send(claims.map(({ device, ...message }) => message));
+  const accepted = outcomes.filter((outcome) => outcome === 'accepted').length;
+  await pushRefs.records.doc(recordId).update({
+    recipients: FieldValue.increment(accepted),
+    failed: FieldValue.increment(0 - accepted),
+  });
+  await dropDeadTokens(claims.filter((_, index) => outcomes[index] === 'deadToken'));
+}

@@ -1,0 +1,60 @@
+import { hash } from 'node:crypto';
+import { DAY, type DeviceSettings } from '@vrelo/core';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { db } from '../db/firestore';
+import { readAll } from '../db/readAll';
+import { deviceOf, deviceSchema, dormantDeviceSchema } from './device';
+import { ledgerOf } from './ledger';
+import { pushRefs } from './refs';
+
+export const UNSEEN_LIMIT = 90 * DAY;
+const DROPS_PER_SWEEP = 500;
+
+interface Registration {
+  secret: string;
+  settings: DeviceSettings | null;
+}
+
+/**
+ * The record's id is the secret's hash, so only the secret leads to it. A reinstalled app has a new
+ * secret but may have its old token: it then replaces the old record, and inherits its ledger.
+ */
+export async function saveDevice({ secret, settings }: Registration, now: number): Promise<void> {
+  const ref = pushRefs.devices.doc(hash('sha256', secret));
+  await db.runTransaction(async (tx) => {
+    const own = await readAll(tx, [ref]);
+    const holders =
+      settings && (await tx.get(pushRefs.devices.where('token', '==', settings.token)));
+    const replaced = holders?.docs.filter(({ id }) => id !== ref.id) ?? [];
+    const ledgers = [...own, ...replaced].map((it) => dormantDeviceSchema.parse(it.data()).ledger);
+    const ledger = ledgerOf(ledgers, now);
+    const follows = deviceSchema.safeParse(own[0]?.data()).data?.follows ?? [];
+
+    for (const record of replaced) tx.delete(record.ref);
+    if (settings) tx.set(ref, deviceOf(settings, { ledger, follows }, now));
+    else if (own.length > 0) tx.set(ref, { ledger, seenAt: now });
+  });
+}
+
+/** Spares a device that has registered another token since the dead one was tried. */
+export async function dropDeadTokens(
+  dead: readonly { device: DocumentReference; token: string }[],
+): Promise<void> {
+  if (dead.length === 0) return;
+  const devices = dead.map(({ device }) => device);
+  const tokens = new Set<unknown>(dead.map(({ token }) => token));
+  await db.runTransaction(async (tx) => {
+    for (const record of await readAll(tx, devices)) {
+      if (!tokens.has(record.get('token'))) continue;
+      tx.set(record.ref, dormantDeviceSchema.parse(record.data()));
+    }
+  });
+}
+
+export async function dropUnseenDevices(now: number): Promise<void> {
+  const unseen = pushRefs.devices.where('seenAt', '<', now - UNSEEN_LIMIT);
+  await db.runTransaction(async (tx) => {
+    for (const { ref } of (await tx.get(unseen.select().limit(DROPS_PER_SWEEP))).docs)
+      tx.delete(ref);
+  });
+}

@@ -1,0 +1,112 @@
+import { pushSender } from '#pushSender';
+import {
+  PUSHABLE_AGE,
+  pushRecordSchema,
+  type PushPreview,
+  type PushRecord,
+  type PushRefusal,
+} from '@vrelo/core';
+import { db } from '../db/firestore';
+import { Refusal } from '../triggers/Refusal';
+import { BATCH_SIZE, batchAfter, blankRecord, deliver } from './deliver';
+import { deviceSchema } from './device';
+import { leaveToSweep } from './leaveToSweep';
+import { momentAt } from './moment';
+import { readStories } from './readStories';
+import { pushRefs } from './refs';
+import { judgeEditorPush, NONE_HELD, withHolds } from './rules';
+import type { PushSender } from './sender';
+import type { Story } from './wording';
+
+const audience = pushRefs.devices.where('pushBreaking', '==', true);
+
+const refusal = (reason: PushRefusal) => new Refusal('failed-precondition', reason);
+
+async function readPushable(articleId: string, now: number): Promise<Story | PushRefusal> {
+  const [story] = await readStories([articleId]);
+  if (!story) return 'missingArticle';
+  if (!story.isSourceEnabled) return 'sourceDisabled';
+  return now - story.publishedAt > PUSHABLE_AGE ? 'articleTooOld' : story;
+}
+
+async function requirePushable(articleId: string, now: number): Promise<Story> {
+  const story = await readPushable(articleId, now);
+  if (typeof story === 'string') throw refusal(story);
+  return story;
+}
+
+async function countAudience(story: Story, now: number) {
+  const moment = momentAt(now);
+  const counts = { recipients: 0, heldBack: NONE_HELD };
+  let batch = batchAfter(audience, null);
+  for (;;) {
+    const { docs } = await batch.get();
+    const verdicts = docs.map((doc) =>
+      judgeEditorPush(deviceSchema.parse(doc.data()), { story, text: story.title }, moment),
+    );
+    counts.recipients += verdicts.filter(({ claim }) => claim).length;
+    counts.heldBack = withHolds(counts.heldBack, verdicts);
+    const last = docs[BATCH_SIZE - 1];
+    if (!last) return counts;
+    batch = batchAfter(audience, last.id);
+  }
+}
+
+export async function readReach(sender = pushSender) {
+  return { hasChannel: sender !== null, devices: (await audience.count().get()).data().count };
+}
+
+export async function previewEditorPush(
+  articleId: string,
+  now: number,
+  sender = pushSender,
+): Promise<PushPreview> {
+  if (!sender) return { hasChannel: false, recipients: 0, heldBack: NONE_HELD };
+  return { hasChannel: true, ...(await countAudience(await requirePushable(articleId, now), now)) };
+}
+
+/** An article can be pushed again, for the devices that missed it, once its last send is over. */
+async function openRecord(story: Story, text: string, now: number): Promise<PushRecord> {
+  const sends = pushRefs.records.where('articleId', '==', story.id).where('kind', '==', 'breaking');
+  const earlier = (await sends.get()).docs;
+  if (earlier.some((send) => send.get('status') === 'sending')) throw refusal('alreadySent');
+  if (earlier.length > 0 && (await countAudience(story, now)).recipients === 0)
+    throw refusal('alreadySent');
+
+  // Editors who click at the same moment arrive at the same id, and only one can create it.
+  const ref = pushRefs.records.doc(`${story.id}.${earlier.length + 1}`);
+  const blank = blankRecord({ kind: 'breaking', articleId: story.id, text, sentAt: now });
+  const record = { ...blank, id: ref.id };
+  await db.runTransaction(async (tx) => {
+    if ((await tx.get(ref)).exists) throw refusal('alreadySent');
+    tx.create(ref, record);
+  });
+  return record;
+}
+
+export async function sendEditorPush(
+  { articleId, text }: Pick<PushRecord, 'articleId' | 'text'>,
+  now: number,
+  sender = pushSender,
+): Promise<PushRecord> {
+  if (!sender) throw refusal('noChannel');
+  const record = await openRecord(await requirePushable(articleId, now), text, now);
+  await deliverEditorPush(record, now, sender).catch(leaveToSweep);
+  return pushRecordSchema.parse((await pushRefs.records.doc(record.id).get()).data());
+}
+
+export async function deliverEditorPush(record: PushRecord, now: number, sender: PushSender) {
+  const moment = momentAt(now);
+  await deliver(
+    {
+      record,
+      audience,
+      async currentJudge() {
+        const story = await readPushable(record.articleId, now);
+        if (typeof story === 'string') return null;
+        return (device) => judgeEditorPush(device, { story, text: record.text }, moment);
+      },
+    },
+    sender,
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  previewPushContract,
+  pushReachContract,
+  registerDeviceContract,
+  sendPushContract,
+} from '@vrelo/core';
+import { editorCallable, publicCallable, type Sizing } from '../triggers/callables';
+import { scheduled } from '../triggers/scheduled';
+import { saveDevice } from './deviceRecords';
+import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
+import { runPushSweep } from './sweep';
+
+const FOR_EDITORS: Sizing = {
+  memory: '512MiB',
+  timeoutSeconds: 540,
+  concurrency: 4,
+  maxInstances: 2,
+};
+
+export const registerDevice = publicCallable(
+  registerDeviceContract,
+  { memory: '512MiB', timeoutSeconds: 30, concurrency: 40, maxInstances: 5 },
+  (registration, { now }) => saveDevice(registration, now).then(() => null),
+);
+
+export const pushReach = editorCallable(pushReachContract, FOR_EDITORS, () => readReach());
+
+export const previewPush = editorCallable(previewPushContract, FOR_EDITORS, (request, { now }) =>
+  previewEditorPush(request.articleId, now),
+);
+
+export const sendPush = editorCallable(sendPushContract, FOR_EDITORS, (request, { now }) =>
+  sendEditorPush(request, now),
+);
+
+export const sweepPushes = scheduled(
+  { schedule: 'every 5 minutes', memory: '512MiB', timeoutSeconds: 270 },
+  runPushSweep,
+);

@@ -1,0 +1,10 @@
+import { PATHS } from '@vrelo/core';
+import { db } from '../db/firestore';
+
+export const pushRefs = {
+  records: db.collection(PATHS.pushes),
+
+  // No rule opens these to any client.
+  devices: db.collection('devices'),
+  topicQueues: db.collection('topicQueues'),
+};

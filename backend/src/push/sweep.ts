@@ -1,0 +1,30 @@
+import { pushSender } from '#pushSender';
+import { HOUR, pushRecordSchema } from '@vrelo/core';
+import { dropUnseenDevices } from './deviceRecords';
+import { deliverEditorPush } from './editorPushes';
+import { flushTopic } from './flushTopic';
+import { leaveToSweep } from './leaveToSweep';
+import { pushRefs } from './refs';
+import type { PushSender } from './sender';
+import { dueTopicIds } from './topicQueue';
+
+/** Any later, an interrupted push would bring stale news. */
+const RESUME_WINDOW = HOUR;
+
+export async function runPushSweep(now: number, sender = pushSender): Promise<void> {
+  await dropUnseenDevices(now);
+  if (!sender) return;
+  await resumeSends(now, sender);
+  for (const id of await dueTopicIds(now)) await flushTopic(id, now, sender).catch(leaveToSweep);
+}
+
+/** A topic's send goes on from its queue instead, under a new record. */
+async function resumeSends(now: number, sender: PushSender): Promise<void> {
+  const unfinished = await pushRefs.records.where('status', '==', 'sending').get();
+  for (const doc of unfinished.docs) {
+    const record = pushRecordSchema.parse(doc.data());
+    if (now - record.sentAt > RESUME_WINDOW) await doc.ref.update({ status: 'stopped' });
+    else if (record.kind === 'breaking')
+      await deliverEditorPush(record, now, sender).catch(leaveToSweep);
+  }
+}

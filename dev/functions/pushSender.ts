@@ -1,0 +1,9 @@
+import type { PushSender } from '../../backend/src/push/sender';
+import { post } from '../push/postbox';
+
+export const pushSender: PushSender = {
+  async send(messages) {
+    await post(messages);
+    return messages.map(() => 'accepted');
+  },
+};
