@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { skipExplainer } from '../../dev/push/skipExplainer';
 import { clearStack } from '../../dev/stack/clearStack';
 
 export { expect };
@@ -15,10 +16,14 @@ function collectComplaints(context, complaints) {
 }
 
 export const test = base.extend({
+  /** Devices start past the first launch's explainer, unless a test sets this. */
+  showsExplainer: [false, { option: true }],
+
   /** Every test starts on an empty backend, and fails on a warning in the browser's console. */
   complaints: [
-    async ({ context }, provide) => {
+    async ({ context, showsExplainer }, provide) => {
       await clearStack();
+      if (!showsExplainer) await skipExplainer(context);
       const complaints = [];
       collectComplaints(context, complaints);
       await provide(complaints);
@@ -28,11 +33,12 @@ export const test = base.extend({
   ],
 
   /** Opens a page that shares no storage with the others: another device. */
-  newDevice: async ({ browser, complaints }, provide) => {
+  newDevice: async ({ browser, complaints, showsExplainer }, provide) => {
     const contexts = [];
     await provide(async (options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      if (!showsExplainer) await skipExplainer(context);
       collectComplaints(context, complaints);
       return context.newPage();
     });

@@ -7,9 +7,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from '@/api/queryClient';
 import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
 import { useStoredDataReady } from '@/hooks/useStoredDataReady';
+import { restorePushState } from '@/push/pushState';
 import { FONT_FILES } from '@/theme/fontFiles';
+import { FirstLaunch } from './FirstLaunch';
 import { RootNavigator } from './RootNavigator';
 
+void restorePushState();
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
@@ -25,7 +28,11 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          {isReady && <RootNavigator onReady={SplashScreen.hide} />}
+          {isReady && (
+            <FirstLaunch>
+              <RootNavigator onReady={SplashScreen.hide} />
+            </FirstLaunch>
+          )}
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

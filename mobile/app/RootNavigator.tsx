@@ -1,15 +1,25 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DigestLocaleKeeper } from '@/components/digest/DigestLocaleKeeper';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/components/navigation/routes';
+import { ToastHost } from '@/components/ui/Toast';
+import { useAccountWatch } from '@/hooks/useAccountWatch';
+import { useLibrarySync } from '@/hooks/useLibrarySync';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { useNewsWatch } from '@/hooks/useNewsWatch';
+import { usePushes } from '@/hooks/usePushes';
 import { linking } from './linking';
 import { ArticleScreen } from './screens/ArticleScreen';
+import { BrowserScreen } from './screens/BrowserScreen';
 import { CategoryOrderScreen } from './screens/CategoryOrderScreen';
+import { SignInScreen } from './screens/SignInScreen';
+import { SourceListScreen } from './screens/SourceListScreen';
+import { TopicScreen } from './screens/TopicScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -26,16 +36,25 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [canNavigate, setCanNavigate] = useState(false);
   useNewsWatch();
+  useAccountWatch();
+  useLibrarySync();
+  usePushes(canNavigate ? navigation : null);
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       linking={linking}
       documentTitle={{
         formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}
-      onReady={onReady}
+      onReady={() => {
+        setCanNavigate(true);
+        onReady();
+      }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation, presentation }}
@@ -43,12 +62,16 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Article" component={ArticleScreen} getId={({ params }) => params.id} />
-        <Stack.Screen
-          name="CategoryOrder"
-          component={CategoryOrderScreen}
-          options={{ presentation: presentation ?? 'modal' }}
-        />
+        <Stack.Screen name="Topic" component={TopicScreen} getId={({ params }) => params.id} />
+        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="SourceList" component={SourceListScreen} />
+        <Stack.Group screenOptions={{ presentation: presentation ?? 'modal' }}>
+          <Stack.Screen name="CategoryOrder" component={CategoryOrderScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        </Stack.Group>
       </Stack.Navigator>
+      <DigestLocaleKeeper />
+      <ToastHost />
     </NavigationContainer>
   );
 }

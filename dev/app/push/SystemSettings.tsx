@@ -1,0 +1,20 @@
+import { SwitchRow } from '@/components/settings/SwitchRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { closeSystemWindow, setAllowed, useSystemPermission } from './systemPermission';
+import { useSystemWords } from './useSystemWords';
+
+export function SystemSettings() {
+  const words = useSystemWords();
+  const { isAllowed } = useSystemPermission();
+  return (
+    <Sheet isOpen title={words.settings} onClose={closeSystemWindow}>
+      <SwitchRow
+        icon="notifications"
+        label={words.allowNotifications}
+        detail={words.standIn}
+        isOn={isAllowed === true}
+        onChange={setAllowed}
+      />
+    </Sheet>
+  );
+}

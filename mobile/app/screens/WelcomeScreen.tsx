@@ -1,0 +1,56 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { askForPushes, postponePushes } from '@/push/permission';
+import logo from '../../assets/logo.png';
+
+/** Says what the pushes are for, before the system asks for permission. */
+export function WelcomeScreen() {
+  const { t } = useTranslation(['push', 'common']);
+  const hasLargeText = useHasLargeText();
+  const [isAsking, setIsAsking] = useState(false);
+  const logoSize = hasLargeText ? 64 : 104;
+
+  function accept() {
+    setIsAsking(true);
+    void askForPushes();
+  }
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <ScrollView contentContainerClassName="grow px-6 pb-6">
+        <View className="grow items-center justify-center gap-4 py-8">
+          <Image
+            source={logo}
+            accessibilityLabel={t('common:appName')}
+            style={{ width: logoSize, height: logoSize }}
+          />
+          <Text
+            role="heading"
+            variant={hasLargeText ? 'section' : 'display'}
+            className="w-full max-w-[360px] text-center"
+          >
+            {t('welcome.title')}
+          </Text>
+          <Text tone="muted" className="w-full max-w-[360px] text-center">
+            {t('welcome.detail')}
+          </Text>
+        </View>
+        <View className="gap-2">
+          <Button
+            label={t('welcome.accept')}
+            leadingIcon={hasLargeText ? undefined : 'notifications'}
+            disabled={isAsking}
+            onPress={accept}
+          />
+          <Button kind="plain" label={t('welcome.postpone')} onPress={postponePushes} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { registerDeviceContract, type DeviceSettings } from '@vrelo/core';
+import { callFunction } from './callFunction';
+
+export async function uploadDevice(secret: string, settings: DeviceSettings | null): Promise<void> {
+  await callFunction(registerDeviceContract, { secret, settings });
+}
