@@ -5,6 +5,6 @@ import { library } from '@/store/library';
 /** Moves a follow of `requestedId` to `topic`, when that is the one it was merged into. */
 export function useFollowCarryOver(requestedId: string, topic: Topic | undefined): void {
   useEffect(() => {
-    if (topic) void library.followed.replace(requestedId, topic.id, { title: topic.title });
+    if (topic) void library.carryFollowOver(requestedId, topic);
   }, [requestedId, topic]);
 }

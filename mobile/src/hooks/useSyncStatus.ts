@@ -6,14 +6,15 @@ interface SyncStatus {
   /** `waiting`: the last sync failed, or some changes are still only on this device. */
   status: 'synced' | 'syncing' | 'waiting';
   waitingCount: number;
+  hasFailed: boolean;
 }
 
 const outboxSize = ({ entries }: { entries: Entries<unknown> }) => outboxIn(entries).length;
 
 export function useSyncStatus(): SyncStatus {
-  const lastSync = useStore(library.lastSync);
+  const { isRunning, hasFailed } = useStore(library.progress);
   const waitingCount =
     useStore(library.saved.store, outboxSize) + useStore(library.followed.store, outboxSize);
-  if (lastSync === 'running') return { status: 'syncing', waitingCount };
-  return { status: lastSync === 'failed' || waitingCount > 0 ? 'waiting' : 'synced', waitingCount };
+  const statusAtRest = hasFailed || waitingCount > 0 ? 'waiting' : 'synced';
+  return { status: isRunning ? 'syncing' : statusAtRest, waitingCount, hasFailed };
 }

@@ -5,10 +5,11 @@ import {
   saveSchema,
   type Follow,
   type Save,
+  type Topic,
 } from '@vrelo/core';
 import { createStore } from 'zustand';
 import type { ClockReading } from './dating';
-import { outboxIn } from './entry';
+import { isKept, keptIn, outboxIn } from './entry';
 import type { ShelfServer } from './libraryServer';
 import { Shelf } from './Shelf';
 import { ShelfSync } from './ShelfSync';
@@ -31,7 +32,8 @@ interface Stay {
 export class Library {
   readonly saved: Shelf<Save>;
   readonly followed: Shelf<Follow>;
-  readonly lastSync = createStore<'running' | 'succeeded' | 'failed'>(() => 'running');
+  readonly progress = createStore(() => ({ isRunning: false, hasFailed: false }));
+  readonly actionCount = createStore(() => 0);
   private stay: Stay | null = null;
 
   constructor(
@@ -39,17 +41,20 @@ export class Library {
     folder: string,
     private readonly now: () => number,
   ) {
+    const onAction = () => this.actionCount.setState((count) => count + 1);
     this.saved = new Shelf({
       folder: `${folder}/saved`,
       contentSchema: saveSchema,
       limit: SAVE_LIMIT,
       now,
+      onAction,
     });
     this.followed = new Shelf({
       folder: `${folder}/followed`,
       contentSchema: followSchema,
       limit: Infinity,
       now,
+      onAction,
     });
   }
 
@@ -62,7 +67,7 @@ export class Library {
     if (uid === this.stay?.uid) return;
     for (const sync of this.stay?.syncs ?? []) sync.stop();
     this.stay = uid === null ? null : this.stayOf(uid);
-    this.lastSync.setState(uid === null ? 'succeeded' : 'running');
+    this.progress.setState(this.progress.getInitialState());
     await Promise.all([this.saved.handTo(uid), this.followed.handTo(uid)]);
   }
 
@@ -89,6 +94,23 @@ export class Library {
     return isEmpty();
   }
 
+  /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */
+  async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
+    await this.followed.restore();
+    if (id === topic.id || !isKept(this.followed.store.getState().entries.get(id))) return;
+    // Another device may have ended the follow already, and moving it would bring it back.
+    if (await this.sync()) await this.followed.replace(id, topic.id, { title: topic.title });
+  }
+
+  /** `findTopic` answers for a merged topic with its successor. */
+  async followSuccessors(findTopic: (id: string) => Promise<Topic | null>): Promise<void> {
+    await this.followed.restore();
+    for (const { id } of keptIn(this.followed.store.getState().entries)) {
+      const topic = await findTopic(id);
+      if (topic) await this.carryFollowOver(id, topic);
+    }
+  }
+
   private stayOf(uid: string): Stay {
     const { saved, followed, server } = this;
     return {
@@ -102,11 +124,11 @@ export class Library {
 
   private async run(stay: Stay): Promise<boolean> {
     if (stay !== this.stay) return false;
-    this.lastSync.setState('running');
+    this.progress.setState({ isRunning: true });
     const clock = await this.readClock().catch(() => null);
     const runs = clock && (await Promise.allSettled(stay.syncs.map((sync) => sync.run(clock))));
     const hasSucceeded = runs?.every(({ status }) => status === 'fulfilled') ?? false;
-    if (stay === this.stay) this.lastSync.setState(hasSucceeded ? 'succeeded' : 'failed');
+    if (stay === this.stay) this.progress.setState({ isRunning: false, hasFailed: !hasSucceeded });
     return hasSucceeded;
   }
 

@@ -17,13 +17,14 @@ interface ShelfOptions<Content> {
   contentSchema: z.ZodType<Content>;
   limit: number;
   now: () => number;
+  onAction: () => void;
 }
 
 /** A reader's saves or follows. Changes run one at a time, and after the device has been read. */
 export class Shelf<Content> {
   readonly store: ShelfCopy<Content>['store'];
   private readonly copy: ShelfCopy<Content>;
-  private owner: string | null = null;
+  private owner: string | null | undefined;
   private lastChange: Promise<unknown> | undefined;
 
   constructor(private readonly options: ShelfOptions<Content>) {
@@ -60,17 +61,16 @@ export class Shelf<Content> {
   replace(id: string, successorId: string, content: Content): Promise<void> {
     return this.inTurn(async () => {
       const replaced = this.copy.entries.get(id);
-      if (!isKept(replaced) || id === successorId) return;
+      if (!isKept(replaced)) return;
       const outcome = await this.addWithin(Infinity, successorId, content, replaced);
       if (outcome === 'done') await this.act(id, null);
     });
   }
 
-  handTo(uid: string | null): Promise<void> {
-    return this.inTurn(() => {
-      this.owner = uid;
-      return this.copy.removeOthersThan(uid);
-    });
+  /** This alone does not start the reading of the device, so it is free to call at launch. */
+  async handTo(uid: string | null): Promise<void> {
+    if (this.lastChange) await this.inTurn(() => this.changeOwner(uid));
+    else this.owner = uid;
   }
 
   inTurn<Result>(change: (copy: ShelfCopy<Content>) => Promise<Result>): Promise<Result> {
@@ -79,11 +79,17 @@ export class Shelf<Content> {
     return result;
   }
 
-  /** Until Auth says who is signed in, it is whoever the stored data belongs to. */
   private async open(): Promise<void> {
     await this.copy.restore();
+    if (this.owner !== undefined) return this.changeOwner(this.owner);
+    // Until the app knows who is signed in, it is whoever the stored data belongs to.
     const owned = [this.copy.lastPull, ...this.copy.entries.values()].find((data) => data?.owner);
     this.owner = owned?.owner ?? null;
+  }
+
+  private changeOwner(uid: string | null): Promise<void> {
+    this.owner = uid;
+    return this.copy.removeOthersThan(uid);
   }
 
   private async addWithin(limit: number, id: string, content: Content, place?: Entry<Content>) {
@@ -95,7 +101,9 @@ export class Shelf<Content> {
   private async act(id: string, content: Content | null, place?: Entry<Content>): Promise<Outcome> {
     const { entries, lastPull } = this.copy;
     const times = guessTimes(this.options.now(), { entries, clock: lastPull }, place);
-    const entry = { id, content, ...times, owner: this.owner, isSynced: false };
-    return (await this.copy.write([entry])) ? 'done' : 'unwritten';
+    const entry = { id, content, ...times, owner: this.owner ?? null, isSynced: false };
+    if (!(await this.copy.write([entry]))) return 'unwritten';
+    this.options.onAction();
+    return 'done';
   }
 }

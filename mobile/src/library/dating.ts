@@ -27,7 +27,7 @@ export function guessTimes(
   let actedAt = Math.max(notBefore, deviceTime + (known.clock?.offset ?? 0));
   for (const entry of known.entries.values()) {
     actedAt = Math.max(actedAt, entry.actedAt + 1);
-    if (!entry.guess) notBefore = Math.max(notBefore, entry.actedAt + 1);
+    notBefore = Math.max(notBefore, entry.guess?.notBefore ?? entry.actedAt + 1);
   }
   const guessedPlace = place ? (place.guess?.addedAt ?? null) : deviceTime;
   return {

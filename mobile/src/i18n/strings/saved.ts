@@ -1,4 +1,4 @@
-import { inBothLanguages } from '../inBothLanguages';
+import { inBothLanguages } from '@vrelo/core';
 
 export const saved = inBothLanguages({
   en: {
@@ -12,14 +12,12 @@ export const saved = inBothLanguages({
     unwritten: "Couldn't store that. Free up some space on your phone and try again.",
     tally: '{{kept}} of {{limit}}',
     articles: 'Articles',
-    topics: 'Topics',
-    noArticles: {
+    topics: 'Followed topics',
+    allTopics: 'Show all ({{total}})',
+    fewerTopics: 'Show fewer',
+    empty: {
       title: 'Save articles to read them later.',
       detail: 'Tap the bookmark on a story. Its summary will open without a connection too.',
-    },
-    noTopics: {
-      title: 'Follow topics to see how they develop.',
-      detail: 'When several portals cover a story, you can follow it from any of its articles.',
     },
     browse: 'Browse the news',
     unfollow: 'Unfollow {{title}}',
@@ -36,14 +34,12 @@ export const saved = inBothLanguages({
     unwritten: 'Promjena nije sačuvana. Oslobodite prostor na telefonu i pokušajte ponovo.',
     tally: '{{kept}} od {{limit}}',
     articles: 'Članci',
-    topics: 'Teme',
-    noArticles: {
+    topics: 'Teme koje pratim',
+    allTopics: 'Prikaži sve ({{total}})',
+    fewerTopics: 'Prikaži manje',
+    empty: {
       title: 'Sačuvajte članke i pročitajte ih kasnije.',
       detail: 'Dodirnite oznaku na vijesti. Njen sažetak možete otvoriti i bez interneta.',
-    },
-    noTopics: {
-      title: 'Pratite teme i saznajte kako se razvijaju.',
-      detail: 'Kada o događaju piše više portala, možete ga pratiti iz bilo kojeg članka.',
     },
     browse: 'Pregledaj vijesti',
     unfollow: 'Prestani pratiti: {{title}}',

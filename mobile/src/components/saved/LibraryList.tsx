@@ -1,0 +1,91 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Follow, Save } from '@vrelo/core';
+import { memo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderedCell } from '@/components/feed/OrderedCell';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { KeptEntry } from '@/library/entry';
+import { GRID } from '@/theme/tokens';
+import { FollowedTopicRow } from './FollowedTopicRow';
+import { libraryRowsOf, type LibraryRow } from './libraryRows';
+import { SavedStoryRow } from './SavedStoryRow';
+
+interface LibraryListProps {
+  saves: KeptEntry<Save>[];
+  follows: KeptEntry<Follow>[];
+}
+
+export const LibraryList = memo(function LibraryList({ saves, follows }: LibraryListProps) {
+  const { t } = useTranslation('saved');
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const ref = useRef<FlashListRef<LibraryRow>>(null);
+  useScrollToTop(ref);
+
+  function renderRow(row: LibraryRow) {
+    switch (row.kind) {
+      case 'heading':
+        return (
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="overline"
+            tone="muted"
+            className="px-5 pb-3 pt-2"
+          >
+            {t(row.key)}
+          </Text>
+        );
+      case 'topic':
+        return <FollowedTopicRow id={row.follow.id} storedTitle={row.follow.content.title} />;
+      case 'fold':
+        return (
+          <Button
+            kind="plain"
+            label={isUnfolded ? t('fewerTopics') : t('allTopics', { total: follows.length })}
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        );
+      case 'article':
+        return <SavedStoryRow {...row.save} />;
+    }
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      testID="story-list"
+      data={libraryRowsOf(saves, follows, isUnfolded)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => renderRow(item)}
+      CellRendererComponent={OrderedCell}
+      // Otherwise a new save would be put above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: GRID }}
+      ListFooterComponent={saves.length === 0 ? <NothingSaved /> : null}
+      ListFooterComponentStyle={{ flexGrow: 1 }}
+    />
+  );
+});
+
+function NothingSaved() {
+  const { t } = useTranslation('saved');
+  const navigation = useRootNavigation();
+  return (
+    <Notice
+      icon="bookmark"
+      tone="accent"
+      title={t('empty.title')}
+      detail={t('empty.detail')}
+      action={{
+        label: t('browse'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+/** Far enough to have uncovered the word "Remove". */
+const REMOVING_DISTANCE = 96;
+const BRISK_SPRING = { mass: 0.5, stiffness: 700 };
+
+interface SwipeToRemoveProps {
+  /** A recycled row starts closed again when this changes. */
+  id: string;
+  /** False if the row stays. */
+  onRemove: () => Promise<boolean>;
+  children: ReactNode;
+}
+
+export function SwipeToRemove({ id, onRemove, children }: SwipeToRemoveProps) {
+  const ref = useRef<SwipeableMethods>(null);
+  // A browser would take the end of a mouse's drag for a click on the card.
+  const [isDragged, setIsDragged] = useRecyclingState(false, [id]);
+  useLayoutEffect(() => ref.current?.reset(), [id]);
+
+  async function remove() {
+    if (!(await onRemove())) ref.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={ref}
+      rightThreshold={REMOVING_DISTANCE}
+      animationOptions={BRISK_SPRING}
+      renderRightActions={() => <RemovalGround />}
+      onSwipeableOpenStartDrag={() => setIsDragged(true)}
+      onSwipeableClose={() => setIsDragged(false)}
+      onSwipeableOpen={() => void remove()}
+    >
+      <View className="px-4" style={{ pointerEvents: isDragged ? 'none' : 'auto' }}>
+        {children}
+      </View>
+    </Swipeable>
+  );
+}
+
+/** Hidden from screen readers, which remove a save by its bookmark. */
+function RemovalGround() {
+  const { t } = useTranslation('saved');
+  return (
+    <View aria-hidden className="flex-1 px-4">
+      <View className="flex-1 items-end justify-center rounded-card bg-danger px-5">
+        <View className="items-center gap-1">
+          <Icon name="trash" size={22} tone="on-danger" />
+          <Text variant="detail" weight="bold" tone="on-danger">
+            {t('remove')}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { MINUTE, SECOND } from '@vrelo/core';
+import type { Library } from './Library';
+
+/** Gathers a burst of actions into one sync. */
+const ACTION_PAUSE = SECOND;
+const RETRY_INTERVAL = MINUTE;
+
+/** Syncs now, soon after each action and again after a failure, until the result is called. */
+export function keepSynced(library: Library): () => void {
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  const sync = () => {
+    clearTimeout(pause);
+    pause = undefined;
+    void library.sync();
+  };
+  const stopListening = library.actionCount.subscribe(() => {
+    pause ??= setTimeout(sync, ACTION_PAUSE);
+  });
+  const retries = setInterval(() => {
+    if (library.progress.getState().hasFailed) sync();
+  }, RETRY_INTERVAL);
+  sync();
+
+  return () => {
+    stopListening();
+    clearInterval(retries);
+    // Timers stop in the background, where an app that was just closed still has a few seconds.
+    if (pause !== undefined) sync();
+  };
+}
