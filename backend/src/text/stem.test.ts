@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { foldText } from './fold';
-import { prefixMatcherOf } from './prefix';
+import { prefixPatternsOf } from './prefix';
 import { stemOf } from './stem';
 
 const FAMILIES = [
@@ -69,12 +69,13 @@ describe('stemOf', () => {
   });
 });
 
-describe('prefixMatcherOf', () => {
+describe('prefixPatternsOf', () => {
+  const finds = (typed, word) =>
+    new RegExp(`^(?:${prefixPatternsOf(typed).join('|')})$`).test(stemOf(word));
+
   test('finds a word at every keystroke', () => {
     const missed = FAMILIES.flatMap((words) => words.split(' ')).flatMap((word) =>
-      [...word]
-        .map((_, index) => word.slice(0, index + 1))
-        .filter((typed) => !prefixMatcherOf(typed)(stemOf(word))),
+      [...word].map((_, index) => word.slice(0, index + 1)).filter((typed) => !finds(typed, word)),
     );
     expect(missed).toEqual([]);
   });
@@ -84,6 +85,6 @@ describe('prefixMatcherOf', () => {
     ['gradon', 'grad'],
     ['izbj', 'izbori'],
   ])('%s does not find %s', (typed, word) => {
-    expect(prefixMatcherOf(typed)(stemOf(word))).toBe(false);
+    expect(finds(typed, word)).toBe(false);
   });
 });

@@ -1,0 +1,17 @@
+import { relatedContract, searchContract } from '@vrelo/core';
+import { publicCallable, type Sizing } from '../triggers/callables';
+import { findRelated } from './findRelated';
+import { searchArchive, warmShelf } from './searchArchive';
+
+/** Few instances that each serve many calls, because every instance fills a shelf of its own. */
+const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 5 };
+
+export const search = publicCallable(searchContract, SIZING, async (request, { now }) => {
+  if (request) return searchArchive(request, now);
+  await warmShelf();
+  return { topics: [], stories: [], next: null };
+});
+
+export const related = publicCallable(relatedContract, SIZING, async (request) => ({
+  stories: await findRelated(request),
+}));

@@ -1,0 +1,63 @@
+import { newestFirst, PAGE_SIZE } from '@vrelo/core';
+import { chunk } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { scanShards } from './scanShards';
+
+/** Shards cut without regard to ids, so that neighbours share instants in any order. */
+async function readAllPages(rows, shardSize, capacity) {
+  const entries = rows.map((row, index) => ({ ...row, id: `a${index}` }));
+  const byTime = entries.toSorted((a, b) => b.publishedAt - a.publishedAt);
+  const shards = chunk(byTime, shardSize).map((own, place) => ({
+    place,
+    newest: own[0].publishedAt,
+    oldest: own.at(-1).publishedAt,
+    entries: own.toSorted(newestFirst),
+  }));
+  const hasRoomFor = ({ place }) => place < capacity;
+  const pages = [];
+  for (let after = null; after || pages.length === 0;) {
+    let reads = 0;
+    const entriesOf = async (shard) => {
+      if (!hasRoomFor(shard)) reads++;
+      return shard.entries;
+    };
+    const scan = await scanShards({ hasRoomFor, entriesOf }, shards, after, (it) => it.isWanted);
+    pages.push({ entries: scan.page, reads: reads + scan.page.length });
+    after = scan.next;
+  }
+  return { pages, wanted: entries.filter((it) => it.isWanted).sort(newestFirst) };
+}
+
+const rowsUpTo = (max) =>
+  fc.array(fc.record({ publishedAt: fc.nat(max), isWanted: fc.boolean() }), {
+    maxLength: 300,
+    size: 'max',
+  });
+const shardSizes = fc.integer({ min: 1, max: 60 });
+
+test('pages skip and repeat nothing, however times tie and whatever the shelf holds', () =>
+  fc.assert(
+    fc.asyncProperty(fc.nat(60).chain(rowsUpTo), shardSizes, fc.nat(10), async (...archive) => {
+      const { pages, wanted } = await readAllPages(...archive);
+      expect(pages.flatMap(({ entries }) => entries)).toEqual(wanted);
+    }),
+  ));
+
+test('every page but the last is full while the shelf holds the archive', () =>
+  fc.assert(
+    fc.asyncProperty(rowsUpTo(20), shardSizes, async (rows, shardSize) => {
+      const { pages } = await readAllPages(rows, shardSize, Infinity);
+      expect(pages.slice(0, -1).filter(({ entries }) => entries.length !== PAGE_SIZE)).toEqual([]);
+    }),
+  ));
+
+test('shards beyond the shelf and articles together cost a page of reads at most', async () => {
+  const rows = Array.from({ length: 900 }, (_, time) => ({
+    publishedAt: time,
+    isWanted: time % 37 === 0,
+  }));
+  const { pages } = await readAllPages(rows, 10, 5);
+  expect(pages.length).toBeGreaterThan(4);
+  expect(Math.max(...pages.map(({ reads }) => reads))).toBe(PAGE_SIZE);
+});
