@@ -16,11 +16,11 @@ export function usePictureUrl(article: Article, size: PictureSize): string | nul
   // On every network, or leaving Wi-Fi would download again what the device already holds.
   const wantsSmall = usePreferences((preferences) => preferences.dataSaver);
   const isSavingData = useIsSavingData();
-  const hasExpired = useNow((now) => now - publishedAt > ARTICLE_RETENTION);
+  const isYoung = useNow((now) => Number(now - publishedAt < ARTICLE_RETENTION));
   if (imageUrl === null) return null;
 
   // The server has forgotten an old saved article, so its large picture loads where data is free.
-  const suitsOriginal = !wantsSmall || (hasExpired && !isSavingData);
+  const suitsOriginal = !wantsSmall || (!isYoung && !isSavingData);
   if (suitsOriginal && imageUrl.startsWith('https:')) return imageUrl;
   const width = PICTURE_WIDTHS[size][wantsSmall ? 'small' : 'full'];
   return `${functionsUrl}/picture${picturePathOf(id, imageUrl, width)}`;

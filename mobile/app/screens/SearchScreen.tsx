@@ -1,0 +1,88 @@
+import { querySchema, tidyQuery } from '@vrelo/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { FilterMenus } from '@/components/search/FilterMenus';
+import { HitList } from '@/components/search/HitList';
+import { HitsStandIn } from '@/components/search/HitsStandIn';
+import { KEYBOARD_MANNERS } from '@/components/search/keyboardManners';
+import { QueryField } from '@/components/search/QueryField';
+import { QueryLimit } from '@/components/search/QueryLimit';
+import { RecentQueries } from '@/components/search/RecentQueries';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useSearchFilters } from '@/hooks/useSearchFilters';
+import { useSearchHits } from '@/hooks/useSearchHits';
+import { useSettled } from '@/hooks/useSettled';
+import { useWarmSearch } from '@/hooks/useWarmSearch';
+import { rememberQuery } from '@/store/recentQueries';
+
+export function SearchScreen() {
+  const { t } = useTranslation('search');
+  const navigation = useRootNavigation();
+  const [text, setText] = useState('');
+  const { filters, sources, setFilters } = useSearchFilters();
+  const typed = tidyQuery(text);
+  const query = useSettled(typed);
+  const results = useSearchHits(query, filters);
+  useWarmSearch();
+
+  const isAsking = querySchema.safeParse(typed).success;
+  const hasHits = isAsking && results.status === 'ready';
+  const hasFilters = Object.values(filters).some(Boolean);
+
+  /** A pause in typing is no search yet. It becomes one when its results are used or put away. */
+  function rememberIfFound() {
+    if (hasHits && typed === query) rememberQuery(query);
+  }
+  useEffect(() => navigation.addListener('blur', rememberIfFound));
+
+  function submit() {
+    rememberQuery(typed);
+    if (typed === query) results.renew();
+  }
+
+  function clear() {
+    rememberIfFound();
+    setText('');
+  }
+
+  function repeat(recent: string) {
+    Keyboard.dismiss();
+    rememberQuery(recent);
+    setText(recent);
+  }
+
+  return (
+    <Screen>
+      <ScreenTitle title={t('title')} />
+      <QueryField
+        text={text}
+        isBusy={hasHits && results.more === 'loading'}
+        onType={setText}
+        onSubmit={submit}
+        onClear={clear}
+      />
+      <FilterMenus filters={filters} sources={sources} onChange={setFilters} />
+      {hasHits ? (
+        <HitList key={results.key} results={results} onBrowse={rememberIfFound} />
+      ) : (
+        <ScrollView {...KEYBOARD_MANNERS}>
+          {isAsking || results.status === 'offline' ? (
+            <HitsStandIn
+              results={results}
+              query={query}
+              onRemoveFilters={hasFilters ? () => setFilters({}) : undefined}
+            />
+          ) : (
+            <>
+              <QueryLimit length={typed.length} />
+              <RecentQueries onChoose={repeat} />
+            </>
+          )}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { StoryHit } from '@vrelo/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StoryCard } from '@/components/article/StoryCard';
+import { ListEnd } from '@/components/feed/ListEnd';
+import { OrderedCell } from '@/components/feed/OrderedCell';
+import { useScreensAhead } from '@/hooks/useScreensAhead';
+import type { SearchHits } from '@/hooks/useSearchHits';
+import { FoundTopic } from './FoundTopic';
+import { GroupLabel } from './GroupLabel';
+import { KEYBOARD_MANNERS } from './keyboardManners';
+
+const keyOf = ({ article }: StoryHit) => article.id;
+
+const renderHit: ListRenderItem<StoryHit> = ({ item }) => (
+  <View className="px-4 pb-3">
+    <StoryCard {...item} />
+  </View>
+);
+
+interface HitListProps {
+  results: SearchHits;
+  onBrowse: () => void;
+}
+
+export function HitList({ results: { stories, topics, more, loadMore }, onBrowse }: HitListProps) {
+  const { t } = useTranslation('search');
+  const listRef = useRef<FlashListRef<StoryHit>>(null);
+  const screensAhead = useScreensAhead();
+  useScrollToTop(listRef);
+
+  const header = (
+    <View className="gap-2 px-4 pb-2 pt-1">
+      <GroupLabel label={t('topics')} />
+      <View className="gap-3 pb-2">
+        {topics.map((hit) => (
+          <FoundTopic key={hit.topic.id} {...hit} />
+        ))}
+      </View>
+      {stories.length > 0 && <GroupLabel label={t('stories')} />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="story-list"
+      data={stories}
+      keyExtractor={keyOf}
+      renderItem={renderHit}
+      CellRendererComponent={OrderedCell}
+      ListHeaderComponent={topics.length > 0 ? header : null}
+      ListFooterComponent={<ListEnd more={more} onLoadMore={loadMore} />}
+      onEndReached={more === 'idle' ? loadMore : undefined}
+      onEndReachedThreshold={screensAhead}
+      onScrollBeginDrag={onBrowse}
+      {...KEYBOARD_MANNERS}
+    />
+  );
+}

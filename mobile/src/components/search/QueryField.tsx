@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Spinner } from '@/components/feed/Spinner';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useColours } from '@/hooks/useColours';
+
+interface QueryFieldProps {
+  text: string;
+  isBusy: boolean;
+  onType: (text: string) => void;
+  onSubmit: () => void;
+  onClear: () => void;
+}
+
+export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFieldProps) {
+  const { t } = useTranslation('search');
+  const colours = useColours();
+  const inputRef = useRef<TextInput>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+
+  function clear() {
+    onClear();
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View
+      className={clsx(
+        'mx-4 flex-row items-center rounded-full border bg-card pl-4 pr-1',
+        hasFocus ? 'border-accent' : 'border-line',
+      )}
+    >
+      {isBusy ? <Spinner tone="muted" /> : <Icon name="search" tone="muted" />}
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={t('field')}
+        placeholder={t('field')}
+        placeholderTextColor={colours.muted}
+        cursorColor={colours.accent}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        className="min-h-12 min-w-0 flex-1 px-3 py-2 font-sans text-body web:outline-none"
+        value={text}
+        onChangeText={onType}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+      />
+      {text !== '' && (
+        <Touchable
+          aria-label={t('clearField')}
+          className="size-touch items-center justify-center rounded-full"
+          onPress={clear}
+        >
+          <Icon name="close-circle" tone="muted" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
