@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { byLanguage } from '@vrelo/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import type { Language } from './language';
 import * as subjects from './strings';
 
 declare module 'i18next' {
@@ -12,18 +12,12 @@ declare module 'i18next' {
   }
 }
 
-function stringsIn(language: Language) {
-  return Object.fromEntries(
-    Object.entries(subjects).map(([subject, strings]) => [subject, strings[language]]),
-  );
-}
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
   defaultNS: 'common',
-  resources: { bs: stringsIn('bs'), en: stringsIn('en') },
+  resources: byLanguage(subjects),
   // Strings go into Text components, never into markup.
   interpolation: { escapeValue: false },
 });

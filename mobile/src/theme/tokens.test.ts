@@ -1,6 +1,6 @@
-import { CATEGORIES } from '@vrelo/core';
+import { CATEGORIES, MONOGRAM_COLOURS } from '@vrelo/core';
 import { describe, expect, it } from 'vitest';
-import { MONOGRAM_COLOURS, PALETTES } from './tokens';
+import { PALETTES } from './tokens';
 
 const WCAG_AA = 4.5;
 

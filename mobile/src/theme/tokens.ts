@@ -6,18 +6,6 @@ export type Palette = Record<ColourRole, string>;
 
 export const PALETTES: Record<'light' | 'dark', Palette> = colours;
 
-/** Grounds for the white initial of a source that has no logo. */
-export const MONOGRAM_COLOURS = [
-  '#0E7490',
-  '#4338CA',
-  '#15803D',
-  '#C2410C',
-  '#A21CAF',
-  '#BE123C',
-  '#0369A1',
-  '#4D7C0F',
-];
-
 /** Font size and line height, before the reader's text size multiplies them. */
 export const TYPE_SCALE = {
   display: [34, 42],

@@ -1,33 +1,15 @@
-import { inBothLanguages } from '../inBothLanguages';
+import { CATEGORY_NAMES, inBothLanguages } from '@vrelo/core';
 
 export const story = inBothLanguages({
   en: {
-    category: {
-      politics: 'Politics',
-      bih: 'BiH',
-      world: 'World',
-      sport: 'Sport',
-      entertainment: 'Entertainment',
-      crime: 'Crime',
-      economy: 'Economy',
-      other: 'Other',
-    },
+    category: CATEGORY_NAMES.en,
     alreadyRead: 'Already read',
     sources_one: '{{count}} source',
     sources_other: '{{count}} sources',
     justNow: 'just now',
   },
   bs: {
-    category: {
-      politics: 'Politika',
-      bih: 'BiH',
-      world: 'Svijet',
-      sport: 'Sport',
-      entertainment: 'Zabava',
-      crime: 'Crna hronika',
-      economy: 'Ekonomija',
-      other: 'Ostalo',
-    },
+    category: CATEGORY_NAMES.bs,
     alreadyRead: 'Pročitano',
     sources_one: '{{count}} izvor',
     sources_few: '{{count}} izvora',

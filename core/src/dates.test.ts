@@ -1,7 +1,7 @@
-import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { formatAge, formatDay, formatTimeOfDay } from './dates';
+import { DAY, HOUR, MINUTE } from './time';
 
 describe('formatAge', () => {
   it.each([
