@@ -1,3 +1,5 @@
+import { removeArticle } from '../backend/src/archive/editArticle';
+import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
 import { expect, test } from './support/fixtures';
 import { headline, headlinesInView, scrollBy } from './support/lists';
 import { publish, series } from './support/newsroom';
@@ -9,7 +11,10 @@ const STORY = {
   sourceId: 'neretva',
 };
 
-test('a card opens Article, whose button opens the original page', async ({ page, context }) => {
+test('a card opens Article, which shares and opens the original page', async ({
+  page,
+  context,
+}) => {
   const [{ id, url }] = await publish([STORY]);
   await context.route(url, (route) => route.fulfill({ body: 'Cijela vijest' }));
   await page.goto('/');
@@ -20,6 +25,12 @@ test('a card opens Article, whose button opens the original page', async ({ page
   await expect(page.getByRole('heading', { name: STORY.title })).toBeVisible();
   await expect(page.getByTestId('source-badge')).toHaveText(/Neretva.* · \d\d:\d\d/);
   await expect(page.getByText(STORY.summary)).toBeVisible();
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(() => delete Navigator.prototype.share);
+  await page.getByRole('button', { name: 'Share' }).click();
+  await expect(page.getByRole('alert')).toHaveText('Link copied.');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
 
   const opening = context.waitForEvent('page');
   await page.getByRole('button', { name: 'Read full story at Neretva' }).click();
@@ -63,12 +74,35 @@ test("an article's category label opens that category", async ({ page }) => {
 });
 
 test('a link to an article that is gone says so, and leads to the news', async ({ page }) => {
-  await page.goto('/article/nepostojeci');
-  await expect(page.getByText('This article is no longer available.')).toBeVisible();
+  for (const id of ['nepostojeci', '__a%2Fb']) {
+    await page.goto(`/article/${id}`);
+    await expect(page.getByText('This article is no longer available.')).toBeVisible();
+  }
 
   await page.getByRole('button', { name: 'See the latest news' }).click();
 
   await expect(page.getByRole('heading', { name: 'Vrelo' })).toBeVisible();
+});
+
+test('a saved article opens without the server, its own record or its source', async ({ page }) => {
+  const [{ id }] = await publish([STORY]);
+  const unsave = page.getByRole('button', { name: 'Remove from saved' });
+  const save = page.getByRole('button', { name: 'Save', exact: true });
+  await page.goto(`/article/${id}`);
+  await save.click();
+  await expect(unsave).toBeVisible();
+  await removeArticle(id, Date.now());
+  await setSourceEnabled(STORY.sourceId, false, Date.now());
+
+  await page.reload({ waitUntil: 'networkidle' });
+  await unsave.click();
+  await save.click();
+  await expect(unsave).toBeVisible();
+
+  await page.route(/\/documents|\/related/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(STORY.summary)).toBeVisible();
+  await expect(page.getByTestId('source-badge')).toContainText('Neretva');
 });
 
 for (const path of ['/article', '/article/%E0%A4', '/nepoznato/mjesto']) {

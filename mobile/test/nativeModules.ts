@@ -10,6 +10,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-video', () => require('./expoVideo'));
+jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList's own jestSetup fails in 2.0.2. These are the fixed boxes that it means to give.

@@ -5,7 +5,7 @@ import { render } from '@testing-library/react-native';
 import { i18n } from '@/i18n/i18n';
 
 const Stack = createNativeStackNavigator();
-const DESTINATIONS = ['Tabs', 'Article', 'CategoryOrder'];
+const DESTINATIONS = ['Tabs', 'Article', 'Topic', 'CategoryOrder', 'SourceList', 'SignIn'];
 const Blank = () => null;
 
 /** Renders `element` as a route. `navigation.getCurrentRoute()` then tells where a tap led. */

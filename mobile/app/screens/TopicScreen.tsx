@@ -11,6 +11,7 @@ import { TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { useFollowCarryOver } from '@/hooks/useFollowCarryOver';
 import { useTopic } from '@/hooks/useTopic';
+import { newsDesk } from '@/store/news';
 
 type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 
@@ -23,6 +24,12 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
   const title = topic?.title;
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
+  function retry() {
+    // A first launch without a connection has no sources either.
+    newsDesk.recover();
+    reread();
+  }
+
   return (
     <Screen edges={['top', 'bottom']}>
       <BackBar title={t('title')}>
@@ -31,7 +38,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
       {status === 'ready' ? (
         <TopicTimeline key={topic.id} ref={listRef} topic={topic} onRowsChange={reread} />
       ) : (
-        <Absence subject="topic" status={status} skeleton={<TopicSkeleton />} onRetry={reread} />
+        <Absence subject="topic" status={status} skeleton={<TopicSkeleton />} onRetry={retry} />
       )}
     </Screen>
   );

@@ -5,9 +5,9 @@ import { usePreferences } from '@/store/preferences';
 /** Whether a video may use the network: after a tap, or once it is on screen with autoplay allowed. */
 export function useVideoLoading(isOnScreen: boolean) {
   const autoplay = usePreferences((preferences) => preferences.autoplay);
-  const mayAutoplay = useNetwork(
-    ({ isCellular }) => autoplay === 'always' || (autoplay === 'wifi' && !isCellular),
-  );
+  const { isConnected, isCellular } = useNetwork();
+  const mayAutoplay =
+    isConnected && (autoplay === 'always' || (autoplay === 'wifi' && !isCellular));
   const [startedBy, setStartedBy] = useState<'autoplay' | 'tap' | null>(null);
 
   const [couldAutoplay, setCouldAutoplay] = useState(mayAutoplay);
@@ -15,6 +15,8 @@ export function useVideoLoading(isOnScreen: boolean) {
     setCouldAutoplay(mayAutoplay);
     if (!mayAutoplay) setStartedBy(null);
   }
+  // The next network may be one that the reader would not have tapped on.
+  if (startedBy !== null && !isConnected) setStartedBy(null);
   if (startedBy === null && mayAutoplay && isOnScreen) setStartedBy('autoplay');
 
   return { startedBy, start: () => setStartedBy('tap') };

@@ -65,7 +65,7 @@ export class NewsDesk {
   watch(): () => void {
     let timer: ReturnType<typeof setTimeout>;
     const tick = () => {
-      if (this.sinceCheck >= CHECK_INTERVAL) this.catchUp({ withCheck: true });
+      if (this.sinceCheck >= CHECK_INTERVAL) this.checkNow();
       timer = setTimeout(tick, CHECK_INTERVAL - this.sinceCheck);
     };
     tick();
@@ -85,8 +85,12 @@ export class NewsDesk {
 
   /** A topic's screen has gone. Its rows stay, to show while the next visit reads them afresh. */
   close(key: ListKey): void {
-    this.list(key).isAtTop = true;
-    this.list(key).markGap();
+    const closed = this.list(key);
+    closed.isAtTop = true;
+    closed.markGap();
+    // To the end of the map, whose first topics are forgotten.
+    this.lists.delete(key);
+    this.lists.set(key, closed);
     const idle = [...this.lists.values()].filter((list) => topicOfList(list.key) && !list.isActive);
     for (const oldest of idle.slice(0, -KEPT_TOPICS)) this.lists.delete(oldest.key);
   }
@@ -112,6 +116,11 @@ export class NewsDesk {
   /** Tries again whatever has failed, without waiting for the next check. */
   recover(): void {
     this.catchUp({ withCheck: this.isOffline.getState() });
+  }
+
+  /** For when there is known to be news, as after a push. */
+  checkNow(): void {
+    this.catchUp({ withCheck: true });
   }
 
   async refresh(key: ListKey): Promise<void> {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '@vrelo/core';
+import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -12,6 +13,7 @@ import { StoryCard } from './StoryCard';
 const mockSources = { miljacka: aSource() };
 jest.mock('@/hooks/useSource', () => ({ useSource: (id) => mockSources[id] }));
 jest.mock('@/hooks/useTextScale');
+jest.mock('expo-haptics');
 
 const FIRST_PICTURE = 'https://miljacka.example/1.jpg';
 const SECOND_PICTURE = 'https://miljacka.example/2.jpg';
@@ -50,6 +52,51 @@ it('opens its article', async () => {
 it('is not shown without a known source', () => {
   renderScreen(card({ sourceId: 'nepoznat' }));
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+it('shows a stored source in place of one that is gone', () => {
+  const source = aSource({ id: 'ugasen' });
+  renderScreen(<StoryCard article={anArticle({ sourceId: source.id })} source={source} />);
+  expect(screen.getByRole('button')).toHaveTextContent(/Ugasen/);
+});
+
+it("saves by its bookmark or a screen reader's action, with a haptic, and stays put", async () => {
+  const { navigation } = renderScreen(card());
+  const actions = () => screen.getByRole('button').props.accessibilityActions;
+  expect(actions()).toEqual([{ name: 'save', label: 'Save' }]);
+
+  await userEvent.press(screen.getByLabelText('Save', { includeHiddenElements: true }));
+  await waitFor(() => expect(actions()[0].label).toBe('Remove from saved'));
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+
+  fireEvent(screen.getByRole('button'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'save' },
+  });
+  await waitFor(() => expect(actions()[0].label).toBe('Save'));
+  expect(impactAsync).toHaveBeenCalledTimes(2);
+  expect(navigation.getCurrentRoute().name).toBe('Subject');
+});
+
+it('marks matches without changing the text', () => {
+  const title = 'Избори: ко води на изборима';
+  const highlights = [
+    { start: 0, end: 6 },
+    { start: 19, end: 27 },
+  ];
+  const excerpt = { text: 'Uoči izbora <b>mirno</b>', highlights: [{ start: 5, end: 11 }] };
+  renderScreen(<StoryCard article={anArticle({ title })} {...{ highlights, excerpt }} />);
+
+  const marks = screen.getAllByTestId('highlight').map(({ props }) => props.children);
+  expect(marks).toEqual(['Избори', 'изборима', 'izbora']);
+  expect(screen.getByTestId('story-title')).toHaveTextContent(title);
+  expect(screen.getByText(excerpt.text)).toBeOnTheScreen();
+});
+
+it('asks for no logo over plain http, which phones refuse', () => {
+  const source = aSource({ id: 'stari', logoUrl: 'http://stari.example/logo.png' });
+  renderScreen(<StoryCard article={anArticle({ sourceId: source.id })} source={source} />);
+  expect(image(source.logoUrl)).toBeUndefined();
+  expect(screen.getByText('S', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('dims once read, and says so', () => {

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { Icon } from '@/components/ui/Icon';
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,22 +21,27 @@ export function StoryVideo({ url, isInView }: StoryVideoProps) {
   const { t } = useTranslation('article');
   const isFocused = useIsFocused();
   const isOnScreen = useIsInForeground() && isFocused && isInView;
+  const isConnected = useNetwork((network) => network.isConnected);
   const { startedBy, start } = useVideoLoading(isOnScreen);
   const positionRef = useRef(0);
-  const network = useNetwork();
-  // What failed on one network is worth another try on the next.
-  const [failedOn, setFailedOn] = useState<typeof network>();
+  const [hasFailed, setHasFailed] = useState(false);
 
   function onFailure() {
-    setFailedOn(network);
-    if (startedBy !== 'tap') return;
-    showToast({ message: t(network.isConnected ? 'videoFailed' : 'videoOffline') });
+    setHasFailed(true);
+    if (startedBy === 'tap') showToast({ message: t('videoFailed'), tone: 'failure' });
   }
 
-  if (shallow(failedOn, network)) return null;
+  // A video that broke off with the network is worth another try.
+  if (hasFailed && !startedBy) setHasFailed(false);
+
+  if (hasFailed) return null;
   if (startedBy) return <VideoSurface {...{ url, isOnScreen, positionRef, onFailure }} />;
   return (
-    <Touchable aria-label={t('playVideo')} className="absolute inset-0" onPress={start}>
+    <Touchable
+      aria-label={t('playVideo')}
+      className="absolute inset-0"
+      onPress={isConnected ? start : () => showToast({ message: t('videoOffline') })}
+    >
       <VideoDisc>
         <View className="pl-1">
           <Icon name="play" size={30} tone="on-accent" />

@@ -1,6 +1,7 @@
 import type { Topic } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
+import { TopicPushHint } from '@/components/push/TopicPushHint';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +23,12 @@ export function FollowButton({ topic, shape }: FollowButtonProps) {
   const icon = isFollowed ? 'checkmark' : 'notifications';
   if (shape === 'wide') {
     const kind = isFollowed ? 'tinted' : 'filled';
-    return <Button kind={kind} label={label} leadingIcon={icon} onPress={toggle} />;
+    return (
+      <>
+        <Button kind={kind} label={label} leadingIcon={icon} onPress={toggle} />
+        {isFollowed && topic.status === 'active' && <TopicPushHint />}
+      </>
+    );
   }
 
   const tone = isFollowed ? 'on-accent' : 'accent';

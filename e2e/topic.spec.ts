@@ -1,0 +1,123 @@
+import { DAY } from '@vrelo/core';
+import { addToTopic, createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
+import { archiveQuietTopics } from '../backend/src/upkeep/archiveQuietTopics';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import {
+  headline,
+  headlinesInView,
+  passAMinute,
+  readDownTo,
+  storePreferences,
+} from './support/lists';
+import { publish, series } from './support/newsroom';
+
+const END = "You've reached the end";
+const SOURCES = ['miljacka', 'neretva', 'vrbas'];
+const BUDGET = { id: 'budzet', title: 'Usvajanje budžeta' };
+
+const idsOf = (articles) => articles.map(({ id }) => id);
+const titlesOf = (articles) => articles.map(({ title }) => title);
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Its articles come from the three sources in turn, newest first. */
+async function publishTopic(topic, name, count) {
+  const articles = await publish(
+    series(name, count).map((article, index) => ({ ...article, sourceId: SOURCES[index % 3] })),
+  );
+  await createTopic(topic, idsOf(articles), Date.now());
+  return articles;
+}
+
+test('acceptance check 11: up to 5 related stories, and Topic lists them newest first', async ({
+  page,
+}) => {
+  const articles = await publishTopic(BUDGET, 'Sjednica', 25);
+  await publish([{ title: 'Otvorena nova staza', summary: '' }]);
+  await page.goto(`/article/${articles[1].id}`);
+
+  const related = page.getByTestId('related-stories').getByTestId('story-title');
+  await expect(related).toHaveText(titlesOf(articles.toSpliced(1, 1).slice(0, 5)));
+  await expectAccessible(page);
+  await button(page, 'Follow').click();
+  await page.getByRole('button', { name: BUDGET.title }).click();
+
+  await expect(page).toHaveURL('/topic/budzet');
+  await expect(page.getByText('25 articles · 3 sources')).toBeVisible();
+  await expect(button(page, 'Following topic')).toBeVisible();
+  await expect(headline(page, 'Sjednica 1')).toBeVisible();
+  await expectAccessible(page);
+  expect(await readDownTo(page, END)).toEqual(titlesOf(articles));
+
+  await headline(page, 'Sjednica 25').click();
+  await expect(page.getByRole('heading', { name: 'Sjednica 25' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(headline(page, 'Sjednica 25')).toBeInViewport();
+});
+
+test('a hidden source leaves the timeline, its counts and the related stories', async ({
+  page,
+}) => {
+  await publishTopic(BUDGET, 'Sjednica', 5);
+  await storePreferences(page, { hiddenSourceIds: ['neretva'] });
+  await page.goto('/topic/budzet');
+
+  await expect(page.getByText('3 articles · 2 sources')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Miljacka, Vrbas info' })).toBeVisible();
+  expect(await readDownTo(page, END)).toEqual(['Sjednica 1', 'Sjednica 3', 'Sjednica 4']);
+
+  await headline(page, 'Sjednica 1').click();
+  const related = page.getByTestId('related-stories').getByTestId('story-title');
+  await expect(related).toHaveText(['Sjednica 3', 'Sjednica 4']);
+});
+
+test('an open topic gains articles, follows a merge, and is archived in the end', async ({
+  page,
+}) => {
+  await publishTopic(BUDGET, 'Sjednica', 2);
+  await publishTopic({ id: 'amandmani', title: 'Rasprava o amandmanima' }, 'Prijedlog', 1);
+  await page.clock.install();
+  await page.goto('/topic/amandmani');
+  await button(page, 'Follow topic').click();
+  await expect(page.getByText(END)).toBeVisible();
+
+  const [late] = await publish([
+    { title: 'Glasanje odgođeno', sourceId: 'una' },
+    { title: 'Snijeg' },
+  ]);
+  await addToTopic('amandmani', [late.id], Date.now());
+  await passAMinute(page);
+  await button(page, '1 new story').click();
+  await expect(page.getByText('2 articles · 2 sources')).toBeVisible();
+  expect(titlesOf(await headlinesInView(page))).toEqual([late.title, 'Prijedlog 1']);
+
+  await mergeTopics('amandmani', BUDGET.id, Date.now());
+  await passAMinute(page);
+  await expect(page.getByRole('heading', { name: BUDGET.title })).toBeVisible();
+  await expect(page.getByText('4 articles · 3 sources')).toBeVisible();
+
+  await archiveQuietTopics(Date.now() + 8 * DAY);
+  await page.reload();
+  await expect(page.getByText('This topic is archived')).toBeVisible();
+  await button(page, 'Following topic').click();
+  await expect(page.getByRole('button', { name: /^Follow/ })).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
+});
+
+test('a topic that is out of reach can be retried, and a missing one says so', async ({ page }) => {
+  await publishTopic(BUDGET, 'Sjednica', 2);
+  await page.route(/\/documents/, (route) => route.abort());
+  await page.goto('/topic/budzet');
+  await expect(page.getByText("Couldn't load the topic.")).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(headline(page, 'Sjednica 1')).toBeVisible();
+
+  for (const id of ['nepostojeca', '__a%2Fb']) {
+    await page.goto(`/topic/${id}`);
+    await expect(page.getByText('This topic is no longer available.')).toBeVisible();
+  }
+});
