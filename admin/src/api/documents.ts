@@ -1,0 +1,42 @@
+import { PAGE_SIZE } from '@vrelo/core';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  startAfter,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore/lite';
+import type * as z from 'zod';
+import { firestore } from '../config/firebase';
+
+export type Cursor = QueryDocumentSnapshot;
+
+export interface RowPage<Row, After = Cursor> {
+  rows: Row[];
+  /** Null on the last page. */
+  next: After | null;
+}
+
+export async function readDocument<Data>(path: string, schema: z.ZodType<Data>) {
+  const snapshot = await getDoc(doc(firestore, path));
+  return snapshot.exists() ? schema.parse(snapshot.data()) : null;
+}
+
+export async function readPage<Row>(
+  path: string,
+  schema: z.ZodType<Row>,
+  after: Cursor | null,
+  ...constraints: QueryConstraint[]
+): Promise<RowPage<Row>> {
+  const ordered = query(collection(firestore, path), ...constraints, limit(PAGE_SIZE + 1));
+  const { docs } = await getDocs(after ? query(ordered, startAfter(after)) : ordered);
+  const shown = docs.slice(0, PAGE_SIZE);
+  return {
+    rows: shown.map((snapshot) => schema.parse(snapshot.data())),
+    next: docs.length > PAGE_SIZE ? (shown.at(-1) ?? null) : null,
+  };
+}

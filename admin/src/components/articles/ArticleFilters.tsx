@@ -1,0 +1,49 @@
+import { CATEGORIES } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { useAllSources } from '../../hooks/useAllSources';
+import type { ArticleListing } from '../../hooks/useArticleListing';
+import { SearchField } from '../ui/SearchField';
+import { SelectField } from '../ui/SelectField';
+
+const FLAGS = ['isBreaking', 'isTop'] as const;
+const SELECTS = ['category', 'sourceId', 'flag'] as const;
+
+interface ArticleFiltersProps {
+  listing: ArticleListing;
+}
+
+export function ArticleFilters({ listing: { filter, setFilter } }: ArticleFiltersProps) {
+  const { t } = useTranslation(['articles', 'common']);
+  const choices = {
+    category: CATEGORIES.map((id) => ({ id, name: t(`common:category.${id}`) })),
+    sourceId: useAllSources().data ?? [],
+    flag: FLAGS.map((id) => ({ id, name: t(`flags.${id}`) })),
+  };
+  return (
+    <div role="search" className="flex flex-wrap gap-3 border-b p-4 sm:px-6">
+      <SearchField
+        label={t('search')}
+        query={filter.query ?? ''}
+        onSearch={(query) => setFilter('query', query)}
+        className="flex-[8_1_18rem]"
+      />
+      {SELECTS.map((select) => (
+        <SelectField
+          key={select}
+          label={t(`filters.${select}.label`)}
+          isLabelHidden
+          value={filter[select] ?? ''}
+          onChange={(event) => setFilter(select, event.target.value)}
+          className="flex-[1_1_9rem]"
+        >
+          <option value="">{t(`filters.${select}.all`)}</option>
+          {choices[select].map(({ id, name }) => (
+            <option key={id} value={id}>
+              {name}
+            </option>
+          ))}
+        </SelectField>
+      ))}
+    </div>
+  );
+}

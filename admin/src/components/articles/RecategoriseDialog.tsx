@@ -1,0 +1,58 @@
+import { CATEGORIES, changeArticleContract, type Article } from '@vrelo/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditorAction } from '../../hooks/useEditorAction';
+import { FormDialog } from '../ui/FormDialog';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+interface RecategoriseDialogProps {
+  article: Article;
+  onClose: () => void;
+}
+
+export function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
+  const { t } = useTranslation(['articles', 'common']);
+  const [category, setCategory] = useState(article.category);
+  const edit = useEditorAction(changeArticleContract, {
+    success: () => t('recategorise.done', { category: t(`common:category.${category}`) }),
+    inDialog: true,
+  });
+  return (
+    <FormDialog
+      title={t('recategorise.title')}
+      submitLabel={t('common:save')}
+      isBusy={edit.isPending}
+      problem={edit.problem}
+      onSubmit={() =>
+        edit.mutate(
+          { action: 'edit', id: article.id, choices: { category } },
+          { onSuccess: onClose },
+        )
+      }
+      onClose={onClose}
+    >
+      <fieldset className="grid gap-2 sm:grid-cols-2">
+        <legend className="mb-4 font-semibold [overflow-wrap:anywhere]">{article.title}</legend>
+        {CATEGORIES.map((choice) => {
+          const Icon = CATEGORY_ICONS[choice];
+          return (
+            <label
+              key={choice}
+              className="flex min-h-11 cursor-pointer items-center gap-3 rounded-lg border px-3 font-medium hover:bg-subtle has-[:checked]:border-accent has-[:checked]:bg-accent-tint"
+            >
+              <Icon className={`size-4 text-${choice}`} />
+              {t(`common:category.${choice}`)}
+              <input
+                type="radio"
+                name="category"
+                checked={choice === category}
+                onChange={() => setCategory(choice)}
+                className="ml-auto size-4 accent-accent"
+              />
+            </label>
+          );
+        })}
+      </fieldset>
+    </FormDialog>
+  );
+}

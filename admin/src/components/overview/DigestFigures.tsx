@@ -1,0 +1,35 @@
+import type { DigestCounts } from '@vrelo/core';
+import { Hourglass, MailCheck, MailX, Users } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+
+const FIGURES = [
+  { name: 'subscribers', icon: Users, tone: 'accent' },
+  { name: 'sent', icon: MailCheck, tone: 'good' },
+  { name: 'queued', icon: Hourglass, tone: 'caution' },
+  { name: 'failed', icon: MailX, tone: 'bad' },
+] as const;
+
+interface DigestFiguresProps {
+  counts: DigestCounts;
+}
+
+export function DigestFigures({ counts }: DigestFiguresProps) {
+  const { t, i18n } = useTranslation('overview', { keyPrefix: 'digests' });
+  return (
+    <Card title={t('title')} action={<p className="text-right text-muted">{t('period')}</p>}>
+      <ul aria-label={t('title')} className="grid gap-4 sm:grid-cols-2">
+        {FIGURES.map(({ name, icon, tone }) => (
+          <li key={name} className="flex items-center gap-3 rounded-xl border p-4">
+            <IconTile icon={icon} tone={counts[name] > 0 ? tone : 'muted'} />
+            <div>
+              <p className="text-muted">{t(name)}</p>
+              <p className="text-xl font-bold">{counts[name].toLocaleString(i18n.language)}</p>
+            </div>
+          </li>
+        ))}
+      </ul>
+    </Card>
+  );
+}

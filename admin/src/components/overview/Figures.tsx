@@ -1,0 +1,55 @@
+import type { Overview } from '@vrelo/core';
+import { Bell, Clock, Newspaper, Rss } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Moment } from '../ui/Moment';
+import { StatCard } from './StatCard';
+
+interface FiguresProps {
+  overview: Overview;
+}
+
+export function Figures({ overview }: FiguresProps) {
+  const { t, i18n } = useTranslation('overview');
+  const { lastIngestion, sources, articlesToday, activeTopicCount, pushesToday } = overview;
+  const articleCount = Object.values(articlesToday).reduce((sum, count) => sum + count, 0);
+  const feeds = lastIngestion?.feeds ?? [];
+  const working = feeds.filter(({ failure }) => !failure).length;
+  return (
+    <div className="grid gap-4 sm:grid-cols-2 sm:gap-6 xl:grid-cols-4">
+      <StatCard
+        to="/articles"
+        icon={Newspaper}
+        tone="accent"
+        label={t('articlesToday')}
+        figure={articleCount.toLocaleString(i18n.language)}
+        detail={t('activeTopics', { count: activeTopicCount })}
+      />
+      <StatCard
+        to="/articles"
+        icon={Clock}
+        tone="bih"
+        label={t('ingestion.label')}
+        figure={lastIngestion ? <Moment time={lastIngestion.startedAt} /> : t('ingestion.never')}
+        detail={t('ingestion.added', { count: lastIngestion?.addedCount ?? 0 })}
+      />
+      <StatCard
+        to="/sources"
+        icon={Rss}
+        tone={working < feeds.length ? 'bad' : 'good'}
+        label={t('feeds.label')}
+        figure={t('feeds.working', { working, total: feeds.length })}
+        detail={t('feeds.enabledSources', {
+          count: sources.filter(({ enabled }) => enabled).length,
+        })}
+      />
+      <StatCard
+        to="/pushes"
+        icon={Bell}
+        tone="sport"
+        label={t('pushes.label')}
+        figure={pushesToday.count.toLocaleString(i18n.language)}
+        detail={t('pushes.deliveries', { count: pushesToday.recipients })}
+      />
+    </div>
+  );
+}

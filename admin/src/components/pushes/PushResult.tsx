@@ -1,0 +1,44 @@
+import type { PushRecord } from '@vrelo/core';
+import { BellOff, BellRing } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Callout } from '../ui/Callout';
+import { Dialog } from '../ui/Dialog';
+import { IconTile } from '../ui/IconTile';
+import { HeldBackList } from './HeldBackList';
+
+interface PushResultProps {
+  push: PushRecord;
+  onClose: () => void;
+}
+
+export function PushResult({ push, onClose }: PushResultProps) {
+  const { t } = useTranslation('pushes');
+  const { recipients, failed, heldBack, status, text } = push;
+  return (
+    <Dialog title={t('result.title')} onClose={onClose}>
+      <div role="alert" className="flex items-start gap-4">
+        {recipients > 0 ? (
+          <IconTile icon={BellRing} tone="good" />
+        ) : (
+          <IconTile icon={BellOff} tone="caution" />
+        )}
+        <div className="min-w-0">
+          <p className="text-lg font-bold">
+            {recipients > 0 ? t('result.sent', { count: recipients }) : t('result.sentToNone')}
+          </p>
+          <p className="break-words text-muted">{text}</p>
+        </div>
+      </div>
+      <div className="rounded-lg bg-subtle p-4">
+        <HeldBackList heldBack={heldBack} />
+      </div>
+      {failed > 0 && <Callout tone="caution">{t('result.failed', { count: failed })}</Callout>}
+      {status !== 'sent' && <Callout tone="accent">{t(`result.${status}`)}</Callout>}
+      <ButtonRow>
+        <Button onClick={onClose}>{t('result.done')}</Button>
+      </ButtonRow>
+    </Dialog>
+  );
+}

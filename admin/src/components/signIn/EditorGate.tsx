@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useAccess } from '../../hooks/useAccess';
+import { Shell } from '../layout/Shell';
+import { Loaded } from '../ui/Loaded';
+import { Doorway } from './Doorway';
+import { NoAccess } from './NoAccess';
+import { SignInSteps } from './SignInSteps';
+
+/** Stands in front of every address, so a link still leads to its page after signing in. */
+export function EditorGate() {
+  const { t } = useTranslation('signIn');
+  const { isSignedOut, access } = useAccess();
+  if (isSignedOut) return <SignInSteps />;
+  if (access.data?.isEditor) return <Shell />;
+  return (
+    <Doorway title={t(access.data ? 'noAccess.title' : 'title')}>
+      <Loaded query={access} skeletonRows={2}>
+        {() => <NoAccess />}
+      </Loaded>
+    </Doorway>
+  );
+}

@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import { LoaderCircle, type LucideIcon } from 'lucide-react';
+import type { ComponentProps } from 'react';
+
+const VARIANTS = {
+  primary: 'bg-accent text-on-accent hover:bg-accent/90',
+  secondary: 'border bg-card text-ink shadow-sm hover:bg-subtle',
+  danger: 'bg-danger text-on-danger hover:brightness-90',
+  plain: 'text-accent hover:bg-accent-tint',
+};
+
+interface ButtonProps extends ComponentProps<'button'> {
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isBusy?: boolean;
+}
+
+/** Busy or disabled, it ignores presses but keeps the keyboard's focus. */
+export function Button({
+  variant = 'primary',
+  icon: Icon,
+  isBusy = false,
+  disabled = false,
+  className,
+  onClick,
+  children,
+  ...button
+}: ButtonProps) {
+  const isOff = disabled || isBusy;
+  return (
+    <button
+      type="button"
+      {...button}
+      aria-disabled={isOff}
+      onClick={isOff ? (event) => event.preventDefault() : onClick}
+      className={clsx(
+        'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 rounded-lg px-4 font-semibold',
+        isOff ? 'cursor-default opacity-60' : 'active:scale-[0.98]',
+        VARIANTS[variant],
+        className,
+      )}
+    >
+      {isBusy ? (
+        <LoaderCircle className="size-4 motion-safe:animate-spin" />
+      ) : (
+        Icon && <Icon className="size-4" />
+      )}
+      {children}
+    </button>
+  );
+}

@@ -1,0 +1,25 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+
+interface CardProps {
+  title?: string;
+  /** A link or a button beside the title. */
+  action?: ReactNode;
+  /** Lets a table or a list reach the card's edges. */
+  isFlush?: boolean;
+  children: ReactNode;
+}
+
+export function Card({ title, action, isFlush, children }: CardProps) {
+  return (
+    <section className="min-w-0 overflow-hidden rounded-xl border bg-card shadow-sm">
+      {title && (
+        <div className="flex min-h-14 items-center justify-between gap-4 border-b px-4 py-1.5 sm:px-6">
+          <h2 className="min-w-0 break-words text-base font-bold">{title}</h2>
+          {action}
+        </div>
+      )}
+      <div className={clsx(!isFlush && 'p-4 sm:p-6')}>{children}</div>
+    </section>
+  );
+}

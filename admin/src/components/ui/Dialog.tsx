@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import { X } from 'lucide-react';
+import { useId, useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
+import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export interface DialogProps {
+  title: string;
+  isWide?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. The browser traps the focus, and gives it back afterwards. */
+export function Dialog({ title, isWide, onClose, children }: DialogProps) {
+  const { t } = useTranslation();
+  const titleId = useId();
+  const ref = useRef<HTMLDialogElement>(null);
+
+  useLayoutEffect(() => {
+    const dialog = ref.current;
+    dialog?.showModal();
+    return () => dialog?.close();
+  }, []);
+
+  function askToClose(event: SyntheticEvent) {
+    event.preventDefault();
+    event.stopPropagation();
+    onClose();
+  }
+
+  return createPortal(
+    <dialog
+      ref={ref}
+      aria-labelledby={titleId}
+      onCancel={askToClose}
+      // A second Escape closes a dialog even when the first was refused.
+      onClose={() => ref.current?.showModal()}
+      className={clsx(
+        'w-[calc(100%-2rem)] rounded-xl border bg-card text-ink shadow-xl backdrop:bg-veil',
+        isWide ? 'max-w-3xl' : 'max-w-lg',
+      )}
+    >
+      <h2 id={titleId} className="break-words border-b py-4 pl-4 pr-16 text-lg font-bold sm:pl-6">
+        {title}
+      </h2>
+      <div className="space-y-4 p-4 sm:p-6">{children}</div>
+      {/* Last in the document, so that the first field gets the focus. */}
+      <div className="absolute right-3 top-2">
+        <IconButton icon={X} label={t('close')} onClick={onClose} />
+      </div>
+    </dialog>,
+    document.body,
+  );
+}

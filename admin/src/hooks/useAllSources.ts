@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { MINUTE } from '@vrelo/core';
+import { readAllSources } from '../api/allSources';
+
+export function useAllSources() {
+  return useQuery({ queryKey: ['allSources'], queryFn: readAllSources, staleTime: 5 * MINUTE });
+}

@@ -1,0 +1,24 @@
+import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { RowPage } from '../api/documents';
+
+/** Walks a list a page at a time, and starts over when `key` changes. `pager` is a `Pager`'s props. */
+export function usePagedRows<Row, After extends { id: string }>(
+  key: QueryKey,
+  read: (after: After | null) => Promise<RowPage<Row, After>>,
+) {
+  const list = hashKey(key);
+  const [walk, setWalk] = useState<{ list: string; trail: After[] }>({ list, trail: [] });
+  if (walk.list !== list) setWalk({ list, trail: [] });
+
+  const after = walk.trail.at(-1) ?? null;
+  const query = useQuery({
+    queryKey: [...key, after?.id],
+    queryFn: () => read(after),
+    placeholderData: keepPreviousData,
+  });
+  const next = query.isPlaceholderData ? null : query.data?.next;
+  const onTurn = (page: number) =>
+    setWalk({ list, trail: walk.trail.concat(next ?? []).slice(0, page - 1) });
+  return { query, pager: { page: walk.trail.length + 1, hasNext: Boolean(next), onTurn } };
+}

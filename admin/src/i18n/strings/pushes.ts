@@ -1,0 +1,156 @@
+import { inBothLanguages, type PushRefusal } from '@vrelo/core';
+
+export const pushes = inBothLanguages({
+  en: {
+    subtitle:
+      "A device gets at most 5 editors' pushes a day, and from 23:00 to 07:00 only breaking news.",
+    reach_one: "{{count, number}} device takes editors' pushes",
+    reach_other: "{{count, number}} devices take editors' pushes",
+    devices_one: '{{count, number}} device',
+    devices_other: '{{count, number}} devices',
+    kinds: { breaking: "Editor's push", topic: 'Followed topic' },
+    statuses: { sending: 'Still sending', stopped: 'Stopped' },
+    history: {
+      title: 'History',
+      push: 'Push',
+      delivered: 'Sent to',
+      heldBack: 'Held back',
+      failed: 'Not delivered: {{failed, number}}',
+    },
+    none: {
+      title: 'No pushes yet.',
+      hint: 'Mark an article as breaking, or use the bell in its row.',
+      action: 'Go to Articles',
+    },
+    dialog: {
+      mark: 'Mark as breaking',
+      markAndSend: 'Mark and send',
+      sendPush: 'Send a push',
+      send: 'Send',
+      marked: 'The article is marked as breaking.',
+      missesBanner:
+        "This article is over {{hours}} hours old, so Home won't show it in the breaking banner.",
+      unconfirmed:
+        "The server didn't confirm the push, but it may be on its way. Look in Pushes, or send it again: no device gets an article twice.",
+    },
+    text: {
+      label: 'Push text',
+      hint: '{{length}} / {{limit}} · Phones show about the first 100 characters.',
+      required: "Enter the push's text.",
+      tooLong: 'Shorten the text: {{length}} / {{limit}}.',
+    },
+    audience: {
+      counting: 'Counting the recipients…',
+      failed: "Couldn't count the recipients.",
+      recipients_one: '{{count, number}} recipient',
+      recipients_other: '{{count, number}} recipients',
+    },
+    heldBack: {
+      none: 'None held back',
+      total_one: 'Held back from {{count, number}} device',
+      total_other: 'Held back from {{count, number}} devices',
+      alreadySent: 'Already got this article',
+      hiddenSource: 'Source is hidden',
+      dailyCap: 'Daily limit reached',
+      quietHours: 'Quiet hours, 23:00–07:00',
+    },
+    result: {
+      title: "The push's result",
+      sent_one: 'Sent to {{count, number}} device',
+      sent_other: 'Sent to {{count, number}} devices',
+      sentToNone: 'No device has got it',
+      failed_one: 'Delivery to {{count, number}} device failed.',
+      failed_other: 'Delivery to {{count, number}} devices failed.',
+      sending: 'It is still going out. The final figures will be in Pushes.',
+      stopped: 'It was stopped before it reached everyone.',
+      done: 'Done',
+    },
+    refusals: {
+      noChannel:
+        "No push channel is set up, so Vrelo can't send pushes. Whoever runs Vrelo can add one.",
+      missingArticle: 'This article has been removed.',
+      sourceDisabled: "This article's source is disabled, so it can't be pushed.",
+      articleTooOld: 'This article is too old to be pushed.',
+      alreadySent: 'This article has already been pushed to everyone who can get it now.',
+    } satisfies Record<PushRefusal, string>,
+  },
+  bs: {
+    subtitle:
+      'Uređaj dobija najviše 5 uredničkih obavještenja dnevno, a od 23:00 do 07:00 samo udarne vijesti.',
+    reach_one: '{{count, number}} uređaj prima urednička obavještenja',
+    reach_few: '{{count, number}} uređaja primaju urednička obavještenja',
+    reach_other: '{{count, number}} uređaja prima urednička obavještenja',
+    devices_one: '{{count, number}} uređaj',
+    devices_few: '{{count, number}} uređaja',
+    devices_other: '{{count, number}} uređaja',
+    kinds: { breaking: 'Uredničko', topic: 'Praćena tema' },
+    statuses: { sending: 'Slanje u toku', stopped: 'Zaustavljeno' },
+    history: {
+      title: 'Historija',
+      push: 'Obavještenje',
+      delivered: 'Poslano na',
+      heldBack: 'Zadržano',
+      failed: 'Neisporučeno: {{failed, number}}',
+    },
+    none: {
+      title: 'Još nema obavještenja.',
+      hint: 'Označite članak kao udarnu vijest ili pritisnite zvono u njegovom redu.',
+      action: 'Idi na Članke',
+    },
+    dialog: {
+      mark: 'Označi kao udarnu vijest',
+      markAndSend: 'Označi i pošalji',
+      sendPush: 'Pošalji obavještenje',
+      send: 'Pošalji',
+      marked: 'Članak je označen kao udarna vijest.',
+      missesBanner:
+        'Članak je stariji od {{hours}} sati, pa ga početna neće prikazati u traci udarnih vijesti.',
+      unconfirmed:
+        'Server nije potvrdio slanje, ali obavještenje je možda na putu. Provjerite u Obavještenjima ili pošaljite ponovo: nijedan uređaj ne dobija isti članak dvaput.',
+    },
+    text: {
+      label: 'Tekst obavještenja',
+      hint: '{{length}} / {{limit}} · Telefoni prikazuju otprilike prvih 100 znakova.',
+      required: 'Unesite tekst obavještenja.',
+      tooLong: 'Skratite tekst: {{length}} / {{limit}}.',
+    },
+    audience: {
+      counting: 'Brojanje primalaca…',
+      failed: 'Primaoce nije moguće prebrojati.',
+      recipients_one: '{{count, number}} primalac',
+      recipients_few: '{{count, number}} primaoca',
+      recipients_other: '{{count, number}} primalaca',
+    },
+    heldBack: {
+      none: 'Ništa nije zadržano',
+      total_one: 'Zadržano za {{count, number}} uređaj',
+      total_few: 'Zadržano za {{count, number}} uređaja',
+      total_other: 'Zadržano za {{count, number}} uređaja',
+      alreadySent: 'Članak je već primljen',
+      hiddenSource: 'Izvor je skriven',
+      dailyCap: 'Dostignut dnevni limit',
+      quietHours: 'Noćni mir, 23:00–07:00',
+    },
+    result: {
+      title: 'Ishod slanja',
+      sent_one: 'Poslano na {{count, number}} uređaj',
+      sent_few: 'Poslano na {{count, number}} uređaja',
+      sent_other: 'Poslano na {{count, number}} uređaja',
+      sentToNone: 'Nijedan uređaj ga nije primio',
+      failed_one: 'Isporuka nije uspjela za {{count, number}} uređaj.',
+      failed_few: 'Isporuka nije uspjela za {{count, number}} uređaja.',
+      failed_other: 'Isporuka nije uspjela za {{count, number}} uređaja.',
+      sending: 'Slanje još traje. Konačni brojevi bit će u Obavještenjima.',
+      stopped: 'Slanje je zaustavljeno prije nego što je stiglo do svih.',
+      done: 'Gotovo',
+    },
+    refusals: {
+      noChannel:
+        'Kanal za obavještenja nije postavljen, pa ih Vrelo ne može slati. Može ga dodati administrator.',
+      missingArticle: 'Ovaj članak je uklonjen.',
+      sourceDisabled: 'Izvor ovog članka je isključen, pa se obavještenje ne može poslati.',
+      articleTooOld: 'Ovaj članak je prestar za obavještenje.',
+      alreadySent: 'Ovaj članak je već poslan svima koji ga sada mogu primiti.',
+    },
+  },
+});

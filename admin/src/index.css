@@ -1,0 +1,28 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  html {
+    color-scheme: light dark;
+    scroll-padding-block: 6rem;
+  }
+
+  body {
+    @apply bg-page text-sm text-ink antialiased;
+  }
+
+  body:has(dialog[open]) {
+    overflow: hidden;
+  }
+
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-accent;
+  }
+}
+
+@layer components {
+  .control {
+    @apply block min-h-11 w-full rounded-lg border border-edge bg-card px-3 py-2 text-ink placeholder:text-muted focus-visible:-outline-offset-1 disabled:opacity-60 aria-[invalid=true]:border-bad aria-[invalid=true]:outline-bad;
+  }
+}

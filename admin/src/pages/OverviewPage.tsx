@@ -1,0 +1,41 @@
+import { MINUTE } from '@vrelo/core';
+import { formatDay } from '@vrelo/core/dates';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../components/layout/Page';
+import { CategoryChart } from '../components/overview/CategoryChart';
+import { DigestFigures } from '../components/overview/DigestFigures';
+import { FailingFeeds } from '../components/overview/FailingFeeds';
+import { Figures } from '../components/overview/Figures';
+import { LateIngestion } from '../components/overview/LateIngestion';
+import { LatestPushes } from '../components/overview/LatestPushes';
+import { NoChannelNotice } from '../components/pushes/NoChannelNotice';
+import { Loaded } from '../components/ui/Loaded';
+import { useNow } from '../hooks/useNow';
+import { useOverview } from '../hooks/useOverview';
+
+export function OverviewPage() {
+  const { t, i18n } = useTranslation();
+  const query = useOverview();
+  const today = formatDay(useNow(MINUTE), i18n.language);
+  return (
+    <Page title={t('pages.overview')} subtitle={today}>
+      <NoChannelNotice />
+      <Loaded query={query}>
+        {(overview) => (
+          <>
+            {overview.lastIngestion && (
+              <LateIngestion lastRunAt={overview.lastIngestion.startedAt} />
+            )}
+            <Figures overview={overview} />
+            <div className="grid gap-6 xl:grid-cols-2">
+              <CategoryChart counts={overview.articlesToday} />
+              <FailingFeeds overview={overview} />
+              <LatestPushes />
+              <DigestFigures counts={overview.digests} />
+            </div>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

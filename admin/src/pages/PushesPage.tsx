@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Page } from '../components/layout/Page';
+import { NoChannelNotice } from '../components/pushes/NoChannelNotice';
+import { NoPushes } from '../components/pushes/NoPushes';
+import { PushTable } from '../components/pushes/PushTable';
+import { Card } from '../components/ui/Card';
+import { Loaded } from '../components/ui/Loaded';
+import { Pager } from '../components/ui/Pager';
+import { RefreshButton } from '../components/ui/RefreshButton';
+import { usePushHistory } from '../hooks/usePushHistory';
+import { usePushReach } from '../hooks/usePushReach';
+
+export function PushesPage() {
+  const { t } = useTranslation(['pushes', 'common']);
+  const { query, pager } = usePushHistory();
+  const reach = usePushReach().data;
+  const listeners = reach?.hasChannel && (
+    <p className="text-right text-muted">{t('reach', { count: reach.devices })}</p>
+  );
+  return (
+    <Page
+      title={t('common:pages.pushes')}
+      subtitle={t('subtitle')}
+      actions={<RefreshButton query={query} />}
+    >
+      <NoChannelNotice />
+      <Card title={t('history.title')} action={listeners} isFlush>
+        <Loaded query={query}>
+          {({ rows }) => (rows.length > 0 ? <PushTable pushes={rows} /> : <NoPushes />)}
+        </Loaded>
+        <Pager {...pager} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,129 @@
+import { expectAccessible } from '../support/axe';
+import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { headline } from '../support/lists';
+import { publish, series } from '../support/newsroom';
+
+const rows = (page) => page.locator('tbody tr');
+
+const BRIDGE = 'Отворен мост у Добоју';
+const BUDGET = 'Budžet <img src=x onerror=alert(1)> & "kvake" $t(appName)';
+const DERBY = 'Derbi završen bez golova';
+
+test('pages, the search and the filters live in the address', async ({ page }) => {
+  await publish([
+    { title: BRIDGE, sourceId: 'vrbas' },
+    { title: BUDGET, sourceId: 'una', category: 'economy' },
+    ...series('Utakmica', 23, { category: 'sport' }),
+  ]);
+  await openConsole(page, '/articles');
+  await expect(rows(page)).toHaveCount(20);
+  await expect(page.getByRole('link', { name: BUDGET })).toHaveAttribute('href', /^http:/);
+  await expectAccessible(page);
+
+  await button(page, 'Next').click();
+  await expect(rows(page)).toHaveCount(5);
+  await page.reload();
+  await expect(rows(page).first()).toContainText('Utakmica 19');
+  await expect(button(page, 'Next')).toBeDisabled();
+
+  const search = page.getByRole('searchbox');
+  await search.fill('doboj');
+  await expect(rows(page)).toHaveText([new RegExp(BRIDGE)]);
+  await page.getByLabel('Category', { exact: true }).selectOption('Sport');
+  await expect(page.getByText('No article matches.')).toBeVisible();
+  await expect(page).toHaveURL(/articles\?query=doboj&category=sport$/);
+  await button(page, 'Clear filters').click();
+  await expect(search).toHaveValue('');
+  await page.goBack();
+  await expect(search).toHaveValue('doboj');
+  await page.goForward();
+
+  await page.context().setOffline(true);
+  await page.getByLabel('Source', { exact: true }).selectOption('Una press');
+  await expect(page.getByText("Couldn't load this.")).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Try again').click();
+  await expect(rows(page)).toHaveText([/Budžet/]);
+});
+
+test("an editor's flag, category and removal reach the app", async ({ page, newDevice }) => {
+  await publish([{ title: BRIDGE }, { title: BUDGET, category: 'sport' }, { title: DERBY }]);
+  await openConsole(page, '/articles');
+  const dialog = page.getByRole('dialog');
+
+  const top = button(rowOf(page, BRIDGE), 'Top story');
+  await top.press('Enter');
+  await expectToast(page, 'Marked as a top story.');
+  await expect(top).toHaveAttribute('aria-pressed', 'true');
+  await expect(top).toBeFocused();
+
+  await button(rowOf(page, DERBY), 'BiH').press('Enter');
+  await dialog.getByLabel('Sport').check();
+  await expectAccessible(page);
+  await page.context().setOffline(true);
+  await button(dialog, 'Save').click();
+  await expect(dialog.getByRole('alert')).toContainText("That didn't go through.");
+  await page.context().setOffline(false);
+  await button(dialog, 'Save').click();
+  await expect(button(rowOf(page, DERBY), 'Sport')).toBeFocused();
+
+  await button(rowOf(page, BUDGET), 'Remove').click();
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await page.keyboard.press('Enter');
+  await button(dialog, 'Remove').click();
+  await expect(rows(page)).toHaveCount(2);
+  await page.getByLabel('Flag').selectOption('Top story');
+  await expect(rows(page)).toHaveText([new RegExp(BRIDGE)]);
+
+  const phone = await newDevice();
+  await phone.goto('/category/sport');
+  await expect(headline(phone, DERBY)).toBeVisible();
+  await expect(headline(phone, BUDGET)).toBeHidden();
+});
+
+test('on a narrow window, articles chosen across searches make a topic', async ({ page }) => {
+  await publish([
+    { title: BRIDGE },
+    { title: BUDGET },
+    { title: DERBY },
+    { title: 'ž'.repeat(300) },
+  ]);
+  await openConsole(page);
+  await page.setViewportSize({ width: 360, height: 740 });
+  await button(page, 'Menu').click();
+  await goTo(page, 'Articles');
+  const dialog = page.getByRole('dialog');
+  const topicLinks = page.getByRole('link', { name: 'Topic: Sedmica u Doboju' });
+
+  await rowOf(page, BRIDGE).getByRole('checkbox').check();
+  expect((await page.getByRole('table').boundingBox()).width).toBeLessThan(360);
+  await page.getByRole('searchbox').fill('derbi');
+  await expect(rows(page)).toHaveCount(1);
+  await rowOf(page, DERBY).getByRole('checkbox').check();
+  await page.getByRole('searchbox').clear();
+  await expect(rows(page)).toHaveCount(4);
+  await expect(page.getByText('2 articles chosen')).toBeVisible();
+
+  await button(page, 'New topic').click();
+  await button(dialog, 'Create topic').click();
+  await expect(dialog.getByRole('textbox', { name: 'Title' })).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
+  await dialog.getByRole('textbox', { name: 'Title' }).fill('Sedmica u Doboju');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expectAccessible(page);
+  await button(dialog, 'Create topic').click();
+  await expect(topicLinks).toHaveCount(2);
+
+  await rowOf(page, BUDGET).getByRole('checkbox').check();
+  await button(page, 'Add to a topic').click();
+  await dialog.getByRole('radio', { name: /Sedmica u Doboju/ }).check();
+  await expectAccessible(page);
+  await button(dialog, 'Add').click();
+  await expectToast(page, 'Added to the topic.');
+  await expect(topicLinks).toHaveCount(3);
+});

@@ -1,0 +1,108 @@
+import { DAY } from '@vrelo/core';
+import { addDevices } from '../../backend/src/push/test/devices';
+import { expectAccessible } from '../support/axe';
+import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { publish } from '../support/newsroom';
+
+const SNOW = 'Snijeg zatvorio prevoj';
+const PRICES = 'Gorivo jeftinije od ponedjeljka';
+const OLD = 'Održan sajam meda';
+
+/** A zone in which it is `hour` o'clock now. */
+function zoneAt(hour) {
+  const behind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
+}
+
+test('the dialog counts who will get a push, and its result and the history agree', async ({
+  page,
+}) => {
+  await publish([{ title: SNOW }, { title: PRICES }]);
+  await addDevices(19, { timezone: zoneAt(12) });
+  await addDevices(2, { timezone: zoneAt(2) });
+  await addDevices(1, { timezone: zoneAt(12), hiddenSourceIds: ['miljacka'] });
+  await openConsole(page, '/pushes');
+  await expect(page.getByText('No pushes yet.')).toBeVisible();
+  await page.getByRole('link', { name: 'Go to Articles' }).click();
+  const dialog = page.getByRole('dialog');
+  const text = dialog.getByRole('textbox', { name: 'Push text' });
+
+  const breaking = button(rowOf(page, SNOW), 'Breaking');
+  await breaking.click();
+  await expect(dialog.getByRole('checkbox', { name: 'Send a push' })).toBeChecked();
+  await expect(text).toHaveValue(SNOW);
+  await expect(dialog).toContainText('21 recipients');
+  await text.fill(' ');
+  await button(dialog, 'Mark and send').click();
+  await expect(text).toHaveAccessibleDescription("Enter the push's text.");
+  await text.fill('Prevoj je <b>zatvoren</b>');
+  await expectAccessible(page);
+  await button(dialog, 'Mark and send').dblclick();
+  await expect(dialog).toContainText(/Sent to 21 devices.*from 1 deviceSource is hidden1/);
+  await expectAccessible(page);
+  await button(dialog, 'Done').click();
+  await expect(breaking).toHaveAttribute('aria-pressed', 'true');
+  await expect(breaking).toBeFocused();
+
+  await button(rowOf(page, PRICES), 'Send a push').click();
+  await expect(dialog).toContainText('19 recipients');
+  await button(dialog, 'Send').click();
+  await expect(dialog).toContainText(
+    /Sent to 19 devices.*from 3 devices.*Quiet hours, 23:00–07:002/,
+  );
+  await button(dialog, 'Done').click();
+  await expect(button(rowOf(page, PRICES), 'Breaking')).toHaveAttribute('aria-pressed', 'false');
+
+  await goTo(page, 'Overview');
+  await expect(page.getByRole('link', { name: 'Pushes today 2 40 deliveries' })).toBeVisible();
+  await goTo(page, 'Pushes');
+  await button(page, 'Bosanski').click();
+  await expect(page.locator('tbody tr')).toHaveText([
+    /^Gorivo.*19 uređajaZadržano za 3 uređaja/,
+    /^Prevoj je <b>zatvoren<\/b>.*21 uređajZadržano za 1 uređajIzvor/,
+  ]);
+  await expect(page.getByText('22 uređaja primaju')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an article is marked without a push when that is unticked or impossible', async ({
+  page,
+}) => {
+  await publish([
+    { title: SNOW },
+    { title: PRICES },
+    { title: OLD, publishedAt: Date.now() - 4 * DAY },
+  ]);
+  await addDevices(1);
+  await openConsole(page, '/articles');
+  const dialog = page.getByRole('dialog');
+
+  async function markOnly(title, inDialog) {
+    const breaking = button(rowOf(page, title), 'Breaking');
+    await breaking.click();
+    await inDialog();
+    await button(dialog, 'Mark as breaking').click();
+    await expect(dialog).toBeHidden();
+    await expect(breaking).toHaveAttribute('aria-pressed', 'true');
+  }
+
+  await markOnly(SNOW, () => dialog.getByRole('checkbox').uncheck());
+  await markOnly(OLD, () => expect(dialog).toContainText(/over 6 hours old.*too old to be pushed/));
+
+  // The local server has a channel, so these two answers are those of a release without one.
+  await page.route(/\/(previewPush|pushReach)$/, async (route) => {
+    const { result } = await (await route.fetch()).json();
+    await route.fulfill({ json: { result: { ...result, hasChannel: false } } });
+  });
+  await markOnly(PRICES, () => expect(dialog).toContainText('No push channel is set up'));
+  await button(rowOf(page, PRICES), 'Send a push').click();
+  await expect(button(dialog, 'Send')).toBeDisabled();
+  await button(dialog, 'Cancel').click();
+
+  await button(rowOf(page, SNOW), 'Breaking').click();
+  await expectToast(page, 'No longer marked as breaking.');
+  await goTo(page, 'Pushes');
+  await expect(page.getByText('No push channel is set up')).toBeVisible();
+  await expect(page.getByText('No pushes yet.')).toBeVisible();
+});
