@@ -1,0 +1,35 @@
+import {
+  ingestionReportSchema,
+  PATHS,
+  sourceSetupSchema,
+  type FeedAddress,
+  type FeedHealth,
+  type Source,
+} from '@vrelo/core';
+import { collection, getDocs } from 'firebase/firestore/lite';
+import { firestore } from '../config/firebase';
+import { readAllSources } from './allSources';
+import { readDocument } from './documents';
+
+/** A source, how it is read, and how that went in the last run. */
+export interface SourceProfile extends Source {
+  hasChosenLogo: boolean;
+  feeds: (FeedAddress & { health: FeedHealth | undefined })[];
+}
+
+export async function readSourceProfiles(): Promise<SourceProfile[]> {
+  // A source and its setup are written together, so in this order every source finds its own.
+  const sources = await readAllSources();
+  const [setups, report] = await Promise.all([
+    getDocs(collection(firestore, PATHS.sourceSetups)),
+    readDocument(PATHS.lastIngestion, ingestionReportSchema),
+  ]);
+  return sources.map((source) => {
+    const setup = sourceSetupSchema.parse(setups.docs.find(({ id }) => id === source.id)?.data());
+    const feeds = setup.feeds.map((feed) => ({
+      ...feed,
+      health: report?.feeds.find(({ sourceId, url }) => sourceId === source.id && url === feed.url),
+    }));
+    return { ...source, hasChosenLogo: setup.hasChosenLogo ?? false, feeds };
+  });
+}

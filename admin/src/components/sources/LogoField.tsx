@@ -1,0 +1,40 @@
+import { sourceFormSchema } from '@vrelo/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFieldFault } from '../../hooks/useFieldFault';
+import type { SourceForm } from '../../hooks/useSourceForm';
+import { TextField } from '../ui/TextField';
+
+interface LogoFieldProps {
+  form: SourceForm;
+}
+
+/** Shows the picture once the field is left, so that no half-typed address is fetched. */
+export function LogoField({ form }: LogoFieldProps) {
+  const { t } = useTranslation('sources');
+  const faultOf = useFieldFault();
+  const typedUrl = () => sourceFormSchema.shape.logoUrl.safeParse(form.getValues('logoUrl')).data;
+  const [url, setUrl] = useState(typedUrl);
+  const [brokenUrl, setBrokenUrl] = useState('');
+  return (
+    <div className="flex items-start gap-3">
+      <TextField
+        {...form.register('logoUrl', { onBlur: () => setUrl(typedUrl()) })}
+        type="url"
+        label={t('form.logoUrl')}
+        hint={t(url === brokenUrl ? 'form.logoBroken' : 'form.logoHint')}
+        error={faultOf(form.formState.errors.logoUrl)}
+        className="grow"
+      />
+      {url && url !== brokenUrl && (
+        <img
+          alt={t('form.logo')}
+          src={url}
+          referrerPolicy="no-referrer"
+          onError={() => setBrokenUrl(url)}
+          className="mt-[1.625rem] size-11 shrink-0 rounded-xl border bg-paper object-contain"
+        />
+      )}
+    </div>
+  );
+}

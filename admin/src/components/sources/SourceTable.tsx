@@ -1,0 +1,84 @@
+import type { ColumnDef } from '@tanstack/react-table';
+import type { TFunction } from 'i18next';
+import { Pencil } from 'lucide-react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SourceProfile } from '../../api/sourceProfiles';
+import { IconButton } from '../ui/IconButton';
+import { OutsideLink } from '../ui/OutsideLink';
+import { SourceMark } from '../ui/SourceMark';
+import { Table } from '../ui/Table';
+import { FeedList } from './FeedList';
+import { shortAddress } from './shortAddress';
+import { SourceSwitch } from './SourceSwitch';
+
+const COLUMN_CLASSES = {
+  source: 'md:w-[28%] max-md:min-w-0 max-md:flex-1',
+  feeds: 'max-md:order-last max-md:w-full max-md:px-4 max-md:pt-0',
+  enabled: 'md:w-px',
+  actions: 'text-right md:w-px',
+};
+
+export interface SourceTableProps {
+  sources: SourceProfile[];
+  onEdit: (source: SourceProfile) => void;
+}
+
+function columnsOf(
+  t: TFunction<['sources', 'common']>,
+  onEdit: SourceTableProps['onEdit'],
+): ColumnDef<SourceProfile>[] {
+  return [
+    {
+      id: 'source',
+      header: t('columns.source'),
+      cell: ({ row: { original: source } }) => (
+        <div className="flex items-center gap-3">
+          <SourceMark source={source} size={40} />
+          <div className="min-w-0">
+            <p className="font-semibold [overflow-wrap:anywhere]">{source.name}</p>
+            <OutsideLink url={source.homeUrl} className="text-xs text-muted">
+              {shortAddress(source.homeUrl)}
+            </OutsideLink>
+          </div>
+        </div>
+      ),
+    },
+    {
+      id: 'feeds',
+      header: t('columns.feeds'),
+      cell: ({ row }) => <FeedList source={row.original} />,
+    },
+    {
+      id: 'enabled',
+      header: t('columns.enabled'),
+      cell: ({ row }) => <SourceSwitch source={row.original} />,
+    },
+    {
+      id: 'actions',
+      header: t('common:actions'),
+      cell: ({ row: { original: source } }) => (
+        <IconButton
+          icon={Pencil}
+          label={t('edit', { name: source.name })}
+          onClick={() => onEdit(source)}
+        />
+      ),
+    },
+  ];
+}
+
+export function SourceTable({ sources, onEdit }: SourceTableProps) {
+  const { t } = useTranslation(['sources', 'common']);
+  const columns = useMemo(() => columnsOf(t, onEdit), [t, onEdit]);
+  return (
+    <Table
+      label={t('common:pages.sources')}
+      columns={columns}
+      columnClasses={COLUMN_CLASSES}
+      wrapsRows
+      rows={sources}
+      rowId={({ id }) => id}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { Topic } from '@vrelo/core';
+import { useAllSources } from '../../hooks/useAllSources';
+import { SourceMark } from '../ui/SourceMark';
+
+interface CoverageProps {
+  topic: Topic;
+}
+
+/** The portals that have reported the story. */
+export function Coverage({ topic }: CoverageProps) {
+  const sources = useAllSources().data?.filter(({ id }) => topic.sourceIds.includes(id));
+  return (
+    <ul className="flex min-h-4 flex-wrap gap-x-3 gap-y-1 text-xs text-muted">
+      {sources?.map((source) => (
+        <li key={source.id} className="flex items-center gap-1.5">
+          <SourceMark source={source} size={16} />
+          {source.name}
+        </li>
+      ))}
+    </ul>
+  );
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { topicFormSchema, type ListedArticle } from '@vrelo/core';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useArticleChoice } from '../../hooks/useArticleChoice';
+import { useTopicChange } from '../../hooks/useTopicChange';
+import { FormDialog } from '../ui/FormDialog';
+import { ArticlePicker } from './ArticlePicker';
+import { TitleField } from './TitleField';
+
+interface NewTopicDialogProps {
+  /** Those that are chosen to begin with. */
+  articles: ListedArticle[];
+  onDone: (created: { topicId: string }) => void;
+  onClose: () => void;
+}
+
+export function NewTopicDialog({ articles, onDone, onClose }: NewTopicDialogProps) {
+  const { t } = useTranslation('topics');
+  const form = useForm({ resolver: zodResolver(topicFormSchema), defaultValues: { title: '' } });
+  const choice = useArticleChoice(articles);
+  const change = useTopicChange({ inDialog: true });
+
+  function create({ title }: { title: string }) {
+    const articleIds = choice.submit();
+    if (articleIds) change.mutate({ action: 'create', title, articleIds }, { onSuccess: onDone });
+  }
+
+  return (
+    <FormDialog
+      title={t('create.action')}
+      submitLabel={t('create.submit')}
+      isWide
+      isDirty={form.formState.isDirty || choice.picker.value.length > articles.length}
+      isBusy={change.isPending}
+      problem={choice.problem ?? change.problem}
+      onSubmit={form.handleSubmit(create)}
+      onClose={onClose}
+    >
+      <TitleField form={form} />
+      <ArticlePicker {...choice.picker} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,43 @@
+import { Unlink } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTopicChange } from '../../hooks/useTopicChange';
+import { FormDialog } from '../ui/FormDialog';
+import { IconButton } from '../ui/IconButton';
+
+interface TakeOutButtonProps {
+  topicId: string;
+  articleId: string;
+  /** The topic goes with its last article, so that one needs a confirmation. */
+  isLast: boolean;
+}
+
+export function TakeOutButton({ topicId, articleId, isLast }: TakeOutButtonProps) {
+  const { t } = useTranslation('topics', { keyPrefix: 'takeOut' });
+  const [isAsking, setAsking] = useState(false);
+  const change = useTopicChange({ inDialog: isAsking });
+  const takeOut = () => change.mutate({ action: 'takeOut', id: topicId, articleId });
+  return (
+    <>
+      <IconButton
+        icon={Unlink}
+        label={t('action')}
+        isBusy={change.isPending}
+        onClick={isLast ? () => setAsking(true) : takeOut}
+      />
+      {isAsking && (
+        <FormDialog
+          title={t('title')}
+          submitLabel={t('submit')}
+          isDestructive
+          isBusy={change.isPending}
+          problem={change.problem}
+          onSubmit={takeOut}
+          onClose={() => setAsking(false)}
+        >
+          <p>{t('hint')}</p>
+        </FormDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Topic } from '@vrelo/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../layout/Page';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Card } from '../ui/Card';
+import { PageLink } from '../ui/PageLink';
+import { Coverage } from './Coverage';
+import { MemberTable } from './MemberTable';
+import { StatusBadge } from './StatusBadge';
+import { TOPIC_TASKS, type TopicTask } from './topicTask';
+import { TopicTaskDialog } from './TopicTaskDialog';
+
+interface TopicDetailsProps {
+  topic: Topic;
+}
+
+export function TopicDetails({ topic }: TopicDetailsProps) {
+  const { t } = useTranslation(['topics', 'common']);
+  const [task, setTask] = useState<TopicTask['kind'] | null>(null);
+
+  const counts = [
+    t('common:articleCount', { count: topic.articleCount }),
+    t('common:sourceCount', { count: topic.sourceIds.length }),
+  ];
+  const actions = TOPIC_TASKS.map(({ kind, icon }) => (
+    <Button
+      key={kind}
+      variant={kind === 'add' ? 'primary' : 'secondary'}
+      icon={icon}
+      onClick={() => setTask(kind)}
+    >
+      {t(`${kind}.action`)}
+    </Button>
+  ));
+  return (
+    <Page title={topic.title} subtitle={counts.join(' · ')} actions={actions}>
+      {topic.status === 'archived' && <Callout tone="caution">{t('archivedHint')}</Callout>}
+      <Card isFlush>
+        <div className="flex items-center justify-between gap-4 border-b px-4 py-1.5 sm:px-6">
+          <div className="flex flex-wrap items-center gap-x-4 gap-y-2 py-2">
+            <StatusBadge status={topic.status} />
+            <Coverage topic={topic} />
+          </div>
+          <PageLink to="/topics">{t('all')}</PageLink>
+        </div>
+        <MemberTable topic={topic} />
+      </Card>
+      {task && <TopicTaskDialog kind={task} topic={topic} onClose={() => setTask(null)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ColumnDef } from '@tanstack/react-table';
+import type { Topic } from '@vrelo/core';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { IconButton } from '../ui/IconButton';
+import { Moment } from '../ui/Moment';
+import { Table } from '../ui/Table';
+import { Coverage } from './Coverage';
+import { StatusBadge } from './StatusBadge';
+import { TOPIC_TASKS, type TopicTask } from './topicTask';
+
+const COLUMN_CLASSES = {
+  topic: 'max-md:w-full max-md:pb-0',
+  articles: 'whitespace-nowrap tabular-nums md:w-px max-md:self-center max-md:pl-4',
+  latest: 'w-px text-muted max-xl:hidden',
+  status: 'md:w-px max-md:self-center',
+  actions: 'whitespace-nowrap text-right md:w-px max-md:ml-auto max-md:py-1',
+};
+
+interface TopicTableProps {
+  topics: Topic[];
+  onTask: (task: TopicTask) => void;
+}
+
+function columnsOf(
+  t: TFunction<['topics', 'common']>,
+  onTask: TopicTableProps['onTask'],
+): ColumnDef<Topic>[] {
+  return [
+    {
+      id: 'topic',
+      header: t('columns.topic'),
+      cell: ({ row: { original: topic } }) => (
+        <div className="space-y-1.5">
+          <Link
+            to={`/topics/${topic.id}`}
+            className="rounded-sm font-semibold [overflow-wrap:anywhere] hover:text-accent hover:underline"
+          >
+            {topic.title}
+          </Link>
+          <Coverage topic={topic} />
+        </div>
+      ),
+    },
+    {
+      id: 'articles',
+      header: t('columns.articles'),
+      cell: ({ row }) => t('common:articleCount', { count: row.original.articleCount }),
+    },
+    {
+      id: 'latest',
+      header: t('columns.latest'),
+      cell: ({ row }) => <Moment time={row.original.lastArticleAt} />,
+    },
+    {
+      id: 'status',
+      header: t('columns.status'),
+      cell: ({ row }) => <StatusBadge status={row.original.status} />,
+    },
+    {
+      id: 'actions',
+      header: t('common:actions'),
+      cell: ({ row: { original: topic } }) =>
+        TOPIC_TASKS.map(({ kind, icon }) => (
+          <IconButton
+            key={kind}
+            icon={icon}
+            label={t(`${kind}.action`)}
+            onClick={() => onTask({ kind, topic })}
+          />
+        )),
+    },
+  ];
+}
+
+export function TopicTable({ topics, onTask }: TopicTableProps) {
+  const { t } = useTranslation(['topics', 'common']);
+  const columns = useMemo(() => columnsOf(t, onTask), [t, onTask]);
+  return (
+    <Table
+      label={t('common:pages.topics')}
+      columns={columns}
+      columnClasses={COLUMN_CLASSES}
+      wrapsRows
+      rows={topics}
+      rowId={({ id }) => id}
+    />
+  );
+}

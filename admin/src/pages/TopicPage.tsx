@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { Layers } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Navigate, useParams } from 'react-router';
+import { readTopic } from '../api/topics';
+import { Page } from '../components/layout/Page';
+import { TopicDetails } from '../components/topics/TopicDetails';
+import { Card } from '../components/ui/Card';
+import { Loaded } from '../components/ui/Loaded';
+import { Notice } from '../components/ui/Notice';
+import { PageLink } from '../components/ui/PageLink';
+
+export function TopicPage() {
+  const { t } = useTranslation('topics');
+  const { id = '' } = useParams();
+  const query = useQuery({ queryKey: ['topic', id], queryFn: () => readTopic(id) });
+
+  const topic = query.data;
+  if (topic?.mergedInto) return <Navigate to={`/topics/${topic.mergedInto}`} replace />;
+  if (topic) return <TopicDetails key={id} topic={topic} />;
+  return (
+    <Page title={t('columns.topic')}>
+      <Card isFlush>
+        <Loaded query={query}>
+          {() => (
+            <Notice icon={Layers} title={t('gone')}>
+              <PageLink to="/topics">{t('all')}</PageLink>
+            </Notice>
+          )}
+        </Loaded>
+      </Card>
+    </Page>
+  );
+}
