@@ -44,7 +44,7 @@ describe('a query', () => {
 
   test.each([
     ['izbori mostar', 'Izbori u Tuzli'],
-    ['saraj magla', 'Magla iznad Sarajeva'],
+    ['izbo tuzla', 'Izbori u Tuzli'],
     ['bor', 'Izbori u Tuzli'],
     ['„rat“', 'Ratko u gostima'],
     ['luka', 'Snijeg u Banjaluci'],

@@ -1,5 +1,5 @@
-import { querySchema, tidyQuery } from '@vrelo/core';
-import { useEffect, useState } from 'react';
+import { querySchema } from '@vrelo/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { useRootNavigation } from '@/components/navigation/routes';
@@ -14,17 +14,15 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useSearchFilters } from '@/hooks/useSearchFilters';
 import { useSearchHits } from '@/hooks/useSearchHits';
-import { useSettled } from '@/hooks/useSettled';
+import { useTypedQuery } from '@/hooks/useTypedQuery';
 import { useWarmSearch } from '@/hooks/useWarmSearch';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {
   const { t } = useTranslation('search');
   const navigation = useRootNavigation();
-  const [text, setText] = useState('');
+  const { text, typed, query, type, ask } = useTypedQuery();
   const { filters, sources, setFilters } = useSearchFilters();
-  const typed = tidyQuery(text);
-  const query = useSettled(typed);
   const results = useSearchHits(query, filters);
   useWarmSearch();
 
@@ -41,17 +39,18 @@ export function SearchScreen() {
   function submit() {
     rememberQuery(typed);
     if (typed === query) results.renew();
+    else ask(text);
   }
 
   function clear() {
     rememberIfFound();
-    setText('');
+    ask('');
   }
 
   function repeat(recent: string) {
     Keyboard.dismiss();
     rememberQuery(recent);
-    setText(recent);
+    ask(recent);
   }
 
   return (
@@ -60,7 +59,7 @@ export function SearchScreen() {
       <QueryField
         text={text}
         isBusy={hasHits && results.more === 'loading'}
-        onType={setText}
+        onType={type}
         onSubmit={submit}
         onClear={clear}
       />
