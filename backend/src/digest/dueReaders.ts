@@ -1,0 +1,64 @@
+import { DAY, DIGEST_HOURS, digestRecordSchema, profileSchema, type Profile } from '@vrelo/core';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { profileRef } from '../accounts/refs';
+import { db } from '../db/firestore';
+import { readAll } from '../db/readAll';
+import { inPages } from '../db/inPages';
+import { morningOf } from './morning';
+import { digests, subscribers } from './refs';
+
+/** The profile, if its reader may be sent a digest. */
+export function recipientIn(snapshot: DocumentSnapshot): Profile | null {
+  const { data: profile } = profileSchema.safeParse(snapshot.data());
+  return profile?.digestEnabled && profile.emailVerified ? profile : null;
+}
+
+const recipientsIn = (page: DocumentSnapshot[]) => page.flatMap((it) => recipientIn(it) ?? []);
+
+/** Pages of the readers who fell due after `since`, up to `now`. */
+export async function* dueReaders(since: number, now: number): AsyncGenerator<Profile[]> {
+  yield* whoseHourHasCome(since, now);
+  yield* whoMovedTheirHourBack(since, now);
+}
+
+async function* whoseHourHasCome(since: number, now: number): AsyncGenerator<Profile[]> {
+  for await (const timezone of zonesInUse()) {
+    for (const digestHour of DIGEST_HOURS) {
+      const { dueAt } = morningOf({ timezone, digestHour }, now);
+      if (dueAt <= since || dueAt > now) continue;
+      const due = subscribers
+        .where('timezone', '==', timezone)
+        .where('digestHour', '==', digestHour);
+      for await (const page of inPages(due)) yield recipientsIn(page);
+    }
+  }
+}
+
+/** Hops through the index, at one read for each zone however many live in it. */
+async function* zonesInUse(): AsyncGenerator<string> {
+  const zoneAfter = async (zone: string) => {
+    const { docs } = await subscribers
+      .where('timezone', '>', zone)
+      .select('timezone')
+      .limit(1)
+      .get();
+    return z.string().optional().parse(docs[0]?.get('timezone'));
+  };
+  for (let zone = await zoneAfter(''); zone !== undefined; zone = await zoneAfter(zone)) yield zone;
+}
+
+/**
+ * By an earlier hour or a flight east, a reader can move today's digest into the past. Rather than
+ * lose it, they get it at the time when they got yesterday's.
+ */
+async function* whoMovedTheirHourBack(since: number, now: number): AsyncGenerator<Profile[]> {
+  const yesterdays = digests.where('dueAt', '>', since - DAY).where('dueAt', '<=', now - DAY);
+  for await (const page of inPages(yesterdays)) {
+    const profiles = page.map((record) =>
+      profileRef(digestRecordSchema.parse(record.data()).userId),
+    );
+    const readers = recipientsIn(await readAll(db, profiles));
+    yield readers.filter((reader) => morningOf(reader, now).dueAt <= since);
+  }
+}

@@ -1,0 +1,125 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import { beforeEach, expect, it } from 'vitest';
+import { startSmtpServer } from '../../test/smtpServer';
+import { profileRef } from '../accounts/refs';
+import { CONNECTIONS } from './deliverDigests';
+import { digestCounts } from './digestCounts';
+import { forgetReader } from './forgetReader';
+import { sendDueDigests } from './sendDueDigests';
+import {
+  addReaders,
+  aSubscriber,
+  manySubscribers,
+  publishBefore,
+  SEVEN,
+  storedDigests,
+} from './test/readers';
+
+const NEXT_RUN = SEVEN + 15 * MINUTE;
+
+let smtp;
+beforeEach(async () => {
+  smtp = await startSmtpServer();
+  await publishBefore(SEVEN);
+});
+
+const addressees = () => smtp.received.flatMap(({ recipients }) => recipients);
+
+it('loses nobody when killed halfway, and repeats only those in flight, under the same id', async () => {
+  await addReaders(manySubscribers('reader', 40));
+  const script = join(import.meta.dirname, 'test/runAt.ts');
+  const run = spawn(process.execPath, ['--import', 'tsx', script, String(SEVEN)], {
+    stdio: 'inherit',
+  });
+  smtp.beforeAnswer = async () => smtp.received.length === 20 && run.kill('SIGKILL');
+  expect(await once(run, 'exit')).toEqual([null, 'SIGKILL']);
+  expect((await digestCounts(SEVEN)).queued).toBeGreaterThan(20);
+
+  await sendDueDigests(NEXT_RUN);
+  expect(new Set(addressees()).size).toBe(40);
+  expect(new Set(smtp.received.map(({ messageId }) => messageId)).size).toBe(40);
+  expect(smtp.received.length).toBeLessThanOrEqual(40 + CONNECTIONS);
+  expect(await digestCounts(NEXT_RUN)).toEqual({ subscribers: 40, queued: 0, sent: 40, failed: 0 });
+});
+
+it('stops between e-mails when its time is up, and the next run sends the rest', async () => {
+  await addReaders(manySubscribers('reader', 230));
+  const time = new AbortController();
+  smtp.beforeAnswer = async () => time.abort();
+  await sendDueDigests(SEVEN, time.signal);
+  expect(smtp.received).toHaveLength(CONNECTIONS);
+
+  await sendDueDigests(NEXT_RUN);
+  expect(smtp.received).toHaveLength(230);
+  expect(new Set(addressees()).size).toBe(230);
+});
+
+it('records that the mail server is down, and sends when it is back', async () => {
+  await addReaders([aSubscriber('amra')]);
+  await smtp.stop();
+  await sendDueDigests(SEVEN);
+  expect(await storedDigests()).toMatchObject([
+    { status: 'failed', attempts: 1, failure: 'ESOCKET' },
+  ]);
+
+  await smtp.start();
+  await sendDueDigests(NEXT_RUN);
+  expect(addressees()).toEqual(['amra@citaoci.example']);
+  expect(await storedDigests()).toMatchObject([{ status: 'sent', attempts: 2, failure: null }]);
+});
+
+it("lets one refused recipient stop no one else's, and tries that one again", async () => {
+  await addReaders([aSubscriber('amra'), ...manySubscribers('reader', 20)]);
+  smtp.refused.add('amra@citaoci.example');
+  await sendDueDigests(SEVEN);
+  expect(await digestCounts(SEVEN)).toEqual({ subscribers: 21, queued: 0, sent: 20, failed: 1 });
+  expect((await storedDigests())[0]).toMatchObject({ userId: 'amra', failure: 'EENVELOPE 550' });
+
+  smtp.refused.clear();
+  await sendDueDigests(NEXT_RUN);
+  expect(addressees().slice(20)).toEqual(['amra@citaoci.example']);
+});
+
+it("tries ever more rarely, gives up at the reader's midnight, and starts afresh next day", async () => {
+  await addReaders([aSubscriber('amra')]);
+  smtp.refused.add('amra@citaoci.example');
+  const attempts = [];
+  for (let quarter = 0; quarter <= 6; quarter++) {
+    await sendDueDigests(SEVEN + quarter * 15 * MINUTE);
+    attempts.push((await storedDigests())[0].attempts);
+  }
+  expect(attempts).toEqual([1, 2, 2, 3, 3, 3, 4]);
+
+  smtp.refused.clear();
+  await sendDueDigests(SEVEN + 17 * HOUR);
+  await publishBefore(SEVEN + DAY);
+  await sendDueDigests(SEVEN + DAY);
+  expect(smtp.received).toHaveLength(1);
+  expect(await storedDigests()).toMatchObject([
+    { date: '2027-01-08', status: 'failed', nextTryAt: null },
+    { date: '2027-01-09', status: 'sent' },
+  ]);
+});
+
+it('does not retry for a reader who has unsubscribed or deleted the account', async () => {
+  await addReaders([aSubscriber('amra'), aSubscriber('boris')]);
+  await smtp.stop();
+  await sendDueDigests(SEVEN);
+  await profileRef('amra').update({ digestEnabled: false });
+  await profileRef('boris').delete();
+
+  await smtp.start();
+  await sendDueDigests(NEXT_RUN);
+  expect(smtp.received).toEqual([]);
+  expect(await storedDigests()).toEqual([]);
+});
+
+it('keeps no record of a reader who is forgotten while their e-mail is in flight', async () => {
+  await addReaders([aSubscriber('amra'), aSubscriber('boris')]);
+  smtp.beforeAnswer = () => forgetReader('amra');
+  await sendDueDigests(SEVEN);
+  expect(await storedDigests()).toMatchObject([{ userId: 'boris', status: 'sent' }]);
+});

@@ -1,0 +1,32 @@
+import { FUNCTIONS_REGION, MINUTE } from '@vrelo/core';
+import { onRequest } from 'firebase-functions/https';
+import { SECRETS } from '../config';
+import { scheduled } from '../triggers/scheduled';
+import { answerUnsubscribe } from './answerUnsubscribe';
+import { sendDueDigests } from './sendDueDigests';
+
+/** Well inside the timeout, which would cut off e-mails in flight and have them sent again. */
+const SENDING_TIME = 8 * MINUTE;
+
+export const sendDigests = scheduled(
+  {
+    // On the quarters, since that is when the hour strikes in one zone or another.
+    schedule: '*/15 * * * *',
+    memory: '512MiB',
+    timeoutSeconds: 540,
+    secrets: [SECRETS.mail, SECRETS.signing],
+  },
+  (now) => sendDueDigests(now, AbortSignal.timeout(SENDING_TIME)),
+);
+
+export const unsubscribe = onRequest(
+  {
+    region: FUNCTIONS_REGION,
+    memory: '256MiB',
+    timeoutSeconds: 30,
+    concurrency: 40,
+    maxInstances: 2,
+    secrets: [SECRETS.signing],
+  },
+  answerUnsubscribe,
+);
