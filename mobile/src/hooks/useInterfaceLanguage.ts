@@ -1,15 +1,11 @@
-import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { i18n } from '@/i18n/i18n';
-import { languageForDevice } from '@/i18n/language';
-import { usePreferences } from '@/store/preferences';
+import { useReaderLanguage } from './useReaderLanguage';
 
-/** Keeps the app in the language that the reader chose, or else the device's. */
+/** Keeps the app in the reader's language. */
 export function useInterfaceLanguage(): void {
-  const [{ languageCode }] = useLocales();
-  const chosen = usePreferences((preferences) => preferences.language);
-  const language = chosen ?? languageForDevice(languageCode);
+  const language = useReaderLanguage();
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -1,14 +1,16 @@
-import { CATEGORIES, categorySchema, idSchema } from '@vrelo/core';
+import { CATEGORIES, categorySchema, idSchema, languageSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
 import { deviceRecord, keepOnDevice } from './deviceRecord';
 
+export const AUTOPLAY_MODES = ['always', 'wifi', 'never'] as const;
+
 /** Each field falls back by itself, so a damaged or newly added one resets no other. */
 const preferencesSchema = z.object({
   /** Null follows the device. */
-  language: z.enum(['bs', 'en']).nullable().catch(null),
-  autoplay: z.enum(['always', 'wifi', 'never']).catch('wifi'),
+  language: languageSchema.nullable().catch(null),
+  autoplay: z.enum(AUTOPLAY_MODES).catch('wifi'),
   dataSaver: z.boolean().catch(false),
   hiddenSourceIds: validItemsOf(idSchema).catch([]),
   categoryOrder: validItemsOf(categorySchema)

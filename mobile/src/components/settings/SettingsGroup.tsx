@@ -15,7 +15,7 @@ export function SettingsGroup({ title, children }: SettingsGroupProps) {
           {title}
         </Text>
       )}
-      <View className="overflow-hidden rounded-card border-hairline border-line bg-card">
+      <View className="overflow-hidden rounded-card border border-line/70 bg-card">
         {/* Every row draws a line above itself, and this pulls the first one out of sight. */}
         <View className="-mt-px">{children}</View>
       </View>

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,14 @@ export interface OverlayProps {
 /** Content over the dimmed screen. Back, Escape or a tap beside it closes it. */
 export function Overlay({ isOpen, title, onClose, className, children }: OverlayProps) {
   const { top, left, right } = useSafeAreaInsets();
+  const screen = use(NavigationContext);
+
+  // A link or a tapped push opens another screen, which a modal would go on covering.
+  useEffect(
+    () => (isOpen ? screen?.addListener('blur', onClose) : undefined),
+    [screen, isOpen, onClose],
+  );
+
   return (
     <Modal
       visible={isOpen}

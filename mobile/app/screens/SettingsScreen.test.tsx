@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { showToast } from '@/components/ui/Toast';
+import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
+import { useAccount } from '@/store/account';
+import { newsDesk } from '@/store/news';
+import { setPreferences, usePreferences } from '@/store/preferences';
+import { aSource } from '../../../core/test/builders';
+import { renderScreen } from '../../test/renderScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+jest.mock('@/components/ui/Toast');
+jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
+
+function Settings() {
+  useInterfaceLanguage();
+  return <SettingsScreen />;
+}
+
+const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+let navigation;
+beforeEach(async () => {
+  usePreferences.setState(usePreferences.getInitialState());
+  useAccount.setState({ account: null, isKnown: true });
+  const sources = ['miljacka', 'una'].map((id) => aSource({ id }));
+  newsDesk.frontPage.store.setState({ page: { sources, candidates: [] } });
+  ({ navigation } = renderScreen(<Settings />));
+  await act(async () => {});
+});
+
+it('sets autoplay and data saver', async () => {
+  expect(screen.getByRole('radio', { name: 'Wi-Fi only' })).toBeChecked();
+  await press('radio', 'Never');
+  await press('switch', /Data saver/);
+
+  expect(usePreferences.getState()).toMatchObject({ autoplay: 'never', dataSaver: true });
+  expect(screen.getByRole('radio', { name: 'Never' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: /Data saver/ })).toBeChecked();
+});
+
+it('changes the language at once', async () => {
+  expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
+  await press('radio', 'Bosanski');
+  expect(screen.getByRole('heading', { name: 'Postavke' })).toBeOnTheScreen();
+});
+
+it('counts the hidden sources that are still offered, and leads to their list', async () => {
+  expect(screen.getByText('All shown')).toBeOnTheScreen();
+  act(() => setPreferences({ hiddenSourceIds: ['una', 'disabled'] }));
+  await press('button', /1 hidden/);
+  expect(navigation.getCurrentRoute().name).toBe('SourceList');
+});
+
+it.each([
+  [true, { message: 'Cache cleared.' }],
+  [false, { message: "Couldn't clear the cache. Try again.", tone: 'failure' }],
+])('says whether the cache was cleared (%s)', async (outcome, toast) => {
+  jest.spyOn(newsDesk, 'clearSavedCopies').mockResolvedValueOnce(outcome);
+  await press('button', /Clear cache/);
+  expect(showToast).toHaveBeenLastCalledWith(toast);
+});
+
+it('shows the version, and closes About when another screen opens', async () => {
+  await press('button', /Version 4\.5\.6/);
+  expect(screen.getByText(/Vrelo gathers the news/)).toBeOnTheScreen();
+  act(() => navigation.navigate('Article'));
+  act(() => navigation.goBack());
+  expect(screen.queryByText(/Vrelo gathers the news/)).toBeNull();
+});

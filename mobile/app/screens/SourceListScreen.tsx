@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/navigation/DetailScreen';
+import { SourcesStandIn } from '@/components/settings/SourcesStandIn';
+import { SourceSwitches } from '@/components/settings/SourceSwitches';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useSourceChoices } from '@/hooks/useSourceChoices';
+
+export function SourceListScreen() {
+  const { t } = useTranslation('settings');
+  const choices = useSourceChoices();
+  return (
+    <DetailScreen>
+      <ScreenTitle title={t('sources.label')} />
+      {!choices && <SourcesStandIn />}
+      {choices?.length === 0 && (
+        <Notice icon="newspaper" title={t('sources.none')} detail={t('sources.comeBack')} />
+      )}
+      {choices && choices.length > 0 && <SourceSwitches choices={choices} />}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui/Toast';
+import { clearCache } from '@/store/news';
+import { SettingsRow } from './SettingsRow';
+
+export function ClearCacheRow() {
+  const { t } = useTranslation('settings');
+  const [isClearing, setIsClearing] = useState(false);
+
+  async function clear() {
+    setIsClearing(true);
+    if (await clearCache()) showToast({ message: t('cache.cleared') });
+    else showToast({ message: t('cache.notCleared'), tone: 'failure' });
+    setIsClearing(false);
+  }
+
+  return (
+    <SettingsRow
+      icon="trash-bin"
+      tone="other"
+      label={t('cache.label')}
+      detail={t('cache.detail')}
+      disabled={isClearing}
+      onPress={() => void clear()}
+    />
+  );
+}

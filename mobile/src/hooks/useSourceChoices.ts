@@ -1,0 +1,18 @@
+import type { Source } from '@vrelo/core';
+import { useStore } from 'zustand';
+import { newsDesk } from '@/store/news';
+import { usePreferences } from '@/store/preferences';
+
+export interface SourceChoice {
+  source: Source;
+  isHidden: boolean;
+}
+
+/** The enabled sources by name. Undefined until the device has heard of them. */
+export function useSourceChoices(): SourceChoice[] | undefined {
+  const sources = useStore(newsDesk.frontPage.store, ({ page }) => page?.sources);
+  const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
+  return sources
+    ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))
+    .sort((a, b) => a.source.name.localeCompare(b.source.name, 'bs'));
+}

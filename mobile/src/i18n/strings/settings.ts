@@ -1,0 +1,106 @@
+import { inBothLanguages } from '@vrelo/core';
+
+export const settings = inBothLanguages({
+  en: {
+    groups: {
+      notifications: 'Notifications',
+      media: 'Video and data',
+      reading: 'Reading',
+      app: 'App',
+    },
+    digest: {
+      label: 'Daily e-mail digest',
+      signInFirst: 'Sign in to get the top stories each morning',
+      hour: 'Delivery hour',
+      timeZone: 'Time zone: {{zone}}',
+      unavailable: "Couldn't load this setting. Check your connection.",
+      notSaved: "Couldn't save the change. Check your connection and try again.",
+    },
+    autoplay: { label: 'Autoplay', always: 'Always', wifi: 'Wi-Fi only', never: 'Never' },
+    dataSaver: {
+      label: 'Data saver',
+      detail: 'Small pictures, and no loading ahead on mobile data',
+    },
+    sources: {
+      label: 'Sources',
+      allShown: 'All shown',
+      hidden_one: '{{count}} hidden',
+      hidden_other: '{{count}} hidden',
+      hint: 'Turn a source off to hide its stories. Articles that you have saved stay in Saved.',
+      allHidden: 'Every source is hidden, so you will see no news.',
+      showAll: 'Show all sources',
+      unavailable: "Couldn't load the sources.",
+      checkConnection: 'Check your connection.',
+      none: 'No sources yet.',
+      comeBack: 'They will appear here as soon as the editors add them.',
+    },
+    language: 'Language',
+    cache: {
+      label: 'Clear cache',
+      detail: 'Saved articles and settings stay',
+      cleared: 'Cache cleared.',
+      notCleared: "Couldn't clear the cache. Try again.",
+    },
+    about: {
+      label: 'About',
+      version: 'Version {{version}}',
+      purpose: "Vrelo gathers the news of Bosnia and Herzegovina's leading portals in one place.",
+      credit:
+        'Headlines, summaries and pictures belong to the portal that is named beside each story. The full story always opens on its pages.',
+    },
+  },
+  bs: {
+    groups: {
+      notifications: 'Obavještenja',
+      media: 'Video i podaci',
+      reading: 'Čitanje',
+      app: 'Aplikacija',
+    },
+    digest: {
+      label: 'Dnevni pregled e-poštom',
+      signInFirst: 'Prijavite se i svako jutro primajte glavne vijesti',
+      hour: 'Vrijeme slanja',
+      timeZone: 'Vremenska zona: {{zone}}',
+      unavailable: 'Postavka nije učitana. Provjerite internetsku vezu.',
+      notSaved: 'Promjena nije sačuvana. Provjerite vezu i pokušajte ponovo.',
+    },
+    autoplay: {
+      label: 'Automatska reprodukcija',
+      always: 'Uvijek',
+      wifi: 'Samo Wi-Fi',
+      never: 'Nikad',
+    },
+    dataSaver: {
+      label: 'Ušteda podataka',
+      detail: 'Manje slike i bez učitavanja unaprijed na mobilnoj mreži',
+    },
+    sources: {
+      label: 'Izvori',
+      allShown: 'Svi prikazani',
+      hidden_one: '{{count}} skriven',
+      hidden_few: '{{count}} skrivena',
+      hidden_other: '{{count}} skrivenih',
+      hint: 'Isključite izvor da sakrijete njegove vijesti. Članci koje ste sačuvali ostaju.',
+      allHidden: 'Svi izvori su skriveni, pa nećete vidjeti nijednu vijest.',
+      showAll: 'Prikaži sve izvore',
+      unavailable: 'Izvori nisu učitani.',
+      checkConnection: 'Provjerite internetsku vezu.',
+      none: 'Još nema izvora.',
+      comeBack: 'Pojavit će se ovdje čim ih urednici dodaju.',
+    },
+    language: 'Jezik',
+    cache: {
+      label: 'Očisti keš memoriju',
+      detail: 'Sačuvani članci i postavke ostaju',
+      cleared: 'Keš memorija je očišćena.',
+      notCleared: 'Čišćenje nije uspjelo. Pokušajte ponovo.',
+    },
+    about: {
+      label: 'O aplikaciji',
+      version: 'Verzija {{version}}',
+      purpose: 'Vrelo na jednom mjestu okuplja vijesti vodećih portala iz Bosne i Hercegovine.',
+      credit:
+        'Naslovi, sažeci i slike pripadaju portalu koji je naveden uz svaku vijest. Cijela vijest uvijek se otvara na njegovim stranicama.',
+    },
+  },
+});
