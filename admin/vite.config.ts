@@ -31,9 +31,6 @@ const forEmulators: UserConfig = {
 export default defineConfig(({ mode }) => ({
   plugins: [react()],
   build: { rolldownOptions: { output: { codeSplitting: { groups: LIBRARY_CHUNKS } } } },
-  css: {
-    postbuild: { rolldownOptions: { output: { codeSplitting: { groups: LIBRARY_CHUNKS } } } },
-    css: { plugins: [tailwindcss(join(root, 'tailwind.config.js'))] },
-  },
+  css: { postcss: { plugins: [tailwindcss(join(root, 'tailwind.config.js'))] } },
   ...(mode === 'emulators' ? forEmulators : forRelease(mode)),
 }));
