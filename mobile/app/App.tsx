@@ -7,12 +7,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from '@/api/queryClient';
 import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
 import { useStoredDataReady } from '@/hooks/useStoredDataReady';
-import { restorePushState } from '@/push/pushState';
 import { FONT_FILES } from '@/theme/fontFiles';
 import { FirstLaunch } from './FirstLaunch';
 import { RootNavigator } from './RootNavigator';
 
-void restorePushState();
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {

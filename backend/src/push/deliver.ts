@@ -38,7 +38,7 @@ export function blankRecord(
   return { ...fields, id, status: 'sending', recipients: 0, failed: 0, heldBack: NONE_HELD };
 }
 
-export function batchAfter(audience: Query, cursor: string | null): Query {
+function batchAfter(audience: Query, cursor: string | null): Query {
   const batch = audience.orderBy(FieldPath.documentId()).limit(BATCH_SIZE);
   return cursor === null ? batch : batch.startAfter(cursor);
 }

@@ -7,8 +7,9 @@ import {
   type PushRefusal,
 } from '@vrelo/core';
 import { db } from '../db/firestore';
+import { inPages } from '../db/inPages';
 import { Refusal } from '../triggers/Refusal';
-import { BATCH_SIZE, batchAfter, blankRecord, deliver } from './deliver';
+import { blankRecord, deliver } from './deliver';
 import { deviceSchema } from './device';
 import { leaveToSweep } from './leaveToSweep';
 import { momentAt } from './moment';
@@ -38,18 +39,14 @@ async function requirePushable(articleId: string, now: number): Promise<Story> {
 async function countAudience(story: Story, now: number) {
   const moment = momentAt(now);
   const counts = { recipients: 0, heldBack: NONE_HELD };
-  let batch = batchAfter(audience, null);
-  for (;;) {
-    const { docs } = await batch.get();
+  for await (const docs of inPages(audience)) {
     const verdicts = docs.map((doc) =>
       judgeEditorPush(deviceSchema.parse(doc.data()), { story, text: story.title }, moment),
     );
     counts.recipients += verdicts.filter(({ claim }) => claim).length;
     counts.heldBack = withHolds(counts.heldBack, verdicts);
-    const last = docs[BATCH_SIZE - 1];
-    if (!last) return counts;
-    batch = batchAfter(audience, last.id);
   }
+  return counts;
 }
 
 export async function readReach(sender = pushSender) {
@@ -67,8 +64,8 @@ export async function previewEditorPush(
 
 /** An article can be pushed again, for the devices that missed it, once its last send is over. */
 async function openRecord(story: Story, text: string, now: number): Promise<PushRecord> {
-  const sends = pushRefs.records.where('articleId', '==', story.id).where('kind', '==', 'breaking');
-  const earlier = (await sends.get()).docs;
+  const sends = await pushRefs.records.where('articleId', '==', story.id).get();
+  const earlier = sends.docs.filter((send) => send.get('kind') === 'breaking');
   if (earlier.some((send) => send.get('status') === 'sending')) throw refusal('alreadySent');
   if (earlier.length > 0 && (await countAudience(story, now)).recipients === 0)
     throw refusal('alreadySent');

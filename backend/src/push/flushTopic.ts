@@ -1,5 +1,6 @@
-import { newestFirst, topicSchema, type Topic } from '@vrelo/core';
+import { newestFirst } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
+import { readTopics } from '../archive/readTopics';
 import { refs } from '../db/refs';
 import { blankRecord, deliver } from './deliver';
 import type { Device } from './device';
@@ -8,43 +9,45 @@ import { readStories } from './readStories';
 import { pushRefs } from './refs';
 import { judgeTopicPush, type TopicNews } from './rules';
 import type { PushSender } from './sender';
-import { arrivalsIn, enqueue, settleQueue, type Queued } from './topicQueue';
+import { arrivalsIn, readQueues, settleQueue, type Queued } from './topicQueue';
 
 /** The most values that Firestore's `array-contains-any` takes. */
 const IDS_PER_QUERY = 30;
 
+type PendingNews = Omit<TopicNews, 'stories'> & { arrivals: Queued[] };
+
 /** Sends a topic's queue to the followers who can have it now, and keeps it for the others. */
 export async function flushTopic(topicId: string, now: number, sender: PushSender): Promise<void> {
-  const queue = await pushRefs.topicQueues.doc(topicId).get();
-  const topic = topicSchema.optional().parse((await refs.topics.doc(topicId).get()).data());
-  const arrivals = arrivalsIn(queue, now);
+  const [topic] = await readTopics([topicId]);
+  if (topic?.mergedInto) return flushTopic(topic.mergedInto, now, sender);
 
-  if (topic?.mergedInto && arrivals.length > 0) {
-    await enqueue(topic.mergedInto, arrivals, now);
-    await flushTopic(topic.mergedInto, now, sender);
-  }
-  const isActive = topic?.status === 'active';
-  await settleQueue(queue, isActive ? await announce(topic, arrivals, now, sender) : Infinity, now);
+  const knownAs = await idsOf(topicId);
+  const queues = await readQueues(knownAs);
+  const arrivals = queues.flatMap((queue) => arrivalsIn(queue, now));
+  const dueAt =
+    topic?.status === 'active'
+      ? await announce({ topicId, title: topic.title, knownAs, arrivals }, now, sender)
+      : Infinity;
+  for (const queue of queues) await settleQueue(queue, dueAt, now);
 }
 
 /** Returns when the first follower who must wait can be told. */
-async function announce(topic: Topic, arrivals: Queued[], now: number, sender: PushSender) {
-  const [newest] = await storiesOf(topic, arrivals);
+async function announce(pending: PendingNews, now: number, sender: PushSender): Promise<number> {
+  const [newest] = await storiesOf(pending);
   if (!newest) return Infinity;
   const moment = momentAt(now);
-  const subject = { topicId: topic.id, title: topic.title, knownAs: await idsOf(topic.id) };
   const currentJudge = async () => {
-    const news = { ...subject, stories: await storiesOf(topic, arrivals) };
+    const news = { ...pending, stories: await storiesOf(pending) };
     return (device: Device) => judgeTopicPush(device, news, moment);
   };
 
   const retries = [];
-  for (const ids of chunk(subject.knownAs, IDS_PER_QUERY)) {
+  for (const ids of chunk(pending.knownAs, IDS_PER_QUERY)) {
     const audience = pushRefs.devices.where('topicIds', 'array-contains-any', ids);
     const record = blankRecord({
       kind: 'topic',
       articleId: newest.id,
-      text: topic.title,
+      text: pending.title,
       sentAt: now,
     });
     retries.push((await deliver({ record, audience, currentJudge }, sender)).retryAt);
@@ -62,10 +65,10 @@ async function idsOf(topicId: string): Promise<string[]> {
   return [...ids];
 }
 
-async function storiesOf(topic: Topic, arrivals: Queued[]): Promise<TopicNews['stories']> {
+async function storiesOf({ topicId, arrivals }: PendingNews): Promise<TopicNews['stories']> {
   const times = new Map(arrivals.map(({ articleId, arrivedAt }) => [articleId, arrivedAt]));
   return (await readStories([...times.keys()]))
-    .filter((story) => story.isSourceEnabled && story.topicId === topic.id)
+    .filter((story) => story.isSourceEnabled && story.topicId === topicId)
     .map((story) => ({ ...story, arrivedAt: times.get(story.id) ?? story.ingestedAt }))
     .sort(newestFirst);
 }

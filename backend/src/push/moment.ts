@@ -1,11 +1,10 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { HOME_TIME_ZONE } from '@vrelo/core';
 import { memoize } from 'es-toolkit';
+import { localDay } from '../localDay';
 
 const QUIET_FROM = 23;
 const QUIET_UNTIL = 7;
 
-interface LocalDay {
+interface DeviceDay {
   start: number;
   end: number;
   /** Null outside the quiet hours. */
@@ -14,25 +13,17 @@ interface LocalDay {
 
 export interface Moment {
   now: number;
-  dayIn: (timezone: string) => LocalDay;
+  dayIn: (timezone: string) => DeviceDay;
 }
 
 /** A send meets thousands of devices but few zones, so each zone's day is worked out once. */
 export function momentAt(now: number): Moment {
-  const dayIn = (claimedZone: string): LocalDay => {
-    const isKnown = !Number.isNaN(tzOffset(claimedZone, new Date(now)));
-    const timezone = isKnown ? claimedZone : HOME_TIME_ZONE;
-    const local = new TZDate(now, timezone);
-    const [year, month, day] = [local.getFullYear(), local.getMonth(), local.getDate()];
-    const at = (date: number, hour: number) =>
-      new TZDate(year, month, date, hour, timezone).getTime();
-    const isLate = local.getHours() >= QUIET_FROM;
-    const isQuiet = isLate || local.getHours() < QUIET_UNTIL;
-    return {
-      start: at(day, 0),
-      end: at(day + 1, 0),
-      quietUntil: isQuiet ? at(isLate ? day + 1 : day, QUIET_UNTIL) : null,
-    };
+  const dayIn = (timezone: string): DeviceDay => {
+    const day = localDay(now, timezone);
+    const isEarly = day.hour < QUIET_UNTIL;
+    const isQuiet = isEarly || day.hour >= QUIET_FROM;
+    const nextMorning = day.at(isEarly ? QUIET_UNTIL : 24 + QUIET_UNTIL);
+    return { start: day.at(0), end: day.at(24), quietUntil: isQuiet ? nextMorning : null };
   };
   return { now, dayIn: memoize(dayIn) };
 }

@@ -2,6 +2,7 @@ import { DAY, instantSchema } from '@vrelo/core';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../db/firestore';
+import { readAll } from '../db/readAll';
 import { pushRefs } from './refs';
 
 /** Older than this, an article is no news to a topic's followers. */
@@ -16,8 +17,13 @@ export async function enqueue(topicId: string, arrivals: Queued[], now: number):
   await pushRefs.topicQueues.doc(topicId).set(addition, { merge: true });
 }
 
+export function readQueues(topicIds: readonly string[]): Promise<DocumentSnapshot[]> {
+  const queues = topicIds.map((id) => pushRefs.topicQueues.doc(id));
+  return readAll(db, queues);
+}
+
 export function arrivalsIn(queue: DocumentSnapshot, now: number): Queued[] {
-  const arrivals = z.array(queuedSchema).default([]).parse(queue.get('arrivals'));
+  const arrivals = z.array(queuedSchema).parse(queue.get('arrivals'));
   return arrivals.filter(({ arrivedAt }) => now - arrivedAt < NEWS_AGE);
 }
 

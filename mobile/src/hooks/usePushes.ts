@@ -29,7 +29,7 @@ export function usePushes(navigation: NavigationContainerRef<RootRoutes> | null)
     [settings, isConnected, isInForeground],
   );
 
-  useEffect(() => pushChannel?.onReceive(() => newsDesk.recover()), []);
+  useEffect(() => pushChannel?.onReceive(() => newsDesk.checkNow()), []);
 
   useEffect(() => {
     if (!navigation) return;

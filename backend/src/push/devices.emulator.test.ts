@@ -1,0 +1,100 @@
+import {
+  previewPushContract,
+  pushReachContract,
+  registerDeviceContract,
+  sendPushContract,
+} from '@vrelo/core';
+import { beforeEach, expect, it } from 'vitest';
+import { NOW } from '../../../core/test/builders';
+import { anEditor, aReader, nobody } from '../../test/callers';
+import { addSources } from '../../test/drafts';
+import { revokeEditor } from '../editorial/roles';
+import { UNSEEN_LIMIT } from './deviceRecords';
+import { sendEditorPush } from './editorPushes';
+import { pushRefs } from './refs';
+import { runPushSweep } from './sweep';
+import { someSettings } from './test/builders';
+import { aSecret, aSender, register, storeArticles, stored } from './test/sends';
+
+const storedTokens = async () =>
+  (await stored('devices')).flatMap(({ token }) => token ?? []).sort();
+
+async function pushAnArticle(sender = aSender()) {
+  const [articleId] = await storeArticles(1);
+  return sendEditorPush({ articleId, text: 'Tekst' }, NOW, sender);
+}
+
+beforeEach(async () => {
+  await addSources();
+});
+
+it('lets an anonymous installation keep one record, which only its secret changes', async () => {
+  const secret = aSecret();
+  const call = (request) => nobody.call(registerDeviceContract, request);
+  await call({ secret, settings: someSettings({ token: 'first' }) });
+  await call({ secret, settings: someSettings({ token: 'second', language: 'en' }) });
+  const [record] = (await pushRefs.devices.get()).docs;
+
+  await call({ secret: aSecret(), settings: null });
+  await call({ secret: record.id, settings: null });
+  await expect(call({ secret: 'kratka', settings: null })).rejects.toMatchObject({
+    status: 'INVALID_ARGUMENT',
+  });
+
+  expect(await stored('devices')).toMatchObject([{ token: 'second', language: 'en' }]);
+  expect(JSON.stringify([record.id, record.data()])).not.toContain(secret);
+
+  await call({ secret, settings: null });
+  expect((await stored('devices')).map((device) => Object.keys(device).sort())).toEqual([
+    ['ledger', 'seenAt'],
+  ]);
+});
+
+it('keeps the push callables for editors', async () => {
+  const [reader, editor] = [await aReader(), await anEditor()];
+  expect(await editor.call(pushReachContract, null)).toEqual({ hasChannel: true, devices: 0 });
+  await revokeEditor(editor.email);
+
+  for (const contract of [pushReachContract, previewPushContract, sendPushContract]) {
+    const reasonFor = (caller) => caller.call(contract).catch(({ details }) => details.reason);
+    expect(await reasonFor(nobody)).toBe('signedOut');
+    expect(await reasonFor(reader)).toBe('notEditor');
+    expect(await reasonFor(editor)).toBe('notEditor');
+  }
+});
+
+it('gives a token one record, even when two installations register it at once', async () => {
+  await Promise.all([register({ token: 'same' }), register({ token: 'same' })]);
+  expect(await pushAnArticle()).toMatchObject({ recipients: 1 });
+});
+
+it('starts no new allowance for a new token, zone or installation', async () => {
+  const secret = await register({ token: 'first' });
+  for (let count = 0; count < 5; count++) await pushAnArticle();
+
+  await register(null, { secret });
+  await register({ token: 'second', timezone: 'Asia/Dubai' }, { secret });
+  await register({ token: 'second' });
+
+  expect(await pushAnArticle()).toMatchObject({ recipients: 0, heldBack: { dailyCap: 1 } });
+});
+
+it('drops a dead token, but not one that merely failed or has been replaced', async () => {
+  const outcomes = { live: 'accepted', busy: 'failed', dead: 'deadToken', old: 'deadToken' };
+  for (const token of ['live', 'busy', 'dead']) await register({ token });
+  const secret = await register({ token: 'old' });
+  const sender = aSender({
+    outcomeFor: (token) => outcomes[token],
+    afterBatch: () => register({ token: 'renewed' }, { secret }),
+  });
+
+  expect(await pushAnArticle(sender)).toMatchObject({ recipients: 1, failed: 3 });
+  expect(await storedTokens()).toEqual(['busy', 'live', 'renewed']);
+});
+
+it('drops a device that has not been seen for 90 days', async () => {
+  await register({ token: 'gone' }, { now: NOW - UNSEEN_LIMIT - 1 });
+  await register({ token: 'rare' }, { now: NOW - UNSEEN_LIMIT });
+  await runPushSweep(NOW, null);
+  expect(await stored('devices')).toMatchObject([{ token: 'rare' }]);
+});

@@ -1,0 +1,137 @@
+import { HOUR, MINUTE, PUSHABLE_AGE } from '@vrelo/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { NOW } from '../../../core/test/builders';
+import { addSources } from '../../test/drafts';
+import { writeArchive } from '../archive/writeArchive';
+import { BATCH_SIZE } from './deliver';
+import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
+import { runPushSweep } from './sweep';
+import { addDevices } from './test/devices';
+import { aSender, register, storeArticles, stored } from './test/sends';
+
+vi.mock('./leaveToSweep');
+
+const send = (articleId, sender, now = NOW) =>
+  sendEditorPush({ articleId, text: 'Tekst' }, now, sender);
+const refused = (reason) => ({ details: { reason } });
+const remove = (id) => writeArchive(NOW, ({ articles }) => articles.remove(id));
+
+beforeEach(async () => {
+  await addSources();
+});
+
+it('reaches whom the preview promised, records why others were held back, and reaches them later', async () => {
+  const [id] = await storeArticles(1);
+  await register({ token: 'awake' });
+  await register({ token: 'asleep', timezone: 'Pacific/Auckland' });
+  await register({ token: 'hides', hiddenSourceIds: ['miljacka'] });
+  await register({ token: 'off', pushBreaking: false });
+  const sender = aSender();
+  const heldBack = { alreadySent: 0, hiddenSource: 1, dailyCap: 0, quietHours: 1 };
+
+  expect(await readReach(sender)).toEqual({ hasChannel: true, devices: 3 });
+  expect(await previewEditorPush(id, NOW, sender)).toEqual({
+    hasChannel: true,
+    recipients: 1,
+    heldBack,
+  });
+  const record = await send(id, sender);
+
+  expect(sender.messages).toEqual([
+    { token: 'awake', articleId: id, title: 'miljacka', body: 'Tekst' },
+  ]);
+  expect(record).toMatchObject({ articleId: id, kind: 'breaking', sentAt: NOW, status: 'sent' });
+  expect(await stored('records')).toMatchObject([
+    { ...record, recipients: 1, failed: 0, heldBack },
+  ]);
+
+  await expect(send(id, sender)).rejects.toMatchObject(refused('alreadySent'));
+  await writeArchive(NOW, ({ articles }) => articles.update(id, { isBreaking: true }));
+  expect(await send(id, sender)).toMatchObject({ recipients: 1, heldBack: { alreadySent: 1 } });
+  expect(sender.tokens()).toEqual(['asleep', 'awake']);
+});
+
+it('sends once when several editors click at the same moment', async () => {
+  const [id] = await storeArticles(1);
+  const tokens = await addDevices(5, {}, NOW);
+  const sender = aSender();
+
+  const clicks = await Promise.allSettled([1, 2, 3].map(() => send(id, sender)));
+
+  expect(clicks.flatMap(({ reason }) => reason?.details.reason ?? [])).toEqual([
+    'alreadySent',
+    'alreadySent',
+  ]);
+  expect(sender.tokens()).toEqual(tokens.sort());
+  expect(await stored('records')).toMatchObject([{ recipients: 5 }]);
+});
+
+it('keeps the cap of five when seven articles are pushed at once', async () => {
+  const ids = await storeArticles(7);
+  await register({ token: 'home' });
+  await register({ token: 'away', timezone: 'Asia/Dubai' });
+  const sender = aSender();
+
+  const records = await Promise.all(ids.map((id) => send(id, sender)));
+
+  expect(sender.tokens()).toEqual([...Array(5).fill('away'), ...Array(5).fill('home')]);
+  expect(records.map(({ heldBack }) => heldBack.dailyCap).sort()).toEqual([0, 0, 0, 0, 0, 2, 2]);
+});
+
+it('refuses, and records nothing, when there is no channel or no article to open', async () => {
+  const [id, removedId] = await storeArticles(2);
+  const [disabledId] = await storeArticles(1, { sourceId: 'una' });
+  await remove(removedId);
+  await writeArchive(NOW, ({ sources }) => sources.update('una', { enabled: false }));
+  await register({});
+  const sender = aSender();
+
+  expect(await previewEditorPush(id, NOW, null)).toMatchObject({
+    hasChannel: false,
+    recipients: 0,
+  });
+  await expect(send(id, null)).rejects.toMatchObject(refused('noChannel'));
+  await expect(send(removedId, sender)).rejects.toMatchObject(refused('missingArticle'));
+  await expect(send(disabledId, sender)).rejects.toMatchObject(refused('sourceDisabled'));
+  await expect(send(id, sender, NOW + PUSHABLE_AGE + 1)).rejects.toMatchObject(
+    refused('articleTooOld'),
+  );
+  expect([sender.messages, await stored('records')]).toEqual([[], []]);
+});
+
+describe('a send of several batches', () => {
+  const crashAt = (fatal) => (batch) => {
+    if (batch === fatal) throw new Error('Killed');
+  };
+  let id, tokens;
+
+  beforeEach(async () => {
+    [id] = await storeArticles(1);
+    tokens = await addDevices(2 * BATCH_SIZE, {}, NOW);
+  });
+
+  it('goes on after a crash without repeats, and counts only what was confirmed', async () => {
+    const sender = aSender({ afterBatch: crashAt(1) });
+    expect(await send(id, sender)).toMatchObject({ status: 'sending', recipients: 0 });
+
+    await Promise.all([1, 2].map(() => runPushSweep(NOW + 5 * MINUTE, sender)));
+
+    expect(sender.tokens()).toEqual(tokens.sort());
+    expect(await stored('records')).toMatchObject([
+      { status: 'sent', recipients: BATCH_SIZE, failed: BATCH_SIZE },
+    ]);
+  });
+
+  it('is given up an hour after a crash', async () => {
+    const sender = aSender({ afterBatch: crashAt(1) });
+    await send(id, sender);
+    await runPushSweep(NOW + HOUR + 1, sender);
+    expect(sender.messages).toHaveLength(BATCH_SIZE);
+    expect(await stored('records')).toMatchObject([{ status: 'stopped' }]);
+  });
+
+  it('stops when its article is removed', async () => {
+    const sender = aSender({ afterBatch: () => remove(id) });
+    expect(await send(id, sender)).toMatchObject({ status: 'stopped', recipients: BATCH_SIZE });
+  });
+});

@@ -1,0 +1,37 @@
+import { randomBytes } from 'node:crypto';
+import { NOW } from '../../../../core/test/builders';
+import { aDraft } from '../../../test/drafts';
+import { storeDrafts } from '../../archive/storeDrafts';
+import { saveDevice } from '../deviceRecords';
+import { pushRefs } from '../refs';
+import { someSettings } from './builders';
+
+export const aSecret = () => randomBytes(32).toString('hex');
+
+export async function register(settings, { secret = aSecret(), now = NOW } = {}) {
+  await saveDevice({ secret, settings: settings && someSettings(settings) }, now);
+  return secret;
+}
+
+/** Keeps what it is given. `afterBatch` runs once a batch has left, and may throw, as in a crash. */
+export function aSender({ outcomeFor = () => 'accepted', afterBatch = () => undefined } = {}) {
+  const messages = [];
+  let batches = 0;
+  return {
+    messages,
+    tokens: () => messages.map(({ token }) => token).sort(),
+    async send(batch) {
+      messages.push(...batch);
+      await afterBatch(++batches);
+      return batch.map(({ token }) => outcomeFor(token));
+    },
+  };
+}
+
+export async function storeArticles(count, fields = {}) {
+  const drafts = Array.from({ length: count }, () => aDraft(fields));
+  await storeDrafts(drafts, NOW);
+  return drafts.map(({ id }) => id);
+}
+
+export const stored = async (name) => (await pushRefs[name].get()).docs.map((doc) => doc.data());

@@ -1,0 +1,146 @@
+import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { NOW } from '../../../core/test/builders';
+import { addSources, aDraft } from '../../test/drafts';
+import { storeDrafts } from '../archive/storeDrafts';
+import { writeArchive } from '../archive/writeArchive';
+import { addToTopic, createTopic, mergeTopics } from '../editorial/topicActions';
+import { BATCH_SIZE } from './deliver';
+import { leaveToSweep } from './leaveToSweep';
+import { queueTopicPushes } from './queueTopicPushes';
+import { runPushSweep } from './sweep';
+import { addDevices } from './test/devices';
+import { aSender, register, storeArticles, stored } from './test/sends';
+
+vi.mock('./leaveToSweep');
+
+let sender;
+
+async function arrive(now, { topicId = 'budzet', ...fields } = {}) {
+  const draft = aDraft({ publishedAt: now, ...fields });
+  await storeDrafts([draft], now);
+  await queueTopicPushes(await addToTopic(topicId, [draft.id], now), now, sender);
+  return draft;
+}
+
+const addTopic = async (id) =>
+  createTopic({ id, title: `Tema ${id}` }, await storeArticles(1), NOW);
+const follow = (token, fields = {}) => register({ token, topicIds: ['budzet'], ...fields });
+
+beforeEach(async () => {
+  sender = aSender();
+  leaveToSweep.mockImplementation((cause) => Promise.reject(cause));
+  await addSources();
+  await addTopic('budzet');
+  await storeArticles(1, { sourceId: 'una' });
+});
+
+it('tells followers at once, and combines what follows into one push two hours later', async () => {
+  await follow('follower');
+  await follow('off', { pushTopics: false });
+  await follow('hides', { hiddenSourceIds: ['miljacka'] });
+  await follow('elsewhere', { topicIds: ['izbori'] });
+  const first = await arrive(NOW);
+  const common = { token: 'follower', title: 'Tema budzet' };
+  await arrive(NOW + MINUTE);
+  await arrive(NOW + 2 * MINUTE);
+  const last = await arrive(NOW + 3 * MINUTE);
+
+  await runPushSweep(NOW + 2 * HOUR - 1, sender);
+  expect(sender.messages).toHaveLength(1);
+  await Promise.all([1, 2].map(() => runPushSweep(NOW + 2 * HOUR, sender)));
+
+  expect(sender.messages).toEqual([
+    { ...common, articleId: first.id, body: `miljacka: ${first.title}` },
+    { ...common, articleId: last.id, body: `3 nova članka · miljacka: ${last.title}` },
+  ]);
+  const record = { kind: 'topic', text: 'Tema budzet', recipients: 1, status: 'sent' };
+  expect(await stored('records')).toMatchObject([record, record]);
+  expect(await stored('topicQueues')).toEqual([]);
+});
+
+it("waits out each follower's own night", async () => {
+  await follow('sarajevo');
+  await follow('auckland', { timezone: 'Pacific/Auckland' });
+  const morning = Date.parse('2027-01-08T07:00+13:00');
+
+  await arrive(NOW);
+  await runPushSweep(morning - 1, sender);
+  expect(sender.tokens()).toEqual(['sarajevo']);
+
+  await runPushSweep(morning, sender);
+  expect(sender.tokens()).toEqual(['auckland', 'sarajevo']);
+});
+
+it.each([
+  ['its topic is archived', ({ topics }) => topics.update('budzet', { status: 'archived' })],
+  ['it is removed', ({ articles }, id) => articles.remove(id)],
+  ['it is taken out', ({ articles }, id) => articles.update(id, { topicId: null })],
+  ['its source is disabled', ({ sources }) => sources.update('una', { enabled: false })],
+])('drops a waiting article when %s', async (_, change) => {
+  await follow('follower');
+  const first = await arrive(NOW);
+  const waiting = await arrive(NOW + MINUTE, { sourceId: 'una' });
+
+  await writeArchive(NOW + HOUR, (edit) => change(edit, waiting.id));
+  await runPushSweep(NOW + 2 * HOUR, sender);
+
+  expect(sender.messages).toMatchObject([{ articleId: first.id }]);
+  expect(await stored('topicQueues')).toEqual([]);
+});
+
+it('carries followers, their pause and waiting articles through a chain of merges', async () => {
+  await addTopic('vlada');
+  await addTopic('kriza');
+  await follow('old');
+  await follow('both', { topicIds: ['budzet', 'kriza'] });
+  await arrive(NOW);
+  await arrive(NOW + MINUTE);
+  await mergeTopics('budzet', 'vlada', NOW + HOUR);
+  await mergeTopics('vlada', 'kriza', NOW + HOUR);
+  const last = await arrive(NOW + HOUR, { topicId: 'kriza' });
+  expect(sender.messages.splice(0)).toHaveLength(2);
+
+  await arrive(NOW + 2 * HOUR, { topicId: 'kriza', publishedAt: NOW });
+  await runPushSweep(NOW + 5 * HOUR, sender);
+
+  const push = { title: 'Tema kriza', body: `3 nova članka · miljacka: ${last.title}` };
+  expect(sender.messages).toMatchObject([push, push]);
+  expect(sender.tokens()).toEqual(['both', 'old']);
+  expect(await stored('topicQueues')).toEqual([]);
+});
+
+it("pushes nothing from a source's first import, and no old article", async () => {
+  const seed = await arrive(NOW - MINUTE, { story: 'budžet' });
+  await follow('follower');
+
+  const { arrivals } = await storeDrafts([aDraft({ story: 'budžet', sourceId: 'drina' })], NOW);
+  await queueTopicPushes(arrivals, NOW, sender);
+  await arrive(NOW, { publishedAt: NOW - DAY });
+
+  expect(arrivals).toMatchObject([{ article: { topicId: 'budzet', title: seed.title } }]);
+  expect([sender.messages, await stored('records'), await stored('topicQueues')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+it('queues and records nothing without a channel', async () => {
+  await follow('follower');
+  sender = null;
+  await arrive(NOW);
+  expect([await stored('records'), await stored('topicQueues')]).toEqual([[], []]);
+});
+
+it('goes on after a crash without repeats', async () => {
+  const tokens = await addDevices(BATCH_SIZE + 3, { topicIds: ['budzet'] }, NOW);
+  leaveToSweep.mockReturnValueOnce();
+  sender = aSender({ afterBatch: (batch) => batch === 1 && Promise.reject(new Error('Killed')) });
+
+  await arrive(NOW);
+  expect(sender.messages).toHaveLength(BATCH_SIZE);
+  await runPushSweep(NOW + 5 * MINUTE, sender);
+
+  expect(sender.tokens()).toEqual(tokens.sort());
+});

@@ -1,0 +1,202 @@
+import { DAY, MINUTE } from '@vrelo/core';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import { AppState, Linking } from 'react-native';
+import { uploadDevice } from '@/api/devices';
+import { PushRows } from '@/components/push/PushRows';
+import { TopicPushHint } from '@/components/push/TopicPushHint';
+import { useFollowedTopicIds } from '@/hooks/useFollowedTopicIds';
+import { usePushes } from '@/hooks/usePushes';
+import { usePushState } from '@/push/pushState';
+import { useNetwork } from '@/store/network';
+import { setPreferences } from '@/store/preferences';
+import { renderScreen } from '../test/renderScreen';
+import { FirstLaunch } from './FirstLaunch';
+
+let mockChannel;
+jest.mock('@/config/pushChannel', () => ({
+  get pushChannel() {
+    return mockChannel;
+  },
+}));
+jest.mock('@/api/devices');
+jest.mock('@/hooks/useFollowedTopicIds', () => ({
+  useFollowedTopicIds: require('zustand').create(() => []),
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-localization', () => ({
+  useLocales: () => [{ languageCode: 'en' }],
+  getCalendars: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const appStateListeners = new Set();
+const settle = (change = () => undefined, wait = 0) =>
+  act(async () => {
+    change();
+    await jest.advanceTimersByTimeAsync(wait);
+  });
+const press = (name, role = 'button') => userEvent.press(screen.getByRole(role, { name }));
+const toggles = () =>
+  screen.getAllByRole('switch').map(({ props }) => props.accessibilityState.checked);
+const uploads = () => uploadDevice.mock.calls.map(([, settings]) => settings);
+
+function Root({ navigation = null }) {
+  usePushes(navigation);
+  return (
+    <FirstLaunch>
+      <PushRows />
+    </FirstLaunch>
+  );
+}
+
+async function launch(state = {}) {
+  usePushState.setState(state);
+  renderScreen(<Root />);
+  await settle();
+}
+
+async function leaveAndReturn() {
+  for (const state of ['background', 'active']) {
+    AppState.currentState = state;
+    await settle(() => appStateListeners.forEach((listener) => listener(state)));
+  }
+}
+
+beforeEach(() => {
+  mockChannel = { register: jest.fn(async () => 'token'), onReceive: jest.fn(), onOpen: jest.fn() };
+  uploadDevice.mockReset();
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/Sarajevo' }]);
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  usePushState.setState(usePushState.getInitialState());
+  useFollowedTopicIds.setState([], true);
+  setPreferences({ language: null, hiddenSourceIds: [] });
+});
+
+it('explains before it prompts, and then registers', async () => {
+  await launch();
+  expect(screen.queryByRole('switch')).toBeNull();
+  expect(mockChannel.register).not.toHaveBeenCalled();
+
+  await press('Turn on notifications');
+
+  expect(toggles()).toEqual([true, true]);
+  expect(uploads()).toMatchObject([
+    { token: 'token', timezone: 'Europe/Sarajevo', language: 'en' },
+  ]);
+});
+
+it('respects "Not now" until the reader turns a toggle on', async () => {
+  await launch();
+  await press('Not now');
+  await leaveAndReturn();
+  expect(toggles()).toEqual([false, false]);
+  expect(mockChannel.register).not.toHaveBeenCalled();
+
+  await press(/Followed topics/, 'switch');
+
+  expect(uploads()).toMatchObject([{ pushBreaking: false, pushTopics: true }]);
+});
+
+it('leads to the system settings when denied, and notices each change on return', async () => {
+  mockChannel.register.mockResolvedValue(null);
+  Linking.openSettings.mockResolvedValue();
+  await launch();
+  await press('Turn on notifications');
+  await press(/Enable in system settings/);
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect([toggles(), uploads()]).toEqual([[false, false], []]);
+
+  mockChannel.register.mockResolvedValueOnce('token');
+  await leaveAndReturn();
+  expect(toggles()).toEqual([true, true]);
+
+  await leaveAndReturn();
+  expect(uploads()).toMatchObject([{ token: 'token' }, null]);
+  expect(usePushState.getState().pushToken).toBeNull();
+});
+
+it('does not take a token that could not be fetched for a refusal', async () => {
+  mockChannel.register.mockRejectedValueOnce(new Error('Offline'));
+  useNetwork.setState({ isConnected: false });
+  await launch();
+  await press('Turn on notifications');
+  expect([toggles(), uploads()]).toEqual([[true, true], []]);
+
+  await settle(() => useNetwork.setState({ isConnected: true }));
+
+  expect(uploads()).toMatchObject([{ token: 'token' }]);
+});
+
+it('shows no explainer and says so plainly in a build with no channel', async () => {
+  mockChannel = null;
+  await launch();
+  expect(screen.getByText('Notifications are unavailable')).toBeOnTheScreen();
+  expect([screen.queryByRole('switch'), screen.queryByRole('button'), uploads()]).toEqual([
+    null,
+    null,
+    [],
+  ]);
+});
+
+it('keeps the record in step under one secret, and calls only for a change or once a week', async () => {
+  useFollowedTopicIds.setState(undefined, true);
+  await launch({ permission: 'allowed' });
+  await settle(() => useFollowedTopicIds.setState(['izbori', 'budzet'], true));
+  await settle(() => useFollowedTopicIds.setState(['budzet', 'izbori'], true));
+  await settle(() => setPreferences({ hiddenSourceIds: ['una'], language: 'bs' }));
+  await press(/Breaking and important news/, 'switch');
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/Vienna' }]);
+  await leaveAndReturn();
+  await leaveAndReturn();
+
+  expect(uploads()).toMatchObject([
+    { topicIds: ['budzet', 'izbori'] },
+    { hiddenSourceIds: ['una'], language: 'bs' },
+    { pushBreaking: false },
+    { timezone: 'Europe/Vienna' },
+  ]);
+
+  jest.setSystemTime(Date.now() + 7 * DAY);
+  await leaveAndReturn();
+  expect(uploads()).toHaveLength(5);
+  expect(new Set(uploadDevice.mock.calls.map(([secret]) => secret)).size).toBe(1);
+});
+
+it('corrects a call whose answer was lost, until it succeeds', async () => {
+  await launch({ permission: 'allowed' });
+  uploadDevice
+    .mockRejectedValueOnce(new Error('Timeout'))
+    .mockRejectedValueOnce(new Error('Timeout'));
+
+  await press(/Breaking and important news/, 'switch');
+  await press(/Breaking and important news/, 'switch');
+  await settle(undefined, 30 * MINUTE);
+
+  expect(uploads().map(({ pushBreaking }) => pushBreaking)).toEqual([true, false, true, true]);
+});
+
+it('takes the tap that launched the app only once it can navigate', async () => {
+  const navigation = { navigate: jest.fn() };
+  mockChannel.onOpen.mockImplementationOnce((handler) => handler({ articleId: 'a1' }));
+  await launch({ permission: 'allowed' });
+
+  screen.rerender(<Root navigation={navigation} />);
+
+  expect(navigation.navigate.mock.calls).toEqual([['Article', { id: 'a1' }]]);
+});
+
+it("offers a topic's follower to turn its pushes on", async () => {
+  usePushState.setState({ permission: 'postponed', pushTopics: false });
+  renderScreen(<TopicPushHint />, { language: 'bs' });
+
+  await press('Uključi');
+
+  expect(usePushState.getState()).toMatchObject({ pushToken: 'token', pushTopics: true });
+  expect(screen.queryByRole('button')).toBeNull();
+});
