@@ -20,7 +20,11 @@ const projectFor = (platform) => ({
     `/node_modules/(?!${sourcePackages.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    // As in Metro: only the source's callbacks compile to worklets.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
 });
 
 module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

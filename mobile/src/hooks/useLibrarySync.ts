@@ -5,6 +5,7 @@ import { fetchTopic } from '@/api/topics';
 import { keepSynced } from '@/library/keepSynced';
 import { useAccount } from '@/store/account';
 import { library } from '@/store/library';
+import { watchLibraryOwner } from '@/store/libraryOwner';
 import { useNetwork } from '@/store/network';
 import { useIsInForeground } from './useIsInForeground';
 
@@ -13,17 +14,13 @@ const LAUNCH_PAUSE = SECOND / 2;
 
 /** For the app's root: reads the library, hands it to whoever is signed in, and keeps it synced. */
 export function useLibrarySync(): void {
-  const hasLaunched = useHasLaunched();
-  const uid = useAccount(({ account, isKnown }) => (isKnown ? (account?.uid ?? null) : undefined));
+  const isRestored = useRestoreAfterLaunch();
+  const isReady = useAccount(({ isKnown }) => isRestored && isKnown);
+  const uid = useAccount(({ account }) => (isReady ? account?.uid : undefined));
   const isConnected = useNetwork((network) => network.isConnected);
-  const isActive = useIsInForeground() && isConnected && hasLaunched && uid !== undefined;
+  const isActive = useIsInForeground() && isConnected && isReady;
 
-  useEffect(() => {
-    if (uid !== undefined) void library.setAccount(uid);
-  }, [uid]);
-  useEffect(() => {
-    if (hasLaunched) void library.restore();
-  }, [hasLaunched]);
+  useEffect(() => watchLibraryOwner(), []);
   useEffect(() => (isActive && uid ? keepSynced(library) : undefined), [isActive, uid]);
   useQuery({
     queryKey: ['mergedFollows', uid],
@@ -34,11 +31,12 @@ export function useLibrarySync(): void {
   });
 }
 
-function useHasLaunched(): boolean {
-  const [hasLaunched, setHasLaunched] = useState(false);
+function useRestoreAfterLaunch(): boolean {
+  const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setHasLaunched(true), LAUNCH_PAUSE);
+    const restore = () => void library.restore().then(() => setIsRestored(true));
+    const timer = setTimeout(restore, LAUNCH_PAUSE);
     return () => clearTimeout(timer);
   }, []);
-  return hasLaunched;
+  return isRestored;
 }

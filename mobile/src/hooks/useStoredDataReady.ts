@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { restorePushState } from '@/push/pushState';
 import { newsDesk } from '@/store/news';
 import { restorePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
@@ -9,6 +10,7 @@ export const useStoredDataReady = create<boolean>((set) => {
   const records = [
     restorePreferences(),
     restoreReadMarks(),
+    restorePushState(),
     restoreRecentQueries(),
     newsDesk.restore(),
   ];

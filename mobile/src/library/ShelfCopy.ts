@@ -1,7 +1,7 @@
+import chunk from 'es-toolkit/compat/chunk';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import { deviceRecord, recordsIn, type DeviceRecord } from '@/store/deviceRecord';
-import { batchesOf } from './batchesOf';
 import { clockReadingSchema } from './dating';
 import { entrySchemaOf, type Entries, type Entry } from './entry';
 
@@ -42,7 +42,7 @@ export class ShelfCopy<Content> {
   async restore(): Promise<void> {
     const ids = await recordsIn(this.folder);
     const entries = new Map<string, Entry<Content>>();
-    for (const batch of batchesOf(ids ?? [], RECORDS_BETWEEN_FRAMES)) {
+    for (const batch of chunk(ids ?? [], RECORDS_BETWEEN_FRAMES)) {
       if (entries.size > 0) await new Promise((resume) => setTimeout(resume, 0));
       for (const entry of await Promise.all(batch.map((id) => this.recordOf(id).read()))) {
         if (entry) entries.set(entry.id, entry);

@@ -1,6 +1,6 @@
 import { MINUTE } from '@vrelo/core';
-import { batchesOf } from './batchesOf';
-import { correctTimes, type ClockReading } from './dating';
+import chunk from 'es-toolkit/compat/chunk';
+import { datedBy, type ClockReading } from './dating';
 import { outboxIn, type Entry } from './entry';
 import { supersedes, type Action, type ShelfServer } from './libraryServer';
 import type { Shelf } from './Shelf';
@@ -32,7 +32,7 @@ export class ShelfSync<Content> {
     await this.claimAndDate(clock);
     const isPulled = await this.pull(clock);
     const outbox = outboxIn(this.shelf.store.getState().entries).filter(({ guess }) => !guess);
-    for (const batch of batchesOf(outbox, UPLOAD_BATCH_SIZE)) await this.upload(batch);
+    for (const batch of chunk(outbox, UPLOAD_BATCH_SIZE)) await this.upload(batch);
     if (!isPulled) throw new Error("The device has no room for the account's changes");
   }
 
@@ -43,11 +43,7 @@ export class ShelfSync<Content> {
   /** Stored before the upload, so that a repeated upload carries the same time. */
   private claimAndDate(clock: ClockReading): Promise<boolean> {
     return this.inTurn((copy) =>
-      copy.write(
-        outboxIn(copy.entries)
-          .filter(({ guess }) => guess)
-          .map((entry) => ({ ...entry, ...correctTimes(entry, clock), owner: this.uid })),
-      ),
+      copy.write(datedBy(clock, copy.entries).map((entry) => ({ ...entry, owner: this.uid }))),
     );
   }
 

@@ -1,6 +1,6 @@
 import { instantSchema, MINUTE } from '@vrelo/core';
 import * as z from 'zod';
-import type { Entries, Entry } from './entry';
+import type { Entries, Entry, Guess } from './entry';
 
 /** How far a slow answer can put a measured offset out. */
 const OFFSET_ERROR = MINUTE;
@@ -37,11 +37,20 @@ export function guessTimes(
   };
 }
 
-/** Moves guessed times onto the server's clock. */
-export function correctTimes(times: Times, { serverTime, offset }: ClockReading): Times {
-  const { guess } = times;
-  if (!guess) return times;
+/** Those with guessed times, moved onto the server's clock and still in the same order. */
+export function datedBy<Content>(clock: ClockReading, entries: Entries<Content>): Entry<Content>[] {
+  let placeAbove = Infinity;
+  return [...entries.values()]
+    .sort((a, b) => b.addedAt - a.addedAt)
+    .flatMap((entry) => {
+      if (!entry.guess) return [];
+      const { actedAt, addedAt } = correctTimes(entry, entry.guess, clock);
+      placeAbove = Math.min(addedAt, actedAt, placeAbove - 1);
+      return { ...entry, actedAt, addedAt: placeAbove, guess: null };
+    });
+}
 
+function correctTimes(times: Times, guess: Guess, { serverTime, offset }: ClockReading) {
   const correct = (deviceTime: number, guessed: number, notBefore: number) => {
     const corrected = deviceTime + offset;
     // An impossible time means that the clock was set after the action, so this offset is not its.
@@ -49,9 +58,12 @@ export function correctTimes(times: Times, { serverTime, offset }: ClockReading)
       corrected > notBefore - OFFSET_ERROR && corrected < serverTime + OFFSET_ERROR;
     return Math.max(notBefore, Math.min(isPossible ? corrected : guessed, serverTime));
   };
-  const actedAt = correct(guess.actedAt, times.actedAt, guess.notBefore);
-  if (times.addedAt === times.actedAt) return { actedAt, addedAt: actedAt, guess: null };
-
-  const addedAt = guess.addedAt === null ? times.addedAt : correct(guess.addedAt, times.addedAt, 0);
-  return { actedAt, addedAt: Math.min(addedAt, actedAt), guess: null };
+  const isUndo = times.addedAt !== times.actedAt;
+  return {
+    actedAt: correct(guess.actedAt, times.actedAt, guess.notBefore),
+    addedAt:
+      guess.addedAt === null
+        ? times.addedAt
+        : correct(guess.addedAt, times.addedAt, isUndo ? 0 : guess.notBefore),
+  };
 }

@@ -11,12 +11,13 @@ const guessSchema = z.object({
   /** A time on the server's clock that had certainly been reached. */
   notBefore: instantSchema,
 });
+export type Guess = z.infer<typeof guessSchema>;
 
 /** An action as the device keeps it. The entries that are not synced are the outbox. */
 export interface Entry<Content> extends Action<Content> {
   /** Null until an account takes it. */
   owner: string | null;
-  guess: z.infer<typeof guessSchema> | null;
+  guess: Guess | null;
   isSynced: boolean;
 }
 

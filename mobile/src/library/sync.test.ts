@@ -97,6 +97,16 @@ describe.each([0, 5 * YEAR, -5 * YEAR])('with a clock that is %i ms out', (clock
     await expectBothToShow(['a']);
   });
 
+  test('saves keep their order if the clock is put right before the first sync', async () => {
+    await inOrder(
+      () => phone.save('b', 'c'),
+      () => phone.save('a'),
+    );
+    phone.clockError = 0;
+    await inOrder(() => phone.save('d'));
+    await expectBothToShow(['d', 'a', 'c', 'b']);
+  });
+
   test('an action beats what the phone had seen, if the clock was wrong only for it', async () => {
     await inOrder(() => tablet.save('a'));
     await expectBothToShow(['a']);

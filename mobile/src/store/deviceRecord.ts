@@ -11,12 +11,14 @@ const keyOf = (name: string) => `vrelo/${name}`;
 export interface DeviceRecord<T> {
   /** Null when the record is absent, damaged or in an unknown format. */
   read(): Promise<T | null>;
+  /** Tells a record that cannot be read from one that is absent. */
+  isUnreadable(): Promise<boolean>;
   /** False when the device refused, as a full one does. The earlier value then remains. */
   write(data: T): Promise<boolean>;
   remove(): Promise<boolean>;
 }
 
-const succeeds = (work: Promise<void>) =>
+const succeeds = (work: Promise<unknown>) =>
   work.then(
     () => true,
     () => false,
@@ -25,15 +27,13 @@ const succeeds = (work: Promise<void>) =>
 /** Keep every record bounded: Android cannot read a value of more than about 2 MB. */
 export function deviceRecord<T>(name: string, schema: z.ZodType<T>): DeviceRecord<T> {
   const key = keyOf(name);
+  async function parse() {
+    const text = await AsyncStorage.getItem(key);
+    return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
+  }
   return {
-    async read() {
-      try {
-        const text = await AsyncStorage.getItem(key);
-        return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
-      } catch {
-        return null;
-      }
-    },
+    read: () => parse().catch(() => null),
+    isUnreadable: async () => !(await succeeds(parse())),
     write: (data) =>
       succeeds(AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }))),
     remove: () => succeeds(AsyncStorage.removeItem(key)),

@@ -1,10 +1,10 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { ignoreDraggedClicks } from './ignoreDraggedClicks';
 
 /** Far enough to have uncovered the word "Remove". */
 const REMOVING_DISTANCE = 96;
@@ -20,8 +20,6 @@ interface SwipeToRemoveProps {
 
 export function SwipeToRemove({ id, onRemove, children }: SwipeToRemoveProps) {
   const ref = useRef<SwipeableMethods>(null);
-  // A browser would take the end of a mouse's drag for a click on the card.
-  const [isDragged, setIsDragged] = useRecyclingState(false, [id]);
   useLayoutEffect(() => ref.current?.reset(), [id]);
 
   async function remove() {
@@ -34,11 +32,9 @@ export function SwipeToRemove({ id, onRemove, children }: SwipeToRemoveProps) {
       rightThreshold={REMOVING_DISTANCE}
       animationOptions={BRISK_SPRING}
       renderRightActions={() => <RemovalGround />}
-      onSwipeableOpenStartDrag={() => setIsDragged(true)}
-      onSwipeableClose={() => setIsDragged(false)}
       onSwipeableOpen={() => void remove()}
     >
-      <View className="px-4" style={{ pointerEvents: isDragged ? 'none' : 'auto' }}>
+      <View ref={ignoreDraggedClicks} className="px-4">
         {children}
       </View>
     </Swipeable>

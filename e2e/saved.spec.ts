@@ -1,0 +1,122 @@
+import { removeArticle } from '../backend/src/archive/editArticle';
+import { createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
+import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { drag, headline } from './support/lists';
+import { publish, series } from './support/newsroom';
+import {
+  bookmarkOf,
+  cutOffBackend,
+  expectSaved,
+  openTab,
+  reachBackend,
+  saveStories,
+  storeSaves,
+  toast,
+} from './support/saved';
+
+const politics = (count, fields) => series('Vijest', count, { category: 'politics', ...fields });
+
+test('acceptance check 2: an article saved offline opens after a restart offline', async ({
+  page,
+}) => {
+  const summary = 'Sjednica je trajala do jutra.';
+  const [{ id }] = await publish(politics(1, { summary, sourceId: 'neretva' }));
+  await page.goto('/category/politics');
+  await expect(headline(page, 'Vijest 1')).toBeVisible();
+  await cutOffBackend(page);
+  await saveStories(page, 'Vijest 1');
+
+  async function restartAndRead() {
+    await page.goto('/');
+    await openTab(page, 'Saved');
+    await expectSaved(page, ['Vijest 1']);
+    await headline(page, 'Vijest 1').click();
+    await expect(page.getByText(summary)).toBeVisible();
+    await expect(page.getByTestId('source-badge')).toContainText('Neretva');
+  }
+  await restartAndRead();
+
+  await test.step("and outlives its source, the server's copy and the cache", async () => {
+    await removeArticle(id, Date.now());
+    await setSourceEnabled('neretva', false, Date.now());
+    await reachBackend(page);
+    await page.goto('/settings');
+    await page.getByRole('button', { name: 'Clear cache' }).click();
+    await expect(toast(page)).toBeVisible();
+    await restartAndRead();
+  });
+});
+
+test('acceptance check 12: the 501st save is refused, and the count stays at 500', async ({
+  page,
+}) => {
+  await publish(politics(1));
+  await page.goto('/saved');
+  await expect(page.getByText('Save articles to read them later.')).toBeVisible();
+  await expectAccessible(page);
+  await storeSaves(page, 500);
+  await page.goto('/category/politics');
+
+  await bookmarkOf(page, 'Vijest 1').click({ scroll: 'none' });
+  await expect(toast(page)).toContainText('Remove some saved articles first.');
+  await expect(bookmarkOf(page, 'Vijest 1')).toHaveAccessibleName('Save');
+  await openTab(page, 'Saved');
+  await expect(page.getByText('500 of 500')).toBeVisible();
+
+  await bookmarkOf(page, 'Stara 500').click();
+  await expect(page.getByText('499 of 500')).toBeVisible();
+  await saveStories(page, 'Vijest 1');
+  await openTab(page, 'Saved');
+  await expect(headline(page, 'Vijest 1')).toBeInViewport();
+});
+
+test('a long swipe removes a save, and undo puts it back in its place', async ({ page }) => {
+  await publish(politics(3));
+  await page.goto('/');
+  await saveStories(page, 'Vijest 2', 'Vijest 1', 'Vijest 3');
+  await openTab(page, 'Saved');
+  const all = ['Vijest 3', 'Vijest 1', 'Vijest 2'];
+  await expectSaved(page, all);
+  const { x, y } = await headline(page, 'Vijest 1').boundingBox();
+  const expectClosed = (title) =>
+    expect.poll(async () => (await headline(page, title).boundingBox()).x).toBe(x);
+
+  await drag(page, { x: 250, y }, { x: 200, y }, { holdMs: 100 });
+  await expectClosed('Vijest 1');
+  await drag(page, { x: 250, y }, { x: 60, y });
+  await expectSaved(page, ['Vijest 3', 'Vijest 2']);
+  await toast(page).getByRole('button', { name: 'Undo' }).click();
+  await expectSaved(page, all);
+  for (const title of all) await expectClosed(title);
+
+  await page.mouse.move(250, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 12 });
+  await page.mouse.up();
+  await expectSaved(page, ['Vijest 3', 'Vijest 2']);
+  await expectAccessible(page);
+});
+
+test('Saved lists a followed topic, and its successor after a merge', async ({ page }) => {
+  const [first, second] = await publish(politics(2));
+  await createTopic({ id: 'nacrt', title: 'Nacrt budžeta' }, [first.id], Date.now());
+  await createTopic({ id: 'budzet', title: 'Usvajanje budžeta' }, [second.id], Date.now());
+  await page.goto('/topic/nacrt');
+  await page.getByRole('button', { name: 'Follow topic' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Saved');
+  await expect(page.getByTestId('followed-topic')).toHaveText(/^Nacrt budžeta1 article/);
+
+  await mergeTopics('nacrt', 'budzet', Date.now());
+  await page.goto('/topic/budzet');
+  await expect(page.getByText('Following topic')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Saved');
+  await expect(page.getByTestId('followed-topic')).toHaveText(/^Usvajanje budžeta2 articles/);
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Unfollow Usvajanje budžeta' }).click();
+  await expect(page.getByText('Followed topics')).toBeHidden();
+});

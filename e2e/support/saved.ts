@@ -1,0 +1,53 @@
+import { anArticle, aSource } from '../../core/test/builders';
+import { expect } from './fixtures';
+import { headlinesInView, shownList } from './lists';
+
+const BACKEND = /\/(v1\/projects|demo-vrelo|\w+\.googleapis\.com)\//;
+
+/** Offline, except that the app itself still loads, as it does on a phone. */
+export const cutOffBackend = (page) => page.route(BACKEND, (route) => route.abort());
+export const reachBackend = (page) => page.unroute(BACKEND);
+
+export const openTab = (page, name) =>
+  page.getByRole('navigation').getByRole('tab', { name }).click();
+
+export const toast = (page) => page.getByTestId('toast');
+
+export const bookmarkOf = (page, title) =>
+  shownList(page)
+    .locator('[data-testid=story-card]:not([data-testid=top-stories] *)', { hasText: title })
+    .locator('+ *')
+    .getByRole('button');
+
+/** Saves from the cards of the first category. */
+export async function saveStories(page, ...titles) {
+  await openTab(page, 'Categories');
+  for (const title of titles) {
+    await bookmarkOf(page, title).click({ scroll: 'none' });
+    await expect(bookmarkOf(page, title)).toHaveAccessibleName('Remove from saved');
+  }
+}
+
+export async function expectSaved(page, titles) {
+  const shown = async () => (await headlinesInView(page)).map(({ title }) => title);
+  await expect(page).toHaveURL('/saved');
+  await expect.poll(shown).toEqual(titles);
+}
+
+/** Puts "Stara 1" to "Stara N" on the device, for its next launch. */
+export function storeSaves(page, count) {
+  const entries = Array.from({ length: count }, (_, index) => {
+    const article = anArticle({ title: `Stara ${index + 1}` });
+    const times = { actedAt: article.publishedAt + index, addedAt: article.publishedAt + index };
+    const content = {
+      article,
+      source: aSource({ logoUrl: new URL('/favicon.ico', page.url()).href }),
+    };
+    const guess = { ...times, notBefore: 1 };
+    return { id: article.id, content, ...times, guess, owner: null, isSynced: false };
+  });
+  return page.evaluate((all) => {
+    for (const data of all)
+      localStorage.setItem(`vrelo/library/saved/${data.id}`, JSON.stringify({ version: 1, data }));
+  }, entries);
+}

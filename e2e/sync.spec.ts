@@ -1,0 +1,82 @@
+import { DAY } from '@vrelo/core';
+import { findAccount } from '../backend/src/accounts/ensureAccount';
+import { profileRef } from '../backend/src/accounts/refs';
+import { expect, test } from './support/fixtures';
+import { publish, series } from './support/newsroom';
+import {
+  bookmarkOf,
+  cutOffBackend,
+  expectSaved,
+  openTab,
+  reachBackend,
+  saveStories,
+} from './support/saved';
+import { signIn } from './support/signIn';
+
+const EMAIL = 'amra@example.com';
+
+async function expectInAccount(titles) {
+  const saves = profileRef(await findAccount(EMAIL)).collection('saved');
+  const stored = async () =>
+    (await saves.get()).docs.flatMap((it) => it.get('article.title') ?? []).sort();
+  await expect.poll(stored, { timeout: 40_000 }).toEqual(titles);
+}
+
+test('acceptance check 10: three anonymous saves reach the account and a second device', async ({
+  page,
+  newDevice,
+}) => {
+  test.slow();
+  await publish(series('Vijest', 4, { category: 'politics' }));
+  await page.goto('/');
+  await saveStories(page, 'Vijest 1', 'Vijest 2', 'Vijest 3');
+  await signIn(page, EMAIL);
+  await expectInAccount(['Vijest 1', 'Vijest 2', 'Vijest 3']);
+  await openTab(page, 'Saved');
+  await expectSaved(page, ['Vijest 3', 'Vijest 2', 'Vijest 1']);
+
+  const second = await newDevice();
+  await second.clock.install({ time: Date.now() + 1000 * DAY });
+  await signIn(second, EMAIL);
+  await openTab(second, 'Saved');
+  await expectSaved(second, ['Vijest 3', 'Vijest 2', 'Vijest 1']);
+
+  await test.step('offline changes wait through a restart, and the latest action wins', async () => {
+    await cutOffBackend(second);
+    await bookmarkOf(second, 'Vijest 1').click();
+    await bookmarkOf(second, 'Vijest 2').click();
+    await expectSaved(second, ['Vijest 3']);
+    await second.reload();
+    await expect(second.getByText('Not synced')).toBeVisible();
+    await second.context().setOffline(true);
+
+    await bookmarkOf(page, 'Vijest 2').click();
+    await expectInAccount(['Vijest 1', 'Vijest 3']);
+    await saveStories(page, 'Vijest 2');
+    await expectInAccount(['Vijest 1', 'Vijest 2', 'Vijest 3']);
+
+    await reachBackend(second);
+    await second.context().setOffline(false);
+    await expectSaved(second, ['Vijest 2', 'Vijest 3']);
+    await expect(second.getByText('Not synced')).toBeHidden();
+    await openTab(page, 'Saved');
+    await expectSaved(page, ['Vijest 2', 'Vijest 3']);
+  });
+
+  await test.step('the next account receives nothing', async () => {
+    await cutOffBackend(page);
+    await saveStories(page, 'Vijest 4');
+    await openTab(page, 'Settings');
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('button', { name: 'Sign out anyway' }).click();
+    const keys = () => page.evaluate(() => Object.keys(localStorage).join());
+    await expect.poll(keys).not.toContain('vrelo/library/');
+
+    await reachBackend(page);
+    await signIn(page, 'emir@example.com');
+    await expect(page.getByText('Everything is synced')).toBeVisible();
+    await openTab(page, 'Saved');
+    await expect(page.getByText('Save articles to read them later.')).toBeVisible();
+    await expectInAccount(['Vijest 2', 'Vijest 3']);
+  });
+});

@@ -1,0 +1,102 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { SECOND } from '@vrelo/core';
+import { impactAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { fetchTopic } from '@/api/topics';
+import { StoryActions } from '@/components/article/StoryActions';
+import { ToastHost } from '@/components/ui/Toast';
+import { library } from '@/store/library';
+import { anArticle, aSource, NOW } from '../../../core/test/builders';
+import { renderScreen } from '../../test/renderScreen';
+import { SavedScreen } from './SavedScreen';
+
+jest.mock('@/api/topics');
+jest.mock('expo-haptics');
+jest.useFakeTimers({ now: NOW });
+
+const aSave = (title) => ({ article: anArticle({ id: title, title }), source: aSource() });
+const button = (name) => screen.getByRole('button', { name });
+const titles = () =>
+  screen
+    .queryAllByTestId('story-title')
+    .map((it) => it.children.join(''))
+    .sort();
+
+async function show(element) {
+  const shown = renderScreen(
+    <>
+      {element}
+      <ToastHost />
+    </>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(10 * SECOND));
+  return shown;
+}
+
+async function showSaved(...ids) {
+  for (const id of ids) await library.saved.add(id, aSave(id));
+  return show(<SavedScreen />);
+}
+
+beforeEach(async () => {
+  for (const shelf of [library.saved, library.followed])
+    for (const id of shelf.store.getState().entries.keys()) await shelf.remove(id);
+  impactAsync.mockClear();
+});
+
+it('saves with a haptic, and says so when the phone refuses', async () => {
+  await show(<StoryActions {...aSave('Prva')} />);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await userEvent.press(button('Save'));
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Free up some space/);
+  expect(impactAsync).not.toHaveBeenCalled();
+
+  await userEvent.press(button('Save'));
+  expect(button('Remove from saved')).toBeOnTheScreen();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+it('leads from the empty state to the news', async () => {
+  const { navigation } = await showSaved();
+  expect(screen.getByText('Save articles to read them later.')).toBeOnTheScreen();
+  await userEvent.press(button('Browse the news'));
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Home' } });
+});
+
+it('removes a swiped row, with undo', async () => {
+  await showSaved('Prva', 'Druga');
+  await act(async () => fireEvent(screen.getByText('Prva'), 'swipeableOpen'));
+  expect(titles()).toEqual(['Druga']);
+  expect(screen.getByText('1 of 500')).toBeOnTheScreen();
+
+  await userEvent.press(button('Undo'));
+  expect(titles()).toEqual(['Druga', 'Prva']);
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it("removes by a screen reader's action, and announces it for a while", async () => {
+  await showSaved('Prva');
+  await act(async () => fireEvent(button(/^Prva, Miljacka/), 'accessibilityAction'));
+  expect(titles()).toEqual([]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed from saved');
+  await act(() => jest.advanceTimersByTimeAsync(8 * SECOND));
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it('lists followed topics offline too, and folds a long list', async () => {
+  fetchTopic.mockImplementation(async (id) => {
+    if (id !== 't4') throw new Error('offline');
+    return { id, title: 'Novi naziv', articleCount: 7, lastArticleAt: NOW, status: 'archived' };
+  });
+  for (const n of [1, 2, 3, 4]) await library.followed.add(`t${n}`, { title: `Tema ${n}` });
+  await showSaved();
+  expect(await screen.findByText('7 articles · Archived topic')).toBeOnTheScreen();
+  expect(screen.getByText('Novi naziv')).toBeOnTheScreen();
+  expect(screen.queryByText('Tema 1')).toBeNull();
+
+  await userEvent.press(button('Show all (4)'));
+  await userEvent.press(button('Unfollow Tema 1'));
+  expect(screen.getAllByTestId('followed-topic')).toHaveLength(3);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Topic unfollowed/);
+});
