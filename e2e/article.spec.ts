@@ -1,7 +1,7 @@
 import { removeArticle } from '../backend/src/archive/editArticle';
 import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
 import { expect, test } from './support/fixtures';
-import { headline, headlinesInView, scrollBy } from './support/lists';
+import { headline, headlinesInView, scrollBy, storePreferences } from './support/lists';
 import { publish, series } from './support/newsroom';
 
 const STORY = {
@@ -88,6 +88,7 @@ test('a saved article opens without the server, its own record or its source', a
   const [{ id }] = await publish([STORY]);
   const unsave = page.getByRole('button', { name: 'Remove from saved' });
   const save = page.getByRole('button', { name: 'Save', exact: true });
+  await storePreferences(page, { hiddenSourceIds: [STORY.sourceId] });
   await page.goto(`/article/${id}`);
   await save.click();
   await expect(unsave).toBeVisible();

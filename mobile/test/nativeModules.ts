@@ -27,3 +27,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Component tests never reach a server: they replace a hook or an API module instead.
 jest.mock('@/config/firebase', () => ({}));
+jest.mock('@/config/firebaseAuth', () => ({}));

@@ -125,6 +125,18 @@ it('never shows a player for a file that cannot be played', () => {
   expect(showToast).not.toHaveBeenCalled();
 });
 
+it('offers to carry on with a video that broke off', async () => {
+  openPlaying('always');
+  player().currentTime = 7;
+  report('error');
+  expect(players.size).toBe(0);
+
+  await userEvent.press(playButton());
+  report('readyToPlay');
+
+  expect(player()).toMatchObject({ playing: true, currentTime: 7 });
+});
+
 it('asks for a connection when tapped offline, and waits for another tap', async () => {
   open('wifi', 'none');
   await userEvent.press(playButton());

@@ -9,7 +9,7 @@ import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useVideoLoading } from '@/hooks/useVideoLoading';
 import { useNetwork } from '@/store/network';
 import { VideoDisc } from './VideoDisc';
-import { VideoSurface } from './VideoSurface';
+import { VideoSurface, type VideoFailure } from './VideoSurface';
 
 interface StoryVideoProps {
   url: string;
@@ -24,24 +24,29 @@ export function StoryVideo({ url, isInView }: StoryVideoProps) {
   const isConnected = useNetwork((network) => network.isConnected);
   const { startedBy, start } = useVideoLoading(isOnScreen);
   const positionRef = useRef(0);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<VideoFailure | null>(null);
 
-  function onFailure() {
-    setHasFailed(true);
-    if (startedBy === 'tap') showToast({ message: t('videoFailed'), tone: 'failure' });
+  function onFailure(kind: VideoFailure) {
+    setFailure(kind);
+    if (kind === 'unplayable' && startedBy === 'tap') {
+      showToast({ message: t('videoFailed'), tone: 'failure' });
+    }
   }
 
-  // A video that broke off with the network is worth another try.
-  if (hasFailed && !startedBy) setHasFailed(false);
+  function onPress() {
+    setFailure(null);
+    if (isConnected) start();
+    else showToast({ message: t('videoOffline') });
+  }
 
-  if (hasFailed) return null;
-  if (startedBy) return <VideoSurface {...{ url, isOnScreen, positionRef, onFailure }} />;
+  // The network has changed since, and may have been the cause.
+  if (failure && !startedBy) setFailure(null);
+
+  if (failure === 'unplayable') return null;
+  if (startedBy && !failure)
+    return <VideoSurface {...{ url, isOnScreen, positionRef, onFailure }} />;
   return (
-    <Touchable
-      aria-label={t('playVideo')}
-      className="absolute inset-0"
-      onPress={isConnected ? start : () => showToast({ message: t('videoOffline') })}
-    >
+    <Touchable aria-label={t('playVideo')} className="absolute inset-0" onPress={onPress}>
       <VideoDisc>
         <View className="pl-1">
           <Icon name="play" size={30} tone="on-accent" />

@@ -6,12 +6,14 @@ import { Spinner } from '@/components/feed/Spinner';
 import { PALETTES } from '@/theme/tokens';
 import { VideoDisc } from './VideoDisc';
 
+export type VideoFailure = 'unplayable' | 'brokeOff';
+
 interface VideoSurfaceProps {
   url: string;
   isOnScreen: boolean;
   /** In seconds. It outlives the player, so that a tap after losing Wi-Fi carries on from there. */
   positionRef: RefObject<number>;
-  onFailure: () => void;
+  onFailure: (failure: VideoFailure) => void;
 }
 
 /** Loads for as long as it is mounted, and stays out of sight until the file has proved playable. */
@@ -25,7 +27,7 @@ export function VideoSurface({ url, isOnScreen, positionRef, onFailure }: VideoS
   const isWatched = isOnScreen || isFullScreen;
 
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onFailure();
+    if (status === 'error') onFailure(isPlayable ? 'brokeOff' : 'unplayable');
     if (status !== 'readyToPlay' || isPlayable) return;
     setIsPlayable(true);
     if (positionRef.current > 0) player.seekBy(positionRef.current);

@@ -2,12 +2,12 @@ import type { Topic } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Headline } from '@/components/article/Headline';
-import { Remark } from '@/components/article/Remark';
 import { SourceLogo } from '@/components/source/SourceLogo';
 import { Text } from '@/components/ui/Text';
 import { useShownSources } from '@/hooks/useShownSources';
 import { useStoryList } from '@/hooks/useStoryList';
 import { topicList } from '@/lists/listKey';
+import { ArchivedNotice } from './ArchivedNotice';
 import { FollowButton } from './FollowButton';
 
 interface TopicHeaderProps {
@@ -45,7 +45,7 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
           </Text>
         </View>
       )}
-      {topic.status === 'archived' && <Remark icon="archive-outline" text={t('archived')} />}
+      {topic.status === 'archived' && <ArchivedNotice />}
       <FollowButton topic={topic} shape="wide" />
     </View>
   );

@@ -11,6 +11,9 @@ import { useShownSources } from '@/hooks/useShownSources';
 import { useTopic } from '@/hooks/useTopic';
 import { FollowButton } from './FollowButton';
 
+/** Most titles are whole headlines, which need the card's full width. */
+const LONGEST_TITLE_BESIDE_BUTTON = 36;
+
 interface TopicLinkProps {
   topicId: string;
 }
@@ -26,15 +29,17 @@ export function TopicLink({ topicId }: TopicLinkProps) {
   if (status === 'missing') return null;
 
   const kind = t(topic?.status === 'archived' ? 'archivedLabel' : 'title');
+  const title = topic?.title ?? t('untitled');
+  const isStacked = hasLargeText || title.length > LONGEST_TITLE_BESIDE_BUTTON;
   return (
     <View
       className={clsx(
         'gap-3 rounded-card border border-line/70 bg-card px-4 py-3',
-        hasLargeText ? 'items-start' : 'flex-row items-center',
+        isStacked ? 'items-start' : 'flex-row items-center',
       )}
     >
       <Touchable
-        className={clsx('min-h-touch justify-center gap-0.5', hasLargeText ? 'w-full' : 'flex-1')}
+        className={clsx('min-h-touch justify-center gap-0.5', isStacked ? 'w-full' : 'flex-1')}
         onPress={() => navigation.navigate('Topic', { id: topic?.id ?? topicId }, { pop: true })}
       >
         <View className="flex-row items-center gap-0.5">
@@ -44,7 +49,7 @@ export function TopicLink({ topicId }: TopicLinkProps) {
           <Icon name="chevron-forward" size={14} tone="muted" />
         </View>
         <Text variant="headline" numberOfLines={hasLargeText ? undefined : 3}>
-          {topic?.title ?? t('untitled')}
+          {title}
         </Text>
       </Touchable>
       {topic && <FollowButton topic={topic} shape="pill" />}
