@@ -1,0 +1,54 @@
+import { pushReachContract } from '@vrelo/core';
+import { execa } from 'execa';
+import { expect, test } from 'vitest';
+import { NOW } from '../../core/test/builders';
+import { PROJECT_ID } from '../../dev/stack/project';
+import { refs } from '../src/db/refs';
+import { CATALOGUE } from '../src/sources/catalogue';
+import { setSourceEnabled } from '../src/sources/setSourceEnabled';
+import { allOf } from '../test/archiveState';
+import { aReader } from '../test/callers';
+
+const run = (script, words, FIREBASE_PROJECT_ID = PROJECT_ID) =>
+  execa('npm', ['run', '-s', script, '--', ...words], {
+    env: {
+      FIREBASE_PROJECT_ID,
+      GCLOUD_PROJECT: 'demo-another',
+      GOOGLE_CLOUD_PROJECT: 'demo-another',
+    },
+    reject: false,
+  });
+
+test('the role is granted before a first sign-in, listed, and revoked with effect at once', async () => {
+  const granted = await run('editors', ['grant', ' Amra@Example.com']);
+  expect(granted.stdout).toContain(`Project: ${PROJECT_ID}, in the emulator`);
+  const amra = await aReader('amra@example.com');
+  expect(await amra.call(pushReachContract, null)).toMatchObject({ devices: 0 });
+  expect((await run('editors', ['list'])).stdout).toMatch(/^amra@example\.com\tsince /m);
+
+  expect(await run('editors', ['revoke', 'AMRA@example.com'])).toMatchObject({ exitCode: 0 });
+  await expect(amra.call(pushReachContract, null)).rejects.toThrow('notEditor');
+  expect(await run('editors', ['revoke', 'amra@example.com'])).toMatchObject({
+    exitCode: 1,
+    stderr: 'amra@example.com is not an editor, so nothing was changed.',
+  });
+});
+
+test("loading the catalogue again leaves an editor's changes alone", async () => {
+  expect((await run('sources:load', [])).stdout).toContain(`Sources added: ${CATALOGUE.length}.`);
+  await setSourceEnabled(CATALOGUE[0].id, false, NOW);
+
+  expect((await run('sources:load', [])).stdout).toContain('Sources added: 0.');
+  expect(await allOf(refs.sources.where('enabled', '==', true))).toHaveLength(CATALOGUE.length - 1);
+});
+
+test.each([
+  ['editors', ['list'], ' ', 'Set FIREBASE_PROJECT_ID'],
+  ['sources:load', [], ' ', 'Set FIREBASE_PROJECT_ID'],
+  ['editors', ['grant', 'amra'], PROJECT_ID, 'Usage:'],
+  ['editors', ['grant', 'a@example.com', 'b@example.com'], PROJECT_ID, 'Usage:'],
+  ['sources:load', ['--dry-run'], PROJECT_ID, "Unknown option '--dry-run'"],
+])('%s %j with the project "%s" says "%s"', async (script, words, project, message) => {
+  const { failed, stderr } = await run(script, words, project);
+  expect({ failed, stderr }).toEqual({ failed: true, stderr: expect.stringContaining(message) });
+});
