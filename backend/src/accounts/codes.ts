@@ -4,16 +4,16 @@ import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { keyedHash } from './keyedHash';
-import { codeRef } from './refs';
+import { codeRef, keptForADay } from './refs';
 
 const TRIES_PER_CODE = 5;
 
 const codeStateSchema = z
   .object({
-    pausedUntil: instantSchema,
+    pausedUntil: instantSchema.default(0),
     code: z.object({ hash: z.string(), expiresAt: instantSchema, triesLeft: z.int() }).optional(),
   })
-  .default({ pausedUntil: 0 });
+  .prefault({});
 
 const hashOf = (email: string, digits: string) => keyedHash('code', email, digits);
 
@@ -27,13 +27,12 @@ export async function readCodeState(tx: Transaction, email: string) {
 
 /** Makes `digits` the address's only good code. */
 export async function storeCode(email: string, digits: string, now: number): Promise<void> {
-  await codeRef(email).update({
-    code: {
-      hash: hashOf(email, digits),
-      expiresAt: now + CODE_LIFETIME,
-      triesLeft: TRIES_PER_CODE,
-    },
-  });
+  const code = {
+    hash: hashOf(email, digits),
+    expiresAt: now + CODE_LIFETIME,
+    triesLeft: TRIES_PER_CODE,
+  };
+  await codeRef(email).set({ code, ...keptForADay(now) }, { merge: true });
 }
 
 /** Uses up the code, or one of its tries. No verdict leaves before that is committed. */

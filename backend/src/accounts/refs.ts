@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { PATHS } from '@vrelo/core';
+import { DAY, PATHS } from '@vrelo/core';
+import { Timestamp } from 'firebase-admin/firestore';
 import { db } from '../db/firestore';
 import { keyedHash } from './keyedHash';
 
@@ -18,3 +19,6 @@ export const codeRef = (email: string) =>
 
 export const limitRef = (kind: 'address' | 'caller', subject: string) =>
   db.collection('signInLimits').doc(keyedHash(kind, subject));
+
+/** The TTL policy reads this field, and only as a Timestamp. */
+export const keptForADay = (now: number) => ({ deleteAt: Timestamp.fromMillis(now + DAY) });

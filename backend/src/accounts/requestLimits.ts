@@ -1,9 +1,9 @@
 import { DAY, HOUR, instantSchema, MINUTE } from '@vrelo/core';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { readCodeState } from './codes';
-import { codeRef, limitRef } from './refs';
+import { codeRef, keptForADay, limitRef } from './refs';
 import { refusalFor } from './refusals';
 
 export const RESEND_PAUSE = MINUTE;
@@ -21,9 +21,6 @@ export interface CodeRequest {
 }
 
 const limitSchema = z.object({ sentAt: z.array(instantSchema) }).default({ sentAt: [] });
-
-/** The TTL policy reads this field, and only as a Timestamp. */
-const keptForADay = (now: number) => ({ deleteAt: Timestamp.fromMillis(now + DAY) });
 
 function readLimits(tx: Transaction, { email, caller, now }: CodeRequest) {
   const read = async (kind: keyof typeof ALLOWANCES, subject: string) => {

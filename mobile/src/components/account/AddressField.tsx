@@ -22,7 +22,7 @@ export function AddressField({ ref, address, isInvalid, onChange, onSubmit }: Ad
       <Text aria-hidden variant="overline" tone="muted" className="px-1">
         {t('address.label')}
       </Text>
-      <FieldFrame isInvalid={isInvalid} hasFocus={hasFocus} className="min-h-14">
+      <FieldFrame isInvalid={isInvalid} hasFocus={hasFocus} className="min-h-14 rounded-control">
         <TextInput
           ref={ref}
           aria-label={t('address.label')}

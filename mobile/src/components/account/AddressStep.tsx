@@ -3,12 +3,11 @@ import { requestCode, signInProblemOf } from '@vrelo/core';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { useCodeRequest } from '@/hooks/useSignIn';
 import { noteAddress } from '@/store/signInDraft';
 import { AddressField } from './AddressField';
-import { StepHeading } from './StepHeading';
+import { SignInStep } from './SignInStep';
 
 const resolver = zodResolver(requestCode.request.pick({ email: true }));
 
@@ -28,27 +27,34 @@ export function AddressStep({ typedEarlier }: AddressStepProps) {
     if (!request.isPending) void form.handleSubmit(({ email }) => request.mutate(email))();
   };
 
+  const input = (
+    <Controller
+      control={form.control}
+      name="email"
+      render={({ field }) => (
+        <AddressField
+          ref={field.ref}
+          address={field.value}
+          isInvalid={problem === 'invalidEmail' || problem === 'addressRejected'}
+          onChange={(address) => {
+            field.onChange(address);
+            noteAddress(address);
+            if (request.isError) request.reset();
+          }}
+          onSubmit={submit}
+        />
+      )}
+    />
+  );
+
   return (
-    <>
-      <StepHeading icon="person" title={t('address.title')} lead={t('address.lead')} />
-      <Controller
-        control={form.control}
-        name="email"
-        render={({ field }) => (
-          <AddressField
-            ref={field.ref}
-            address={field.value}
-            isInvalid={problem === 'invalidEmail' || problem === 'addressRejected'}
-            onChange={(address) => {
-              field.onChange(address);
-              noteAddress(address);
-              if (request.isError) request.reset();
-            }}
-            onSubmit={submit}
-          />
-        )}
-      />
-      {problem && <InlineError message={t(`problem.${problem}`)} />}
+    <SignInStep
+      icon="person"
+      title={t('address.title')}
+      lead={t('address.lead')}
+      field={input}
+      problem={problem}
+    >
       <Button
         label={t(request.isPending ? 'address.busy' : 'address.submit')}
         disabled={request.isPending}
@@ -57,6 +63,6 @@ export function AddressStep({ typedEarlier }: AddressStepProps) {
       <Text variant="detail" tone="muted" className="text-center">
         {t('address.privacy')}
       </Text>
-    </>
+    </SignInStep>
   );
 }

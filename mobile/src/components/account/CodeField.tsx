@@ -29,7 +29,7 @@ export function CodeField({ ref, code, isInvalid, onChange, onSubmit }: CodeFiel
             key={place}
             isInvalid={isInvalid}
             hasFocus={hasFocus && place === cursor}
-            className="min-h-16 flex-1"
+            className="min-h-16 flex-1 rounded-picture"
           >
             <Text variant={variant} weight="bold">
               {code[place]}
@@ -52,7 +52,7 @@ export function CodeField({ ref, code, isInvalid, onChange, onSubmit }: CodeFiel
         submitBehavior="submit"
         caretHidden
         // iOS gives no touches, and so no Paste menu, to a view that is wholly transparent.
-        className="absolute size-full text-body text-transparent opacity-[0.02]"
+        className="absolute size-full text-body text-transparent opacity-[0.02] web:outline-none"
       />
     </View>
   );

@@ -4,13 +4,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { useCodeCheck, useCodeRequest } from '@/hooks/useSignIn';
 import { noteAddress } from '@/store/signInDraft';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
-import { StepHeading } from './StepHeading';
+import { SignInStep } from './SignInStep';
 
 const resolver = zodResolver(verifyCode.request.pick({ code: true }));
 
@@ -48,27 +47,30 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
     request.mutate(email);
   }
 
+  const input = (
+    <Controller
+      control={form.control}
+      name="code"
+      render={({ field }) => (
+        <CodeField
+          ref={field.ref}
+          code={field.value}
+          isInvalid={problem !== null && problem !== 'unreachable' && !request.isError}
+          onChange={change}
+          onSubmit={submit}
+        />
+      )}
+    />
+  );
+
   return (
-    <>
-      <StepHeading
-        icon="mail"
-        title={t('code.title')}
-        lead={t('code.lead', { email, minutes: CODE_LIFETIME / MINUTE })}
-      />
-      <Controller
-        control={form.control}
-        name="code"
-        render={({ field }) => (
-          <CodeField
-            ref={field.ref}
-            code={field.value}
-            isInvalid={problem !== null && problem !== 'unreachable' && !request.isError}
-            onChange={change}
-            onSubmit={submit}
-          />
-        )}
-      />
-      {problem && <InlineError message={t(`problem.${problem}`)} />}
+    <SignInStep
+      icon="mail"
+      title={t('code.title')}
+      lead={t('code.lead', { email, minutes: CODE_LIFETIME / MINUTE })}
+      field={input}
+      problem={problem}
+    >
       {request.isSuccess && (
         <Text role="status" aria-live="polite" variant="detail" tone="muted">
           {t('code.resent')}
@@ -83,6 +85,6 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
         <ResendButton availableAt={resendAt} isBusy={request.isPending} onPress={resend} />
         <Button kind="plain" label={t('code.changeAddress')} onPress={() => noteAddress(email)} />
       </View>
-    </>
+    </SignInStep>
   );
 }

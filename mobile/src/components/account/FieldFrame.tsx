@@ -14,7 +14,7 @@ export function FieldFrame({ isInvalid, hasFocus, className, children }: FieldFr
   return (
     <View
       className={clsx(
-        'flex-row items-center justify-center rounded-control bg-card',
+        'flex-row items-center justify-center bg-card',
         // The padding gives way to the thicker edge, so that nothing moves.
         hasFocus ? 'border-2' : 'border p-px',
         isInvalid ? 'border-danger-ink' : calmEdge,

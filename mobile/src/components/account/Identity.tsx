@@ -1,7 +1,11 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useTextScale } from '@/hooks/useTextScale';
+
+/** In a narrower column the picture would break an ordinary address in two. */
+const ROOMY_WIDTH = 375;
 
 interface IdentityProps {
   title: string;
@@ -9,10 +13,10 @@ interface IdentityProps {
 }
 
 export function Identity({ title, detail }: IdentityProps) {
-  const hasLargeText = useHasLargeText();
+  const hasRoom = useColumnWidth() / useTextScale() >= ROOMY_WIDTH;
   return (
-    <View className="max-w-full shrink grow flex-row items-center gap-3">
-      {!hasLargeText && (
+    <View className="shrink grow flex-row items-center gap-3">
+      {hasRoom && (
         <View className="size-touch items-center justify-center rounded-full bg-accent/tint">
           <Icon name="person" tone="accent" />
         </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { Identity } from './Identity';
@@ -14,9 +15,10 @@ export function SignedInRow({ email }: SignedInRowProps) {
   const { t } = useTranslation('account');
   const { status, waitingCount } = useSyncStatus();
   const signOut = useSignOut();
+  const hasLargeText = useHasLargeText();
   const state = status === 'waiting' && waitingCount === 0 ? 'offline' : status;
   return (
-    <View className="flex-row flex-wrap items-center justify-end py-4 pl-4 pr-1">
+    <View className={hasLargeText ? 'gap-2 p-4' : 'flex-row items-center py-4 pl-4 pr-1'}>
       <Identity title={email} detail={t(`sync.${state}`, { count: waitingCount })} />
       <Button
         kind="plain"

@@ -8,7 +8,7 @@ export const account = inBothLanguages({
     },
     address: {
       title: 'Sign in',
-      lead: "Keep your saved stories and topics on every device. We'll e-mail you a code, so there's no password.",
+      lead: "No password needed: we'll send a code to your e-mail address.",
       label: 'E-mail address',
       example: 'name@example.com',
       submit: 'Send code',
@@ -61,7 +61,7 @@ export const account = inBothLanguages({
     },
     address: {
       title: 'Prijavite se',
-      lead: 'Sačuvane vijesti i teme bit će na svim vašim uređajima. Šaljemo vam kod, pa lozinka nije potrebna.',
+      lead: 'Lozinka nije potrebna: poslat ćemo vam kod e-poštom.',
       label: 'Adresa e-pošte',
       example: 'ime@example.com',
       submit: 'Pošalji kod',

@@ -1,0 +1,110 @@
+import { findAccount } from '../backend/src/accounts/ensureAccount';
+import { profileRef } from '../backend/src/accounts/refs';
+import { otherThan } from '../backend/src/accounts/test/signingIn';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { headline } from './support/lists';
+import { publish } from './support/newsroom';
+import { cutOffBackend, reachBackend } from './support/saved';
+import { codeAfter, codeField, emailField, signIn } from './support/signIn';
+
+const EMAIL = 'amra@example.com';
+const ABOVE_THE_KEYBOARD = { width: 320, height: 280 };
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const ownAddress = (page) => page.getByText(EMAIL, { exact: true });
+const invitation = (page) => page.getByText('Saved stories on every device');
+const expectAlert = (page, text) => expect(page.getByRole('alert')).toContainText(text);
+
+test('a reader signs in past every mistake, stays signed in offline, and signs out', async ({
+  page,
+}) => {
+  await page.goto('/settings');
+  await invitation(page).click();
+  await expect(emailField(page)).toBeFocused();
+  await emailField(page).fill('amra@example');
+  await button(page, 'Send code').click();
+  await expectAlert(page, 'Enter one address');
+  await expectAccessible(page);
+
+  await page.route(/requestCode/, (route) => route.abort(), { times: 1 });
+  await emailField(page).fill('Amra@Example.com');
+  await button(page, 'Send code').click();
+  await expectAlert(page, "Vrelo can't be reached");
+  const first = await codeAfter(EMAIL, () => button(page, 'Send code').click());
+  await expect(page.getByRole('timer')).toHaveText(/new code in 0:\d\d/);
+
+  // The system closes the app while its reader looks at the mail.
+  await page.setViewportSize(ABOVE_THE_KEYBOARD);
+  await page.reload();
+  await expect(codeField(page)).toBeFocused();
+  for (const step of [1, 2, 3, 4, 5]) {
+    await page.keyboard.type(otherThan(first, step));
+    await expectAlert(page, step < 5 ? "That code isn't right" : 'Too many wrong tries');
+  }
+  for (const part of [codeField(page), page.getByRole('alert')])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expectAccessible(page);
+
+  const second = await codeAfter(EMAIL, () => button(page, 'Send a new code').click());
+  await expect(page.getByText('A new code is on its way')).toBeVisible();
+  await page.keyboard.insertText(`${second.slice(0, 3)} ${second.slice(3)}`);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  const profile = await profileRef(await findAccount(EMAIL)).get();
+  expect(profile.data()).toMatchObject({ emailVerified: true, language: 'en' });
+
+  await cutOffBackend(page);
+  await page.reload();
+  await expect(page.getByText('Will sync when connected')).toBeVisible();
+  await reachBackend(page);
+  await page.reload();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await expect(ownAddress(page)).toBeVisible();
+
+  await button(page, 'Sign out').click();
+  await expect(invitation(page)).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`${EMAIL}|${profile.id}`));
+});
+
+test('the news does not wait for a session that is slow to be checked', async ({ page }) => {
+  await signIn(page, EMAIL);
+  await publish([{ title: 'Otvoren novi most' }]);
+  await page.route(/googleapis/, () => {});
+
+  await page.goto('/');
+  await expect(headline(page, 'Otvoren novi most').first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(ownAddress(page)).toBeVisible();
+});
+
+test('deleting the account asks first, survives a failure, and signs out the other devices', async ({
+  page,
+  newDevice,
+}) => {
+  const [open, restarted] = [await newDevice(), await newDevice()];
+  for (const device of [page, open, restarted]) await signIn(device, EMAIL);
+  await expect(open.getByText('Everything is synced')).toBeVisible();
+  await open.context().setOffline(true);
+
+  await button(page, 'Delete account').click();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  await button(page, 'Delete account').click();
+  await page.route(/deleteAccount/, (route) => route.abort(), { times: 1 });
+  await button(page, 'Delete for good').click();
+  await expectAlert(page, "The deletion didn't finish");
+  expect(await findAccount(EMAIL)).not.toBeNull();
+
+  await button(page, 'Delete for good').click();
+  await expectAlert(page, 'Your account has been deleted');
+  expect(await findAccount(EMAIL)).toBeNull();
+
+  await open.context().setOffline(false);
+  await expectAlert(open, "You've been signed out");
+  await restarted.reload();
+  for (const device of [page, open, restarted]) await expect(invitation(device)).toBeVisible();
+});

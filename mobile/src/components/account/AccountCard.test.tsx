@@ -1,0 +1,132 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { closeSession, deleteOnServer, isProfileGone, watchUser } from '@/api/account';
+import { showToast } from '@/components/ui/Toast';
+import { useAccountWatch } from '@/hooks/useAccountWatch';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { accountRecord, useAccount } from '@/store/account';
+import { flushLibrary } from '@/store/library';
+import { useNetwork } from '@/store/network';
+import { renderScreen } from '../../../test/renderScreen';
+import { AccountCard } from './AccountCard';
+import { DeleteAccountRow } from './DeleteAccountRow';
+
+jest.mock('@/api/account', () => ({
+  closeSession: jest.fn(),
+  deleteOnServer: jest.fn(),
+  isProfileGone: jest.fn(),
+  watchUser: jest.fn(),
+}));
+jest.mock('@/components/ui/Toast', () => ({ showToast: jest.fn() }));
+jest.mock('@/hooks/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
+jest.mock('@/store/library', () => ({ flushLibrary: jest.fn() }));
+
+const ACCOUNT = { uid: 'uid1', email: 'amra@example.com' };
+const settle = () => act(() => jest.advanceTimersByTimeAsync(1));
+const invitation = () => screen.getByRole('button', { name: /Sign in/ });
+
+function Settings() {
+  useAccountWatch();
+  return (
+    <>
+      <AccountCard />
+      <DeleteAccountRow />
+    </>
+  );
+}
+
+async function launch(options) {
+  const rendered = renderScreen(<Settings />, options);
+  await settle();
+  return rendered;
+}
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  isProfileGone.mockResolvedValue(false);
+  useSyncStatus.mockReturnValue({ status: 'synced', waitingCount: 0 });
+  useAccount.setState(useAccount.getInitialState());
+  await accountRecord.write(ACCOUNT);
+});
+
+test('an anonymous reader is invited to sign in, and Auth is never started', async () => {
+  await accountRecord.remove();
+  const { navigation } = await launch();
+  expect(screen.queryByText('Delete account')).toBeNull();
+  expect(watchUser).not.toHaveBeenCalled();
+
+  await press(/Sign in/);
+  expect(navigation.getCurrentRoute().name).toBe('SignIn');
+});
+
+test.each([
+  ['synced', 0, 'Sve je sinhronizovano'],
+  ['syncing', 1, 'Sinhronizacija…'],
+  ['waiting', 0, 'Sinhronizacija čeka vezu'],
+  ['waiting', 3, '3 izmjene čekaju sinhronizaciju'],
+])('the card shows the address and "%s" with %i changes', async (status, waitingCount, text) => {
+  useSyncStatus.mockReturnValue({ status, waitingCount });
+  await launch({ language: 'bs' });
+  expect(screen.getByText(ACCOUNT.email)).toBeVisible();
+  expect(screen.getByText(text)).toBeVisible();
+});
+
+test('signing out asks nothing when everything has synced', async () => {
+  flushLibrary.mockResolvedValue(true);
+  await launch();
+  await press('Sign out');
+  expect(invitation()).toBeVisible();
+  expect(closeSession).toHaveBeenCalled();
+  expect(await accountRecord.read()).toBeNull();
+  expect(showToast).not.toHaveBeenCalled();
+});
+
+test('signing out warns of changes that would be lost', async () => {
+  flushLibrary.mockResolvedValue(false);
+  await launch();
+  await press('Sign out');
+  await press('Cancel');
+  expect(closeSession).not.toHaveBeenCalled();
+
+  await press('Sign out');
+  expect(screen.getByText("Some changes haven't synced")).toBeOnTheScreen();
+  await press('Sign out anyway');
+  expect(invitation()).toBeVisible();
+});
+
+test('a deletion is confirmed first, and can be tried again after it fails', async () => {
+  deleteOnServer.mockRejectedValueOnce(new Error('internal'));
+  await launch();
+  await press('Delete account');
+  expect(deleteOnServer).not.toHaveBeenCalled();
+
+  await press('Delete for good');
+  expect(screen.getByRole('alert')).toHaveTextContent(/didn't finish/);
+  expect(useAccount.getState().account).toEqual(ACCOUNT);
+
+  await press('Delete for good');
+  expect(invitation()).toBeVisible();
+  expect(showToast.mock.calls).toEqual([[{ message: 'Your account has been deleted.' }]]);
+});
+
+test.each([
+  ['Auth drops its user', () => act(() => watchUser.mock.lastCall[0](null))],
+  [
+    'the profile is gone on reconnecting',
+    () => {
+      isProfileGone.mockResolvedValue(true);
+      for (const isConnected of [false, true]) act(() => useNetwork.setState({ isConnected }));
+    },
+  ],
+])('the reader is signed out and told so when %s', async (_when, happen) => {
+  await launch();
+  happen();
+  await settle();
+  expect(invitation()).toBeVisible();
+  expect(showToast.mock.calls).toEqual([[{ message: "You've been signed out." }]]);
+});

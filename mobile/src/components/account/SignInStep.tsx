@@ -1,0 +1,60 @@
+import type { SignInProblem } from '@vrelo/core';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+/** On a shorter screen the picture would push the button under the keyboard. */
+const ROOMY_HEIGHT = 800;
+
+interface SignInStepProps {
+  icon: IconName;
+  title: string;
+  lead: string;
+  field: ReactNode;
+  problem: SignInProblem | null;
+  children: ReactNode;
+}
+
+export function SignInStep({ icon, title, lead, field, problem, children }: SignInStepProps) {
+  const { t } = useTranslation('account');
+  const hasLargeText = useHasLargeText();
+  const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT && !hasLargeText;
+  const scroller = useRef<ScrollView>(null);
+  const headingHeight = useRef(0);
+
+  // The system keeps only the field above the keyboard. Its message must be seen too.
+  useEffect(() => {
+    if (problem) scroller.current?.scrollTo({ y: headingHeight.current, animated: false });
+  }, [problem]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-[440px] gap-4 self-center px-7 pb-6 pt-1"
+    >
+      <View
+        className="gap-3"
+        onLayout={({ nativeEvent }) => (headingHeight.current = nativeEvent.layout.height)}
+      >
+        {hasRoom && (
+          <View className="mb-1 mt-4 size-20 items-center justify-center rounded-full bg-accent/tint">
+            <Icon name={icon} size={36} tone="accent" />
+          </View>
+        )}
+        <Text role="heading" variant={hasLargeText ? 'section' : 'title'} maxFontSizeMultiplier={2}>
+          {title}
+        </Text>
+        <Text tone="muted">{lead}</Text>
+      </View>
+      {field}
+      {problem && <InlineError message={t(`problem.${problem}`)} />}
+      {children}
+    </ScrollView>
+  );
+}
