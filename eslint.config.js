@@ -17,7 +17,10 @@ const layer = (files, ...forbidden) => ({
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.local/', '**/test-results/']),
-  { files: ['mobile/**/*.{js,ts,tsx}', 'dev/app/**/*.{ts,tsx}'], extends: [expo] },
+  {
+    files: ['mobile/**/*.{js,ts,tsx}', '{admin,dev/app,dev/console}/**/*.{ts,tsx}'],
+    extends: [expo],
+  },
   {
     files: ['**/*.{js,ts,tsx}'],
     extends: [tseslint.configs.strictTypeChecked],
@@ -44,6 +47,8 @@ export default defineConfig(
   },
   layer(['core/**'], '**/backend/**', '**/mobile/**', 'firebase*'),
   layer(['backend/**'], '**/mobile/**'),
+  layer(['admin/**'], '**/backend/**', '**/mobile/**'),
+  layer(['admin/src/{pages,components,hooks}/**'], '**/backend/**', '**/mobile/**', 'firebase/*'),
   layer(['mobile/**'], '**/backend/**'),
   layer(['mobile/app/**', 'mobile/src/{components,hooks}/**'], '**/backend/**', 'firebase/*'),
   layer(['mobile/src/{api,store}/**'], '**/backend/**', '@/components/*', '@/hooks/*'),

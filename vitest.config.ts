@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{core,backend,mobile,dev}/**/*.test.ts'],
+          include: ['{core,backend,mobile,admin,dev,release}/**/*.test.ts'],
           exclude: ['**/node_modules/**', emulatorTests],
           testTimeout: 30_000,
         },

@@ -1,4 +1,4 @@
-import axe from 'axe-core';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import {
   chip,
@@ -237,17 +237,10 @@ test('axe finds no WCAG fault among the chips, their page or their order', async
   await publish(sport(8));
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/category/sport');
-  await page.evaluate(axe.source);
-  const faults = () =>
-    page.evaluate(async () => {
-      const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-      const { violations } = await window.axe.run({ runOnly });
-      return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-    });
   await expect(headline(page, 'Utakmica 1')).toBeVisible();
-  expect.soft(await faults()).toEqual([]);
+  await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Reorder categories' }).click();
   await page.getByRole('button', { name: 'Move up: Other' }).hover();
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
 });

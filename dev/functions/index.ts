@@ -1,13 +1,15 @@
 import { onRequest } from 'firebase-functions/https';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
-import { ingest, sendDigests, sweepPushes, upkeep } from '../../backend/src/index';
+import * as functions from '../../backend/src/index';
 
 export * from '../../backend/src/index';
 export { collectLocalPushes } from '../push/postbox';
 
-const jobs = new Map<string, ScheduleFunction>(
-  Object.entries({ ingest, sweepPushes, sendDigests, upkeep }),
-);
+const isScheduled = (
+  entry: [string, Pick<ScheduleFunction, '__endpoint'>],
+): entry is [string, ScheduleFunction] => entry[1].__endpoint.scheduleTrigger !== undefined;
+
+const jobs = new Map(Object.entries(functions).filter(isScheduled));
 
 /** Stands in for Cloud Scheduler: `/` lists the scheduled functions, and `/NAME` runs one. */
 export const runJob = onRequest({ timeoutSeconds: 540 }, async (request, response) => {

@@ -1,16 +1,20 @@
 import { mkdir, rm } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 import { MINUTE } from '@vrelo/core';
+import { buildLocalConsole } from '../stack/consoleBuild';
 import { requireJava, startEmulators } from '../stack/emulators';
-import { enterStack, gatewayOrigin, portalsOrigin, type StackAddress } from '../stack/environment';
+import { enterStack } from '../stack/environment';
 import { startMetro } from '../stack/expo';
 import { startGateway } from '../stack/gateway';
 import { runJob } from '../stack/jobs';
+import { startMailServer } from '../stack/mailServer';
 import { choosePorts } from '../stack/ports';
-import { LOCAL_DIR, LOOPBACK, loopbackOrigin, ROOT } from '../stack/project';
+import { LOCAL_DIR, loopbackOrigin } from '../stack/project';
 import type { Service } from '../stack/service';
 import { startNewsSupply } from './newsSupply';
 import type { StartOptions } from './options';
+import { printAddresses } from './printAddresses';
+import { seed } from './seed';
 import { startTicker } from './ticker';
 
 /** Takes a service as it starts, so that it is closed however the run ends. */
@@ -20,7 +24,12 @@ export type Keep = <T extends Service>(starting: Promise<T>) => Promise<T>;
 export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   const { news, host, bindHost, port } = options;
   await requireJava();
-  const ports = await choosePorts({ gateway: port, metro: port + 1, portals: port + 2 });
+  const ports = await choosePorts({
+    gateway: port,
+    metro: port + 1,
+    portals: port + 2,
+    inbox: port + 3,
+  });
   const stack = { host, ports };
   enterStack(stack);
 
@@ -32,8 +41,9 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   // A stored article never changes its time, so a replay can reach the present only from empty.
   if (news.kind === 'replay') await rm(dataDir, { recursive: true, force: true });
 
-  console.log('1/4 Starting the portals');
+  console.log('1/4 Starting the portals and the mail server');
   const { catalogue } = await keep(startNewsSupply(stack, options));
+  await keep(startMailServer(ports, dir));
 
   console.log('2/4 Starting the emulators and the app server');
   const programs = await Promise.all([
@@ -44,10 +54,10 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   await keep(startGateway(ports, { bindHost, app: loopbackOrigin(ports.metro) }));
 
   console.log(`3/4 Reading the feeds of ${catalogue.length} portals`);
-  const { loadCatalogue } = await import('../../backend/src/sources/loadCatalogue');
-  await loadCatalogue(catalogue, Date.now());
+  await seed(catalogue);
   await Promise.all([
-    runJob(stack, 'ingest').then(() => console.log('4/4 Building the app')),
+    runJob(stack, 'ingest').then(() => console.log('4/4 Building the app and the console')),
+    buildLocalConsole(),
     buildWebBundle(loopbackOrigin(ports.metro), appLog),
   ]);
   await keep(startTicker(stack, news.kind === 'live' ? 5 * MINUTE : MINUTE));
@@ -63,18 +73,4 @@ async function buildWebBundle(metro: string, logFile: string): Promise<void> {
   const built = bundle === undefined ? undefined : await fetch(new URL(bundle, metro));
   if (!built?.ok) throw new Error(`The app did not build. See ${logFile}.`);
   await built.body?.cancel();
-}
-
-function printAddresses(stack: StackAddress, { news, host }: StartOptions, dir: string): void {
-  const rows = {
-    App: gatewayOrigin(stack),
-    Phone:
-      host === LOOPBACK
-        ? 'start with "npm start -- --lan"'
-        : `exp://${host}:${stack.ports.metro} in Expo Go`,
-    ...(news.kind === 'samples' && { Portals: portalsOrigin(stack) }),
-    'Data, logs': relative(ROOT, dir),
-  };
-  const lines = Object.entries(rows).map(([name, value]) => `  ${name.padEnd(12)}${value}`);
-  console.log(`\nVrelo is running. Ctrl-C stops it.\n\n${lines.join('\n')}\n`);
 }

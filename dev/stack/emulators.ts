@@ -3,7 +3,7 @@ import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import which from 'which';
-import { bundleFunctions } from '../../backend/scripts/bundleFunctions';
+import { bundleFunctions } from '../../release/bundleFunctions';
 import { functionSecrets, functionSettings, jobRunnerUrl, type StackAddress } from './environment';
 import type { Ports } from './ports';
 import { LOOPBACK, PROJECT_ID, ROOT } from './project';

@@ -30,7 +30,7 @@ interface GatewayOptions {
 
 /** One origin for the app and the emulators' client APIs, and the only way in from the LAN. */
 export function startGateway(ports: Ports, { bindHost, app }: GatewayOptions): Promise<Service> {
-  const proxy = createProxyServer({ xfwd: true });
+  const proxy = createProxyServer();
   const forwardTo =
     (target: string): RequestListener =>
     (request, response) => {
@@ -48,6 +48,13 @@ export function startGateway(ports: Ports, { bindHost, app }: GatewayOptions): P
       (authorization !== undefined && !USER_TOKEN.test(authorization));
 
     request.url = url.pathname + url.search;
+    // As behind Google's front end, the last entry is one that the caller cannot choose.
+    request.headers['x-forwarded-for'] = [
+      request.headers['x-forwarded-for'] ?? [],
+      request.socket.remoteAddress,
+    ]
+      .flat()
+      .join(', ');
     if (`${url.pathname}/`.startsWith(`${CONSOLE_PATH}/`)) serveConsole(request, response);
     else if (!emulator) serveApp(request, response);
     else if (claimsAdmin) refuseWith(403)(request, response);

@@ -1,9 +1,10 @@
 import { installBrowserIfMissing } from '../../dev/stack/browser';
+import { buildLocalConsole } from '../../dev/stack/consoleBuild';
 import { keptStack, startTestStack, webApp } from '../../dev/stack/testStack';
 import { closeAfterIndexCheck } from '../../dev/test/indexes';
 
 async function startOnePerWorker(workers) {
-  const app = await webApp();
+  const [app] = await Promise.all([webApp(), buildLocalConsole()]);
   return Promise.all(Array.from({ length: workers }, () => startTestStack(app)));
 }
 

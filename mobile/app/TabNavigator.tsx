@@ -9,10 +9,19 @@ import { useColours } from '@/hooks/useColours';
 import { COLUMN_WIDTH, TAB_BAR_HEIGHT, TAB_LABEL } from '@/theme/tokens';
 import { CategoriesScreen } from './screens/CategoriesScreen';
 import { HomeScreen } from './screens/HomeScreen';
+import { SavedScreen } from './screens/SavedScreen';
+import { SearchScreen } from './screens/SearchScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const ICONS = { Home: 'newspaper', Categories: 'grid' } as const;
+const ICONS = {
+  Home: 'newspaper',
+  Categories: 'grid',
+  Search: 'search',
+  Saved: 'bookmark',
+  Settings: 'settings',
+} as const;
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -51,6 +60,9 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Categories" component={CategoriesScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -8,9 +8,20 @@ export const linking: LinkingOptions<RootRoutes> = {
     // Puts the tabs under a screen that a link opened, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Categories: 'category/:category?' } },
+      Tabs: {
+        screens: {
+          Home: '',
+          Categories: 'category/:category?',
+          Search: 'search',
+          Saved: 'saved',
+          Settings: 'settings',
+        },
+      },
       Article: 'article/:id',
+      Topic: 'topic/:id',
       CategoryOrder: 'category-order',
+      SourceList: 'sources',
+      SignIn: 'sign-in',
     },
   },
 };

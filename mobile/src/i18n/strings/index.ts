@@ -1,6 +1,12 @@
+export { account } from './account';
 export { article } from './article';
 export { categories } from './categories';
 export { common } from './common';
 export { feed } from './feed';
 export { home } from './home';
+export { push } from './push';
+export { saved } from './saved';
+export { search } from './search';
+export { settings } from './settings';
 export { story } from './story';
+export { topic } from './topic';

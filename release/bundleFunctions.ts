@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build, type Metafile } from 'esbuild';
-import backend from '../package.json' with { type: 'json' };
+import { build } from 'esbuild';
+import backend from '../backend/package.json' with { type: 'json' };
 
 /** The Firebase CLI looks for the first two by name, and sharp is native. */
 const INSTALLED_ON_DEPLOY = ['firebase-admin', 'firebase-functions', 'sharp'] as const;
@@ -21,8 +21,8 @@ export async function bundleFunctions({
   entry,
   outDir,
   conditions = [],
-}: BundleOptions): Promise<Metafile> {
-  const { metafile } = await build({
+}: BundleOptions): Promise<void> {
+  await build({
     entryPoints: [entry],
     outfile: join(outDir, 'index.js'),
     bundle: true,
@@ -32,7 +32,8 @@ export async function bundleFunctions({
     conditions,
     external: [...INSTALLED_ON_DEPLOY],
     banner: { js: REQUIRE_SHIM },
-    metafile: true,
+    sourcemap: 'external',
+    sourcesContent: false,
   });
   const manifest = {
     name: 'vrelo-functions',
@@ -46,5 +47,4 @@ export async function bundleFunctions({
     ),
   };
   await writeFile(join(outDir, 'package.json'), JSON.stringify(manifest, null, 2));
-  return metafile;
 }
