@@ -30,8 +30,12 @@ export class Query {
     this.terms = uniq(words.map(termOf)).map((term) => new RegExp(term));
   }
 
+  get hasWords(): boolean {
+    return this.terms.length > 0;
+  }
+
   matches(line: string): boolean {
-    return this.terms.length > 0 && this.terms.every((term) => term.test(line));
+    return this.hasWords && this.terms.every((term) => term.test(line));
   }
 
   matchesText(text: string): boolean {

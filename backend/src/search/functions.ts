@@ -1,7 +1,7 @@
 import { relatedContract, searchContract } from '@vrelo/core';
 import { publicCallable, type Sizing } from '../triggers/callables';
 import { findRelated } from './findRelated';
-import { searchArchive, warmShelf } from './searchArchive';
+import { EMPTY_PAGE, searchArchive, warmShelf } from './searchArchive';
 
 /** Few instances that each serve many calls, because every instance fills a shelf of its own. */
 const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 5 };
@@ -9,7 +9,7 @@ const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, ma
 export const search = publicCallable(searchContract, SIZING, async (request, { now }) => {
   if (request) return searchArchive(request, now);
   await warmShelf();
-  return { topics: [], stories: [], next: null };
+  return EMPTY_PAGE;
 });
 
 export const related = publicCallable(relatedContract, SIZING, async (request) => ({

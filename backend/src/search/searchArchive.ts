@@ -10,14 +10,18 @@ import { storyHitOf } from './storyHit';
 
 const SHARDS_READ_AT_ONCE = 3;
 
+export const EMPTY_PAGE: SearchPage = { topics: [], stories: [], next: null };
+
 /** One page of the stored articles that have every word of the query, newest first. */
 export async function searchArchive(
   { query: text, filters, after }: SearchRequest,
   now: number,
   shelf = instanceShelf,
 ): Promise<SearchPage> {
-  const { shards, shownSourceIds, topicNames } = await openArchive(shelf, filters?.hiddenSourceIds);
   const query = new Query(text);
+  if (!query.hasWords) return EMPTY_PAGE;
+
+  const { shards, shownSourceIds, topicNames } = await openArchive(shelf, filters?.hiddenSourceIds);
   const scope = new Scope(filters ?? {}, shownSourceIds, now);
   const { page, next, scanned } = await scanShards(
     shelf,

@@ -3,7 +3,7 @@ import type { Query } from './Query';
 
 /** In characters. The match must fall within a card's first line or two. */
 const LEAD_IN = 30;
-const EXCERPT_LENGTH = 160;
+const EXCERPT_LENGTH = 110;
 
 function excerptAround(summary: string, place: number): string {
   const start = place <= LEAD_IN ? 0 : summary.lastIndexOf(' ', place - LEAD_IN / 2) + 1;

@@ -49,13 +49,15 @@ export function FilterMenu<Value extends string>({
       <Touchable
         aria-label={chosen ? `${name}: ${chosen.label}` : name}
         aria-expanded={isOpen}
-        className={clsx(
-          'min-h-touch min-w-touch flex-row items-center gap-1.5 rounded-full py-2.5 pl-3.5',
-          !chosen && 'pr-3',
-        )}
+        className="min-h-touch flex-row items-center gap-1.5 rounded-full py-2.5 pl-3.5 pr-3"
         onPress={open}
       >
-        <Text variant="detail" weight="bold" tone={chosen ? 'on-accent' : 'ink'}>
+        <Text
+          variant="detail"
+          weight="bold"
+          tone={chosen ? 'on-accent' : 'ink'}
+          className="min-w-9 text-center"
+        >
           {chosen?.label ?? name}
         </Text>
         {!chosen && <Icon name="chevron-down" size={16} />}
@@ -63,7 +65,7 @@ export function FilterMenu<Value extends string>({
       {chosen && (
         <Touchable
           aria-label={t('removeFilter', { name: chosen.label })}
-          className="-ml-1.5 w-touch items-center justify-center rounded-full"
+          className="-ml-4 w-touch items-center justify-center rounded-full"
           onPress={() => onChoose(undefined)}
         >
           <Icon name="close" size={16} tone="on-accent" />

@@ -7,6 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColours } from '@/hooks/useColours';
 
+/** DM Sans has none, and a browser would fall back to a serif. */
+const CYRILLIC = /[Ѐ-ӿ]/;
+
 interface QueryFieldProps {
   text: string;
   isBusy: boolean;
@@ -45,7 +48,10 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        className="min-h-12 min-w-0 flex-1 px-3 py-2 font-sans text-body web:outline-none"
+        className={clsx(
+          'min-h-12 min-w-0 flex-1 px-3 py-2 text-body text-ink web:outline-none',
+          !CYRILLIC.test(text) && 'font-sans',
+        )}
         value={text}
         onChangeText={onType}
         onSubmitEditing={onSubmit}

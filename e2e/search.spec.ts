@@ -1,0 +1,125 @@
+import { createServer } from 'node:http';
+import { DAY, HOUR } from '@vrelo/core';
+import sharp from 'sharp';
+import { currentStack, portalsOrigin } from '../dev/stack/environment';
+import { serve } from '../dev/stack/service';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { headline, readDownTo, storePreferences } from './support/lists';
+import { publish, series } from './support/newsroom';
+
+const CALLS = /europe-west3\/search$/;
+
+const field = (page) => page.getByRole('searchbox');
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const queryOf = (request) => request.postDataJSON().data?.query;
+
+/** Returns once the function is warm. */
+async function openSearch(page) {
+  const warmed = page.waitForResponse(CALLS);
+  await page.goto('/search');
+  await warmed;
+}
+
+async function filterBy(page, filter, choice) {
+  await button(page, filter).click();
+  await page.getByRole('radio', { name: choice }).click();
+}
+
+test('acceptance check 4: "izbori" is highlighted within a second, and one character asks nothing', async ({
+  page,
+}) => {
+  await publish([
+    { title: 'Prijevremeni izbori zakazani za mart' },
+    { title: 'Скенери на изборима', publishedAt: Date.now() - HOUR },
+    {
+      title: 'Mladi traže debatu',
+      summary: 'Žele je prije izbora.',
+      publishedAt: Date.now() - DAY,
+    },
+    { title: 'Snijeg na planinama' },
+  ]);
+  await openSearch(page);
+  const queries = [];
+  page.on('request', (request) => CALLS.test(request.url()) && queries.push(queryOf(request)));
+
+  await field(page).fill('i');
+  await expect(page.getByText('Type at least 2 characters.')).toBeVisible();
+  await page.waitForTimeout(600);
+  expect(queries).toEqual([]);
+
+  const debounced = page.waitForRequest(CALLS);
+  await field(page).fill('izbori');
+  await debounced;
+  await page.waitForFunction(() => document.querySelector('[data-testid=highlight]'), null, {
+    timeout: 1000,
+  });
+  await expect(page.getByTestId('highlight')).toHaveText(['izbori', 'изборима', 'izbora']);
+  expect(queries).toEqual(['izbori']);
+  await expectAccessible(page);
+});
+
+test('a reader pages, filters, opens a topic and finds the query again', async ({ page }) => {
+  const title = 'Gradski maraton zatvara ulice u centru tokom vikenda';
+  const reports = series('Maraton, etapa', 24, { category: 'sport' });
+  const publishedAt = Date.now() - 2 * DAY;
+  await publish([
+    ...reports,
+    ...['una', 'vrbas'].map((sourceId) => ({ title, sourceId, publishedAt })),
+  ]);
+  await openSearch(page);
+
+  await field(page).fill('etapa');
+  await expect(headline(page, 'Maraton, etapa 1')).toBeVisible();
+  expect(await readDownTo(page, "You've reached the end")).toEqual(reports.map((it) => it.title));
+
+  await field(page).fill('maratonu');
+  await filterBy(page, 'Source', 'Una press');
+  await expect(page.getByTestId('story-title')).toHaveText([title]);
+  await button(page, 'Date').click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: '24 h' }).click();
+  await expect(page.getByText("Nothing found for 'maratonu'")).toBeVisible();
+  await button(page, 'Remove the filter 24 h').click();
+  await page.getByTestId('found-topic').click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+
+  await openSearch(page);
+  await expect(page.getByTestId('recent-query')).toHaveText([/maratonu/]);
+  await expectAccessible(page);
+  await page.getByTestId('recent-query').click();
+  await expect(headline(page, 'Maraton, etapa 1')).toBeVisible();
+  await button(page, 'Clear the search').click();
+  await expect(field(page)).toBeFocused();
+  await button(page, "Remove 'maratonu' from recent searches").click();
+  await expect(page.getByText('Search all your sources at once.')).toBeVisible();
+});
+
+test('search needs a connection, and carries on when it returns', async ({ page, context }) => {
+  await publish([{ title: 'Snijeg na planinama' }]);
+  await openSearch(page);
+  await context.setOffline(true);
+  await field(page).fill('snijeg');
+  await expect(page.getByText('Search needs a connection.')).toBeVisible();
+  await context.setOffline(false);
+  await expect(headline(page, 'Snijeg na planinama')).toBeVisible();
+});
+
+test('data saver shows a small copy of the picture', async ({ page }) => {
+  const stack = currentStack();
+  const create = { width: 1200, height: 675, channels: 3, background: 'teal' };
+  const jpeg = await sharp({ create }).jpeg().toBuffer();
+  const server = createServer((_, response) => response.end(jpeg));
+  const portal = await serve(server, stack.ports.portals, stack.host);
+  try {
+    await publish([
+      { title: 'Snijeg na planinama', imageUrl: `${portalsOrigin(stack)}/snijeg.jpg` },
+    ]);
+    await storePreferences(page, { dataSaver: true });
+    await openSearch(page);
+    await field(page).fill('snijeg');
+    await expect(page.locator('img[src$=".webp"]')).toHaveJSProperty('naturalWidth', 176);
+  } finally {
+    await portal.close();
+  }
+});
