@@ -7,6 +7,7 @@ import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useShelf } from '@/hooks/useShelf';
 import { library } from '@/store/library';
 
@@ -16,6 +17,7 @@ export function SavedScreen() {
   const { t } = useTranslation(['saved', 'common']);
   const saves = useShelf(library.saved);
   const follows = useShelf(library.followed);
+  const hasLargeText = useHasLargeText();
   const kept = saves?.length ?? 0;
   useFocusEffect(sync);
 
@@ -24,7 +26,7 @@ export function SavedScreen() {
       <ScreenTitle title={t('common:tabs.Saved')}>
         {kept > 0 && (
           <Text variant="caption" tone={kept < SAVE_LIMIT ? 'muted' : 'danger-ink'}>
-            {t('tally', { kept, limit: SAVE_LIMIT })}
+            {hasLargeText ? `${kept}/${SAVE_LIMIT}` : t('tally', { kept, limit: SAVE_LIMIT })}
           </Text>
         )}
       </ScreenTitle>

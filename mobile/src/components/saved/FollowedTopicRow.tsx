@@ -1,4 +1,5 @@
 import type { Topic } from '@vrelo/core';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRootNavigation } from '@/components/navigation/routes';
@@ -27,13 +28,18 @@ export function FollowedTopicRow({ id, storedTitle }: FollowedTopicRowProps) {
   const standIn = t(status === 'missing' ? 'topic:missing' : 'topic:title');
 
   return (
-    <View className="mx-4 mb-3 flex-row items-center rounded-card border border-line/70 bg-card pr-3">
+    <View
+      className={clsx(
+        'mx-4 mb-3 rounded-card border border-line/70 bg-card pr-3',
+        hasLargeText ? 'pb-3' : 'flex-row items-center',
+      )}
+    >
       <Touchable
         testID="followed-topic"
-        className="flex-1 gap-0.5 rounded-card py-3 pl-4 pr-2"
+        className="shrink grow gap-0.5 rounded-card py-3 pl-4 pr-2"
         onPress={() => navigation.navigate('Topic', { id })}
       >
-        <Text variant="headline" numberOfLines={hasLargeText ? undefined : 2}>
+        <Text variant="headline" numberOfLines={hasLargeText ? undefined : 3}>
           {title}
         </Text>
         <Text variant="caption" tone="muted">
@@ -42,7 +48,7 @@ export function FollowedTopicRow({ id, storedTitle }: FollowedTopicRowProps) {
       </Touchable>
       <Touchable
         aria-label={t('unfollow', { title })}
-        className="size-touch items-center justify-center rounded-full"
+        className="ml-auto size-touch items-center justify-center rounded-full"
         onPress={() => void unfollow(id)}
       >
         <View className="size-10 items-center justify-center rounded-full bg-accent-tint">

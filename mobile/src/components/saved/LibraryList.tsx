@@ -14,6 +14,8 @@ import { FollowedTopicRow } from './FollowedTopicRow';
 import { libraryRowsOf, type LibraryRow } from './libraryRows';
 import { SavedStoryRow } from './SavedStoryRow';
 
+const ROOM_FOR_A_TOAST = 15 * GRID;
+
 interface LibraryListProps {
   saves: KeptEntry<Save>[];
   follows: KeptEntry<Follow>[];
@@ -66,7 +68,7 @@ export const LibraryList = memo(function LibraryList({ saves, follows }: Library
       CellRendererComponent={OrderedCell}
       // Otherwise a new save would be put above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ flexGrow: 1, paddingTop: GRID }}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: GRID, paddingBottom: ROOM_FOR_A_TOAST }}
       ListFooterComponent={saves.length === 0 ? <NothingSaved /> : null}
       ListFooterComponentStyle={{ flexGrow: 1 }}
     />

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SHOWN_MS = { briefly: 3000, toActOn: 8000 };
+const SHOWN_MS = { briefly: 3000, toActOn: 8000, toReachByEar: 30_000 };
 
 interface Toast {
   message: string;
@@ -19,13 +19,20 @@ interface Toast {
 
 const useShownToast = create<Toast | null>(() => null);
 
-/** Says briefly what happened, in place of any earlier toast. */
+/** Says briefly what happened, in place of any earlier toast. A tap dismisses it. */
 export function showToast(toast: Toast): void {
   useShownToast.setState(toast, true);
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 const hideToast = () => useShownToast.setState(null, true);
+
+async function timeFor({ action, tone }: Toast): Promise<number> {
+  if (!action) return tone ? SHOWN_MS.toActOn : SHOWN_MS.briefly;
+  // A browser always claims to have a screen reader.
+  const isHeard = Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());
+  return isHeard ? SHOWN_MS.toReachByEar : SHOWN_MS.toActOn;
+}
 
 /** Mounted once, over every screen. */
 export function ToastHost() {
@@ -34,11 +41,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(
-      hideToast,
-      SHOWN_MS[(toast.action ?? toast.tone) ? 'toActOn' : 'briefly'],
-    );
-    return () => clearTimeout(timer);
+    const timer = timeFor(toast).then((time) => setTimeout(hideToast, time));
+    return () => void timer.then(clearTimeout);
   }, [toast]);
 
   if (!toast) return null;
@@ -57,14 +61,17 @@ function ToastBar({ message, tone, action }: Toast) {
     <View
       role="alert"
       testID="toast"
-      className="min-h-12 flex-row flex-wrap items-center justify-end rounded-control bg-ink shadow-lg"
+      className="min-h-12 flex-row flex-wrap content-center items-center justify-end rounded-control bg-ink shadow-lg"
     >
-      <View className="max-w-full grow flex-row items-center gap-2 px-4 py-3">
+      <Pressable
+        className="max-w-full grow flex-row items-center gap-2 px-4 py-3"
+        onPress={hideToast}
+      >
         {tone === 'failure' && !hasLargeText && <Icon name="alert-circle" tone="page" />}
         <Text variant="detail" weight="semibold" tone="page" className="shrink">
           {message}
         </Text>
-      </View>
+      </Pressable>
       {action && (
         <Touchable
           aria-label={action.label}
