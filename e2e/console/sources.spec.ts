@@ -1,0 +1,107 @@
+import { loadCatalogue } from '../../backend/src/sources/loadCatalogue';
+import { startSamplePortals } from '../../dev/portals/samplePortals';
+import { currentStack, portalsOrigin } from '../../dev/stack/environment';
+import { runJob } from '../../dev/stack/jobs';
+import { expectAccessible } from '../support/axe';
+import { button, expectToast, openConsole, rowOf } from '../support/console';
+import { expect, test } from '../support/fixtures';
+
+const urlOf = (path) => `${portalsOrigin(currentStack())}/${path}`;
+
+let portals;
+test.beforeAll(async () => {
+  const stack = currentStack();
+  portals = await startSamplePortals({
+    bindHost: '127.0.0.1',
+    origin: portalsOrigin(stack),
+    port: stack.ports.portals,
+  });
+});
+test.afterAll(() => portals.close());
+
+test('an editor tests a feed, adds its source and gives it a logo', async ({ page }) => {
+  await openConsole(page, '/sources');
+  await expect(page.getByText('No sources yet.')).toBeVisible();
+  await button(page, 'Add source').click();
+  const form = page.getByRole('dialog', { name: 'Add source' });
+  const trial = page.getByRole('dialog', { name: 'Test feed' });
+
+  await form.getByLabel('Home page').fill('una');
+  await button(form, 'Save').click();
+  await expect(form.getByLabel('Name')).toHaveAccessibleDescription('Fill this in.');
+  await expect(form.getByLabel('Home page')).toHaveAccessibleDescription(/Enter one web address/);
+  await expectAccessible(page);
+
+  await form.getByLabel('Name').fill('Una <b>press</b>');
+  await form.getByLabel('Home page').fill(urlOf('una'));
+  await form.getByLabel('Address of feed 1').fill(urlOf('una'));
+  await button(form, 'Test feed').click();
+  await expect(trial.getByRole('alert')).toContainText('This is a web page, not a feed.');
+  await page.keyboard.press('Escape');
+
+  await form.getByLabel('Address of feed 1').fill(`<${urlOf('una/feed')}>`);
+  await button(form, 'Test feed').click();
+  await expect(trial.getByRole('listitem').first()).toContainText('Would be added');
+  const [, listed] = /lists (\d+ articles)/.exec(await trial.getByRole('status').innerText());
+  await expectAccessible(page);
+  await button(trial, 'Close').click();
+  await button(form, 'Save').click();
+
+  const row = rowOf(page, 'Una <b>press</b>');
+  await expect(row).toContainText('Not read yet');
+  await button(row, 'Edit Una <b>press</b>').click();
+  await page.getByLabel('Logo address').fill(urlOf('drina/logo.png'));
+  await button(page, 'Add another feed').click();
+  await page.getByLabel('Address of feed 2').fill(urlOf('una/feed'));
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('This feed is already listed above.');
+  await button(page, 'Remove feed 2').click();
+  await button(page, 'Save').click();
+  await expectToast(page, 'Una <b>press</b> is saved.');
+
+  await runJob(currentStack(), 'ingest');
+  await page.reload();
+  await expect(row).toContainText(`Working${listed}`);
+  await expect(row.locator('img')).toHaveAttribute('src', urlOf('drina/logo.png'));
+});
+
+test('a failing feed is explained in both languages, and its source can be disabled', async ({
+  page,
+}) => {
+  const [working, moved] = portals.catalogue;
+  const feeds = [{ url: urlOf(`${moved.id}/rss`), section: null }];
+  await loadCatalogue([working, { ...moved, feeds }], Date.now());
+  await runJob(currentStack(), 'ingest');
+  await openConsole(page, '/sources');
+  const row = rowOf(page, moved.name);
+
+  await expect(row).toContainText('The portal has no feed at this address. (HTTP 404)');
+  await expectAccessible(page);
+  await button(rowOf(page, working.name), 'Test feed').click();
+  await expect(page.getByRole('dialog').getByRole('listitem').last()).toContainText(
+    'Already stored',
+  );
+  await button(page, 'Close').click();
+
+  await button(page, 'With a failing feed 1').click();
+  await expect(rowOf(page, working.name)).toBeHidden();
+  await button(row, `Edit ${moved.name}`).click();
+  await page.getByLabel('Address of feed 1').fill(working.feeds[0].url);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Another source already reads one of these feeds.',
+  );
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+
+  await row.getByRole('switch').click();
+  await expect(page.getByText('No feed is failing.')).toBeVisible();
+  await button(page, 'Disabled 1').click();
+  await expect(row).toContainText('Paused');
+  await row.getByRole('switch', { checked: false }).click();
+  await expectToast(page, `${moved.name} is enabled.`);
+
+  await button(page, 'All sources 2').click();
+  await page.getByText('Bosanski').click();
+  await expect(row).toContainText('Portal nema feed na ovoj adresi.');
+});

@@ -1,0 +1,92 @@
+import { DAY } from '@vrelo/core';
+import { createTopic } from '../../backend/src/editorial/topicActions';
+import { runUpkeep } from '../../backend/src/upkeep/runUpkeep';
+import { expectAccessible } from '../support/axe';
+import { button, goTo, openConsole, rowOf } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { publish } from '../support/newsroom';
+
+const DRAFT = 'Vlada utvrdila nacrt budžeta';
+const UNIONS = 'Синдикати незадовољни буџетом';
+const DERBY = 'Derbi završen bez golova';
+const FLOOD = 'Rijeka se izlila kod Maglaja';
+
+const rows = (page) => page.locator('tbody tr');
+const heading = (page) => page.getByRole('heading', { level: 1 });
+
+test('an editor makes a topic, renames it and takes its articles out', async ({ page }) => {
+  await publish([{ title: DRAFT }, { title: UNIONS, sourceId: 'vrbas' }, { title: DERBY }]);
+  await openConsole(page, '/topics');
+  await expect(page.getByText('No topics yet.')).toBeVisible();
+  const dialog = page.getByRole('dialog');
+
+  await button(page, 'New topic').click();
+  await dialog.getByLabel('Title').fill('Budžet');
+  await button(dialog, 'Create topic').click();
+  await expect(dialog.getByRole('alert')).toHaveText('Choose between 1 and 100 articles.');
+  await dialog.getByRole('checkbox', { name: DRAFT }).check();
+  await dialog.getByRole('searchbox').fill('sindikat');
+  await page.keyboard.press('Enter');
+  await expect(dialog.getByRole('checkbox')).toHaveCount(1);
+  await dialog.getByRole('checkbox', { name: UNIONS }).check();
+  await expectAccessible(page);
+  await button(dialog, 'Create topic').click();
+  await expect(page.getByText('2 articles · 2 sources')).toBeVisible();
+  await expect(rows(page)).toHaveCount(2);
+  await expectAccessible(page);
+
+  await button(page, 'Rename').click();
+  await dialog.getByLabel('Title').fill(' Budžet  <za> 2027.');
+  await page.keyboard.press('Enter');
+  await expect(heading(page)).toHaveText('Budžet <za> 2027.');
+
+  await button(rowOf(page, UNIONS), 'Take out of topic').click();
+  await expect(page.getByText('1 article · 1 source')).toBeVisible();
+  await button(rowOf(page, DRAFT), 'Take out of topic').click();
+  await button(dialog, 'Take out and delete topic').click();
+  await expect(page.getByText('This topic no longer exists.')).toBeVisible();
+});
+
+test("an archived topic is found and revived, and a merged one's link leads to its successor", async ({
+  page,
+}) => {
+  const now = Date.now();
+  const [draft, flood] = await publish([
+    { title: DRAFT, publishedAt: now - 8 * DAY },
+    { title: FLOOD, sourceId: 'una' },
+    { title: UNIONS },
+  ]);
+  await createTopic({ id: 'budget', title: 'Javne finansije' }, [draft.id], now);
+  await createTopic({ id: 'floods', title: 'Poplave' }, [flood.id], now);
+  await runUpkeep(now);
+  await openConsole(page, '/topics');
+  const dialog = page.getByRole('dialog');
+  await expect(rows(page)).toHaveText([/Poplave.*Active/, /Javne finansije.*Archived/]);
+  await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('maglaj');
+  await expect(rows(page)).toHaveText([/Poplave/]);
+  await page.getByRole('combobox', { name: 'Status' }).selectOption('Archived');
+  await expect(page.getByText('Nothing matches.')).toBeVisible();
+  await page.getByRole('searchbox').fill('финансије');
+  await page.getByRole('link', { name: 'Javne finansije' }).click();
+
+  await expect(page.getByText('This topic is archived')).toBeVisible();
+  await button(page, 'Add articles').click();
+  await expect(dialog.getByRole('checkbox', { name: DRAFT })).toBeDisabled();
+  await dialog.getByRole('checkbox', { name: UNIONS }).check();
+  await button(dialog, 'Add').click();
+  await expect(page.getByText('This topic is archived')).toBeHidden();
+
+  await button(page, 'Merge').click();
+  await expect(dialog.getByRole('radio', { name: 'Javne finansije' })).toBeDisabled();
+  await dialog.getByRole('radio', { name: 'Poplave' }).check();
+  await expectAccessible(page);
+  await button(dialog, 'Merge').click();
+  await expect(page).toHaveURL(/topics\/floods$/);
+  await expect(rows(page)).toHaveCount(3);
+
+  await goTo(page, 'Topics');
+  await page.getByText('Bosanski').click();
+  await expect(rows(page)).toHaveText([/Poplave.*3 članka.*Aktivna/]);
+});
