@@ -1,9 +1,13 @@
 import { DAY } from '@vrelo/core';
-import { beforeEach, expect, it } from 'vitest';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { startSmtpServer } from '../../test/smtpServer';
 import { profileRef } from '../accounts/refs';
+import { answerUnsubscribe } from './answerUnsubscribe';
 import { sendDueDigests } from './sendDueDigests';
 import { addReaders, aSubscriber, publishBefore, SEVEN } from './test/readers';
+
+vi.mock('firebase-functions/logger');
 
 let smtp;
 beforeEach(async () => {
@@ -92,4 +96,16 @@ it('refuses a link that is cut short or altered', async () => {
     expect(await answer.text()).toContain('Link nije ispravan');
   }
   expect([await isSubscribed('amra'), await isSubscribed('boris')]).toEqual([true, true]);
+});
+
+it('admits a failed write, and offers a button that does not press itself', async () => {
+  vi.spyOn(DocumentReference.prototype, 'update').mockRejectedValueOnce(new Error('unavailable'));
+  const query = Object.fromEntries(new URL(linkOf('boris')).searchParams);
+  const response = { status: vi.fn(() => response), set: () => response, send: vi.fn() };
+  await answerUnsubscribe({ method: 'POST', query }, response);
+
+  expect(response.status).toHaveBeenCalledWith(503);
+  const [page] = response.send.mock.lastCall;
+  expect(page).toContain('>Try again</button>');
+  expect(page).not.toContain('<script');
 });

@@ -30,7 +30,13 @@ export const TAB_LABEL = {
   fontFamily: FONTS['sans-semibold'],
   fontWeight: 'normal',
   fontSize: 11,
+  // Takes back the tab's padding, without which "Categories" is cut on the narrowest phones.
+  marginHorizontal: -5,
+  maxWidth: 96,
   lineHeight: 16,
+  // Into the tab's padding, or "Categories" is cut short on a phone 320 wide.
+  marginHorizontal: -5,
+  maxWidth: 80,
 } as const;
 
 export const GRID = 4;

@@ -1,8 +1,10 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { READ_DEADLINE } from '@/api/deadline';
 import { fetchProfileSettings, saveProfileSettings } from '@/api/profile';
+import { queryClient } from '@/api/queryClient';
 import { useAccount } from '@/store/account';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
@@ -30,10 +32,10 @@ const saveAfter = (time) => async (_, change) => {
 
 async function open() {
   const { navigation } = renderScreen(
-    <>
+    <QueryClientProvider client={queryClient}>
       <DigestRow />
       <DigestLocaleKeeper />
-    </>,
+    </QueryClientProvider>,
   );
   await pass();
   return navigation;
@@ -48,6 +50,7 @@ async function leaveAndReturn() {
 }
 
 beforeEach(() => {
+  queryClient.clear();
   onServer = { digestEnabled: true, digestHour: 7, timezone: 'Europe/Sarajevo', language: 'en' };
   fetchProfileSettings.mockReset().mockImplementation(async () => onServer);
   saveProfileSettings.mockReset().mockImplementation(saveAfter(0));

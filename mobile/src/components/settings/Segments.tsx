@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { tabStop, useTabListKeys } from '@/components/category/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface SegmentsProps<Value> {
   label: string;
@@ -14,6 +15,7 @@ interface SegmentsProps<Value> {
 
 /** One choice out of a few, side by side, or in more lines where the text needs them. */
 export function Segments<Value>({ label, options, chosen, onChoose }: SegmentsProps<Value>) {
+  const hasLargeText = useHasLargeText();
   const chosenRef = useRef<View>(null);
   const tabs = options.map((option) => option.value);
   const keys = useTabListKeys({ tabs, chosen, chosenRef, onPress: onChoose });
@@ -38,7 +40,8 @@ export function Segments<Value>({ label, options, chosen, onChoose }: SegmentsPr
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[9px] border px-0.5 py-1',
+                'grow items-center justify-center rounded-[9px] border py-1',
+                hasLargeText ? 'px-2.5' : 'px-0.5',
                 isChosen ? 'border-line bg-raised' : 'border-transparent',
               )}
             >

@@ -27,17 +27,18 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   return (
     <Overlay isOpen={isOpen} title={title} onClose={close} className="justify-center">
       <View className="my-10 w-11/12 max-w-[360px] shrink rounded-card bg-card">
-        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pb-3 pt-6">
+        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pt-6">
           <Text role="heading" aria-level={2} variant="lead">
             {title}
           </Text>
           <Text tone="muted">{message}</Text>
-          {error !== undefined && <InlineError message={error} />}
-          <View aria-busy={isBusy} className="gap-1 pt-3">
-            <Button kind="destructive" label={confirmLabel} disabled={isBusy} onPress={onConfirm} />
-            <Button kind="plain" label={t('cancel')} disabled={isBusy} onPress={onCancel} />
-          </View>
         </ScrollView>
+        {/* Reversed, so that the dialog's first focus falls on the harmless answer. */}
+        <View aria-busy={isBusy} className="flex-col-reverse gap-2 px-5 pb-3 pt-4">
+          <Button kind="plain" label={t('cancel')} disabled={isBusy} onPress={onCancel} />
+          <Button kind="destructive" label={confirmLabel} disabled={isBusy} onPress={onConfirm} />
+          {error !== undefined && <InlineError message={error} />}
+        </View>
       </View>
     </Overlay>
   );

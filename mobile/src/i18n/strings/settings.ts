@@ -10,7 +10,7 @@ export const settings = inBothLanguages({
     },
     digest: {
       label: 'Daily e-mail digest',
-      signInFirst: 'Sign in to get the top stories each morning',
+      signInFirst: 'Sign in to get it each morning',
       hour: 'Delivery hour',
       timeZone: 'Time zone: {{zone}}',
       unavailable: "Couldn't load this setting. Check your connection.",
@@ -19,7 +19,7 @@ export const settings = inBothLanguages({
     autoplay: { label: 'Autoplay', always: 'Always', wifi: 'Wi-Fi only', never: 'Never' },
     dataSaver: {
       label: 'Data saver',
-      detail: 'Small pictures, and no loading ahead on mobile data',
+      detail: 'Small pictures, less loading ahead',
     },
     sources: {
       label: 'Sources',
@@ -57,8 +57,8 @@ export const settings = inBothLanguages({
       app: 'Aplikacija',
     },
     digest: {
-      label: 'Dnevni pregled e-poštom',
-      signInFirst: 'Prijavite se i svako jutro primajte glavne vijesti',
+      label: 'Dnevni pregled e-\u2060poštom',
+      signInFirst: 'Prijavite se da ga primate',
       hour: 'Vrijeme slanja',
       timeZone: 'Vremenska zona: {{zone}}',
       unavailable: 'Postavka nije učitana. Provjerite internetsku vezu.',
@@ -72,7 +72,7 @@ export const settings = inBothLanguages({
     },
     dataSaver: {
       label: 'Ušteda podataka',
-      detail: 'Manje slike i bez učitavanja unaprijed na mobilnoj mreži',
+      detail: 'Manje slike, manje učitavanja',
     },
     sources: {
       label: 'Izvori',

@@ -1,0 +1,78 @@
+import { HOME_TIME_ZONE, MINUTE } from '@vrelo/core';
+import { findAccount } from '../backend/src/accounts/ensureAccount';
+import { profileRef } from '../backend/src/accounts/refs';
+import { sendDueDigests } from '../backend/src/digest/sendDueDigests';
+import { addReaders, aSubscriber } from '../backend/src/digest/test/readers';
+import { localDay } from '../backend/src/localDay';
+import { currentStack } from '../dev/stack/environment';
+import { runJob } from '../dev/stack/jobs';
+import { mailAfter, mailTo } from '../dev/test/inbox';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { publish, series } from './support/newsroom';
+import { signIn } from './support/signIn';
+
+const WRITES = /documents:commit/;
+
+test('acceptance check 9: the digest arrives at 07:00, and its link turns it off', async ({
+  page,
+  newDevice,
+}) => {
+  const email = 'jutarnji@example.com';
+  const toggle = page.getByRole('switch', { name: 'Daily e-mail digest' });
+  const hour = (name) => page.getByRole('radio', { name });
+  await signIn(page, email);
+  const profile = profileRef(await findAccount(email));
+  await toggle.click();
+  await hour('09:00').click();
+  await expect.poll(async () => (await profile.get()).get('digestHour')).toBe(9);
+  await hour('07:00').click();
+  await expect.poll(async () => (await profile.get()).get('digestHour')).toBe(7);
+  await expect(page.getByText('Time zone: Europe/Sarajevo')).toBeVisible();
+
+  await page.route(WRITES, (route) => route.abort());
+  await hour('10:00').click();
+  await expect(page.getByText("Couldn't save the change.")).toBeVisible();
+  await expect(hour('07:00')).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  const seven = localDay(Date.now(), HOME_TIME_ZONE).at(24 + 7);
+  await publish(series('Jutarnja vijest', 12, { publishedAt: seven - 30 * MINUTE }));
+  const earlier = (await mailTo(email)).length;
+  await sendDueDigests(seven - 15 * MINUTE);
+  expect(await mailTo(email)).toHaveLength(earlier);
+  const mail = await mailAfter(email, () => sendDueDigests(seven));
+
+  const inbox = await newDevice();
+  await inbox.setContent(mail.html);
+  await expect(inbox.getByRole('heading', { name: 'Jutarnja vijest' })).toHaveCount(10);
+  await expect(inbox.getByRole('link', { name: 'Read full story at Miljacka' })).toHaveCount(10);
+  await expectAccessible(inbox);
+  await inbox.getByRole('link', { name: 'Unsubscribe' }).click();
+  await expect(inbox.getByRole('heading', { name: 'The daily digest is off' })).toBeVisible();
+  await expectAccessible(inbox);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(toggle).not.toBeChecked();
+});
+
+test('the scheduled function sends, and a button unsubscribes where scripts are off', async ({
+  newDevice,
+}) => {
+  const isPastSeven = (zone) => [8, 9, 10].includes(localDay(Date.now(), zone).hour);
+  const reader = aSubscriber('amra', {
+    timezone: Intl.supportedValuesOf('timeZone').find(isPastSeven),
+  });
+  const isSubscribed = async () => (await profileRef('amra').get()).get('digestEnabled');
+  await addReaders([reader]);
+  await publish(series('Vijest', 3));
+  const mail = await mailAfter(reader.email, () => runJob(currentStack(), 'sendDigests'));
+
+  const inbox = await newDevice({ javaScriptEnabled: false });
+  await inbox.goto(mail.text.trim().split(' ').at(-1));
+  expect(await isSubscribed()).toBe(true);
+  await inbox.getByRole('button', { name: 'Odjavi me' }).click();
+  await expect(inbox.getByRole('heading', { name: 'Dnevni pregled je isključen' })).toBeVisible();
+  expect(await isSubscribed()).toBe(false);
+});
