@@ -9,7 +9,7 @@ import { useSystemWindow } from './systemPermission';
 import { SystemSettings } from './SystemSettings';
 
 interface LocalSystemProps {
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Draws around the app what a phone's system would: notifications, its prompt and its settings. */

@@ -19,7 +19,12 @@ export function PermissionPrompt() {
         <ScrollView className="grow-0" contentContainerClassName="gap-2 px-5 pb-3 pt-6">
           <View className="items-center gap-2 pb-3">
             <Icon name="notifications" size={28} tone="accent" />
-            <Text role="heading" aria-level={2} variant="lead" className="max-w-full text-center">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="headline"
+              className="max-w-full text-center"
+            >
               {words.question}
             </Text>
             <Text variant="caption" tone="muted" className="text-center">

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import logo from '../../../mobile/assets/logo.png';
 import { dismiss, tap } from './notifications';
+import { openSystemSettings } from './systemPermission';
 import { useSystemWords } from './useSystemWords';
 
 const LOGO_SIZE = { width: 38, height: 38 };
@@ -27,6 +28,7 @@ export function PushBanner({ push, othersCount = 0 }: PushBannerProps) {
         testID="notification"
         className="flex-1 flex-row items-center gap-3 py-3 pl-4"
         onPress={() => tap(push)}
+        onLongPress={() => void openSystemSettings()}
       >
         {!hasLargeText && <Image source={logo} accessibilityLabel="" style={LOGO_SIZE} />}
         <View className="flex-1">

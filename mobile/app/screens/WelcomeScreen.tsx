@@ -23,34 +23,32 @@ export function WelcomeScreen() {
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <ScrollView contentContainerClassName="grow px-6 pb-6">
-        <View className="grow items-center justify-center gap-4 py-8">
-          <Image
-            source={logo}
-            accessibilityLabel={t('common:appName')}
-            style={{ width: logoSize, height: logoSize }}
-          />
-          <Text
-            role="heading"
-            variant={hasLargeText ? 'section' : 'display'}
-            className="w-full max-w-[360px] text-center"
-          >
-            {t('welcome.title')}
-          </Text>
-          <Text tone="muted" className="w-full max-w-[360px] text-center">
-            {t('welcome.detail')}
-          </Text>
-        </View>
-        <View className="gap-2">
-          <Button
-            label={t('welcome.accept')}
-            leadingIcon={hasLargeText ? undefined : 'notifications'}
-            disabled={isAsking}
-            onPress={accept}
-          />
-          <Button kind="plain" label={t('welcome.postpone')} onPress={postponePushes} />
-        </View>
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-4 px-6 py-6">
+        <Image
+          source={logo}
+          accessibilityLabel={t('common:appName')}
+          style={{ width: logoSize, height: logoSize }}
+        />
+        <Text
+          role="heading"
+          variant={hasLargeText ? 'section' : 'display'}
+          className="w-full max-w-[360px] text-center"
+        >
+          {t('welcome.title')}
+        </Text>
+        <Text tone="muted" className="w-full max-w-[360px] text-center">
+          {t('welcome.detail')}
+        </Text>
       </ScrollView>
+      <View className="gap-2 px-6 pb-6 pt-3">
+        <Button
+          label={t('welcome.accept')}
+          leadingIcon={hasLargeText ? undefined : 'notifications'}
+          disabled={isAsking}
+          onPress={accept}
+        />
+        <Button kind="plain" label={t('welcome.postpone')} onPress={postponePushes} />
+      </View>
     </Screen>
   );
 }

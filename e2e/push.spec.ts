@@ -1,0 +1,131 @@
+import { addToTopic, createTopic } from '../backend/src/editorial/topicActions';
+import { pushRefs } from '../backend/src/push/refs';
+import { queueTopicPushes } from '../backend/src/push/queueTopicPushes';
+import { pushSender } from '../dev/functions/pushSender';
+import { expectAccessible } from './support/axe';
+import { openConsole, rowOf } from './support/console';
+import { expect, test } from './support/fixtures';
+import { publish } from './support/newsroom';
+
+/** A zone where it is about noon, since the server's quiet hours follow the real clock. */
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const DAYTIME_ZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon || 1}`;
+
+test.use({ showsExplainer: true, timezoneId: DAYTIME_ZONE });
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const toggle = (page, name) => page.getByRole('switch', { name });
+const notification = (page) => page.getByTestId('notification');
+const devices = async () => (await pushRefs.devices.get()).docs.map((doc) => doc.data());
+
+async function answerPrompt(page, answer) {
+  await button(page, 'Turn on notifications').click();
+  await button(page, answer).click();
+}
+
+function watchCalls(page, name) {
+  const calls = [];
+  page.on('request', (request) => name.test(request.url()) && calls.push(request.url()));
+  return calls;
+}
+
+async function markBreaking(editor, title) {
+  await rowOf(editor, title).getByRole('button', { name: 'Breaking' }).click();
+  await button(editor, 'Mark and send').click();
+  await expect(editor.getByText('Sent to 1 device')).toBeVisible();
+  await button(editor, 'Done').click();
+}
+
+test('acceptance check 7: an editor flags an article, and a tap on its push opens it', async ({
+  page,
+  newDevice,
+}) => {
+  const [snow, bridge] = await publish([
+    { title: 'Snijeg zatvorio prevoj' },
+    { title: 'Otvoren novi most', sourceId: 'una' },
+  ]);
+  await page.goto('/category/sport');
+  await expect(heading(page, 'All the news in one place')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expectAccessible(page);
+  await answerPrompt(page, 'Allow');
+  await expect.poll(devices).toMatchObject([{ pushBreaking: true, timezone: DAYTIME_ZONE }]);
+  const editor = await openConsole(await newDevice(), '/articles');
+
+  await markBreaking(editor, snow.title);
+
+  await expect(notification(page)).toContainText(`Breaking · Miljacka${snow.title}`);
+  await notification(page).click();
+  await expect(heading(page, snow.title)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/category/sport');
+
+  await test.step('from a cold start', async () => {
+    await page.goto('about:blank');
+    await markBreaking(editor, bridge.title);
+    await page.goto('/');
+    await notification(page).click();
+    await expect(heading(page, bridge.title)).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(heading(page, 'Latest')).toBeVisible();
+  });
+});
+
+test('acceptance check 8: denied permission shows the system-settings hint and registers no token', async ({
+  page,
+}) => {
+  const calls = watchCalls(page, /registerDevice|collectLocalPushes/);
+  const hint = page.getByRole('button', { name: 'Enable in system settings' });
+  await page.goto('/settings');
+
+  await answerPrompt(page, "Don't allow");
+  await expect(hint).toBeVisible();
+  await page.reload();
+
+  await expect(hint).toBeVisible();
+  await expect(toggle(page, 'Breaking and important news')).not.toBeChecked();
+  await expect(toggle(page, 'Followed topics')).not.toBeChecked();
+  await expectAccessible(page);
+  expect([calls, await devices()]).toEqual([[], []]);
+
+  await test.step('allowed later in the system settings', async () => {
+    await hint.click();
+    await toggle(page, 'Allow notifications').click();
+    await button(page, 'Close').click();
+    await expect(toggle(page, 'Breaking and important news')).toBeChecked();
+    await expect(hint).toBeHidden();
+    await expect.poll(devices).toHaveLength(1);
+  });
+});
+
+test('a reader who said "Not now" later hears of a followed topic', async ({ page }) => {
+  const [first, second] = await publish([
+    { title: 'Počela sjednica' },
+    { title: 'Budžet usvojen' },
+  ]);
+  await createTopic({ id: 'budzet', title: 'Novi budžet' }, [first.id], Date.now());
+  const calls = watchCalls(page, /registerDevice/);
+  await page.goto('/topic/budzet');
+  await button(page, 'Not now').click();
+  await page.getByRole('button', { name: /^Follow/ }).click();
+  await page.goto('/settings');
+  await expect(toggle(page, 'Followed topics')).not.toBeChecked();
+  expect(calls).toEqual([]);
+
+  await toggle(page, 'Followed topics').click();
+  await button(page, 'Allow').click();
+  await expect.poll(devices).toMatchObject([{ pushBreaking: false, topicIds: ['budzet'] }]);
+  await page.getByRole('radio', { name: 'Bosanski' }).click();
+  await expect.poll(devices).toMatchObject([{ language: 'bs' }]);
+
+  const arrivals = await addToTopic('budzet', [second.id], Date.now());
+  await queueTopicPushes(arrivals, Date.now(), pushSender);
+
+  await expect(notification(page)).toContainText('Novi budžetMiljacka: Budžet usvojen');
+  await notification(page).click();
+  await expect(page).toHaveURL(`/article/${second.id}`);
+  await page.reload();
+  await expect(heading(page, second.title)).toBeVisible();
+  expect(calls).toHaveLength(2);
+});
