@@ -1,16 +1,8 @@
+import { languageForDevice } from '@vrelo/core';
 import { describe, expect, it } from 'vitest';
+import { placeholdersOf } from '../../../core/test/placeholders';
 import { i18n } from './i18n';
-import { languageForDevice } from './language';
 import * as subjects from './strings';
-
-/** Each key, without its plural ending, with every placeholder that its text uses. */
-function placeholdersOf(strings, path = '') {
-  return Object.entries(strings).flatMap(([key, text]) => {
-    const name = `${path}/${key.replace(/_(one|few|other)$/, '')}`;
-    if (typeof text !== 'string') return placeholdersOf(text, name);
-    return [name, ...(text.match(/{{\w+}}/g) ?? []).map((placeholder) => name + placeholder)];
-  });
-}
 
 describe('the interface language', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { inBothLanguages } from '../inBothLanguages';
+import { inBothLanguages } from '@vrelo/core';
 
 export const home = inBothLanguages({
   en: {

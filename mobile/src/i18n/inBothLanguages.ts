@@ -1,1 +1,0 @@
-export { inBothLanguages } from '@vrelo/core';

@@ -1,1 +1,0 @@
-export { languageForDevice, type Language } from '@vrelo/core';
