@@ -34,9 +34,6 @@ export const TAB_LABEL = {
   marginHorizontal: -5,
   maxWidth: 96,
   lineHeight: 16,
-  // Into the tab's padding, or "Categories" is cut short on a phone 320 wide.
-  marginHorizontal: -5,
-  maxWidth: 80,
 } as const;
 
 export const GRID = 4;

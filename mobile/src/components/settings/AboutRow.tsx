@@ -9,7 +9,7 @@ import { SettingsRow } from './SettingsRow';
 export function AboutRow() {
   const { t } = useTranslation(['settings', 'common']);
   const [isOpen, setIsOpen] = useState(false);
-  const version = t('about.version', { version: Constants.expoConfig?.version });
+  const version = t('about.version', { version: Constants.expoConfig?.version ?? '–' });
   return (
     <>
       <SettingsRow
