@@ -67,8 +67,8 @@ it.each([
   await library.followed.add('budzet', { title: 'Budžet' });
   if (text) await AsyncStorage.setItem('vrelo/account', text);
   await after(() => setAccount(null));
-  expect(followCount()).toBe(left);
-
-  await after(() => setAccount({ uid: 'emir', email: 'emir@example.com' }));
   expect(followCount()).toBe(0);
+
+  await after(() => setAccount(AMRA));
+  expect(followCount()).toBe(left);
 });

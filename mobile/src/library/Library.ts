@@ -94,6 +94,11 @@ export class Library {
     return isEmpty();
   }
 
+  /** For a session that ends unasked: call it first, and what has not synced is not lost. */
+  async setOutboxAside(): Promise<void> {
+    await Promise.all([this.saved.setOutboxAside(), this.followed.setOutboxAside()]);
+  }
+
   /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */
   async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
     await this.followed.restore();

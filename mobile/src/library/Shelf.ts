@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { guessTimes } from './dating';
-import { isKept, keptIn, type Entry } from './entry';
+import { isKept, keptIn, outboxIn, type Entry } from './entry';
 import { ShelfCopy } from './ShelfCopy';
 
 /** `full`: the shelf is at its limit. `unwritten`: the device refused, and nothing changed. */
@@ -73,6 +73,13 @@ export class Shelf<Content> {
     else this.owner = uid;
   }
 
+  /** Copies the account's unsynced changes out of sight, for when it signs in again. */
+  setOutboxAside(): Promise<void> {
+    return this.inTurn(async ({ entries }) => {
+      await this.asideCopy().write(outboxIn(entries).filter(({ owner }) => owner !== null));
+    });
+  }
+
   inTurn<Result>(change: (copy: ShelfCopy<Content>) => Promise<Result>): Promise<Result> {
     const result = (this.lastChange ?? this.open()).then(() => change(this.copy));
     this.lastChange = Promise.allSettled([result]);
@@ -87,9 +94,25 @@ export class Shelf<Content> {
     this.owner = owned?.owner ?? null;
   }
 
-  private changeOwner(uid: string | null): Promise<void> {
+  private async changeOwner(uid: string | null): Promise<void> {
     this.owner = uid;
-    return this.copy.removeOthersThan(uid);
+    await this.copy.removeOthersThan(uid);
+    if (uid !== null) await this.takeOutboxBack(uid);
+  }
+
+  /** What was set aside returns to its own account, and is dropped when another signs in. */
+  private async takeOutboxBack(uid: string): Promise<void> {
+    const aside = this.asideCopy();
+    await aside.restore();
+    const changedSince = new Set(outboxIn(this.copy.entries).map(({ id }) => id));
+    const own = outboxIn(aside.entries).filter(
+      ({ id, owner }) => owner === uid && !changedSince.has(id),
+    );
+    if (await this.copy.write(own)) await aside.removeOthersThan(null);
+  }
+
+  private asideCopy(): ShelfCopy<Content> {
+    return new ShelfCopy(`${this.options.folder}Aside`, this.options.contentSchema);
   }
 
   private async addWithin(limit: number, id: string, content: Content, place?: Entry<Content>) {

@@ -257,6 +257,18 @@ describe('signing out', () => {
     await expectNothingFor('emir');
   });
 
+  test.each([
+    [['amra'], ['synced', 'waiting']],
+    [['emir', 'amra'], ['synced']],
+  ])('unasked hides the outbox, and after sign-ins by %j leaves %j', async (uids, left) => {
+    await phone.library.setOutboxAside();
+    await expectNothingFor(null);
+    for (const uid of uids.slice(0, -1)) await expectNothingFor(uid);
+    await phone.signIn(uids.at(-1));
+    expect([phone.saved.toSorted(), phone.outbox]).toEqual([left, []]);
+    expect(phone.records.join()).not.toContain('Aside');
+  });
+
   test('and in again brings everything back', async () => {
     expect(await phone.library.flush()).toBe(true);
     await inOrder(

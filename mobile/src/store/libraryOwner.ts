@@ -5,7 +5,8 @@ import { checkAccount } from './session';
 async function handOver(isLaunch: boolean): Promise<void> {
   const uid = () => useAccount.getState().account?.uid ?? null;
   // An unreadable record looks like a sign-out, but must not cost the changes that wait to sync.
-  if (isLaunch && uid() === null && (await accountRecord.isUnreadable())) return;
+  if (isLaunch && uid() === null && (await accountRecord.isUnreadable()))
+    await library.setOutboxAside();
   await library.setAccount(uid());
 }
 
