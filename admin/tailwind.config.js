@@ -2,7 +2,15 @@ import plugin from 'tailwindcss/plugin';
 import app from '../mobile/src/theme/colours.json';
 
 /** The app's palettes, and the roles that only the console needs. */
-const light = { ...app.light, page: '#F9FAFB', edge: '#8E8E98', good: '#046C4E', bad: '#B91C1C' };
+const light = {
+  ...app.light,
+  page: '#F9FAFB',
+  // The app's amber is too light for small text on its own tint.
+  sport: '#A34A08',
+  edge: '#8E8E98',
+  good: '#046C4E',
+  bad: '#B91C1C',
+};
 const dark = { ...app.dark, edge: '#71717A', good: '#6EE7B7', bad: '#FCA5A5' };
 
 const mapRoles = (palette, change) => Object.fromEntries(Object.entries(palette).map(change));

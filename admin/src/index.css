@@ -5,7 +5,11 @@
 @layer base {
   html {
     color-scheme: light dark;
-    scroll-padding-block: 6rem;
+  }
+
+  /* Keeps a focused row clear of the bar of chosen articles. */
+  td * {
+    scroll-margin-bottom: 9rem;
   }
 
   body {

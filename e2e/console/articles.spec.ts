@@ -1,3 +1,4 @@
+import { CATEGORIES } from '@vrelo/core';
 import { expectAccessible } from '../support/axe';
 import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
@@ -14,17 +15,20 @@ test('pages, the search and the filters live in the address', async ({ page }) =
   await publish([
     { title: BRIDGE, sourceId: 'vrbas' },
     { title: BUDGET, sourceId: 'una', category: 'economy' },
-    ...series('Utakmica', 23, { category: 'sport' }),
+    ...CATEGORIES.map((category) => ({ category })),
+    ...series('Utakmica', 15, { category: 'sport' }),
   ]);
   await openConsole(page, '/articles');
   await expect(rows(page)).toHaveCount(20);
   await expect(page.getByRole('link', { name: BUDGET })).toHaveAttribute('href', /^http:/);
   await expectAccessible(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page);
 
   await button(page, 'Next').click();
   await expect(rows(page)).toHaveCount(5);
   await page.reload();
-  await expect(rows(page).first()).toContainText('Utakmica 19');
+  await expect(rows(page).first()).toContainText('Utakmica 11');
   await expect(button(page, 'Next')).toBeDisabled();
 
   const search = page.getByRole('searchbox');

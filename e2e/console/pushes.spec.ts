@@ -38,6 +38,9 @@ test('the dialog counts who will get a push, and its result and the history agre
   await expect(text).toHaveAccessibleDescription("Enter the push's text.");
   await text.fill('Prevoj je <b>zatvoren</b>');
   await expectAccessible(page);
+  await page.route('**/sendPush', (route) => route.abort(), { times: 1 });
+  await button(dialog, 'Mark and send').click();
+  await expect(dialog).toContainText(/is marked as breaking.*didn't confirm the push/);
   await button(dialog, 'Mark and send').dblclick();
   await expect(dialog).toContainText(/Sent to 21 devices.*from 1 deviceSource is hidden1/);
   await expectAccessible(page);
@@ -54,6 +57,7 @@ test('the dialog counts who will get a push, and its result and the history agre
   await button(dialog, 'Done').click();
   await expect(button(rowOf(page, PRICES), 'Breaking')).toHaveAttribute('aria-pressed', 'false');
 
+  await addDevices(1000);
   await goTo(page, 'Overview');
   await expect(page.getByRole('link', { name: 'Pushes today 2 40 deliveries' })).toBeVisible();
   await goTo(page, 'Pushes');
@@ -62,7 +66,7 @@ test('the dialog counts who will get a push, and its result and the history agre
     /^Gorivo.*19 uređajaZadržano za 3 uređaja/,
     /^Prevoj je <b>zatvoren<\/b>.*21 uređajZadržano za 1 uređajIzvor/,
   ]);
-  await expect(page.getByText('22 uređaja primaju')).toBeVisible();
+  await expect(page.getByText('1.022 uređaja primaju')).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -28,8 +28,7 @@ export async function openConsole(page, path = '/', email = EDITOR) {
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
-export const goTo = (page, name) =>
-  page.getByRole('navigation', { name: 'Menu' }).getByRole('link', { name }).click();
+export const goTo = (page, name) => page.getByRole('banner').getByRole('link', { name }).click();
 
 export const rowOf = (page, text) =>
   page.getByRole('row').filter({ has: page.getByText(text, { exact: true }) });

@@ -1,4 +1,5 @@
-import { PAGE_SIZE } from '@vrelo/core';
+import { CALL_DEADLINE, PAGE_SIZE } from '@vrelo/core';
+import { withTimeout } from 'es-toolkit';
 import {
   collection,
   doc,
@@ -21,8 +22,11 @@ export interface RowPage<Row, After = Cursor> {
   next: After | null;
 }
 
+/** The lite SDK would wait for ever on a silent server. */
+const inTime = <Answer>(read: Promise<Answer>) => withTimeout(() => read, CALL_DEADLINE);
+
 export async function readDocument<Data>(path: string, schema: z.ZodType<Data>) {
-  const snapshot = await getDoc(doc(firestore, path));
+  const snapshot = await inTime(getDoc(doc(firestore, path)));
   return snapshot.exists() ? schema.parse(snapshot.data()) : null;
 }
 
@@ -33,7 +37,7 @@ export async function readPage<Row>(
   ...constraints: QueryConstraint[]
 ): Promise<RowPage<Row>> {
   const ordered = query(collection(firestore, path), ...constraints, limit(PAGE_SIZE + 1));
-  const { docs } = await getDocs(after ? query(ordered, startAfter(after)) : ordered);
+  const { docs } = await inTime(getDocs(after ? query(ordered, startAfter(after)) : ordered));
   const shown = docs.slice(0, PAGE_SIZE);
   return {
     rows: shown.map((snapshot) => schema.parse(snapshot.data())),

@@ -13,7 +13,7 @@ function recheckAccess(error: Error): void {
   if (isDenial(error)) void queryClient.invalidateQueries({ queryKey: [ACCESS_KEY] });
 }
 
-export const queryClient: QueryClient = new QueryClient({
+export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, { queryKey }) {
       if (queryKey[0] !== ACCESS_KEY) recheckAccess(error);

@@ -37,7 +37,10 @@ export function useEditorAction<Request extends z.ZodType, Response extends z.Zo
       if (success) toast.success(success(result, request));
     },
     onError(error) {
-      if (!inDialog) toast.error(explain(error));
+      if (inDialog) return;
+      toast.error(explain(error));
+      // A refusal often means that another editor got there first.
+      if (refusalOf(error)) void queryClient.invalidateQueries();
     },
   });
   return { ...mutation, problem: mutation.error && explain(mutation.error) };

@@ -22,7 +22,7 @@ export function usePushAudience(articleId: string, marksBreaking: boolean) {
     // Counting reads every device, so it is done once for each dialog.
     staleTime: 'static',
     gcTime: 0,
-    enabled: ({ state }) => state.status === 'pending',
+    refetchOnWindowFocus: false,
   });
   const refusals: Record<string, string> = t('refusals', { returnObjects: true });
   const reason = audience.data?.hasChannel === false ? 'noChannel' : refusalOf(audience.error);

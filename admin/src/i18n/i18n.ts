@@ -1,6 +1,7 @@
 import { byLanguage, languageForDevice } from '@vrelo/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatNumber } from './formatNumber';
 import * as subjects from './strings';
 
 declare module 'i18next' {
@@ -26,3 +27,5 @@ void i18n.use(initReactI18next).init({
   // React escapes what it renders.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('number', formatNumber);

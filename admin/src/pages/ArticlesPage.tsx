@@ -1,4 +1,4 @@
-import { Newspaper, RefreshCw, SearchX } from 'lucide-react';
+import { Newspaper, SearchX } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleFilters } from '../components/articles/ArticleFilters';

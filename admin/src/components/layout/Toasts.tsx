@@ -4,7 +4,8 @@ import { colourOf } from '../ui/tone';
 
 const OPTIONS: DefaultToastOptions = {
   className: 'border font-medium [overflow-wrap:anywhere]',
-  style: { background: colourOf('card'), color: colourOf('ink') },
+  // A toast lies over the page's main button, which has to stay clickable.
+  style: { background: colourOf('card'), color: colourOf('ink'), pointerEvents: 'none' },
   success: {
     duration: 4 * SECOND,
     iconTheme: { primary: colourOf('good'), secondary: colourOf('card') },

@@ -1,6 +1,7 @@
 import type { DigestCounts } from '@vrelo/core';
 import { Hourglass, MailCheck, MailX, Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../i18n/formatNumber';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 
@@ -25,7 +26,7 @@ export function DigestFigures({ counts }: DigestFiguresProps) {
             <IconTile icon={icon} tone={counts[name] > 0 ? tone : 'muted'} />
             <div>
               <p className="text-muted">{t(name)}</p>
-              <p className="text-xl font-bold">{counts[name].toLocaleString(i18n.language)}</p>
+              <p className="text-xl font-bold">{formatNumber(counts[name], i18n.language)}</p>
             </div>
           </li>
         ))}

@@ -1,6 +1,7 @@
 import type { Overview } from '@vrelo/core';
 import { Bell, Clock, Newspaper, Rss } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../i18n/formatNumber';
 import { Moment } from '../ui/Moment';
 import { StatCard } from './StatCard';
 
@@ -21,7 +22,7 @@ export function Figures({ overview }: FiguresProps) {
         icon={Newspaper}
         tone="accent"
         label={t('articlesToday')}
-        figure={articleCount.toLocaleString(i18n.language)}
+        figure={formatNumber(articleCount, i18n.language)}
         detail={t('activeTopics', { count: activeTopicCount })}
       />
       <StatCard
@@ -47,7 +48,7 @@ export function Figures({ overview }: FiguresProps) {
         icon={Bell}
         tone="sport"
         label={t('pushes.label')}
-        figure={pushesToday.count.toLocaleString(i18n.language)}
+        figure={formatNumber(pushesToday.count, i18n.language)}
         detail={t('pushes.deliveries', { count: pushesToday.recipients })}
       />
     </div>

@@ -1,5 +1,6 @@
 import { heldBackSchema, type HeldBack } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../i18n/formatNumber';
 
 interface HeldBackListProps {
   heldBack: HeldBack;
@@ -17,7 +18,7 @@ export function HeldBackList({ heldBack }: HeldBackListProps) {
         {reasons.map((reason) => (
           <div key={reason} className="mt-1 flex justify-between gap-4">
             <dt>{t(reason)}</dt>
-            <dd className="tabular-nums">{heldBack[reason].toLocaleString(i18n.language)}</dd>
+            <dd className="tabular-nums">{formatNumber(heldBack[reason], i18n.language)}</dd>
           </div>
         ))}
       </dl>

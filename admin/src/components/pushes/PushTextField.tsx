@@ -23,7 +23,7 @@ export function PushTextField({ text, onChange }: PushTextFieldProps) {
           rows={3}
           value={text}
           onChange={(event) => onChange(event.target.value)}
-          className="control text-base"
+          className="control min-h-20 text-base [field-sizing:content]"
         />
       )}
     </Field>

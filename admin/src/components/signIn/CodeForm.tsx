@@ -17,8 +17,9 @@ interface CodeFormProps {
 export function CodeForm({ sent: { email, resendAt }, signIn }: CodeFormProps) {
   const { t } = useTranslation('signIn');
   const { ask, verify, startOver, problem } = signIn;
-  const { register, handleSubmit, formState } = useForm({ resolver });
-  const submit = handleSubmit(({ code }) => verify.mutate({ email, code }));
+  const { register, handleSubmit, setFocus, formState } = useForm({ resolver });
+  const onError = () => setFocus('code', { shouldSelect: true });
+  const submit = handleSubmit(({ code }) => verify.mutate({ email, code }, { onError }));
   const seconds = Math.ceil((resendAt - useNow(SECOND)) / SECOND);
   return (
     <form noValidate onSubmit={(event) => void submit(event)} className="space-y-5">

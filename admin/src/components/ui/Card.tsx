@@ -14,7 +14,7 @@ export function Card({ title, action, isFlush, children }: CardProps) {
   return (
     <section className="min-w-0 overflow-hidden rounded-xl border bg-card shadow-sm">
       {title && (
-        <div className="flex min-h-14 items-center justify-between gap-4 border-b px-4 py-1.5 sm:px-6">
+        <div className="flex min-h-16 flex-wrap content-center items-center justify-between gap-x-4 border-b px-4 py-2 sm:px-6">
           <h2 className="min-w-0 break-words text-base font-bold">{title}</h2>
           {action}
         </div>

@@ -23,6 +23,7 @@ export function Table<Row>({
   rows,
   rowId,
 }: TableProps<Row>) {
+  // eslint-disable-next-line react-hooks/incompatible-library -- the console runs no React Compiler
   const table = useReactTable({
     columns,
     data: rows,
