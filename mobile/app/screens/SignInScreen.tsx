@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { AddressStep } from '@/components/account/AddressStep';
 import { CodeStep } from '@/components/account/CodeStep';
 import { useRootNavigation } from '@/components/navigation/routes';
@@ -35,13 +35,7 @@ export function SignInScreen() {
         <View className="flex-row px-3.5 py-2">
           <IconButton icon="close" label={t('close')} onPress={() => navigation.goBack()} />
         </View>
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="w-full max-w-[440px] gap-4 self-center px-7 pb-6 pt-1"
-        >
-          {isKnown && !account && step}
-        </ScrollView>
+        {isKnown && !account && step}
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -20,7 +20,7 @@ export function ResendButton({ availableAt, isBusy, onPress }: ResendButtonProps
   }
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
-    <View className="min-h-touch justify-center">
+    <View className="min-h-touch justify-center py-2">
       <Text role="timer" variant="detail" tone="muted" className="text-center">
         {t('code.countdown', { time })}
       </Text>
