@@ -27,7 +27,7 @@ export function anArticle(fields = {}) {
 export function aSource({ id = 'miljacka', ...fields } = {}) {
   return {
     id,
-    name: id[0].toUpperCase() + id.slice(1),
+    name: id.charAt(0).toUpperCase() + id.slice(1),
     logoUrl: `https://${id}.example/favicon.ico`,
     homeUrl: `https://${id}.example/`,
     enabled: true,

@@ -1,27 +1,22 @@
-import { pushRecordSchema, type PushRecord } from '@vrelo/core';
-import {
-  FieldPath,
-  FieldValue,
-  type DocumentReference,
-  type Query,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { MINUTE, pushRecordSchema, type PushRecord } from '@vrelo/core';
+import { FieldPath, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { deviceSchema, type Device } from './device';
-import { dropDeadTokens } from './deviceRecords';
+import { releaseClaims, type Undelivered } from './deviceRecords';
 import { pushRefs } from './refs';
 import { NONE_HELD, withHolds, type Verdict } from './rules';
 import type { PushMessage, PushSender } from './sender';
 
 export const BATCH_SIZE = 250;
+const PAUSE_AFTER_FAILURE = 30 * MINUTE;
 
 /** `cursor` is the last device that the send has dealt with. */
 const progressSchema = pushRecordSchema.extend({ cursor: z.string().nullable().default(null) });
 type Progress = z.infer<typeof progressSchema>;
 
 type Judge = (device: Device) => Verdict;
-type Claim = PushMessage & { device: DocumentReference };
+type Claim = Pick<Undelivered, 'device' | 'entries'> & { message: PushMessage };
 
 interface Send {
   /** If it is not stored yet, it will be once there is someone to send to. */
@@ -54,9 +49,11 @@ export async function deliver(send: Send, sender: PushSender): Promise<{ retryAt
   while (progress.status === 'sending') {
     const step = { before: progress, audience: send.audience, judge: await send.currentJudge() };
     const batch = await db.runTransaction((tx) => claimBatch(tx, step), { maxAttempts: 20 });
-    if (batch.claims.length > 0) await transmit(batch.claims, progress.id, sender);
+    const outcomes = await transmit(batch.claims, progress.id, sender);
     progress = batch.progress;
     retryAt = Math.min(retryAt, ...batch.verdicts.map((verdict) => verdict.retryAt ?? Infinity));
+    if (outcomes.includes('failed'))
+      retryAt = Math.min(retryAt, progress.sentAt + PAUSE_AFTER_FAILURE);
   }
   return { retryAt };
 }
@@ -92,8 +89,9 @@ async function claimDevices(tx: Transaction, { before, audience, judge }: Step):
     const verdict = judge(device);
     verdicts.push(verdict);
     if (!verdict.claim) continue;
-    tx.update(doc.ref, { ledger: verdict.claim.ledger });
-    claims.push({ ...verdict.claim.content, token: device.token, device: doc.ref });
+    const { content, entries, ledger } = verdict.claim;
+    tx.update(doc.ref, { ledger });
+    claims.push({ device: doc.ref, entries, message: { ...content, token: device.token } });
   }
   const progress: Progress = {
     ...before,
@@ -106,12 +104,18 @@ async function claimDevices(tx: Transaction, { before, audience, judge }: Step):
   return { progress, verdicts, claims };
 }
 
-async function transmit(claims: Claim[], recordId: string, sender: PushSender): Promise<void> {
-  const outcomes = await sender.send(claims.map(({ device, ...message }) => message));
+async function transmit(claims: Claim[], recordId: string, sender: PushSender) {
+  if (claims.length === 0) return [];
+  const outcomes = await sender.send(claims.map(({ message }) => message));
+  const undelivered = claims.flatMap<Undelivered>(({ message, ...claim }, index) => {
+    if (outcomes[index] === 'deadToken') return { ...claim, deadToken: message.token };
+    return outcomes[index] === 'failed' ? { ...claim, deadToken: null } : [];
+  });
   const accepted = outcomes.filter((outcome) => outcome === 'accepted').length;
   await pushRefs.records.doc(recordId).update({
     recipients: FieldValue.increment(accepted),
     failed: FieldValue.increment(0 - accepted),
   });
-  await dropDeadTokens(claims.filter((_, index) => outcomes[index] === 'deadToken'));
+  await releaseClaims(undelivered);
+  return outcomes;
 }

@@ -4,7 +4,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { deviceOf, deviceSchema, dormantDeviceSchema } from './device';
-import { ledgerOf } from './ledger';
+import { ledgerOf, ledgerWithout, type Ledger } from './ledger';
 import { pushRefs } from './refs';
 
 export const UNSEEN_LIMIT = 90 * DAY;
@@ -36,17 +36,24 @@ export async function saveDevice({ secret, settings }: Registration, now: number
   });
 }
 
-/** Spares a device that has registered another token since the dead one was tried. */
-export async function dropDeadTokens(
-  dead: readonly { device: DocumentReference; token: string }[],
-): Promise<void> {
-  if (dead.length === 0) return;
-  const devices = dead.map(({ device }) => device);
-  const tokens = new Set<unknown>(dead.map(({ token }) => token));
+export interface Undelivered {
+  device: DocumentReference;
+  entries: Partial<Ledger>;
+  deadToken: string | null;
+}
+
+/** Frees the devices to be sent these pushes again, and drops dead tokens that are still in use. */
+export async function releaseClaims(pushes: readonly Undelivered[]): Promise<void> {
+  if (pushes.length === 0) return;
   await db.runTransaction(async (tx) => {
-    for (const record of await readAll(tx, devices)) {
-      if (!tokens.has(record.get('token'))) continue;
-      tx.set(record.ref, dormantDeviceSchema.parse(record.data()));
+    const records = await tx.getAll(...pushes.map(({ device }) => device));
+    for (const [index, { device, entries, deadToken }] of pushes.entries()) {
+      const record = records[index];
+      if (!record?.exists) continue;
+      const stored = dormantDeviceSchema.parse(record.data());
+      const ledger = ledgerWithout(stored.ledger, entries);
+      if (record.get('token') === deadToken) tx.set(device, { ...stored, ledger });
+      else tx.update(device, { ledger });
     }
   });
 }

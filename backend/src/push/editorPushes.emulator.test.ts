@@ -51,6 +51,17 @@ it('reaches whom the preview promised, records why others were held back, and re
   expect(sender.tokens()).toEqual(['asleep', 'awake']);
 });
 
+it('uses no allowance for a push that the transport failed, and lets the editor try again', async () => {
+  const [id] = await storeArticles(1);
+  await register({});
+  const broken = aSender({ outcomeFor: () => 'failed' });
+
+  for (let tries = 0; tries < 5; tries++)
+    expect(await send(id, broken)).toMatchObject({ recipients: 0, failed: 1 });
+
+  expect(await send(id, aSender())).toMatchObject({ recipients: 1, failed: 0 });
+});
+
 it('sends once when several editors click at the same moment', async () => {
   const [id] = await storeArticles(1);
   const tokens = await addDevices(5, {}, NOW);

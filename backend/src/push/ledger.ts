@@ -1,4 +1,5 @@
 import { DAY, HOUR, instantSchema, PUSHABLE_AGE } from '@vrelo/core';
+import { differenceWith, isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 /** Longer than any local day, and than the pause between a topic's pushes. */
@@ -9,7 +10,9 @@ const ARTICLE_MEMORY = PUSHABLE_AGE + HOUR;
 /** What a device has been sent lately. */
 export const ledgerSchema = z.object({
   /** `dayEnd` is by the zone that the device was in at the time. */
-  editorPushes: z.array(z.object({ at: instantSchema, dayEnd: instantSchema })),
+  editorPushes: z.array(
+    z.object({ at: instantSchema, dayEnd: instantSchema, articleId: z.string() }),
+  ),
   topicPushes: z.array(z.object({ at: instantSchema, topicId: z.string() })),
   /** An article that is not `isShown` was only counted, as one of "3 new articles". */
   articles: z.array(z.object({ id: z.string(), publishedAt: instantSchema, isShown: z.boolean() })),
@@ -25,5 +28,13 @@ export function ledgerOf(parts: readonly Partial<Ledger>[], now: number): Ledger
     articles: parts
       .flatMap((part) => part.articles ?? [])
       .filter(({ publishedAt }) => now - publishedAt < ARTICLE_MEMORY),
+  };
+}
+
+export function ledgerWithout(ledger: Ledger, entries: Partial<Ledger>): Ledger {
+  return {
+    editorPushes: differenceWith(ledger.editorPushes, entries.editorPushes ?? [], isEqual),
+    topicPushes: differenceWith(ledger.topicPushes, entries.topicPushes ?? [], isEqual),
+    articles: differenceWith(ledger.articles, entries.articles ?? [], isEqual),
   };
 }

@@ -11,8 +11,8 @@ const REMEMBERED_ARTICLES_LIMIT = 2000;
 
 /** What one device gets. With no field set, there is nothing to tell it. */
 export interface Verdict {
-  /** The push, and the ledger to store before sending it. */
-  claim?: { content: PushContent; ledger: Ledger };
+  /** The push, its entries, and the ledger with them, which is stored before it is sent. */
+  claim?: { content: PushContent; entries: Partial<Ledger>; ledger: Ledger };
   heldFor?: keyof HeldBack;
   retryAt?: number;
 }
@@ -36,11 +36,11 @@ export function judgeEditorPush(device: Device, push: EditorPush, moment: Moment
   if (today.quietUntil !== null && !isBreaking) return { heldFor: 'quietHours' };
 
   const entries = {
-    editorPushes: [{ at: now, dayEnd: today.end }],
+    editorPushes: [{ at: now, dayEnd: today.end, articleId: id }],
     articles: [{ id, publishedAt, isShown: true }],
   };
   const content = wordEditorPush(push.story, push.text, device.language);
-  return { claim: { content, ledger: ledgerOf([ledger, entries], now) } };
+  return { claim: { content, entries, ledger: ledgerOf([ledger, entries], now) } };
 }
 
 export interface TopicNews {
@@ -70,7 +70,7 @@ export function judgeTopicPush(device: Device, news: TopicNews, moment: Moment):
   const ledger = ledgerOf([device.ledger, entries], now);
   if (ledger.articles.length > REMEMBERED_ARTICLES_LIMIT) return {};
   const summary = { title: news.title, newest, count: untold.length };
-  return { claim: { content: wordTopicPush(summary, device.language), ledger } };
+  return { claim: { content: wordTopicPush(summary, device.language), entries, ledger } };
 }
 
 function untoldStories({ follows, hiddenSourceIds, ledger }: Device, news: TopicNews): Story[] {

@@ -4,11 +4,11 @@ export interface PushMessage extends PushContent {
   token: string;
 }
 
-/** `deadToken` means that the token will never work again, as after an uninstall. */
+/** A push that `failed` was certainly not delivered. A `deadToken` will never work again. */
 export type PushOutcome = 'accepted' | 'deadToken' | 'failed';
 
 /** The server's counterpart of the app's `PushChannel`. */
 export interface PushSender {
-  /** Answers with one outcome for each message, in their order. */
+  /** Answers with one outcome for each message, in their order. Throws when it cannot tell. */
   send(messages: readonly PushMessage[]): Promise<PushOutcome[]>;
 }

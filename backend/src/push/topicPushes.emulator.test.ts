@@ -133,6 +133,18 @@ it('queues and records nothing without a channel', async () => {
   expect([await stored('records'), await stored('topicQueues')]).toEqual([[], []]);
 });
 
+it('tries a push that the transport failed again after half an hour', async () => {
+  await follow('lucky');
+  await follow('unlucky');
+  sender = aSender({ outcomeFor: (token) => (token === 'lucky' ? 'accepted' : 'failed') });
+  await arrive(NOW);
+
+  sender = aSender();
+  await runPushSweep(NOW + 30 * MINUTE, sender);
+
+  expect(sender.tokens()).toEqual(['unlucky']);
+});
+
 it('goes on after a crash without repeats', async () => {
   const tokens = await addDevices(BATCH_SIZE + 3, { topicIds: ['budzet'] }, NOW);
   leaveToSweep.mockReturnValueOnce();
