@@ -11,6 +11,8 @@ export const feedHealthSchema = z.object({
   /** Usable and unusable items, when the feed was last read in full. */
   itemCount: z.int().min(0),
   skippedCount: z.int().min(0),
+  /** Tells a feed that the portal has abandoned, but still serves. */
+  newestItemAt: instantSchema.nullable().default(null),
   /** Null while the feed works. */
   failure: z
     .object({

@@ -1,3 +1,5 @@
+import { DAY } from '@vrelo/core';
+import { refs } from '../../backend/src/db/refs';
 import { loadCatalogue } from '../../backend/src/sources/loadCatalogue';
 import { startSamplePortals } from '../../dev/portals/samplePortals';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
@@ -63,6 +65,11 @@ test('an editor tests a feed, adds its source and gives it a logo', async ({ pag
   await page.reload();
   await expect(row).toContainText(`Working${listed}`);
   await expect(row.locator('img')).toHaveAttribute('src', urlOf('drina/logo.png'));
+
+  const [health] = (await refs.lastIngestion.get()).get('feeds');
+  await refs.lastIngestion.update({ feeds: [{ ...health, newestItemAt: Date.now() - 6.5 * DAY }] });
+  await page.reload();
+  await expect(row).toContainText('its newest article was published 6 days ago.');
 });
 
 test('a failing feed is explained in both languages, and its source can be disabled', async ({

@@ -3,10 +3,9 @@ import { SOURCE_LIMIT, type Source, type SourceChange, type SourceDetails } from
 import { MissingError } from '../archive/MissingError';
 import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
 import { portalIconOf } from '../feeds/logo';
-import { siteOf } from '../feeds/url/webUrl';
 import { forgetSource, recallSources } from '../ingest/sourceMemory';
+import { clashFinder } from '../sources/clashes';
 import { setSourceEnabled } from '../sources/setSourceEnabled';
-import { foldText } from '../text/fold';
 import { refusal } from './refusals';
 
 export async function applySourceChange(change: SourceChange, now: number) {
@@ -22,7 +21,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
   await writeArchive(now, async (edit) => {
     const others = await edit.sources.all();
     if (others.length >= SOURCE_LIMIT) throw refusal('tooManySources');
-    await refuseTwin(edit, others, details);
+    await refuseClash(edit, others, details);
     const { name, homeUrl, logoUrl, feeds } = details;
     edit.sources.put(
       { id, name, homeUrl, logoUrl: logoUrl ?? portalIconOf(homeUrl), enabled: true },
@@ -41,7 +40,7 @@ async function editSource(id: string, details: SourceDetails, now: number): Prom
     const [setup] = await edit.sources.setupsOf([id]);
     if (!source || !setup) throw new MissingError('source', id);
     const others = all.filter((stored) => stored !== source);
-    await refuseTwin(edit, others, details);
+    await refuseClash(edit, others, details);
 
     const foundLogo = source.homeUrl === homeUrl ? memory?.logoUrl : null;
     edit.sources.put(
@@ -54,17 +53,8 @@ async function editSource(id: string, details: SourceDetails, now: number): Prom
   if (hasMoved) await forgetSource(id);
 }
 
-/** An article belongs to the first source that lists it, so a feed's second source would get none. */
-async function refuseTwin({ sources }: ArchiveEdit, others: Source[], details: SourceDetails) {
-  if (others.some(({ name }) => foldText(name) === foldText(details.name))) {
-    throw refusal('nameInUse');
-  }
-  const setups = await sources.setupsOf(others.map(({ id }) => id));
-  const taken = new Set(setups.flatMap(({ feeds }) => feeds.map(({ url }) => feedKeyOf(url))));
-  if (details.feeds.some(({ url }) => taken.has(feedKeyOf(url)))) throw refusal('feedInUse');
-}
-
-function feedKeyOf(address: string): string {
-  const url = new URL(address);
-  return siteOf(url) + url.pathname.replace(/\/$/, '') + url.search;
+async function refuseClash(edit: ArchiveEdit, others: Source[], details: SourceDetails) {
+  const clashOf = await clashFinder(edit, others);
+  const clash = clashOf(details);
+  if (clash) throw refusal(clash);
 }

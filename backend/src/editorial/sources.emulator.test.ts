@@ -1,4 +1,4 @@
-import { changeSourceContract, HOUR, MINUTE, searchContract, SOURCE_LIMIT } from '@vrelo/core';
+import { changeSourceContract, DAY, HOUR, MINUTE, searchContract, SOURCE_LIMIT } from '@vrelo/core';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { allOf, dataOf, expectConsistentArchive } from '../../test/archiveState';
@@ -105,6 +105,22 @@ test("a source that moves gets its new home page's icon", async () => {
 
   expect((await ingestFeeds(NOW + HOUR)).report).toMatchObject({ addedCount: 0 });
   expect(await shownLogo()).toBe(urlOf('new.png'));
+});
+
+test('the catalogue does not repeat a portal that an editor has added', async () => {
+  await add({ name: 'Una press', feeds: [{ url: 'https://www.una.example/feed', section: null }] });
+  expect(await addSources(['una', 'vrbas'])).toBe(1);
+});
+
+test("a feed's health has the time of its newest item, also after an unchanged answer", async () => {
+  await portals.addSource('una');
+  portals.list(
+    'una',
+    [200, 100].map((age) => anItem({ publishedAt: NOW - age * DAY })),
+  );
+  await ingestFeeds(NOW);
+  const { report } = await ingestFeeds(NOW + HOUR);
+  expect(report.feeds).toMatchObject([{ failure: null, newestItemAt: NOW - 100 * DAY }]);
 });
 
 test('a second source with the same name or feed is refused, as is one too many', async () => {

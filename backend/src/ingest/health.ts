@@ -7,7 +7,13 @@ const LONGEST_BACK_OFF = HOUR;
 const SCHEDULE_SLACK = MINUTE;
 
 export function untriedFeed(sourceId: string, url: string, now: number): FeedHealth {
-  const nothingYet = { lastSuccessAt: null, itemCount: 0, skippedCount: 0, failure: null };
+  const nothingYet = {
+    lastSuccessAt: null,
+    newestItemAt: null,
+    itemCount: 0,
+    skippedCount: 0,
+    failure: null,
+  };
   return { sourceId, url, checkedAt: now, ...nothingYet };
 }
 

@@ -1,5 +1,5 @@
 import type { ArchiveEdit } from '../archive/writeArchive';
-import { findPortalIcon, portalIconOf } from '../feeds/logo';
+import { findPortalIcon } from '../feeds/logo';
 import type { SourceWithSetup } from '../sources/readEnabledSources';
 import type { SourceMemory } from './sourceMemory';
 

@@ -1,4 +1,5 @@
 import type { FeedAddress, FeedHealth } from '@vrelo/core';
+import { maxBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import type { ArticleDraft } from '../feeds/draft';
 import { readFeed } from '../feeds/readFeed';
@@ -42,7 +43,12 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     const listing = listingOf(drafts, source.feeds.length, now);
     return {
       drafts: newsAmong(drafts, memory, memories),
-      health: { ...afterSuccess(health, now), itemCount: drafts.length, skippedCount: skipped },
+      health: {
+        ...afterSuccess(health, now),
+        itemCount: drafts.length,
+        skippedCount: skipped,
+        newestItemAt: maxBy(drafts, (draft) => draft.publishedAt)?.publishedAt ?? null,
+      },
       memory: { url: feed.url, etag, lastModified, logoUrl, listing },
     };
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { FeedHealth } from '@vrelo/core';
+import { DAY, type FeedHealth } from '@vrelo/core';
 import { formatTimeOfDay } from '@vrelo/core/dates';
 import { CircleAlert, CircleCheck, Clock, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -7,9 +7,13 @@ import { Badge } from '../ui/Badge';
 import { Moment } from '../ui/Moment';
 import { FeedFaultText } from './FeedFaultText';
 
+/** Longer than a weekend with a holiday on either side. */
+const STALE_AGE = 5 * DAY;
+
 const LOOKS = {
   working: { tone: 'good', icon: CircleCheck },
   idle: { tone: 'caution', icon: TriangleAlert },
+  stale: { tone: 'caution', icon: TriangleAlert },
   failing: { tone: 'bad', icon: CircleAlert },
   waiting: { tone: 'muted', icon: Clock },
 } as const;
@@ -23,7 +27,7 @@ export function FeedStatus({ health }: FeedStatusProps) {
   const { t } = useTranslation(['sources', 'common']);
   if (!health) return <Verdict state="waiting">{t('health.waitingHint')}</Verdict>;
 
-  const { failure, lastSuccessAt, itemCount, skippedCount, checkedAt } = health;
+  const { failure, lastSuccessAt, itemCount, skippedCount, checkedAt, newestItemAt } = health;
   if (failure) {
     return (
       <Verdict state="failing">
@@ -37,6 +41,13 @@ export function FeedStatus({ health }: FeedStatusProps) {
     );
   }
   if (itemCount === 0) return <Verdict state="idle">{t('health.idleHint')}</Verdict>;
+  if (newestItemAt !== null && checkedAt - newestItemAt > STALE_AGE) {
+    return (
+      <Verdict state="stale">
+        {t('health.staleHint')} <Moment time={newestItemAt} />.
+      </Verdict>
+    );
+  }
   return (
     <Verdict state="working">
       {t('common:articleCount', { count: itemCount })} · {t('health.checked')}{' '}

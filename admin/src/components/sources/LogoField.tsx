@@ -7,22 +7,25 @@ import { TextField } from '../ui/TextField';
 
 interface LogoFieldProps {
   form: SourceForm;
+  /** The logo that ingestion found, shown while the field is empty. */
+  foundUrl: string | undefined;
 }
 
 /** Shows the picture once the field is left, so that no half-typed address is fetched. */
-export function LogoField({ form }: LogoFieldProps) {
+export function LogoField({ form, foundUrl }: LogoFieldProps) {
   const { t } = useTranslation('sources');
   const faultOf = useFieldFault();
   const typedUrl = () => sourceFormSchema.shape.logoUrl.safeParse(form.getValues('logoUrl')).data;
-  const [url, setUrl] = useState(typedUrl);
+  const [chosenUrl, setChosenUrl] = useState(typedUrl);
+  const url = chosenUrl ?? foundUrl;
   const [brokenUrl, setBrokenUrl] = useState('');
   return (
     <div className="flex items-start gap-3">
       <TextField
-        {...form.register('logoUrl', { onBlur: () => setUrl(typedUrl()) })}
+        {...form.register('logoUrl', { onBlur: () => setChosenUrl(typedUrl()) })}
         type="url"
         label={t('form.logoUrl')}
-        hint={t(url === brokenUrl ? 'form.logoBroken' : 'form.logoHint')}
+        hint={t(chosenUrl === brokenUrl ? 'form.logoBroken' : 'form.logoHint')}
         error={faultOf(form.formState.errors.logoUrl)}
         className="grow"
       />

@@ -57,7 +57,7 @@ export function SourceDialog({ source, onClose }: SourceDialogProps) {
           error={faultOf(errors.homeUrl)}
         />
       </div>
-      <LogoField form={form} />
+      <LogoField form={form} foundUrl={source?.hasChosenLogo ? undefined : source?.logoUrl} />
       <FeedFields form={form} sourceId={source?.id ?? null} />
     </FormDialog>
   );

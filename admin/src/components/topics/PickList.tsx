@@ -30,7 +30,7 @@ export function PickList<Row extends { id: string; title: string }>({
   const optionOf = (row: Row) => (
     <label
       key={row.id}
-      className="flex cursor-pointer items-center gap-3 border-b px-4 py-2.5 hover:bg-subtle has-[:disabled]:cursor-default has-[:checked]:bg-accent/5"
+      className="flex cursor-pointer items-center gap-3 border-b px-4 py-2.5 hover:bg-subtle has-[:disabled]:cursor-default has-[:disabled]:text-muted has-[:checked]:bg-accent/5"
     >
       <input {...inputOf(row)} className="size-[1.125rem] shrink-0 accent-accent" />
       <span className="min-w-0">
@@ -45,7 +45,7 @@ export function PickList<Row extends { id: string; title: string }>({
         <SearchField {...search} />
       </div>
       <div className="overflow-hidden rounded-lg border">
-        <div key={`${search.query} ${listing.pager.page}`} className="h-72 overflow-y-auto">
+        <div key={`${search.query} ${listing.pager.page}`} className="h-64 overflow-y-auto">
           <Loaded query={listing.query} skeletonRows={3}>
             {({ rows }) =>
               rows.length > 0 ? (
