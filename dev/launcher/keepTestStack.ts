@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { writeProject } from '../stack/emulators';
-import { gatewayOrigin } from '../stack/environment';
+import { gatewayOrigin, stackEnvironment } from '../stack/environment';
 import { startTestStack, webApp } from '../stack/testStack';
 
 const stack = await startTestStack(await webApp());
 const envFile = join(stack.dir, 'env.sh');
-await writeFile(envFile, `export VRELO_STACK='${JSON.stringify(stack.address)}'\n`);
+const variables = Object.entries(stackEnvironment(stack.address));
+await writeFile(envFile, variables.map(([name, value]) => `export ${name}='${value}'\n`).join(''));
 
 console.log(`A test stack is running at ${gatewayOrigin(stack.address)}.
   Run tests on it:                . ${envFile}

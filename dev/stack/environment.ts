@@ -28,14 +28,21 @@ export function functionSecrets({ ports }: StackAddress): Record<string, string>
   };
 }
 
-/** Points this process's backend code at the stack. Call it before importing that code. */
-export function enterStack(stack: StackAddress): void {
-  Object.assign(process.env, functionSettings(stack), functionSecrets(stack), {
+/** All that backend code needs to use the stack, and to look for no other server. */
+export function stackEnvironment(stack: StackAddress): Record<string, string> {
+  return {
+    ...functionSettings(stack),
+    ...functionSecrets(stack),
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${stack.ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${stack.ports.auth}`,
     VRELO_STACK: JSON.stringify(stack),
-  });
+  };
+}
+
+/** Points this process's backend code at the stack. Call it before importing that code. */
+export function enterStack(stack: StackAddress): void {
+  Object.assign(process.env, stackEnvironment(stack));
 }
 
 /** The stack that this process, or its parent, has entered. */
