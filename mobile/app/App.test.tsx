@@ -12,7 +12,6 @@ import { App } from './App';
 jest.mock('@/api/articles');
 jest.mock('@/api/publicDocuments');
 jest.mock('@/api/topics');
-jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
 jest.useFakeTimers({ now: NOW });
 

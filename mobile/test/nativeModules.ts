@@ -12,6 +12,10 @@ jest.mock(
 );
 jest.mock('expo-video', () => require('./expoVideo'));
 jest.mock('react-native-webview', () => require('./webView'));
+jest.mock('expo-localization', () => ({
+  useLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: () => [{ timeZone: 'Europe/Sarajevo' }],
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList's own jestSetup fails in 2.0.2. These are the fixed boxes that it means to give.

@@ -10,7 +10,6 @@ import { App } from '../App';
 jest.mock('@/api/articles');
 jest.mock('@/api/publicDocuments');
 jest.mock('expo-haptics');
-jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
 jest.useFakeTimers({ now: NOW });
 

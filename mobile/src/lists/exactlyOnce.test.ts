@@ -7,12 +7,14 @@ import { NOW } from '../../../core/test/builders';
 import { Newsroom } from './test/newsroom';
 
 const category = fc.constantFrom('sport', 'sport', 'world');
+const topicId = fc.constantFrom('budzet', 'budzet', 'izbori', null);
 const article = fc.record({
   id: fc.noBias(fc.uuid()),
   // Few distinct minutes, so that most pages end inside a tie.
   publishedAt: fc.nat(6).map((minutes) => NOW - minutes * MINUTE),
   sourceId: fc.constantFrom('miljacka', 'neretva', 'neretva', 'vrbas', 'unknown'),
   category,
+  topicId,
 });
 const fate = fc.record({
   delay: fc.constantFrom(50, 300, 3 * SECOND, 7 * SECOND, 90 * SECOND),
@@ -32,9 +34,8 @@ const STEPS = {
   ],
   remove: [fc.nat(), (run, index) => stored(run, index) && run.server.remove(stored(run, index))],
   move: [
-    fc.tuple(fc.nat(), category),
-    (run, [index, to]) =>
-      stored(run, index) && run.server.edit(stored(run, index), { category: to }),
+    fc.tuple(fc.nat(), fc.record({ category, topicId })),
+    (run, [index, to]) => stored(run, index) && run.server.edit(stored(run, index), to),
   ],
   hide: [fc.subarray(['neretva', 'vrbas']), ({ app }, ids) => app.setHidden(ids)],
   scroll: [fc.boolean(), ({ app, key }, isAtTop) => app.desk.setAtTop(key, isAtTop)],
@@ -53,7 +54,7 @@ const step = fc.oneof(
 );
 
 const scenario = fc.record({
-  key: fc.constantFrom('latest', 'category/sport'),
+  key: fc.constantFrom('latest', 'category/sport', 'topic/budzet'),
   initial: fc.array(article, { maxLength: 150, size: 'max' }),
   steps: fc.array(step, { maxLength: 60, size: 'max' }),
   fates: fc.array(fate, { minLength: 1, maxLength: 23, size: 'max' }),

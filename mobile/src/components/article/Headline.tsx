@@ -1,3 +1,4 @@
+import type { TextStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
@@ -5,6 +6,9 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 function suitsDisplayFace(text: string): boolean {
   return text.length <= 100 && !/\p{Lu}{6}/u.test(text);
 }
+
+/** Syne's own zero looks like the letter o. */
+const FIGURES: TextStyle = { fontVariant: ['lining-nums'] };
 
 interface HeadlineProps {
   text: string;
@@ -15,7 +19,7 @@ export function Headline({ text }: HeadlineProps) {
   const hasLargeText = useHasLargeText();
   const variant = suitsDisplayFace(text) && !hasLargeText ? 'heading' : 'lead';
   return (
-    <Text selectable role="heading" variant={variant}>
+    <Text selectable role="heading" variant={variant} style={FIGURES}>
       {text}
     </Text>
   );
