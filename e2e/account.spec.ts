@@ -5,7 +5,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { headline } from './support/lists';
 import { publish } from './support/newsroom';
-import { cutOffBackend, reachBackend } from './support/saved';
+import { cutOffBackend, expectSaved, openTab, reachBackend, saveStories } from './support/saved';
 import { codeAfter, codeField, emailField, signIn } from './support/signIn';
 
 const EMAIL = 'amra@example.com';
@@ -50,7 +50,7 @@ test('a reader signs in past every mistake, stays signed in offline, and signs o
   const second = await codeAfter(EMAIL, () => button(page, 'Send a new code').click());
   await expect(page.getByText('A new code is on its way')).toBeVisible();
   await page.keyboard.insertText(`${second.slice(0, 3)} ${second.slice(3)}`);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   const profile = await profileRef(await findAccount(EMAIL)).get();
   expect(profile.data()).toMatchObject({ emailVerified: true, language: 'en' });
@@ -70,15 +70,26 @@ test('a reader signs in past every mistake, stays signed in offline, and signs o
     .not.toMatch(new RegExp(`${EMAIL}|${profile.id}`));
 });
 
-test('the news does not wait for a session that is slow to be checked', async ({ page }) => {
+test('a silent Auth server holds up no news, and a failing one costs no save', async ({ page }) => {
   await signIn(page, EMAIL);
-  await publish([{ title: 'Otvoren novi most' }]);
+  await publish([{ title: 'Otvoren novi most', category: 'politics' }]);
   await page.route(/googleapis/, () => {});
 
   await page.goto('/');
   await expect(headline(page, 'Otvoren novi most').first()).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await saveStories(page, 'Otvoren novi most');
+  await openTab(page, 'Settings');
   await expect(ownAddress(page)).toBeVisible();
+
+  await page.route(/googleapis/, (route) =>
+    route.fulfill({ status: 503, json: { error: { message: 'UNAVAILABLE' } } }),
+  );
+  await page.reload();
+  await expect(invitation(page)).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await signIn(page, EMAIL);
+  await openTab(page, 'Saved');
+  await expectSaved(page, ['Otvoren novi most']);
 });
 
 test('deleting the account asks first, survives a failure, and signs out the other devices', async ({

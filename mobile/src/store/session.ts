@@ -7,19 +7,20 @@ import {
   type Credentials,
 } from '@/api/account';
 import { accountRecord, setAccount, useAccount } from './account';
+import { library } from './library';
 import { noteAddress, restoreSignInDraft } from './signInDraft';
 
 let stopWatching: (() => void) | undefined;
 
 const currentUid = () => useAccount.getState().account?.uid;
 
-/** Auth drops a user whom the server no longer knows, but keeps one while offline. */
+/** Auth keeps its user offline, but drops them on any server error, so unsynced changes are kept. */
 function watchSession(uid: string): void {
   stopWatching?.();
   stopWatching = watchUser((authUid) => {
     if (authUid === uid) return;
     stopWatching?.();
-    void setAccount(null, { endedElsewhere: true });
+    void library.setOutboxAside().then(() => setAccount(null, { endedElsewhere: true }));
   });
 }
 

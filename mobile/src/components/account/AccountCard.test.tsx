@@ -18,7 +18,10 @@ jest.mock('@/api/account', () => ({
 }));
 jest.mock('@/components/ui/Toast', () => ({ showToast: jest.fn() }));
 jest.mock('@/hooks/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
-jest.mock('@/store/library', () => ({ flushLibrary: jest.fn() }));
+jest.mock('@/store/library', () => ({
+  flushLibrary: jest.fn(),
+  library: { setOutboxAside: async () => {} },
+}));
 
 const ACCOUNT = { uid: 'uid1', email: 'amra@example.com' };
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1));
