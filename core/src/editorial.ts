@@ -12,7 +12,7 @@ import { FEEDS_PER_SOURCE, SOURCE_NAME_MAX_LENGTH, sourceSchema } from './source
 import { topicSchema } from './topic';
 import { typedAddressSchema } from './typedAddress';
 
-/** As many as the rules let one query list. */
+/** Readers download the enabled ones with every front page, and one run must read them all. */
 export const SOURCE_LIMIT = 50;
 export const CHOSEN_ARTICLES_LIMIT = 100;
 

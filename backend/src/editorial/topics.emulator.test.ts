@@ -11,6 +11,7 @@ import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { currentStack } from '../../../dev/stack/environment';
 import { runJob } from '../../../dev/stack/jobs';
+import { zoneAt } from '../../../dev/test/zoneAt';
 import {
   allOf,
   expectConsistentArchive,
@@ -97,7 +98,7 @@ test('followers hear of what an editor adds and of what ingestion links, but not
   await storeDrafts([sequel], now);
   await addDevices(
     1,
-    { topicIds: [linked.id, 'budget', 'floods'], timezone: zoneAtNoon() },
+    { topicIds: [linked.id, 'budget', 'floods'], timezone: zoneAt(12) },
     now - HOUR,
   );
   const editor = await anEditor();
@@ -112,11 +113,6 @@ test('followers hear of what an editor adds and of what ingestion links, but not
     { kind: 'topic', text: linked.title, recipients: 1 },
   ]);
 });
-
-function zoneAtNoon() {
-  const hoursWest = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-}
 
 test('merges form a chain, and a merged topic can be neither target, merged again nor renamed', async () => {
   await topicsOf({ a: {}, b: {}, c: {} });

@@ -1,0 +1,5 @@
+/** A zone in which it is `hour` o'clock now, since the functions' quiet hours follow the real clock. */
+export function zoneAt(hour) {
+  const behind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
+}
