@@ -22,6 +22,11 @@ async function expectInAccount(titles) {
   await expect.poll(stored, { timeout: 40_000 }).toEqual(titles);
 }
 
+async function expectNothingStored(page) {
+  const keys = () => page.evaluate(() => Object.keys(localStorage).join());
+  await expect.poll(keys).not.toContain('vrelo/library/');
+}
+
 test('acceptance check 10: three anonymous saves reach the account and a second device', async ({
   page,
   newDevice,
@@ -69,8 +74,7 @@ test('acceptance check 10: three anonymous saves reach the account and a second 
     await openTab(page, 'Settings');
     await page.getByRole('button', { name: 'Sign out' }).click();
     await page.getByRole('button', { name: 'Sign out anyway' }).click();
-    const keys = () => page.evaluate(() => Object.keys(localStorage).join());
-    await expect.poll(keys).not.toContain('vrelo/library/');
+    await expectNothingStored(page);
 
     await reachBackend(page);
     await signIn(page, 'emir@example.com');
@@ -78,5 +82,12 @@ test('acceptance check 10: three anonymous saves reach the account and a second 
     await openTab(page, 'Saved');
     await expect(page.getByText('Save articles to read them later.')).toBeVisible();
     await expectInAccount(['Vijest 2', 'Vijest 3']);
+  });
+
+  await test.step('a deleted account leaves its other device', async () => {
+    await profileRef(await findAccount(EMAIL)).delete();
+    await bookmarkOf(second, 'Vijest 3').click();
+    await expect(second.getByText('Save articles to read them later.')).toBeVisible();
+    await expectNothingStored(second);
   });
 });

@@ -68,7 +68,7 @@ it('removes a swiped row, with undo', async () => {
   await showSaved('Prva', 'Druga');
   await act(async () => fireEvent(screen.getByText('Prva'), 'swipeableOpen'));
   expect(titles()).toEqual(['Druga']);
-  expect(screen.getByText('1 of 500')).toBeOnTheScreen();
+  expect(screen.getByText('1/500')).toBeOnTheScreen();
 
   await userEvent.press(button('Undo'));
   expect(titles()).toEqual(['Druga', 'Prva']);
