@@ -25,7 +25,7 @@ export function ArticleFilters({ listing: { filter, setFilter } }: ArticleFilter
         label={t('search')}
         query={filter.query ?? ''}
         onSearch={(query) => setFilter('query', query)}
-        className="flex-[8_1_18rem]"
+        className="w-full xl:w-auto xl:flex-[8_1_18rem]"
       />
       {SELECTS.map((select) => (
         <SelectField
