@@ -1,5 +1,6 @@
 import { DAY } from '@vrelo/core';
 import { addDevices } from '../../backend/src/push/test/devices';
+import { zoneAt } from '../../dev/test/zoneAt';
 import { expectAccessible } from '../support/axe';
 import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
@@ -8,12 +9,6 @@ import { publish } from '../support/newsroom';
 const SNOW = 'Snijeg zatvorio prevoj';
 const PRICES = 'Gorivo jeftinije od ponedjeljka';
 const OLD = 'Održan sajam meda';
-
-/** A zone in which it is `hour` o'clock now. */
-function zoneAt(hour) {
-  const behind = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
-  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
-}
 
 test('the dialog counts who will get a push, and its result and the history agree', async ({
   page,
