@@ -107,6 +107,8 @@ test('the Tab key follows recycled rows in their order on screen', async ({ page
   for (const title of titlesOf(sport(25))) {
     await expect(page.locator(':focus').getByTestId('story-title')).toHaveText(title);
     await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toHaveAccessibleName('Save');
+    await page.keyboard.press('Tab');
     await scrollBy(page, 0);
   }
 });

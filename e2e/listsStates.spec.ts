@@ -152,9 +152,8 @@ test('a story that several sources carry has a badge', async ({ page }) => {
 
 test("the first story leads, and a recycled row never shows another row's picture", async ({
   page,
-  baseURL,
 }) => {
-  const pictureOf = (title) => `${baseURL}/pictures/${title.split(' ')[1]}.svg`;
+  const pictureOf = (title) => `https://miljacka.example/pictures/${title.split(' ')[1]}.svg`;
   await publish(sport(20).map((fields) => ({ ...fields, imageUrl: pictureOf(fields.title) })));
   // Only the first pictures ever arrive, so a row that kept its old one would go on showing it.
   await page.route(/pictures/, async (route) => {
