@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { TabRoutes } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/Icon';
-import { useColours } from '@/hooks/useColours';
+import { useColours } from '@/hooks/theme/useColours';
 import { COLUMN_WIDTH, TAB_BAR_HEIGHT, TAB_LABEL } from '@/theme/tokens';
 import { CategoriesScreen } from './screens/CategoriesScreen';
 import { HomeScreen } from './screens/HomeScreen';

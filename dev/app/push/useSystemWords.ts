@@ -1,5 +1,5 @@
 import { inBothLanguages } from '@vrelo/core';
-import { useReaderLanguage } from '@/hooks/useReaderLanguage';
+import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
 
 const WORDS = inBothLanguages({
   en: {

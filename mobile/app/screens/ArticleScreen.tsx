@@ -7,7 +7,7 @@ import { StorySkeleton } from '@/components/article/StorySkeleton';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { Screen } from '@/components/ui/Screen';
-import { useStory } from '@/hooks/useStory';
+import { useStory } from '@/hooks/article/useStory';
 import { markRead } from '@/store/readMarks';
 
 type ArticleScreenProps = NativeStackScreenProps<RootRoutes, 'Article'>;

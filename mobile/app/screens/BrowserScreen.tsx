@@ -5,7 +5,7 @@ import { Spinner } from '@/components/feed/Spinner';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { Screen } from '@/components/ui/Screen';
-import { useStory } from '@/hooks/useStory';
+import { useStory } from '@/hooks/article/useStory';
 
 type BrowserScreenProps = NativeStackScreenProps<RootRoutes, 'Browser'>;
 

@@ -7,8 +7,8 @@ import { CategoryPages } from '@/components/category/CategoryPages';
 import { tapLightly } from '@/components/category/tapLightly';
 import type { StoryListHandle } from '@/components/feed/StoryList';
 import { Screen } from '@/components/ui/Screen';
-import { useChosenCategory } from '@/hooks/useChosenCategory';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useChosenCategory } from '@/hooks/feed/useChosenCategory';
+import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
 import { usePreferences } from '@/store/preferences';
 
 export function CategoriesScreen() {

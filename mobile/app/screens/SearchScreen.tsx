@@ -12,10 +12,10 @@ import { QueryLimit } from '@/components/search/QueryLimit';
 import { RecentQueries } from '@/components/search/RecentQueries';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useSearchFilters } from '@/hooks/useSearchFilters';
-import { useSearchHits } from '@/hooks/useSearchHits';
-import { useTypedQuery } from '@/hooks/useTypedQuery';
-import { useWarmSearch } from '@/hooks/useWarmSearch';
+import { useSearchFilters } from '@/hooks/search/useSearchFilters';
+import { useSearchHits } from '@/hooks/search/useSearchHits';
+import { useTypedQuery } from '@/hooks/search/useTypedQuery';
+import { useWarmSearch } from '@/hooks/search/useWarmSearch';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { askForPushes, postponePushes } from '@/push/permission';
 import logo from '../../assets/logo.png';
 

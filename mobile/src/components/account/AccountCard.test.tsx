@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { closeSession, deleteOnServer, isProfileGone, watchUser } from '@/api/account';
 import { showToast } from '@/components/ui/Toast';
-import { useAccountWatch } from '@/hooks/useAccountWatch';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useAccountWatch } from '@/hooks/account/useAccountWatch';
+import { useSyncStatus } from '@/hooks/library/useSyncStatus';
 import { accountRecord, useAccount } from '@/store/account';
 import { flushLibrary } from '@/store/library';
 import { useNetwork } from '@/store/network';
@@ -17,7 +17,7 @@ jest.mock('@/api/account', () => ({
   watchUser: jest.fn(),
 }));
 jest.mock('@/components/ui/Toast', () => ({ showToast: jest.fn() }));
-jest.mock('@/hooks/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
+jest.mock('@/hooks/library/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
 jest.mock('@/store/library', () => ({
   flushLibrary: jest.fn(),
   library: { setOutboxAside: async () => {} },

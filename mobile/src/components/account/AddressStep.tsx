@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCodeRequest } from '@/hooks/useSignIn';
+import { useCodeRequest } from '@/hooks/account/useSignIn';
 import { noteAddress } from '@/store/signInDraft';
 import { AddressField } from './AddressField';
 import { SignInStep } from './SignInStep';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
+import { useTextScale } from '@/hooks/theme/useTextScale';
 
 /** In a narrower column the picture would break an ordinary address in two. */
 const ROOMY_WIDTH = 375;

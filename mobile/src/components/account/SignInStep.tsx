@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 
 /** On a shorter screen the picture would push the button under the keyboard. */
 const ROOMY_HEIGHT = 800;

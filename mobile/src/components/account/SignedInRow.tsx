@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useSignOut } from '@/hooks/useSignOut';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useSyncStatus } from '@/hooks/library/useSyncStatus';
 import { Identity } from './Identity';
 
 interface SignedInRowProps {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { useRelatedStories } from '@/hooks/useRelatedStories';
+import { useRelatedStories } from '@/hooks/article/useRelatedStories';
 import { StoryCard } from './StoryCard';
 import { StoryCardSkeleton } from './StoryCardSkeleton';
 

@@ -1,6 +1,6 @@
 import type { Article, Source } from '@vrelo/core';
 import { SaveButton } from '@/components/saved/SaveButton';
-import { useSaveToggle } from '@/hooks/useSaveToggle';
+import { useSaveToggle } from '@/hooks/library/useSaveToggle';
 import { ShareButton } from './ShareButton';
 
 interface StoryActionsProps {

@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '@vrelo/core';
 import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/theme/useTextScale';
 import { useNetwork } from '@/store/network';
 import { markRead } from '@/store/readMarks';
 import { anArticle, aSource } from '../../../../core/test/builders';
@@ -11,8 +11,8 @@ import { renderScreen } from '../../../test/renderScreen';
 import { StoryCard } from './StoryCard';
 
 const mockSources = { miljacka: aSource() };
-jest.mock('@/hooks/useSource', () => ({ useSource: (id) => mockSources[id] }));
-jest.mock('@/hooks/useTextScale');
+jest.mock('@/hooks/source/useSource', () => ({ useSource: (id) => mockSources[id] }));
+jest.mock('@/hooks/theme/useTextScale');
 jest.mock('expo-haptics');
 
 const FIRST_PICTURE = 'https://miljacka.example/1.jpg';

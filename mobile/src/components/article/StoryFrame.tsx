@@ -5,8 +5,8 @@ import { Platform, View } from 'react-native';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenStory } from '@/hooks/useOpenStory';
-import { useSaveToggle } from '@/hooks/useSaveToggle';
+import { useOpenStory } from '@/hooks/article/useOpenStory';
+import { useSaveToggle } from '@/hooks/library/useSaveToggle';
 
 const BOOKMARK_PLACES = {
   top: 'absolute right-1 top-[3px]',

@@ -2,7 +2,7 @@ import type { Article, Source } from '@vrelo/core';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
 import { GUTTER } from '@/theme/tokens';
 import { RelatedStories } from './RelatedStories';
 import { StoryBody } from './StoryBody';

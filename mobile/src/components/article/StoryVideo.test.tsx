@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { showToast } from '@/components/ui/Toast';
-import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
 import { players } from '../../../test/expoVideo';
@@ -8,7 +8,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { StoryVideo } from './StoryVideo';
 
 jest.mock('@/components/ui/Toast');
-jest.mock('@/hooks/useIsInForeground');
+jest.mock('@/hooks/device/useIsInForeground');
 jest.useFakeTimers();
 
 const video = (isInView = true) => (

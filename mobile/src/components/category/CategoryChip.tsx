@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/theme/useTextScale';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 import { TAB_ROLES, tabStop } from './tabSemantics';
 

@@ -1,7 +1,7 @@
 import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useUnseenCategories } from '@/hooks/useUnseenCategories';
+import { useUnseenCategories } from '@/hooks/feed/useUnseenCategories';
 import { CategoryChip } from './CategoryChip';
 import { TAB_ROLES, useTabListKeys } from './tabSemantics';
 import { useCentredChip } from './useCentredChip';

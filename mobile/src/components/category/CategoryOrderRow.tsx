@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 
 interface CategoryOrderRowProps {

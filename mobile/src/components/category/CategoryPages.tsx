@@ -1,10 +1,10 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useMemo, type Ref } from 'react';
 import type { StoryListHandle } from '@/components/feed/StoryList';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useIsSavingData } from '@/hooks/useIsSavingData';
-import { useListPrefetch } from '@/hooks/useListPrefetch';
-import { useSettled } from '@/hooks/useSettled';
+import { useAfterPaint } from '@/hooks/time/useAfterPaint';
+import { useIsSavingData } from '@/hooks/device/useIsSavingData';
+import { useListPrefetch } from '@/hooks/feed/useListPrefetch';
+import { useSettled } from '@/hooks/time/useSettled';
 import { categoryList } from '@/lists/listKey';
 import { CategoryPage } from './CategoryPage';
 import { Pager } from './Pager';

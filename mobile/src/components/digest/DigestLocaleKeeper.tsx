@@ -1,8 +1,8 @@
 import { HOUR } from '@vrelo/core';
 import { useEffect } from 'react';
-import { useDeviceTimeZone } from '@/hooks/useDeviceTimeZone';
-import { useSettingsChange, useStoredSettings } from '@/hooks/useProfileSettings';
-import { useReaderLanguage } from '@/hooks/useReaderLanguage';
+import { useDeviceTimeZone } from '@/hooks/device/useDeviceTimeZone';
+import { useSettingsChange, useStoredSettings } from '@/hooks/account/useProfileSettings';
+import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
 import { useAccount } from '@/store/account';
 import { useNetwork } from '@/store/network';
 

@@ -10,12 +10,12 @@ import { SwitchRow } from '@/components/settings/SwitchRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
-import { useDeviceTimeZone } from '@/hooks/useDeviceTimeZone';
+import { useDeviceTimeZone } from '@/hooks/device/useDeviceTimeZone';
 import {
   usePendingChanges,
   useSettingsChange,
   useStoredSettings,
-} from '@/hooks/useProfileSettings';
+} from '@/hooks/account/useProfileSettings';
 import { useAccount } from '@/store/account';
 import { checkAccount } from '@/store/session';
 

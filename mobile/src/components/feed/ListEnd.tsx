@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { useStoryList } from '@/hooks/useStoryList';
+import type { useStoryList } from '@/hooks/feed/useStoryList';
 import { Spinner } from './Spinner';
 
 export interface ListEndProps {

@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { useStoryList } from '@/hooks/useStoryList';
+import { useStoryList } from '@/hooks/feed/useStoryList';
 import { anArticle } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { StoryList } from './StoryList';
 
-jest.mock('@/hooks/useStoryList');
-jest.mock('@/hooks/useSource', () => ({
+jest.mock('@/hooks/feed/useStoryList');
+jest.mock('@/hooks/source/useSource', () => ({
   useSource: () => require('../../../../core/test/builders').aSource(),
 }));
 jest.useFakeTimers();

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStoryList } from '@/hooks/useStoryList';
+import { useStoryList } from '@/hooks/feed/useStoryList';
 import type { ListKey } from '@/lists/listKey';
 import { ListEnd } from './ListEnd';
 import { ListStandIn, type EmptyNotice } from './ListStandIn';

@@ -4,9 +4,9 @@ import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref
 import { RefreshControl, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
 import { TimelineEvent } from '@/components/topic/TimelineEvent';
-import { useColours } from '@/hooks/useColours';
-import { useNow } from '@/hooks/useNow';
-import { useScreensAhead } from '@/hooks/useScreensAhead';
+import { useColours } from '@/hooks/theme/useColours';
+import { useNow } from '@/hooks/time/useNow';
+import { useScreensAhead } from '@/hooks/feed/useScreensAhead';
 import { GRID } from '@/theme/tokens';
 import { DayDivider } from './DayDivider';
 import { Entrance } from './Entrance';

@@ -5,8 +5,8 @@ import { useRootNavigation } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useSource } from '@/hooks/useSource';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useSource } from '@/hooks/source/useSource';
 
 interface BreakingBannerProps {
   article: Article;

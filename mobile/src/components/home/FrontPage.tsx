@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useFrontPage } from '@/hooks/useFrontPage';
+import { useFrontPage } from '@/hooks/feed/useFrontPage';
 import { BreakingBanner } from './BreakingBanner';
 import { TopStories } from './TopStories';
 

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { TopStories } from './TopStories';
 
 const mockSource = aSource();
-jest.mock('@/hooks/useSource', () => ({ useSource: () => mockSource }));
+jest.mock('@/hooks/source/useSource', () => ({ useSource: () => mockSource }));
 
 const pictures = () =>
   screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.source !== mockSource.logoUrl);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
 import { GUTTER } from '@/theme/tokens';
 
 const CARD_SHARE = 0.8;

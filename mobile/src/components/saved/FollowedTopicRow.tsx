@@ -6,10 +6,10 @@ import { useRootNavigation } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFollowCarryOver } from '@/hooks/useFollowCarryOver';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useRelativeTime } from '@/hooks/useRelativeTime';
-import { useTopic } from '@/hooks/useTopic';
+import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useRelativeTime } from '@/hooks/time/useRelativeTime';
+import { useTopic } from '@/hooks/article/useTopic';
 import { unfollow } from './libraryActions';
 
 interface FollowedTopicRowProps {

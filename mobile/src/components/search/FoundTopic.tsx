@@ -6,8 +6,8 @@ import { useRootNavigation } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useRelativeTime } from '@/hooks/useRelativeTime';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useRelativeTime } from '@/hooks/time/useRelativeTime';
 
 export function FoundTopic({ topic, highlights }: TopicHit) {
   const { t } = useTranslation('topic');

@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Spinner } from '@/components/feed/Spinner';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useColours } from '@/hooks/useColours';
+import { useColours } from '@/hooks/theme/useColours';
 
 /** DM Sans has none, and a browser would fall back to a serif. */
 const CYRILLIC = /[Ѐ-ӿ]/;

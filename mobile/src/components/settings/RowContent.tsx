@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import type { ColourRole } from '@/theme/tokens';
 
 export interface RowContentProps {

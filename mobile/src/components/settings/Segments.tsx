@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { tabStop, useTabListKeys } from '@/components/category/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 
 interface SegmentsProps<Value> {
   label: string;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '@/components/navigation/routes';
-import { useSourceChoices } from '@/hooks/useSourceChoices';
+import { useSourceChoices } from '@/hooks/source/useSourceChoices';
 import { SettingsRow } from './SettingsRow';
 
 export function SourcesRow() {

@@ -1,5 +1,5 @@
 import { Switch, View } from 'react-native';
-import { useColours } from '@/hooks/useColours';
+import { useColours } from '@/hooks/theme/useColours';
 
 export interface SwitchMarkProps {
   isOn: boolean;

@@ -1,7 +1,7 @@
 import type { Source } from '@vrelo/core';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useRelativeTime } from '@/hooks/useRelativeTime';
+import { useRelativeTime } from '@/hooks/time/useRelativeTime';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { SourceLogo } from './SourceLogo';
 

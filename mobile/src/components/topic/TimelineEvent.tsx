@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { StoryByline } from '@/components/article/StoryByline';
 import { StoryFrame } from '@/components/article/StoryFrame';
 import { Text } from '@/components/ui/Text';
-import { useIsRead } from '@/hooks/useIsRead';
-import { useSource } from '@/hooks/useSource';
+import { useIsRead } from '@/hooks/article/useIsRead';
+import { useSource } from '@/hooks/source/useSource';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { TimelineRail } from './TimelineRail';
 

@@ -5,10 +5,10 @@ import { useRootNavigation } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFollowCarryOver } from '@/hooks/useFollowCarryOver';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useShownSources } from '@/hooks/useShownSources';
-import { useTopic } from '@/hooks/useTopic';
+import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useShownSources } from '@/hooks/source/useShownSources';
+import { useTopic } from '@/hooks/article/useTopic';
 import { FollowButton } from './FollowButton';
 
 /** Most titles are whole headlines, which need the card's full width. */

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { TAB_BAR_HEIGHT } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,12 +1,12 @@
 import type { Source } from '@vrelo/core';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 
 /** Those of these sources that are neither disabled nor hidden. */
 export function useShownSources(ids: readonly string[]): Source[] {
   return useStore(
-    newsDesk.frontPage.store,
+    newsClient.frontPage.store,
     useShallow(
       ({ page, filter }) =>
         page?.sources.filter(({ id }) => ids.includes(id) && filter?.shown.has(id)) ?? [],

@@ -7,8 +7,8 @@ import {
 } from '@vrelo/core';
 import { functionsUrl } from '@/config/firebase';
 import { usePreferences } from '@/store/preferences';
-import { useIsSavingData } from './useIsSavingData';
-import { useNow } from './useNow';
+import { useIsSavingData } from '@/hooks/device/useIsSavingData';
+import { useNow } from '@/hooks/time/useNow';
 
 /** The portal's own picture, or our copy: a small one for data saver, and any that phones block. */
 export function usePictureUrl(article: Article, size: PictureSize): string | null {

@@ -2,9 +2,9 @@ import { DEVICE_LIST_LIMIT, type DeviceSettings } from '@vrelo/core';
 import { useMemo } from 'react';
 import { usePushState } from '@/push/pushState';
 import { usePreferences } from '@/store/preferences';
-import { useDeviceTimeZone } from './useDeviceTimeZone';
-import { useFollowedTopicIds } from './useFollowedTopicIds';
-import { useReaderLanguage } from './useReaderLanguage';
+import { useDeviceTimeZone } from '@/hooks/device/useDeviceTimeZone';
+import { useFollowedTopicIds } from '@/hooks/library/useFollowedTopicIds';
+import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
 
 /** Sorted, so that a new order alone costs no call. */
 const asDeviceList = (ids: string[]) => ids.slice(0, DEVICE_LIST_LIMIT).sort();

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { restorePushState } from '@/push/pushState';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { restorePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
 import { restoreRecentQueries } from '@/store/recentQueries';
@@ -12,7 +12,7 @@ export const useStoredDataReady = create<boolean>((set) => {
     restoreReadMarks(),
     restorePushState(),
     restoreRecentQueries(),
-    newsDesk.restore(),
+    newsClient.restore(),
   ];
   void Promise.all(records).then(() => set(true));
   return false;

@@ -1,12 +1,12 @@
 import type { Source } from '@vrelo/core';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 
 /** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
 export function useSource(id: string): Source | undefined {
   return useStore(
-    newsDesk.frontPage.store,
+    newsClient.frontPage.store,
     useShallow(({ page }) => page?.sources.find((source) => source.id === id)),
   );
 }

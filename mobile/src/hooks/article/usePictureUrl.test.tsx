@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { DAY } from '@vrelo/core';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
-import { anArticle } from '../../../core/test/builders';
+import { anArticle } from '../../../../core/test/builders';
 import { usePictureUrl } from './usePictureUrl';
 
 const SECURE = 'https://miljacka.example/slika.jpg';

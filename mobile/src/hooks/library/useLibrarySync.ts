@@ -7,7 +7,7 @@ import { useAccount } from '@/store/account';
 import { library } from '@/store/library';
 import { watchLibraryOwner } from '@/store/libraryOwner';
 import { useNetwork } from '@/store/network';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
 
 /** Lets Home draw its first cards before hundreds of saves are read. */
 const LAUNCH_PAUSE = SECOND / 2;

@@ -1,6 +1,6 @@
 import type { Source } from '@vrelo/core';
 import { useStore } from 'zustand';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 
 export interface SourceChoice {
@@ -10,7 +10,7 @@ export interface SourceChoice {
 
 /** The enabled sources by name. Undefined until the device has heard of them. */
 export function useSourceChoices(): SourceChoice[] | undefined {
-  const sources = useStore(newsDesk.frontPage.store, ({ page }) => page?.sources);
+  const sources = useStore(newsClient.frontPage.store, ({ page }) => page?.sources);
   const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
   return sources
     ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))

@@ -2,13 +2,13 @@ import type { Category } from '@vrelo/core';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { unseenCategoriesOf } from '@/lists/unseenNews';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 
 /** The categories with news since the reader last looked at them. */
 export function useUnseenCategories(): ReadonlySet<Category> {
-  const filter = useStore(newsDesk.frontPage.store, (front) => front.filter);
+  const filter = useStore(newsClient.frontPage.store, (front) => front.filter);
   return useStore(
-    newsDesk.unseen,
+    newsClient.unseen,
     useShallow((unseen) => unseenCategoriesOf(unseen, filter)),
   );
 }

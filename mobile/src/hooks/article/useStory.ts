@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { fetchArticle } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
-import { newsDesk } from '@/store/news';
-import { useSavedStory } from './useSavedStory';
-import { useSource } from './useSource';
+import { newsClient } from '@/store/news';
+import { useSavedStory } from '@/hooks/library/useSavedStory';
+import { useSource } from '@/hooks/source/useSource';
 
 type Story = { retry: () => void } & (
   | { status: 'ready'; article: Article; source: Source }
@@ -25,9 +25,9 @@ function useLastSave(id: string): Save | undefined {
 
 /** The device's copy shows at once, and is read again only if it may be out of date. */
 export function useStory(id: string): Story {
-  const areSourcesKnown = useStore(newsDesk.frontPage.store, (front) => front.page !== null);
-  const isOffline = useStore(newsDesk.isOffline);
-  const copy = useMemo(() => newsDesk.find(id), [id]);
+  const areSourcesKnown = useStore(newsClient.frontPage.store, (front) => front.page !== null);
+  const isOffline = useStore(newsClient.isOffline);
+  const copy = useMemo(() => newsClient.find(id), [id]);
   const save = useLastSave(id);
   const { data, isError, refetch } = useQuery({
     queryKey: storyQueryKey(id),
@@ -37,7 +37,7 @@ export function useStory(id: string): Story {
   const article = (copy?.isCurrent || data === undefined ? copy?.article : data) ?? save?.article;
   const source = useSource(article?.sourceId ?? '') ?? save?.source;
   const retry = () => {
-    newsDesk.recover();
+    newsClient.recover();
     void refetch();
   };
 

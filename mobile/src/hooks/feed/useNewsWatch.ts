@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useNetwork, watchNetwork } from '@/store/network';
-import { newsDesk } from '@/store/news';
-import { useIsInForeground } from './useIsInForeground';
-import { useStoredDataReady } from './useStoredDataReady';
+import { newsClient } from '@/store/news';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
+import { useStoredDataReady } from '@/hooks/device/useStoredDataReady';
 
 /** For the app's root: checks for news in the foreground, and recovers when back online. */
 export function useNewsWatch(): void {
@@ -12,10 +12,10 @@ export function useNewsWatch(): void {
   const isConnected = useNetwork((network) => network.isConnected);
 
   useEffect(() => watchNetwork(), []);
-  useEffect(() => (isWatching ? newsDesk.watch() : undefined), [isWatching]);
+  useEffect(() => (isWatching ? newsClient.watch() : undefined), [isWatching]);
   useEffect(() => {
     onlineManager.setOnline(isConnected);
-    newsDesk.setConnected(isConnected);
-    if (isWatching && isConnected) newsDesk.recover();
+    newsClient.setConnected(isConnected);
+    if (isWatching && isConnected) newsClient.recover();
   }, [isWatching, isConnected]);
 }

@@ -6,9 +6,9 @@ import { pushChannel } from '@/config/pushChannel';
 import { recheckPermission } from '@/push/permission';
 import { keepRegistered } from '@/push/registration';
 import { useNetwork } from '@/store/network';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { useDeviceSettings } from './useDeviceSettings';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
 
 /** For the app's root. `navigation` is null until it can navigate, and a tap waits for that. */
 export function usePushes(navigation: NavigationContainerRef<RootRoutes> | null): void {
@@ -29,7 +29,7 @@ export function usePushes(navigation: NavigationContainerRef<RootRoutes> | null)
     [settings, isConnected, isInForeground],
   );
 
-  useEffect(() => pushChannel?.onReceive(() => newsDesk.checkNow()), []);
+  useEffect(() => pushChannel?.onReceive(() => newsClient.checkNow()), []);
 
   useEffect(() => {
     if (!navigation) return;

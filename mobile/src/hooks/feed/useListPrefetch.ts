@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ListKey } from '@/lists/listKey';
-import { newsDesk } from '@/store/news';
-import { useIsSavingData } from './useIsSavingData';
+import { newsClient } from '@/store/news';
+import { useIsSavingData } from '@/hooks/device/useIsSavingData';
 
 /** Long enough that chips which the reader only passes through fetch no neighbours. */
 const IDLE_DELAY = 400;
@@ -12,7 +12,7 @@ export function useListPrefetch(keys: readonly ListKey[]): void {
 
   useEffect(() => {
     if (isSavingData) return;
-    const timer = setTimeout(() => void newsDesk.prefetch(keys), IDLE_DELAY);
+    const timer = setTimeout(() => void newsClient.prefetch(keys), IDLE_DELAY);
     return () => clearTimeout(timer);
   }, [keys, isSavingData]);
 }

@@ -4,13 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 import type { ListKey } from '@/lists/listKey';
 import { summaryOf } from '@/lists/listState';
 import { onlyShown } from '@/lists/sourceFilter';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 
 /** Only an active list, the one that the reader looks at, loads by itself and loses its dot. */
 export function useStoryList(key: ListKey, isActive = true) {
-  const { store } = newsDesk.list(key);
-  const filter = useStore(newsDesk.frontPage.store, (front) => front.filter);
-  const isOffline = useStore(newsDesk.isOffline);
+  const { store } = newsClient.list(key);
+  const filter = useStore(newsClient.frontPage.store, (front) => front.filter);
+  const isOffline = useStore(newsClient.isOffline);
   const rows = useStore(store, (list) => list.rows);
   const summary = useStore(
     store,
@@ -19,15 +19,15 @@ export function useStoryList(key: ListKey, isActive = true) {
   const articles = useMemo(() => onlyShown(rows, filter), [rows, filter]);
   const actions = useMemo(
     () => ({
-      loadMore: () => newsDesk.list(key).loadMore(),
-      refresh: () => newsDesk.refresh(key),
-      showNew: () => newsDesk.showNew(key),
-      setAtTop: (isAtTop: boolean) => newsDesk.setAtTop(key, isAtTop),
+      loadMore: () => newsClient.list(key).loadMore(),
+      refresh: () => newsClient.refresh(key),
+      showNew: () => newsClient.showNew(key),
+      setAtTop: (isAtTop: boolean) => newsClient.setAtTop(key, isAtTop),
     }),
     [key],
   );
 
-  useEffect(() => (isActive ? newsDesk.visit(key) : undefined), [key, isActive]);
+  useEffect(() => (isActive ? newsClient.visit(key) : undefined), [key, isActive]);
 
   return { articles, ...summary, ...actions };
 }

@@ -13,7 +13,7 @@ import { clearCache } from '@/store/news';
 import { setPreferences } from '@/store/preferences';
 import { useListPrefetch } from './useListPrefetch';
 import { useNewsWatch } from './useNewsWatch';
-import { useStory } from './useStory';
+import { useStory } from '@/hooks/article/useStory';
 import { useStoryList } from './useStoryList';
 
 jest.mock('@/api/articles');

@@ -1,6 +1,6 @@
 import type { SearchFilters } from '@vrelo/core';
 import { useState } from 'react';
-import { useSourceChoices } from './useSourceChoices';
+import { useSourceChoices } from '@/hooks/source/useSourceChoices';
 
 /** The filters that the reader chose, less a source that has since been hidden or disabled. */
 export function useSearchFilters() {

@@ -7,7 +7,7 @@ import { useAccount } from '@/store/account';
 import { library } from '@/store/library';
 import { useNetwork } from '@/store/network';
 import { checkAccount } from '@/store/session';
-import { renderScreen } from '../../test/renderScreen';
+import { renderScreen } from '../../../test/renderScreen';
 import { useLibrarySync } from './useLibrarySync';
 
 jest.mock('@/api/library');

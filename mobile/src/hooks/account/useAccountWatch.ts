@@ -4,7 +4,7 @@ import { i18n } from '@/i18n/i18n';
 import { useAccount } from '@/store/account';
 import { useNetwork } from '@/store/network';
 import { checkAccount, restoreSession } from '@/store/session';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
 
 /** For the app's root: resumes the session, and notices when it has ended elsewhere. */
 export function useAccountWatch(): void {

@@ -3,7 +3,7 @@ import type { ProfileSettings } from '@vrelo/core';
 import { withDeadline } from '@/api/deadline';
 import { fetchProfileSettings, saveProfileSettings } from '@/api/profile';
 import { readInTime } from '@/api/queryClient';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from '@/hooks/device/useIsInForeground';
 
 type Change = Partial<ProfileSettings>;
 
