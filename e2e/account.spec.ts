@@ -2,16 +2,17 @@ import { findAccount } from '../backend/src/accounts/ensureAccount';
 import { profileRef } from '../backend/src/accounts/refs';
 import { otherThan } from '../backend/src/accounts/test/signingIn';
 import { expectAccessible } from './support/axe';
+import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { headline } from './support/lists';
 import { publish } from './support/newsroom';
-import { cutOffBackend, expectSaved, openTab, reachBackend, saveStories } from './support/saved';
+import { expectSaved, saveStories } from './support/saved';
+import { button, openTab } from './support/screen';
 import { codeAfter, codeField, emailField, signIn } from './support/signIn';
 
 const EMAIL = 'amra@example.com';
 const ABOVE_THE_KEYBOARD = { width: 320, height: 280 };
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const ownAddress = (page) => page.getByText(EMAIL, { exact: true });
 const invitation = (page) => page.getByText('Saved stories on every device');
 const expectAlert = (page, text) => expect(page.getByRole('alert')).toContainText(text);

@@ -2,8 +2,8 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import {
   chip,
-  choose,
   chips,
+  choose,
   chosenChip,
   drag,
   expectChosen,
@@ -17,9 +17,8 @@ import {
   scrollOffset,
   shownList,
 } from './support/lists';
-import { publish, series } from './support/newsroom';
+import { publish, series, sport } from './support/newsroom';
 
-const sport = (count) => series('Utakmica', count, { category: 'sport' });
 const world = (count) => series('Samit', count, { category: 'world' });
 const tab = (page, name) => page.getByRole('tab', { name });
 

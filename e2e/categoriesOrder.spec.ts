@@ -9,8 +9,8 @@ import {
   scrollBy,
 } from './support/lists';
 import { publish, series } from './support/newsroom';
+import { button } from './support/screen';
 
-const button = (page, name) => page.getByRole('button', { name });
 const row = (page, name) => page.getByRole('group', { name });
 
 async function middleOf(locator) {

@@ -1,11 +1,9 @@
 import { HOUR, MINUTE } from '@vrelo/core';
 import { editArticle } from '../backend/src/archive/editArticle';
+import { FAULTS, FIRESTORE } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { NO_NEWS, OFFLINE } from './support/lists';
 import { publish, series } from './support/newsroom';
-
-const FIRESTORE = '**/v1/projects/**';
-const OFFLINE = 'Offline – showing saved copy';
-const NO_NEWS = 'No news yet. Check your connection.';
 
 const topStories = (page) => page.getByTestId('top-stories').getByTestId('story-card');
 const card = (page, title) => page.getByTestId('story-card').filter({ hasText: title }).first();
@@ -110,15 +108,8 @@ test('with no connection and no saved copy, Home says so and can retry', async (
   await expect(card(page, 'Prva vijest')).toBeVisible();
 });
 
-const BAD_READS = {
-  fails: (route) => route.abort(),
-  'is refused': (route) =>
-    route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
-  'gets no answer': () => undefined,
-};
-
-for (const [fault, answer] of Object.entries(BAD_READS)) {
-  test(`a read that ${fault} leaves the saved copy, with a strip and a retry`, async ({ page }) => {
+for (const [fault, answer] of Object.entries(FAULTS)) {
+  test(`a ${fault} backend leaves the saved copy, with a strip and a retry`, async ({ page }) => {
     await visitEarlier(page);
     await page.route(FIRESTORE, answer);
     await page.reload();

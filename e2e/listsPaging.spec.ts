@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
   choose,
+  END,
   headline,
   PAGE_QUERIES,
   readDownTo,
@@ -9,11 +10,7 @@ import {
   shownList,
   storePreferences,
 } from './support/lists';
-import { publish, series } from './support/newsroom';
-
-const END = "You've reached the end";
-const sport = (count, fields) => series('Utakmica', count, { category: 'sport', ...fields });
-const titlesOf = (articles) => articles.map(({ title }) => title);
+import { publish, series, sport, titlesOf } from './support/newsroom';
 
 test('every story comes once and in order, from few mounted rows, up to a marked end', async ({
   page,

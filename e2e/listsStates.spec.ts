@@ -1,23 +1,22 @@
 import { DAY, MINUTE } from '@vrelo/core';
 import { removeArticle } from '../backend/src/archive/editArticle';
+import { FIRESTORE } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {
   choose,
   headline,
   headlinesInView,
   holdPage,
+  OFFLINE,
   passAMinute,
   scrollBy,
   scrollOffset,
   shownList,
   storePreferences,
 } from './support/lists';
-import { addSources, publish, series } from './support/newsroom';
+import { addSources, publish, series, sport } from './support/newsroom';
 
 const EMPTY = 'No articles in this category yet.';
-const OFFLINE = 'Offline – showing saved copy';
-const FIRESTORE = /\/v1\/projects\//;
-const sport = (count, fields) => series('Utakmica', count, { category: 'sport', ...fields });
 
 async function openSport(page) {
   await page.clock.install();

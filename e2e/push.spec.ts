@@ -2,19 +2,17 @@ import { addToTopic, createTopic } from '../backend/src/editorial/topicActions';
 import { pushRefs } from '../backend/src/push/refs';
 import { queueTopicPushes } from '../backend/src/push/queueTopicPushes';
 import { pushSender } from '../dev/functions/pushSender';
+import { zoneAt } from '../dev/test/zoneAt';
 import { expectAccessible } from './support/axe';
 import { openConsole, rowOf } from './support/console';
 import { expect, test } from './support/fixtures';
 import { publish } from './support/newsroom';
+import { button, heading } from './support/screen';
 
-/** A zone where it is about noon, since the server's quiet hours follow the real clock. */
-const hoursPastNoon = new Date().getUTCHours() - 12;
-const DAYTIME_ZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon || 1}`;
+const DAYTIME_ZONE = zoneAt(12);
 
 test.use({ showsExplainer: true, timezoneId: DAYTIME_ZONE });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const toggle = (page, name) => page.getByRole('switch', { name });
 const notification = (page) => page.getByTestId('notification');
 const devices = async () => (await pushRefs.devices.get()).docs.map((doc) => doc.data());

@@ -2,19 +2,12 @@ import { removeArticle } from '../backend/src/archive/editArticle';
 import { createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
 import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
 import { expectAccessible } from './support/axe';
+import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { drag, headline } from './support/lists';
 import { publish, series } from './support/newsroom';
-import {
-  bookmarkOf,
-  cutOffBackend,
-  expectSaved,
-  openTab,
-  reachBackend,
-  saveStories,
-  storeSaves,
-  toast,
-} from './support/saved';
+import { bookmarkOf, expectSaved, saveStories, storeSaves } from './support/saved';
+import { openTab, toast } from './support/screen';
 
 const politics = (count, fields) => series('Vijest', count, { category: 'politics', ...fields });
 

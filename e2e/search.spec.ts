@@ -7,11 +7,11 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { headline, readDownTo, storePreferences } from './support/lists';
 import { publish, series } from './support/newsroom';
+import { button } from './support/screen';
 
 const CALLS = /europe-west3\/search$/;
 
 const field = (page) => page.getByRole('searchbox');
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const queryOf = (request) => request.postDataJSON().data?.query;
 
 /** Returns once the function is warm. */

@@ -3,10 +3,7 @@ import app from '../mobile/package.json' with { type: 'json' };
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { publish } from './support/newsroom';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const shown = (page, text) =>
-  page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden=true] *)'));
+import { openTab, shown } from './support/screen';
 
 async function save(page, { id }) {
   await page.goto(`/article/${id}`);

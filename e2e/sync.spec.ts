@@ -1,16 +1,11 @@
 import { DAY } from '@vrelo/core';
 import { findAccount } from '../backend/src/accounts/ensureAccount';
 import { profileRef } from '../backend/src/accounts/refs';
+import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { publish, series } from './support/newsroom';
-import {
-  bookmarkOf,
-  cutOffBackend,
-  expectSaved,
-  openTab,
-  reachBackend,
-  saveStories,
-} from './support/saved';
+import { bookmarkOf, expectSaved, saveStories } from './support/saved';
+import { openTab } from './support/screen';
 import { signIn } from './support/signIn';
 
 const EMAIL = 'amra@example.com';

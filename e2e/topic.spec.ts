@@ -4,21 +4,18 @@ import { archiveQuietTopics } from '../backend/src/upkeep/archiveQuietTopics';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import {
+  END,
   headline,
   headlinesInView,
   passAMinute,
   readDownTo,
   storePreferences,
 } from './support/lists';
-import { publish, series } from './support/newsroom';
+import { idsOf, publish, series, titlesOf } from './support/newsroom';
+import { button } from './support/screen';
 
-const END = "You've reached the end";
 const SOURCES = ['miljacka', 'neretva', 'vrbas'];
 const BUDGET = { id: 'budzet', title: 'Usvajanje budžeta' };
-
-const idsOf = (articles) => articles.map(({ id }) => id);
-const titlesOf = (articles) => articles.map(({ title }) => title);
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Its articles come from the three sources in turn, newest first. */
 async function publishTopic(topic, name, count) {

@@ -1,9 +1,10 @@
 import { CATEGORIES } from '@vrelo/core';
 import { expectAccessible } from '../support/axe';
-import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
+import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { headline } from '../support/lists';
 import { publish, series } from '../support/newsroom';
+import { button } from '../support/screen';
 
 const rows = (page) => page.locator('tbody tr');
 

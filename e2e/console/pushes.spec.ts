@@ -2,9 +2,10 @@ import { DAY } from '@vrelo/core';
 import { addDevices } from '../../backend/src/push/test/devices';
 import { zoneAt } from '../../dev/test/zoneAt';
 import { expectAccessible } from '../support/axe';
-import { button, expectToast, goTo, openConsole, rowOf } from '../support/console';
+import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { publish } from '../support/newsroom';
+import { button } from '../support/screen';
 
 const SNOW = 'Snijeg zatvorio prevoj';
 const PRICES = 'Gorivo jeftinije od ponedjeljka';

@@ -1,16 +1,9 @@
 import { grantEditor, revokeEditor } from '../../backend/src/editorial/roles';
 import { expectAccessible } from '../support/axe';
-import {
-  askForCode,
-  button,
-  EDITOR,
-  enterCode,
-  goTo,
-  openConsole,
-  rowOf,
-} from '../support/console';
+import { askForCode, EDITOR, enterCode, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { publish } from '../support/newsroom';
+import { button } from '../support/screen';
 
 const title = (page) => page.getByRole('heading', { level: 1 });
 

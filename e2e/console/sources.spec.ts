@@ -5,8 +5,9 @@ import { startSamplePortals } from '../../dev/portals/samplePortals';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 import { runJob } from '../../dev/stack/jobs';
 import { expectAccessible } from '../support/axe';
-import { button, expectToast, openConsole, rowOf } from '../support/console';
+import { expectToast, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { button } from '../support/screen';
 
 const urlOf = (path) => `${portalsOrigin(currentStack())}/${path}`;
 

@@ -2,9 +2,10 @@ import { DAY } from '@vrelo/core';
 import { createTopic } from '../../backend/src/editorial/topicActions';
 import { runUpkeep } from '../../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from '../support/axe';
-import { button, goTo, openConsole, rowOf } from '../support/console';
+import { goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { publish } from '../support/newsroom';
+import { button } from '../support/screen';
 
 const DRAFT = 'Vlada utvrdila nacrt budžeta';
 const UNIONS = 'Синдикати незадовољни буџетом';
@@ -12,7 +13,6 @@ const DERBY = 'Derbi završen bez golova';
 const FLOOD = 'Rijeka se izlila kod Maglaja';
 
 const rows = (page) => page.locator('tbody tr');
-const heading = (page) => page.getByRole('heading', { level: 1 });
 
 test('an editor makes a topic, renames it and takes its articles out', async ({ page }) => {
   await publish([{ title: DRAFT }, { title: UNIONS, sourceId: 'vrbas' }, { title: DERBY }]);
@@ -38,7 +38,7 @@ test('an editor makes a topic, renames it and takes its articles out', async ({ 
   await button(page, 'Rename').click();
   await dialog.getByLabel('Title').fill(' Budžet  <za> 2027.');
   await page.keyboard.press('Enter');
-  await expect(heading(page)).toHaveText('Budžet <za> 2027.');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Budžet <za> 2027.');
 
   await button(rowOf(page, UNIONS), 'Take out of topic').click();
   await expect(page.getByText('1 article · 1 source')).toBeVisible();

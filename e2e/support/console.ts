@@ -26,8 +26,6 @@ export async function openConsole(page, path = '/', email = EDITOR) {
   return page;
 }
 
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
-
 export const goTo = (page, name) => page.getByRole('banner').getByRole('link', { name }).click();
 
 export const rowOf = (page, text) =>

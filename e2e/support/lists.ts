@@ -1,6 +1,10 @@
 import { MINUTE } from '@vrelo/core';
 import { expect } from './fixtures';
 
+export const END = "You've reached the end";
+export const OFFLINE = 'Offline – showing saved copy';
+export const NO_NEWS = 'No news yet. Check your connection.';
+
 export const chips = (page) => page.getByRole('tablist', { name: 'Categories' }).getByRole('tab');
 export const chip = (page, name) => chips(page).filter({ hasText: name });
 export const chosenChip = (page) => chips(page).and(page.getByRole('tab', { selected: true }));

@@ -54,3 +54,8 @@ export function series(name, count, fields = {}) {
     ...fields,
   }));
 }
+
+export const sport = (count, fields) => series('Utakmica', count, { category: 'sport', ...fields });
+
+export const idsOf = (articles) => articles.map(({ id }) => id);
+export const titlesOf = (articles) => articles.map(({ title }) => title);

@@ -1,17 +1,7 @@
 import { anArticle, aSource } from '../../core/test/builders';
 import { expect } from './fixtures';
 import { headlinesInView, shownList } from './lists';
-
-const BACKEND = /\/(v1\/projects|demo-vrelo|\w+\.googleapis\.com)\//;
-
-/** Offline, except that the app itself still loads, as it does on a phone. */
-export const cutOffBackend = (page) => page.route(BACKEND, (route) => route.abort());
-export const reachBackend = (page) => page.unroute(BACKEND);
-
-export const openTab = (page, name) =>
-  page.getByRole('navigation').getByRole('tab', { name }).click();
-
-export const toast = (page) => page.getByTestId('toast');
+import { openTab } from './screen';
 
 export const bookmarkOf = (page, title) =>
   shownList(page)
