@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { fetchSearchPage, warmSearch } from '@/api/search';
 import { useNetwork } from '@/store/network';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
 import { forgetAllQueries, useRecentQueries } from '@/store/recentQueries';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
@@ -43,7 +43,7 @@ beforeEach(async () => {
   warmSearch.mockReset().mockResolvedValue(pageOf([]));
   fetchSearchPage.mockReset().mockImplementation(async ({ query }) => pageOf([`About ${query}`]));
   const page = { builtAt: NOW, sources: [aSource(), aSource({ id: 'una' })], candidates: [] };
-  newsDesk.frontPage.store.setState({ page });
+  newsClient.frontPage.store.setState({ page });
   useNetwork.setState({ isConnected: true });
   setPreferences({ hiddenSourceIds: [] });
   forgetAllQueries();

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { showToast } from '@/components/ui/Toast';
-import { useInterfaceLanguage } from '@/hooks/useInterfaceLanguage';
+import { useInterfaceLanguage } from '@/hooks/device/useInterfaceLanguage';
 import { useAccount } from '@/store/account';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { aSource } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
@@ -23,7 +23,7 @@ beforeEach(async () => {
   usePreferences.setState(usePreferences.getInitialState());
   useAccount.setState({ account: null, isKnown: true });
   const sources = ['miljacka', 'una'].map((id) => aSource({ id }));
-  newsDesk.frontPage.store.setState({ page: { sources, candidates: [] } });
+  newsClient.frontPage.store.setState({ page: { sources, candidates: [] } });
   ({ navigation } = renderScreen(<Settings />));
   await act(async () => {});
 });
@@ -55,7 +55,7 @@ it.each([
   [true, { message: 'Cache cleared.' }],
   [false, { message: "Couldn't clear the cache. Try again.", tone: 'failure' }],
 ])('says whether the cache was cleared (%s)', async (outcome, toast) => {
-  jest.spyOn(newsDesk, 'clearSavedCopies').mockResolvedValueOnce(outcome);
+  jest.spyOn(newsClient, 'clearSavedCopies').mockResolvedValueOnce(outcome);
   await press('button', /Clear cache/);
   expect(showToast).toHaveBeenLastCalledWith(toast);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { aSource } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
@@ -7,13 +7,13 @@ import { SourceListScreen } from './SourceListScreen';
 
 function offer(...ids) {
   const page = { sources: ids.map((id) => aSource({ id })), candidates: [] };
-  act(() => newsDesk.frontPage.store.setState({ page }));
+  act(() => newsClient.frontPage.store.setState({ page }));
 }
 
 beforeEach(() => {
   setPreferences({ hiddenSourceIds: [] });
-  newsDesk.frontPage.store.setState({ page: null });
-  newsDesk.setConnected(true);
+  newsClient.frontPage.store.setState({ page: null });
+  newsClient.setConnected(true);
   renderScreen(<SourceListScreen />);
 });
 
@@ -34,9 +34,9 @@ it('warns when every source is hidden, and shows them all again', () => {
 });
 
 it('shows that it is loading, then offline with a retry, then empty', () => {
-  const recover = jest.spyOn(newsDesk, 'recover').mockImplementation(() => {});
+  const recover = jest.spyOn(newsClient, 'recover').mockImplementation(() => {});
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
-  act(() => newsDesk.setConnected(false));
+  act(() => newsClient.setConnected(false));
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(recover).toHaveBeenCalledTimes(1);
   offer();

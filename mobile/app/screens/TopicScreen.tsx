@@ -9,9 +9,9 @@ import type { RootRoutes } from '@/components/navigation/routes';
 import { TopicSkeleton } from '@/components/topic/TopicSkeleton';
 import { TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
-import { useFollowCarryOver } from '@/hooks/useFollowCarryOver';
-import { useTopic } from '@/hooks/useTopic';
-import { newsDesk } from '@/store/news';
+import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
+import { useTopic } from '@/hooks/article/useTopic';
+import { newsClient } from '@/store/news';
 
 type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 
@@ -26,7 +26,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
 
   function retry() {
     // A first launch without a connection has no sources either.
-    newsDesk.recover();
+    newsClient.recover();
     reread();
   }
 

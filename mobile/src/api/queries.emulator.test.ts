@@ -1,7 +1,7 @@
 import '@/store/test/device';
 import { MINUTE, newestFirst, PATHS } from '@vrelo/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { NewsDesk } from '@/lists/NewsDesk';
+import { NewsClient } from '@/lists/NewsClient';
 import { usePreferences } from '@/store/preferences';
 import { editArticle, removeArticle } from '../../../backend/src/archive/editArticle';
 import { db } from '../../../backend/src/db/firestore';
@@ -86,22 +86,22 @@ test('an article is found by its id, and a wrong link finds none', async () => {
 test('the lists follow the real writer, at the promised cost', async () => {
   const ids = idsOf(await publish(series('Vijest', 70)));
   const server = { fetchPage, fetchArticles, fetchFrontPage, fetchChangeList };
-  const desk = new NewsDesk(server, usePreferences);
-  const list = desk.list('category/bih');
+  const client = new NewsClient(server, usePreferences);
+  const list = client.list('category/bih');
   const settle = () => new Promise((resolve) => setTimeout(resolve, 300));
   const checkUntil = async (isHeard) => {
     vi.setSystemTime(Date.now() + MINUTE);
-    desk.watch()();
+    client.watch()();
     await vi.waitUntil(isHeard, { timeout: 30_000 });
     await settle();
   };
-  const front = desk.frontPage.store.getState;
-  await desk.restore();
+  const front = client.frontPage.store.getState;
+  await client.restore();
 
   const launch = () => {
-    desk.visit(list.key);
+    client.visit(list.key);
     return checkUntil(
-      () => front().page && list.state.rows.length > 0 && desk.unseen.getState().latestChange,
+      () => front().page && list.state.rows.length > 0 && client.unseen.getState().latestChange,
     );
   };
   expect(await readsOf(launch)).toBe(22);
@@ -109,7 +109,7 @@ test('the lists follow the real writer, at the promised cost', async () => {
   expect(await readsOf(() => list.load())).toBe(0);
 
   const [fresh] = await publish([{ title: 'Otvoren novi most' }]);
-  expect(await readsOf(() => checkUntil(() => list.state.notices.has(fresh.id)))).toBe(1);
+  expect(await readsOf(() => checkUntil(() => list.state.pending.has(fresh.id)))).toBe(1);
   expect(await readsOf(() => list.showNew())).toBe(1);
 
   await removeArticle(ids[0], Date.now());

@@ -8,7 +8,7 @@ import {
   type Topic,
 } from '@vrelo/core';
 import { createStore } from 'zustand';
-import type { ClockReading } from './dating';
+import type { ClockReading } from './actionTimes';
 import { isKept, keptIn, outboxIn } from './entry';
 import type { ShelfServer } from './libraryServer';
 import { Shelf } from './Shelf';
@@ -20,8 +20,8 @@ export interface LibraryServer {
   followed: ShelfServer<Follow>;
 }
 
-/** One account's stay on the device. */
-interface Stay {
+/** One account's session on the device. */
+interface Session {
   uid: string;
   syncs: (ShelfSync<Save> | ShelfSync<Follow>)[];
   running?: Promise<boolean>;
@@ -34,7 +34,7 @@ export class Library {
   readonly followed: Shelf<Follow>;
   readonly progress = createStore(() => ({ isRunning: false, hasFailed: false }));
   readonly actionCount = createStore(() => 0);
-  private stay: Stay | null = null;
+  private session: Session | null = null;
 
   constructor(
     private readonly server: LibraryServer,
@@ -64,23 +64,23 @@ export class Library {
 
   /** Removes any other account's data. Called at every launch, it finishes what a kill cut short. */
   async setAccount(uid: string | null): Promise<void> {
-    if (uid === this.stay?.uid) return;
-    for (const sync of this.stay?.syncs ?? []) sync.stop();
-    this.stay = uid === null ? null : this.stayOf(uid);
+    if (uid === this.session?.uid) return;
+    for (const sync of this.session?.syncs ?? []) sync.stop();
+    this.session = uid === null ? null : this.sessionOf(uid);
     this.progress.setState(this.progress.getInitialState());
-    await Promise.all([this.saved.handTo(uid), this.followed.handTo(uid)]);
+    await Promise.all([this.saved.setOwner(uid), this.followed.setOwner(uid)]);
   }
 
   /** False if it did not finish. A run that is under way may miss a change, so another follows it. */
   sync(): Promise<boolean> {
-    const { stay } = this;
-    if (!stay) return Promise.resolve(true);
-    stay.queued ??= Promise.resolve(stay.running).then(() => {
-      stay.queued = undefined;
-      stay.running = this.run(stay);
-      return stay.running;
+    const { session } = this;
+    if (!session) return Promise.resolve(true);
+    session.queued ??= Promise.resolve(session.running).then(() => {
+      session.queued = undefined;
+      session.running = this.run(session);
+      return session.running;
     });
-    return stay.queued;
+    return session.queued;
   }
 
   /** True when the account has every change that was made on this device. */
@@ -116,7 +116,7 @@ export class Library {
     }
   }
 
-  private stayOf(uid: string): Stay {
+  private sessionOf(uid: string): Session {
     const { saved, followed, server } = this;
     return {
       uid,
@@ -127,13 +127,14 @@ export class Library {
     };
   }
 
-  private async run(stay: Stay): Promise<boolean> {
-    if (stay !== this.stay) return false;
+  private async run(session: Session): Promise<boolean> {
+    if (session !== this.session) return false;
     this.progress.setState({ isRunning: true });
     const clock = await this.readClock().catch(() => null);
-    const runs = clock && (await Promise.allSettled(stay.syncs.map((sync) => sync.run(clock))));
+    const runs = clock && (await Promise.allSettled(session.syncs.map((sync) => sync.run(clock))));
     const hasSucceeded = runs?.every(({ status }) => status === 'fulfilled') ?? false;
-    if (stay === this.stay) this.progress.setState({ isRunning: false, hasFailed: !hasSucceeded });
+    if (session === this.session)
+      this.progress.setState({ isRunning: false, hasFailed: !hasSucceeded });
     return hasSucceeded;
   }
 

@@ -1,17 +1,17 @@
 import { MINUTE } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
-import { datedBy, type ClockReading } from './dating';
+import { withServerTimes, type ClockReading } from './actionTimes';
 import { outboxIn, type Entry } from './entry';
 import { supersedes, type Action, type ShelfServer } from './libraryServer';
 import type { Shelf } from './Shelf';
-import type { ShelfCopy } from './ShelfCopy';
+import type { ShelfStorage } from './ShelfStorage';
 
 /** A write can become visible a little after the time that it is stamped with. */
 const PULL_OVERLAP = MINUTE;
 const UPLOAD_BATCH_SIZE = 20;
 
 /** Whether the account's action replaces the device's. One that is not yet dated must wait. */
-function prevails(action: Action<unknown>, entry: Entry<unknown> | undefined): boolean {
+function replacesEntry(action: Action<unknown>, entry: Entry<unknown> | undefined): boolean {
   if (!entry) return action.content !== null;
   if (entry.isSynced) return supersedes(action, entry);
   return !entry.guess && !supersedes(entry, action);
@@ -42,17 +42,19 @@ export class ShelfSync<Content> {
 
   /** Stored before the upload, so that a repeated upload carries the same time. */
   private claimAndDate(clock: ClockReading): Promise<boolean> {
-    return this.inTurn((copy) =>
-      copy.write(datedBy(clock, copy.entries).map((entry) => ({ ...entry, owner: this.uid }))),
+    return this.enqueue((storage) =>
+      storage.write(
+        withServerTimes(clock, storage.entries).map((entry) => ({ ...entry, owner: this.uid })),
+      ),
     );
   }
 
   private async pull(clock: ClockReading): Promise<boolean> {
-    const lastPull = await this.inTurn((copy) => Promise.resolve(copy.lastPull));
+    const lastPull = await this.enqueue((storage) => Promise.resolve(storage.lastPull));
     let page = await this.server.pull(this.uid, lastPull ? lastPull.serverTime - PULL_OVERLAP : 0);
     while (await this.accept(page.actions)) {
       if (!page.next) {
-        await this.inTurn((copy) => copy.writeLastPull({ ...clock, owner: this.uid }));
+        await this.enqueue((storage) => storage.writeLastPull({ ...clock, owner: this.uid }));
         return true;
       }
       page = await page.next();
@@ -75,19 +77,21 @@ export class ShelfSync<Content> {
 
   /** Takes in actions that the account is known to hold. */
   private accept(actions: Action<Content>[]): Promise<boolean> {
-    return this.inTurn((copy) =>
-      copy.write(
+    return this.enqueue((storage) =>
+      storage.write(
         actions
-          .filter((action) => prevails(action, copy.entries.get(action.id)))
+          .filter((action) => replacesEntry(action, storage.entries.get(action.id)))
           .map((action) => ({ ...action, owner: this.uid, guess: null, isSynced: true })),
       ),
     );
   }
 
-  private inTurn<Result>(change: (copy: ShelfCopy<Content>) => Promise<Result>): Promise<Result> {
-    return this.shelf.inTurn((copy) => {
+  private enqueue<Result>(
+    change: (storage: ShelfStorage<Content>) => Promise<Result>,
+  ): Promise<Result> {
+    return this.shelf.enqueue((storage) => {
       this.requireRunning();
-      return change(copy);
+      return change(storage);
     });
   }
 

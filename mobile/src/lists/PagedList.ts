@@ -7,18 +7,18 @@ import {
   withFetched,
   withFirstPage,
   withNextPage,
-  withNotices,
-  type Notice,
+  withChanges,
+  type PendingChange,
 } from './contents';
 import { JobQueue } from './JobQueue';
 import type { ListKey } from './listKey';
-import { blankList, type ListState } from './listState';
+import { initialListState, type ListState } from './listState';
 import type { NewsServer } from './newsServer';
-import { Requests } from './Requests';
+import { RequestSeries } from './RequestSeries';
 import { onlyShown, type SourceFilter } from './sourceFilter';
 
 const MAX_REFILLS = 5;
-const MAX_NOTICES = 2000;
+const MAX_PENDING_CHANGES = 2000;
 
 /** One list: decides what to ask the server, and when. `contents.ts` applies the answers. */
 export class PagedList {
@@ -28,9 +28,9 @@ export class PagedList {
   isAtTop = true;
 
   private readonly jobs = new JobQueue<'load' | 'reload' | 'showNew' | 'fill'>();
-  private readonly requests = new Requests();
+  private readonly requests = new RequestSeries();
   /** How many rows the reader has asked to see, and how many more pages may be spent on that. */
-  private demand = { rows: 0, pages: 0 };
+  private wanted = { rows: 0, pages: 0 };
 
   constructor(
     readonly key: ListKey,
@@ -38,7 +38,7 @@ export class PagedList {
     private readonly getFilter: () => SourceFilter | null,
     private readonly onAnswer: () => void,
   ) {
-    this.store = createStore(() => blankList(key));
+    this.store = createStore(() => initialListState(key));
   }
 
   get state(): ListState {
@@ -63,7 +63,7 @@ export class PagedList {
   }
 
   /** Like `load`, but repeats no failed request: on a slow network its answer may be on the way. */
-  keepUp(): void {
+  loadUnlessFailed(): void {
     if (!this.state.hasFailed && this.state.paging !== 'failed') void this.load();
   }
 
@@ -72,12 +72,12 @@ export class PagedList {
   }
 
   showNew(): Promise<void> {
-    return this.run('showNew', () => this.readNews());
+    return this.run('showNew', () => this.readChangedArticles());
   }
 
   async loadMore(): Promise<void> {
     if (this.state.paging === 'loading' || !this.state.next) return;
-    this.demand = { rows: this.shownCount + PAGE_SIZE, pages: 1 + MAX_REFILLS };
+    this.wanted = { rows: this.shownCount + PAGE_SIZE, pages: 1 + MAX_REFILLS };
     this.store.setState({ paging: 'loading' });
     // The call may come from rendering the last page, whose job is too far along to be joined.
     await this.whenIdle();
@@ -88,15 +88,15 @@ export class PagedList {
     return this.jobs.whenIdle();
   }
 
-  hear(notices: readonly Notice[]): void {
-    if (this.state.notices.size > MAX_NOTICES) this.markGap();
-    if (notices.length > 0) this.store.setState(withNotices(this.state, notices));
+  applyChanges(changes: readonly PendingChange[]): void {
+    if (this.state.pending.size > MAX_PENDING_CHANGES) this.markGap();
+    if (changes.length > 0) this.store.setState(withChanges(this.state, changes));
   }
 
   /** Changes were missed, so only a fresh first page can be trusted. */
   markGap(): void {
-    this.requests.discardAwaited();
-    this.store.setState({ sync: 'unchecked', notices: new Map() });
+    this.requests.ignoreAnswersInFlight();
+    this.store.setState({ sync: 'unchecked', pending: new Map() });
   }
 
   private shown<T extends { sourceId: string }>(items: readonly T[]): T[] {
@@ -119,7 +119,7 @@ export class PagedList {
 
   /** Where to read on, while the reader has fewer rows than asked for and more could be shown. */
   private get dueCursor(): ArticleCursor | null {
-    const isShort = this.getFilter()?.shown.size && this.shownCount < this.demand.rows;
+    const isShort = this.getFilter()?.shown.size && this.shownCount < this.wanted.rows;
     return isShort ? this.state.next : null;
   }
 
@@ -140,42 +140,44 @@ export class PagedList {
   }
 
   private fill(): Promise<void> {
-    return this.jobs.run('fill', async () => this.store.setState({ paging: await this.readOn() }));
+    return this.jobs.run('fill', async () =>
+      this.store.setState({ paging: await this.readWantedPages() }),
+    );
   }
 
-  private async readOn(): Promise<ListState['paging']> {
+  private async readWantedPages(): Promise<ListState['paging']> {
     while (this.dueCursor) {
-      if (this.demand.pages <= 0) return 'manual';
+      if (this.wanted.pages <= 0) return 'manual';
       this.store.setState({ paging: 'loading' });
       if (!(await this.readNextPage(this.dueCursor))) return 'failed';
     }
     // Hiding a source may leave the list short again.
-    this.demand.pages = MAX_REFILLS;
+    this.wanted.pages = MAX_REFILLS;
     return 'idle';
   }
 
   private readFirstPage({ isAskedFor = false } = {}): Promise<boolean> {
-    const asked = this.state.notices;
+    const asked = this.state.pending;
     return this.send(this.server.fetchPage(this.key, null), (page, isLate) => {
       const mayMoveRows = this.isAtTop || this.shownCount === 0 || (isAskedFor && !isLate);
       if (!mayMoveRows) return { ...withArrivals(this.state, page.articles), sync: 'behind' };
-      this.demand = { rows: PAGE_SIZE, pages: MAX_REFILLS };
+      this.wanted = { rows: PAGE_SIZE, pages: MAX_REFILLS };
       // Loading until the refills are done, or a page of hidden rows would flash as an empty list.
       return { ...withFirstPage(this.state, page, asked), sync: 'live', paging: 'loading' };
     });
   }
 
   private readNextPage(after: ArticleCursor): Promise<boolean> {
-    const asked = this.state.notices;
+    const asked = this.state.pending;
     return this.send(this.server.fetchPage(this.key, after), (page) => {
       if (this.state.next !== after) return {};
-      this.demand.pages--;
+      this.wanted.pages--;
       return withNextPage(this.state, page, asked);
     });
   }
 
   /** Arrivals and outdated rows by id, unless the first page is cheaper or the only safe way. */
-  private async readNews(): Promise<boolean> {
+  private async readChangedArticles(): Promise<boolean> {
     const before = this.state;
     const outdated = before.rows.filter(({ id }) => isOutdated(before, id));
     const ids = this.shown([...arrivalsOf(before), ...outdated]).map(({ id }) => id);
@@ -185,7 +187,7 @@ export class PagedList {
     if (ids.length === 0) return true;
     return this.send(this.server.fetchArticles(ids), (articles, isLate) =>
       // The reader has given up waiting and reads on, so the arrivals stay behind their button.
-      isLate && !this.isAtTop ? {} : withFetched(this.state, { ids, articles }, before.notices),
+      isLate && !this.isAtTop ? {} : withFetched(this.state, { ids, articles }, before.pending),
     );
   }
 }

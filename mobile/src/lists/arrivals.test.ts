@@ -23,12 +23,12 @@ describe('checking for news', () => {
   test('stops in the background, and does not hurry on a quick return', async () => {
     const app = await launch(server);
     app.stopWatching();
-    const stop = app.desk.watch();
+    const stop = app.client.watch();
     await pass(30 * SECOND);
     stop();
     await pass(10 * MINUTE);
     expect(server.requests).toEqual([]);
-    app.desk.watch();
+    app.client.watch();
     await pass();
     expect(server.requests).toEqual(['changeList']);
   });
@@ -132,11 +132,11 @@ describe('an article', () => {
 
   test('that is reworded is no news, but is read again with the next news', async () => {
     const app = await launch(server);
-    expect(app.desk.find(rows[0].id)).toEqual({ article: rows[0], isCurrent: true });
+    expect(app.client.find(rows[0].id)).toEqual({ article: rows[0], isCurrent: true });
     const reworded = server.edit(rows[0].id, { title: 'Ispravka' });
     await pass(MINUTE);
     expect(app.view()).toMatchObject({ newCount: 0, articles: rows });
-    expect(app.desk.find(rows[0].id).isCurrent).toBe(false);
+    expect(app.client.find(rows[0].id).isCurrent).toBe(false);
 
     const fresh = server.publish();
     await pass(MINUTE);
@@ -161,7 +161,7 @@ describe('after a gap in the changes', () => {
 
   test('a list that is being read waits for a tap', async () => {
     const app = await launch(server, { key: 'category/bih' });
-    app.desk.setAtTop('category/bih', false);
+    app.client.setAtTop('category/bih', false);
     const missed = await missChanges();
     expect(app.view()).toMatchObject({ newCount: 1, articles: rows });
     await app.showNew();
@@ -224,7 +224,7 @@ describe('a dot', () => {
     server.publishMany(90, { category: 'sport', sourceId: 'neretva' });
     await pass(MINUTE);
     expect(app.dots()).toEqual(['sport']);
-    expect(app.desk.unseen.getState().arrivals).toHaveLength(4);
+    expect(app.client.unseen.getState().arrivals).toHaveLength(4);
   });
 });
 
@@ -245,11 +245,11 @@ describe('the front page', () => {
 
   test('holds the banner back until the reader returns to the top', async () => {
     const app = await launch(server);
-    app.desk.setAtTop('latest', false);
+    app.client.setAtTop('latest', false);
     const breaking = server.publish({ isBreaking: true });
     await pass(MINUTE);
     expect(app.front().breaking).toBeNull();
-    app.desk.setAtTop('latest', true);
+    app.client.setAtTop('latest', true);
     expect(app.front().breaking).toEqual(breaking);
   });
 
@@ -257,10 +257,10 @@ describe('the front page', () => {
     await launch(server);
     const breaking = server.publish({ isBreaking: true });
     const app = await start(server);
-    app.desk.setAtTop('latest', false);
+    app.client.setAtTop('latest', false);
     await pass();
     expect(app.front()).toMatchObject({ breaking: null, topStories: rows.slice(0, 10) });
-    app.desk.setAtTop('latest', true);
+    app.client.setAtTop('latest', true);
     expect(app.front()).toMatchObject({ breaking, topStories: [breaking, ...rows.slice(0, 9)] });
   });
 
@@ -283,7 +283,7 @@ describe('the front page', () => {
     app.stopWatching();
     await pass(HOUR);
     const second = server.publish({ isTop: true });
-    app.desk.watch();
+    app.client.watch();
     await pass();
     expect(app.front().topStories[0]).toEqual(second);
   });

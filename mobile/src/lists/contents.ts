@@ -2,8 +2,8 @@ import { newestFirst, type Article, type ArticleCursor, type Change } from '@vre
 import { belongsTo, type ListKey } from './listKey';
 import type { Page } from './newsServer';
 
-export type Notice = Omit<Change, 'number'>;
-export type Notices = ReadonlyMap<string, Notice>;
+export type PendingChange = Omit<Change, 'number'>;
+export type PendingChanges = ReadonlyMap<string, PendingChange>;
 
 /** What a list holds. The functions that take `asked` get the notices as of the request's start. */
 export interface Contents {
@@ -16,18 +16,18 @@ export interface Contents {
    * The last word on each article that changed since it was read. A notice is kept even if it
    * concerns no row, because a page that left the server before the change may yet arrive.
    */
-  notices: Notices;
+  pending: PendingChanges;
 }
 
 const idsOf = (items: readonly { id: string }[]) => new Set(items.map(({ id }) => id));
 
-export function isGone({ key, notices }: Contents, id: string): boolean {
-  const notice = notices.get(id);
-  return notice !== undefined && (notice.kind === 'removed' || !belongsTo(key, notice));
+export function isGone({ key, pending }: Contents, id: string): boolean {
+  const change = pending.get(id);
+  return change !== undefined && (change.kind === 'removed' || !belongsTo(key, change));
 }
 
 /** Whether paging has passed this place, and so will never bring an article that appears there. */
-export function isPassed({ next }: Contents, place: ArticleCursor): boolean {
+export function isInLoadedRange({ next }: Contents, place: ArticleCursor): boolean {
   return next === null || newestFirst(place, next) <= 0;
 }
 
@@ -37,38 +37,42 @@ function withoutGoneRows(contents: Contents): Contents {
 }
 
 /** An answer settles the notices that came before its request. A later one may be newer than it. */
-function unsettled(notices: Notices, asked: Notices, answeredIds: Iterable<string>): Notices {
-  const remaining = new Map(notices);
+function unsettled(
+  pending: PendingChanges,
+  asked: PendingChanges,
+  answeredIds: Iterable<string>,
+): PendingChanges {
+  const remaining = new Map(pending);
   for (const id of answeredIds) {
-    if (notices.get(id) === asked.get(id)) remaining.delete(id);
+    if (pending.get(id) === asked.get(id)) remaining.delete(id);
   }
   return remaining;
 }
 
-export function withNotices(contents: Contents, heard: readonly Notice[]): Contents {
-  const notices = new Map(contents.notices);
-  for (const notice of heard) notices.set(notice.id, notice);
-  return withoutGoneRows({ ...contents, notices });
+export function withChanges(contents: Contents, heard: readonly PendingChange[]): Contents {
+  const pending = new Map(contents.pending);
+  for (const change of heard) pending.set(change.id, change);
+  return withoutGoneRows({ ...contents, pending });
 }
 
 /** Announces these articles as arrivals, and leaves the rows as they are. */
 export function withArrivals(contents: Contents, articles: readonly Article[]): Contents {
-  const unheard = articles.filter(({ id }) => !contents.notices.has(id));
-  return withNotices(
+  const unheard = articles.filter(({ id }) => !contents.pending.has(id));
+  return withChanges(
     contents,
     unheard.map((article) => ({ ...article, kind: 'added' })),
   );
 }
 
-export function withFirstPage(contents: Contents, page: Page, asked: Notices): Contents {
-  const notices = unsettled(contents.notices, asked, asked.keys());
-  return withoutGoneRows({ ...contents, rows: page.articles, next: page.next, notices });
+export function withFirstPage(contents: Contents, page: Page, asked: PendingChanges): Contents {
+  const pending = unsettled(contents.pending, asked, asked.keys());
+  return withoutGoneRows({ ...contents, rows: page.articles, next: page.next, pending });
 }
 
-export function withNextPage(contents: Contents, page: Page, asked: Notices): Contents {
-  const notices = unsettled(contents.notices, asked, idsOf(page.articles));
+export function withNextPage(contents: Contents, page: Page, asked: PendingChanges): Contents {
+  const pending = unsettled(contents.pending, asked, idsOf(page.articles));
   const rows = [...contents.rows, ...page.articles];
-  return withoutGoneRows({ ...contents, rows, next: page.next, notices });
+  return withoutGoneRows({ ...contents, rows, next: page.next, pending });
 }
 
 /** A story's growth is not in the change list, but its newest article brings the count along. */
@@ -81,12 +85,14 @@ function withSourceCountOf(fresh: readonly Article[], row: Article): Article {
 export function withFetched(
   contents: Contents,
   answer: { ids: readonly string[]; articles: readonly Article[] },
-  asked: Notices,
+  asked: PendingChanges,
 ): Contents {
-  const awaited = new Set(answer.ids.filter((id) => contents.notices.has(id)));
+  const awaited = new Set(answer.ids.filter((id) => contents.pending.has(id)));
   const fetched = answer.articles.filter(
     (article) =>
-      awaited.has(article.id) && belongsTo(contents.key, article) && isPassed(contents, article),
+      awaited.has(article.id) &&
+      belongsTo(contents.key, article) &&
+      isInLoadedRange(contents, article),
   );
   const others = contents.rows
     .filter(({ id }) => !awaited.has(id))
@@ -94,19 +100,19 @@ export function withFetched(
   return withoutGoneRows({
     ...contents,
     rows: [...fetched, ...others].sort(newestFirst),
-    notices: unsettled(contents.notices, asked, awaited),
+    pending: unsettled(contents.pending, asked, awaited),
   });
 }
 
 /** Articles that belong among the rows and are not there yet. */
-export function arrivalsOf(contents: Contents): Notice[] {
+export function arrivalsOf(contents: Contents): PendingChange[] {
   const rowIds = idsOf(contents.rows);
-  return [...contents.notices.values()].filter(
-    (notice) =>
-      !rowIds.has(notice.id) && !isGone(contents, notice.id) && isPassed(contents, notice),
+  return [...contents.pending.values()].filter(
+    (change) =>
+      !rowIds.has(change.id) && !isGone(contents, change.id) && isInLoadedRange(contents, change),
   );
 }
 
-export function isOutdated({ notices }: Contents, id: string): boolean {
-  return notices.get(id)?.kind === 'updated';
+export function isOutdated({ pending }: Contents, id: string): boolean {
+  return pending.get(id)?.kind === 'updated';
 }

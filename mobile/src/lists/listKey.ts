@@ -9,7 +9,7 @@ export const categoryList = (category: Category): ListKey => `category/${categor
 export const topicList = (topicId: string): ListKey => `${TOPIC_PREFIX}${topicId}`;
 
 /** The lists that have a copy on the device. */
-export const SAVED_LIST_KEYS: readonly ListKey[] = ['latest', ...CATEGORIES.map(categoryList)];
+export const CACHED_LIST_KEYS: readonly ListKey[] = ['latest', ...CATEGORIES.map(categoryList)];
 
 const categoryByList = new Map(CATEGORIES.map((category) => [categoryList(category), category]));
 

@@ -23,23 +23,23 @@ export interface ListSummary {
 }
 
 /** What every list shares. */
-export interface Surroundings {
+export interface SharedState {
   filter: SourceFilter | null;
   isOffline: boolean;
 }
 
-export const blankList = (key: ListKey): ListState => ({
+export const initialListState = (key: ListKey): ListState => ({
   key,
   rows: [],
   next: null,
-  notices: new Map(),
+  pending: new Map(),
   sync: 'unchecked',
   paging: 'idle',
   hasFailed: false,
   isRefreshing: false,
 });
 
-function statusOf(list: ListState, { filter, isOffline }: Surroundings): ListSummary['status'] {
+function statusOf(list: ListState, { filter, isOffline }: SharedState): ListSummary['status'] {
   if (!filter) return isOffline || list.hasFailed ? 'unavailable' : 'loading';
   if (list.rows.some(({ sourceId }) => filter.shown.has(sourceId))) return 'ready';
   if (list.paging === 'loading' || (list.sync === 'unchecked' && !list.hasFailed)) return 'loading';
@@ -48,13 +48,13 @@ function statusOf(list: ListState, { filter, isOffline }: Surroundings): ListSum
   return list.paging === 'manual' ? 'ready' : 'empty';
 }
 
-export function summaryOf(list: ListState, surroundings: Surroundings): ListSummary {
+export function summaryOf(list: ListState, shared: SharedState): ListSummary {
   const isChecked = list.sync !== 'unchecked';
   return {
-    status: statusOf(list, surroundings),
+    status: statusOf(list, shared),
     more: isChecked && list.next === null ? 'end' : list.paging,
-    newCount: isChecked ? onlyShown(arrivalsOf(list), surroundings.filter).length : 0,
-    isOffline: list.hasFailed || surroundings.isOffline,
+    newCount: isChecked ? onlyShown(arrivalsOf(list), shared.filter).length : 0,
+    isOffline: list.hasFailed || shared.isOffline,
     isRefreshing: list.isRefreshing,
   };
 }

@@ -71,15 +71,15 @@ describe('the offline strip', () => {
 
   test('goes when the network returns, and leaves a reader further down in place', async () => {
     server.publish();
-    app.desk.setAtTop('latest', false);
-    app.desk.recover();
+    app.client.setAtTop('latest', false);
+    app.client.recover();
     await pass();
     expect(app.view()).toMatchObject({ isOffline: false, newCount: 1, articles: all.slice(0, 40) });
   });
 
   test('comes as soon as the device loses its network', async () => {
     await app.refresh();
-    app.desk.setConnected(false);
+    app.client.setConnected(false);
     expect(app.view().isOffline).toBe(true);
   });
 
@@ -126,7 +126,7 @@ describe('the saved copy', () => {
 
   test('is deleted by clearing the cache, while the screen keeps its rows', async () => {
     const app = await launch(server);
-    expect(await app.desk.clearSavedCopies()).toBe(true);
+    expect(await app.client.clearSavedCopies()).toBe(true);
     server.publish();
     await pass(MINUTE);
     expect(app.view().articles).toHaveLength(20);

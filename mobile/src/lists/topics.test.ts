@@ -39,8 +39,8 @@ test('a reopened topic keeps its rows offline, and is otherwise read afresh', as
   const old = server.publishMany(2, { topicId: 'budzet' });
   const app = await launch(server, { key });
   const reopen = () => {
-    app.desk.setAtTop(key, false);
-    app.desk.close(key);
+    app.client.setAtTop(key, false);
+    app.client.close(key);
     return app.open(key);
   };
   const fresh = server.publish({ topicId: 'budzet' });
@@ -63,9 +63,9 @@ test('only the 20 topics that were closed last stay in memory', async () => {
   for (const id of [...ids.slice(0, 20), 't0', ...ids.slice(20)]) {
     await app.open(`topic/${id}`);
     await app.open('category/sport');
-    app.desk.close(`topic/${id}`);
+    app.client.close(`topic/${id}`);
   }
 
-  const forgotten = articles.filter(({ id }) => !app.desk.find(id));
+  const forgotten = articles.filter(({ id }) => !app.client.find(id));
   expect(forgotten.map(({ topicId }) => topicId)).toEqual(['t1', 't2']);
 });

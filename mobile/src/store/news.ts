@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { fetchArticles, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { queryClient } from '@/api/queryClient';
-import { NewsDesk } from '@/lists/NewsDesk';
+import { NewsClient } from '@/lists/NewsClient';
 import { usePreferences } from './preferences';
 
-export const newsDesk = new NewsDesk(
+export const newsClient = new NewsClient(
   { fetchPage, fetchArticles, fetchFrontPage, fetchChangeList },
   usePreferences,
 );
@@ -14,5 +14,5 @@ export const newsDesk = new NewsDesk(
 export async function clearCache(): Promise<boolean> {
   queryClient.removeQueries({ type: 'inactive' });
   await Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]);
-  return newsDesk.clearSavedCopies();
+  return newsClient.clearSavedCopies();
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
 import { topicList } from '@/lists/listKey';
-import { newsDesk } from '@/store/news';
+import { newsClient } from '@/store/news';
 import { TopicHeader } from './TopicHeader';
 
 interface TopicTimelineProps {
@@ -19,10 +19,10 @@ export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) 
   const header = useMemo(() => <TopicHeader topic={topic} />, [topic]);
   const emptyNotice = useMemo(() => ({ icon: 'layers', title: t('empty') }) as const, [t]);
 
-  useEffect(() => () => newsDesk.close(listKey), [listKey]);
+  useEffect(() => () => newsClient.close(listKey), [listKey]);
   useEffect(
     () =>
-      newsDesk.list(listKey).store.subscribe(({ rows }, before) => {
+      newsClient.list(listKey).store.subscribe(({ rows }, before) => {
         if (rows !== before.rows) onRowsChange();
       }),
     [listKey, onRowsChange],

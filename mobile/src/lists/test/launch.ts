@@ -3,7 +3,7 @@ import { afterEach, beforeEach, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { NOW } from '../../../../core/test/builders';
 import { summaryOf } from '../listState';
-import { NewsDesk } from '../NewsDesk';
+import { NewsClient } from '../NewsClient';
 import { onlyShown } from '../sourceFilter';
 import { unseenCategoriesOf } from '../unseenNews';
 
@@ -17,36 +17,36 @@ export const pass = (time = 2000) => vi.advanceTimersByTimeAsync(time);
 export async function start(server, { key = 'latest', hidden = [] } = {}) {
   vi.clearAllTimers();
   const preferences = createStore(() => ({ hiddenSourceIds: hidden }));
-  const desk = new NewsDesk(server, preferences);
-  await desk.restore();
-  let leave = desk.visit(key);
-  const front = desk.frontPage.store.getState;
+  const client = new NewsClient(server, preferences);
+  await client.restore();
+  let leave = client.visit(key);
+  const front = client.frontPage.store.getState;
   const setHidden = (hiddenSourceIds) => preferences.setState({ hiddenSourceIds });
   const andWait = (action) => (argument) => {
     void action(argument);
     return pass();
   };
   return {
-    desk,
+    client,
     front,
-    stopWatching: desk.watch(),
+    stopWatching: client.watch(),
     view(listKey = key) {
-      const { state } = desk.list(listKey);
+      const { state } = client.list(listKey);
       const { filter } = front();
-      const summary = summaryOf(state, { filter, isOffline: desk.isOffline.getState() });
+      const summary = summaryOf(state, { filter, isOffline: client.isOffline.getState() });
       return { ...summary, articles: onlyShown(state.rows, filter) };
     },
-    dots: () => [...unseenCategoriesOf(desk.unseen.getState(), front().filter)],
+    dots: () => [...unseenCategoriesOf(client.unseen.getState(), front().filter)],
     open: andWait((nextKey) => {
       leave();
       key = nextKey;
-      leave = desk.visit(key);
+      leave = client.visit(key);
     }),
     setHidden,
     hide: andWait(setHidden),
-    loadMore: andWait(() => desk.list(key).loadMore()),
-    refresh: andWait(() => desk.refresh(key)),
-    showNew: andWait(() => desk.showNew(key)),
+    loadMore: andWait(() => client.list(key).loadMore()),
+    refresh: andWait(() => client.refresh(key)),
+    showNew: andWait(() => client.showNew(key)),
   };
 }
 

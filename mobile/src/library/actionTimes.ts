@@ -38,7 +38,10 @@ export function guessTimes(
 }
 
 /** Those with guessed times, moved onto the server's clock and still in the same order. */
-export function datedBy<Content>(clock: ClockReading, entries: Entries<Content>): Entry<Content>[] {
+export function withServerTimes<Content>(
+  clock: ClockReading,
+  entries: Entries<Content>,
+): Entry<Content>[] {
   let placeAbove = Infinity;
   return [...entries.values()]
     .sort((a, b) => b.addedAt - a.addedAt)

@@ -3,13 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
-import { FrontPageDesk, type HiddenSources } from './FrontPageDesk';
-import { categoryOfList, SAVED_LIST_KEYS, topicOfList, type ListKey } from './listKey';
+import { FrontPageClient, type HiddenSources } from './FrontPageClient';
+import { categoryOfList, CACHED_LIST_KEYS, topicOfList, type ListKey } from './listKey';
 import type { NewsServer } from './newsServer';
 import { PagedList } from './PagedList';
-import { SavedList } from './SavedList';
+import { ListCache } from './ListCache';
 import { unseenNewsSchema, withCategorySeen, withChangeList, type UnseenNews } from './unseenNews';
-import { WatchedDocument } from './WatchedDocument';
+import { PolledDocument } from './PolledDocument';
 
 const CHECK_INTERVAL = MINUTE;
 /** A reader who has been away this long expects other top stories. */
@@ -17,15 +17,15 @@ const LONG_ABSENCE = 30 * MINUTE;
 const KEPT_TOPICS = 20;
 
 /** Keeps the lists, the front page and the chips' dots in step with the server's change list. */
-export class NewsDesk {
-  readonly frontPage: FrontPageDesk;
+export class NewsClient {
+  readonly frontPage: FrontPageClient;
   readonly unseen = createStore<UnseenNews>(() => ({ latestChange: null, arrivals: [] }));
   readonly isOffline = createStore(() => false);
 
   private readonly lists = new Map<ListKey, PagedList>();
-  private readonly savedLists: SavedList[];
-  private readonly changeList: WatchedDocument<ChangeList>;
-  private heard: ChangeList | null = null;
+  private readonly caches: ListCache[];
+  private readonly changeList: PolledDocument<ChangeList>;
+  private lastChangeList: ChangeList | null = null;
   private checkedAt = -Infinity;
   private isConnected = true;
 
@@ -34,14 +34,16 @@ export class NewsDesk {
     preferences: HiddenSources,
   ) {
     const isHomeAtTop = () => this.list('latest').isAtTop;
-    this.frontPage = new FrontPageDesk(server.fetchFrontPage, preferences, isHomeAtTop);
-    this.changeList = new WatchedDocument(server.fetchChangeList, (list) => this.hear(list));
-    this.savedLists = SAVED_LIST_KEYS.map((key) => new SavedList(this.list(key), this.getFilter));
+    this.frontPage = new FrontPageClient(server.fetchFrontPage, preferences, isHomeAtTop);
+    this.changeList = new PolledDocument(server.fetchChangeList, (list) =>
+      this.applyChangeList(list),
+    );
+    this.caches = CACHED_LIST_KEYS.map((key) => new ListCache(this.list(key), this.getFilter));
 
     this.changeList.hasFailed.subscribe(() => this.updateOffline());
     this.frontPage.document.hasFailed.subscribe(() => this.updateOffline());
     this.frontPage.store.subscribe(({ filter }, before) => {
-      if (filter !== before.filter) for (const list of this.activeLists) list.keepUp();
+      if (filter !== before.filter) for (const list of this.activeLists) list.loadUnlessFailed();
     });
   }
 
@@ -57,7 +59,7 @@ export class NewsDesk {
     await Promise.all([
       this.frontPage.restore(),
       keepOnDevice(this.unseen, deviceRecord('unseenNews', unseenNewsSchema)),
-      ...this.savedLists.map((saved) => saved.restore()),
+      ...this.caches.map((saved) => saved.restore()),
     ]);
   }
 
@@ -99,7 +101,7 @@ export class NewsDesk {
   async prefetch(keys: readonly ListKey[]): Promise<void> {
     await Promise.all(this.activeLists.map((list) => list.whenIdle()));
     if (this.isOffline.getState() || this.activeLists.some(({ state }) => state.hasFailed)) return;
-    for (const key of keys) this.list(key).keepUp();
+    for (const key of keys) this.list(key).loadUnlessFailed();
   }
 
   setAtTop(key: ListKey, isAtTop: boolean): void {
@@ -136,12 +138,12 @@ export class NewsDesk {
 
   find(id: string): Copy | undefined {
     const states = [...this.lists.values()].map(({ state }) => state);
-    return findCopy(id, states, this.frontPage.onShow);
+    return findCopy(id, states, this.frontPage.shownArticles);
   }
 
   /** False if the device refused. What is on screen stays there. */
   async clearSavedCopies(): Promise<boolean> {
-    const lists = this.savedLists.map((saved) => saved.clear());
+    const lists = this.caches.map((saved) => saved.clear());
     return (await Promise.all([this.frontPage.clearSavedCopy(), ...lists])).every(Boolean);
   }
 
@@ -169,7 +171,7 @@ export class NewsDesk {
     this.checkedAt = Date.now();
     // Without an earlier change list, this one cannot show what a list has missed since it loaded.
     for (const list of this.lists.values()) {
-      if (!this.heard && list.state.sync === 'live') list.markGap();
+      if (!this.lastChangeList && list.state.sync === 'live') list.markGap();
     }
     this.frontPage.showWhatIsDue();
     await Promise.all([this.changeList.read(), this.frontPage.readIfDue()]);
@@ -179,19 +181,19 @@ export class NewsDesk {
     if (key === 'latest' && !this.isOffline.getState()) await this.frontPage.renew();
   }
 
-  private hear(changeList: ChangeList): void {
-    const { notices, hasGap } = freshChanges(changeList, this.heard);
-    this.heard = changeList;
+  private applyChangeList(changeList: ChangeList): void {
+    const { changes, hasGap } = freshChanges(changeList, this.lastChangeList);
+    this.lastChangeList = changeList;
     for (const list of this.lists.values()) {
       if (hasGap) list.markGap();
-      list.hear(notices);
+      list.applyChanges(changes);
     }
     if (hasGap) this.frontPage.expire();
-    this.frontPage.hear(changeList);
+    this.frontPage.applyChangeList(changeList);
     this.unseen.setState((unseen) => withChangeList(unseen, changeList));
     for (const list of this.activeLists) {
       this.markSeen(list);
-      list.keepUp();
+      list.loadUnlessFailed();
     }
   }
 

@@ -10,7 +10,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { validFrontPage } from '@/api/schemas';
 import { deviceRecord } from '@/store/deviceRecord';
 import { onlyShown, sourceFilterOf, type SourceFilter } from './sourceFilter';
-import { WatchedDocument } from './WatchedDocument';
+import { PolledDocument } from './PolledDocument';
 
 const savedPage = deviceRecord('frontPage', validFrontPage);
 
@@ -27,16 +27,16 @@ interface FrontPageState {
  * The sources, and Home's banner and carousel. The page is large and changes with most ingestions,
  * so unasked it is downloaded only for an urgent change, and even then the carousel holds still.
  */
-export class FrontPageDesk {
+export class FrontPageClient {
   readonly store = createStore<FrontPageState>(() => ({
     page: null,
     filter: null,
     breaking: null,
     topStories: [],
   }));
-  readonly document: WatchedDocument<FrontPage>;
+  readonly document: PolledDocument<FrontPage>;
 
-  private heard: ChangeList | null = null;
+  private lastChangeList: ChangeList | null = null;
   private readonly removedIds = new Set<string>();
   private isRenewalDue = false;
   private isCarouselDue = false;
@@ -46,11 +46,11 @@ export class FrontPageDesk {
     private readonly preferences: HiddenSources,
     private readonly isHomeAtTop: () => boolean,
   ) {
-    this.document = new WatchedDocument(fetch, (page) => this.take(page));
+    this.document = new PolledDocument(fetch, (page) => this.take(page));
     preferences.subscribe(() => this.updateFilter());
   }
 
-  get onShow(): Article[] {
+  get shownArticles(): Article[] {
     const { breaking, topStories } = this.store.getState();
     return breaking ? [breaking, ...topStories] : topStories;
   }
@@ -71,23 +71,23 @@ export class FrontPageDesk {
   }
 
   async readIfDue(): Promise<void> {
-    const isUrgent = (this.heard?.frontPageUrgentAt ?? 0) > (this.page?.builtAt ?? 0);
+    const isUrgent = (this.lastChangeList?.frontPageUrgentAt ?? 0) > (this.page?.builtAt ?? 0);
     if (isUrgent || this.isRenewalDue) await this.document.read();
   }
 
   /** At the reader's request. A page that has not changed is only ranked afresh. */
   async renew(): Promise<void> {
-    if (this.heard?.frontPageBuiltAt === this.page?.builtAt) this.pickAll();
+    if (this.lastChangeList?.frontPageBuiltAt === this.page?.builtAt) this.pickAll();
     else this.expire();
     await this.readIfDue();
   }
 
-  hear(changeList: ChangeList): void {
-    this.heard = changeList;
+  applyChangeList(changeList: ChangeList): void {
+    this.lastChangeList = changeList;
     for (const { id, kind } of changeList.changes) if (kind === 'removed') this.removedIds.add(id);
     if (this.page?.candidates.some(this.isRemoved)) this.keep(this.page);
     // A removed article must not stay on show, even at the price of a jump.
-    if (this.onShow.some(this.isRemoved)) this.pickAll();
+    if (this.shownArticles.some(this.isRemoved)) this.pickAll();
     if (!this.document.hasFailed.getState()) void this.readIfDue();
   }
 

@@ -2,7 +2,7 @@ import { PAGE_SIZE, type Article } from '@vrelo/core';
 import { shallow } from 'zustand/vanilla/shallow';
 import { validArticles } from '@/api/schemas';
 import { deviceRecord, type DeviceRecord } from '@/store/deviceRecord';
-import { isGone, isPassed } from './contents';
+import { isGone, isInLoadedRange } from './contents';
 import type { ListState } from './listState';
 import type { PagedList } from './PagedList';
 import { onlyShown, type SourceFilter } from './sourceFilter';
@@ -10,7 +10,7 @@ import { onlyShown, type SourceFilter } from './sourceFilter';
 const MAX_SAVED_ROWS = 200;
 
 /** A list's copy on the device: the last 200 of Latest, or a category's first page. */
-export class SavedList {
+export class ListCache {
   private readonly record: DeviceRecord<Article[]>;
   private rows: Article[] = [];
 
@@ -47,7 +47,7 @@ export class SavedList {
   private merge(state: ListState): Article[] {
     const saved = this.rows.filter(({ id }) => !isGone(state, id));
     if (state.sync !== 'live') return saved;
-    return [...state.rows, ...saved.filter((row) => !isPassed(state, row))];
+    return [...state.rows, ...saved.filter((row) => !isInLoadedRange(state, row))];
   }
 
   /** A category's page is the one that the reader sees, however many hidden rows lie in it. */

@@ -1,7 +1,7 @@
 import { withDeadline } from '@/api/deadline';
 
 /** Requests for one thing. An overdue answer is still used, unless a later request's has been. */
-export class Requests {
+export class RequestSeries {
   private started = 0;
   private newestUsed = 0;
 
@@ -24,7 +24,7 @@ export class Requests {
     return this.newestUsed !== usedBefore;
   }
 
-  discardAwaited(): void {
+  ignoreAnswersInFlight(): void {
     this.newestUsed = this.started;
   }
 }

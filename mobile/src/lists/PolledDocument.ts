@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { JobQueue } from './JobQueue';
-import { Requests } from './Requests';
+import { RequestSeries } from './RequestSeries';
 
 /** A document that is read again and again, by one request at a time. */
-export class WatchedDocument<T> {
+export class PolledDocument<T> {
   readonly hasFailed = createStore(() => false);
   private readonly jobs = new JobQueue<'read'>();
-  private readonly requests = new Requests();
+  private readonly requests = new RequestSeries();
 
   constructor(
     private readonly fetch: () => Promise<T>,

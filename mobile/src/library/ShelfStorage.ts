@@ -2,7 +2,7 @@ import chunk from 'es-toolkit/compat/chunk';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import { deviceRecord, recordsIn, type DeviceRecord } from '@/store/deviceRecord';
-import { clockReadingSchema } from './dating';
+import { clockReadingSchema } from './actionTimes';
 import { entrySchemaOf, type Entries, type Entry } from './entry';
 
 const RECORDS_BETWEEN_FRAMES = 25;
@@ -11,11 +11,11 @@ const lastPullSchema = clockReadingSchema.extend({ owner: z.string() });
 type LastPull = z.infer<typeof lastPullSchema>;
 
 /** A removal is kept only while an account has yet to hear of it. */
-const isSpent = ({ content, owner, isSynced }: Entry<unknown>) =>
+const isFinishedRemoval = ({ content, owner, isSynced }: Entry<unknown>) =>
   content === null && (isSynced || owner === null);
 
 /** A shelf on the device, a record for each entry. The store shows only what the device holds. */
-export class ShelfCopy<Content> {
+export class ShelfStorage<Content> {
   readonly store = createStore<{ entries: Entries<Content>; isRestored: boolean }>(() => ({
     entries: new Map(),
     isRestored: false,
@@ -56,7 +56,7 @@ export class ShelfCopy<Content> {
 
   /** False if the device refused any of them. */
   write(changed: Entry<Content>[]): Promise<boolean> {
-    return this.apply(changed.map((entry) => [entry.id, isSpent(entry) ? null : entry]));
+    return this.apply(changed.map((entry) => [entry.id, isFinishedRemoval(entry) ? null : entry]));
   }
 
   async writeLastPull(lastPull: LastPull): Promise<void> {
