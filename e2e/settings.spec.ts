@@ -78,8 +78,10 @@ test('choices apply at once, and outlast Clear cache and a restart', async ({ pa
   await page.getByRole('button', { name: 'About' }).click();
   await expect(page.getByRole('dialog', { name: 'Vrelo' })).toContainText(`Version ${app.version}`);
   await expectAccessible(page);
-  await page.touchscreen.tap(195, 300);
+  const covered = await page.getByText('Wi-Fi only').boundingBox();
+  await page.touchscreen.tap(covered.x, covered.y);
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('radio', { name: 'Never' })).toBeChecked();
 
   await page.getByRole('radio', { name: 'Bosanski' }).click();
   await expect(page.getByRole('tab', { name: 'Postavke' })).toBeVisible();

@@ -8,7 +8,7 @@ function answerInEveryWay(props) {
   renderScreen(<ConfirmDialog isOpen {...wording} {...answers} {...props} />);
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
-  fireEvent(screen.getByTestId('scrim'), 'responderRelease');
+  fireEvent(screen.getByTestId('scrim'), 'responderRelease', { preventDefault() {} });
   fireEvent(screen.getByText('Sure?'), 'requestClose');
   return [answers.onConfirm.mock.calls.length, answers.onCancel.mock.calls.length];
 }

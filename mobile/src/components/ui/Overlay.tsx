@@ -46,7 +46,11 @@ export function Overlay({ isOpen, title, onClose, className, children }: Overlay
           testID="scrim"
           className="absolute inset-0 bg-scrim/60"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            // A browser would follow the touch with a click on whatever the scrim covered.
+            event.preventDefault();
+            onClose();
+          }}
         />
         {children}
       </View>
