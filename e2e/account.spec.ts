@@ -14,7 +14,7 @@ const EMAIL = 'amra@example.com';
 const ABOVE_THE_KEYBOARD = { width: 320, height: 280 };
 
 const ownAddress = (page) => page.getByText(EMAIL, { exact: true });
-const invitation = (page) => page.getByText('Saved stories on every device');
+const invitation = (page) => page.getByText('Saved articles on every device');
 const expectAlert = (page, text) => expect(page.getByRole('alert')).toContainText(text);
 
 test('a reader signs in past every mistake, stays signed in offline, and signs out', async ({

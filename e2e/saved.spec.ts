@@ -100,14 +100,14 @@ test('Saved lists a followed topic, and its successor after a merge', async ({ p
   await page.getByRole('button', { name: 'Follow topic' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Saved');
-  await expect(page.getByTestId('followed-topic')).toHaveText(/^Nacrt budžeta1 article/);
+  await expect(page.getByTestId('topic-tile')).toHaveText(/1 article · .*Nacrt budžeta$/);
 
   await mergeTopics('nacrt', 'budzet', Date.now());
   await page.goto('/topic/budzet');
   await expect(page.getByText('Following topic')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Saved');
-  await expect(page.getByTestId('followed-topic')).toHaveText(/^Usvajanje budžeta2 articles/);
+  await expect(page.getByTestId('topic-tile')).toHaveText(/2 articles · .*Usvajanje budžeta$/);
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Unfollow Usvajanje budžeta' }).click();

@@ -81,7 +81,7 @@ test('a reader pages, filters, opens a topic and finds the query again', async (
   await page.getByRole('radio', { name: '24 h' }).click();
   await expect(page.getByText("Nothing found for 'maratonu'")).toBeVisible();
   await button(page, 'Remove the filter 24 h').click();
-  await page.getByTestId('found-topic').click();
+  await page.getByTestId('topic-tile').click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
   await openSearch(page);

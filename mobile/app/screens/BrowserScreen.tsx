@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Absence } from '@/components/article/Absence';
 import { PortalBrowser } from '@/components/browser/PortalBrowser';
-import { Spinner } from '@/components/feed/Spinner';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { useStory } from '@/hooks/article/useStory';
 
 type BrowserScreenProps = NativeStackScreenProps<RootRoutes, 'Browser'>;

@@ -97,6 +97,6 @@ it('lists followed topics offline too, and folds a long list', async () => {
 
   await userEvent.press(button('Show all (4)'));
   await userEvent.press(button('Unfollow Tema 1'));
-  expect(screen.getAllByTestId('followed-topic')).toHaveLength(3);
+  expect(screen.getAllByTestId('topic-tile')).toHaveLength(3);
   expect(screen.getByTestId('toast')).toHaveTextContent(/Topic unfollowed/);
 });

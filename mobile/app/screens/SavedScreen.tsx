@@ -7,8 +7,8 @@ import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { useShelf } from '@/hooks/library/useShelf';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { library } from '@/store/library';
 
 const sync = () => void library.sync();
@@ -31,11 +31,7 @@ export function SavedScreen() {
         )}
       </ScreenTitle>
       <UnsyncedStrip />
-      {saves && follows ? (
-        <LibraryList saves={saves} follows={follows} />
-      ) : (
-        <ListSkeleton withLead={false} />
-      )}
+      {saves && follows ? <LibraryList saves={saves} follows={follows} /> : <ListSkeleton />}
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function WelcomeScreen() {
         <Button
           label={t('welcome.accept')}
           leadingIcon={hasLargeText ? undefined : 'notifications'}
-          disabled={isAsking}
+          isBusy={isAsking}
           onPress={accept}
         />
         <Button kind="plain" label={t('welcome.postpone')} onPress={postponePushes} />

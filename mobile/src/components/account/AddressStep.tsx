@@ -57,7 +57,7 @@ export function AddressStep({ typedEarlier }: AddressStepProps) {
     >
       <Button
         label={t(request.isPending ? 'address.busy' : 'address.submit')}
-        disabled={request.isPending}
+        isBusy={request.isPending}
         onPress={submit}
       />
       <Text variant="detail" tone="muted" className="text-center">

@@ -78,7 +78,7 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
       )}
       <Button
         label={t(check.isPending ? 'code.busy' : 'code.submit')}
-        disabled={check.isPending}
+        isBusy={check.isPending}
         onPress={submit}
       />
       <View>

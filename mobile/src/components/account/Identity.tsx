@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
 import { useTextScale } from '@/hooks/theme/useTextScale';
@@ -16,11 +16,7 @@ export function Identity({ title, detail }: IdentityProps) {
   const hasRoom = useColumnWidth() / useTextScale() >= ROOMY_WIDTH;
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      {hasRoom && (
-        <View className="size-touch items-center justify-center rounded-full bg-accent/tint">
-          <Icon name="person" tone="accent" />
-        </View>
-      )}
+      {hasRoom && <IconDisc icon="person" size="medium" />}
       <View className="shrink">
         <Text variant="headline">{title}</Text>
         <Text variant="caption" tone="muted">

@@ -16,7 +16,7 @@ export function ResendButton({ availableAt, isBusy, onPress }: ResendButtonProps
   const seconds = useSecondsUntil(availableAt);
   if (seconds === 0) {
     const label = t(isBusy ? 'address.busy' : 'code.resend');
-    return <Button kind="plain" label={label} disabled={isBusy} onPress={onPress} />;
+    return <Button kind="plain" label={label} isBusy={isBusy} onPress={onPress} />;
   }
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (

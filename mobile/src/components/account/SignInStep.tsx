@@ -2,7 +2,8 @@ import type { SignInProblem } from '@vrelo/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
@@ -43,8 +44,8 @@ export function SignInStep({ icon, title, lead, field, problem, children }: Sign
         onLayout={({ nativeEvent }) => (headingHeight.current = nativeEvent.layout.height)}
       >
         {hasRoom && (
-          <View className="mb-1 mt-4 size-20 items-center justify-center rounded-full bg-accent/tint">
-            <Icon name={icon} size={36} tone="accent" />
+          <View className="mb-1 mt-2">
+            <IconDisc icon={icon} size="large" />
           </View>
         )}
         <Text role="heading" variant={hasLargeText ? 'section' : 'title'} maxFontSizeMultiplier={2}>

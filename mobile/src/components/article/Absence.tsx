@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useRootNavigation } from '@/components/navigation/routes';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 
 const ICONS = { article: 'newspaper', topic: 'layers' } as const;
 
@@ -15,22 +16,22 @@ interface AbsenceProps {
 
 /** What a screen shows while its subject is still loading, out of reach, or gone. */
 export function Absence({ subject, status, skeleton, onRetry }: AbsenceProps) {
-  const { t } = useTranslation(['common', 'article', 'topic']);
+  const { t } = useTranslation(['article', 'topic']);
   const navigation = useRootNavigation();
   if (status === 'loading') return <View className="flex-1 overflow-hidden">{skeleton}</View>;
 
-  const isMissing = status === 'missing';
+  const title = t(`${subject}:${status}`);
   const goHome = {
     label: t('article:toLatest'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
   };
   return (
     <ScrollView contentContainerClassName="grow">
-      <Notice
-        icon={isMissing ? ICONS[subject] : 'cloud-offline'}
-        title={t(`${subject}:${status}`)}
-        action={isMissing ? goHome : { label: t('retry'), onPress: onRetry }}
-      />
+      {status === 'missing' ? (
+        <Notice icon={ICONS[subject]} title={title} action={goHome} />
+      ) : (
+        <RetryNotice title={title} onRetry={onRetry} />
+      )}
     </ScrollView>
   );
 }

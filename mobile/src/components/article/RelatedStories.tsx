@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useRelatedStories } from '@/hooks/article/useRelatedStories';
 import { StoryCard } from './StoryCard';
@@ -26,7 +27,11 @@ export function RelatedStories({ article }: RelatedStoriesProps) {
         {stories.map((story) => (
           <StoryCard key={story.id} article={story} />
         ))}
-        {status === 'loading' && <StoryCardSkeleton />}
+        {status === 'loading' && (
+          <Skeleton>
+            <StoryCardSkeleton />
+          </Skeleton>
+        )}
         {status === 'unavailable' && (
           <View className="items-center rounded-card bg-subtle px-4 pb-1 pt-4">
             <Text variant="detail" tone="muted" className="max-w-full text-center">

@@ -1,14 +1,13 @@
 import type { Article, Excerpt, Highlight, Source } from '@vrelo/core';
-import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { useIsRead } from '@/hooks/article/useIsRead';
 import { usePictureUrl } from '@/hooks/article/usePictureUrl';
-import { useRelativeTime } from '@/hooks/time/useRelativeTime';
 import { useSource } from '@/hooks/source/useSource';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useRelativeTime } from '@/hooks/time/useRelativeTime';
 import { CategoryLabel } from './CategoryLabel';
 import { highlighted } from './highlighted';
 import { StoryByline } from './StoryByline';
@@ -64,7 +63,7 @@ export const StoryCard = memo(function StoryCard({
   return (
     <StoryFrame {...{ article, source, isRead, details }} bookmarkAt="bottom">
       {isWide && picture}
-      <View className={clsx('justify-between gap-2 px-4 pb-3 pt-4', shape !== 'band' && 'grow')}>
+      <View className="gap-2 px-4 pb-3 pt-4">
         <View className="flex-row gap-3">
           <View className="flex-1 gap-1">
             <CategoryLabel category={category} />

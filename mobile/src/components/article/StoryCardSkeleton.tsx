@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Pulse } from '@/components/feed/Pulse';
+import { Card } from '@/components/ui/Card';
 import type { StoryCardProps } from './StoryCard';
 import { PICTURE_SHAPES } from './StoryPicture';
 
@@ -8,25 +8,21 @@ type StoryCardSkeletonProps = Pick<StoryCardProps, 'variant'>;
 
 export function StoryCardSkeleton({ variant = 'row' }: StoryCardSkeletonProps) {
   return (
-    <View
-      aria-hidden
-      testID="story-skeleton"
-      className="overflow-hidden rounded-card border border-line/70 bg-card"
-    >
-      <Pulse>
-        {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
-        <View className="gap-3 p-4">
-          <View className="flex-row gap-3">
-            <View className="flex-1 gap-2.5">
-              <View className="h-3 w-16 rounded-full bg-line" />
-              <View className="h-4 w-11/12 rounded-full bg-line" />
-              <View className="h-4 w-2/3 rounded-full bg-line" />
-            </View>
-            {variant === 'row' && <View className={clsx('bg-line', PICTURE_SHAPES.thumbnail)} />}
+    <Card testID="story-skeleton">
+      {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
+      <View className="gap-3 p-4">
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-2.5">
+            <View className="h-3 w-16 rounded-full bg-line" />
+            <View className="h-4 w-11/12 rounded-full bg-line" />
+            <View className="h-4 w-2/3 rounded-full bg-line" />
           </View>
-          <View className="h-4 w-2/5 rounded-full bg-line" />
+          {variant === 'row' && (
+            <View className={clsx('rounded-picture bg-line', PICTURE_SHAPES.thumbnail)} />
+          )}
         </View>
-      </Pulse>
-    </View>
+        <View className="h-4 w-2/5 rounded-full bg-line" />
+      </View>
+    </Card>
   );
 }

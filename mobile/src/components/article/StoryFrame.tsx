@@ -1,8 +1,10 @@
 import type { Article, Source } from '@vrelo/core';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { SaveButton } from '@/components/saved/SaveButton';
+import { CARD_SURFACE } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenStory } from '@/hooks/article/useOpenStory';
@@ -43,7 +45,7 @@ export function StoryFrame({
         testID="story-card"
         spokenAs={spoken.filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'save', label: t(isSaved ? 'saved:unsave' : 'saved:save') }]}
-        className="grow overflow-hidden rounded-card border border-line/70 bg-card"
+        className={clsx('grow', CARD_SURFACE)}
         onAccessibilityAction={toggle}
         onPress={open}
       >

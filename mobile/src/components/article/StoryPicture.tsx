@@ -7,8 +7,8 @@ import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 import { PICTURE_FADE_MS } from '@/theme/tokens';
 
 export const PICTURE_SHAPES = {
-  thumbnail: 'size-[72px] rounded-picture min-[360px]:size-thumbnail',
-  band: 'min-h-24 w-full grow',
+  thumbnail: 'size-[72px] min-[360px]:size-thumbnail',
+  band: 'h-24 w-full',
   cover: 'aspect-cover w-full',
   hero: 'aspect-video w-full',
 };
@@ -19,25 +19,29 @@ interface StoryPictureProps {
   shape: keyof typeof PICTURE_SHAPES;
 }
 
+/** The shape is its least size: in a card that is stretched, a wide picture takes the spare room. */
 export function StoryPicture({ url, category, shape }: StoryPictureProps) {
   return (
     <View
       aria-hidden
       className={clsx(
-        'items-center justify-center overflow-hidden',
+        'overflow-hidden',
         `bg-${category}/tint`,
-        PICTURE_SHAPES[shape],
+        shape === 'thumbnail' ? 'self-start rounded-picture' : 'grow',
       )}
     >
+      <View className={PICTURE_SHAPES[shape]} />
       <RemoteImage
         url={url}
         transition={PICTURE_FADE_MS}
         fallback={
-          <Icon
-            name={CATEGORY_ICONS[category]}
-            size={shape === 'thumbnail' ? 32 : 44}
-            tone={category}
-          />
+          <View className="absolute inset-0 items-center justify-center">
+            <Icon
+              name={CATEGORY_ICONS[category]}
+              size={shape === 'thumbnail' ? 32 : 44}
+              tone={category}
+            />
+          </View>
         }
       />
     </View>

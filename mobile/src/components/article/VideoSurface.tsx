@@ -2,7 +2,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useLayoutEffect, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/feed/Spinner';
+import { Spinner } from '@/components/ui/Spinner';
 import { PALETTES } from '@/theme/tokens';
 import { VideoDisc } from './VideoDisc';
 
@@ -20,6 +20,8 @@ interface VideoSurfaceProps {
 export function VideoSurface({ url, isOnScreen, positionRef, onFailure }: VideoSurfaceProps) {
   const player = useVideoPlayer(url, (created) => {
     created.muted = true;
+    // On iOS the default stops the reader's music, even for a muted video.
+    created.audioMixingMode = 'auto';
   });
   const [isPlayable, setIsPlayable] = useState(false);
   // Android's full screen is an activity of its own, behind which the app is in the background.

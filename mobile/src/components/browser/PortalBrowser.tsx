@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { WebView } from 'react-native-webview';
 import { ShareButton } from '@/components/article/ShareButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { BrowserBar } from './BrowserBar';
 import { openOutside } from './openOutside';
 import { useSystemBack } from './useSystemBack';
@@ -18,7 +18,7 @@ interface PortalBrowserProps {
 }
 
 export function PortalBrowser({ article }: PortalBrowserProps) {
-  const { t } = useTranslation(['article', 'common']);
+  const { t } = useTranslation('article');
   const webViewRef = useRef<WebView>(null);
   const [startUrl, setStartUrl] = useState(article.url);
   const [page, setPage] = useState<PageState>({ ...article, ...UNLOADED });
@@ -38,11 +38,10 @@ export function PortalBrowser({ article }: PortalBrowserProps) {
       <BrowserBar url={page.url} progress={page.progress} onReload={reload} />
       {page.hasFailed ? (
         <ScrollView contentContainerClassName="grow">
-          <Notice
-            icon="cloud-offline"
+          <RetryNotice
             title={t('pageFailed.title')}
             detail={t('pageFailed.detail')}
-            action={{ label: t('common:retry'), onPress: reload }}
+            onRetry={reload}
           />
         </ScrollView>
       ) : (

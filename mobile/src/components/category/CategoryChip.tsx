@@ -4,11 +4,11 @@ import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { TAB_ROLES, tabStop } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextScale } from '@/hooks/theme/useTextScale';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
-import { TAB_ROLES, tabStop } from './tabSemantics';
 
 const ICON_SIZE = 16;
 const DOT_SIZE = 7;

@@ -1,9 +1,9 @@
 import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { TAB_ROLES, useTabListKeys } from '@/components/ui/tabSemantics';
 import { useUnseenCategories } from '@/hooks/feed/useUnseenCategories';
 import { CategoryChip } from './CategoryChip';
-import { TAB_ROLES, useTabListKeys } from './tabSemantics';
 import { useCentredChip } from './useCentredChip';
 
 interface CategoryChipsProps {

@@ -5,11 +5,11 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Button } from '@/components/ui/Button';
+import { tapLightly } from '@/components/ui/tapLightly';
 import { Text } from '@/components/ui/Text';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { GRID } from '@/theme/tokens';
 import { CategoryOrderRow } from './CategoryOrderRow';
-import { tapLightly } from './tapLightly';
 
 /** Every change is saved as it is made, so leaving by any route loses nothing. */
 export function CategoryOrderList() {

@@ -2,8 +2,10 @@ import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
@@ -26,7 +28,7 @@ export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrd
   const possibleMoves = moves.filter(({ to }) => to >= 0 && to < total);
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end rounded-card border border-line/70 bg-card pr-2">
+    <Card className="flex-row flex-wrap items-center justify-end pr-2">
       <View
         accessible
         testID="order-row"
@@ -43,11 +45,7 @@ export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrd
           <View className="min-h-14 flex-row items-center gap-2 py-1 pl-2.5">
             <Icon name="reorder-two" tone="muted" />
             {!hasLargeText && (
-              <View
-                className={`size-8 items-center justify-center rounded-full bg-${category}/tint`}
-              >
-                <Icon name={CATEGORY_ICONS[category]} size={16} tone={category} />
-              </View>
+              <IconDisc icon={CATEGORY_ICONS[category]} size="small" tone={category} />
             )}
             <Text weight="semibold" className="shrink">
               {name}
@@ -66,6 +64,6 @@ export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrd
           />
         ))}
       </View>
-    </View>
+    </Card>
   );
 }

@@ -2,10 +2,11 @@ import type { Category } from '@vrelo/core';
 import { memo, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BlankRows } from '@/components/feed/ListSkeleton';
 import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { panelFocus } from '@/components/ui/tabSemantics';
 import { categoryList } from '@/lists/listKey';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
-import { panelFocus } from './tabSemantics';
 
 interface CategoryPageProps {
   category: Category;
@@ -14,11 +15,13 @@ interface CategoryPageProps {
   isChosen: boolean;
   /** The reader is on the way here, or likely to swipe here next. */
   isExpected: boolean;
+  /** A swipe would uncover it. */
+  isBeside: boolean;
   ref?: Ref<StoryListHandle>;
 }
 
 /**
- * Draws nothing until it is chosen or expected. From then on it stays, with about a screenful of
+ * Draws no list until it is chosen or expected. From then on it stays, with about a screenful of
  * rows, so that coming back costs no drawing and finds the exact place.
  */
 export const CategoryPage = memo(function CategoryPage({
@@ -27,6 +30,7 @@ export const CategoryPage = memo(function CategoryPage({
   width,
   isChosen,
   isExpected,
+  isBeside,
   ref,
 }: CategoryPageProps) {
   const { t } = useTranslation(['categories', 'story']);
@@ -36,10 +40,8 @@ export const CategoryPage = memo(function CategoryPage({
     [category, t],
   );
 
-  if (!isDrawn) {
-    if (isChosen || isExpected) setIsDrawn(true);
-    return null;
-  }
+  if (!isDrawn && (isChosen || isExpected)) setIsDrawn(true);
+  if (!isDrawn && !isBeside) return null;
   return (
     <View
       testID={`page-${category}`}
@@ -51,13 +53,19 @@ export const CategoryPage = memo(function CategoryPage({
       className="absolute inset-y-0"
       style={{ left: place * width, width }}
     >
-      <StoryList
-        ref={ref}
-        listKey={categoryList(category)}
-        isActive={isChosen}
-        emptyNotice={emptyNotice}
-        withLead
-      />
+      {isDrawn ? (
+        <StoryList
+          ref={ref}
+          listKey={categoryList(category)}
+          isActive={isChosen}
+          emptyNotice={emptyNotice}
+          withLead
+        />
+      ) : (
+        <View className="flex-1 overflow-hidden pt-1">
+          <BlankRows withLead />
+        </View>
+      )}
     </View>
   );
 });

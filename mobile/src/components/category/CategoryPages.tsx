@@ -1,13 +1,16 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useMemo, type Ref } from 'react';
 import type { StoryListHandle } from '@/components/feed/StoryList';
-import { useAfterPaint } from '@/hooks/time/useAfterPaint';
 import { useIsSavingData } from '@/hooks/device/useIsSavingData';
 import { useListPrefetch } from '@/hooks/feed/useListPrefetch';
+import { useAfterPaint } from '@/hooks/time/useAfterPaint';
 import { useSettled } from '@/hooks/time/useSettled';
 import { categoryList } from '@/lists/listKey';
 import { CategoryPage } from './CategoryPage';
 import { Pager } from './Pager';
+
+const neighboursOf = (category: Category, order: readonly Category[]) =>
+  order.filter((_, place) => Math.abs(place - order.indexOf(category)) === 1);
 
 interface CategoryPagesProps {
   order: readonly Category[];
@@ -24,10 +27,7 @@ export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryP
   // Waking a page restyles all its rows, which can wait until the pager has shown them.
   const awake = useAfterPaint(chosen);
   const settled = useSettled(chosen);
-  const neighbours = useMemo(
-    () => order.filter((_, place) => Math.abs(place - order.indexOf(settled)) === 1),
-    [order, settled],
-  );
+  const neighbours = useMemo(() => neighboursOf(settled, order), [order, settled]);
   useListPrefetch(useMemo(() => neighbours.map(categoryList), [neighbours]));
 
   return (
@@ -46,6 +46,7 @@ export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryP
           place={order.indexOf(category)}
           width={width}
           isChosen={category === awake}
+          isBeside={neighboursOf(awake, order).includes(category)}
           isExpected={category === chosen || (drawsAhead && neighbours.includes(category))}
         />
       ))}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { useStoryList } from '@/hooks/feed/useStoryList';
-import { Spinner } from './Spinner';
 
 export interface ListEndProps {
   more: ReturnType<typeof useStoryList>['more'];

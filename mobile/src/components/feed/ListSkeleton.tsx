@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { StoryCardSkeleton } from '@/components/article/StoryCardSkeleton';
 import { TimelineEventSkeleton } from '@/components/topic/TimelineEventSkeleton';
+import { Skeleton } from '@/components/ui/Skeleton';
 
 const CARDS_TO_FILL_A_SCREEN = 4;
 
@@ -10,10 +11,18 @@ export interface ListSkeletonProps {
   asTimeline?: boolean;
 }
 
-export function ListSkeleton({ withLead, asTimeline }: ListSkeletonProps) {
-  const { t } = useTranslation('common');
+export function ListSkeleton(props: ListSkeletonProps) {
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 px-4 pb-3">
+    <Skeleton>
+      <BlankRows {...props} />
+    </Skeleton>
+  );
+}
+
+/** The skeleton's shapes, standing still. */
+export function BlankRows({ withLead, asTimeline }: ListSkeletonProps) {
+  return (
+    <View className={clsx('px-4', !asTimeline && 'gap-3 pb-3')}>
       {Array.from({ length: CARDS_TO_FILL_A_SCREEN }, (_, place) =>
         asTimeline ? (
           <TimelineEventSkeleton key={place} />

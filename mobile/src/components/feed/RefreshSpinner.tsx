@@ -1,5 +1,5 @@
 import { Platform, View } from 'react-native';
-import { Spinner } from './Spinner';
+import { Spinner } from '@/components/ui/Spinner';
 
 /** Stands in for pull to refresh's own spinner, which the web lacks. */
 export function RefreshSpinner() {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useFrontPage } from '@/hooks/feed/useFrontPage';
+import { useStoryList } from '@/hooks/feed/useStoryList';
 import { BreakingBanner } from './BreakingBanner';
 import { TopStories } from './TopStories';
 
 /** All that Home shows above the rows of Latest. */
 export function FrontPage() {
-  const { t } = useTranslation('home');
   const { breaking, topStories } = useFrontPage();
   const [leading] = topStories;
   return (
@@ -15,7 +15,14 @@ export function FrontPage() {
       {breaking && <BreakingBanner article={breaking} />}
       {/* The key takes the carousel back to its start when another story leads. */}
       {leading && <TopStories key={leading.id} articles={topStories} />}
-      <SectionTitle title={t('latest')} />
+      <LatestTitle />
     </View>
   );
+}
+
+/** Heads rows only, never a skeleton or a notice. */
+function LatestTitle() {
+  const { t } = useTranslation('home');
+  const { status } = useStoryList('latest', false);
+  return status === 'ready' ? <SectionTitle title={t('latest')} /> : <View />;
 }

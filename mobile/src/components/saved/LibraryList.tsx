@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { OrderedCell } from '@/components/feed/OrderedCell';
 import { useRootNavigation } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import type { KeptEntry } from '@/library/entry';
 import { GRID } from '@/theme/tokens';
 import { FollowedTopicRow } from './FollowedTopicRow';
@@ -30,17 +30,7 @@ export const LibraryList = memo(function LibraryList({ saves, follows }: Library
   function renderRow(row: LibraryRow) {
     switch (row.kind) {
       case 'heading':
-        return (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="overline"
-            tone="muted"
-            className="px-5 pb-3 pt-2"
-          >
-            {t(row.key)}
-          </Text>
-        );
+        return <GroupLabel label={t(row.key)} className="mx-4 pb-3 pt-2" />;
       case 'topic':
         return <FollowedTopicRow id={row.follow.id} storedTitle={row.follow.content.title} />;
       case 'fold':

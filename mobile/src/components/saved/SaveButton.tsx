@@ -1,10 +1,9 @@
-import { clsx } from 'clsx';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/IconButton';
 
 const UNSAVED_TONES = { plain: 'muted', round: 'ink' } as const;
 
@@ -26,23 +25,15 @@ export function SaveButton({ isSaved, onPress, kind = 'plain' }: SaveButtonProps
   );
 
   return (
-    <Touchable
-      aria-label={t(isSaved ? 'unsave' : 'save')}
-      className="size-touch items-center justify-center rounded-full"
+    <IconButton
+      kind={kind}
+      icon={presses === 0 ? icon : <Spring key={presses}>{icon}</Spring>}
+      label={t(isSaved ? 'unsave' : 'save')}
       onPress={() => {
         setPresses(presses + 1);
         onPress();
       }}
-    >
-      <View
-        className={clsx(
-          'size-10 items-center justify-center rounded-full',
-          kind === 'round' && 'bg-subtle',
-        )}
-      >
-        {presses === 0 ? icon : <Spring key={presses}>{icon}</Spring>}
-      </View>
-    </Touchable>
+    />
   );
 }
 

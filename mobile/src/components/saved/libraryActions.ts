@@ -1,5 +1,5 @@
 import type { Save } from '@vrelo/core';
-import { tapLightly } from '@/components/category/tapLightly';
+import { tapLightly } from '@/components/ui/tapLightly';
 import { showToast } from '@/components/ui/Toast';
 import { i18n } from '@/i18n/i18n';
 import type { Outcome, Removal } from '@/library/Shelf';

@@ -7,10 +7,11 @@ import { View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
 import { ListEnd } from '@/components/feed/ListEnd';
 import { OrderedCell } from '@/components/feed/OrderedCell';
+import { TopicProgress } from '@/components/topic/TopicProgress';
+import { TopicTile } from '@/components/topic/TopicTile';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { useScreensAhead } from '@/hooks/feed/useScreensAhead';
 import type { SearchHits } from '@/hooks/search/useSearchHits';
-import { FoundTopic } from './FoundTopic';
-import { GroupLabel } from './GroupLabel';
 import { KEYBOARD_MANNERS } from './keyboardManners';
 
 const keyOf = ({ article }: StoryHit) => article.id;
@@ -36,8 +37,14 @@ export function HitList({ results: { stories, topics, more, loadMore }, onBrowse
     <View className="gap-2 px-4 pb-2 pt-1">
       <GroupLabel label={t('topics')} />
       <View className="gap-3 pb-2">
-        {topics.map((hit) => (
-          <FoundTopic key={hit.topic.id} {...hit} />
+        {topics.map(({ topic, highlights }) => (
+          <TopicTile
+            key={topic.id}
+            id={topic.id}
+            title={topic.title}
+            caption={<TopicProgress topic={topic} />}
+            highlights={highlights}
+          />
         ))}
       </View>
       {stories.length > 0 && <GroupLabel label={t('stories')} />}

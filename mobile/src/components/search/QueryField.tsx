@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { Spinner } from '@/components/feed/Spinner';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
 import { useColours } from '@/hooks/theme/useColours';
 
 /** DM Sans has none, and a browser would fall back to a serif. */
@@ -48,8 +48,9 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        // No line height: with one, iOS draws an input's text off centre.
         className={clsx(
-          'min-h-12 min-w-0 flex-1 px-3 py-2 text-body text-ink web:outline-none',
+          'min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink web:outline-none',
           !CYRILLIC.test(text) && 'font-sans',
         )}
         value={text}
@@ -59,13 +60,7 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
         onBlur={() => setHasFocus(false)}
       />
       {text !== '' && (
-        <Touchable
-          aria-label={t('clearField')}
-          className="size-touch items-center justify-center rounded-full"
-          onPress={clear}
-        >
-          <Icon name="close-circle" tone="muted" />
-        </Touchable>
+        <IconButton kind="plain" icon="close-circle" label={t('clearField')} onPress={clear} />
       )}
     </View>
   );

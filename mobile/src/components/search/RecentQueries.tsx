@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { forgetAllQueries, forgetQuery, useRecentQueries } from '@/store/recentQueries';
-import { GroupLabel } from './GroupLabel';
 
 interface RecentQueriesProps {
   onChoose: (query: string) => void;
@@ -23,10 +25,10 @@ export function RecentQueries({ onChoose }: RecentQueriesProps) {
   return (
     <View className="px-4 pb-4">
       <View className="-mr-2 flex-row flex-wrap items-center justify-between">
-        <GroupLabel label={t('recent')} />
+        <GroupLabel label={t('recent')} className="shrink" />
         <Button kind="plain" label={t('clearRecent')} onPress={forgetAllQueries} />
       </View>
-      <View className="rounded-card border border-line/70 bg-card py-1">
+      <Card className="py-1">
         {queries.map((query) => (
           <View key={query} className="flex-row items-center pr-1">
             <Touchable
@@ -40,16 +42,15 @@ export function RecentQueries({ onChoose }: RecentQueriesProps) {
                 {query}
               </Text>
             </Touchable>
-            <Touchable
-              aria-label={t('forget', { query })}
-              className="size-touch items-center justify-center rounded-full"
+            <IconButton
+              kind="plain"
+              icon="close"
+              label={t('forget', { query })}
               onPress={() => forgetQuery(query)}
-            >
-              <Icon name="close" tone="muted" />
-            </Touchable>
+            />
           </View>
         ))}
-      </View>
+      </Card>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import type { ColourRole } from '@/theme/tokens';
@@ -26,13 +27,7 @@ export function RowContent(props: RowContentProps) {
     </Text>
   );
   const picture =
-    typeof icon === 'string' ? (
-      <View className={`size-8 items-center justify-center rounded-full bg-${tone}/tint`}>
-        <Icon name={icon} size={16} tone={tone} />
-      </View>
-    ) : (
-      icon
-    );
+    typeof icon === 'string' ? <IconDisc icon={icon} size="small" tone={tone} /> : icon;
 
   return (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">

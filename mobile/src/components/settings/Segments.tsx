@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { tabStop, useTabListKeys } from '@/components/category/tabSemantics';
+import { tabStop, useTabListKeys } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';

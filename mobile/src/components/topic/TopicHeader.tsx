@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { Headline } from '@/components/article/Headline';
 import { SourceLogo } from '@/components/source/SourceLogo';
 import { Text } from '@/components/ui/Text';
-import { useShownSources } from '@/hooks/source/useShownSources';
 import { useStoryList } from '@/hooks/feed/useStoryList';
+import { useShownSources } from '@/hooks/source/useShownSources';
 import { topicList } from '@/lists/listKey';
 import { ArchivedNotice } from './ArchivedNotice';
 import { FollowButton } from './FollowButton';
+
+/** A big story has dozens of sources, whose logos would push its timeline off the screen. */
+const MOST_LOGOS = 6;
 
 interface TopicHeaderProps {
   topic: Topic;
@@ -34,9 +37,9 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
             accessible
             role="img"
             aria-label={sources.map(({ name }) => name).join(', ')}
-            className="max-w-full flex-row flex-wrap gap-1"
+            className="flex-row gap-1"
           >
-            {sources.map((source) => (
+            {sources.slice(0, MOST_LOGOS).map((source) => (
               <SourceLogo key={source.id} source={source} size={24} />
             ))}
           </View>

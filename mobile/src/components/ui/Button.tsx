@@ -1,5 +1,7 @@
 import { clsx } from 'clsx';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,17 +21,27 @@ interface ButtonProps {
   icon?: IconName;
   leadingIcon?: IconName;
   disabled?: boolean;
+  /** Its action is running: it shows a spinner, and takes no press. */
+  isBusy?: boolean;
 }
 
-export function Button({ label, kind = 'filled', icon, leadingIcon, ...props }: ButtonProps) {
+export function Button(props: ButtonProps) {
+  const { label, onPress, kind = 'filled', icon, leadingIcon, disabled = false, isBusy } = props;
   const { frame, tone } = KINDS[kind];
   return (
     <Touchable
       aria-label={label}
       className={clsx('flex-row items-center justify-center gap-2', frame)}
-      {...props}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={onPress}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={18} tone={tone} />}
+      {isBusy && (
+        <View aria-hidden>
+          <Spinner tone={tone} />
+        </View>
+      )}
+      {!isBusy && leadingIcon && <Icon name={leadingIcon} size={18} tone={tone} />}
       <Text variant="headline" tone={tone} className="shrink text-center">
         {label}
       </Text>

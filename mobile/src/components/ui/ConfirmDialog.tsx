@@ -34,9 +34,9 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
           <Text tone="muted">{message}</Text>
         </ScrollView>
         {/* Reversed, so that the dialog's first focus falls on the harmless answer. */}
-        <View aria-busy={isBusy} className="flex-col-reverse gap-2 px-5 pb-3 pt-4">
+        <View className="flex-col-reverse gap-2 px-5 pb-3 pt-4">
           <Button kind="plain" label={t('cancel')} disabled={isBusy} onPress={onCancel} />
-          <Button kind="destructive" label={confirmLabel} disabled={isBusy} onPress={onConfirm} />
+          <Button kind="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
           {error !== undefined && <InlineError message={error} />}
         </View>
       </View>

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import type { ColourRole } from '@/theme/tokens';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
 export interface NoticeProps {
@@ -16,12 +17,8 @@ export interface NoticeProps {
 export function Notice({ icon, tone = 'muted', title, detail, action }: NoticeProps) {
   return (
     <View className="grow items-center justify-center gap-1 px-8 py-10">
-      <View
-        className={`mb-3 size-thumbnail items-center justify-center rounded-full bg-${tone}/tint`}
-      >
-        <Icon name={icon} size={40} tone={tone} />
-      </View>
-      <Text role="status" aria-live="polite" variant="lead" className="max-w-full text-center">
+      <IconDisc icon={icon} size="large" tone={tone} />
+      <Text role="status" aria-live="polite" variant="lead" className="mt-3 max-w-full text-center">
         {title}
       </Text>
       {detail !== undefined && (

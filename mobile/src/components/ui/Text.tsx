@@ -54,8 +54,14 @@ export function Text({
 }: TextProps) {
   const { size, face } = VARIANTS[variant];
   const font = FACES[weight ?? face][hasCyrillic(children) ? 'cyrillic' : 'latin'];
+  // Without `min-w-0`, a browser lets a long word run out of its row.
   return (
-    <NativeText className={clsx(size, font, `text-${tone}`, className)} {...props}>
+    <NativeText
+      className={clsx('min-w-0', size, font, `text-${tone}`, className)}
+      // React Native reads `aria-live` on a view, but not on text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
+      {...props}
+    >
       {variant === 'overline' ? inCapitals(children) : children}
     </NativeText>
   );

@@ -21,7 +21,7 @@ export function Touchable({ className, spokenAs, ...props }: TouchableProps) {
       className={clsx(
         'active:opacity-80',
         !isMotionReduced && 'active:pressed-in',
-        props.disabled && 'opacity-40',
+        props.disabled && !props['aria-busy'] && 'opacity-40',
         className,
       )}
       {...props}

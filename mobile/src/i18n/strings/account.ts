@@ -4,7 +4,7 @@ export const account = inBothLanguages({
   en: {
     invitation: {
       title: 'Sign in',
-      detail: 'Saved stories on every device, and a daily digest',
+      detail: 'Saved articles on every device, and a daily digest',
     },
     address: {
       title: 'Sign in',
@@ -39,7 +39,7 @@ export const account = inBothLanguages({
       action: 'Sign out',
       title: "Some changes haven't synced",
       warning:
-        'If you sign out now, your latest changes to saved stories and followed topics will be lost. To keep them, connect to the internet first.',
+        'If you sign out now, your latest changes to saved articles and followed topics will be lost. To keep them, connect to the internet first.',
       confirm: 'Sign out anyway',
       elsewhere: "You've been signed out.",
     },
@@ -47,7 +47,7 @@ export const account = inBothLanguages({
       action: 'Delete account',
       title: 'Delete your account?',
       warning:
-        "This deletes {{email}}, with its saved stories and followed topics, from Vrelo and from all your devices. It can't be undone.",
+        "This deletes {{email}}, with its saved articles and followed topics, from Vrelo and from all your devices. It can't be undone.",
       confirm: 'Delete for good',
       busy: 'Deleting…',
       failed: "The deletion didn't finish. Check your connection and try again.",
@@ -57,21 +57,21 @@ export const account = inBothLanguages({
   bs: {
     invitation: {
       title: 'Prijavite se',
-      detail: 'Sačuvane vijesti na svim uređajima i dnevni pregled',
+      detail: 'Dnevni pregled i sačuvani članci na svim uređajima',
     },
     address: {
       title: 'Prijavite se',
-      lead: 'Lozinka nije potrebna: poslat ćemo vam kod e-poštom.',
+      lead: 'Lozinka nije potrebna: kod za prijavu poslat ćemo vam e-\u2060poštom.',
       label: 'Adresa e-pošte',
       example: 'ime@example.com',
       submit: 'Pošalji kod',
       busy: 'Slanje…',
       privacy:
-        'Prvom prijavom otvarate račun. Adresu koristimo samo za kodove i za dnevni pregled, ako ga uključite.',
+        'Prvom prijavom otvarate korisnički račun. Na ovu adresu šaljemo samo kodove i, ako ga uključite, dnevni pregled.',
     },
     code: {
       title: 'Unesite kod',
-      lead: 'Poslali smo šestocifreni kod na {{email}}. Kod važi {{minutes}} minuta.',
+      lead: 'Poslali smo šestocifreni kod na {{email}}. Kod važi {{minutes}}\u00A0minuta.',
       label: 'Šestocifreni kod',
       submit: 'Prijavi se',
       busy: 'Provjera…',
@@ -93,7 +93,7 @@ export const account = inBothLanguages({
       action: 'Odjava',
       title: 'Neke izmjene nisu sinhronizovane',
       warning:
-        'Ako se sada odjavite, izgubit ćete posljednje izmjene sačuvanih vijesti i praćenih tema. Da ih zadržite, prvo se povežite na internet.',
+        'Ako se sada odjavite, izgubit ćete posljednje izmjene sačuvanih članaka i praćenih tema. Da biste ih zadržali, prvo se povežite na internet.',
       confirm: 'Ipak se odjavi',
       elsewhere: 'Odjavljeni ste.',
     },
@@ -101,7 +101,7 @@ export const account = inBothLanguages({
       action: 'Izbriši račun',
       title: 'Izbrisati račun?',
       warning:
-        'Račun {{email}}, sačuvane vijesti i praćene teme bit će izbrisani s Vrela i sa svih vaših uređaja. To se ne može poništiti.',
+        'Račun {{email}}, sačuvani članci i praćene teme bit će izbrisani iz Vrela i sa svih vaših uređaja. To se ne može poništiti.',
       confirm: 'Trajno izbriši',
       busy: 'Brisanje…',
       failed: 'Brisanje nije završeno. Provjerite vezu i pokušajte ponovo.',

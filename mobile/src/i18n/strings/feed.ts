@@ -19,7 +19,7 @@ export const feed = inBothLanguages({
     offline: 'Nema interneta – prikazane su ranije učitane vijesti',
     reconnect: 'Osvježi',
     unavailable: 'Još nema vijesti. Provjerite internetsku vezu.',
-    allHidden: 'Ovdje su samo vijesti iz izvora koje ste sakrili.',
+    allHidden: 'Sve vijesti ovdje dolaze iz izvora koje ste sakrili.',
     chooseSources: 'Odaberi izvore',
     newStories_one: '{{count}} nova vijest',
     newStories_few: '{{count}} nove vijesti',

@@ -40,7 +40,7 @@ export const push = inBothLanguages({
     },
     noChannel: {
       label: 'Obavještenja nisu dostupna',
-      detail: 'Ova verzija Vrela ih ne može primati.',
+      detail: 'Ova verzija Vrela ne može ih primati.',
     },
   },
 });

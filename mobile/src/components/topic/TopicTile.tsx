@@ -1,0 +1,51 @@
+import type { Highlight } from '@vrelo/core';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { highlighted } from '@/components/article/highlighted';
+import { useRootNavigation } from '@/components/navigation/routes';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+
+const TITLE_LINES = 3;
+
+interface TopicTileProps {
+  id: string;
+  title: string;
+  caption: ReactNode;
+  /** Matches in the title. */
+  highlights?: readonly Highlight[];
+  /** A control beside the title, or under it where the title needs the room. */
+  children?: ReactNode;
+}
+
+/** A card that opens its topic. */
+export function TopicTile({ id, title, caption, highlights, children }: TopicTileProps) {
+  const navigation = useRootNavigation();
+  const hasLargeText = useHasLargeText();
+  const isUncut = hasLargeText || highlights !== undefined;
+  return (
+    <Card className="flex-row flex-wrap items-center justify-end">
+      <Touchable
+        testID="topic-tile"
+        className={clsx('grow gap-1 px-4 py-3', hasLargeText ? 'w-full' : 'w-44')}
+        onPress={() => navigation.navigate('Topic', { id }, { pop: true })}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="layers" size={14} tone="accent" />
+          <Text variant="caption" tone="muted" className="shrink">
+            {caption}
+          </Text>
+          <Icon name="chevron-forward" size={14} tone="muted" />
+        </View>
+        <Text variant="headline" numberOfLines={isUncut ? undefined : TITLE_LINES}>
+          {highlighted(title, highlights)}
+        </Text>
+      </Touchable>
+      {children && <View className="py-3 pr-3">{children}</View>}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import type { ColourRole } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+
+const SIZES = {
+  small: { disc: 'size-8', glyph: 16 },
+  medium: { disc: 'size-touch', glyph: 20 },
+  large: { disc: 'size-thumbnail', glyph: 40 },
+};
+
+interface IconDiscProps {
+  icon: IconName;
+  size: keyof typeof SIZES;
+  tone?: ColourRole;
+}
+
+/** An icon on a disc of its own tint. */
+export function IconDisc({ icon, size, tone = 'accent' }: IconDiscProps) {
+  const { disc, glyph } = SIZES[size];
+  return (
+    <View className={clsx('items-center justify-center rounded-full', `bg-${tone}/tint`, disc)}>
+      <Icon name={icon} size={glyph} tone={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+interface SkeletonProps {
+  className?: string;
+  children: ReactNode;
+}
+
+/** Pulses the grey shapes of what is on its way. A screen reader meets one "Loading". */
+export function Skeleton({ className, children }: SkeletonProps) {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      <View className={clsx(!isMotionReduced && 'animate-pulse', className)}>{children}</View>
+    </View>
+  );
+}
