@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { ToastHost } from '@/components/ui/Toast';
 import { useAccountWatch } from '@/hooks/account/useAccountWatch';
+import { useStorageWatch } from '@/hooks/device/useStorageWatch';
 import { useLibrarySync } from '@/hooks/library/useLibrarySync';
 import { useNavigationTheme } from '@/hooks/theme/useNavigationTheme';
 import { useNewsWatch } from '@/hooks/feed/useNewsWatch';
@@ -28,6 +29,16 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 // lose their place.
 const presentation = Platform.OS === 'web' ? 'transparentModal' : undefined;
 
+/** iOS presents a sheet above the app's root view, and so above its toasts. */
+function sheetLayout(screen: { children: ReactElement }) {
+  return (
+    <>
+      {guardScreen(screen)}
+      {Platform.OS === 'ios' && <ToastHost />}
+    </>
+  );
+}
+
 interface RootNavigatorProps {
   onReady: () => void;
 }
@@ -40,6 +51,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
   const [canNavigate, setCanNavigate] = useState(false);
   useNewsWatch();
   useAccountWatch();
+  useStorageWatch();
   useLibrarySync();
   usePushes(canNavigate ? navigation : null);
 
@@ -65,7 +77,10 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
         <Stack.Screen name="Topic" component={TopicScreen} getId={({ params }) => params.id} />
         <Stack.Screen name="Browser" component={BrowserScreen} />
         <Stack.Screen name="SourceList" component={SourceListScreen} />
-        <Stack.Group screenOptions={{ presentation: presentation ?? 'modal' }}>
+        <Stack.Group
+          screenOptions={{ presentation: presentation ?? 'modal' }}
+          screenLayout={sheetLayout}
+        >
           <Stack.Screen name="CategoryOrder" component={CategoryOrderScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>

@@ -2,7 +2,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { randomSecret } from '@/push/randomSecret';
-import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { deviceRecord } from '@/store/deviceRecord';
+import { keepOnDevice } from '@/store/keepOnDevice';
 
 const permissionSchema = z.object({ isAllowed: z.boolean().nullable(), token: z.string() });
 

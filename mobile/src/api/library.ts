@@ -23,8 +23,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import type { LibraryServer } from '@/library/Library';
-import type { Action, ActionPage, ShelfServer } from '@/library/libraryServer';
+import type { Action, ActionPage, LibraryServer, ShelfServer } from '@/library/libraryServer';
 import { callFunction } from './callFunction';
 import { withDeadline } from './deadline';
 import { firestore } from './firestore';

@@ -5,10 +5,12 @@ import { NewsClient } from '@/lists/NewsClient';
 import { usePreferences } from '@/store/preferences';
 import { editArticle, removeArticle } from '../../../backend/src/archive/editArticle';
 import { db } from '../../../backend/src/db/firestore';
+import { createTopic, mergeTopics } from '../../../backend/src/editorial/topicActions';
 import { billedReadsOf, isFirestoreRead } from '../../../dev/stack/billedReads';
-import { publish, series } from '../../../e2e/support/newsroom';
+import { idsOf, publish, series } from '../../../e2e/support/newsroom';
 import { fetchArticle, fetchArticles, fetchPage } from './articles';
 import { fetchChangeList, fetchFrontPage } from './publicDocuments';
+import { fetchSuccessors } from './topics';
 
 vi.mock('@/config/firebase', async () => {
   const { initializeApp } = await import('firebase/app');
@@ -17,8 +19,6 @@ vi.mock('@/config/firebase', async () => {
   const host = process.env.FIRESTORE_EMULATOR_HOST;
   return { publicFirestore: initializeFirestore(app, { host, ssl: false }) };
 });
-
-const idsOf = (articles) => articles.map(({ id }) => id);
 
 let reads;
 beforeEach(() => {
@@ -116,4 +116,18 @@ test('the lists follow the real writer, at the promised cost', async () => {
   await editArticle(ids[5], { isBreaking: true }, Date.now());
   expect(await readsOf(() => checkUntil(() => front().breaking?.id === ids[5]))).toBe(2);
   expect(idsOf(list.state.rows)).toEqual([fresh.id, ...ids.slice(1, 40)]);
+});
+
+test('looking for merged topics costs one read for 30 follows, and finds the last successor', async () => {
+  const ids = ['nacrt', 'budzet', 'rebalans', 'most'];
+  for (const [index, article] of (await publish(series('Vijest', 4))).entries()) {
+    await createTopic({ id: ids[index], title: `Tema ${index}` }, [article.id], Date.now());
+  }
+  const followed = [...Array.from({ length: 56 }, (_, index) => `stara${index}`), ...ids];
+  expect(await readsOf(() => fetchSuccessors(followed))).toBe(2);
+
+  await mergeTopics('nacrt', 'budzet', Date.now());
+  await mergeTopics('budzet', 'rebalans', Date.now());
+  const successors = [...(await fetchSuccessors(followed))].map(([id, to]) => [id, to.id]);
+  expect(Object.fromEntries(successors)).toEqual({ nacrt: 'rebalans', budzet: 'rebalans' });
 });

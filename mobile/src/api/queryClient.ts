@@ -17,6 +17,12 @@ export const queryClient = new QueryClient({
 
 /** A query function that fails when overdue, and recovers by itself if the answer still comes. */
 export function readInTime<T>(read: () => Promise<T>): QueryFunction<T> {
-  return ({ client, queryKey }) =>
-    withDeadline(read(), (answer) => client.setQueryData(queryKey, answer));
+  return ({ client, queryKey }) => {
+    const lastUpdate = () => client.getQueryState(queryKey)?.dataUpdatedAt;
+    const before = lastUpdate();
+    return withDeadline(read(), (answer) => {
+      // Whatever was read or saved in the meantime is newer.
+      if (lastUpdate() === before) client.setQueryData(queryKey, answer);
+    });
+  };
 }

@@ -1,5 +1,4 @@
 import {
-  CALL_DEADLINE,
   followSchema,
   SAVE_LIMIT,
   saveSchema,
@@ -8,33 +7,20 @@ import {
   type Topic,
 } from '@vrelo/core';
 import { createStore } from 'zustand';
-import type { ClockReading } from './actionTimes';
+import { AccountSync, type SyncProgress } from './AccountSync';
 import { isKept, keptIn, outboxIn } from './entry';
-import type { ShelfServer } from './libraryServer';
+import type { LibraryServer } from './libraryServer';
 import { Shelf } from './Shelf';
+import type { EraseScope } from './ShelfStorage';
 import { ShelfSync } from './ShelfSync';
-
-export interface LibraryServer {
-  readTime(): Promise<number>;
-  saved: ShelfServer<Save>;
-  followed: ShelfServer<Follow>;
-}
-
-/** One account's session on the device. */
-interface Session {
-  uid: string;
-  syncs: (ShelfSync<Save> | ShelfSync<Follow>)[];
-  running?: Promise<boolean>;
-  queued?: Promise<boolean>;
-}
 
 /** What a reader keeps: saved articles and followed topics, synced while they are signed in. */
 export class Library {
   readonly saved: Shelf<Save>;
   readonly followed: Shelf<Follow>;
-  readonly progress = createStore(() => ({ isRunning: false, hasFailed: false }));
+  readonly progress = createStore<SyncProgress>(() => ({ isRunning: false, hasFailed: false }));
   readonly actionCount = createStore(() => 0);
-  private session: Session | null = null;
+  private accountSync: AccountSync | null = null;
 
   constructor(
     private readonly server: LibraryServer,
@@ -62,25 +48,22 @@ export class Library {
     await Promise.all([this.saved.restore(), this.followed.restore()]);
   }
 
-  /** Removes any other account's data. Called at every launch, it finishes what a kill cut short. */
+  /** Erases any other account's entries. Null only hides them, since their reader may be back. */
   async setAccount(uid: string | null): Promise<void> {
-    if (uid === this.session?.uid) return;
-    for (const sync of this.session?.syncs ?? []) sync.stop();
-    this.session = uid === null ? null : this.sessionOf(uid);
-    this.progress.setState(this.progress.getInitialState());
-    await Promise.all([this.saved.setOwner(uid), this.followed.setOwner(uid)]);
+    if (uid === this.accountSync?.uid) return;
+    this.syncWith(uid);
+    await Promise.all([this.saved.setAccount(uid), this.followed.setAccount(uid)]);
   }
 
-  /** False if it did not finish. A run that is under way may miss a change, so another follows it. */
+  /** For the end of a session: makes the library anonymous, and erases the account's entries. */
+  async eraseAccount(scope: EraseScope): Promise<void> {
+    this.syncWith(null);
+    await Promise.all([this.saved.eraseAccount(scope), this.followed.eraseAccount(scope)]);
+  }
+
+  /** False if it did not finish. */
   sync(): Promise<boolean> {
-    const { session } = this;
-    if (!session) return Promise.resolve(true);
-    session.queued ??= Promise.resolve(session.running).then(() => {
-      session.queued = undefined;
-      session.running = this.run(session);
-      return session.running;
-    });
-    return session.queued;
+    return this.accountSync?.request() ?? Promise.resolve(true);
   }
 
   /** True when the account has every change that was made on this device. */
@@ -94,11 +77,6 @@ export class Library {
     return isEmpty();
   }
 
-  /** For a session that ends unasked: call it first, and what has not synced is not lost. */
-  async setOutboxAside(): Promise<void> {
-    await Promise.all([this.saved.setOutboxAside(), this.followed.setOutboxAside()]);
-  }
-
   /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */
   async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
     await this.followed.restore();
@@ -107,44 +85,28 @@ export class Library {
     if (await this.sync()) await this.followed.replace(id, topic.id, { title: topic.title });
   }
 
-  /** `findTopic` answers for a merged topic with its successor. */
-  async followSuccessors(findTopic: (id: string) => Promise<Topic | null>): Promise<void> {
+  /** `findSuccessors` answers only for the topics that were merged. */
+  async followSuccessors(findSuccessors: (ids: string[]) => Promise<Map<string, Topic>>) {
     await this.followed.restore();
-    for (const { id } of keptIn(this.followed.store.getState().entries)) {
-      const topic = await findTopic(id);
-      if (topic) await this.carryFollowOver(id, topic);
-    }
+    const ids = keptIn(this.followed.store.getState().entries).map(({ id }) => id);
+    for (const [id, topic] of await findSuccessors(ids)) await this.carryFollowOver(id, topic);
   }
 
-  private sessionOf(uid: string): Session {
-    const { saved, followed, server } = this;
-    return {
-      uid,
-      syncs: [
-        new ShelfSync(uid, saved, server.saved),
-        new ShelfSync(uid, followed, server.followed),
+  private syncWith(uid: string | null): void {
+    this.accountSync?.stop();
+    this.accountSync = uid === null ? null : this.accountSyncOf(uid);
+    this.progress.setState(this.progress.getInitialState());
+  }
+
+  private accountSyncOf(uid: string): AccountSync {
+    return new AccountSync(uid, {
+      shelves: [
+        new ShelfSync(uid, this.saved, this.server.saved),
+        new ShelfSync(uid, this.followed, this.server.followed),
       ],
-    };
-  }
-
-  private async run(session: Session): Promise<boolean> {
-    if (session !== this.session) return false;
-    this.progress.setState({ isRunning: true });
-    const clock = await this.readClock().catch(() => null);
-    const runs = clock && (await Promise.allSettled(session.syncs.map((sync) => sync.run(clock))));
-    const hasSucceeded = runs?.every(({ status }) => status === 'fulfilled') ?? false;
-    if (session === this.session)
-      this.progress.setState({ isRunning: false, hasFailed: !hasSucceeded });
-    return hasSucceeded;
-  }
-
-  /** Null if the phone slept or its clock was set during the call. */
-  private async readClock(): Promise<ClockReading | null> {
-    const askedAt = this.now();
-    const serverTime = await this.server.readTime();
-    // A cold function is slow before it reads its clock, so the answer is compared on arrival.
-    const answeredAt = this.now();
-    if (answeredAt < askedAt || answeredAt - askedAt > CALL_DEADLINE) return null;
-    return { serverTime, offset: serverTime - answeredAt };
+      readServerTime: () => this.server.readTime(),
+      now: this.now,
+      onProgress: this.progress.setState,
+    });
   }
 }

@@ -1,7 +1,12 @@
+import { DAY, instantSchema } from '@vrelo/core';
 import type * as z from 'zod';
+import { deviceRecord, type DeviceRecord } from '@/store/deviceRecord';
 import { guessTimes } from './actionTimes';
 import { isKept, keptIn, outboxIn, type Entry } from './entry';
-import { ShelfStorage } from './ShelfStorage';
+import { ShelfStorage, type EraseScope } from './ShelfStorage';
+
+/** How long hidden entries wait for their account, which may have been deleted, to sign in again. */
+const HIDDEN_LIFETIME = 30 * DAY;
 
 /** `full`: the shelf is at its limit. `unwritten`: the device refused, and nothing changed. */
 export type Outcome = 'done' | 'full' | 'unwritten';
@@ -24,16 +29,22 @@ interface ShelfOptions<Content> {
 export class Shelf<Content> {
   readonly store: ShelfStorage<Content>['store'];
   private readonly storage: ShelfStorage<Content>;
-  private owner: string | null | undefined;
+  private readonly hiddenSince: DeviceRecord<number>;
+  /** Undefined until the app knows who is signed in. */
+  private account: string | null | undefined;
   private lastChange: Promise<unknown> | undefined;
 
   constructor(private readonly options: ShelfOptions<Content>) {
     this.storage = new ShelfStorage(options.folder, options.contentSchema);
     this.store = this.storage.store;
+    this.hiddenSince = deviceRecord(`${options.folder}HiddenSince`, instantSchema);
   }
 
+  /** Reads the device, or tries again whatever could not be read before. */
   restore(): Promise<void> {
-    return this.enqueue(() => Promise.resolve());
+    return this.enqueue(async ({ isFullyRead }) => {
+      if (!isFullyRead) await this.open();
+    });
   }
 
   add(id: string, content: Content): Promise<Outcome> {
@@ -42,7 +53,7 @@ export class Shelf<Content> {
 
   remove(id: string): Promise<Removal> {
     return this.enqueue(async () => {
-      const { owner } = this;
+      const { owner } = this.storage;
       const removed = this.storage.entries.get(id);
       if (!isKept(removed)) return { outcome: 'done' };
 
@@ -50,7 +61,9 @@ export class Shelf<Content> {
       const limit = Math.max(this.options.limit, keptIn(this.storage.entries).length);
       const undo = () =>
         this.enqueue(async () =>
-          owner === this.owner ? this.addWithin(limit, id, removed.content, removed) : 'done',
+          owner === this.storage.owner
+            ? this.addWithin(limit, id, removed.content, removed)
+            : 'done',
         );
       const outcome = await this.act(id, null);
       return outcome === 'done' ? { outcome, undo } : { outcome };
@@ -68,15 +81,18 @@ export class Shelf<Content> {
   }
 
   /** This alone does not start the reading of the device, so it is free to call at launch. */
-  async setOwner(uid: string | null): Promise<void> {
+  async setAccount(uid: string | null): Promise<void> {
+    this.account = uid;
     if (this.lastChange) await this.enqueue(() => this.changeOwner(uid));
-    else this.owner = uid;
   }
 
-  /** Copies the account's unsynced changes out of sight, for when it signs in again. */
-  setOutboxAside(): Promise<void> {
-    return this.enqueue(async ({ entries }) => {
-      await this.asideStorage().write(outboxIn(entries).filter(({ owner }) => owner !== null));
+  /** Leaves the shelf anonymous. Whatever is not erased stays hidden. */
+  eraseAccount(scope: EraseScope): Promise<void> {
+    this.account = null;
+    return this.enqueue(async (storage) => {
+      storage.showFor(null);
+      await storage.eraseHidden(scope);
+      await this.expireHidden();
     });
   }
 
@@ -87,34 +103,26 @@ export class Shelf<Content> {
   }
 
   private async open(): Promise<void> {
-    await this.storage.restore();
-    if (this.owner !== undefined) return this.changeOwner(this.owner);
-    // Until the app knows who is signed in, it is whoever the stored data belongs to.
-    const owned = [this.storage.lastPull, ...this.storage.entries.values()].find(
-      (data) => data?.owner,
-    );
-    this.owner = owned?.owner ?? null;
+    await this.storage.read();
+    if (this.account === undefined) this.storage.showFor(this.storage.lastSyncedAccount);
+    else await this.changeOwner(this.account);
   }
 
   private async changeOwner(uid: string | null): Promise<void> {
-    this.owner = uid;
-    await this.storage.removeOthersThan(uid);
-    if (uid !== null) await this.takeOutboxBack(uid);
+    this.storage.showFor(uid);
+    if (uid !== null && this.storage.hasHidden) await this.storage.eraseHidden('everything');
+    await this.expireHidden();
   }
 
-  /** What was set aside returns to its own account, and is dropped when another signs in. */
-  private async takeOutboxBack(uid: string): Promise<void> {
-    const aside = this.asideStorage();
-    await aside.restore();
-    const changedSince = new Set(outboxIn(this.storage.entries).map(({ id }) => id));
-    const own = outboxIn(aside.entries).filter(
-      ({ id, owner }) => owner === uid && !changedSince.has(id),
-    );
-    if (await this.storage.write(own)) await aside.removeOthersThan(null);
-  }
-
-  private asideStorage(): ShelfStorage<Content> {
-    return new ShelfStorage(`${this.options.folder}Aside`, this.options.contentSchema);
+  private async expireHidden(): Promise<void> {
+    const now = this.options.now();
+    const { status, data: since = now } = await this.hiddenSince.read();
+    if (status === 'unreadable') return;
+    if (this.storage.hasHidden && now - since > HIDDEN_LIFETIME) {
+      await this.storage.eraseHidden('everything');
+    }
+    if (this.storage.hasHidden) await this.hiddenSince.write(Math.min(since, now));
+    else if (status !== 'absent') await this.hiddenSince.remove();
   }
 
   private async addWithin(limit: number, id: string, content: Content, place?: Entry<Content>) {
@@ -124,9 +132,9 @@ export class Shelf<Content> {
   }
 
   private async act(id: string, content: Content | null, place?: Entry<Content>): Promise<Outcome> {
-    const { entries, lastPull } = this.storage;
+    const { entries, lastPull, owner } = this.storage;
     const times = guessTimes(this.options.now(), { entries, clock: lastPull }, place);
-    const entry = { id, content, ...times, owner: this.owner ?? null, isSynced: false };
+    const entry = { id, content, ...times, owner, isSynced: false };
     if (!(await this.storage.write([entry]))) return 'unwritten';
     this.options.onAction();
     return 'done';

@@ -2,30 +2,41 @@ import chunk from 'es-toolkit/compat/chunk';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import { deviceRecord, recordsIn, type DeviceRecord } from '@/store/deviceRecord';
-import { clockReadingSchema } from './actionTimes';
+import { clockReadingSchema, type ClockReading } from './actionTimes';
 import { entrySchemaOf, type Entries, type Entry } from './entry';
 
 const RECORDS_BETWEEN_FRAMES = 25;
 
-const lastPullSchema = clockReadingSchema.extend({ owner: z.string() });
+const lastPullSchema = clockReadingSchema.extend({
+  owner: z.string(),
+  /** Damaged records of which the account had no copy. */
+  lostIds: z.array(z.string()),
+});
 type LastPull = z.infer<typeof lastPullSchema>;
+
+export type EraseScope = 'everything' | 'synced';
 
 /** A removal is kept only while an account has yet to hear of it. */
 const isFinishedRemoval = ({ content, owner, isSynced }: Entry<unknown>) =>
   content === null && (isSynced || owner === null);
 
-/** A shelf on the device, a record for each entry. The store shows only what the device holds. */
+/**
+ * A shelf on the device, a record for each entry. The store shows only what the device holds, and
+ * of that only the owner's and the anonymous entries. Any other account's are hidden.
+ */
 export class ShelfStorage<Content> {
   readonly store = createStore<{ entries: Entries<Content>; isRestored: boolean }>(() => ({
     entries: new Map(),
     isRestored: false,
   }));
-  /** Null when the next pull must read everything. */
-  lastPull: LastPull | null = null;
+  owner: string | null = null;
 
   private readonly entrySchema: z.ZodType<Entry<Content>>;
   private readonly lastPullRecord: DeviceRecord<LastPull>;
-  private unreadableIds: string[] = [];
+  private readonly stored = new Map<string, Entry<Content>>();
+  private readonly faults = new Map<string, 'damaged' | 'unreadable'>();
+  private storedPull: LastPull | undefined;
+  private isListed = false;
 
   constructor(
     private readonly folder: string,
@@ -39,18 +50,47 @@ export class ShelfStorage<Content> {
     return this.store.getState().entries;
   }
 
-  async restore(): Promise<void> {
+  /** Null when the next pull must read everything, as it must to replace a damaged record. */
+  get lastPull(): ClockReading | null {
+    const pull = this.storedPull;
+    if (pull?.owner !== this.owner) return null;
+    return this.idsThatAre('damaged').every((id) => pull.lostIds.includes(id)) ? pull : null;
+  }
+
+  get lastSyncedAccount(): string | null {
+    const synced = this.storedPull ?? [...this.stored.values()].find(({ isSynced }) => isSynced);
+    return synced?.owner ?? null;
+  }
+
+  get isFullyRead(): boolean {
+    return this.isListed && this.idsThatAre('unreadable').length === 0;
+  }
+
+  get hasHidden(): boolean {
+    return [this.storedPull, ...this.stored.values()].some((it) => it && this.isHidden(it));
+  }
+
+  isUnread(id: string): boolean {
+    return this.isListed ? this.faults.get(id) === 'unreadable' : !this.stored.has(id);
+  }
+
+  /** Reads the records that are not in memory yet. `showFor` puts them in the store. */
+  async read(): Promise<void> {
     const ids = await recordsIn(this.folder);
-    const entries = new Map<string, Entry<Content>>();
-    for (const batch of chunk(ids ?? [], RECORDS_BETWEEN_FRAMES)) {
-      if (entries.size > 0) await new Promise((resume) => setTimeout(resume, 0));
-      for (const entry of await Promise.all(batch.map((id) => this.recordOf(id).read()))) {
-        if (entry) entries.set(entry.id, entry);
-      }
+    if (!ids) return;
+    const unread = ids.filter((id) => !this.stored.has(id));
+    this.faults.clear();
+    for (const [index, batch] of chunk(unread, RECORDS_BETWEEN_FRAMES).entries()) {
+      if (index > 0) await new Promise((resume) => setTimeout(resume, 0));
+      await Promise.all(batch.map((id) => this.readEntry(id)));
     }
-    this.unreadableIds = ids?.filter((id) => !entries.has(id)) ?? [];
-    // After any loss, a full pull brings back the account's copy.
-    if (ids?.length === entries.size) this.lastPull = await this.lastPullRecord.read();
+    this.storedPull = (await this.lastPullRecord.read()).data;
+    this.isListed = true;
+  }
+
+  showFor(owner: string | null): void {
+    this.owner = owner;
+    const entries = new Map([...this.stored].filter(([, entry]) => !this.isHidden(entry)));
     this.store.setState({ entries, isRestored: true });
   }
 
@@ -59,39 +99,50 @@ export class ShelfStorage<Content> {
     return this.apply(changed.map((entry) => [entry.id, isFinishedRemoval(entry) ? null : entry]));
   }
 
-  async writeLastPull(lastPull: LastPull): Promise<void> {
-    this.lastPull = lastPull;
-    await this.lastPullRecord.write(lastPull);
+  async writeLastPull(owner: string, clock: ClockReading): Promise<void> {
+    this.storedPull = { ...clock, owner, lostIds: this.idsThatAre('damaged') };
+    await this.lastPullRecord.write(this.storedPull);
   }
 
-  /** Removes what belongs to any account but `uid`, and hides it even if the device refuses. */
-  async removeOthersThan(uid: string | null): Promise<void> {
-    const isOthers = ({ owner }: { owner: string | null }) => owner !== null && owner !== uid;
-    const entries = new Map([...this.entries].filter(([, entry]) => !isOthers(entry)));
-    if (entries.size === this.entries.size && !(this.lastPull && isOthers(this.lastPull))) return;
+  /** Damaged records go too, since they may hold a part of the account's data. */
+  async eraseHidden(scope: EraseScope): Promise<void> {
+    // First, or the account's next pull would skip the records that are gone.
+    if (!(await this.lastPullRecord.remove())) return;
+    this.storedPull = undefined;
+    const ids = [...this.stored.values()]
+      .filter((entry) => this.isHidden(entry) && (scope === 'everything' || entry.isSynced))
+      .map(({ id }) => id);
+    await this.apply([...ids, ...this.idsThatAre('damaged')].map((id) => [id, null]));
+  }
 
-    const ids = [...this.entries.keys(), ...this.unreadableIds].filter((id) => !entries.has(id));
-    this.store.setState({ entries });
-    this.lastPull = null;
-    // First, or a kill would leave a note that vouches for records which are gone.
-    await this.lastPullRecord.remove();
-    await this.apply(ids.map((id) => [id, null]));
+  private isHidden({ owner }: { owner: string | null }): boolean {
+    return owner !== null && owner !== this.owner;
+  }
+
+  private idsThatAre(fault: 'damaged' | 'unreadable'): string[] {
+    return [...this.faults.keys()].filter((id) => this.faults.get(id) === fault);
+  }
+
+  private async readEntry(id: string): Promise<void> {
+    const { status, data } = await this.recordOf(id).read();
+    if (status === 'found') this.stored.set(id, data);
+    else if (status !== 'absent') this.faults.set(id, status);
   }
 
   private async apply(changes: [string, Entry<Content> | null][]): Promise<boolean> {
     if (changes.length === 0) return true;
-    const entries = new Map(this.entries);
-    const outcomes = await Promise.all(
-      changes.map(async ([id, entry]) => {
-        const record = this.recordOf(id);
-        if (!(await (entry ? record.write(entry) : record.remove()))) return false;
-        if (entry) entries.set(id, entry);
-        else entries.delete(id);
-        return true;
-      }),
-    );
-    this.store.setState({ entries });
+    const outcomes = await Promise.all(changes.map(([id, entry]) => this.put(id, entry)));
+    this.showFor(this.owner);
     return outcomes.every(Boolean);
+  }
+
+  private async put(id: string, entry: Entry<Content> | null): Promise<boolean> {
+    const record = this.recordOf(id);
+    if (!(await (entry ? record.write(entry) : record.remove()))) return false;
+    this.faults.delete(id);
+    if (entry) this.stored.set(id, entry);
+    else this.stored.delete(id);
+    return true;
   }
 
   private recordOf(id: string): DeviceRecord<Entry<Content>> {

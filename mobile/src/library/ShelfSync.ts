@@ -1,4 +1,4 @@
-import { MINUTE } from '@vrelo/core';
+import { CALL_DEADLINE, MINUTE } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
 import { withServerTimes, type ClockReading } from './actionTimes';
 import { outboxIn, type Entry } from './entry';
@@ -6,9 +6,13 @@ import { supersedes, type Action, type ShelfServer } from './libraryServer';
 import type { Shelf } from './Shelf';
 import type { ShelfStorage } from './ShelfStorage';
 
-/** A write can become visible a little after the time that it is stamped with. */
-const PULL_OVERLAP = MINUTE;
+/** How long after a sync's start the server's clock may be read: a first page, and then the call. */
+export const CLOCK_DEADLINE = 2 * CALL_DEADLINE;
+/** A pull may have begun before its clock was read, and a write can show later than its stamp. */
+const PULL_OVERLAP = CLOCK_DEADLINE + MINUTE;
 const UPLOAD_BATCH_SIZE = 20;
+
+type ReadClock = () => Promise<ClockReading>;
 
 /** Whether the account's action replaces the device's. One that is not yet dated must wait. */
 function replacesEntry(action: Action<unknown>, entry: Entry<unknown> | undefined): boolean {
@@ -28,16 +32,22 @@ export class ShelfSync<Content> {
   ) {}
 
   /** Rejects if the server was not reached. What the server refuses stays in the outbox. */
-  async run(clock: ClockReading): Promise<void> {
-    await this.claimAndDate(clock);
-    const isPulled = await this.pull(clock);
-    const outbox = outboxIn(this.shelf.store.getState().entries).filter(({ guess }) => !guess);
-    for (const batch of chunk(outbox, UPLOAD_BATCH_SIZE)) await this.upload(batch);
-    if (!isPulled) throw new Error("The device has no room for the account's changes");
+  async run(readClock: ReadClock): Promise<void> {
+    await this.shelf.restore();
+    const lastPull = await this.enqueue((storage) => Promise.resolve(storage.lastPull));
+    if (!lastPull || this.outbox.length > 0) await this.claimAndDate(await readClock());
+    const isPulled = await this.pull(lastPull, readClock);
+    const dated = this.outbox.filter(({ guess }) => !guess);
+    for (const batch of chunk(dated, UPLOAD_BATCH_SIZE)) await this.upload(batch);
+    if (!isPulled) throw new Error("The device could not take the account's changes");
   }
 
   stop(): void {
     this.isStopped = true;
+  }
+
+  private get outbox(): Entry<Content>[] {
+    return outboxIn(this.shelf.store.getState().entries);
   }
 
   /** Stored before the upload, so that a repeated upload carries the same time. */
@@ -49,17 +59,24 @@ export class ShelfSync<Content> {
     );
   }
 
-  private async pull(clock: ClockReading): Promise<boolean> {
-    const lastPull = await this.enqueue((storage) => Promise.resolve(storage.lastPull));
+  /** False if the device is full or could not be read. The next pull then covers the same time. */
+  private async pull(lastPull: ClockReading | null, readClock: ReadClock): Promise<boolean> {
     let page = await this.server.pull(this.uid, lastPull ? lastPull.serverTime - PULL_OVERLAP : 0);
+    if (lastPull && page.actions.length === 0 && !page.next) return true;
+
+    const clock = await readClock();
     while (await this.accept(page.actions)) {
-      if (!page.next) {
-        await this.enqueue((storage) => storage.writeLastPull({ ...clock, owner: this.uid }));
-        return true;
-      }
+      if (!page.next) return this.finishPull(clock);
       page = await page.next();
     }
     return false;
+  }
+
+  private finishPull(clock: ClockReading): Promise<boolean> {
+    return this.enqueue(async (storage) => {
+      if (storage.isFullyRead) await storage.writeLastPull(this.uid, clock);
+      return storage.isFullyRead;
+    });
   }
 
   private async upload(batch: Entry<Content>[]): Promise<void> {
@@ -75,11 +92,12 @@ export class ShelfSync<Content> {
     if (stored) await this.accept([stored]);
   }
 
-  /** Takes in actions that the account is known to hold. */
+  /** Takes in actions that the account holds. An unread record may hold a later one, so it stays. */
   private accept(actions: Action<Content>[]): Promise<boolean> {
     return this.enqueue((storage) =>
       storage.write(
         actions
+          .filter(({ id }) => !storage.isUnread(id))
           .filter((action) => replacesEntry(action, storage.entries.get(action.id)))
           .map((action) => ({ ...action, owner: this.uid, guess: null, isSynced: true })),
       ),

@@ -1,3 +1,5 @@
+import type { Follow, Save } from '@vrelo/core';
+
 /** The latest thing that a reader did to one article or topic. */
 export interface Action<Content> {
   id: string;
@@ -20,6 +22,12 @@ export interface ShelfServer<Content> {
   find(uid: string, id: string): Promise<Action<Content> | null>;
   /** Stores all or none. False when the server refuses one of them. */
   upload(uid: string, actions: Action<Content>[]): Promise<boolean>;
+}
+
+export interface LibraryServer {
+  readTime(): Promise<number>;
+  saved: ShelfServer<Save>;
+  followed: ShelfServer<Follow>;
 }
 
 /** The later action wins, and a removal wins a tie. The security rules say the same. */

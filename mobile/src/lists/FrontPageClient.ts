@@ -56,7 +56,7 @@ export class FrontPageClient {
   }
 
   async restore(): Promise<void> {
-    this.store.setState({ page: await savedPage.read() });
+    this.store.setState({ page: (await savedPage.read()).data ?? null });
     this.updateFilter();
   }
 

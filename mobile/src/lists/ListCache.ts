@@ -23,7 +23,7 @@ export class ListCache {
 
   /** Hands the copy to the list, and from then on follows the list. */
   async restore(): Promise<void> {
-    this.rows = (await this.record.read()) ?? [];
+    this.rows = (await this.record.read()).data ?? [];
     this.list.showSavedCopy(this.rows);
     this.list.store.subscribe((state, before) => {
       const hasLostRow = this.rows.some(({ id }) => isGone(state, id));

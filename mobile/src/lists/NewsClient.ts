@@ -1,6 +1,7 @@
 import { MINUTE, type ChangeList } from '@vrelo/core';
 import { createStore } from 'zustand/vanilla';
-import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { deviceRecord } from '@/store/deviceRecord';
+import { keepOnDevice } from '@/store/keepOnDevice';
 import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
 import { FrontPageClient, type HiddenSources } from './FrontPageClient';

@@ -1,7 +1,8 @@
 import { deviceSecretSchema, instantSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { deviceRecord } from '@/store/deviceRecord';
+import { keepOnDevice } from '@/store/keepOnDevice';
 
 /** Each field falls back by itself, so a damaged or newly added one resets no other. */
 const pushStateSchema = z.object({
@@ -16,10 +17,13 @@ const pushStateSchema = z.object({
   registered: z.object({ settings: z.string(), at: instantSchema }).nullable().catch(null),
 });
 
-export type PushToggle = 'pushBreaking' | 'pushTopics';
+const PUSH_TOGGLES = ['pushBreaking', 'pushTopics'] as const;
+export type PushToggle = (typeof PUSH_TOGGLES)[number];
 
 export const usePushState = create(() => pushStateSchema.parse({}));
 
 export function restorePushState(): Promise<void> {
-  return keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema));
+  return keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
+    PUSH_TOGGLES.some((toggle) => state[toggle] !== before[toggle]),
+  );
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 import { deviceRecord } from './deviceRecord';
+import { reportUnstoredChoice } from './keepOnDevice';
 
 const accountSchema = z.object({ uid: z.string(), email: z.string() });
 export type Account = z.infer<typeof accountSchema>;
@@ -26,6 +27,7 @@ export async function setAccount(
   account: Account | null,
   { endedElsewhere = false } = {},
 ): Promise<void> {
-  await (account ? accountRecord.write(account) : accountRecord.remove());
+  if (!account) await accountRecord.remove();
+  else if (!(await accountRecord.write(account))) reportUnstoredChoice();
   useAccount.setState({ account, isKnown: true, endedElsewhere });
 }

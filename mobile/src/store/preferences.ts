@@ -1,8 +1,10 @@
 import { CATEGORIES, categorySchema, idSchema, languageSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord, keepOnDevice } from './deviceRecord';
+import { deviceRecord } from './deviceRecord';
+import { keepOnDevice } from './keepOnDevice';
 
 export const AUTOPLAY_MODES = ['always', 'wifi', 'never'] as const;
 
@@ -22,8 +24,12 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const usePreferences = create<Preferences>(() => preferencesSchema.parse({}));
 
+/** The last chip is remembered unasked, so losing it is worth no message. */
+const isChoice = (state: Preferences, before: Preferences) =>
+  !shallow(state, { ...before, lastCategory: state.lastCategory });
+
 export function restorePreferences(): Promise<void> {
-  return keepOnDevice(usePreferences, deviceRecord('preferences', preferencesSchema));
+  return keepOnDevice(usePreferences, deviceRecord('preferences', preferencesSchema), isChoice);
 }
 
 export function setPreferences(changed: Partial<Preferences>): void {

@@ -2,7 +2,8 @@ import { idSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord, keepOnDevice } from './deviceRecord';
+import { deviceRecord } from './deviceRecord';
+import { keepOnDevice } from './keepOnDevice';
 
 const MAX_READ_MARKS = 1000;
 

@@ -2,7 +2,8 @@ import { querySchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord, keepOnDevice } from './deviceRecord';
+import { deviceRecord } from './deviceRecord';
+import { keepOnDevice } from './keepOnDevice';
 
 const MAX_RECENT_QUERIES = 10;
 
@@ -14,7 +15,12 @@ export const useRecentQueries = create<z.infer<typeof recentQueriesSchema>>(() =
 }));
 
 export function restoreRecentQueries(): Promise<void> {
-  return keepOnDevice(useRecentQueries, deviceRecord('recentQueries', recentQueriesSchema));
+  return keepOnDevice(
+    useRecentQueries,
+    deviceRecord('recentQueries', recentQueriesSchema),
+    // A query that is not remembered does no harm. One that was deleted and comes back may.
+    ({ queries }, before) => queries.length < before.queries.length,
+  );
 }
 
 const allBut = (query: string) =>

@@ -20,12 +20,15 @@ function watchSession(uid: string): void {
   stopWatching = watchUser((authUid) => {
     if (authUid === uid) return;
     stopWatching?.();
-    void library.setOutboxAside().then(() => setAccount(null, { endedElsewhere: true }));
+    void library.eraseAccount('synced').then(() => setAccount(null, { endedElsewhere: true }));
   });
 }
 
 export async function restoreSession(): Promise<void> {
-  const [account] = await Promise.all([accountRecord.read(), restoreSignInDraft()]);
+  const [{ data: account = null }] = await Promise.all([
+    accountRecord.read(),
+    restoreSignInDraft(),
+  ]);
   if (account) watchSession(account.uid);
   useAccount.setState({ account, isKnown: true });
 }
@@ -39,15 +42,21 @@ export async function signIn(credentials: Credentials): Promise<void> {
 
 export async function signOut({ endedElsewhere = false } = {}): Promise<void> {
   stopWatching?.();
+  // The library goes first, so that a kill halfway leaves nothing behind a reader who is signed out.
+  const forget = library
+    .eraseAccount('everything')
+    .then(() => setAccount(null, { endedElsewhere }));
   // Auth may first wait out a silent network, so the device forgets the account without it.
-  await Promise.allSettled([setAccount(null, { endedElsewhere }), closeSession()]);
+  await Promise.allSettled([forget, closeSession()]);
 }
 
 /** Signs this device out if the account was deleted on another. */
 export async function checkAccount(): Promise<void> {
   const uid = currentUid();
-  if (uid !== undefined && (await isProfileGone(uid)) && uid === currentUid())
-    await signOut({ endedElsewhere: true });
+  if (uid === undefined || !(await isProfileGone(uid))) return;
+  if (currentUid() === uid) await signOut({ endedElsewhere: true });
+  // Auth noticed first, and kept unsynced changes for an account that cannot return.
+  else if (currentUid() === undefined) await library.eraseAccount('everything');
 }
 
 export async function deleteOwnAccount(): Promise<void> {

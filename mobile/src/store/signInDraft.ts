@@ -1,7 +1,8 @@
 import { CODE_LIFETIME, instantSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceRecord, keepOnDevice } from './deviceRecord';
+import { deviceRecord } from './deviceRecord';
+import { keepOnDevice } from './keepOnDevice';
 
 const draftSchema = z.object({
   email: z.string(),

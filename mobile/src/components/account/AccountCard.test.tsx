@@ -20,7 +20,7 @@ jest.mock('@/components/ui/Toast', () => ({ showToast: jest.fn() }));
 jest.mock('@/hooks/library/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
 jest.mock('@/store/library', () => ({
   flushLibrary: jest.fn(),
-  library: { setOutboxAside: async () => {} },
+  library: { eraseAccount: async () => {} },
 }));
 
 const ACCOUNT = { uid: 'uid1', email: 'amra@example.com' };
@@ -85,7 +85,7 @@ test('signing out asks nothing when everything has synced', async () => {
   await press('Sign out');
   expect(invitation()).toBeVisible();
   expect(closeSession).toHaveBeenCalled();
-  expect(await accountRecord.read()).toBeNull();
+  expect(await accountRecord.read()).toEqual({ status: 'absent' });
   expect(showToast).not.toHaveBeenCalled();
 });
 

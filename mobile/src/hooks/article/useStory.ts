@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { fetchArticle } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
+import { library } from '@/store/library';
 import { newsClient } from '@/store/news';
 import { useSavedStory } from '@/hooks/library/useSavedStory';
 import { useSource } from '@/hooks/source/useSource';
@@ -29,6 +30,7 @@ export function useStory(id: string): Story {
   const isOffline = useStore(newsClient.isOffline);
   const copy = useMemo(() => newsClient.find(id), [id]);
   const save = useLastSave(id);
+  const areSavesKnown = useStore(library.saved.store, (saves) => saves.isRestored);
   const { data, isError, refetch } = useQuery({
     queryKey: storyQueryKey(id),
     queryFn: readInTime(() => fetchArticle(id)),
@@ -42,6 +44,7 @@ export function useStory(id: string): Story {
   };
 
   if (article && source) return { status: 'ready', article, source, retry };
+  if (!areSavesKnown) return { status: 'loading', retry };
   if (article ? areSourcesKnown : data === null) return { status: 'missing', retry };
   return { status: (article ? isOffline : isError) ? 'unavailable' : 'loading', retry };
 }

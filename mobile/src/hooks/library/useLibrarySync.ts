@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { HOUR, SECOND } from '@vrelo/core';
 import { useEffect, useState } from 'react';
-import { fetchTopic } from '@/api/topics';
+import { fetchSuccessors } from '@/api/topics';
 import { keepSynced } from '@/library/keepSynced';
 import { useAccount } from '@/store/account';
 import { library } from '@/store/library';
@@ -24,7 +24,7 @@ export function useLibrarySync(): void {
   useEffect(() => (isActive && uid ? keepSynced(library) : undefined), [isActive, uid]);
   useQuery({
     queryKey: ['mergedFollows', uid],
-    queryFn: () => library.followSuccessors(fetchTopic).then(() => null),
+    queryFn: () => library.followSuccessors(fetchSuccessors).then(() => null),
     enabled: isActive,
     staleTime: HOUR,
     notifyOnChangeProps: [],

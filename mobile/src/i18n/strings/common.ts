@@ -16,6 +16,7 @@ export const common = inBothLanguages({
       Saved: 'Saved',
       Settings: 'Settings',
     },
+    notStored: "Your phone couldn't store this change, so it lasts only until you close the app.",
     crash: { title: 'Something went wrong.', detail: "This screen couldn't be shown." },
   },
   bs: {
@@ -33,6 +34,7 @@ export const common = inBothLanguages({
       Saved: 'Sačuvano',
       Settings: 'Postavke',
     },
+    notStored: 'Telefon nije mogao sačuvati ovu izmjenu, pa važi samo dok ne zatvorite aplikaciju.',
     crash: { title: 'Došlo je do greške.', detail: 'Ovaj ekran nije moguće prikazati.' },
   },
 });

@@ -72,8 +72,9 @@ export class Phone {
     return this.sync();
   }
 
-  signOut() {
-    return this.signIn(null);
+  async signOut(scope = 'everything') {
+    await this.library.eraseAccount(scope);
+    await this.signIn(null);
   }
 
   /** A kill: the next launch finds the disk as it is now, and the old one reaches nothing more. */

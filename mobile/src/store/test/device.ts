@@ -1,6 +1,16 @@
 import { beforeEach, vi } from 'vitest';
 
-const disk = vi.hoisted(() => ({ records: new Map(), isFull: false, isBroken: false }));
+const { disk, reset } = vi.hoisted(() => {
+  const healthy = () => ({
+    records: new Map(),
+    isFull: false,
+    isBroken: false,
+    /** Asked at each read, with the key or with `listing` for the list of keys. */
+    failsToRead: () => false,
+  });
+  const state = healthy();
+  return { disk: state, reset: () => void Object.assign(state, healthy()) };
+});
 
 /** AsyncStorage in memory, empty before each test. Import this before the code under test. */
 export const device = disk;
@@ -12,11 +22,11 @@ vi.mock('@react-native-async-storage/async-storage', () => {
   return {
     default: {
       async getAllKeys() {
-        refuseIf(disk.isBroken);
+        refuseIf(disk.isBroken || disk.failsToRead('listing'));
         return [...disk.records.keys()];
       },
       async getItem(key) {
-        refuseIf(disk.isBroken);
+        refuseIf(disk.isBroken || disk.failsToRead(key));
         return disk.records.get(key) ?? null;
       },
       async setItem(key, value) {
@@ -31,6 +41,4 @@ vi.mock('@react-native-async-storage/async-storage', () => {
   };
 });
 
-beforeEach(() => {
-  Object.assign(disk, { records: new Map(), isFull: false, isBroken: false });
-});
+beforeEach(reset);

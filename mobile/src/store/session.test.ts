@@ -1,0 +1,46 @@
+import { device } from './test/device';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { installFirstRelease } from './test/firstRelease';
+import { accountApi, launch } from './test/launch';
+
+let app;
+beforeEach(async () => {
+  installFirstRelease();
+  app = await launch();
+});
+
+const recordsOfAccount = () =>
+  [...device.records].filter(([, text]) => text.includes('amra')).map(([key]) => key);
+
+async function dropAuthUser() {
+  accountApi.watchUser.mock.lastCall[0](null);
+  await vi.waitUntil(() => app.useAccount.getState().endedElsewhere);
+}
+
+test("signing out erases the account's library before its own record", async () => {
+  const deletions = vi.spyOn(device.records, 'delete');
+  await app.signOut();
+  expect(recordsOfAccount()).toEqual([]);
+  expect(deletions).toHaveBeenLastCalledWith('vrelo/account');
+});
+
+test('a session that Auth ends keeps only what has not synced', async () => {
+  await dropAuthUser();
+  expect(recordsOfAccount()).toEqual(['vrelo/library/saved/kros', 'vrelo/library/saved/sajam']);
+});
+
+test('a deleted account leaves nothing, also if Auth ends its session during the check', async () => {
+  accountApi.isProfileGone.mockImplementation(() => dropAuthUser().then(() => true));
+  await app.checkAccount();
+  expect(recordsOfAccount()).toEqual([]);
+});
+
+test('a damaged account record hides the library until its reader signs in again', async () => {
+  device.records.set('vrelo/account', '{"vers');
+  const { library, signIn } = await launch();
+  expect(library.saved.store.getState().entries.size).toBe(0);
+
+  await signIn({ email: 'amra@example.com', code: '123456' });
+  await library.restore();
+  expect([...library.saved.store.getState().entries.keys()]).toEqual(['kros', 'most', 'sajam']);
+});
