@@ -8,8 +8,7 @@ export const READ_DEADLINE = 4 * SECOND;
  */
 export function withDeadline<T>(
   work: Promise<T>,
-  onLate?: (answer: T) => void,
-  deadline = READ_DEADLINE,
+  { deadline = READ_DEADLINE, onLate }: { deadline?: number; onLate?: (answer: T) => void },
 ): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {

@@ -38,7 +38,7 @@ const headSchema = z.object({
 const refusalSchema = z.object({ code: z.enum(['permission-denied', 'invalid-argument']) });
 
 /** Nobody is watching a sync, so a slow network gets more time than a list's read does. */
-const inTime = <Answer>(work: Promise<Answer>) => withDeadline(work, undefined, CALL_DEADLINE);
+const inTime = <Answer>(work: Promise<Answer>) => withDeadline(work, { deadline: CALL_DEADLINE });
 
 function shelfServer<Content extends object>(
   name: ShelfName,

@@ -20,9 +20,10 @@ export function readInTime<T>(read: () => Promise<T>): QueryFunction<T> {
   return ({ client, queryKey }) => {
     const lastUpdate = () => client.getQueryState(queryKey)?.dataUpdatedAt;
     const before = lastUpdate();
-    return withDeadline(read(), (answer) => {
+    const onLate = (answer: T) => {
       // Whatever was read or saved in the meantime is newer.
       if (lastUpdate() === before) client.setQueryData(queryKey, answer);
-    });
+    };
+    return withDeadline(read(), { onLate });
   };
 }

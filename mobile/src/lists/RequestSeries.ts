@@ -17,7 +17,7 @@ export class RequestSeries {
       this.newestUsed = serial;
       apply(answer, isLate);
     };
-    await withDeadline(request, (answer) => offer(answer, true)).then(
+    await withDeadline(request, { onLate: (answer) => offer(answer, true) }).then(
       (answer) => offer(answer, false),
       () => null,
     );

@@ -41,7 +41,7 @@ export function useSettingsChange(uid: string) {
     scope: { id: uid },
     networkMode: 'always',
     mutationFn: (change: Change) =>
-      withDeadline(saveProfileSettings(uid, change), () => acceptLate(change)),
+      withDeadline(saveProfileSettings(uid, change), { onLate: () => acceptLate(change) }),
     onSuccess: (_, change) => remember(change),
   });
   return { mutate, isError };
