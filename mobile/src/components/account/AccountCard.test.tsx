@@ -75,7 +75,7 @@ test.each([
 ])('the card shows the address and "%s" with %i changes', async (status, waitingCount, text) => {
   useSyncStatus.mockReturnValue({ status, waitingCount });
   await launch({ language: 'bs' });
-  expect(screen.getByText(ACCOUNT.email)).toBeVisible();
+  expect(screen.getByText('amra\u200B@example.com')).toBeVisible();
   expect(screen.getByText(text)).toBeVisible();
 });
 

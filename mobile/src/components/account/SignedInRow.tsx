@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useSyncStatus } from '@/hooks/library/useSyncStatus';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { Identity } from './Identity';
 
 interface SignedInRowProps {
@@ -16,10 +16,12 @@ export function SignedInRow({ email }: SignedInRowProps) {
   const { status, waitingCount } = useSyncStatus();
   const signOut = useSignOut();
   const hasLargeText = useHasLargeText();
+  // A long address then breaks before its @, and not in the middle of a word.
+  const address = email.replace('@', '\u200B@');
   const state = status === 'waiting' && waitingCount === 0 ? 'offline' : status;
   return (
     <View className={hasLargeText ? 'gap-2 p-4' : 'flex-row items-center py-4 pl-4 pr-1'}>
-      <Identity title={email} detail={t(`sync.${state}`, { count: waitingCount })} />
+      <Identity title={address} detail={t(`sync.${state}`, { count: waitingCount })} />
       <Button
         kind="plain"
         label={t('signOut.action')}
