@@ -55,7 +55,8 @@ module.exports = {
         // A browser shows this before the app draws, and colours its scrollbars by it.
         body: { backgroundColor: 'rgb(var(--page))', colorScheme: 'light dark' },
       });
-      addUtilities({ '.pressed-in': { transform: 'scale(0.98)' } });
+      // By axis: NativeWind turns `scale()` into a malformed prop of the native view.
+      addUtilities({ '.pressed-in': { transform: 'scaleX(0.98) scaleY(0.98)' } });
     }),
   ],
 };
