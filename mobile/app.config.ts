@@ -11,9 +11,18 @@ const config: ExpoConfig = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  primaryColor: brand,
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    // A backup would copy the session and the push secret to the cloud, and on to other phones.
+    allowBackup: false,
+    // Expo's template and modules ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -23,7 +32,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/logo.png' },
   plugins: [
     'expo-font',
-    'expo-localization',
+    // Both languages read from the left, so a phone set to Arabic must not mirror the screens.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
