@@ -1,10 +1,11 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { fetchTopic } from '@/api/topics';
 import * as body from '@/components/article/StoryBody';
+import { showToast } from '@/components/ui/Toast';
 import { setPreferences } from '@/store/preferences';
 import { anArticle, aSource, NOW } from '../../core/test/builders';
 import { App } from './App';
@@ -56,6 +57,31 @@ it('leads from a card to its article, and on to the portal', async () => {
 
   await press('Close');
   expect(await heading(story.title)).toBeOnTheScreen();
+});
+
+it("opens a plain http page, which a web view would refuse, in the phone's browser", async () => {
+  const url = 'http://miljacka.example/staza';
+  fetchArticle.mockResolvedValue({ ...story, id: 'stara', url });
+  Linking.openURL.mockResolvedValue();
+  openApp('vrelo://article/stara');
+
+  await press('Read full story at Miljacka');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(url);
+  expect(screen.queryByTestId('web-page')).toBeNull();
+});
+
+it('shows a toast over a sheet', async () => {
+  openApp('vrelo://sign-in');
+  await screen.findByRole('button', { name: 'Close' });
+
+  act(() => showToast({ message: 'Link copied' }));
+
+  // iOS presents a sheet above the app's root view, so the toast must be inside the sheet.
+  const sheet = screen.UNSAFE_getAllByProps({ stackPresentation: 'modal' })[0];
+  const topmost = Platform.OS === 'ios' ? within(sheet) : screen;
+  expect(topmost.getByText('Link copied')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(3000));
 });
 
 it.each([

@@ -45,10 +45,10 @@ it.each([
   ['always', 'wifi'],
   ['always', 'cellular'],
   ['wifi', 'wifi'],
-])('under "%s" on %s, starts muted', (autoplay, network) => {
+])('under "%s" on %s, starts muted, and leaves other sound playing', (autoplay, network) => {
   open(autoplay, network);
   report('readyToPlay');
-  expect(player()).toMatchObject({ playing: true, muted: true });
+  expect(player()).toMatchObject({ playing: true, muted: true, audioMixingMode: 'auto' });
   expect(screen.getByTestId('video')).toBeVisible();
 });
 

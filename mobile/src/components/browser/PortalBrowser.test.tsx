@@ -26,6 +26,7 @@ const button = (name) => screen.getByRole('button', { name });
 const send = (event, nativeEvent = {}) => fireEvent(page(), event, { nativeEvent });
 const moveTo = (state) => fireEvent(page(), 'navigationStateChange', state);
 
+let navigation;
 const backHandlers = new Set();
 const pressSystemBack = () => [...backHandlers].reverse().some((handler) => handler());
 
@@ -35,7 +36,7 @@ beforeEach(() => {
     backHandlers.add(handler);
     return { remove: () => backHandlers.delete(handler) };
   });
-  renderScreen(<PortalBrowser article={ARTICLE} />);
+  ({ navigation } = renderScreen(<PortalBrowser article={ARTICLE} />));
 });
 
 it('shows the host, and progress until the page has loaded', () => {
@@ -82,6 +83,14 @@ it("goes back in the page first, by its button or Android's Back", async () => {
 
   moveTo({ ...ARTICLE, canGoBack: false });
   expect(pressSystemBack()).toBe(false);
+});
+
+it("leaves iOS's swipe back to the page while it has somewhere to go", () => {
+  moveTo(NEXT_PAGE);
+  expect(navigation.getCurrentOptions().gestureEnabled).toBe(false);
+
+  moveTo({ ...ARTICLE, canGoBack: false });
+  expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
 });
 
 it('shares, reloads and opens outside the page that is showing', async () => {

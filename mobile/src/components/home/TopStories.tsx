@@ -28,6 +28,7 @@ export function TopStories({ articles }: TopStoriesProps) {
       <SectionTitle title={t('topStories')} />
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         snapToInterval={step}
         decelerationRate="fast"

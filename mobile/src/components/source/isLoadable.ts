@@ -1,6 +1,5 @@
-import { Platform } from 'react-native';
+import { allowsPlainHttp } from '@/config/plainHttp';
 
-/** Phones refuse media over plain http, which some portals still send. */
 export function isLoadable(url: string): boolean {
-  return Platform.OS === 'web' || url.startsWith('https:');
+  return allowsPlainHttp || url.startsWith('https:');
 }

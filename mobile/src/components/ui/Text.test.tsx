@@ -31,3 +31,8 @@ it('never upper-cases "BiH"', () => {
   render(<Text variant="overline">Bihać · Radio BiH</Text>);
   expect(screen.root).toHaveTextContent('BIHAĆ · RADIO BiH');
 });
+
+it("is a live region to Android's screen reader too", () => {
+  render(<Text aria-live="polite">Offline</Text>);
+  expect(screen.root).toHaveProp('accessibilityLiveRegion', 'polite');
+});

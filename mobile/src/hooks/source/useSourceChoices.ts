@@ -3,6 +3,9 @@ import { useStore } from 'zustand';
 import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 
+/** Made once: on Hermes, `localeCompare` builds a system collator for every comparison. */
+const alphabet = new Intl.Collator('bs');
+
 export interface SourceChoice {
   source: Source;
   isHidden: boolean;
@@ -14,5 +17,5 @@ export function useSourceChoices(): SourceChoice[] | undefined {
   const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
   return sources
     ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))
-    .sort((a, b) => a.source.name.localeCompare(b.source.name, 'bs'));
+    .sort((a, b) => alphabet.compare(a.source.name, b.source.name));
 }
