@@ -6,6 +6,15 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const toolConfigs = ['**/*.config.{js,ts}'];
 
+const phoneGlobals = [
+  ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask'],
+  ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
+  ...['fetch', 'AbortController', 'AbortSignal', 'URL', 'URLSearchParams', 'structuredClone'],
+];
+const browserOnlyGlobals = Object.keys(globals.browser).filter(
+  (name) => !phoneGlobals.includes(name),
+);
+
 /** Imports point one way: `files` may import nothing that matches `forbidden`, and never dev/. */
 const layer = (files, ...forbidden) => ({
   files,
@@ -44,6 +53,21 @@ export default defineConfig(
     files: ['**/*.js', ...toolConfigs, ...tests],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    // The browser tests would pass with these, and a phone would crash.
+    files: ['mobile/{app,src}/**', 'core/src/**'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...browserOnlyGlobals],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+        },
+      ],
+    },
   },
   layer(['core/**'], '**/backend/**', '**/mobile/**', 'firebase*'),
   layer(['backend/**'], '**/mobile/**'),

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { Platform } from 'react-native';
+import { declareLanguage } from '@/i18n/declareLanguage';
 import { i18n } from '@/i18n/i18n';
 import { useReaderLanguage } from './useReaderLanguage';
 
@@ -9,7 +9,6 @@ export function useInterfaceLanguage(): void {
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
-    // A browser's screen reader picks its voice by this.
-    if (Platform.OS === 'web') document.documentElement.lang = language;
+    declareLanguage?.(language);
   }, [language]);
 }
