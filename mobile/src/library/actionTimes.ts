@@ -37,19 +37,19 @@ export function guessTimes(
   };
 }
 
-/** Those with guessed times, moved onto the server's clock and still in the same order. */
+/** The entries whose times were guessed, moved onto the server's clock in the same order. */
 export function withServerTimes<Content>(
   clock: ClockReading,
   entries: Entries<Content>,
 ): Entry<Content>[] {
-  let placeAbove = Infinity;
+  let lastAddedAt = Infinity;
   return [...entries.values()]
     .sort((a, b) => b.addedAt - a.addedAt)
     .flatMap((entry) => {
       if (!entry.guess) return [];
       const { actedAt, addedAt } = correctTimes(entry, entry.guess, clock);
-      placeAbove = Math.min(addedAt, actedAt, placeAbove - 1);
-      return { ...entry, actedAt, addedAt: placeAbove, guess: null };
+      lastAddedAt = Math.min(addedAt, actedAt, lastAddedAt - 1);
+      return { ...entry, actedAt, addedAt: lastAddedAt, guess: null };
     });
 }
 

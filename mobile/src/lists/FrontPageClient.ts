@@ -9,8 +9,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { validFrontPage } from '@/api/schemas';
 import { deviceRecord } from '@/store/deviceRecord';
-import { onlyShown, sourceFilterOf, type SourceFilter } from './sourceFilter';
 import { PolledDocument } from './PolledDocument';
+import { onlyShown, sourceFilterOf, type SourceFilter } from './sourceFilter';
 
 const savedPage = deviceRecord('frontPage', validFrontPage);
 
@@ -46,7 +46,7 @@ export class FrontPageClient {
     private readonly preferences: HiddenSources,
     private readonly isHomeAtTop: () => boolean,
   ) {
-    this.document = new PolledDocument(fetch, (page) => this.take(page));
+    this.document = new PolledDocument(fetch, (page) => this.receive(page));
     preferences.subscribe(() => this.updateFilter());
   }
 
@@ -77,7 +77,7 @@ export class FrontPageClient {
 
   /** At the reader's request. A page that has not changed is only ranked afresh. */
   async renew(): Promise<void> {
-    if (this.lastChangeList?.frontPageBuiltAt === this.page?.builtAt) this.pickAll();
+    if (this.lastChangeList?.frontPageBuiltAt === this.page?.builtAt) this.showPicks();
     else this.expire();
     await this.readIfDue();
   }
@@ -85,16 +85,16 @@ export class FrontPageClient {
   applyChangeList(changeList: ChangeList): void {
     this.lastChangeList = changeList;
     for (const { id, kind } of changeList.changes) if (kind === 'removed') this.removedIds.add(id);
-    if (this.page?.candidates.some(this.isRemoved)) this.keep(this.page);
+    if (this.page?.candidates.some(this.isRemoved)) this.setPage(this.page);
     // A removed article must not stay on show, even at the price of a jump.
-    if (this.shownArticles.some(this.isRemoved)) this.pickAll();
+    if (this.shownArticles.some(this.isRemoved)) this.showPicks();
     if (!this.document.hasFailed.getState()) void this.readIfDue();
   }
 
   /** Only at the top: whatever came or went further up would shift the rows being read. */
   showWhatIsDue(): void {
     if (!this.isHomeAtTop()) return;
-    if (this.isCarouselDue) this.pickAll();
+    if (this.isCarouselDue) this.showPicks();
     else this.store.setState({ breaking: this.pick().breaking });
   }
 
@@ -104,15 +104,15 @@ export class FrontPageClient {
 
   private readonly isRemoved = ({ id }: Article) => this.removedIds.has(id);
 
-  private take(page: FrontPage): void {
-    this.keep(page);
+  private receive(page: FrontPage): void {
+    this.setPage(page);
     this.updateFilter();
     this.isCarouselDue ||= this.isRenewalDue;
     this.isRenewalDue = false;
     this.showWhatIsDue();
   }
 
-  private keep({ candidates, ...rest }: FrontPage): void {
+  private setPage({ candidates, ...rest }: FrontPage): void {
     const page = { ...rest, candidates: candidates.filter((article) => !this.isRemoved(article)) };
     this.store.setState({ page });
     void savedPage.write(page);
@@ -124,10 +124,10 @@ export class FrontPageClient {
     const filter = sourceFilterOf(page.sources, this.preferences.getState().hiddenSourceIds);
     if (shallow(filter.shown, before?.shown) && shallow(filter.hidden, before?.hidden)) return;
     this.store.setState({ filter });
-    this.pickAll();
+    this.showPicks();
   }
 
-  private pickAll(): void {
+  private showPicks(): void {
     this.isCarouselDue = false;
     this.store.setState(this.pick());
   }

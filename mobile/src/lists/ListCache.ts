@@ -46,7 +46,7 @@ export class ListCache {
   /** A reload leaves the list one page long, so what was saved beyond that page stays. */
   private merge(state: ListState): Article[] {
     const saved = this.rows.filter(({ id }) => !isGone(state, id));
-    if (state.sync !== 'live') return saved;
+    if (state.freshness !== 'live') return saved;
     return [...state.rows, ...saved.filter((row) => !isInLoadedRange(state, row))];
   }
 

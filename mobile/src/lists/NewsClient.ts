@@ -5,12 +5,12 @@ import { keepOnDevice } from '@/store/keepOnDevice';
 import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
 import { FrontPageClient, type HiddenSources } from './FrontPageClient';
-import { categoryOfList, CACHED_LIST_KEYS, topicOfList, type ListKey } from './listKey';
+import { ListCache } from './ListCache';
+import { CACHED_LIST_KEYS, categoryOfList, topicOfList, type ListKey } from './listKey';
 import type { NewsServer } from './newsServer';
 import { PagedList } from './PagedList';
-import { ListCache } from './ListCache';
-import { unseenNewsSchema, withCategorySeen, withChangeList, type UnseenNews } from './unseenNews';
 import { PolledDocument } from './PolledDocument';
+import { unseenNewsSchema, withCategorySeen, withChangeList, type UnseenNews } from './unseenNews';
 
 const CHECK_INTERVAL = MINUTE;
 /** A reader who has been away this long expects other top stories. */
@@ -60,7 +60,7 @@ export class NewsClient {
     await Promise.all([
       this.frontPage.restore(),
       keepOnDevice(this.unseen, deviceRecord('unseenNews', unseenNewsSchema)),
-      ...this.caches.map((saved) => saved.restore()),
+      ...this.caches.map((cache) => cache.restore()),
     ]);
   }
 
@@ -68,8 +68,8 @@ export class NewsClient {
   watch(): () => void {
     let timer: ReturnType<typeof setTimeout>;
     const tick = () => {
-      if (this.sinceCheck >= CHECK_INTERVAL) this.checkNow();
-      timer = setTimeout(tick, CHECK_INTERVAL - this.sinceCheck);
+      if (this.timeSinceCheck >= CHECK_INTERVAL) this.checkNow();
+      timer = setTimeout(tick, CHECK_INTERVAL - this.timeSinceCheck);
     };
     tick();
     return () => clearTimeout(timer);
@@ -91,7 +91,7 @@ export class NewsClient {
     const closed = this.list(key);
     closed.isAtTop = true;
     closed.markGap();
-    // To the end of the map, whose first topics are forgotten.
+    // Reinserted, so that the map lists the topics in the order of their closing.
     this.lists.delete(key);
     this.lists.set(key, closed);
     const idle = [...this.lists.values()].filter((list) => topicOfList(list.key) && !list.isActive);
@@ -144,21 +144,21 @@ export class NewsClient {
 
   /** False if the device refused. What is on screen stays there. */
   async clearSavedCopies(): Promise<boolean> {
-    const lists = this.caches.map((saved) => saved.clear());
+    const lists = this.caches.map((cache) => cache.clear());
     return (await Promise.all([this.frontPage.clearSavedCopy(), ...lists])).every(Boolean);
   }
 
   private readonly getFilter = () => this.frontPage.store.getState().filter;
 
-  /** A list's answer shows that a failed check is history, so the offline strip can go. */
+  /** A list's answer shows that the server is back, so the offline strip can go. */
   private readonly onAnswer = () => this.changeList.hasFailed.setState(false);
 
   private get activeLists(): PagedList[] {
     return [...this.lists.values()].filter(({ isActive }) => isActive);
   }
 
-  /** A distance, so that setting the device's clock back does not stop the checks. */
-  private get sinceCheck(): number {
+  /** Never negative, so that setting the device's clock back does not stop the checks. */
+  private get timeSinceCheck(): number {
     return Math.abs(Date.now() - this.checkedAt);
   }
 
@@ -168,11 +168,11 @@ export class NewsClient {
   }
 
   private async check(): Promise<void> {
-    if (this.sinceCheck > LONG_ABSENCE) this.frontPage.expire();
+    if (this.timeSinceCheck > LONG_ABSENCE) this.frontPage.expire();
     this.checkedAt = Date.now();
     // Without an earlier change list, this one cannot show what a list has missed since it loaded.
     for (const list of this.lists.values()) {
-      if (!this.lastChangeList && list.state.sync === 'live') list.markGap();
+      if (!this.lastChangeList && list.state.freshness === 'live') list.markGap();
     }
     this.frontPage.showWhatIsDue();
     await Promise.all([this.changeList.read(), this.frontPage.readIfDue()]);

@@ -4,10 +4,10 @@ import {
   arrivalsOf,
   isOutdated,
   withArrivals,
+  withChanges,
   withFetched,
   withFirstPage,
   withNextPage,
-  withChanges,
   type PendingChange,
 } from './contents';
 import { JobQueue } from './JobQueue';
@@ -17,6 +17,7 @@ import type { NewsServer } from './newsServer';
 import { RequestSeries } from './RequestSeries';
 import { onlyShown, type SourceFilter } from './sourceFilter';
 
+/** Further pages that are read unasked, when hidden sources leave a page short. */
 const MAX_REFILLS = 5;
 const MAX_PENDING_CHANGES = 2000;
 
@@ -46,7 +47,8 @@ export class PagedList {
   }
 
   showSavedCopy(rows: readonly Article[]): void {
-    if (this.state.sync === 'unchecked') this.store.setState({ rows, next: rows.at(-1) ?? null });
+    if (this.state.freshness === 'unchecked')
+      this.store.setState({ rows, next: rows.at(-1) ?? null });
   }
 
   /** Reads what the list lacks. One that is up to date reads nothing. */
@@ -58,7 +60,7 @@ export class PagedList {
       return isAnswered;
     });
     // With nothing on screen there is nothing to move, so arrivals need not wait for a tap.
-    if (this.state.sync === 'live' && this.shownCount === 0 && this.hasArrivals)
+    if (this.state.freshness === 'live' && this.shownCount === 0 && this.hasArrivals)
       await this.showNew();
   }
 
@@ -96,7 +98,7 @@ export class PagedList {
   /** Changes were missed, so only a fresh first page can be trusted. */
   markGap(): void {
     this.requests.ignoreAnswersInFlight();
-    this.store.setState({ sync: 'unchecked', pending: new Map() });
+    this.store.setState({ freshness: 'unchecked', pending: new Map() });
   }
 
   private shown<T extends { sourceId: string }>(items: readonly T[]): T[] {
@@ -113,8 +115,10 @@ export class PagedList {
 
   /** A list that is behind with no button to tap catches up once the reader is back at its top. */
   private get isFirstPageDue(): boolean {
-    const { sync } = this.state;
-    return sync === 'unchecked' || (sync === 'behind' && this.isAtTop && !this.hasArrivals);
+    const { freshness } = this.state;
+    return (
+      freshness === 'unchecked' || (freshness === 'behind' && this.isAtTop && !this.hasArrivals)
+    );
   }
 
   /** Where to read on, while the reader has fewer rows than asked for and more could be shown. */
@@ -123,11 +127,13 @@ export class PagedList {
     return isShort ? this.state.next : null;
   }
 
+  /** Queues a read, and then the pages that it leaves wanted. */
   private async run(name: 'load' | 'reload' | 'showNew', read: () => Promise<boolean>) {
     await this.jobs.run(name, async () => this.store.setState({ hasFailed: !(await read()) }));
     if (!this.state.hasFailed) await this.fill();
   }
 
+  /** Applies the answer to the state. False if the request failed or is overdue. */
   private send<T>(
     request: Promise<T>,
     apply: (answer: T, isLate: boolean) => Partial<ListState>,
@@ -157,22 +163,26 @@ export class PagedList {
   }
 
   private readFirstPage({ isAskedFor = false } = {}): Promise<boolean> {
-    const asked = this.state.pending;
+    const pendingAtRequest = this.state.pending;
     return this.send(this.server.fetchPage(this.key, null), (page, isLate) => {
       const mayMoveRows = this.isAtTop || this.shownCount === 0 || (isAskedFor && !isLate);
-      if (!mayMoveRows) return { ...withArrivals(this.state, page.articles), sync: 'behind' };
+      if (!mayMoveRows) return { ...withArrivals(this.state, page.articles), freshness: 'behind' };
       this.wanted = { rows: PAGE_SIZE, pages: MAX_REFILLS };
       // Loading until the refills are done, or a page of hidden rows would flash as an empty list.
-      return { ...withFirstPage(this.state, page, asked), sync: 'live', paging: 'loading' };
+      return {
+        ...withFirstPage(this.state, page, pendingAtRequest),
+        freshness: 'live',
+        paging: 'loading',
+      };
     });
   }
 
   private readNextPage(after: ArticleCursor): Promise<boolean> {
-    const asked = this.state.pending;
+    const pendingAtRequest = this.state.pending;
     return this.send(this.server.fetchPage(this.key, after), (page) => {
       if (this.state.next !== after) return {};
       this.wanted.pages--;
-      return withNextPage(this.state, page, asked);
+      return withNextPage(this.state, page, pendingAtRequest);
     });
   }
 
@@ -181,7 +191,7 @@ export class PagedList {
     const before = this.state;
     const outdated = before.rows.filter(({ id }) => isOutdated(before, id));
     const ids = this.shown([...arrivalsOf(before), ...outdated]).map(({ id }) => id);
-    if (before.sync !== 'live' || ids.length > PAGE_SIZE) {
+    if (before.freshness !== 'live' || ids.length > PAGE_SIZE) {
       return this.readFirstPage({ isAskedFor: true });
     }
     if (ids.length === 0) return true;

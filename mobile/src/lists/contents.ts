@@ -5,7 +5,7 @@ import type { Page } from './newsServer';
 export type PendingChange = Omit<Change, 'number'>;
 export type PendingChanges = ReadonlyMap<string, PendingChange>;
 
-/** What a list holds. The functions that take `asked` get the notices as of the request's start. */
+/** What a list holds. The functions here are pure, and apply an answer or a change to it. */
 export interface Contents {
   key: ListKey;
   /** Newest first. Hidden sources' rows are here too, so that unhiding one costs no read. */
@@ -13,8 +13,8 @@ export interface Contents {
   /** What the next page starts after. Null when there is none. */
   next: ArticleCursor | null;
   /**
-   * The last word on each article that changed since it was read. A notice is kept even if it
-   * concerns no row, because a page that left the server before the change may yet arrive.
+   * The latest change to each article since it was read. A change is kept even if it concerns no
+   * row, because a page that left the server before it may yet arrive.
    */
   pending: PendingChanges;
 }
@@ -26,7 +26,7 @@ export function isGone({ key, pending }: Contents, id: string): boolean {
   return change !== undefined && (change.kind === 'removed' || !belongsTo(key, change));
 }
 
-/** Whether paging has passed this place, and so will never bring an article that appears there. */
+/** No later page will bring an article that appears in this range. */
 export function isInLoadedRange({ next }: Contents, place: ArticleCursor): boolean {
   return next === null || newestFirst(place, next) <= 0;
 }
@@ -36,41 +36,49 @@ function withoutGoneRows(contents: Contents): Contents {
   return rows.length === contents.rows.length ? contents : { ...contents, rows };
 }
 
-/** An answer settles the notices that came before its request. A later one may be newer than it. */
-function unsettled(
+/** An answer includes the changes that were known at its request, but maybe not a later one. */
+function stillPending(
   pending: PendingChanges,
-  asked: PendingChanges,
+  pendingAtRequest: PendingChanges,
   answeredIds: Iterable<string>,
 ): PendingChanges {
   const remaining = new Map(pending);
   for (const id of answeredIds) {
-    if (pending.get(id) === asked.get(id)) remaining.delete(id);
+    if (pending.get(id) === pendingAtRequest.get(id)) remaining.delete(id);
   }
   return remaining;
 }
 
-export function withChanges(contents: Contents, heard: readonly PendingChange[]): Contents {
+export function withChanges(contents: Contents, changes: readonly PendingChange[]): Contents {
   const pending = new Map(contents.pending);
-  for (const change of heard) pending.set(change.id, change);
+  for (const change of changes) pending.set(change.id, change);
   return withoutGoneRows({ ...contents, pending });
 }
 
 /** Announces these articles as arrivals, and leaves the rows as they are. */
 export function withArrivals(contents: Contents, articles: readonly Article[]): Contents {
-  const unheard = articles.filter(({ id }) => !contents.pending.has(id));
+  const unknown = articles.filter(({ id }) => !contents.pending.has(id));
   return withChanges(
     contents,
-    unheard.map((article) => ({ ...article, kind: 'added' })),
+    unknown.map((article) => ({ ...article, kind: 'added' })),
   );
 }
 
-export function withFirstPage(contents: Contents, page: Page, asked: PendingChanges): Contents {
-  const pending = unsettled(contents.pending, asked, asked.keys());
+export function withFirstPage(
+  contents: Contents,
+  page: Page,
+  pendingAtRequest: PendingChanges,
+): Contents {
+  const pending = stillPending(contents.pending, pendingAtRequest, pendingAtRequest.keys());
   return withoutGoneRows({ ...contents, rows: page.articles, next: page.next, pending });
 }
 
-export function withNextPage(contents: Contents, page: Page, asked: PendingChanges): Contents {
-  const pending = unsettled(contents.pending, asked, idsOf(page.articles));
+export function withNextPage(
+  contents: Contents,
+  page: Page,
+  pendingAtRequest: PendingChanges,
+): Contents {
+  const pending = stillPending(contents.pending, pendingAtRequest, idsOf(page.articles));
   const rows = [...contents.rows, ...page.articles];
   return withoutGoneRows({ ...contents, rows, next: page.next, pending });
 }
@@ -85,22 +93,22 @@ function withSourceCountOf(fresh: readonly Article[], row: Article): Article {
 export function withFetched(
   contents: Contents,
   answer: { ids: readonly string[]; articles: readonly Article[] },
-  asked: PendingChanges,
+  pendingAtRequest: PendingChanges,
 ): Contents {
-  const awaited = new Set(answer.ids.filter((id) => contents.pending.has(id)));
+  const changedIds = new Set(answer.ids.filter((id) => contents.pending.has(id)));
   const fetched = answer.articles.filter(
     (article) =>
-      awaited.has(article.id) &&
+      changedIds.has(article.id) &&
       belongsTo(contents.key, article) &&
       isInLoadedRange(contents, article),
   );
   const others = contents.rows
-    .filter(({ id }) => !awaited.has(id))
+    .filter(({ id }) => !changedIds.has(id))
     .map((row) => withSourceCountOf(fetched, row));
   return withoutGoneRows({
     ...contents,
     rows: [...fetched, ...others].sort(newestFirst),
-    pending: unsettled(contents.pending, asked, awaited),
+    pending: stillPending(contents.pending, pendingAtRequest, changedIds),
   });
 }
 

@@ -13,7 +13,7 @@ export function findCopy(id: string, lists: ListState[], others: Article[]): Cop
   const copiesIn = (articles: readonly Article[], isCurrent: boolean) =>
     articles.filter((article) => article.id === id).map((article) => ({ article, isCurrent }));
   const copies = lists
-    .flatMap((list) => copiesIn(list.rows, list.sync === 'live' && !isOutdated(list, id)))
+    .flatMap((list) => copiesIn(list.rows, list.freshness === 'live' && !isOutdated(list, id)))
     .concat(copiesIn(others, false));
   return copies.find(({ isCurrent }) => isCurrent) ?? copies[0];
 }

@@ -6,9 +6,9 @@ export interface ListState extends Contents {
   /**
    * - `unchecked`: the rows are a saved copy, or changes were missed. The first page is due.
    * - `behind`: that page came while the reader was further down, so it waits for a tap.
-   * - `live`: the rows and notices together account for every change.
+   * - `live`: the rows and the pending changes together account for every change.
    */
-  sync: 'unchecked' | 'behind' | 'live';
+  freshness: 'unchecked' | 'behind' | 'live';
   paging: 'idle' | 'loading' | 'failed' | 'manual';
   hasFailed: boolean;
   isRefreshing: boolean;
@@ -33,7 +33,7 @@ export const initialListState = (key: ListKey): ListState => ({
   rows: [],
   next: null,
   pending: new Map(),
-  sync: 'unchecked',
+  freshness: 'unchecked',
   paging: 'idle',
   hasFailed: false,
   isRefreshing: false,
@@ -42,14 +42,15 @@ export const initialListState = (key: ListKey): ListState => ({
 function statusOf(list: ListState, { filter, isOffline }: SharedState): ListSummary['status'] {
   if (!filter) return isOffline || list.hasFailed ? 'unavailable' : 'loading';
   if (list.rows.some(({ sourceId }) => filter.shown.has(sourceId))) return 'ready';
-  if (list.paging === 'loading' || (list.sync === 'unchecked' && !list.hasFailed)) return 'loading';
+  if (list.paging === 'loading' || (list.freshness === 'unchecked' && !list.hasFailed))
+    return 'loading';
   if (list.rows.some(({ sourceId }) => filter.hidden.has(sourceId))) return 'allHidden';
-  if (list.sync === 'unchecked' || list.paging === 'failed') return 'unavailable';
+  if (list.freshness === 'unchecked' || list.paging === 'failed') return 'unavailable';
   return list.paging === 'manual' ? 'ready' : 'empty';
 }
 
 export function summaryOf(list: ListState, shared: SharedState): ListSummary {
-  const isChecked = list.sync !== 'unchecked';
+  const isChecked = list.freshness !== 'unchecked';
   return {
     status: statusOf(list, shared),
     more: isChecked && list.next === null ? 'end' : list.paging,

@@ -7,7 +7,7 @@ import { onlyShown, type SourceFilter } from './sourceFilter';
 const KEPT_PER_SOURCE_AND_CATEGORY = 3;
 
 export const unseenNewsSchema = z.object({
-  /** The last change that was heard. Null on a first launch, when nothing counts as new yet. */
+  /** The last change that was applied. Null on a first launch, when nothing counts as new yet. */
   latestChange: z.int().nullable(),
   /** What came to each category since the reader last looked at it, oldest first. */
   arrivals: validChanges,
@@ -27,8 +27,8 @@ function withChange(arrivals: Change[], change: Change): Change[] {
 
 export function withChangeList(unseen: UnseenNews, list: ChangeList): UnseenNews {
   if (unseen.latestChange === list.latestChange) return unseen;
-  const heard = unseen.latestChange ?? list.latestChange;
-  const changes = list.changes.filter(({ number }) => number > heard);
+  const applied = unseen.latestChange ?? list.latestChange;
+  const changes = list.changes.filter(({ number }) => number > applied);
   return { latestChange: list.latestChange, arrivals: changes.reduce(withChange, unseen.arrivals) };
 }
 

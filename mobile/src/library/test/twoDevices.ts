@@ -1,7 +1,7 @@
-import { Phone } from './Phone';
 import { HOUR } from '@vrelo/core';
 import { beforeEach, expect } from 'vitest';
 import { anAccountServer, pass } from './accounts';
+import { Phone } from './Phone';
 
 /** Made afresh for each test. The tablet is signed in, and the phone is not. */
 export let server, phone, tablet;
