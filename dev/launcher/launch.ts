@@ -16,6 +16,7 @@ import type { StartOptions } from './options';
 import { printAddresses } from './printAddresses';
 import { seed } from './seed';
 import { startTicker } from './ticker';
+import { warmFunctions } from './warmFunctions';
 
 /** Takes a service as it starts, so that it is closed however the run ends. */
 export type Keep = <T extends Service>(starting: Promise<T>) => Promise<T>;
@@ -58,6 +59,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   await Promise.all([
     runJob(stack, 'ingest').then(() => console.log('4/4 Building the app and the console')),
     buildLocalConsole(),
+    warmFunctions(stack),
     buildWebBundle(loopbackOrigin(ports.metro), appLog),
   ]);
   await keep(startTicker(stack, news.kind === 'live' ? 5 * MINUTE : MINUTE));

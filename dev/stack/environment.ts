@@ -10,6 +10,8 @@ export interface StackAddress {
 
 export const portalsOrigin = ({ host, ports }: StackAddress) => `http://${host}:${ports.portals}`;
 export const gatewayOrigin = ({ host, ports }: StackAddress) => `http://${host}:${ports.gateway}`;
+export const functionsUrl = (stack: StackAddress) =>
+  `${gatewayOrigin(stack)}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
 
 /** The functions' settings in a local run. */
 export function functionSettings(stack: StackAddress): Record<string, string> {
@@ -17,7 +19,7 @@ export function functionSettings(stack: StackAddress): Record<string, string> {
     METADATA_SERVER_DETECTION: 'none',
     VRELO_PORTALS_ORIGIN: portalsOrigin(stack),
     MAIL_FROM: 'Vrelo <vijesti@vrelo.test>',
-    FUNCTIONS_URL: `${gatewayOrigin(stack)}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
+    FUNCTIONS_URL: functionsUrl(stack),
   };
 }
 
