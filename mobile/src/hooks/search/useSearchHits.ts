@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { fetchSearchPage } from '@/api/search';
 import type { ListSummary } from '@/lists/listState';
 import { useNetwork } from '@/store/network';
+import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 
 const NO_PAGES = { pages: [], pageParams: [] };
@@ -18,10 +19,12 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
   const request = { query, filters: { ...chosen, hiddenSourceIds } };
   const answer = useInfiniteQuery({
     queryKey: ['search', request],
-    queryFn: async ({ pageParam: after }: { pageParam: ArticleCursor | null }) => ({
-      ...(await fetchSearchPage({ ...request, after })),
-      request,
-    }),
+    queryFn: async ({ pageParam: after }: { pageParam: ArticleCursor | null }) => {
+      const page = await fetchSearchPage({ ...request, after });
+      // A card needs its source, which a launch without the server has not loaded.
+      newsClient.recover();
+      return { ...page, request };
+    },
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
     enabled: isValid && isConnected,
