@@ -1,6 +1,7 @@
 import { stemOf } from '../../src/text/stem';
 import { wordsOf } from '../../src/text/words';
-import type { Sample, TrainingData } from './trainingData';
+import type { Sample } from './sample';
+import type { TrainingData } from './trainingData';
 
 const FOLDS = 5;
 /** The share of all their stems that two titles must have in common to count as copies. */

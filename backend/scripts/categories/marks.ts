@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
-import type { Label } from './trainingData';
+import type { Label } from './sample';
 
 interface Answer extends Label {
   readonly given: Category;

@@ -2,7 +2,7 @@ import { CATEGORIES } from '@vrelo/core';
 import { FEATURE_COUNT } from '../../src/categories/featureIds';
 import type { FeatureGroup, Features } from '../../src/categories/features';
 import { scoresOf } from '../../src/categories/model';
-import type { Label } from './trainingData';
+import type { Label } from './sample';
 
 export interface Lesson extends Label {
   readonly features: Features;
@@ -10,7 +10,9 @@ export interface Lesson extends Label {
   readonly trust: number;
 }
 
-const EPOCHS = 6;
+const EPOCHS = 10;
+/** Their average depends far less on the order of the lessons than the last one does. */
+const AVERAGED_EPOCHS = 8;
 const LEARNING_RATE = 0.2;
 const FIRST_STEP_DAMPING = 0.01;
 const ALSO_RIGHT_SHARE = 0.35;
@@ -73,12 +75,17 @@ export function fitWeights(lessons: readonly Lesson[]): Float32Array {
     }
   }
 
+  const average = new Float32Array(weights.length);
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
     for (const lesson of shuffled(lessons, random)) {
       const groups = withDropout(lesson.features, random);
       const errors = errorsOf(scoresOf(groups, weights), lesson);
       for (const group of groups) descend(group, errors);
     }
+    if (epoch < EPOCHS - AVERAGED_EPOCHS) continue;
+    weights.forEach((weight, cell) => {
+      average[cell] = (average[cell] ?? 0) + weight / AVERAGED_EPOCHS;
+    });
   }
-  return weights;
+  return average;
 }

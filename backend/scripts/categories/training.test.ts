@@ -1,6 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { hash } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { CATEGORIES } from '@vrelo/core';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { featuresOf } from '../../src/categories/features';
 import { likeliestCategory } from '../../src/categories/model';
+import { inventedSamples, pickedSamples } from './extraSamples';
 import { foldsBy } from './holdOut';
 import { marksOf } from './marks';
 import { selfTrain } from './selfTrain';
@@ -64,4 +70,19 @@ it('marks an answer right when it is either label', () => {
   expect(right).toBe(0.75);
   expect(confusion.crime).toMatchObject({ crime: 1, bih: 1, world: 0, F1: 0.67 });
   expect(macroF1).toBeCloseTo((1 + 2 / 3 + 2 / 3) / 8);
+});
+
+it('joins a stored label to its article by the hash of the url', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'vrelo-labels-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const [derby, other, absent] = ['derbi', 'drugo', 'nema'].map((title) => sample(title));
+  const lineOf = ({ url }) =>
+    JSON.stringify({ urlHash: hash('sha256', url).slice(0, 10), category: 'sport' });
+  const file = join(folder, 'labels.jsonl');
+  writeFileSync(file, [derby, absent].map(lineOf).join('\n'));
+  expect(pickedSamples([other, derby], file)).toEqual([{ ...derby, category: 'sport' }]);
+});
+
+it('has invented headlines for every category', () => {
+  expect(new Set(inventedSamples().map(({ category }) => category))).toEqual(new Set(CATEGORIES));
 });

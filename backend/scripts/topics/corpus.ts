@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 import { DAY } from '@vrelo/core';
 import * as z from 'zod';
-import { cleanSummary, cleanTitle } from '../../src/feeds/text/cleanText';
-import { readHtml } from '../../src/feeds/text/readHtml';
+import { cleanHeadline } from '../cleanHeadline';
 import { readJsonLines } from '../jsonLines';
 
 const headlineSchema = z
@@ -12,10 +11,7 @@ const headlineSchema = z
     summary: z.string().nullable(),
     publishedAt: z.iso.datetime().transform(Date.parse),
   })
-  .transform((row) => {
-    const title = cleanTitle(row.title);
-    return { ...row, title, summary: cleanSummary(readHtml(row.summary ?? '').text, title) };
-  });
+  .transform((row) => ({ ...row, ...cleanHeadline(row) }));
 export type Headline = z.infer<typeof headlineSchema>;
 
 const pairSchema = z.object({

@@ -1,6 +1,6 @@
-import { foldText } from '../text/fold';
-import { EMPTY_HASH, extendHash, hashOf } from './hash';
-import { listOf } from './lexicon/lexicon';
+import { foldCode } from '../text/fold';
+import { EMPTY_HASH, extendHash, hashOf } from '../text/hash';
+import { listOfBeginning, listOfWord } from './lexicon/lexicon';
 
 const ID_BITS = 17;
 export const FEATURE_COUNT = 2 ** ID_BITS;
@@ -27,32 +27,47 @@ export function idOfPair(a: number, b: number): number {
   return idOfHash(extendHash(extendHash(EMPTY_HASH, a), b));
 }
 
-/**
- * The ids of a text's first words, of their lexicon lists, and of their beginnings, which tie a
- * word's inflected forms together. One pass over the letters is far faster than a cache per word.
- */
-export function idsOfText(text: string) {
-  const folded = foldText(text);
-  const wordIds: number[] = [];
-  const listIds: number[] = [];
-  let wordCount = 0;
-  let length = 0;
-  let hash = EMPTY_HASH;
+/** Takes folded text a letter at a time, which is far faster than cutting out words to look up. */
+class TextIds {
+  /** Of each word, and of its beginnings, which tie its inflected forms together. */
+  readonly wordIds: number[] = [];
+  /** Of the lexicon list that holds each word. The longest entry wins. */
+  readonly listIds: number[] = [];
+  wordCount = 0;
+  private length = 0;
+  private hash = EMPTY_HASH;
+  private list: string | undefined;
 
-  for (let i = 0; i <= folded.length && wordCount < WORDS_READ; i++) {
-    const code = i < folded.length ? folded.charCodeAt(i) : WORD_END;
-    if (isLetter(code) || isDigit(code)) {
-      hash = extendHash(hash, code);
-      length++;
-      if (length >= SHORTEST_PREFIX && length <= LONGEST_PREFIX) wordIds.push(idOfHash(hash));
-    } else if (length > 0) {
-      wordIds.push(idOfHash(extendHash(hash, WORD_END)));
-      const list = listOf(folded.slice(i - length, i));
-      if (list) listIds.push(idOfName(list));
-      wordCount++;
-      length = 0;
-      hash = EMPTY_HASH;
-    }
+  read(code: number): void {
+    if (isLetter(code) || isDigit(code)) this.extendWord(code);
+    else if (this.length > 0) this.endWord();
   }
-  return { wordIds, listIds, wordCount };
+
+  private extendWord(code: number): void {
+    this.hash = extendHash(this.hash, code);
+    if (++this.length < SHORTEST_PREFIX) return;
+    if (this.length <= LONGEST_PREFIX) this.wordIds.push(idOfHash(this.hash));
+    this.list = listOfBeginning(this.hash) ?? this.list;
+  }
+
+  private endWord(): void {
+    const list = listOfWord(this.hash) ?? this.list;
+    if (list) this.listIds.push(idOfName(list));
+    this.wordIds.push(idOfHash(extendHash(this.hash, WORD_END)));
+    this.wordCount++;
+    this.length = 0;
+    this.hash = EMPTY_HASH;
+    this.list = undefined;
+  }
+}
+
+/** The feature ids of a text's first words. */
+export function idsOfText(text: string): Omit<TextIds, 'read'> {
+  const ids = new TextIds();
+  for (let i = 0; i < text.length && ids.wordCount < WORDS_READ; i++) {
+    const letters = foldCode(text.charCodeAt(i));
+    for (let j = 0; j < letters.length; j++) ids.read(letters.charCodeAt(j));
+  }
+  ids.read(WORD_END);
+  return ids;
 }

@@ -24,6 +24,17 @@ describe('sectionKindsOf', () => {
     expect(kindsOf(path)).toEqual(kinds);
   });
 
+  it.each([
+    ['Sport > Tenis', 'sport'],
+    ['BiH / Crna hronika', 'crime'],
+    ['Kultura i umjetnost', 'entertainment'],
+    ['Bosna i Hercegovina', 'bih'],
+    ['Вијести из свијета', 'world'],
+    ['Lokalne vijesti', 'local'],
+  ])('reads the tag "%s"', (tag, kind) => {
+    expect(kindsOf('/naslov', { tags: [tag] })).toEqual([kind]);
+  });
+
   it("counts a feed's own section", () => {
     expect(kindsOf('/naslov', { feedSection: 'Ex -Yu' })).toEqual(['world']);
   });

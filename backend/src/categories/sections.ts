@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import type { Category, SourceSetup } from '@vrelo/core';
+import { uniq } from 'es-toolkit';
 import { cachePerWord } from '../text/cachePerWord';
 import { foldText } from '../text/fold';
 
@@ -19,13 +20,13 @@ const NAMES_BY_KIND: [SectionKind, string][] = [
     'sport',
     `sport sports sport1 sportklub nogomet fudbal kosarka tenis rukomet odbojka atletika plivanje
      skijanje boks formula1 ostalisportovi borilackisportovi zimskisportovi reprezentacija
-     premijerliga ligaprvaka`,
+     premijerliga premijerligabih ligaprvaka sportske sportovi nba evroliga euroliga`,
   ],
   [
     'entertainment',
     `zabava showbiz showbizz showbuzz show soubiz jetset estrada poznati scena celebzone celebrity
      rijaliti kultura cooltura culture kulturaizabava muzika glazba film filmtv filmitv pozoriste
-     kazaliste knjizevnost knjige umjetnost entertainment`,
+     kazaliste knjizevnost knjige umjetnost entertainment showtime`,
   ],
   [
     'economy',
@@ -42,14 +43,14 @@ const NAMES_BY_KIND: [SectionKind, string][] = [
   [
     'world',
     `svijet svet world globus evropa europa region regija regiona exyu srbija hrvatska crnagora
-     ratuukrajini bliskiistok`,
+     ratuukrajini bliskiistok svijeta sveta planeta inostranstvo inozemstvo`,
   ],
-  ['crime', 'crnahronika crnakronika hronika kronika izsudnice kriminal crime'],
+  ['crime', 'crnahronika crnakronika hronika kronika sudnice kriminal crime'],
   ['politics', 'politika izbori politics'],
   ['bih', 'bih bosnaihercegovina republikasrpska srpska fbih'],
   [
     'local',
-    `drustvo gradovi nasigradovi kantoni lokalno lokalnevijesti sarajevo banjaluka mostar tuzla
+    `drustvo gradovi nasigradovi kantoni lokalno lokalne sarajevo banjaluka mostar tuzla
      zenica hercegovina obrazovanje vrijeme`,
   ],
   ['magazine', 'magazin magazine zivot'],
@@ -64,23 +65,35 @@ const plainName = cachePerWord((section) =>
   foldText(unescape(section)).replace(/(?<=.)20\d\d$|[^a-z\d]/g, ''),
 );
 
+const PART_SEPARATOR = /[/>»|,&:]| [i–-] /;
+const FILLER_WORDS = /\b(?:v(?:ij)?esti|novosti|iz)\b/g;
+
+/** By the whole name, else by its last known part: "Vijesti / Crna hronika", "Vijesti iz svijeta". */
+const kindOf = cachePerWord((section) => {
+  const name = foldText(unescape(section)).replace(FILLER_WORDS, '');
+  const kinds = [...name.split(PART_SEPARATOR), name].map((part) =>
+    KIND_BY_NAME.get(plainName(part)),
+  );
+  return kinds.findLast(Boolean) ?? null;
+});
+
 /** The folders of a url's path. Its last part is the article itself. */
 function foldersOf(url: string): string[] {
-  return new URL(url).pathname.split('/').filter(Boolean).slice(0, -1);
+  const path = /\/\/[^/?#]*([^?#]*)/.exec(url)?.[1] ?? '';
+  return path.split('/').filter(Boolean).slice(0, -1);
 }
 
 /** What an article's sections suggest. A source's own mapping silences the common names. */
 export function sectionKindsOf({ url, tags, feedSection, sectionMap }: Filing): SectionKind[] {
-  const sections = [...(feedSection ? [feedSection] : []), ...foldersOf(url)].map(plainName);
-  const tagNames = tags.map(plainName);
+  const sections = foldersOf(url);
+  if (feedSection) sections.unshift(feedSection);
 
   const mapped = Object.entries(sectionMap)
-    .filter(([name]) => [...sections, ...tagNames].includes(plainName(name)))
+    .filter(([name]) => [...sections, ...tags].map(plainName).includes(plainName(name)))
     .map(([, category]) => category);
-  if (mapped.length > 0) return [...new Set(mapped)];
+  if (mapped.length > 0) return uniq(mapped);
 
   // Portals list the section first and keywords after it, and "Srbija" as a keyword says little.
-  const sectionTag = tagNames.find((name) => KIND_BY_NAME.has(name)) ?? '';
-  const kinds = [...sections, sectionTag].map((name) => KIND_BY_NAME.get(name));
-  return [...new Set(kinds.filter((kind) => kind !== undefined))];
+  const kinds = sections.concat(tags.find(kindOf) ?? []).map(kindOf);
+  return uniq(kinds.filter((kind) => kind !== null));
 }

@@ -1,6 +1,8 @@
+import { EMPTY_HASH, extendHash } from './hash';
+
 const SLOT_BITS = 18;
 const SPACE = 32;
-const [CHECK_FACTOR, SLOT_FACTOR] = [0x01000193, 0x2c1b3c6d];
+const SLOT_FACTOR = 0x2c1b3c6d;
 
 /**
  * A cached `text.split(' ').map(compute)` that leaves out nulls. It hashes each chunk where it
@@ -15,12 +17,12 @@ export function chunkMapper<Value>(compute: (chunk: string) => Value | null) {
     const values: Value[] = [];
     for (let start = 0, count = 0; start < text.length && count < mostChunks; count++) {
       let end = start;
-      let check = SLOT_FACTOR;
-      let hash = CHECK_FACTOR;
+      let check = EMPTY_HASH;
+      let hash = 0;
       for (; end < text.length; end++) {
         const code = text.charCodeAt(end);
         if (code === SPACE) break;
-        check = Math.imul(check ^ code, CHECK_FACTOR);
+        check = extendHash(check, code);
         hash = Math.imul(hash + code, SLOT_FACTOR);
       }
       const slot = hash >>> (32 - SLOT_BITS);

@@ -16,3 +16,10 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]|\u00ad/g, '')
     .replace(/[ß-џ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
+
+const foldedByCode = new Array<string | undefined>(2 ** 16).fill(undefined);
+
+/** `foldText` for one character code, for a reader that needs no folded copy of its text. */
+export function foldCode(code: number): string {
+  return (foldedByCode[code] ??= foldText(String.fromCharCode(code)));
+}

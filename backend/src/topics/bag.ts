@@ -1,3 +1,4 @@
+import { hashOf } from '../text/hash';
 import keyWeights from './keyWeights.model.json' with { type: 'json' };
 
 /**
@@ -7,7 +8,6 @@ import keyWeights from './keyWeights.model.json' with { type: 'json' };
 export type KeyCode = number;
 
 const WEIGHT_BITS = 4;
-const [FNV_OFFSET, FNV_PRIME] = [0x811c9dc5, 0x01000193];
 
 const WEIGHTS = new Map(
   Object.entries(keyWeights.byWeight).flatMap(([weight, keys]) =>
@@ -16,11 +16,7 @@ const WEIGHTS = new Map(
 );
 
 export function codeOf(key: string): KeyCode {
-  let hash = FNV_OFFSET;
-  for (let index = 0; index < key.length; index++) {
-    hash = Math.imul(hash ^ key.charCodeAt(index), FNV_PRIME);
-  }
-  return (hash << WEIGHT_BITS) | (2 * (WEIGHTS.get(key) ?? keyWeights.rare));
+  return (hashOf(key) << WEIGHT_BITS) | (2 * (WEIGHTS.get(key) ?? keyWeights.rare));
 }
 
 /** The rarer a word is in the news, the more it weighs. */

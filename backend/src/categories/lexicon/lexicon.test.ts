@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { listOf } from './lexicon';
+import { idOfName, idsOfText } from '../featureIds';
 import { PLACE_WORDS } from './places';
 import { SUBJECT_WORDS } from './subjects';
 
@@ -12,7 +12,7 @@ it.each([
   ['dijete', undefined],
   ['transferom', 'sport'],
 ])('puts %s on the list %s', (word, list) => {
-  expect(listOf(word)).toBe(list);
+  expect(idsOfText(word).listIds).toEqual(list ? [idOfName(list)] : []);
 });
 
 it('holds each entry once, spelt so that a folded word can match it', () => {

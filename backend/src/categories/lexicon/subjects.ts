@@ -13,7 +13,8 @@ export const SUBJECT_WORDS = {
     inter napoli* atalant* schalke* fenerbah* tottenham* lakers* lejkers* dzek* barbarez*
     demirovic* kolasin* alajbegovic* nurkic* djokovic* alcaraz* alkaras* alkaraz* sinner* siner
     jokic* doncic* messi* mesi ronald* mbapp* mbape* haaland* yamal* mourinh* murinj* guardiol*
-    verstappen* ferstapen* dzumhur* pudar`,
+    verstappen* ferstapen* dzumhur* pudar muzaferij* muharemovic* alonso alons norris* leclerc*
+    ancelott* ancelot* sabalenk* wembanyam* pogacar* nokaut* igokea igokee spust`,
   entertainment: `
     pjevac* pevac* glumac glumc* glumic* reditelj* redatelj* reziser* muzicar* muzick* glazb*
     reper* kantautor* kompozitor* skladatelj* bend album* singl spot pjesm* koncert* turnej*
@@ -23,7 +24,7 @@ export const SUBJECT_WORDS = {
     influenser* voditeljic* voditeljk* oskar* oscar* grammy* gremi* emmy* eurosong* evrovizij*
     eurovizij* holivud* hollywood* netflix* netfliks* hbo sff merlin* colic* bren ceca cece
     severin* karleus* prijovic* halid* beslic* thompson* rozg* kardashian* swift* beyonce* shakir*
-    lopez`,
+    lopez duet* senidah* jozinovic* oasis* sevdalink*`,
   celebrity: `
     udala udaje ozenio vjenca* razvod* razvel* razveo zaruk zaruci* zarucni* vjerenic* vjeridb*
     raskinu* izabranic* izabranik* ljubavni* romans pozira* bikini* badic* dekolte* oblin zgodn*
@@ -38,7 +39,8 @@ export const SUBJECT_WORDS = {
     potrosac* prihod* dividend* profit* stecaj* akvizicij* naft* barel* goriv dizel* benzin plin
     gas gasovod* plinovod* elektroprivred* termoelektran* hidroelektran* vjetroelektran* solarn*
     rudnik* poljoprivred* podsticaj* poticaj* subvencij* nekretnin* milijard* mmf* ecb* ebrd*
-    opec* aviokompanij* ryanair* wizz*`,
+    opec* aviokompanij* ryanair* wizz* zeljezar* koksar* potrosack* nocenj* sepa cbam eurozon*
+    evrozon* lidl* nvidi* dolar*`,
   crime: `
     uhaps* uhic* uhit* hapsen* priveden* pritvor* osumnjic* optuzen* optuznic* osudjen* presud
     tuzilastv* tuziteljstv* policij* policaj* mup* pretres* zaplijen* oduzet* drog kokain*
@@ -47,7 +49,7 @@ export const SUBJECT_WORDS = {
     pedofil* zlostavlj* pljack* opljack* razbojni* krad kradj* ukra ukrao ukrali ukraden* lopov*
     provaln* provalio prevarant* krijumcar* sverc* nesrec* nezgod* udes* sudar* slijetanj* sletio
     pogin* povrijed* ozlijed* stradao stradala utopi* uvidjaj* obdukcij* pozar* vatrogas*
-    potjernic* bjegun*`,
+    potjernic* bjegun* pjesakinj* ranio nozem`,
   government: `
     izbor izborn* izborima predizborn* birac* glasac* kandidat* kandidatur* strank* stranack*
     koalicij* opozicij* opozicion* oporb* parlament* skupstin* poslanik* poslanic* zastupni*
@@ -73,5 +75,5 @@ export const SUBJECT_WORDS = {
     astronom* arheolo* svemir* asteroid* teleskop* dinosaur* viraln* iphone* ajfon* android*
     samsung* xiaomi* huawei* apple* google* gugl* whatsapp* viber* chatgpt* openai* ai aplikacij*
     pametn* laptop* procesor* softver* robot* playstation* suv bmw* audij mercedes* toyot*
-    volkswagen* porsche* renault* hyundai* hibrid*`,
+    volkswagen* porsche* renault* hyundai* hibrid* windows* gpt`,
 };
