@@ -30,14 +30,16 @@ function distantExamples(stream: readonly Headline[]): Example[] {
   let next = waiting.next().value;
 
   return stories.flatMap((story) => {
-    for (
-      ;
-      next && next.publishedAt < story.publishedAt - LEAST_DISTANCE;
-      next = waiting.next().value
-    ) {
+    while (next && next.publishedAt < story.publishedAt - LEAST_DISTANCE) {
       distant.add(next);
+      next = waiting.next().value;
     }
-    const [a, b] = [story.profile, distant.lookalikesOf(story, Infinity)[0]?.profile];
+    const [lookalike] = distant.lookalikesOf(
+      story,
+      Infinity,
+      ({ sourceId }) => sourceId !== story.sourceId,
+    );
+    const [a, b] = [story.profile, lookalike?.profile];
     return b &&
       cosine(a.title, b.title) >= LOOKALIKE_TITLE_COSINE &&
       cosine(a.text, b.text) < REPRINT_COSINE

@@ -63,8 +63,8 @@ export class StoryIndex<Story extends IndexedStory> {
     }
   }
 
-  /** Other sources' stories within `window` of this one whose titles resemble its, closest first. */
-  lookalikesOf(story: IndexedStory, window: number): Story[] {
+  /** The wanted stories within `window` of this one whose titles resemble its, closest first. */
+  lookalikesOf(story: IndexedStory, window: number, isWanted: (other: Story) => boolean): Story[] {
     const { slots, crowdedKeys } = this.#slotsSharingAKey(story, window);
     const lookalikes = [];
     for (const { story: other, shared } of slots) {
@@ -74,7 +74,7 @@ export class StoryIndex<Story extends IndexedStory> {
         title,
         shared + sharedWeight(crowdedKeys, title),
       );
-      if (closeness >= LEAST_TITLE_COSINE && other.sourceId !== story.sourceId) {
+      if (closeness >= LEAST_TITLE_COSINE && isWanted(other)) {
         lookalikes.push({ story: other, closeness });
       }
     }

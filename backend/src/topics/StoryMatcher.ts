@@ -45,10 +45,13 @@ export class StoryMatcher {
   matchesOf(story: Story): Story[] {
     const matches: Story[] = [];
     const rivals: Story[] = [];
-    for (const other of this.#index.lookalikesOf(story, TOPIC_LINK_WINDOW)) {
+    const isElsewhere = (other: Story) => other.sourceId !== story.sourceId;
+    // The source's own article is never a match, but it can be a rival within a topic.
+    const isWanted = (other: Story) => isElsewhere(other) || other.topicId !== null;
+    for (const other of this.#index.lookalikesOf(story, TOPIC_LINK_WINDOW, isWanted)) {
       const verdict = verdictOf(story.profile, other.profile);
-      if (isOneStory(verdict)) matches.push(other);
-      else if (verdict === 'rival') rivals.push(other);
+      if (verdict === 'rival') rivals.push(other);
+      else if (isOneStory(verdict) && isElsewhere(other)) matches.push(other);
     }
 
     const unlinked = matches.filter(({ topicId }) => topicId === null);

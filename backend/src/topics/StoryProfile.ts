@@ -21,14 +21,17 @@ const keysOf = (stems: string, limit?: number) => codedKeysIn(shortenNames(stems
 /** An article's terms, prepared for comparing. */
 export class StoryProfile {
   readonly title: Bag;
+  /** The title without its shouted kicker. */
+  readonly headline: Bag;
   /** The names, numbers and days in the title. */
   readonly details: readonly Detail[];
   readonly #summary: string;
   #text: Bag | undefined;
 
-  constructor({ title, summary, names }: StoryTerms) {
+  constructor({ title, summary, names, headline }: StoryTerms) {
     const [titleKeys, nameKeys] = [keysOf(title), keysOf(names)];
     this.title = bagOf(titleKeys.map(({ code }) => code));
+    this.headline = headline ? bagOf(keysOf(headline).map(({ code }) => code)) : this.title;
     this.details = titleKeys
       .filter((key) => key.kind !== null || nameKeys.includes(key))
       .map(({ code, kind }) => ({ code, kind: kind ?? 'name' }));

@@ -46,6 +46,18 @@ test.each([0, 15, 30])('a vague headline at minute %i does not bridge two places
   expect(tuzla).not.toBe(mostar);
 });
 
+test.each([
+  ['two days', 'u petak', 'u subotu', {}],
+  ["two places in one source's articles", 'kod Tuzle', 'kod Mostara', { sourceId: 'una' }],
+])('a vague headline does not bridge %s', (_, one, other, fields) => {
+  const [vague, first, second] = topicsOf(
+    aStory(CRASH),
+    aStory(`${CRASH} ${one}`, { minute: 10, ...fields }),
+    aStory(`${CRASH} ${other}`, { minute: 20, ...fields }),
+  );
+  expect([vague, first, second]).toEqual([expect.any(String), vague, null]);
+});
+
 test('a chain of small changes does not grow into one topic', () => {
   const words =
     'vlada budžet škola bolnica cesta most tunel voda struja grijanje otpad park vrtić pijaca stadion bazen'.split(

@@ -3,6 +3,7 @@ import { chunkMapper } from '../text/chunkMapper';
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
 import { isCommonWord } from './commonWords';
+import { splitKicker } from './kicker';
 import { ALSO_NAMES } from './wordLists';
 
 /** What linking and search know of an article: the stems of its words in order, joined by spaces. */
@@ -11,6 +12,8 @@ export const storyTermsSchema = z.object({
   summary: z.string(),
   /** Those of the title's stems that are proper names. */
   names: z.string(),
+  /** The title's stems after its shouted kicker, if it has one. */
+  headline: z.string().optional(),
 });
 export type StoryTerms = z.infer<typeof storyTermsSchema>;
 
@@ -32,9 +35,11 @@ const likelyNamesIn = chunkMapper((chunk) => {
 
 export function storyTermsOf(title: string, summary: string): StoryTerms {
   const certainNames = stemsIn(title.match(CAPITALISED_MID_SENTENCE)?.join('') ?? '');
-  return {
+  const split = splitKicker(title);
+  const terms = {
     title: stemsIn(title).join(' '),
     summary: stemsIn(summary).join(' '),
     names: likelyNamesIn(title).concat(certainNames.filter(isCommonWord)).join(' '),
   };
+  return split ? { ...terms, headline: stemsIn(split.headline).join(' ') } : terms;
 }

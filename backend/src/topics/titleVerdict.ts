@@ -1,6 +1,5 @@
 import type { KeyCode } from './bag';
 import { sidesWithOwnDetail } from './evidence';
-import type { DetailKind } from './linkKey';
 import type { Detail, StoryProfile } from './StoryProfile';
 
 const NEAR_IDENTICAL_SHARE = 0.8;
@@ -41,25 +40,39 @@ const disputedAmong = (own: readonly Detail[], others: readonly Detail[]) =>
 const titleWithout = ({ title }: StoryProfile, details: readonly Detail[]) =>
   title.codes.filter((code) => !details.some((detail) => detail.code === code));
 
+/** Kickers are each portal's own, so one headline under any of them is one story, unless it is vague. */
+function haveOneHeadline(a: StoryProfile, b: StoryProfile): boolean {
+  const { codes, total } = a.headline;
+  if (total !== b.headline.total || countShared(codes, b.headline.codes) < codes.length)
+    return false;
+  const names = a.details.filter(({ code, kind }) => kind === 'name' && codes.includes(code));
+  return names.length > 0
+    ? codes.length > names.length
+    : codes.length > FEWEST_WORDS_UNDER_A_KICKER;
+}
+
 /**
- * What near-identical titles settle by themselves: 'same', or the kind of detail that makes them
- * two stories. Null when the titles are further apart, and the summaries must help.
+ * What near-identical titles settle by themselves: one story, or two because a detail differs.
+ * Null when the titles are further apart, and the summaries must help.
  */
-export function titleVerdictOf(a: StoryProfile, b: StoryProfile): 'same' | DetailKind | null {
+export function titleVerdictOf(a: StoryProfile, b: StoryProfile): 'twin' | 'rival' | null {
   const shared = countShared(a.title.codes, b.title.codes);
-  if (2 * shared < Math.min(plainWordsIn(a), plainWordsIn(b))) return null;
+  const isOneHeadline = haveOneHeadline(a, b);
+  if (!isOneHeadline && 2 * shared < Math.min(plainWordsIn(a), plainWordsIn(b))) return null;
 
   const [ownA, ownB] = [detailsOnlyIn(a, b), detailsOnlyIn(b, a)];
   const disputed = disputedAmong(ownA, ownB);
+  if (isOneHeadline) return disputed.length === 0 ? 'twin' : 'rival';
+
   const [restA, restB] = [titleWithout(a, disputed), titleWithout(b, disputedAmong(ownB, ownA))];
   if (!areNearIdentical(restA, restB, shared)) return null;
 
   if (disputed.length === 0) {
     // A detail that stands in place of another word may be a difference: "treći" for "uvodni".
     const swapsWords = Math.min(restA.length, restB.length) > shared;
-    return swapsWords && ownA.length + ownB.length > 0 ? null : 'same';
+    return swapsWords && ownA.length + ownB.length > 0 ? null : 'twin';
   }
+  if (Math.max(restA.length, restB.length) <= shared) return 'rival';
   // Reworded titles may each have picked another detail of one story, as the summaries would show.
-  const sidesNeeded = Math.max(restA.length, restB.length) > shared ? 2 : 1;
-  return disputed.find(({ kind }) => sidesWithOwnDetail(a, b, kind) >= sidesNeeded)?.kind ?? null;
+  return disputed.some(({ kind }) => sidesWithOwnDetail(a, b, kind) === 2) ? 'rival' : null;
 }

@@ -1,5 +1,6 @@
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
+import { splitKicker } from './kicker';
 import { StoryProfile } from './StoryProfile';
 import { storyTermsOf } from './storyTerms';
 import { DECORATIONS } from './wordLists';
@@ -12,12 +13,10 @@ const LABEL_PLACES = [
   /^\p{Lu}+(?: ?[/+,] ?\p{Lu}+)?(?= \P{Ll})/u,
   /[\s/]\p{Lu}+[ /+,]+\p{Lu}+$/u,
   /[\s/]\p{Lu}+$/u,
+  / [/|–-] \p{L}+$/u,
 ];
-const STRAY_SEPARATORS = /^[\s:/|–-]+(?!\d)|[\s:/|,–-]+$/g;
+const STRAY_SEPARATORS = /^[\s:/|–-]+(?!\d)|[\s:/|,–-]{1,9}$/g;
 
-/** Up to five shouted words, before a sentence that is not shouted. */
-const KICKER =
-  /^((?:(?:\p{Lu}+|BiH),? ){0,4}(?:\p{Lu}{3,}|BiH))(?:[:!]| [/|–-])? (\p{Lu} ?\p{L}*\p{Ll}.*)$/u;
 const FEWEST_WORDS_LEFT = 3;
 
 function isLabel(text: string): boolean {
@@ -35,7 +34,9 @@ const withoutLabelAt = (headline: string, place: RegExp) =>
 
 /** A kicker stays when it has a name, a number or a day that the rest of the headline lacks. */
 function withoutKicker(headline: string): string {
-  const [, kicker = '', rest = ''] = KICKER.exec(headline) ?? [];
+  const split = splitKicker(headline);
+  if (!split) return headline;
+  const { kicker, headline: rest } = split;
   const { details } = new StoryProfile(storyTermsOf(kicker, ''));
   const { codes } = new StoryProfile(storyTermsOf(rest, '')).title;
   const standsAlone =

@@ -12,6 +12,11 @@ describe('near-identical titles', () => {
     [BRIDGE, `GRAĐANI SU GA DUGO ČEKALI, KONAČNO JE GOTOV: ${BRIDGE}`],
     [BRIDGE, BRIDGE.toUpperCase()],
     ['UŽAS: Izgorjela porodična kuća', 'DRAMA Izgorjela porodična kuća'],
+    ['Požar u Zenici', 'VATROGASCI NA TERENU: Požar u Zenici'],
+    ['KONAČNO DOBRE VIJESTI Otvoren tunel Hranjen', 'VOZAČI, ODAHNITE! Otvoren tunel Hranjen'],
+    ['Cijene mlijeka rastu od srijede', 'Цене млека расту од среде'],
+    ['Liverpool savladao Chelsea u derbiju', 'Ливерпул савладао Челси у дербију'],
+    ['Nastava ubuduće počinje u 8 sati', 'Nastava ubuduće počinje u 08:00 sati'],
     ['Vlada usvojila budžet', 'Vlada usvojila budžet'],
     ['Zemljotres u Banjoj Luci', 'Potres u Banjaluci'],
     ['Uhapšeno pet osoba u BiH', 'U Bosni i Hercegovini uhićeno 5 osoba'],
@@ -25,6 +30,12 @@ describe('near-identical titles', () => {
     ['Teška nesreća kod %, povrijeđen vozač kamiona', 'Tuzle', 'Mostara'],
     ['TEŠKA NESREĆA KOD %, POVRIJEĐEN VOZAČ KAMIONA', 'TUZLE', 'MOSTARA'],
     ['%: Požar u stambenoj zgradi, stanari evakuisani', 'Visoko', 'Pale'],
+    ['Požar u porodičnoj kući u %', 'Sarajevu', 'Istočnom Sarajevu'],
+    ['%: Policija uhapsila muškarca zbog prodaje droge', 'Gornji Vakuf', 'Donji Vakuf'],
+    ['UŽAS U % Automobil udario pješaka na pješačkom prelazu', 'TUZLI', 'FOČI'],
+    ['Parlament % usvojio budžet za narednu godinu', 'BiH', 'Federacije BiH'],
+    ['Odobreno pet % maraka za obnovu puteva', 'miliona', 'milijardi'],
+    ['Otkaz dobilo % radnika fabrike obuće', 'šezdeset', 'sedamdeset'],
     ['Magla otkazala jutarnje letove na % aerodromu', 'sarajevskom', 'tuzlanskom'],
     ['Reprezentacija % izborila plasman na prvenstvo', 'Austrije', 'Australije'],
     ['% podnio ostavku na mjesto direktora vodovoda', 'Hodžić', 'Marković'],
@@ -35,8 +46,16 @@ describe('near-identical titles', () => {
     ['Počela isplata uvećanih penzija za %', 'januar', 'februar'],
   ])('stay apart, even with one summary: %s (%s, %s)', (title, one, other) => {
     const [a, b] = [one, other].map((detail) => title.replace('%', detail));
-    expect(areLinked(aStory(a), aStory(b))).toBe(false);
-    expect(areLinked(aStory(a, { summary: REPORT }), aStory(b, { summary: REPORT }))).toBe(false);
+    for (const summary of ['', REPORT, `${a}. ${b}.`]) {
+      expect(areLinked(aStory(a, { summary }), aStory(b, { summary }))).toBe(false);
+    }
+  });
+
+  test('stay apart when the kickers tell the stories, under one vague headline', () => {
+    const [a, b] = ['POSKUPLJUJE STRUJA', 'STIŽE OBILAN SNIJEG'].map((kicker) =>
+      aStory(`${kicker} Evo šta kažu građani`),
+    );
+    expect(areLinked(a, b)).toBe(false);
   });
 
   test('need a word that says something', () => {

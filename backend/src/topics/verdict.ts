@@ -5,7 +5,7 @@ import { titleVerdictOf } from './titleVerdict';
 
 /**
  * 'twin' is the same story under a near-identical title, and 'same' in other words. 'rival' is the
- * same kind of news about another place or person, so it keeps an article out of a whole topic.
+ * same kind of news with another place, name, number or day, and keeps an article out of a topic.
  */
 export type Verdict = 'twin' | 'same' | 'different' | 'rival';
 
@@ -24,8 +24,7 @@ const DECISIVE_KINDS = ['number', 'weekday', 'relativeDay', 'month'] as const;
 /** The verdict where a fixed rule gives one, and otherwise the evidence for the model to weigh. */
 export function applyRules(a: StoryProfile, b: StoryProfile): Verdict | Evidence {
   const byTitles = titleVerdictOf(a, b);
-  if (byTitles === 'same') return 'twin';
-  if (byTitles !== null) return byTitles === 'name' ? 'rival' : 'different';
+  if (byTitles !== null) return byTitles;
   if (DECISIVE_KINDS.some((kind) => sidesWithOwnDetail(a, b, kind) === 2)) return 'different';
 
   const evidence = evidenceOf(a, b);

@@ -40,7 +40,7 @@ export const SYNONYMS = groupsOf(`
   uhapšen uhićen priveden uhapsio uhitio hapšenje uhićenje, ubistvo ubojstvo likvidacija,
   ubica ubojica, zemljotres potres, voz vlak, automobil auto, avion zrakoplov, autoput autocesta,
   fudbal nogomet fudbalski nogometni, fudbaler nogometaš, selektor izbornik, utakmica meč,
-  pobijedio pobedio savladao svladao pobjeda pobeda, hiljada tisuća, milion milijun,
+  pobijedio pobedio savladao svladao pobjeda pobeda, hiljada tisuća,
   posto odsto procenata, euro evro eura evra, penzija mirovina, penzioner umirovljenik,
   opština općina, kanton županija, vijeće savjet, tužilaštvo tužiteljstvo, advokat odvjetnik,
   poslanik zastupnik, ambasada veleposlanstvo, ambasador veleposlanik, protest prosvjed,
@@ -57,14 +57,17 @@ export const NAME_VARIANTS = groupsOf(`
   italija italijanski talijanski, turska, poljska, grčka, češka, danska, finska, irska,
   francuska, švedska,
   trump tramp, biden bajden, macron makron, washington vašington, bruxelles brisel,
-  zelenski zelensky
+  zelenski zelensky, schmidt šmit, merz merc, netanyahu netanjahu, münchen minhen,
+  chicago čikago, chelsea čelsi, liverpool liverpul, bayern bajern, manchester mančester,
+  barcelona barselona, wimbledon vimbldon, alcaraz alkaras alkaraz, sinner siner,
+  lakers lejkers, google gugl, facebook fejsbuk, hollywood holivud
 `);
 
 /** Everyday words that are also places or clubs, and so count as names wherever capitalised. */
 export const ALSO_NAMES: ReadonlySet<string> = new Set(
   stemsOf(`
-    Borac Brod Čelik Gaza Grude Ključ Niš Olovo Pale Prag Prozor Rijeka Rudar Rudo Sana Sava Sloboda
-    Široki Trnovo Visoko Vitez Zvezda
+    Bar Bor Borac Brod Čelik Gaza Grude Ključ Kneževo Niš Olovo Pale Prag Prozor Ravno Rijeka Rudar
+    Rudo Sana Sava Sloboda Široki Trnovo Visoko Vitez Zvezda
   `),
 );
 
@@ -74,11 +77,13 @@ export const NUMBER_WORDS = groupsOf(`
   6 šest šestero šestoro šestorica, 7 sedam sedmero sedmoro sedmi, 8 osam osmero osmoro osmi,
   9 devet devetero devetoro, 10 deset desetero desetoro, 11 jedanaest, 12 dvanaest, 13 trinaest,
   14 četrnaest, 15 petnaest, 16 šesnaest, 17 sedamnaest, 18 osamnaest, 19 devetnaest, 20 dvadeset,
-  30 trideset, 40 četrdeset, 50 pedeset
+  30 trideset, 40 četrdeset, 50 pedeset, 60 šezdeset, 70 sedamdeset, 80 osamdeset, 90 devedeset,
+  200 dvjesto dvjesta, 300 tristo, 400 četiristo, 500 petsto, 1000000 milion milijun,
+  1000000000 milijarda
 `);
 
 export const WEEKDAYS = groupsOf(`
-  ponedjeljak, utorak, srijeda, četvrtak, petak, subota, nedjelja
+  ponedjeljak ponedeljak, utorak, srijeda sreda, četvrtak, petak, subota, nedjelja nedelja
 `);
 
 export const RELATIVE_DAYS = groupsOf(`
@@ -94,6 +99,8 @@ export const MONTHS = groupsOf(`
 /** Names of several words, as stems, and the single word that portals also use for each. */
 export const LONG_NAMES: ReadonlyMap<string, string> = new Map(
   Object.entries({
+    'Federacija Bosne i Hercegovine': 'FBiH',
+    'Federacija BiH': 'FBiH',
     'Bosna i Hercegovina': 'BiH',
     'Republika Srpska': 'RS',
     'Banja Luka': 'Banjaluka',
@@ -106,4 +113,12 @@ export const LONG_NAMES: ReadonlyMap<string, string> = new Map(
     'Tuzlanski kanton': 'TK',
     'New York': 'Njujork',
   }).map(([long, short]) => [stemsOf(long).join(' '), stemOf(short)]),
+);
+
+/** Places that the rest of their name would pass off as another: Novi Travnik is not Travnik. */
+export const COMPOUND_PLACES: ReadonlyMap<string, string> = new Map(
+  `Istočno Sarajevo, Istočna Ilidža, Novi Travnik, Novi Sad, Novi Grad, Gornji Vakuf, Donji Vakuf,
+   Sjeverna Koreja, Južna Koreja, Sjeverna Irska`
+    .split(',')
+    .map((place) => [stemsOf(place).join(' '), stemsOf(place).join('')]),
 );
