@@ -1,39 +1,46 @@
 import { Readable } from 'node:stream';
 import { pMapIterable } from 'p-map';
+import { categoriseFeed } from '../src/feeds/readFeed';
 import { FeedError } from '../src/http/FeedError';
 import { articlesOf } from './preview/articlesOf';
 import { asJsonLines, asReport } from './preview/output';
 import { parseOptions, USAGE, type PreviewOptions } from './preview/options';
-import { readSource, type SourceReading } from './preview/readSource';
+import { readSource, type SourceFeed } from './preview/readSource';
 import { startLinker } from './preview/startLinker';
 
 const PARALLEL_READS = 8;
 
 async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void> {
   const linker = startLinker();
-  const readings = [];
+  const sources = [];
   const attempts = pMapIterable(addresses, (address) => tryToRead(address, now), {
     concurrency: PARALLEL_READS,
   });
-  for await (const reading of attempts) {
-    if (!reading) continue;
-    readings.push(reading);
-    linker.add(reading.drafts);
+  for await (const source of attempts) {
+    if (!source) continue;
+    sources.push(source);
+    linker.add(source.feed.items);
   }
+  // Linking needs no categories, so the two run side by side.
+  const topicIds = linker.finish();
+  const readings = sources.map(({ address, context, feed }) => ({
+    address,
+    sourceId: context.source.id,
+    ...categoriseFeed(feed, context),
+  }));
   const drafts = readings.flatMap((reading) => reading.drafts);
-  const articles = articlesOf(drafts, await linker.finish(), now);
+  const articles = articlesOf(drafts, await topicIds, now);
   Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }
 
-async function tryToRead(address: string, now: number): Promise<SourceReading | null> {
+async function tryToRead(address: string, now: number): Promise<SourceFeed | null> {
   try {
-    const reading = await readSource(address, now);
-    if (reading.skipped > 0) {
-      console.error(
-        `${address}: items skipped for lack of a title or a web link: ${reading.skipped}`,
-      );
+    const source = await readSource(address, now);
+    const { skipped } = source.feed;
+    if (skipped > 0) {
+      console.error(`${address}: items skipped for lack of a title or a web link: ${skipped}`);
     }
-    return reading;
+    return source;
   } catch (error) {
     console.error(`${address}: ${causeOf(error)}`);
     process.exitCode = 1;

@@ -1,8 +1,13 @@
 import { HOME_TIME_ZONE } from '@vrelo/core';
+import type { FeedReading } from '../../src/feeds/readFeed';
 import type { PreviewArticle } from './articlesOf';
-import type { SourceReading } from './readSource';
 
 const LINES_PER_WRITE = 50;
+
+interface SourceReading extends FeedReading {
+  address: string;
+  sourceId: string;
+}
 
 export function* asJsonLines(articles: readonly PreviewArticle[]): Generator<string> {
   for (let start = 0; start < articles.length; start += LINES_PER_WRITE) {

@@ -99,5 +99,5 @@ it.each([[[]], [['--now', 'soon', 'a.xml']], [['--jsno', 'a.xml']]])(
 it('names a fetched feed after the host of most of its links', async () => {
   const links = ['https://oglas.example/a', 'https://sport.avaz.ba/a', 'https://sport.avaz.ba/b'];
   const origin = await serveExempt((_, response) => response.end(rss(...links.map(story))));
-  expect((await readSource(origin, NOW)).sourceId).toBe('avaz');
+  expect((await readSource(origin, NOW)).context.source.id).toBe('avaz');
 });

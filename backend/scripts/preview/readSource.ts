@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
+import { normaliseFeed, type CleanFeed } from '../../src/feeds/normaliseFeed';
 import type { FeedDocument, FeedItem } from '../../src/feeds/parse/feedModel';
 import { parseFeed } from '../../src/feeds/parse/parseFeed';
-import { normaliseFeed, type FeedContext, type FeedReading } from '../../src/feeds/readFeed';
+import type { FeedContext } from '../../src/feeds/readFeed';
 import { isWithinSite, siteOf } from '../../src/feeds/url/webUrl';
 import { readWithinLimit } from '../../src/http/readWithinLimit';
 import { CATALOGUE } from '../../src/sources/catalogue';
@@ -10,15 +11,16 @@ import { CATALOGUE } from '../../src/sources/catalogue';
 const ID_MAX_LENGTH = 64;
 const FILE_CHUNK_BYTES = 1024 * 1024;
 
-export interface SourceReading extends FeedReading {
+export interface SourceFeed {
   address: string;
-  sourceId: string;
+  context: FeedContext;
+  feed: CleanFeed;
 }
 
-export async function readSource(address: string, now: number): Promise<SourceReading> {
-  const feed = parseFeed(await load(address));
-  const { source, feedSection } = sourceOf(commonestSiteOf(feed.items), address);
-  return { address, sourceId: source.id, ...normaliseFeed(feed, { source, feedSection, now }) };
+export async function readSource(address: string, now: number): Promise<SourceFeed> {
+  const parsed = parseFeed(await load(address));
+  const context = { ...sourceOf(commonestSiteOf(parsed.items), address), now };
+  return { address, context, feed: normaliseFeed(parsed, context.source.id, now) };
 }
 
 async function load(address: string): Promise<FeedDocument> {

@@ -1,10 +1,10 @@
 import { Worker } from 'node:worker_threads';
-import type { ArticleDraft } from '../../src/feeds/draft';
+import type { CleanItem } from '../../src/feeds/normaliseFeed';
 
 export type TopicIds = ReadonlyMap<string, string>;
 
 interface Linker {
-  add(drafts: readonly ArticleDraft[]): void;
+  add(items: readonly CleanItem[]): void;
   finish(): Promise<TopicIds>;
 }
 
@@ -14,7 +14,7 @@ export function startLinker(): Linker {
   const worker = new Worker(new URL('linkWorker.mjs', import.meta.url));
   const topicIds = new Promise<TopicIds>((resolve) => worker.once('message', resolve));
   return {
-    add: (drafts) => worker.postMessage(drafts),
+    add: (items) => worker.postMessage(items),
     finish() {
       worker.postMessage('end');
       return topicIds;

@@ -5,6 +5,8 @@ import { decodeDocument } from './parse/decode';
 import { resolveWebUrl } from './url/webUrl';
 
 const TOUCH_ICON_SIZE = 180;
+/** Far more than any page has in its head. */
+const MAX_TAGS = 1000;
 
 /** Where browsers look for a portal's icon when its pages name none. */
 export function portalIconOf(homeUrl: string): string {
@@ -24,9 +26,10 @@ export async function findPortalIcon(homeUrl: string): Promise<string> {
 
 function largestIconIn(html: string, pageUrl: string): string | undefined {
   const icons: { url: string; size: number }[] = [];
+  let tagCount = 0;
   const parser = new Parser({
     onopentag(name, { rel = '', href, sizes = '' }) {
-      if (name === 'body') parser.pause();
+      if (name === 'body' || ++tagCount > MAX_TAGS) parser.pause();
       if (name !== 'link' || !/(?:^|\s|touch-)icon/i.test(rel)) return;
       const url = resolveWebUrl(href, pageUrl)?.href;
       const size = parseInt(sizes) || (/touch/i.test(rel) ? TOUCH_ICON_SIZE : 0);

@@ -18,8 +18,10 @@ export function mergeContent(preferred: ArticleContent, fallback: ArticleContent
 }
 
 /** The first draft of an article wins, and later ones fill its gaps. */
-export function mergeRepeats(drafts: readonly ArticleDraft[]): ArticleDraft[] {
-  const byId = new Map<string, ArticleDraft>();
+export function mergeRepeats<Draft extends ArticleContent & { id: string }>(
+  drafts: readonly Draft[],
+): Draft[] {
+  const byId = new Map<string, Draft>();
   for (const draft of drafts) {
     const first = byId.get(draft.id);
     byId.set(draft.id, first ? { ...first, ...mergeContent(first, draft) } : draft);

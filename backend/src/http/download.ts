@@ -1,7 +1,11 @@
 import { isExemptOrigin } from '#exemptOrigin';
 import { SECOND } from '@vrelo/core';
 import got, { RequestError, type Agents, type PlainResponse } from 'got';
-import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import {
+  RequestFilteringHttpAgent,
+  RequestFilteringHttpsAgent,
+  type RequestFilteringAgentOptions,
+} from 'request-filtering-agent';
 import { FeedError } from './FeedError';
 import { readWithinLimit } from './readWithinLimit';
 
@@ -11,10 +15,12 @@ const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 const USER_AGENT = 'Vrelo/1.0 (news aggregator; feed reader)';
 const FEED_TYPES = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.5';
 
-const PUBLIC_ONLY: Agents = {
-  http: new RequestFilteringHttpAgent(),
-  https: new RequestFilteringHttpsAgent(),
-};
+const agentsWith = (options: RequestFilteringAgentOptions): Agents => ({
+  http: new RequestFilteringHttpAgent(options),
+  https: new RequestFilteringHttpsAgent(options),
+});
+const PUBLIC_ONLY = agentsWith({ allowPrivateIPAddress: false });
+const PRIVATE_TOO = agentsWith({ allowPrivateIPAddress: true });
 
 export interface DownloadOptions {
   etag?: string | null;
@@ -65,7 +71,7 @@ async function askOnce(
   signal: AbortSignal,
 ): Promise<Download | URL> {
   const request = got.stream(url, {
-    agent: isExemptOrigin(url.origin) ? { http: false, https: false } : PUBLIC_ONLY,
+    agent: isExemptOrigin(url.origin) ? PRIVATE_TOO : PUBLIC_ONLY,
     signal,
     // Left to itself, got reads the body of a redirect or an error with no limit on its size.
     followRedirect: false,

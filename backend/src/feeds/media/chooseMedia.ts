@@ -14,7 +14,10 @@ const PLAYER_PAGE =
 const NO_PICTURE_HOST =
   /(?:^|\.)(?:feedburner\.com|feedproxy\.google\.com|doubleclick\.net|google-analytics\.com|gemius\.pl|gravatar\.com|s\.w\.org|(?:pixel|stats)\.(?:wp|wordpress)\.com)$/;
 const NO_PICTURE_PATH =
-  /\/(?:1x1|(?:tracking[-_])?pixel|spacer|blank|transparent|beacon|track(?:er|ing)?|stat)(?:\.(?:gif|png|php))?$/i;
+  /\/(?:[-_]?(?:1x1|pixel|spacer|blank|transparent|beacon|track(?:er|ing)?|stats?|counter|matomo|piwik))+(?:\.(?:gif|png|php))?$/i;
+const ONE_PIXEL_QUERY = /[?&]w(?:idth)?=1&h(?:eight)?=1(?:&|$)/;
+/** A player on any host, or the folder that a template prints when an article has no picture. */
+const NO_FILE_PATH = /\/(?:embed|player)\/|^\/(?:[a-z_]+\/)*$/;
 const ICON_SIZE = 16;
 const PHONE_WIDTH = 600;
 
@@ -47,18 +50,21 @@ function firstUrl(
 }
 
 // Templates print one type for every file, so an extension counts for more than the type.
-function isPicture({ type, width, height }: MediaFile, { hostname, pathname }: URL): boolean {
+function isPicture({ type, width, height }: MediaFile, url: URL): boolean {
+  const { hostname, pathname, search } = url;
+  if (ONE_PIXEL_QUERY.test(search)) return false;
   if (Math.min(width ?? Infinity, height ?? Infinity) <= ICON_SIZE) return false;
   if (NO_PICTURE_HOST.test(hostname) || NO_PICTURE_PATH.test(pathname)) return false;
   if (IMAGE_FILE.test(pathname)) return true;
-  return IMAGE_TYPE.test(type) && !VIDEO_FILE.test(pathname) && mayBeMedia(hostname, pathname);
+  return IMAGE_TYPE.test(type) && !VIDEO_FILE.test(pathname) && mayBeMedia(url);
 }
 
-function isPlayable({ type }: MediaFile, { hostname, pathname }: URL): boolean {
-  if (VIDEO_FILE.test(pathname)) return !AUDIO_TYPE.test(type);
-  return VIDEO_TYPE.test(type) && !IMAGE_FILE.test(pathname) && mayBeMedia(hostname, pathname);
+function isPlayable({ type }: MediaFile, url: URL): boolean {
+  if (VIDEO_FILE.test(url.pathname)) return !AUDIO_TYPE.test(type);
+  return VIDEO_TYPE.test(type) && !IMAGE_FILE.test(url.pathname) && mayBeMedia(url);
 }
 
-function mayBeMedia(hostname: string, pathname: string): boolean {
-  return !OTHER_FILE.test(pathname) && !PLAYER_PAGE.test(hostname);
+function mayBeMedia({ hostname, pathname, search }: URL): boolean {
+  if (OTHER_FILE.test(pathname) || PLAYER_PAGE.test(hostname)) return false;
+  return !NO_FILE_PATH.test(pathname + search);
 }

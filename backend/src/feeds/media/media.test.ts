@@ -9,6 +9,20 @@ it.each([
   ['<media:content url="/slika"/>', 'slika', null],
   ['<enclosure url="a b.jpg" type="audio/mpeg"/>', 'a%20b.jpg', null],
   ['<image><url>a.jpg</url></image>', 'a.jpg', null],
+  ['<thumbnail>a.jpg</thumbnail>', 'a.jpg', null],
+  ...[
+    'null',
+    '/',
+    '/slike/',
+    '/embed/7',
+    '/pixel_1x1.png',
+    '/matomo.php?a=1',
+    '/t.gif?w=1&amp;h=1',
+  ].map((url) => [
+    `<enclosure url="${url}" type="image/jpeg"/>${body('<img src="a.jpg">')}`,
+    'a.jpg',
+    null,
+  ]),
   ['<link rel="enclosure" type="image/png" href="a"/>', 'a', null],
   [
     `<media:thumbnail url="t.jpg"/><enclosure url="a.jpg"/>${body('<img src="b.jpg">')}`,

@@ -10,7 +10,7 @@ export function attachmentsOf(item: XmlElement): MediaFile[] {
       name === 'enclosure' || (name === 'link' && attributes.rel === 'enclosure'),
   );
   const pictures = [...holders, ...contents].flatMap((holder) =>
-    childrenNamed(holder, 'image', 'media:thumbnail', 'itunes:image'),
+    childrenNamed(holder, 'image', 'media:thumbnail', 'thumbnail', 'itunes:image'),
   );
   return [
     ...[...contents, ...enclosures].map((element) => attachmentOf(element, '')),

@@ -1,13 +1,17 @@
-import { decodeBuffer } from 'encoding-sniffer';
+import { decodeBuffer, getEncoding } from 'encoding-sniffer';
 
-const WHITE_SPACE = new Set(Buffer.from(' \t\r\n'));
+/** Templates print blank lines or warnings first, so the declaration is not always at the start. */
+const DECLARATION_REACH = 2048;
+const BYTE_ORDER_REACH = 8;
 
-/** Follows the byte-order mark, else the Content-Type, else the document's own declaration. */
-export function decodeDocument(bytes: Uint8Array, contentType: string | null): string {
-  // Templates often print a blank line first, and the declaration counts only at the very start.
-  const start = bytes.findIndex((byte) => !WHITE_SPACE.has(byte));
-  return decodeBuffer(Buffer.from(bytes.subarray(Math.max(0, start))), {
-    defaultEncoding: 'utf-8',
+/** Follows the byte-order mark, else the Content-Type, else the XML declaration, else UTF-8. */
+export function decodeDocument(bytes: Buffer, contentType: string | null): string {
+  const [declaration = ''] =
+    /<\?xml\s[^>]*>/.exec(bytes.toString('latin1', 0, DECLARATION_REACH)) ?? [];
+  return decodeBuffer(bytes, {
+    // Any further, and it would obey a <meta charset> that was pasted into an article.
+    maxBytes: BYTE_ORDER_REACH,
     transportLayerEncodingLabel: contentType?.match(/charset\s*=\s*["']?([\w.:-]+)/i)?.[1],
+    defaultEncoding: getEncoding(Buffer.from(declaration), { defaultEncoding: 'utf-8' }),
   });
 }

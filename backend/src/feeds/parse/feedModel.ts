@@ -1,6 +1,6 @@
 /** A feed's bytes, and what is known about where they came from. */
 export interface FeedDocument {
-  bytes: Uint8Array;
+  bytes: Buffer;
   /** Anything but an http(s) url, such as a file's path, gives relative links no base. */
   url: string;
   contentType: string | null;

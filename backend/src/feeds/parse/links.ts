@@ -1,8 +1,8 @@
 import { resolveWebUrl, siteOf } from '../url/webUrl';
 import { childNamed, childrenNamed, contentOf, type XmlElement } from './xmlTree';
 
-/** Words, or an empty field printed by a template. Either would pass for a relative link. */
-const NO_LINK = /^(?:null|undefined|false|none|n\/a|-|[^\s/?]+\s[^/?]*)$/i;
+/** Words would pass for a relative link. */
+const NO_LINK = /^[^\s/?]+\s[^/?]*$/;
 
 /** What a feed's links are relative to: its own address, unless another host serves it. */
 export function feedBaseOf(channel: XmlElement, documentUrl: string): string | null {

@@ -42,6 +42,18 @@ describe('encodings', () => {
     ['windows-1250', encoded(declaring('windows-1250'), '\x8Aa\xE8'), null, 'Šač'],
     ['windows-1251', encoded(declaring('windows-1251'), '\x80\xE0\xEA'), null, 'Ђак'],
     ['a late declaration', encoded(`\r\n ${declaring('ISO-8859-2')}`, '\xA9a\xE8'), null, 'Šač'],
+    [
+      'one after a warning',
+      encoded(`<b>Notice</b>${declaring('cp1250')}`, '\x8Aa\xE8'),
+      null,
+      'Šač',
+    ],
+    [
+      'no pasted meta tag',
+      encoded(declaring('cp1250'), cdata('<meta charset="utf-8">\x8Aa\xE8')),
+      null,
+      'Šač',
+    ],
     ['the header', encoded('', '\x8Aa\xE8'), 'text/xml; charset="cp1250"', 'Šač'],
     ['UTF-16', Buffer.from(`\uFEFF${rss(item({ title: 'Šač' }))}`, 'utf16le'), null, 'Šač'],
   ])('follows %s', (_, bytes, contentType, title) => {

@@ -3,7 +3,14 @@ import { addressOf, attachmentsOf } from './attachments';
 import { decodeDocument } from './decode';
 import type { FeedDocument, FeedItem, ParsedFeed } from './feedModel';
 import { feedBaseOf, itemUrlOf, xmlBaseOf } from './links';
-import { childNamed, childrenNamed, contentOf, parseFeedXml, type XmlElement } from './xmlTree';
+import {
+  childNamed,
+  childrenNamed,
+  contentOf,
+  isItem,
+  parseFeedXml,
+  type XmlElement,
+} from './xmlTree';
 
 // Where the formats keep each field, the best place first.
 const TITLES = ['title', 'dc:title', 'media:title'];
@@ -52,7 +59,7 @@ export function parseFeed({ bytes, url, contentType }: FeedDocument): ParsedFeed
 /** At any depth, since an element that lacks its end tag holds the items that follow it. */
 function itemsIn(holder: XmlElement, found: XmlElement[] = []): XmlElement[] {
   for (const child of holder.children) {
-    if (child.name === 'item' || child.name === 'entry') found.push(child);
+    if (isItem(child.name)) found.push(child);
     itemsIn(child, found);
   }
   return found;

@@ -4,6 +4,7 @@ import { XmlNames } from './xmlNames';
 
 const MAX_DEPTH = 500;
 const MAX_ELEMENTS = 400_000;
+const MAX_ITEMS = 50_000;
 
 const FEED_ROOTS = new Set(['rss', 'feed', 'rdf:rdf']);
 const HTML_START = /<(?:!doctype\s+html|html|head|body)[\s>]/i;
@@ -32,8 +33,19 @@ export function parseFeedXml(text: string): XmlElement {
     throw new FeedError('htmlPage');
   }
   if (feedStart >= 0 && !text.includes('>', feedStart)) throw new FeedError('cutOff');
-  const xml = text.replace(CDATA_OR_STRAY_BRACKET, (match) => (match === '<' ? '&lt;' : match));
-  return new TreeBuilder(xml).build();
+  return new TreeBuilder(withStrayBracketsEscaped(text)).build();
+}
+
+/** Not `replace`, which holds all its matches at once: millions of them would exhaust the memory. */
+function withStrayBracketsEscaped(text: string): string {
+  const parts = [];
+  let start = 0;
+  for (const { 0: match, index } of text.matchAll(CDATA_OR_STRAY_BRACKET)) {
+    if (match !== '<') continue;
+    if (parts.push(text.slice(start, index)) > MAX_ELEMENTS) throw new FeedError('notFeed');
+    start = index + 1;
+  }
+  return [...parts, text.slice(start)].join('&lt;');
 }
 
 class TreeBuilder implements Partial<Handler> {
@@ -46,6 +58,8 @@ class TreeBuilder implements Partial<Handler> {
   });
   private root: XmlElement | null = null;
   private elementCount = 0;
+  private itemCount = 0;
+  private lastItemStart = -1;
 
   constructor(private readonly xml: string) {}
 
@@ -66,7 +80,14 @@ class TreeBuilder implements Partial<Handler> {
     if (this.open.length >= MAX_DEPTH) throw new FeedError('tooDeep', `> ${MAX_DEPTH}`);
     const name = this.names.usualName(tag);
     // Before the root there may be a server's warnings, in HTML.
-    if (!this.root && !FEED_ROOTS.has(name)) return;
+    if (!this.root && !FEED_ROOTS.has(name)) {
+      if (this.elementCount > MAX_DEPTH) throw new FeedError('notFeed');
+      return;
+    }
+    if (isItem(name)) {
+      if (++this.itemCount > MAX_ITEMS) throw new FeedError('tooLarge', `> ${MAX_ITEMS} <${name}>`);
+      this.lastItemStart = this.parser.startIndex;
+    }
     const element = { name, attributes, children: [], content: '' };
     this.root ??= element;
     this.open.at(-1)?.element.children.push(element);
@@ -81,12 +102,15 @@ class TreeBuilder implements Partial<Handler> {
   onclosetag(): void {
     const closed = this.open.pop();
     if (!closed) return;
-    if (closed.element.children.length > 0) {
+    // Items are no part of the text around them, or nested ones would be read again at each level.
+    if (closed.element.children.length > 0 && this.lastItemStart < closed.contentStart) {
       closed.element.content = this.xml.slice(closed.contentStart, this.parser.startIndex);
     }
     if (this.open.length === 0) this.parser.pause();
   }
 }
+
+export const isItem = (name: string): boolean => name === 'item' || name === 'entry';
 
 export function childNamed(parent: XmlElement | undefined, name: string): XmlElement | undefined {
   return parent?.children.find((child) => child.name === name);

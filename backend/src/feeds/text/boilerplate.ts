@@ -14,33 +14,48 @@ const APPEARED_FIRST = anyOf(
 );
 const FOOTER_VERB = new RegExp(`\\s(?:${APPEARED_FIRST}) (?:on|na|на)\\s.{1,150}$`, 's');
 const FOOTER_NOUN =
-  /(?<=^|[\s.…\]])(?:The post|The article|Post|Vijest|Vest|Objava|Članak|Tekst|Вијест|Вест|Објава|Чланак|Текст)\s/g;
+  /(?<=^|[\s.…\]])(?:The post|The article|Der Beitrag|Post|Vijest|Vest|Objava|Članak|Tekst|Вијест|Вест|Објава|Чланак|Текст)\s/g;
+const FOOTER_LINE = new RegExp(`^${FOOTER_NOUN.source}(.+)\\n?`, 'gm');
+const FOOTER_ENDING = /^(?: \S+){1,6} (?:on|na|на|auf)(?: \S+){1,12}$/;
 
-const READ_MORE =
-  /(?<=^|[.!?…\]"”“]\s?|\n)[[(]?(?:Read more|Pročitaj(?:te)? (?:više|još|cijel[iu] \S+)|Saznaj(?:te)? više|Opširnije|Detaljnije|Više|Прочитај(?:те)? више|Опширније|Детаљније)(?: (?:na|на) \S+)?[\s.…:»›>→\])]*$/gi;
+const READ_MORE_WORDS = anyOf(
+  /Read more|(?:Pro)?čitaj(?:te)? (?:više|još|dalje|cijel[iu] \S+)|Saznaj(?:te)? više/,
+  /Opširnije|Detaljnije|Više|Source/,
+  /(?:Про)?читај(?:те)? (?:више|даље)|Опширније|Детаљније/,
+);
+const READ_MORE = new RegExp(
+  String.raw`(?<=^|[.!?…\]"”“]\s?|\n)[[(]?(?:${READ_MORE_WORDS})(?: (?:na|на) \S+)?[\s.…:»›>→\])]*$`,
+  'gi',
+);
 const READ_MORE_REACH = 70;
-const CONTINUE_READING = /(?:Continue reading|Nastavi(?:te)? (?:čitati|sa? čitanjem)).{0,320}$/s;
+/** The title follows it. A lower-case word would make it a sentence of the story. */
+const CONTINUE_READING =
+  /(?:Continue reading|Nastavi(?:te)? (?:čitati|sa? čitanjem)|Настави(?:те)? са читањем)(?!,? [a-zčćđšžа-џ]).{0,320}$/s;
 /** What is left of advertisements, embedded posts, shortcodes and links. */
 const INSERTS = new RegExp(
   `(?:${anyOf(
     /(?:Tekst|Članak)(?: članka)? se nastavlja (?:ispod|nakon) (?:oglasa|banera)/,
     /\(adsbygoogle =.{0,60}?\.push\(\{\}\);?/,
     /View this post on Instagram(?:\sA post shared by [^)]{0,80}\)?)?/,
-    /\[caption .{0,600}?\[\/caption\]|\[[a-z_]+ \w+=[^\]]{0,300}\]|\[\/[a-z_]+\]/,
+    /\[(?:caption |embed)[^[]{0,600}\[\/(?:caption|embed)\]/,
+    /\[(?:[a-z_]+ \w+=[^[\]]{0,300}|\/[a-z_]+|[a-z]+_[a-z_]+|gallery)\]/,
     /^https?:\/\/\S+/,
-    /-{3,}(?=\s|$)|_{3,}/,
+    /(?<!-)-{3,}(?=\s|$)|_{3,}/,
   )})\\s?|:=:https?://\\S+`,
   'g',
 );
 
 /** A description scraped from the top of the page: the ticker, the menu and the counters. */
 const PAGE_HEADER = /^BREAKING .{0,250} Naslovnica | \d+ komentara \d+ prikaza/;
+const EMPTY_FIELD = /^(?:null|undefined)$/i;
 const EXCERPT_MARK = /\s?[[(](?:…|\.{3})[\])]$/;
 
 /** Removes what the portal's software added to a summary. */
 export function withoutBoilerplate(text: string, title: string): string {
-  if (PAGE_HEADER.test(text)) return '';
-  const story = withoutFooter(text, title).replace(INSERTS, '').replace(CONTINUE_READING, '');
+  if (PAGE_HEADER.test(text) || EMPTY_FIELD.test(text)) return '';
+  const story = withoutFooter(withoutFooterLines(text, title), title)
+    .replace(INSERTS, '')
+    .replace(CONTINUE_READING, '');
   return withoutReadMore(story)
     .trim()
     .replace(EXCERPT_MARK, (_, at: number, whole: string) =>
@@ -53,6 +68,20 @@ function withoutReadMore(text: string): string {
   return text.slice(0, READ_MORE.exec(text)?.index);
 }
 
+/** A footer with a paragraph to itself is known by the title in it, whatever its verb or its place. */
+function withoutFooterLines(text: string, title: string): string {
+  if (!text.includes('\n')) return text;
+  return text.replace(FOOTER_LINE, (line, rest: string) =>
+    startsWithTitle(rest, title) && FOOTER_ENDING.test(rest.slice(title.length)) ? '' : line,
+  );
+}
+
+function startsWithTitle(text: string, title: string): boolean {
+  return (
+    text.length >= title.length && comparable(text.slice(0, title.length)) === comparable(title)
+  );
+}
+
 function withoutFooter(text: string, title: string): string {
   const verbAt = /first|prv|прв/.test(text) ? text.search(FOOTER_VERB) : -1;
   if (verbAt < 0) return text;
@@ -60,7 +89,7 @@ function withoutFooter(text: string, title: string): string {
   // "Vijest o ostavci se prvi put pojavila na mrežama" is news, so the words alone are no proof.
   const footer =
     nouns.find(({ 0: noun, index }) =>
-      comparable(text.slice(index + noun.length, verbAt)).startsWith(comparable(title)),
+      startsWithTitle(text.slice(index + noun.length, verbAt), title),
     ) ?? nouns.findLast(({ 0: noun, index }) => noun.startsWith('The') || text[index - 1] === '\n');
   return footer ? text.slice(0, footer.index).trimEnd() : text;
 }

@@ -3,8 +3,6 @@ import { withoutBoilerplate } from './boilerplate';
 import { readHtml } from './readHtml';
 import { withoutRepeatedTitle } from './repeatedTitle';
 
-/** Enough for a whole summary, with a repeated title before it and a footer after it. */
-const EXAMINED_LENGTH = 4 * SUMMARY_MAX_LENGTH;
 const HAS_WORDS = /[\p{L}\p{N}]/u;
 
 /** A title or a tag as one line of plain text. Empty when it has no words. */
@@ -12,9 +10,9 @@ export function cleanTitle(html: string): string {
   return asOneLine(readHtml(html).text, TITLE_MAX_LENGTH);
 }
 
-/** The summary in a body's plain text. Empty when it adds nothing to the title. */
+/** The summary in the text that `readHtml` gave. Empty when it adds nothing to the title. */
 export function cleanSummary(text: string, title: string): string {
-  const story = withoutBoilerplate(text.slice(0, EXAMINED_LENGTH), title);
+  const story = withoutBoilerplate(text, title);
   return asOneLine(withoutRepeatedTitle(story, title), SUMMARY_MAX_LENGTH);
 }
 
@@ -27,5 +25,5 @@ function cutAtWord(text: string, maxLength: number): string {
   const lastSpace = text.lastIndexOf(' ', maxLength - 1);
   const kept = text.slice(0, lastSpace > 0 ? lastSpace : maxLength - 1);
   // A cut within one endless word may split a surrogate pair.
-  return `${kept.replace(/[\s.,;:…–—-]+$|\p{Cs}$/u, '')}…`;
+  return `${kept.replace(/[\s.,;:…–—-]{1,9}$|\p{Cs}$/u, '')}…`;
 }

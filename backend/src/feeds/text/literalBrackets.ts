@@ -2,7 +2,7 @@ import { BLOCK_TAGS, INLINE_TAGS } from './htmlTags';
 
 /** Every `<` but those of end tags, comments, tags with a quoted attribute, and line breaks. */
 const DOUBTFUL_BRACKET =
-  /<(?![/?][a-z]|!(?:--|[a-z[])|[a-z][\w:-]*\s[^<>=]*=\s*["']|(?:p|br|hr|li)\s*\/?>)(?:([a-z][\w:-]*)(?=[\s/>])([^<>]*)>)?/gi;
+  /<(?![/?][a-z]|!(?:--|[a-z[])|[a-z][\w:-]*\s[^<>=]*=\s*(?:["']|$)|(?:p|br|hr|li)\s*\/?>)(?:([a-z][\w:-]*)(?=[\s/>])([^<>]*)>)?/gi;
 const END_TAG = /(?<=<\/)[a-z][\w:-]*/gi;
 const CODE = /[={]|\w\(/;
 const CODE_SAMPLE_LENGTH = 80;

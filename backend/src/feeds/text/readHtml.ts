@@ -1,4 +1,5 @@
-import { decodeHTMLAttribute, decodeHTMLStrict } from 'entities/decode';
+import { SUMMARY_MAX_LENGTH } from '@vrelo/core';
+import { decodeHTMLAttribute, decodeHTMLStrict, replaceCodePoint } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { embeddedMediaOf } from '../media/embeddedMedia';
 import type { MediaFile } from '../parse/feedModel';
@@ -6,9 +7,17 @@ import { BLOCK_TAGS, SILENT_TAGS } from './htmlTags';
 import { escapeLiteralBrackets } from './literalBrackets';
 
 const MAX_HTML_LENGTH = 500_000;
+/** The parser's work for each tag grows with the depth. */
+const MAX_DEPTH = 100;
+/** Enough for a whole summary, with a repeated title before it and a footer after it. */
+const MAX_TEXT_LENGTH = 4 * SUMMARY_MAX_LENGTH;
 
 const SILENT_CLASS = /caption-text|__caption|twitter-tweet|instagram-media|more-link|read-?more/;
-const ESCAPED_MARKUP = /&lt;(?:\/(?:p|div|a|strong|span)&gt;|br ?\/?&gt;|img [^&]{0,200}src=)/i;
+const ESCAPED_MARKUP =
+  /&lt;(?:\/(?:p|div|a|b|i|em|strong|span|h\d)&gt;|br ?\/?&gt;|img [^&]{0,200}src=)|^&lt;p&gt;/i;
+const QUOTED_CODE = /<(?:code|pre)[\s>]/i;
+/** Windows programs write š as `&#154;`, which XML reads as a control character. */
+const WINDOWS_LETTER = /[\x80-\x9F]/g;
 /** Control characters, soft hyphens, zero-width spaces and overrides of the text's direction. */
 const INVISIBLE = /[^\P{Cc}\s]|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
 const ODD_SPACING = /\s{2,}|[^\S \n]/g;
@@ -16,17 +25,21 @@ const ODD_SPACING = /\s{2,}|[^\S \n]/g;
 const NEEDS_TIDYING = /[^ -%'-~\u00C0-\u017F\u0400-\u045F\u2013-\u2026]| {2}/;
 
 export interface HtmlContent {
-  /** Plain text, with one line for each paragraph. */
+  /** The start of the plain text, with one line for each paragraph. */
   text: string;
   media: MediaFile[];
 }
 
 export function readHtml(written: string): HtmlContent {
-  const start = written.slice(0, MAX_HTML_LENGTH);
-  const isEscapedTwice = !start.includes('<') && ESCAPED_MARKUP.test(start);
-  const html = isEscapedTwice ? decodeHTMLStrict(start) : start;
+  const html = withMarkupUnescaped(written.slice(0, MAX_HTML_LENGTH));
   const { text, media } = html.includes('<') ? walk(html) : { text: html, media: [] };
   return { text: tidy(text), media };
+}
+
+/** Some portals escape their markup twice, or only the part that an editor pasted. */
+function withMarkupUnescaped(html: string): string {
+  const isEscaped = html.includes('&lt;') && ESCAPED_MARKUP.test(html) && !QUOTED_CODE.test(html);
+  return isEscaped ? decodeHTMLStrict(html) : html;
 }
 
 function walk(html: string): HtmlContent {
@@ -34,12 +47,12 @@ function walk(html: string): HtmlContent {
   const open: string[] = [];
   let silentFrom = Infinity;
   let text = '';
-  new Parser(
+  const parser = new Parser(
     {
       onopentag(name, attributes) {
         media.push(...embeddedMediaOf(name, attributes, open.at(-1)));
-        open.push(name);
-        if (SILENT_TAGS.has(name) || SILENT_CLASS.test(attributes.class ?? '')) {
+        if (open.push(name) > MAX_DEPTH) parser.pause();
+        if (isSilent(name, attributes)) {
           silentFrom = Math.min(silentFrom, open.length);
           text += ' ';
         }
@@ -55,16 +68,26 @@ function walk(html: string): HtmlContent {
       },
     },
     { decodeEntities: false, recognizeSelfClosing: true },
-  ).end(escapeLiteralBrackets(html));
+  );
+  parser.end(escapeLiteralBrackets(html));
   return { text, media };
 }
 
+function isSilent(
+  tag: string,
+  { class: names = '', style = '' }: Partial<Record<string, string>>,
+): boolean {
+  return SILENT_TAGS.has(tag) || SILENT_CLASS.test(names) || /display:\s*none/i.test(style);
+}
+
 function tidy(text: string): string {
-  if (!NEEDS_TIDYING.test(text)) return text.trim();
+  if (!NEEDS_TIDYING.test(text)) return text.slice(0, MAX_TEXT_LENGTH).trim();
   // The attribute rules leave "?a=1&copy=2" alone. The second pass is for "&amp;quot;".
   return decodeHTMLStrict(decodeHTMLAttribute(text))
+    .replace(WINDOWS_LETTER, (code) => String.fromCharCode(replaceCodePoint(code.charCodeAt(0))))
     .replace(INVISIBLE, '')
     .replace(ODD_SPACING, (spacing) => (spacing.includes('\n') ? '\n' : ' '))
+    .slice(0, MAX_TEXT_LENGTH)
     .normalize()
     .trim();
 }

@@ -1,4 +1,4 @@
-const ELLIPSIS = /\s?(?:\.{3,}|…)$/;
+const ELLIPSIS = /\s?(?:\.{3,9}|…)$/;
 /** A section, a date or a byline, as in "SVIJET 7.1.2027 | 14:05 | Objavio: N. N. TITLE". */
 const BYLINE = /^[^|]{0,60} \| .{0,160}$/s;
 /** The few words above a headline, which run into it with no punctuation. */
@@ -7,6 +7,8 @@ const MEDIA_LABEL = / \((?:foto|video|фото|видео)[^)]*\)$/;
 const ONLY_MARKS = /^[\s.…|–—-]*$/;
 const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n|$)[\s|–—-]*/;
 const NEW_SENTENCE = /^\s["'„“‘»]?\p{Lu}/u;
+/** What is left of "<b>Title</b>Story". */
+const RUN_ON_SENTENCE = /^\p{Lu}\p{Ll}/u;
 /** A shorter title may well be how a sentence begins: "Uhapšen ministar" + " Marko Marković…". */
 const UNMISTAKABLE_WORDS = 4;
 const BEFORE_TITLE = / [|-](?: |(?=\.{3}$|…$))|[.!?…]"?\s(?![|-])|\n/g;
@@ -48,7 +50,7 @@ function endOfLeadingTitle(summary: string, text: string, headline: string): num
   const separator = AFTER_TITLE.exec(rest)?.[0];
   if (separator !== undefined && !followsKicker) return end + separator.length;
   const standsAlone = followsHeader || isLong || /[.!?…)]$/.test(headline);
-  return standsAlone && NEW_SENTENCE.test(rest) ? end + 1 : 0;
+  return standsAlone && (NEW_SENTENCE.test(rest) || RUN_ON_SENTENCE.test(rest)) ? end : 0;
 }
 
 function startOfTrailingTitle(text: string, headline: string): number | null {

@@ -18,6 +18,9 @@ describe('plain text', () => {
     ['Odsječeno <script>var a = 1', 'Odsječeno'],
     ['<div><strong>Odsječeno <a href="https://por', 'Odsječeno'],
     ['&lt;p&gt;Dvaput zaštićeno&lt;/p&gt;', 'Dvaput zaštićeno'],
+    ['<p>&lt;em&gt;Zalijepljeno&lt;/em&gt; u tekst</p>', 'Zalijepljeno u tekst'],
+    ['Kod <code>&lt;b&gt;a&lt;/b&gt;</code>', 'Kod <b>a</b>'],
+    ['<div style="display: none">Skriveno</div>Tekst <a href=', 'Tekst'],
     ['<figure><figcaption>Foto: arhiva</figcaption></figure>Tekst', 'Tekst'],
     [' Ћири\u00ADлица\u200B \t c\u030C\u202E ', 'Ћирилица č'],
     ['Oznaka &lt;script&gt;x()&lt;/script&gt; ostaje', 'Oznaka <script>x()</script> ostaje'],
@@ -32,6 +35,10 @@ describe('plain text', () => {
   ])('turns %s into %s', (html, text) => {
     expect(summaryOf(html)).toBe(text);
     expect(draftOf({ title: cdata(html) }).title).toBe(text);
+  });
+
+  it('reads the character numbers of Windows outside CDATA too', () => {
+    expect(draftOf({ title: '&#132;&#138;e&#158;&#147;' }).title).toBe('„Šež“');
   });
 
   it('believes an Atom title that calls itself text', () => {
@@ -68,12 +75,18 @@ describe('a summary', () => {
     `${STORY} ... - Novi mo...`,
     `${STORY} The post <a href="/a">${TITLE}</a> appeared first on <a href="/">Portal</a>.`,
     `${STORY} The post Raniji naslov first appeared on Portal.`,
-    `${STORY} Vijest ${TITLE} se prvi put pojavila na sljedećem linku: Portal.`,
+    `${STORY} Vijest ${TITLE} se prvi put pojavila na ovoj adresi: Portal.`,
     `<p>${STORY}</p><p>Objava Raniji naslov pojavila se prvi puta na Portal.</p>`,
     `${STORY} Чланак ${TITLE} се појављује прво на Портал.`,
     `${STORY} [&#8230;] <a href="/a">Pročitajte više »</a>`,
     `${STORY} Continue reading ${TITLE} →`,
     `[caption id="a" width="9"]Most[/caption] ${STORY} Tekst se nastavlja ispod oglasa`,
+    `<p>${STORY}</p><p>Članak <a href="/a">${TITLE}</a> objavljen je na Portal.</p>`,
+    `<p>The post ${TITLE} appeared first on Portal.</p><p>${STORY}</p>`,
+    `<b>${TITLE}</b>${STORY}`,
+    `${STORY} <a href="/a">Čitaj dalje</a>`,
+    `${STORY} <a href="/a">Настави са читањем</a>`,
+    `[vc_row][embed]https://video.example/x[/embed][gallery]${STORY}[/vc_row]`,
     `https://video.example/x ${STORY}`,
   ])('is only the story in: %s', (html) => expect(summaryOf(html)).toBe(STORY));
 
@@ -85,6 +98,7 @@ describe('a summary', () => {
     ['Mostovi su zatvoreni.', 'Most'],
     ['Vijest o mostu se prvi put pojavila na mrežama.', TITLE],
     ['Građani traže više.', TITLE],
+    ['Nastavite čitati knjige, poručio je pisac.', TITLE],
   ])('keeps the sentence: %s', (text, title) => expect(summaryOf(text, title)).toBe(text));
 
   it('loses a title that is repeated without its label', () => {

@@ -1,17 +1,17 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { HOME_TIME_ZONE, HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { decodeHTMLStrict } from 'entities/decode';
 import { calendarDayIn } from './calendarDay';
+import { offsetOfZone } from './zones';
 
 const MAX_LENGTH = 100;
 
-const ZONE_HOURS: Partial<Record<string, number>> = {
-  ...{ Z: 0, UT: 0, UTC: 0, GMT: 0, WET: 0, WEST: 1, BST: 1 },
-  ...{ CET: 1, CEST: 2, MEZ: 1, MESZ: 2, EET: 2, EEST: 3, MSK: 3 },
-  ...{ EST: -5, EDT: -4, CST: -6, CDT: -5, MST: -7, MDT: -6, PST: -8, PDT: -7 },
-};
-
-const CLOCK =
-  /(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:[.,]\d+)?))? ?(?:h\b|(?<half>[AaPp])\.?[Mm]\b\.?)? ?\(?(?<zone>[A-Z]{1,4}\b|z\b|gmt|utc|ces?t)? ?(?:(?<sign>[+-])(?<offsetHours>\d\d?):?(?<offsetMinutes>\d\d)?(?![\d.]))?/;
+const CLOCK_PARTS = [
+  /(?<hour>\d\d?):(?<minute>\d\d?)(?::(?<second>\d\d?(?:[.,]\d+)?))?/,
+  /(?:(?:[Hh]|SATI|sati)\b|(?<half>[AaPp])\.?[Mm]\b\.?)?/,
+  /\(?(?<zone>[A-Z][a-z]+\/\w+|[A-Z]{1,4}\b|z\b|[Gg]mt|[Uu]tc|[Cc]es?t\b(?!,))?/,
+  /(?:(?<sign>\+ ?|-)(?<offsetHours>\d\d?):?(?<offsetMinutes>\d\d)?(?![\d.]))?/,
+];
+const CLOCK = new RegExp(CLOCK_PARTS.map(({ source }) => source).join(' ?'));
 const UNIX_TIME = /^\d{10}(?:\d{3})?$/;
 
 type Clock = Partial<Record<string, string>>;
@@ -21,7 +21,7 @@ export function parseTime(written: string): number | null {
   if (written.length > MAX_LENGTH) return null;
   if (UNIX_TIME.test(written)) return Number(written.padEnd(13, '0'));
 
-  const spaced = written.replace(/\s+/g, ' ');
+  const spaced = decodeHTMLStrict(written).replace(/\s{2,}|[^\S ]/g, ' ');
   const text = spaced.includes(':') ? spaced : withColons(spaced);
   const match = CLOCK.exec(text);
   const clock: Clock = match?.groups ?? {};
@@ -34,16 +34,12 @@ export function parseTime(written: string): number | null {
   return offset === null ? null : wallTime - offset;
 }
 
-/** How far Sarajevo's clocks are ahead of UTC at an instant. */
-export function homeOffsetAt(instant: number): number {
-  return tzOffset(HOME_TIME_ZONE, new Date(instant)) * MINUTE;
-}
-
-/** Respells the clocks of "20270107T140500", "7.1.2027. u 14.05" and "07 Jan 27 1305 GMT". */
+/** Respells the clocks of "20270107T140500", "7.1.2027. u 14.05", "u 14h" and "07 Jan 27 1305 GMT". */
 function withColons(text: string): string {
   return text
     .replace(/^(\d{4})(\d\d)(\d\d)T?(\d\d)(\d\d)(\d\d)/, '$1-$2-$3 $4:$5:$6')
-    .replace(/(?<=\d{4}\D{0,12} \d\d?)[.h](?=\d\d(?!\d))/, ':')
+    .replace(/(?<=\d{4}\D{0,12} \d\d?)[.,h](?=\d\d(?!\d))/, ':')
+    .replace(/(?<= \d\d?) ?(?:h|sati)$/, ':00')
     .replace(/(?<=[a-z] \d{2,4} \d\d)(?=\d\d [A-Z+-])/, ':');
 }
 
@@ -55,12 +51,9 @@ function sinceMidnightOf({ hour = '0', minute = '0', second = '0', half }: Clock
 }
 
 function offsetOf(clock: Clock, wallTime: number): number | null {
-  const { zone, sign, offsetHours, offsetMinutes = '0' } = clock;
+  const { zone = HOME_TIME_ZONE, sign, offsetHours, offsetMinutes = '0' } = clock;
   if (sign) {
     return (sign === '-' ? -1 : 1) * (Number(offsetHours) * HOUR + Number(offsetMinutes) * MINUTE);
   }
-  // Clocks change at 01:00 UTC, so reading the time as winter's finds the right side of a change.
-  if (!zone) return homeOffsetAt(wallTime - HOUR);
-  const hours = ZONE_HOURS[zone.toUpperCase()];
-  return hours === undefined ? null : hours * HOUR;
+  return offsetOfZone(zone, wallTime);
 }

@@ -35,7 +35,20 @@ it.each([
   '7. siječnja 2027. 14:05',
   '7. јануар 2027. 14:05',
   '1799327100',
+  'Thu, 07 Jan 2027 13:05:00 &#43;0000',
+  'Thu, 07 Jan 2027 15:05:00 + 0200',
+  'Thu, 07 Jan 2027 13:5:0 Gmt',
+  '2027-01-07 14:05:00 Europe/Sarajevo',
+  '2027-01-07 08:05:00 America/New_York',
+  '7. JANUAR 2027. U 14:05 SATI',
+  '07.Jan.2027 14:05',
+  '7. 1. 2027. 14,05',
 ])('reads %s', (written) => expect(parseTime(written)).toBe(Date.parse('2027-01-07T13:05:00Z')));
+
+it.each([
+  ['01/25/2027 14:05', '2027-01-25T13:05Z'],
+  ['7.1.2027. u 14h', '2027-01-07T13:00Z'],
+])('reads %s as %s', (written, time) => expect(parseTime(written)).toBe(Date.parse(time)));
 
 it('reads any time in Sarajevo, in summer and in winter', () => {
   const local = (time) => format(time, 'd.M.yyyy. HH:mm', { in: tz('Europe/Sarajevo') });
@@ -64,6 +77,7 @@ it.each([
   '0000-00-00 00:00:00',
   '1970-01-01T01:00:01Z',
   '2027-08-01T12:00:01Z',
+  '2027-01-07 14:05 Europe/Atlantis',
 ])('takes "%s" as first seen', (date) => expect(timesOf(date)).toEqual([NOW]));
 
 it('distrusts a feed that stamps everything midnight, but not one midnight among other times', () => {
@@ -72,6 +86,7 @@ it('distrusts a feed that stamps everything midnight, but not one midnight among
     NOW,
     NOW,
   ]);
+  expect(timesOf('29 Jul 2027 00:00:00 +0100', '30 Jul 2027 00:00:00 +0100')).toEqual([NOW, NOW]);
   const mixed = ['2027-07-30T22:00:00Z', '2027-07-30T21:40:00Z'];
   expect(timesOf(...mixed)).toEqual(mixed.map(Date.parse));
 });

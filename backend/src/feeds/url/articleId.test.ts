@@ -10,6 +10,12 @@ it.each([
   ['/a/b', 'HTTP://WWW.Portal.example/a/b/#komentari'],
   ['/a/b', '//m.portal.example/amp/a/b'],
   ['/a/b', '/a//b/amp/?amp=1'],
+  ['/a/b', '/a/b/AMP/?noamp=mobile'],
+  ['/a/b', '/a/b.amp'],
+  ['/a/b', 'portal.example/a/b'],
+  ['/a/b', 'https://portal.example./a/b'],
+  ['/a/b', 'https://portal.examplehttps://portal.example/a/b'],
+  ['/a/b', '/a/b?gad_source=1&srsltid=x&igsh=x&mkt_tok=x&amp;amp;utm%5Fsource=x&at_medium=rss'],
   ['/čaj-a', '/%c4%8daj%2D%61'],
   ['/%E8aj', '/%e8aj'],
   ['/v?id=1&q=a+b', '/v?utm_source=rss&q=a%20b&fbclid=x&amp;id=1&ref=rss'],
@@ -26,6 +32,7 @@ it.each([
 
 it.each([
   ['/vijest.php?id=1', '/vijest.php?id=2'],
+  ['/v?pk_id=1', '/v?pk_id=2'],
   ['/v?source=fena', '/v?source=srna'],
   ['/v?a=1%26b=2', '/v?a=1&b=2'],
   ['/vijesti/a/481516', '//drugi.example/vijesti/a/481516'],

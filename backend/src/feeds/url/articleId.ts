@@ -5,7 +5,8 @@ import { ownParametersOf, siteOf } from './webUrl';
 const ID_LENGTH = 20;
 /** Avaz serves the same articles on both hosts. Other portals' subdomains number their own. */
 const MIRROR_PREFIX = /^sport\.(?=avaz\.ba$)/;
-const AMP_PARAMETER = /^(?:amp(?:=(?:1|true)?)?|output(?:type)?=amp)$/i;
+const AMP_PATH = /\/amp(?=\/|$)|\.amp$/gi;
+const AMP_PARAMETER = /^(?:amp(?:=(?:1|true)?)?|noamp=\w*|output(?:type)?=amp)$/i;
 
 /** The same for every spelling of an article's address. Stored articles depend on it not changing. */
 export function articleIdOf(url: URL): string {
@@ -14,9 +15,7 @@ export function articleIdOf(url: URL): string {
 
 function canonicalFormOf(url: URL): string {
   const site = siteOf(url).replace(MIRROR_PREFIX, '');
-  const segments = withPlainEscapes(url.pathname)
-    .split('/')
-    .filter((segment) => segment !== '' && segment !== 'amp');
+  const segments = withPlainEscapes(url.pathname).replace(AMP_PATH, '').split('/').filter(Boolean);
   const number = articleNumberOf(site, segments);
   const parameters = ownParametersOf(url)
     .filter((pair) => !AMP_PARAMETER.test(pair))

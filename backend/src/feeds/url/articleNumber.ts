@@ -1,3 +1,4 @@
+import { cachePerWord } from '../../text/cachePerWord';
 import { isWithinSite } from './webUrl';
 
 const OWN_SEGMENT = /^(?:a-)?([1-9]\d{4,})(?:\.[a-z]+)?$/;
@@ -28,6 +29,11 @@ const NUMBERED_SITES: [place: RegExp, sites: string[]][] = [
   [BEFORE_SLUG, ['haber.ba', 'reprezentacija.ba']],
 ];
 
+const knownPlaceOn = cachePerWord(
+  (site) =>
+    NUMBERED_SITES.find(([, sites]) => sites.some((one) => isWithinSite(site, one)))?.[0] ?? null,
+);
+
 const DAY = '(?:0[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
@@ -49,8 +55,8 @@ const LONG_AFTER_SLUG = /-([1-9]\d{6,})(?<!00)(?:\.[a-z]+)?$/;
  * Merging two articles loses one, so a number that might be anything else does not count.
  */
 export function articleNumberOf(site: string, segments: string[]): string | null {
-  const known = NUMBERED_SITES.find(([, sites]) => sites.some((one) => isWithinSite(site, one)));
-  if (known) return onlyNumberAt(known[0], segments);
+  const knownPlace = knownPlaceOn(site);
+  if (knownPlace) return onlyNumberAt(knownPlace, segments);
 
   const number =
     onlyNumberAt(OWN_SEGMENT, segments) ?? onlyNumberAt(LONG_AFTER_SLUG, segments.slice(-1));

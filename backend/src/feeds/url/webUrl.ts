@@ -1,24 +1,39 @@
 import { URL_MAX_LENGTH } from '@vrelo/core';
 import { decodeXML } from 'entities/decode';
+import { isTracker } from './trackers';
 
-const TRACKER =
-  /^(?:(?:utm|mtm|pk|at|ns|mc|hsa)_\w+|wt[_.]\w+|(?:fb|g|d|y|tt|tw)clid|msclkid|[gw]braid|igshid|_ga|_gl|_hs\w+|mibextid|xtor|maca|ocid|cmpid|ref_src)(?:=|$)|^(?:ref|source|src|from|via)=(?:rss|feed|atom|facebook|fb|twitter|newsletter)(?![a-z\d])|^rss(?:=1|=true)?$/i;
+/** What a template prints for an empty field would pass for a relative link. */
+const NO_ADDRESS = /^(?:null|undefined|false|none|n\/a|-|)$|^[#<]/i;
+/** A template put the portal's origin before an address that already had one. */
+const SPARE_ORIGIN = /^https?:\/\/[\w.-]+?\/?(?=https?:\/\/)/;
 
-/** Editions of one site: for phones, and in either alphabet. */
-const EDITION_PREFIX = /^(?:(?:www\d?|m|mobile|amp|lat|cir)\.)+(?=.+\.)/;
+/** Editions of one site: for phones, and in either alphabet. A final dot is the same host too. */
+const HOST_VARIATION = /^(?:(?:www\d?|m|mobile|amp|lat|cir)\.)+(?=.+\..)|\.$/g;
 
 /** An absolute http(s) url that can be stored and opened, or null. */
 export function resolveWebUrl(written: string | undefined, base: string | null): URL | null {
-  if (!written) return null;
-  // Inside CDATA and HTML attributes, `&` is still escaped.
-  const address = decodeXML(written).trim();
-  if (address === '' || /^[#<]/.test(address)) return null;
-  const url = URL.parse(address.replace(/^www\./, 'https://$&'), base ?? undefined);
+  if (!written || written.length > 2 * URL_MAX_LENGTH) return null;
+  const address = withPlainAmpersands(written).trim().replace(SPARE_ORIGIN, '');
+  if (NO_ADDRESS.test(address)) return null;
+  const url = URL.parse(address) ?? parseRelative(address, base);
   if (url?.protocol !== 'https:' && url?.protocol !== 'http:') return null;
   // RTRS publishes http://host:443/…, which no server answers.
   if (url.port === '443') url.protocol = 'https:';
   if (url.username || url.password) url.username = url.password = '';
   return url.href.length <= URL_MAX_LENGTH ? url : null;
+}
+
+/** Inside CDATA and HTML attributes, `&` is still escaped, sometimes twice. */
+function withPlainAmpersands(address: string): string {
+  return address.includes('&') ? decodeXML(decodeXML(address)) : address;
+}
+
+/** "www.portal.ba/a" only lacks its scheme, and so does "portal.ba/a" on that portal. */
+function parseRelative(address: string, base: string | null): URL | null {
+  const baseUrl = URL.parse(base ?? '');
+  const hasHost =
+    address.startsWith('www.') || (baseUrl && address.startsWith(`${siteOf(baseUrl)}/`));
+  return hasHost ? URL.parse(`https://${address}`) : URL.parse(address, baseUrl?.href);
 }
 
 /** The link to store: as the portal wrote it, so that it opens, less trackers and the fragment. */
@@ -31,12 +46,12 @@ export function storedLinkOf(url: URL): string {
 export function ownParametersOf({ search }: URL): string[] {
   if (search === '') return [];
   const pairs = search.slice(1).split('&');
-  return pairs.filter((pair) => pair !== '' && !TRACKER.test(pair));
+  return pairs.filter((pair) => pair !== '' && !isTracker(pair));
 }
 
 /** The host without `www.` and its like. */
 export function siteOf(url: URL): string {
-  return url.hostname.replace(EDITION_PREFIX, '');
+  return url.hostname.replace(HOST_VARIATION, '');
 }
 
 export function isWithinSite(host: string, site: string): boolean {

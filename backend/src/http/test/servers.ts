@@ -10,9 +10,19 @@ export async function serve(handler) {
   return `http://127.0.0.1:${server.address().port}`;
 }
 
-export async function serveExempt(handler) {
-  const origin = await serve(handler);
+/** Lets `download` reach this origin for the rest of the test. */
+export function exempt(origin) {
   vi.stubEnv('VRELO_PORTALS_ORIGIN', origin);
   onTestFinished(() => vi.unstubAllEnvs());
   return origin;
+}
+
+export const serveExempt = async (handler) => exempt(await serve(handler));
+
+export const redirectTo = (location) => (_, response) =>
+  response.writeHead(302, { location }).end();
+
+export function drip(_, response) {
+  const timer = setInterval(() => response.write(' '), 20);
+  response.on('close', () => clearInterval(timer));
 }
