@@ -5,10 +5,12 @@ import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { fetchTopic } from '@/api/topics';
 import * as body from '@/components/article/StoryBody';
+import * as masthead from '@/components/home/Masthead';
 import { showToast } from '@/components/ui/Toast';
 import { setPreferences } from '@/store/preferences';
 import { anArticle, aSource, NOW } from '../../core/test/builders';
 import { App } from './App';
+import * as firstLaunch from './FirstLaunch';
 
 jest.mock('@/api/articles');
 jest.mock('@/api/publicDocuments');
@@ -108,18 +110,36 @@ it('offers to retry an article that could not be loaded', async () => {
   expect(await heading(story.title)).toBeOnTheScreen();
 });
 
-it('keeps a crash inside its screen, with a way back', async () => {
+/** Opens the app while one component throws, and then mends it. */
+async function openWithCrashIn(module, name, link) {
   const spies = [
     jest.spyOn(console, 'error').mockReturnValue(),
-    jest.spyOn(body, 'StoryBody').mockImplementation(() => {
+    jest.spyOn(module, name).mockImplementation(() => {
       throw new Error('A bug');
     }),
   ];
-  openApp(`vrelo://article/${story.id}`);
+  openApp(link);
   expect(await screen.findByText('Something went wrong.')).toBeOnTheScreen();
   for (const spy of spies) spy.mockRestore();
+  // Elements that were made before still hold the spy.
+  screen.rerender(<App />);
+}
 
+it('keeps a crash inside its screen, with a way back', async () => {
+  await openWithCrashIn(body, 'StoryBody', `vrelo://article/${story.id}`);
   await press('Back');
+  expect(await heading('Latest')).toBeOnTheScreen();
+});
 
+it('keeps the tab bar when a tab crashes, and tries the tab again', async () => {
+  await openWithCrashIn(masthead, 'Masthead');
+  expect(screen.getByText('Settings')).toBeOnTheScreen();
+  await press('Retry');
+  expect(await heading('Latest')).toBeOnTheScreen();
+});
+
+it('starts again after a crash outside every screen', async () => {
+  await openWithCrashIn(firstLaunch, 'FirstLaunch');
+  await press('Retry');
   expect(await heading('Latest')).toBeOnTheScreen();
 });

@@ -2,9 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
+import { CrashedApp } from '@/components/navigation/ScreenGuard';
 import { useInterfaceLanguage } from '@/hooks/device/useInterfaceLanguage';
 import { useStoredDataReady } from '@/hooks/device/useStoredDataReady';
 import { FONT_FILES } from '@/theme/fontFiles';
@@ -27,9 +29,11 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
           {isReady && (
-            <FirstLaunch>
-              <RootNavigator onReady={SplashScreen.hide} />
-            </FirstLaunch>
+            <ErrorBoundary FallbackComponent={CrashedApp} onError={() => SplashScreen.hide()}>
+              <FirstLaunch>
+                <RootNavigator onReady={SplashScreen.hide} />
+              </FirstLaunch>
+            </ErrorBoundary>
           )}
         </QueryClientProvider>
       </SafeAreaProvider>

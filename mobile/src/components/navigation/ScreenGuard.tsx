@@ -2,20 +2,36 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { DetailScreen } from './DetailScreen';
 import { FocusScope } from './FocusScope';
 
 function CrashNotice({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
+    <Notice
+      icon="alert-circle"
+      title={t('crash.title')}
+      detail={t('crash.detail')}
+      action={{ label: t('retry'), onPress: resetErrorBoundary }}
+    />
+  );
+}
+
+function CrashedScreen(props: FallbackProps) {
+  return (
     <DetailScreen>
-      <Notice
-        icon="alert-circle"
-        title={t('crash.title')}
-        detail={t('crash.detail')}
-        action={{ label: t('retry'), onPress: resetErrorBoundary }}
-      />
+      <CrashNotice {...props} />
     </DetailScreen>
+  );
+}
+
+/** For a crash outside every screen, which leaves no navigator to go back with. */
+export function CrashedApp(props: FallbackProps) {
+  return (
+    <Screen>
+      <CrashNotice {...props} />
+    </Screen>
   );
 }
 
@@ -23,7 +39,7 @@ function CrashNotice({ resetErrorBoundary }: FallbackProps) {
 export function guardScreen({ children }: { children: ReactElement }) {
   return (
     <FocusScope>
-      <ErrorBoundary FallbackComponent={CrashNotice}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
     </FocusScope>
   );
 }
