@@ -6,6 +6,8 @@ export const changeSchema = articleSchema
   .extend({
     number: z.int().min(1),
     topicId: articleSchema.shape.topicId.default(null),
+    /** Also that of the topic's other articles, which are not announced for it. */
+    sourceCount: articleSchema.shape.sourceCount.optional(),
     /** An `updated` article may have moved: `category` is always where it is now. */
     kind: z.enum(['added', 'updated', 'removed']),
   });

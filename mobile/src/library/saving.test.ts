@@ -58,6 +58,13 @@ test('the limit holds for taps at once, and for one made before the saves are re
   expect(await phone.save('early')).toBe('done');
 });
 
+test('taps made before the saves are read lose none, and move none', async () => {
+  await phone.save('a', 'b');
+  phone.launch(phone.records);
+  await phone.save('a', 'early');
+  expect(phone.saved).toEqual(['early', 'b', 'a']);
+});
+
 describe('undo', () => {
   test('restores the place, for good', async () => {
     await phone.save('a', 'b', 'c');

@@ -107,6 +107,24 @@ describe('arrivals', () => {
     const counts = app.view().articles.map(({ sourceCount }) => sourceCount);
     expect(counts.slice(0, 3)).toEqual([3, 3, 1]);
   });
+
+  test('from a hidden source raise a badge at no read, but add none', async () => {
+    server.edit(rows[0].id, { topicId: 'storm', sourceCount: 2 });
+    server.edit(rows[1].id, { topicId: 'fair' });
+    const app = await launch(server, { hidden: ['vrbas'] });
+    server.publish({ sourceId: 'vrbas', topicId: 'storm', sourceCount: 3 });
+    server.publish({ sourceId: 'vrbas', topicId: 'fair', sourceCount: 2 });
+    await pass(MINUTE);
+    expect(app.view().articles.slice(0, 2)).toMatchObject([{ sourceCount: 3 }, { sourceCount: 1 }]);
+    expect(server.takeBill().requests).toEqual(['changeList']);
+  });
+
+  test('from before the launch do not replace a newer source count', async () => {
+    server.edit(rows[0].id, { topicId: 'storm', sourceCount: 3 });
+    server.articles.set(rows[0].id, { ...rows[0], topicId: 'storm', sourceCount: 2 });
+    server.network = (request) => ({ delay: request === 'changeList' ? 500 : 100 });
+    expect((await launch(server)).view().articles[0].sourceCount).toBe(2);
+  });
 });
 
 describe('an article', () => {

@@ -49,10 +49,27 @@ function stillPending(
   return remaining;
 }
 
+/** A topic's articles share one source count, so news of any of them updates the others. */
+function withSourceCountFrom(
+  news: readonly Pick<Change, 'topicId' | 'sourceCount'>[],
+  row: Article,
+): Article {
+  const ofTopic = news.filter(({ topicId }) => topicId !== null && topicId === row.topicId);
+  const sourceCount = ofTopic.at(-1)?.sourceCount ?? row.sourceCount;
+  return sourceCount === row.sourceCount ? row : { ...row, sourceCount };
+}
+
+/** Changes only badges that stay on their cards, since one that came or went would move the rows. */
+function withBadgesUpdated(rows: readonly Article[], changes: readonly PendingChange[]) {
+  const news = changes.filter(({ kind, sourceCount = 1 }) => kind !== 'removed' && sourceCount > 1);
+  const updated = rows.map((row) => (row.sourceCount > 1 ? withSourceCountFrom(news, row) : row));
+  return updated.some((row, index) => row !== rows[index]) ? updated : rows;
+}
+
 export function withChanges(contents: Contents, changes: readonly PendingChange[]): Contents {
   const pending = new Map(contents.pending);
   for (const change of changes) pending.set(change.id, change);
-  return withoutGoneRows({ ...contents, pending });
+  return withoutGoneRows({ ...contents, rows: withBadgesUpdated(contents.rows, changes), pending });
 }
 
 /** Announces these articles as arrivals, and leaves the rows as they are. */
@@ -83,12 +100,6 @@ export function withNextPage(
   return withoutGoneRows({ ...contents, rows, next: page.next, pending });
 }
 
-/** A story's growth is not in the change list, but its newest article brings the count along. */
-function withSourceCountOf(fresh: readonly Article[], row: Article): Article {
-  const sibling = row.topicId && fresh.find(({ topicId }) => topicId === row.topicId);
-  return sibling ? { ...row, sourceCount: sibling.sourceCount } : row;
-}
-
 /** Puts what was fetched by id in its place. An id that brought nothing no longer exists. */
 export function withFetched(
   contents: Contents,
@@ -104,7 +115,7 @@ export function withFetched(
   );
   const others = contents.rows
     .filter(({ id }) => !changedIds.has(id))
-    .map((row) => withSourceCountOf(fetched, row));
+    .map((row) => withSourceCountFrom(fetched, row));
   return withoutGoneRows({
     ...contents,
     rows: [...fetched, ...others].sort(newestFirst),

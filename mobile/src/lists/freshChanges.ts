@@ -8,10 +8,12 @@ export function freshChanges(
 ): { changes: PendingChange[]; hasGap: boolean } {
   if (!before) {
     // The first pages are read at the same moment, and may just miss an article that is listed
-    // here. So every change counts, but none marks a row that was only just read as outdated.
-    const changes = list.changes.map((change): PendingChange =>
-      change.kind === 'updated' ? { ...change, kind: 'added' } : change,
-    );
+    // here. So every change counts, but none outdates or recounts a row that was only just read.
+    const changes = list.changes.map((change): PendingChange => ({
+      ...change,
+      kind: change.kind === 'updated' ? 'added' : change.kind,
+      sourceCount: undefined,
+    }));
     return { changes, hasGap: false };
   }
   const changes = list.changes.filter(({ number }) => number > before.latestChange);

@@ -85,10 +85,10 @@ export class Newsroom {
     });
 
   write(kind, article) {
-    const { id, sourceId, category, topicId, publishedAt } = article;
+    const { id, sourceId, category, topicId, sourceCount, publishedAt } = article;
     this.articles.set(id, article);
     const number = this.changes.length + 1;
-    this.changes.push({ number, kind, id, sourceId, category, topicId, publishedAt });
+    this.changes.push({ number, kind, id, sourceId, category, topicId, sourceCount, publishedAt });
     this.builtAt++;
     if (article.isBreaking) this.urgentAt = this.builtAt;
     return article;
