@@ -21,8 +21,10 @@ service cloud.firestore {
       return hasAccount() && exists(/databases/$(database)/documents/editors/$(request.auth.uid));
     }
 
+    // Documents that an offset skips are billed as well.
     function isShortList() {
-      return request.query.limit != null && request.query.limit <= 50;
+      return request.query.limit != null && request.query.limit <= 50
+        && request.query.get('offset', 0) in [0, null];
     }
 
     function isText(value, maxLength) {

@@ -1,6 +1,6 @@
 import { addToTopic, createTopic } from '../backend/src/editorial/topicActions';
+import { flushDueTopics } from '../backend/src/push/flushTopic';
 import { pushRefs } from '../backend/src/push/refs';
-import { queueTopicPushes } from '../backend/src/push/queueTopicPushes';
 import { pushSender } from '../dev/functions/pushSender';
 import { zoneAt } from '../dev/test/zoneAt';
 import { expectAccessible } from './support/axe';
@@ -117,8 +117,8 @@ test('a reader who said "Not now" later hears of a followed topic', async ({ pag
   await page.getByRole('radio', { name: 'Bosanski' }).click();
   await expect.poll(devices).toMatchObject([{ language: 'bs' }]);
 
-  const arrivals = await addToTopic('budzet', [second.id], Date.now());
-  await queueTopicPushes(arrivals, Date.now(), pushSender);
+  await addToTopic('budzet', [second.id], Date.now());
+  await flushDueTopics(Date.now(), pushSender);
 
   await expect(notification(page)).toContainText('Novi budžetMiljacka: Budžet usvojen');
   await notification(page).click();

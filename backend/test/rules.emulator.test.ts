@@ -13,6 +13,7 @@ import {
   updateDoc,
 } from 'firebase/firestore/lite';
 import { beforeAll, expect, test } from 'vitest';
+import { PROJECT_ID } from '../../dev/stack/project';
 import { db } from '../src/db/firestore';
 import { aFollow, aProfile, aSave, clientOf, isAllowed, loadRules } from './ruleClients';
 
@@ -49,7 +50,7 @@ const MATRIX = {
   'users/amra/plans/one': {},
   'addresses/one': {},
   'signInCodes/one': {},
-  'signInLimits/one': {},
+  'allowances/one': {},
   'deletions/amra': {},
   'devices/one': {},
   'topicQueues/one': {},
@@ -145,6 +146,17 @@ test('open lists are at most 50 long, and no query spans readers', async () => {
   }
   for (const shelf of ['saved', 'followed'])
     expect(await isAllowed(getDocs(query(collectionGroup(client, shelf), limit(1))))).toBe(false);
+});
+
+test('an open list cannot skip documents, each of which would be billed', async () => {
+  const documents = `v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const statusAt = async (offset) => {
+    const structuredQuery = { from: [{ collectionId: 'articles' }], limit: 1, offset };
+    const request = { method: 'POST', body: JSON.stringify({ structuredQuery }) };
+    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/${documents}:runQuery`;
+    return (await fetch(url, request)).status;
+  };
+  expect(await Promise.all([undefined, 0, 100_000].map(statusAt))).toEqual([200, 200, 403]);
 });
 
 test('a revoked editor is refused at once', async () => {

@@ -8,7 +8,14 @@ import { onTestFinished, vi } from 'vitest';
  * in `refused`, and answers a message only once `beforeAnswer` has settled.
  */
 export async function startSmtpServer() {
-  const smtp = { received: [], refused: new Set(), beforeAnswer: async () => {}, start, stop };
+  const smtp = {
+    received: [],
+    refused: new Set(),
+    refusalCode: 550,
+    beforeAnswer: async () => {},
+    start,
+    stop,
+  };
   let server;
 
   async function start() {
@@ -17,7 +24,9 @@ export async function startSmtpServer() {
       disableReverseLookup: true,
       closeTimeout: 100,
       onRcptTo({ address }, _session, answer) {
-        const refusal = Object.assign(new Error(`No mailbox ${address}`), { responseCode: 550 });
+        const refusal = Object.assign(new Error(`No mailbox ${address}`), {
+          responseCode: smtp.refusalCode,
+        });
         answer(smtp.refused.has(address) ? refusal : null);
       },
       async onData(stream, { envelope }, answer) {

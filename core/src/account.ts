@@ -14,7 +14,7 @@ export type Language = z.infer<typeof languageSchema>;
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** People copy a code with the spaces or the dash that made it readable. */
-export const codeSchema = z
+const codeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d*$/)
@@ -39,7 +39,7 @@ export const profileSchema = profileSettingsSchema.extend({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const signInRefusalSchema = z.enum([
+const signInRefusalSchema = z.enum([
   'tooManyRequests',
   'addressRejected',
   'mailFailed',

@@ -12,6 +12,8 @@ export interface Callable<
   name: string;
   request: Request;
   response: Response;
+  /** For one whose work can outlast `CALL_DEADLINE`. */
+  deadline?: number;
 }
 
 const refusalSchema = z.object({ details: z.object({ reason: z.string() }) });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { articleSchema } from './article';
+import { articleCursorSchema, articleSchema } from './article';
 import type { Callable } from './callable';
 import { categorySchema } from './categories';
 import { digestCountsSchema } from './digest';
@@ -59,7 +59,6 @@ export const readOverviewContract = {
   response: overviewSchema,
 } satisfies Callable;
 
-const articleCursorSchema = articleSchema.pick({ publishedAt: true, id: true });
 const listedArticleSchema = articleSchema.extend({ topicTitle: z.string().nullable() });
 export type ListedArticle = z.infer<typeof listedArticleSchema>;
 
@@ -84,7 +83,6 @@ const articleChoicesSchema = articleSchema
   .pick({ isBreaking: true, isTop: true, category: true })
   .partial()
   .strict();
-export type ArticleChoices = z.infer<typeof articleChoicesSchema>;
 
 export const changeArticleContract = {
   name: 'changeArticle',

@@ -3,7 +3,7 @@ import { feedFaultSchema } from './feedFault';
 import { idSchema, webUrlSchema } from './fields';
 import { instantSchema } from './time';
 
-export const feedHealthSchema = z.object({
+const feedHealthSchema = z.object({
   sourceId: idSchema,
   url: webUrlSchema,
   checkedAt: instantSchema,

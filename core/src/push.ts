@@ -3,7 +3,7 @@ import { languageSchema } from './account';
 import type { Callable } from './callable';
 import { idSchema } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
-import { DAY, instantSchema } from './time';
+import { DAY, instantSchema, MINUTE } from './time';
 
 /** Any headline fits, so the editor can always start from it. */
 export const PUSH_TEXT_MAX_LENGTH = TITLE_MAX_LENGTH;
@@ -11,6 +11,9 @@ export const PUSH_TEXT_MAX_LENGTH = TITLE_MAX_LENGTH;
 export const PUSHABLE_AGE = 3 * DAY;
 /** The most follows, and the most hidden sources, that a device's record holds. */
 export const DEVICE_LIST_LIMIT = 500;
+
+/** A send and its preview go through every device, which takes minutes for a large audience. */
+export const PUSH_DEADLINE = 9 * MINUTE;
 
 const countSchema = z.int().min(0);
 const deviceListSchema = z.array(idSchema).max(DEVICE_LIST_LIMIT);
@@ -79,6 +82,7 @@ export type PushRefusal =
 
 export const previewPushContract = {
   name: 'previewPush',
+  deadline: PUSH_DEADLINE,
   request: z.object({ articleId: idSchema }),
   response: z.object({
     hasChannel: z.boolean(),
@@ -92,6 +96,7 @@ export const pushTextSchema = z.string().trim().min(1).max(PUSH_TEXT_MAX_LENGTH)
 
 export const sendPushContract = {
   name: 'sendPush',
+  deadline: PUSH_DEADLINE,
   request: z.object({ articleId: idSchema, text: pushTextSchema }),
   response: pushRecordSchema,
 } satisfies Callable;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { articleSchema } from './article';
+import { articleCursorSchema, articleSchema } from './article';
 import type { Callable } from './callable';
 import { categorySchema } from './categories';
 import { idSchema } from './fields';
@@ -24,7 +24,6 @@ export const querySchema = z
   .max(QUERY_MAX_LENGTH);
 
 const hiddenSourceIdsSchema = z.array(idSchema).max(HIDDEN_SOURCES_MAX).nullish();
-const cursorSchema = articleSchema.pick({ publishedAt: true, id: true });
 
 /** Strict, because a misspelt filter would otherwise be ignored. Callables send undefined as null. */
 const searchFiltersSchema = z.strictObject({
@@ -39,7 +38,7 @@ const searchRequestSchema = z.object({
   query: querySchema,
   filters: searchFiltersSchema.nullish(),
   /** The `next` of the page before. */
-  after: cursorSchema.nullish(),
+  after: articleCursorSchema.nullish(),
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
@@ -66,7 +65,7 @@ const searchPageSchema = z.object({
   topics: z.array(topicHitSchema),
   stories: z.array(storyHitSchema),
   /** Null once all is searched. In a very large archive, it can follow a page that is not full. */
-  next: cursorSchema.nullable(),
+  next: articleCursorSchema.nullable(),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 

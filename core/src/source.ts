@@ -15,7 +15,7 @@ export const sourceSchema = z.object({
 });
 export type Source = z.infer<typeof sourceSchema>;
 
-export const feedAddressSchema = z.object({
+const feedAddressSchema = z.object({
   url: webUrlSchema,
   /** The portal's own name for the section, when the feed holds only that one. */
   section: z.string().max(SOURCE_NAME_MAX_LENGTH).nullable(),

@@ -15,7 +15,7 @@ export async function post(messages: readonly PushMessage[]): Promise<void> {
 
 export const collectLocalPushes = publicCallable(
   collectLocalPushesContract,
-  { memory: '256MiB', timeoutSeconds: 30, concurrency: 1, maxInstances: 1 },
+  { memory: '512MiB', timeoutSeconds: 30, concurrency: 1, maxInstances: 1 },
   async ({ token }) => {
     const { docs } = await postbox.where('token', '==', token).get();
     await Promise.all(docs.map(({ ref }) => ref.delete()));

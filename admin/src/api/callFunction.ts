@@ -7,6 +7,7 @@ export async function callFunction<Request extends z.ZodType, Response extends z
   contract: Callable<Request, Response>,
   request: z.input<Request>,
 ): Promise<z.output<Response>> {
-  const call = httpsCallable(functions, contract.name, { timeout: CALL_DEADLINE });
+  const timeout = contract.deadline ?? CALL_DEADLINE;
+  const call = httpsCallable(functions, contract.name, { timeout });
   return contract.response.parse((await call(request)).data);
 }

@@ -1,8 +1,10 @@
 import { CODE_LIFETIME, DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
 import { countBy, identity, range } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { startSmtpServer } from '../../test/smtpServer';
+import { allowanceRef } from '../limits/allowances';
 import { tryCode } from './codes';
 import { sendCode } from './sendCode';
 import { codeIn, otherThan, outcomeOf } from './test/signingIn';
@@ -90,9 +92,10 @@ describe('asking again', () => {
     expect(await ask({ now: NOW + DAY })).toBe('ok');
   });
 
-  test('gets a caller thirty codes an hour, which holds back no other caller', async () => {
-    for (const turn of range(30)) await send({ email: `citalac${turn}@example.com` });
-    expect(new Set(smtp.received.map(codeIn)).size).toBeGreaterThan(27);
+  test('gets a crowd behind one address 120 codes an hour, which holds back no other caller', async () => {
+    await allowanceRef('codesForCaller', '192.0.2.1').set({ usedAt: Array(110).fill(NOW) });
+    for (const turn of range(10)) await send({ email: `citalac${turn}@example.com` });
+    expect(new Set(smtp.received.map(codeIn)).size).toBeGreaterThan(8);
 
     expect(await ask()).toBe('tooManyRequests');
     expect(await ask({ caller: '192.0.2.2' })).toBe('ok');
@@ -118,6 +121,13 @@ describe('when the mail does not leave', () => {
 
     expect(await tryCode(EMAIL, otherThan(code), NOW + MINUTE)).toBe('wrongCode');
     expect(await tryCode(EMAIL, otherThan(code), NOW + MINUTE)).toBe('tooManyTries');
+  });
+
+  test("the log has the server's codes, but not its words, which quote the address", async () => {
+    smtp.refused.add(EMAIL);
+    smtp.refusalCode = 452;
+    expect(await ask()).toBe('mailFailed');
+    expect(logger.error).toHaveBeenLastCalledWith('A sign-in code was not sent: EENVELOPE 452');
   });
 
   test('a mailbox that does not exist is named as the cause, and counts', async () => {

@@ -1,10 +1,11 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH, CODE_LIFETIME, instantSchema, type SignInRefusal } from '@vrelo/core';
+import { CODE_LENGTH, CODE_LIFETIME, DAY, instantSchema, type SignInRefusal } from '@vrelo/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from '../db/firestore';
-import { keyedHash } from './keyedHash';
-import { codeRef, keptForADay } from './refs';
+import { keptUntil } from '../db/keptUntil';
+import { inTransaction } from '../db/transaction';
+import { keyedHash } from '../keyedHash';
+import { codeRef } from './refs';
 
 const TRIES_PER_CODE = 5;
 
@@ -32,12 +33,12 @@ export async function storeCode(email: string, digits: string, now: number): Pro
     expiresAt: now + CODE_LIFETIME,
     triesLeft: TRIES_PER_CODE,
   };
-  await codeRef(email).set({ code, ...keptForADay(now) }, { merge: true });
+  await codeRef(email).set({ code, ...keptUntil(now + DAY) }, { merge: true });
 }
 
 /** Uses up the code, or one of its tries. No verdict leaves before that is committed. */
 export function tryCode(email: string, digits: string, now: number) {
-  return db.runTransaction<SignInRefusal | 'accepted'>(async (tx) => {
+  return inTransaction<SignInRefusal | 'accepted'>(async (tx) => {
     const { code } = await readCodeState(tx, email);
     if (!code || code.expiresAt <= now) return 'expiredCode';
     if (code.triesLeft === 0) return 'tooManyTries';

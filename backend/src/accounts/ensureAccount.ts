@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_DIGEST_HOUR, emailSchema, HOME_TIME_ZONE, type Profile } from '@vrelo/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from '../db/firestore';
+import { inTransaction } from '../db/transaction';
 import { addressRef, profileRef } from './refs';
 
 type Locale = Pick<Profile, 'language' | 'timezone'>;
@@ -22,7 +22,7 @@ export async function ensureAccount(
   { language, timezone }: Locale = { language: 'bs', timezone: HOME_TIME_ZONE },
 ): Promise<string> {
   const email = emailSchema.parse(address);
-  return db.runTransaction(async (tx) => {
+  return inTransaction(async (tx) => {
     const known = uidIn(await tx.get(addressRef(email)));
     // An account with no profile is being deleted, and must not come back with half of its data.
     if (known !== null && (await tx.get(profileRef(known))).exists) return known;

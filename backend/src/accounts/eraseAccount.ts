@@ -2,6 +2,7 @@ import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import pMap from 'p-map';
 import * as z from 'zod';
 import { db } from '../db/firestore';
+import { inTransaction } from '../db/transaction';
 import { forgetReader } from '../digest/forgetReader';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 
@@ -25,7 +26,7 @@ export async function resumeDeletions(now: number): Promise<void> {
 
 /** In a transaction, because the address may be passing to its owner's new account. */
 function releaseAddress(uid: string): Promise<void> {
-  return db.runTransaction(async (tx) => {
+  return inTransaction(async (tx) => {
     const { docs } = await tx.get(addresses.where('uid', '==', uid));
     for (const address of docs) {
       tx.delete(codeRef(z.string().parse(address.get('email'))));

@@ -1,15 +1,15 @@
 import * as contracts from '@vrelo/core';
 import { SECRETS } from '../config';
-import { publicCallable, readerCallable, type Sizing } from '../triggers/callables';
+import { callerOf } from '../limits/caller';
+import { publicCallable, readerCallable } from '../triggers/callables';
 import { scheduled } from '../triggers/scheduled';
-import { callerOf } from './caller';
+import type { Sizing } from '../triggers/sizing';
 import { eraseAccount, resumeDeletions } from './eraseAccount';
 import { redeemCode } from './redeemCode';
 import { sendCode } from './sendCode';
 
-const sizing: Sizing = {
+const SIZING: Sizing = {
   memory: '512MiB',
-  cpu: 1,
   timeoutSeconds: 60,
   concurrency: 40,
   maxInstances: 3,
@@ -18,18 +18,18 @@ const sizing: Sizing = {
 
 export const requestCode = publicCallable(
   contracts.requestCode,
-  { ...sizing, secrets: [SECRETS.signing, SECRETS.mail] },
+  { ...SIZING, secrets: [SECRETS.signing, SECRETS.mail] },
   ({ email, language }, { now, rawRequest }) =>
     sendCode({ email, caller: callerOf(rawRequest), now }, language),
 );
 
-export const verifyCode = publicCallable(contracts.verifyCode, sizing, (request, { now }) =>
+export const verifyCode = publicCallable(contracts.verifyCode, SIZING, (request, { now }) =>
   redeemCode(request, now),
 );
 
 export const deleteAccount = readerCallable(
   contracts.deleteAccount,
-  sizing,
+  SIZING,
   async (_request, { uid, now }) => {
     await eraseAccount(uid, now);
     return null;
@@ -37,6 +37,6 @@ export const deleteAccount = readerCallable(
 );
 
 export const finishDeletions = scheduled(
-  { schedule: 'every 60 minutes', memory: '512MiB', timeoutSeconds: 300, secrets: sizing.secrets },
+  { schedule: 'every 60 minutes', memory: '512MiB', timeoutSeconds: 300, secrets: SIZING.secrets },
   resumeDeletions,
 );

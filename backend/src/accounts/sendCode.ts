@@ -1,6 +1,7 @@
 import type { Language } from '@vrelo/core';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
+import { failureCodesOf } from '../mail/failureCodes';
 import { sendMail } from '../mail/sendMail';
 import { codeMail } from './codeMail';
 import { randomCode, storeCode } from './codes';
@@ -23,7 +24,8 @@ export async function sendCode(request: CodeRequest, language: Language) {
     await sendMail(codeMail(request.email, code, language));
   } catch (error) {
     const isOurFault = !badMailboxSchema.safeParse(error).success;
-    if (isOurFault) logger.error('A sign-in code could not be sent', error);
+    const cause = failureCodesOf(error) ?? String(error);
+    if (isOurFault) logger.error(`A sign-in code was not sent: ${cause}`);
     await withdrawRequest(request, { isRefunded: isOurFault });
     throw refusalFor(isOurFault ? 'mailFailed' : 'addressRejected');
   }

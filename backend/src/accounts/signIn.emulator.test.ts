@@ -6,7 +6,8 @@ import { mailAfter, mailTo } from '../../../dev/test/inbox';
 import indexes from '../../../firestore.indexes.json' with { type: 'json' };
 import { aPasswordAccount, aReader, nobody } from '../../test/callers';
 import { ensureAccount } from './ensureAccount';
-import { limitRef, profileRef } from './refs';
+import { allowanceRef } from '../limits/allowances';
+import { profileRef } from './refs';
 import {
   codeIn,
   everythingStored,
@@ -148,7 +149,8 @@ test('a caller cannot choose its own network address with a header', async () =>
       { 'x-forwarded-for': claimed, 'x-real-ip': claimed },
     );
   }
-  expect((await limitRef('caller', '127.0.0.1').get()).get('sentAt')).toHaveLength(2);
+  const allowance = await allowanceRef('codesForCaller', '127.0.0.1').get();
+  expect(allowance.get('usedAt')).toHaveLength(2);
 });
 
 test('a stranger who registered the address with a password gains nothing', async () => {

@@ -16,7 +16,10 @@ export async function linkToTopics(edit: ArchiveEdit, added: readonly Row[]): Pr
   }
   // One round trip here saves one for each topic below.
   await topics.find(uniq([...topicIds.values()]));
-  for (const [id, topicId] of topicIds) await articles.update(id, { topicId });
+  for (const [id, topicId] of topicIds) {
+    await articles.update(id, { topicId });
+    edit.tellFollowers(id);
+  }
 }
 
 /** The stored articles close in time, with their topics' other members where those are at hand. */

@@ -78,6 +78,7 @@ test('a growing topic recounts every member, but announces each only as it joins
   expect(articles).toMatchObject(drafts.map(() => ({ sourceCount: 5, importance: 30 })));
   const { changes } = await dataOf(refs.changeList);
   expect(changes.filter(({ kind }) => kind !== 'added')).toMatchObject([{ id: drafts[0].id }]);
+  expect(changes.map(({ sourceCount }) => sourceCount)).toEqual([1, 2, 2, 3, 4, 5]);
 });
 
 test("a source's second article on a topic rewrites no other member", async () => {
@@ -109,15 +110,18 @@ test('a late arrival links with a stored article across an old midnight', async 
   ]);
 });
 
-test("arrivals tell a source's first import, however long, from its later news", async () => {
-  const arrivalsOf = async (drafts) =>
-    (await storeDrafts(drafts, NOW)).arrivals.map((it) => [it.article.id, it.isFirstImport]);
+test("followers are told of a source's later news, but not of its first import, however long", async () => {
   await storeDrafts([snow('una'), snow('vrbas')], NOW);
   const backlog = Array.from({ length: 250 }, () => aDraft({ publishedAt: NOW - HOUR }));
   const [first, later] = [snow('miljacka'), snow('miljacka')];
 
-  expect(await arrivalsOf([first, ...backlog])).toEqual([[first.id, true]]);
-  expect(await arrivalsOf([later, aDraft()])).toEqual([[later.id, false]]);
+  await storeDrafts([first, ...backlog], NOW);
+  await storeDrafts([later, aDraft()], NOW);
+
+  expect(await allOf(refs.topics)).toMatchObject([{ articleCount: 4 }]);
+  expect(await allOf(refs.topicQueues)).toEqual([
+    { arrivals: [{ articleId: later.id, arrivedAt: NOW }], dueAt: NOW },
+  ]);
 });
 
 test('overlapping writers double nothing and lose nothing', async () => {

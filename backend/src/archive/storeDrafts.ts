@@ -4,12 +4,11 @@ import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
 import { linkToTopics } from './linkToTopics';
 import { isExpired } from './retention';
-import { writeArchive, type ArchiveEdit, type TopicArrival } from './writeArchive';
+import { writeArchive, type ArchiveEdit } from './writeArchive';
 
 interface StoreReceipt {
   addedCount: number;
   revisedCount: number;
-  arrivals: TopicArrival[];
 }
 
 /** Adds what is new and revises what has changed. Safe to repeat, overlap or interrupt. */
@@ -21,29 +20,27 @@ export async function storeDrafts(
   const lastBatchBySource = new Map(
     batches.flatMap((batch) => batch.map(({ sourceId }) => [sourceId, batch])),
   );
-  const receipt: StoreReceipt = { addedCount: 0, revisedCount: 0, arrivals: [] };
+  const receipt: StoreReceipt = { addedCount: 0, revisedCount: 0 };
   const revisions = [];
 
   for (const batch of batches) {
-    const { result, arrivals } = await writeArchive(now, async (edit) => {
+    const result = await writeArchive(now, async (edit) => {
       const added = await edit.articles.add(batch);
       await linkToTopics(edit, added);
       for (const [id, last] of lastBatchBySource) if (last === batch) edit.finishFirstImport(id);
       return { added, revisions: await revisionsAmong(edit, batch) };
     });
     receipt.addedCount += result.added.length;
-    receipt.arrivals.push(...arrivals);
     revisions.push(...result.revisions);
   }
 
   // Batched again by their stored times, which decide the shards and can be far from the feed's.
   for (const batch of batchesOf(revisions)) {
-    const { result } = await writeArchive(now, async (edit) => {
+    receipt.revisedCount += await writeArchive(now, async (edit) => {
       const stillDue = await revisionsAmong(edit, batch);
       for (const { id, content } of stillDue) await edit.articles.update(id, content);
       return stillDue.length;
     });
-    receipt.revisedCount += result;
   }
   return receipt;
 }

@@ -1,10 +1,10 @@
-import { importanceOf, TOP_STORY_WINDOW, type Article } from '@vrelo/core';
+import { importanceOf, TOP_STORY_WINDOW } from '@vrelo/core';
 import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { db } from '../db/firestore';
 import { pack } from '../db/packed';
 import { refs } from '../db/refs';
-import { readManifest } from './shards/manifest';
+import { inTransaction } from '../db/transaction';
+import { readManifest, type Manifest } from './shards/manifest';
 import { ArticleEdits } from './writer/ArticleEdits';
 import { pickCandidates } from './writer/candidates';
 import { PendingArticles } from './writer/PendingArticles';
@@ -12,6 +12,7 @@ import { PendingPages } from './writer/PendingPages';
 import { PendingRows } from './writer/PendingRows';
 import { PendingSources } from './writer/PendingSources';
 import { PendingTopics } from './writer/PendingTopics';
+import { queueForFollowers } from './writer/queueForFollowers';
 
 /** All that can be done to the news. Await each call before making the next. */
 export interface ArchiveEdit {
@@ -19,14 +20,10 @@ export interface ArchiveEdit {
   rows: Pick<PendingRows, 'open' | 'get' | 'filter' | 'openOldest'>;
   topics: Pick<PendingTopics, 'find' | 'create' | 'update' | 'membersOf'>;
   sources: Pick<PendingSources, 'all' | 'find' | 'setupsOf' | 'put' | 'update'>;
+  /** Until then, the source's articles are a backlog, of which no follower is told. */
   finishFirstImport(sourceId: string): void;
-}
-
-/** An article that has just joined its topic. */
-export interface TopicArrival {
-  article: Article;
-  /** It is part of a new source's backlog, so it is no news to the topic's followers. */
-  isFirstImport: boolean;
+  /** Queues a push for an article that has joined a topic, in the same commit. */
+  tellFollowers(articleId: string): void;
 }
 
 /**
@@ -38,40 +35,42 @@ export interface TopicArrival {
 export function writeArchive<T>(
   now: number,
   work: (edit: ArchiveEdit) => T | Promise<T>,
-): Promise<{ result: T; arrivals: TopicArrival[] }> {
-  const attempt = async (tx: Transaction) => {
+): Promise<T> {
+  return inTransaction(async (tx) => {
     const pending = await begin(tx, now);
     const { manifest, articles, rows, topics, sources, pages } = pending;
     const imported = new Set(manifest.importedSourceIds);
+    const toldIds = new Set<string>();
     const result = await work({
       articles: new ArticleEdits(pending, now),
       rows,
       topics,
       sources,
       finishFirstImport: (sourceId) => imported.add(sourceId),
+      tellFollowers: (articleId) => toldIds.add(articleId),
     });
 
     await settleTopics(pending, now);
     const shown = rows.filter(({ sourceId }) => pages.isShown(sourceId));
     const candidates = await articles.find(pickCandidates(shown, now).map(({ id }) => id));
-    const arrivals = (await articles.find(topics.joinedIds())).map((article) => ({
-      article,
-      isFirstImport: !manifest.importedSourceIds.includes(article.sourceId),
-    }));
+    const news = (await articles.find([...toldIds])).filter(({ sourceId }) =>
+      manifest.importedSourceIds.includes(sourceId),
+    );
 
     articles.write(now);
     topics.write();
     sources.write();
     pages.write(candidates, now);
-    const nextManifest = {
+    queueForFollowers(tx, news, now);
+    const nextManifest: Manifest = {
       shards: rows.write(),
+      enabledSourceIds: pages.shownSourceIds(),
       importedSourceIds: [...imported],
       topicNames: topics.namesAfter(manifest.topicNames),
     };
     if (!isEqual(nextManifest, manifest)) tx.set(refs.manifest, pack(nextManifest));
-    return { result, arrivals };
-  };
-  return db.runTransaction(attempt, { maxAttempts: 10 });
+    return result;
+  });
 }
 
 async function begin(tx: Transaction, now: number) {
@@ -86,10 +85,11 @@ async function begin(tx: Transaction, now: number) {
 
 type Pending = Awaited<ReturnType<typeof begin>>;
 
-async function settleTopics({ topics, articles, rows }: Pending, now: number): Promise<void> {
+async function settleTopics({ topics, articles, rows, pages }: Pending, now: number) {
   for (const member of await topics.settle()) {
     const { id, sourceCount } = member;
     articles.setCoverage(id, { sourceCount, importance: importanceOf(member, now) });
+    pages.recount(id, sourceCount);
     const row = rows.get(id);
     if (row) await rows.put({ ...row, sourceCount });
   }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { instantSchema } from '@vrelo/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from './firestore';
 import { refs } from './refs';
+import { inTransaction } from './transaction';
 
 const leaseSchema = z.object({ holder: z.string(), expiresAt: instantSchema }).optional();
 
@@ -20,7 +20,7 @@ export async function underLease<T>(terms: LeaseTerms, job: () => Promise<T>): P
   const holder = randomUUID();
   const read = async (tx: Transaction) => leaseSchema.parse((await tx.get(ref)).data());
 
-  const isOurs = await db.runTransaction(async (tx) => {
+  const isOurs = await inTransaction(async (tx) => {
     const lease = await read(tx);
     if (lease && lease.expiresAt > terms.now) return lease.holder === holder;
     tx.set(ref, { holder, expiresAt: terms.now + terms.duration });
@@ -31,7 +31,7 @@ export async function underLease<T>(terms: LeaseTerms, job: () => Promise<T>): P
   try {
     return await job();
   } finally {
-    await db.runTransaction(async (tx) => {
+    await inTransaction(async (tx) => {
       if ((await read(tx))?.holder === holder) tx.delete(ref);
     });
   }

@@ -12,6 +12,7 @@ export const refs = {
 
   // No rule opens the rest to any client.
   shards: db.collection('shards'),
+  topicQueues: db.collection('topicQueues'),
   tombstones: db.collection('tombstones'),
   sourceMemories: db.collection('sourceMemories'),
   manifest: db.doc('server/manifest'),

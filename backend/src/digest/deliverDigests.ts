@@ -2,13 +2,13 @@ import { digestRecordSchema, HOUR, MINUTE, type DigestRecord } from '@vrelo/core
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
-import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
+import { inPages } from '../db/inPages';
+import { failureCodesOf } from '../mail/failureCodes';
 import { withMailer, type SendMail } from '../mail/sendMail';
 import { digestMail } from './digestMail';
 import { recipientIn } from './dueReaders';
 import type { Edition } from './edition';
-import { inPages } from '../db/inPages';
 import { digests } from './refs';
 import { updateIfExists } from './updateIfExists';
 
@@ -62,15 +62,8 @@ async function deliver(snapshot: QueryDocumentSnapshot, send: SendMail, delivery
     () => note({ ...attempt, status: 'sent', nextTryAt: null, failure: null }),
     (error: unknown) => {
       const nextTryAt = now + Math.min(FIRST_PAUSE * 2 ** record.attempts, LONGEST_PAUSE);
-      return note({ ...attempt, status: 'failed', nextTryAt, failure: codesOf(error) });
+      const failure = failureCodesOf(error) ?? 'UNKNOWN';
+      return note({ ...attempt, status: 'failed', nextTryAt, failure });
     },
   );
-}
-
-const smtpErrorSchema = z.object({ code: z.string(), responseCode: z.int().optional() });
-
-/** Editors can read the records, and a mail server's own words usually quote the address. */
-function codesOf(error: unknown): string {
-  const { data } = smtpErrorSchema.safeParse(error);
-  return data ? [data.code, data.responseCode].join(' ').trim() : 'UNKNOWN';
 }

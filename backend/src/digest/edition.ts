@@ -1,14 +1,12 @@
 import {
-  articleSchema,
   DIGEST_MIN_ARTICLES,
   frontPageSchema,
   TOP_STORY_WINDOW,
   type Article,
   type Source,
 } from '@vrelo/core';
-import { readManifest } from '../archive/shards/manifest';
-import { readShards } from '../archive/shards/readShards';
-import type { Row } from '../archive/shards/row';
+import { readArticles } from '../archive/readArticles';
+import { readRowsSince } from '../archive/shards/readShards';
 import { db } from '../db/firestore';
 import { readAll, type Reader } from '../db/readAll';
 import { refs } from '../db/refs';
@@ -33,17 +31,10 @@ async function readStories(reader: Reader, now: number): Promise<DigestStory[]> 
   const sources = new Map(enabled.map((source) => [source.id, source]));
 
   // Not the front page's candidates, which hold too little of a topic to fill a quiet day.
-  const rows = (await readRecentRows(reader, now)).filter(({ sourceId }) => sources.has(sourceId));
-  const picked = pickDigestStories(rows, now).map(({ id }) => refs.articles.doc(id));
-  return (await readAll(reader, picked)).flatMap((snapshot) => {
-    const article = articleSchema.parse(snapshot.data());
+  const recent = await readRowsSince(reader, now - TOP_STORY_WINDOW);
+  const shown = recent.filter(({ sourceId }) => sources.has(sourceId));
+  return (await readArticles(pickDigestStories(shown, now), reader)).flatMap((article) => {
     const source = sources.get(article.sourceId);
     return source ? { article, source } : [];
   });
-}
-
-async function readRecentRows(reader: Reader, now: number): Promise<Row[]> {
-  const { shards } = await readManifest(reader);
-  const recent = shards.filter(({ newest }) => newest > now - TOP_STORY_WINDOW);
-  return [...(await readShards(reader, recent)).values()].flat();
 }

@@ -1,6 +1,6 @@
-import { FUNCTIONS_REGION, MINUTE } from '@vrelo/core';
-import { onRequest } from 'firebase-functions/https';
+import { MINUTE } from '@vrelo/core';
 import { SECRETS } from '../config';
+import { publicEndpoint } from '../triggers/publicEndpoint';
 import { scheduled } from '../triggers/scheduled';
 import { answerUnsubscribe } from './answerUnsubscribe';
 import { sendDueDigests } from './sendDueDigests';
@@ -19,10 +19,9 @@ export const sendDigests = scheduled(
   (now) => sendDueDigests(now, AbortSignal.timeout(SENDING_TIME)),
 );
 
-export const unsubscribe = onRequest(
+export const unsubscribe = publicEndpoint(
   {
-    region: FUNCTIONS_REGION,
-    memory: '256MiB',
+    memory: '512MiB',
     timeoutSeconds: 30,
     concurrency: 40,
     maxInstances: 2,

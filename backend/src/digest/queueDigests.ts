@@ -1,6 +1,6 @@
 import { DAY, instantSchema, type DigestRecord, type Profile } from '@vrelo/core';
-import { Timestamp } from 'firebase-admin/firestore';
 import { db } from '../db/firestore';
+import { keptUntil } from '../db/keptUntil';
 import { readAll } from '../db/readAll';
 import { dueReaders } from './dueReaders';
 import type { Edition } from './edition';
@@ -37,9 +37,7 @@ async function createMissing(records: DigestRecord[]): Promise<void> {
   const existing = new Set((await readAll(db, records.map(refOf))).map(({ id }) => id));
   const batch = db.batch();
   for (const record of records.filter((it) => !existing.has(refOf(it).id))) {
-    // For the TTL policy, which reads only a Timestamp.
-    const deleteAt = Timestamp.fromMillis(record.dueAt + RECORD_RETENTION);
-    batch.create(refOf(record), { ...record, deleteAt });
+    batch.create(refOf(record), { ...record, ...keptUntil(record.dueAt + RECORD_RETENTION) });
   }
   await batch.commit();
 }

@@ -1,8 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
 import { idSchema, type Profile } from '@vrelo/core';
 import * as z from 'zod';
-import { keyedHash } from '../accounts/keyedHash';
 import { setting } from '../config';
+import { keyedHash } from '../keyedHash';
 
 const keyOf = (uid: string) => keyedHash('unsubscribe', uid);
 const linkSchema = z.object({ reader: idSchema, key: z.hash('sha256') });

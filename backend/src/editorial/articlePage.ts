@@ -1,8 +1,9 @@
 import type { ArticleFilter } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
+import { readArticles } from '../archive/readArticles';
 import { readTopics } from '../archive/readTopics';
 import type { Entry } from '../search/entry';
-import { openArchive, readArticles } from '../search/openArchive';
+import { openArchive } from '../search/openArchive';
 import { Query } from '../search/Query';
 import { scanShards } from '../search/scanShards';
 import { instanceShelf } from '../search/ShardShelf';

@@ -85,7 +85,7 @@ test('flags, a category and a removal reach Home, Categories and Search at once,
     'una',
     items.map((item) => ({ ...item, title: `${item.title} danas` })),
   );
-  expect((await ingestFeeds(Date.now())).report).toMatchObject({ addedCount: 0, revisedCount: 3 });
+  expect(await ingestFeeds(Date.now())).toMatchObject({ addedCount: 0, revisedCount: 3 });
   expect(await readersView()).toEqual(edited);
 
   await edit(breaking, { isBreaking: false });

@@ -34,7 +34,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
 async function editSource(id: string, details: SourceDetails, now: number): Promise<void> {
   const { name, homeUrl, logoUrl, feeds } = details;
   const memory = (await recallSources([id])).get(id);
-  const { result: hasMoved } = await writeArchive(now, async (edit) => {
+  const hasMoved = await writeArchive(now, async (edit) => {
     const all = await edit.sources.all();
     const source = all.find((stored) => stored.id === id);
     const [setup] = await edit.sources.setupsOf([id]);

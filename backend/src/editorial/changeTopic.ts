@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { TopicChange } from '@vrelo/core';
-import { queueTopicPushes } from '../push/queueTopicPushes';
+import { flushTopic } from '../push/flushTopic';
+import { leaveToSweep } from '../push/leaveToSweep';
 import { addToTopic, createTopic, mergeTopics, renameTopic, takeOutOfTopic } from './topicActions';
 
 export async function applyTopicChange(change: TopicChange, now: number) {
   switch (change.action) {
     case 'create': {
       const topic = { id: randomUUID(), title: change.title };
-      await queueTopicPushes(await createTopic(topic, change.articleIds, now), now);
+      await createTopic(topic, change.articleIds, now);
+      await flushTopic(topic.id, now).catch(leaveToSweep);
       return { topicId: topic.id };
     }
     case 'add':
-      await queueTopicPushes(await addToTopic(change.id, change.articleIds, now), now);
+      await addToTopic(change.id, change.articleIds, now);
+      await flushTopic(change.id, now).catch(leaveToSweep);
       return { topicId: change.id };
     case 'takeOut':
       await takeOutOfTopic(change.id, change.articleId, now);

@@ -7,7 +7,8 @@ import {
   readOverviewContract,
   testFeedContract,
 } from '@vrelo/core';
-import { editorCallable, type Sizing } from '../triggers/callables';
+import { editorCallable } from '../triggers/callables';
+import type { Sizing } from '../triggers/sizing';
 import { applyArticleChange } from './changeArticle';
 import { applySourceChange } from './changeSource';
 import { applyTopicChange } from './changeTopic';

@@ -1,31 +1,29 @@
-import { tz } from '@date-fns/tz';
 import {
   CATEGORIES,
   categorySchema,
   HOME_TIME_ZONE,
   ingestionReportSchema,
-  PATHS,
   sourceSchema,
   type Overview,
 } from '@vrelo/core';
-import { startOfDay } from 'date-fns';
+import { countBy } from 'es-toolkit';
 import { AggregateField } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { readManifest } from '../archive/shards/manifest';
-import { readShards } from '../archive/shards/readShards';
+import { readRowsSince } from '../archive/shards/readShards';
 import { db } from '../db/firestore';
 import { refs } from '../db/refs';
 import { digestCounts } from '../digest/digestCounts';
+import { localDay } from '../localDay';
+import { pushRefs } from '../push/refs';
 
 export async function overviewAt(now: number): Promise<Overview> {
-  const midnight = startOfDay(now, { in: tz(HOME_TIME_ZONE) }).getTime();
+  const midnight = localDay(now, HOME_TIME_ZONE).at(0);
   const [report, sources, articlesToday, activeTopics, pushes, digests] = await Promise.all([
     refs.lastIngestion.get(),
     refs.sources.get(),
     countArticlesSince(midnight),
     refs.topics.where('status', '==', 'active').count().get(),
-    db
-      .collection(PATHS.pushes)
+    pushRefs.records
       .where('sentAt', '>=', midnight)
       .aggregate({ count: AggregateField.count(), recipients: AggregateField.sum('recipients') })
       .get(),
@@ -42,11 +40,7 @@ export async function overviewAt(now: number): Promise<Overview> {
 }
 
 async function countArticlesSince(start: number): Promise<Overview['articlesToday']> {
-  const recent = (await readManifest(db)).shards.filter(({ newest }) => newest >= start);
-  const rows = [...(await readShards(db, recent)).values()].flat();
-  const counts = CATEGORIES.map((name) => [
-    name,
-    rows.filter(({ category, publishedAt }) => category === name && publishedAt >= start).length,
-  ]);
+  const byCategory = countBy(await readRowsSince(db, start), ({ category }): string => category);
+  const counts = CATEGORIES.map((name) => [name, byCategory[name] ?? 0]);
   return z.record(categorySchema, z.int()).parse(Object.fromEntries(counts));
 }

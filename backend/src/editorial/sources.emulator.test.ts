@@ -64,7 +64,7 @@ test('edited feeds are read from the next run, and the section map is kept', asy
   portals.list('moved', [anItem()]);
   await editUna({ feeds: [{ url: urlOf('moved'), section: 'globus' }] });
 
-  const { report } = await ingestFeeds(NOW);
+  const report = await ingestFeeds(NOW);
   expect(report.feeds).toMatchObject([{ url: urlOf('moved'), failure: null }]);
   expect(await allOf(refs.articles)).toMatchObject([{ category: 'world' }]);
 });
@@ -103,7 +103,7 @@ test("a source that moves gets its new home page's icon", async () => {
   await ingestFeeds(NOW);
   await editUna({ homeUrl: urlOf('new/') });
 
-  expect((await ingestFeeds(NOW + HOUR)).report).toMatchObject({ addedCount: 0 });
+  expect(await ingestFeeds(NOW + HOUR)).toMatchObject({ addedCount: 0 });
   expect(await shownLogo()).toBe(urlOf('new.png'));
 });
 
@@ -119,7 +119,7 @@ test("a feed's health has the time of its newest item, also after an unchanged a
     [200, 100].map((age) => anItem({ publishedAt: NOW - age * DAY })),
   );
   await ingestFeeds(NOW);
-  const { report } = await ingestFeeds(NOW + HOUR);
+  const report = await ingestFeeds(NOW + HOUR);
   expect(report.feeds).toMatchObject([{ failure: null, newestItemAt: NOW - 100 * DAY }]);
 });
 

@@ -2,7 +2,7 @@ import type { Article } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
 import { batchesOf } from '../archive/batches';
 import { MissingError } from '../archive/MissingError';
-import { writeArchive, type ArchiveEdit, type TopicArrival } from '../archive/writeArchive';
+import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
 
 type Newcomer = Pick<Article, 'id' | 'publishedAt' | 'topicId'>;
 
@@ -10,20 +10,16 @@ export function createTopic(
   { id, title }: { id: string; title: string },
   articleIds: readonly string[],
   now: number,
-): Promise<TopicArrival[]> {
-  return gather(id, now, async (edit) => {
+): Promise<void> {
+  return gather(id, { now, isNews: true }, async (edit) => {
     const [begun] = await edit.topics.find([id]);
     if (!begun) edit.topics.create(id, title);
     return chosenOutside(edit, id, articleIds);
   });
 }
 
-export function addToTopic(
-  id: string,
-  articleIds: readonly string[],
-  now: number,
-): Promise<TopicArrival[]> {
-  return gather(id, now, (edit) => chosenOutside(edit, id, articleIds));
+export function addToTopic(id: string, articleIds: readonly string[], now: number): Promise<void> {
+  return gather(id, { now, isNews: true }, (edit) => chosenOutside(edit, id, articleIds));
 }
 
 /** Leaves alone an article that another editor has moved in the meantime. */
@@ -43,7 +39,7 @@ export async function renameTopic(id: string, title: string, now: number): Promi
 
 export async function mergeTopics(id: string, intoId: string, now: number): Promise<void> {
   if (id === intoId) return;
-  await gather(intoId, now, async (edit) => {
+  await gather(intoId, { now, isNews: false }, async (edit) => {
     await requireUnmerged(edit, id);
     return edit.topics.membersOf(id);
   });
@@ -55,16 +51,17 @@ export async function mergeTopics(id: string, intoId: string, now: number): Prom
  */
 async function gather(
   topicId: string,
-  now: number,
+  { now, isNews }: { now: number; isNews: boolean },
   findNewcomers: (edit: ArchiveEdit) => Promise<Newcomer[]>,
-): Promise<TopicArrival[]> {
-  const { result, arrivals } = await writeArchive(now, async (edit) => {
+): Promise<void> {
+  const hasMore = await writeArchive(now, async (edit) => {
     const [batch = [], nextBatch] = batchesOf(await findNewcomers(edit));
     await requireUnmerged(edit, topicId);
-    return { inheritedIds: await moveInto(edit, topicId, batch), isDone: !nextBatch };
+    const inheritedIds = await moveInto(edit, topicId, batch);
+    for (const { id } of batch) if (isNews && !inheritedIds.includes(id)) edit.tellFollowers(id);
+    return nextBatch !== undefined;
   });
-  const news = arrivals.filter(({ article }) => !result.inheritedIds.includes(article.id));
-  return result.isDone ? news : [...news, ...(await gather(topicId, now, findNewcomers))];
+  if (hasMore) await gather(topicId, { now, isNews }, findNewcomers);
 }
 
 /**

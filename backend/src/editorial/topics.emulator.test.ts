@@ -146,10 +146,10 @@ test('a topic whose every article is chosen for another is merged into it, which
   const [only] = await topicsOf({ old: {} });
   const single = aDraft();
   await storeDrafts([single], NOW);
-  const arrivals = await createTopic({ id: 'new', title: 'Nova' }, [only.id, single.id], NOW);
+  await createTopic({ id: 'new', title: 'Nova' }, [only.id, single.id], NOW);
 
   expect(await storedTopic('old')).toMatchObject({ mergedInto: 'new' });
-  expect(arrivals).toMatchObject([{ article: { id: single.id } }]);
+  expect(await allOf(refs.topicQueues)).toMatchObject([{ arrivals: [{ articleId: single.id }] }]);
 
   await takeOutOfTopic('old', only.id, NOW);
   expect(await storedArticle(only)).toMatchObject({ topicId: 'new' });

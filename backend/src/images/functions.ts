@@ -1,12 +1,8 @@
-import { FUNCTIONS_REGION } from '@vrelo/core';
-import { onRequest } from 'firebase-functions/https';
-import type { Sizing } from '../triggers/callables';
+import { publicEndpoint } from '../triggers/publicEndpoint';
 import { answerPicture } from './answerPicture';
 
-const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 10 };
-
-export const picture = onRequest(
-  { region: FUNCTIONS_REGION, ...SIZING },
+export const picture = publicEndpoint(
+  { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 10 },
   async ({ method, path }, response) => {
     if (method !== 'GET' && method !== 'HEAD') {
       response.set('Allow', 'GET, HEAD').sendStatus(405);

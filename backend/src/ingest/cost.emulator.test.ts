@@ -23,7 +23,7 @@ test('a cold run reads at most 100 documents and 3 per new article, with 90 days
     }
     shardCache.clear();
     const { result, reads, writes } = await countOperations(() => ingestFeeds(now));
-    expect(result.report.addedCount).toBe(addedCount);
+    expect(result.addedCount).toBe(addedCount);
     expect(reads).toBeLessThanOrEqual(100 + 3 * addedCount);
     return writes.filter((path) => path.startsWith('articles'));
   };

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@vrelo/core';
-import { queueTopicPushes } from '../push/queueTopicPushes';
+import { flushDueTopics } from '../push/flushTopic';
 import { scheduled } from '../triggers/scheduled';
 import { INGEST_INTERVAL } from './health';
 import { INGEST_TIMEOUT, ingestFeeds } from './ingestFeeds';
@@ -11,7 +11,6 @@ export const ingest = scheduled(
     timeoutSeconds: INGEST_TIMEOUT / SECOND,
   },
   async (now) => {
-    const run = await ingestFeeds(now);
-    if (run) await queueTopicPushes(run.arrivals, Date.now());
+    if (await ingestFeeds(now)) await flushDueTopics(Date.now());
   },
 );

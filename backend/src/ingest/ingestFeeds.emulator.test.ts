@@ -49,14 +49,14 @@ test('a failing feed is tried less often, down to hourly, until it recovers', as
   const triedAt = [];
   for (let minute = 0; minute <= 195; minute += 5) {
     const now = NOW + minute * MINUTE + (minute % 10 ? -3000 : 3000);
-    const { report } = await ingestFeeds(now);
+    const report = await ingestFeeds(now);
     if (report.feeds[0].checkedAt === now) triedAt.push(minute);
   }
   expect(triedAt).toEqual([0, 5, 15, 35, 75, 135, 195]);
   expect(portals.statusesOf('una')).toHaveLength(7);
 
   portals.list('una', [anItem()]);
-  const { report } = await ingestFeeds(NOW + 255 * MINUTE);
+  const report = await ingestFeeds(NOW + 255 * MINUTE);
   expect(report).toMatchObject({ addedCount: 1, feeds: [{ failure: null }] });
 });
 
@@ -65,7 +65,7 @@ test('an unchanged feed is not downloaded again, yet the front page ages', async
   portals.list('una', [anItem()]);
   await ingestFeeds(NOW);
   expect((await dataOf(refs.frontPage)).candidates).toHaveLength(1);
-  const { report } = await ingestFeeds(NOW + DAY);
+  const report = await ingestFeeds(NOW + DAY);
 
   expect(portals.statusesOf('una')).toEqual([200, 304]);
   expect(report.feeds).toMatchObject([{ itemCount: 1, lastSuccessAt: NOW + DAY }]);
@@ -75,7 +75,7 @@ test('an unchanged feed is not downloaded again, yet the front page ages', async
 test('a disabled source is not fetched', async () => {
   await portals.addSource('una');
   await setSourceEnabled('una', false, NOW);
-  expect((await ingestFeeds(NOW)).report.feeds).toEqual([]);
+  expect((await ingestFeeds(NOW)).feeds).toEqual([]);
   expect(portals.statusesOf('una')).toEqual([]);
 });
 
@@ -91,7 +91,7 @@ test('two feeds that word an article differently do not take turns rewriting it'
   for (const path of ['sport', 'main', 'sport']) {
     portals.list(path, [anItem(), wordings[path]]);
     const { result, writes } = await countOperations(() => ingestFeeds(NOW + HOUR));
-    expect(result.report.addedCount).toBe(1);
+    expect(result.addedCount).toBe(1);
     expect(writes).not.toContain(`articles/${id}`);
   }
 
@@ -119,9 +119,9 @@ test('an item with a mistyped year is taken once the portal mends it', async () 
   await portals.addSource('una');
   const item = anItem();
   portals.list('una', [{ ...item, publishedAt: NOW - 365 * DAY }]);
-  expect((await ingestFeeds(NOW)).report.addedCount).toBe(0);
+  expect((await ingestFeeds(NOW)).addedCount).toBe(0);
   portals.list('una', [item]);
-  expect((await ingestFeeds(NOW + HOUR)).report.addedCount).toBe(1);
+  expect((await ingestFeeds(NOW + HOUR)).addedCount).toBe(1);
 });
 
 test("a source's logo follows its feed's image", async () => {

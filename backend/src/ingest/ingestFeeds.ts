@@ -2,7 +2,7 @@ import { ingestionReportSchema, SECOND, type IngestionReport } from '@vrelo/core
 import { isEqual } from 'es-toolkit';
 import pMap from 'p-map';
 import { storeDrafts } from '../archive/storeDrafts';
-import { writeArchive, type TopicArrival } from '../archive/writeArchive';
+import { writeArchive } from '../archive/writeArchive';
 import { underLease } from '../db/lease';
 import { refs } from '../db/refs';
 import { readEnabledSources } from '../sources/readEnabledSources';
@@ -15,18 +15,13 @@ import { NO_MEMORY, recallSources, rememberSource } from './sourceMemory';
 export const INGEST_TIMEOUT = INGEST_INTERVAL - 30 * SECOND;
 const PORTALS_AT_ONCE = 16;
 
-interface Ingestion {
-  report: IngestionReport;
-  arrivals: TopicArrival[];
-}
-
 /** Reads every enabled source's feeds into the archive. Null means that another run is at it. */
-export function ingestFeeds(now: number): Promise<Ingestion | null> {
+export function ingestFeeds(now: number): Promise<IngestionReport | null> {
   return underLease({ name: 'ingest', now, duration: INGEST_TIMEOUT }, async () => {
     const start = performance.now();
     const polls = await pollSources(now);
     const drafts = polls.flatMap((poll) => poll.drafts);
-    const { arrivals, ...counts } = await storeDrafts(drafts, now);
+    const counts = await storeDrafts(drafts, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
     await writeArchive(now, async (edit) => {
       for (const { source, after } of polls) await adoptLogo(edit, source, after);
@@ -39,7 +34,7 @@ export function ingestFeeds(now: number): Promise<Ingestion | null> {
     const duration = Math.round(performance.now() - start);
     const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };
     await refs.lastIngestion.set(report);
-    return { report, arrivals };
+    return report;
   });
 }
 

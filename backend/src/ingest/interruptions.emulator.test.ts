@@ -40,8 +40,8 @@ function dieAfter(count) {
   };
   const runTransaction = db.runTransaction.bind(db);
   const { set } = DocumentReference.prototype;
-  vi.spyOn(db, 'runTransaction').mockImplementation((work) =>
-    runTransaction((tx) => work(tx).then(survive)),
+  vi.spyOn(db, 'runTransaction').mockImplementation((work, options) =>
+    runTransaction((tx) => work(tx).then(survive), options),
   );
   vi.spyOn(DocumentReference.prototype, 'set').mockImplementation(async function (data) {
     return set.call(this, survive(data));
@@ -89,7 +89,7 @@ test('a run that finds another at work leaves it the job', async () => {
 test('a run that outlives its lease doubles nothing that its successor stored', async () => {
   await addTwoPortals();
   const finish = await startStalledRun();
-  expect((await ingestFeeds(NEXT_RUN)).report.addedCount).toBe(60);
-  expect((await finish()).report.addedCount).toBe(0);
+  expect((await ingestFeeds(NEXT_RUN)).addedCount).toBe(60);
+  expect((await finish()).addedCount).toBe(0);
   await expectEverythingOnce();
 });

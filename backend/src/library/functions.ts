@@ -3,6 +3,6 @@ import { readerCallable } from '../triggers/callables';
 
 export const serverTime = readerCallable(
   serverTimeContract,
-  { memory: '256MiB', timeoutSeconds: 10, concurrency: 80, maxInstances: 4 },
+  { memory: '512MiB', timeoutSeconds: 10, concurrency: 80, maxInstances: 4 },
   (_request, { now }) => Promise.resolve(now),
 );

@@ -1,7 +1,7 @@
 import { MINUTE, pushRecordSchema, type PushRecord } from '@vrelo/core';
 import { FieldPath, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from '../db/firestore';
+import { inTransaction } from '../db/transaction';
 import { deviceSchema, type Device } from './device';
 import { releaseClaims, type Undelivered } from './deviceRecords';
 import { pushRefs } from './refs';
@@ -9,6 +9,8 @@ import { NONE_HELD, withHolds, type Verdict } from './rules';
 import type { PushMessage, PushSender } from './sender';
 
 export const BATCH_SIZE = 250;
+/** Long ledgers end a batch early, well before a commit's 10 MiB. */
+const BATCH_BYTES = 3 * 1024 * 1024;
 const PAUSE_AFTER_FAILURE = 30 * MINUTE;
 
 /** `cursor` is the last device that the send has dealt with. */
@@ -48,7 +50,7 @@ export async function deliver(send: Send, sender: PushSender): Promise<{ retryAt
   let retryAt = Infinity;
   while (progress.status === 'sending') {
     const step = { before: progress, audience: send.audience, judge: await send.currentJudge() };
-    const batch = await db.runTransaction((tx) => claimBatch(tx, step), { maxAttempts: 20 });
+    const batch = await inTransaction((tx) => claimBatch(tx, step));
     const outcomes = await transmit(batch.claims, progress.id, sender);
     progress = batch.progress;
     retryAt = Math.min(retryAt, ...batch.verdicts.map((verdict) => verdict.retryAt ?? Infinity));
@@ -84,19 +86,22 @@ async function claimDevices(tx: Transaction, { before, audience, judge }: Step):
   const { docs } = await tx.get(batchAfter(audience, before.cursor));
   const verdicts = [];
   const claims = [];
+  let bytes = 0;
   for (const doc of docs) {
+    if (bytes > BATCH_BYTES) break;
     const device = deviceSchema.parse(doc.data());
     const verdict = judge(device);
     verdicts.push(verdict);
     if (!verdict.claim) continue;
     const { content, entries, ledger } = verdict.claim;
     tx.update(doc.ref, { ledger });
+    bytes += JSON.stringify(ledger).length;
     claims.push({ device: doc.ref, entries, message: { ...content, token: device.token } });
   }
   const progress: Progress = {
     ...before,
-    cursor: docs.at(-1)?.id ?? before.cursor,
-    status: docs.length < BATCH_SIZE ? 'sent' : 'sending',
+    cursor: docs[verdicts.length - 1]?.id ?? before.cursor,
+    status: docs.length < BATCH_SIZE && verdicts.length === docs.length ? 'sent' : 'sending',
     // Until the transport confirms them, so that a crash leaves no false send.
     failed: before.failed + claims.length,
     heldBack: withHolds(before.heldBack, verdicts),

@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import { DAY, type DeviceSettings } from '@vrelo/core';
-import type { DocumentReference } from 'firebase-admin/firestore';
-import { db } from '../db/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../db/readAll';
+import { inTransaction } from '../db/transaction';
+import { readAllowance } from '../limits/allowances';
+import { Refusal } from '../triggers/Refusal';
 import { deviceOf, deviceSchema, dormantDeviceSchema } from './device';
 import { ledgerOf, ledgerWithout, type Ledger } from './ledger';
 import { pushRefs } from './refs';
@@ -13,15 +15,17 @@ const DROPS_PER_SWEEP = 500;
 interface Registration {
   secret: string;
   settings: DeviceSettings | null;
+  caller: string;
 }
 
 /**
  * The record's id is the secret's hash, so only the secret leads to it. A reinstalled app has a new
  * secret but may have its old token: it then replaces the old record, and inherits its ledger.
  */
-export async function saveDevice({ secret, settings }: Registration, now: number): Promise<void> {
+export async function saveDevice(registration: Registration, now: number): Promise<void> {
+  const { secret, settings, caller } = registration;
   const ref = pushRefs.devices.doc(hash('sha256', secret));
-  await db.runTransaction(async (tx) => {
+  await inTransaction(async (tx) => {
     const own = await readAll(tx, [ref]);
     const holders =
       settings && (await tx.get(pushRefs.devices.where('token', '==', settings.token)));
@@ -30,10 +34,19 @@ export async function saveDevice({ secret, settings }: Registration, now: number
     const ledger = ledgerOf(ledgers, now);
     const follows = deviceSchema.safeParse(own[0]?.data()).data?.follows ?? [];
 
+    const addsRecord = settings !== null && own.length + replaced.length === 0;
+    if (addsRecord) await admitNewDevice(tx, caller, now);
     for (const record of replaced) tx.delete(record.ref);
     if (settings) tx.set(ref, deviceOf(settings, { ledger, follows }, now));
     else if (own.length > 0) tx.set(ref, { ledger, seenAt: now });
   });
+}
+
+/** Every record costs a read at each send, so one caller cannot add them without end. */
+async function admitNewDevice(tx: Transaction, caller: string, now: number): Promise<void> {
+  const allowance = await readAllowance(tx, 'devicesForCaller', caller, now);
+  if (allowance.isSpent) throw new Refusal('resource-exhausted', 'tooManyDevices');
+  allowance.spend();
 }
 
 export interface Undelivered {
@@ -45,7 +58,7 @@ export interface Undelivered {
 /** Frees the devices to be sent these pushes again, and drops dead tokens that are still in use. */
 export async function releaseClaims(pushes: readonly Undelivered[]): Promise<void> {
   if (pushes.length === 0) return;
-  await db.runTransaction(async (tx) => {
+  await inTransaction(async (tx) => {
     const records = await tx.getAll(...pushes.map(({ device }) => device));
     for (const [index, { device, entries, deadToken }] of pushes.entries()) {
       const record = records[index];
@@ -60,7 +73,7 @@ export async function releaseClaims(pushes: readonly Undelivered[]): Promise<voi
 
 export async function dropUnseenDevices(now: number): Promise<void> {
   const unseen = pushRefs.devices.where('seenAt', '<', now - UNSEEN_LIMIT);
-  await db.runTransaction(async (tx) => {
+  await inTransaction(async (tx) => {
     for (const { ref } of (await tx.get(unseen.select().limit(DROPS_PER_SWEEP))).docs)
       tx.delete(ref);
   });

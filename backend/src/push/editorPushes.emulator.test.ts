@@ -5,6 +5,7 @@ import { addSources } from '../../test/drafts';
 import { writeArchive } from '../archive/writeArchive';
 import { BATCH_SIZE } from './deliver';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
+import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
@@ -145,4 +146,24 @@ describe('a send of several batches', () => {
     const sender = aSender({ afterBatch: () => remove(id) });
     expect(await send(id, sender)).toMatchObject({ status: 'stopped', recipients: BATCH_SIZE });
   });
+});
+
+it('keeps a commit small when devices have long ledgers, and still reaches each once', async () => {
+  const tokens = await addDevices(30, {}, NOW);
+  const articles = Array.from({ length: 1990 }, (_, index) => ({
+    id: String(index).padStart(20, '0'),
+    publishedAt: NOW,
+    isShown: false,
+  }));
+  for (const device of await pushRefs.devices.listDocuments())
+    await device.update({ 'ledger.articles': articles });
+  const [articleId] = await storeArticles(1);
+  const sentSoFar = [];
+  const sender = aSender({ afterBatch: () => sentSoFar.push(sender.messages.length) });
+
+  const record = await sendEditorPush({ articleId, text: 'Tekst' }, NOW, sender);
+
+  expect(sentSoFar).toEqual([22, 30]);
+  expect(sender.tokens()).toEqual(tokens.sort());
+  expect(record).toMatchObject({ status: 'sent', recipients: 30 });
 });

@@ -6,8 +6,8 @@ import {
   type PushRecord,
   type PushRefusal,
 } from '@vrelo/core';
-import { db } from '../db/firestore';
 import { inPages } from '../db/inPages';
+import { inTransaction } from '../db/transaction';
 import { Refusal } from '../triggers/Refusal';
 import { blankRecord, deliver } from './deliver';
 import { deviceSchema } from './device';
@@ -74,7 +74,7 @@ async function openRecord(story: Story, text: string, now: number): Promise<Push
   const ref = pushRefs.records.doc(`${story.id}.${earlier.length + 1}`);
   const blank = blankRecord({ kind: 'breaking', articleId: story.id, text, sentAt: now });
   const record = { ...blank, id: ref.id };
-  await db.runTransaction(async (tx) => {
+  await inTransaction(async (tx) => {
     if ((await tx.get(ref)).exists) throw refusal('alreadySent');
     tx.create(ref, record);
   });

@@ -1,23 +1,33 @@
+import { pushSender } from '#pushSender';
 import { newestFirst } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import { readTopics } from '../archive/readTopics';
+import type { Queued } from '../archive/writer/queueForFollowers';
 import { refs } from '../db/refs';
 import { blankRecord, deliver } from './deliver';
 import type { Device } from './device';
+import { leaveToSweep } from './leaveToSweep';
 import { momentAt } from './moment';
 import { readStories } from './readStories';
 import { pushRefs } from './refs';
 import { judgeTopicPush, type TopicNews } from './rules';
 import type { PushSender } from './sender';
-import { arrivalsIn, readQueues, settleQueue, type Queued } from './topicQueue';
+import { arrivalsIn, dueTopicIds, readQueues, settleQueue } from './topicQueue';
 
 /** The most values that Firestore's `array-contains-any` takes. */
 const IDS_PER_QUERY = 30;
 
 type PendingNews = Omit<TopicNews, 'stories'> & { arrivals: Queued[] };
 
-/** Sends a topic's queue to the followers who can have it now, and keeps it for the others. */
-export async function flushTopic(topicId: string, now: number, sender: PushSender): Promise<void> {
+export async function flushDueTopics(now: number, sender = pushSender): Promise<void> {
+  for (const id of await dueTopicIds(now)) await flushTopic(id, now, sender).catch(leaveToSweep);
+}
+
+/**
+ * Sends a topic's queue to the followers who can have it now, and keeps it for the others.
+ * Without a sender it is dropped.
+ */
+export async function flushTopic(topicId: string, now: number, sender = pushSender): Promise<void> {
   const [topic] = await readTopics([topicId]);
   if (topic?.mergedInto) return flushTopic(topic.mergedInto, now, sender);
 
@@ -25,7 +35,7 @@ export async function flushTopic(topicId: string, now: number, sender: PushSende
   const queues = await readQueues(knownAs);
   const arrivals = queues.flatMap((queue) => arrivalsIn(queue, now));
   const dueAt =
-    topic?.status === 'active'
+    sender && topic?.status === 'active'
       ? await announce({ topicId, title: topic.title, knownAs, arrivals }, now, sender)
       : Infinity;
   for (const queue of queues) await settleQueue(queue, dueAt, now);

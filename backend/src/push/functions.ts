@@ -1,26 +1,40 @@
 import {
   previewPushContract,
+  PUSH_DEADLINE,
   pushReachContract,
   registerDeviceContract,
+  SECOND,
   sendPushContract,
 } from '@vrelo/core';
-import { editorCallable, publicCallable, type Sizing } from '../triggers/callables';
+import { SECRETS } from '../config';
+import { callerOf } from '../limits/caller';
+import { editorCallable, publicCallable } from '../triggers/callables';
 import { scheduled } from '../triggers/scheduled';
+import type { Sizing } from '../triggers/sizing';
 import { saveDevice } from './deviceRecords';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
 import { runPushSweep } from './sweep';
 
 const FOR_EDITORS: Sizing = {
   memory: '512MiB',
-  timeoutSeconds: 540,
+  timeoutSeconds: PUSH_DEADLINE / SECOND,
   concurrency: 4,
   maxInstances: 2,
 };
 
 export const registerDevice = publicCallable(
   registerDeviceContract,
-  { memory: '512MiB', timeoutSeconds: 30, concurrency: 40, maxInstances: 5 },
-  (registration, { now }) => saveDevice(registration, now).then(() => null),
+  {
+    memory: '512MiB',
+    timeoutSeconds: 30,
+    concurrency: 40,
+    maxInstances: 5,
+    secrets: [SECRETS.signing],
+  },
+  async (request, { now, rawRequest }) => {
+    await saveDevice({ ...request, caller: callerOf(rawRequest) }, now);
+    return null;
+  },
 );
 
 export const pushReach = editorCallable(pushReachContract, FOR_EDITORS, () => readReach());

@@ -1,5 +1,6 @@
-import { articleSchema, sourceSchema } from '@vrelo/core';
+import { sourceSchema } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
+import { readArticles } from '../archive/readArticles';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
@@ -9,8 +10,7 @@ import type { Story } from './wording';
 export async function readStories(
   articleIds: readonly string[],
 ): Promise<(Story & { isSourceEnabled: boolean })[]> {
-  const articleRefs = articleIds.map((id) => refs.articles.doc(id));
-  const articles = (await readAll(db, articleRefs)).map((it) => articleSchema.parse(it.data()));
+  const articles = await readArticles(articleIds.map((id) => ({ id })));
   const sourceRefs = uniq(articles.map((it) => it.sourceId)).map((id) => refs.sources.doc(id));
   const sources = (await readAll(db, sourceRefs)).map((it) => sourceSchema.parse(it.data()));
   return articles.flatMap((article) => {

@@ -1,10 +1,11 @@
 import { PATHS } from '@vrelo/core';
 import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 
 export const pushRefs = {
   records: db.collection(PATHS.pushes),
 
   // No rule opens these to any client.
   devices: db.collection('devices'),
-  topicQueues: db.collection('topicQueues'),
+  topicQueues: refs.topicQueues,
 };

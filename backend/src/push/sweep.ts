@@ -2,20 +2,18 @@ import { pushSender } from '#pushSender';
 import { HOUR, pushRecordSchema } from '@vrelo/core';
 import { dropUnseenDevices } from './deviceRecords';
 import { deliverEditorPush } from './editorPushes';
-import { flushTopic } from './flushTopic';
+import { flushDueTopics } from './flushTopic';
 import { leaveToSweep } from './leaveToSweep';
 import { pushRefs } from './refs';
 import type { PushSender } from './sender';
-import { dueTopicIds } from './topicQueue';
 
 /** Any later, an interrupted push would bring stale news. */
 const RESUME_WINDOW = HOUR;
 
 export async function runPushSweep(now: number, sender = pushSender): Promise<void> {
   await dropUnseenDevices(now);
-  if (!sender) return;
-  await resumeSends(now, sender);
-  for (const id of await dueTopicIds(now)) await flushTopic(id, now, sender).catch(leaveToSweep);
+  if (sender) await resumeSends(now, sender);
+  await flushDueTopics(now, sender);
 }
 
 /** A topic's send goes on from its queue instead, under a new record. */

@@ -1,13 +1,14 @@
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
+import { storedArticle } from '../../test/archiveState';
 import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../archive/storeDrafts';
 import { writeArchive } from '../archive/writeArchive';
 import { addToTopic, createTopic, mergeTopics } from '../editorial/topicActions';
 import { BATCH_SIZE } from './deliver';
+import { flushDueTopics } from './flushTopic';
 import { leaveToSweep } from './leaveToSweep';
-import { queueTopicPushes } from './queueTopicPushes';
 import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
@@ -19,12 +20,16 @@ let sender;
 async function arrive(now, { topicId = 'budzet', ...fields } = {}) {
   const draft = aDraft({ publishedAt: now, ...fields });
   await storeDrafts([draft], now);
-  await queueTopicPushes(await addToTopic(topicId, [draft.id], now), now, sender);
+  await addToTopic(topicId, [draft.id], now);
+  await flushDueTopics(now, sender);
   return draft;
 }
 
-const addTopic = async (id) =>
-  createTopic({ id, title: `Tema ${id}` }, await storeArticles(1), NOW);
+async function addTopic(id) {
+  await createTopic({ id, title: `Tema ${id}` }, await storeArticles(1), NOW);
+  await flushDueTopics(NOW, sender);
+}
+
 const follow = (token, fields = {}) => register({ token, topicIds: ['budzet'], ...fields });
 
 beforeEach(async () => {
@@ -111,14 +116,14 @@ it('carries followers, their pause and waiting articles through a chain of merge
 });
 
 it("pushes nothing from a source's first import, and no old article", async () => {
-  const seed = await arrive(NOW - MINUTE, { story: 'budžet' });
+  await arrive(NOW - MINUTE, { story: 'budžet' });
   await follow('follower');
 
-  const { arrivals } = await storeDrafts([aDraft({ story: 'budžet', sourceId: 'drina' })], NOW);
-  await queueTopicPushes(arrivals, NOW, sender);
+  const backlog = aDraft({ story: 'budžet', sourceId: 'drina' });
+  await storeDrafts([backlog], NOW);
   await arrive(NOW, { publishedAt: NOW - DAY });
 
-  expect(arrivals).toMatchObject([{ article: { topicId: 'budzet', title: seed.title } }]);
+  expect(await storedArticle(backlog)).toMatchObject({ topicId: 'budzet' });
   expect([sender.messages, await stored('records'), await stored('topicQueues')]).toEqual([
     [],
     [],
@@ -126,7 +131,7 @@ it("pushes nothing from a source's first import, and no old article", async () =
   ]);
 });
 
-it('queues and records nothing without a channel', async () => {
+it('keeps and records nothing without a channel', async () => {
   await follow('follower');
   sender = null;
   await arrive(NOW);
@@ -143,6 +148,19 @@ it('tries a push that the transport failed again after half an hour', async () =
   await runPushSweep(NOW + 30 * MINUTE, sender);
 
   expect(sender.tokens()).toEqual(['unlucky']);
+});
+
+it('tells of an article whose ingestion died as soon as it was stored', async () => {
+  await arrive(NOW - MINUTE, { story: 'budžet' });
+  await follow('follower');
+  const draft = aDraft({ story: 'budžet', sourceId: 'una' });
+
+  await storeDrafts([draft], NOW);
+  await runPushSweep(NOW + 5 * MINUTE, sender);
+  await storeDrafts([draft], NOW + 5 * MINUTE);
+  await runPushSweep(NOW + 3 * HOUR, sender);
+
+  expect(sender.messages).toMatchObject([{ token: 'follower', body: `una: ${draft.title}` }]);
 });
 
 it('goes on after a crash without repeats', async () => {

@@ -1,21 +1,10 @@
-import { DAY, instantSchema } from '@vrelo/core';
-import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
+import { NEWS_AGE, queuedSchema, type Queued } from '../archive/writer/queueForFollowers';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
+import { inTransaction } from '../db/transaction';
 import { pushRefs } from './refs';
-
-/** Older than this, an article is no news to a topic's followers. */
-export const NEWS_AGE = DAY;
-
-const queuedSchema = z.object({ articleId: z.string(), arrivedAt: instantSchema });
-export type Queued = z.infer<typeof queuedSchema>;
-
-/** Adds to what the topic's followers are yet to hear of, and makes it due. */
-export async function enqueue(topicId: string, arrivals: Queued[], now: number): Promise<void> {
-  const addition = { arrivals: FieldValue.arrayUnion(...arrivals), dueAt: now };
-  await pushRefs.topicQueues.doc(topicId).set(addition, { merge: true });
-}
 
 export function readQueues(topicIds: readonly string[]): Promise<DocumentSnapshot[]> {
   const queues = topicIds.map((id) => pushRefs.topicQueues.doc(id));
@@ -29,7 +18,7 @@ export function arrivalsIn(queue: DocumentSnapshot, now: number): Queued[] {
 
 /** Puts the queue off until `dueAt`, or ends it. One that has grown meanwhile stays due. */
 export async function settleQueue(queue: DocumentSnapshot, dueAt: number, now: number) {
-  await db.runTransaction(async (tx) => {
+  await inTransaction(async (tx) => {
     if (!(await tx.get(queue.ref)).isEqual(queue)) return;
     if (dueAt === Infinity) tx.delete(queue.ref);
     else tx.set(queue.ref, { arrivals: arrivalsIn(queue, now), dueAt });

@@ -32,6 +32,10 @@ export class ShardShelf {
     return this.keptIds.has(id);
   }
 
+  holdsOutdated({ id, version }: ShardEntry): boolean {
+    return this.held.has(id) && this.held.get(id)?.version !== version;
+  }
+
   /** Newest first. Calls that overlap share one read. */
   async entriesOf(shard: ShardEntry): Promise<readonly Entry[]> {
     const { id, version } = shard;

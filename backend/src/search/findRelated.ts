@@ -6,9 +6,10 @@ import {
   type RelatedRequest,
 } from '@vrelo/core';
 import { uniqBy } from 'es-toolkit';
+import { readArticles } from '../archive/readArticles';
 import { refs } from '../db/refs';
 import { titleLineOf, type Entry } from './entry';
-import { openArchive, readArticles } from './openArchive';
+import { openArchive } from './openArchive';
 import { instanceShelf } from './ShardShelf';
 import { similarEntries } from './similarEntries';
 

@@ -5,7 +5,7 @@ import { titleLineOf, type Entry } from './entry';
 import { lineOf, type Query } from './Query';
 import type { Scope } from './Scope';
 
-/** More would push the first article off a phone's screen, and the query past 25 reads. */
+/** More would push the first article off a phone's screen. */
 const TOPICS_SHOWN = 2;
 
 interface TopicSearch {

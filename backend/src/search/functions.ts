@@ -1,5 +1,6 @@
 import { relatedContract, searchContract } from '@vrelo/core';
-import { publicCallable, type Sizing } from '../triggers/callables';
+import { publicCallable } from '../triggers/callables';
+import type { Sizing } from '../triggers/sizing';
 import { findRelated } from './findRelated';
 import { EMPTY_PAGE, searchArchive, warmShelf } from './searchArchive';
 

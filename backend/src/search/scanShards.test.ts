@@ -22,7 +22,8 @@ async function readAllPages(rows, shardSize, capacity) {
       if (!hasRoomFor(shard)) reads++;
       return shard.entries;
     };
-    const scan = await scanShards({ hasRoomFor, entriesOf }, shards, after, (it) => it.isWanted);
+    const shelf = { hasRoomFor, entriesOf, holdsOutdated: () => false };
+    const scan = await scanShards(shelf, shards, after, (it) => it.isWanted);
     pages.push({ entries: scan.page, reads: reads + scan.page.length });
     after = scan.next;
   }

@@ -14,8 +14,8 @@ interface Scan {
 }
 
 /**
- * Goes back in time until a page is full. A shard that the shelf has no room for costs a read
- * every time, and so takes an article's place in the page.
+ * Goes back in time until a page is full. To keep a query's reads bounded, a shard takes an article's
+ * place in the page if the shelf has no room for it, or if it is not the first that has changed.
  */
 export async function scanShards(
   shelf: ShardShelf,
@@ -25,13 +25,15 @@ export async function scanShards(
 ): Promise<Scan> {
   const isDue = (entry: Entry) => (!after || newestFirst(after, entry) < 0) && isWanted(entry);
   const start = after?.publishedAt ?? Infinity;
+  const ahead = shards.filter(({ oldest }) => oldest <= start);
+  const furtherChanged = ahead.filter((shard) => shelf.holdsOutdated(shard)).slice(1);
   const scanned = [];
   let found: Entry[] = [];
   let room = PAGE_SIZE;
   let unopened: ArticleCursor | null = null;
 
-  for (const shard of shards.filter(({ oldest }) => oldest <= start)) {
-    const cost = shelf.hasRoomFor(shard) ? 0 : 1;
+  for (const shard of ahead) {
+    const cost = !shelf.hasRoomFor(shard) || furtherChanged.includes(shard) ? 1 : 0;
     // Neighbouring shards can share an instant, whose order is known only once both are open.
     const settled = found.filter(({ publishedAt }) => publishedAt > shard.newest);
     if (settled.length + cost >= room && shard.newest < start) {

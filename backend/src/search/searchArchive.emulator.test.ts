@@ -128,9 +128,27 @@ describe('topics', () => {
     await warmShelf();
     await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
     const { result, reads } = await countOperations(() => searchArchive({ query: 'budzet' }, NOW));
-    expect([result.topics.length, result.stories.length, reads]).toEqual([2, 20, 25]);
+    expect([result.topics.length, result.stories.length, reads]).toEqual([2, 20, 24]);
     expect((await readManifest(db)).topicNames).toEqual({});
   });
+});
+
+test('a query stays within 25 reads however many shards changed, and its pages miss nothing', async () => {
+  const overThirtyDays = () =>
+    many(30, (age) => ({ title: `Izbori ${age}`, publishedAt: NOW - age * DAY }));
+  const earlier = await store(overThirtyDays());
+  await warmShelf();
+  const later = await store(overThirtyDays());
+
+  const found = [];
+  for (let after; after !== null;) {
+    const request = { query: 'izbori', after };
+    const { result, reads } = await countOperations(() => searchArchive(request, NOW));
+    expect(reads).toBeLessThanOrEqual(25);
+    found.push(...foundIds(result));
+    after = result.next;
+  }
+  expect(found).toEqual(idsOf([...earlier, ...later].sort(newestFirst)));
 });
 
 test('a scan of more shards than the shelf holds leaves the newest on it', async () => {
@@ -138,9 +156,9 @@ test('a scan of more shards than the shelf holds leaves the newest on it', async
   const shelf = new ShardShelf(8);
   const scan = () => searchArchive({ query: 'nepostojeće' }, NOW, shelf);
   const warming = await countOperations(() => Promise.all([warmShelf(shelf), warmShelf(shelf)]));
-  expect(warming.reads).toBe(2 + 2 + 8);
-  expect((await countOperations(scan)).reads).toBe(2 + 4);
-  expect((await countOperations(scan)).reads).toBe(2 + 4);
+  expect(warming.reads).toBe(1 + 1 + 8);
+  expect((await countOperations(scan)).reads).toBe(1 + 4);
+  expect((await countOperations(scan)).reads).toBe(1 + 4);
 });
 
 test('the callable answers anyone, and checks the query and the filters', async () => {

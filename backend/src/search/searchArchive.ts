@@ -1,7 +1,8 @@
 import type { SearchPage, SearchRequest } from '@vrelo/core';
 import pMap from 'p-map';
+import { readArticles } from '../archive/readArticles';
 import { findTopics } from './findTopics';
-import { openArchive, readArticles } from './openArchive';
+import { openArchive } from './openArchive';
 import { Query } from './Query';
 import { scanShards } from './scanShards';
 import { Scope } from './Scope';

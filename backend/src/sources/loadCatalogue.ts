@@ -4,11 +4,8 @@ import { portalIconOf } from '../feeds/logo';
 import { clashFinder } from './clashes';
 
 /** Adds the sources that are missing, leaves the rest as editors have them, and counts the added. */
-export async function loadCatalogue(
-  entries: readonly CatalogueEntry[],
-  now: number,
-): Promise<number> {
-  const { result } = await writeArchive(now, async (edit) => {
+export function loadCatalogue(entries: readonly CatalogueEntry[], now: number): Promise<number> {
+  return writeArchive(now, async (edit) => {
     const { sources } = edit;
     const stored = await sources.all();
     const clashOf = await clashFinder(edit, stored);
@@ -20,5 +17,4 @@ export async function loadCatalogue(
     }
     return missing.length;
   });
-  return result;
 }

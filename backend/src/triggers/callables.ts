@@ -1,14 +1,9 @@
-import { FUNCTIONS_REGION, PATHS, type Callable } from '@vrelo/core';
-import { onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
+import { PATHS, type Callable } from '@vrelo/core';
+import { onCall, type CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { Refusal } from './Refusal';
-
-/** The emulator hides the platform's small defaults, so every function states its own. */
-export type Sizing = Required<
-  Pick<CallableOptions, 'memory' | 'timeoutSeconds' | 'concurrency' | 'maxInstances'>
-> &
-  Pick<CallableOptions, 'cpu' | 'secrets'>;
+import { PLACEMENT, type Sizing } from './sizing';
 
 interface Call<Uid> {
   uid: Uid;
@@ -23,7 +18,7 @@ function callablesFor<Uid>(admit: (request: CallableRequest<unknown>) => Uid | P
     sizing: Sizing,
     answer: (request: z.output<Request>, call: Call<Uid>) => Promise<z.input<Response>>,
   ) =>
-    onCall<unknown>({ region: FUNCTIONS_REGION, ...sizing }, async (request) => {
+    onCall<unknown>({ ...PLACEMENT, ...sizing }, async (request) => {
       const uid = await admit(request);
       const { data, error } = contract.request.safeParse(request.data);
       if (error)

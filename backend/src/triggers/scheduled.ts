@@ -1,15 +1,13 @@
-import { FUNCTIONS_REGION } from '@vrelo/core';
-import { onSchedule, type ScheduleOptions } from 'firebase-functions/scheduler';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { PLACEMENT, type Sizing } from './sizing';
 
-type Timetable = Required<Pick<ScheduleOptions, 'schedule' | 'memory' | 'timeoutSeconds'>> &
-  Pick<ScheduleOptions, 'secrets'>;
+interface Timetable extends Omit<Sizing, 'concurrency' | 'maxInstances'> {
+  schedule: string;
+}
 
 /** A job that runs on a timetable, one run at a time. */
 export function scheduled(timetable: Timetable, job: (now: number) => Promise<unknown>) {
-  return onSchedule(
-    { region: FUNCTIONS_REGION, concurrency: 1, maxInstances: 1, ...timetable },
-    async () => {
-      await job(Date.now());
-    },
-  );
+  return onSchedule({ ...PLACEMENT, concurrency: 1, maxInstances: 1, ...timetable }, async () => {
+    await job(Date.now());
+  });
 }

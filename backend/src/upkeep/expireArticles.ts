@@ -3,7 +3,7 @@ import { isExpired } from '../archive/retention';
 import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
 
 export async function expireArticles(now: number): Promise<void> {
-  const { result: count } = await writeArchive(now, (edit) => expireOldest(edit, now));
+  const count = await writeArchive(now, (edit) => expireOldest(edit, now));
   if (count > 0) await expireArticles(now);
 }
 

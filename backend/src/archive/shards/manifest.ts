@@ -16,16 +16,18 @@ export type ShardEntry = z.infer<typeof shardEntrySchema>;
 const manifestSchema = z.object({
   /** Oldest first. Neighbours may share an instant, but overlap no further. */
   shards: z.array(shardEntrySchema),
+  /** The front page's sources again, which saves every search a read. */
+  enabledSourceIds: z.array(idSchema).default([]),
   /** The sources whose first import is complete. */
   importedSourceIds: z.array(idSchema),
   /** By topic id, the stems of each title that is no article's headline. The latest is last. */
-  topicNames: z.record(z.string(), z.string()).default({}),
+  topicNames: z.record(z.string(), z.string()),
 });
-type Manifest = z.infer<typeof manifestSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
 
 export async function readManifest(reader: Reader): Promise<Manifest> {
   const [snapshot] = await readAll(reader, [refs.manifest]);
   return snapshot
     ? unpack(snapshot, manifestSchema)
-    : { shards: [], importedSourceIds: [], topicNames: {} };
+    : { shards: [], enabledSourceIds: [], importedSourceIds: [], topicNames: {} };
 }

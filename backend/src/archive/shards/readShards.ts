@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { unpack } from '../../db/packed';
 import { readAll, type Reader } from '../../db/readAll';
 import { refs } from '../../db/refs';
-import type { ShardEntry } from './manifest';
+import { readManifest, type ShardEntry } from './manifest';
 import { rowSchema, type Row } from './row';
 
 const CACHED_ROWS = 100_000;
@@ -34,4 +34,10 @@ export async function readShards(
     rowsById.set(snapshot.id, rows);
   }
   return rowsById;
+}
+
+export async function readRowsSince(reader: Reader, start: number): Promise<Row[]> {
+  const recent = (await readManifest(reader)).shards.filter(({ newest }) => newest >= start);
+  const rows = [...(await readShards(reader, recent)).values()].flat();
+  return rows.filter(({ publishedAt }) => publishedAt >= start);
 }

@@ -49,23 +49,33 @@ export class PendingPages {
     return this.sources.has(sourceId);
   }
 
+  shownSourceIds(): string[] {
+    return [...this.sources.keys()].sort();
+  }
+
   putSource(source: Source): void {
     if (source.enabled) this.sources.set(source.id, source);
     else this.sources.delete(source.id);
   }
 
   /** An article gets one entry however often it changes, and stays "added" if it is new. */
-  announce(kind: Change['kind'], article: Omit<Change, 'number' | 'kind'>): void {
-    const { id, sourceId, category, topicId, publishedAt } = article;
+  announce(kind: Change['kind'], article: Article): void {
+    const { id, sourceId, category, topicId, sourceCount, publishedAt } = article;
     const isNew = kind === 'updated' && this.changes.get(id)?.kind === 'added';
     this.changes.set(id, {
       id,
       sourceId,
       category,
       topicId,
+      sourceCount,
       publishedAt,
       kind: isNew ? 'added' : kind,
     });
+  }
+
+  recount(id: string, sourceCount: number): void {
+    const change = this.changes.get(id);
+    if (change) this.changes.set(id, { ...change, sourceCount });
   }
 
   write(candidates: Article[], now: number): void {

@@ -1,6 +1,6 @@
 import {
+  HOUR,
   importanceOf,
-  MINUTE,
   newestFirst,
   pickBreaking,
   rankByImportance,
@@ -8,12 +8,12 @@ import {
   TOP_STORY_WINDOW,
   type Rankable,
 } from '@vrelo/core';
-import { groupBy, sum, uniq } from 'es-toolkit';
+import { groupBy, range, sum, uniq } from 'es-toolkit';
 
 /** Top stories are exact for a reader who hides any this many sources. */
 export const HIDDEN_SOURCES_COVERED = 3;
-/** They stay exact this long, although every ingestion run builds the page again. */
-export const PAGE_LIFE = 15 * MINUTE;
+/** They stay exact this long on a phone that keeps the page. A whole day would double its size. */
+export const PAGE_LIFE = 6 * HOUR;
 
 type Contender = Rankable & { sourceId: string };
 
@@ -38,13 +38,16 @@ const storyOf = ({ topicId, id }: Contender) => topicId ?? `article/${id}`;
 /** Importance once freshness has run out. */
 const standingOf = (article: Contender) => importanceOf(article, Infinity);
 
+/** A rival can fall behind only as it turns another hour old, when it loses a point or its place. */
 function staysAhead(rival: Contender, article: Contender, now: number): boolean {
-  const end = now + PAGE_LIFE;
-  const narrowestLead = importanceOf(rival, end) - importanceOf(article, now);
-  if (newestFirst(rival, article) < 0) {
-    return narrowestLead >= 0 || standingOf(rival) >= standingOf(article);
-  }
-  return narrowestLead > 0 && end - rival.publishedAt < TOP_STORY_WINDOW;
+  const isNewer = newestFirst(rival, article) < 0;
+  if (isNewer && standingOf(rival) >= standingOf(article)) return true;
+  const end = Math.min(now + PAGE_LIFE, article.publishedAt + TOP_STORY_WINDOW - 1);
+  if (end - rival.publishedAt >= TOP_STORY_WINDOW) return false;
+  return range(rival.publishedAt, end + 1, HOUR)
+    .filter((time) => time > now)
+    .map((time) => importanceOf(rival, time) - importanceOf(article, time))
+    .every((lead) => lead > 0 || (lead === 0 && isNewer));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { NOW } from '../../../../core/test/builders';
 import { aDraft } from '../../../test/drafts';
 import { storeDrafts } from '../../archive/storeDrafts';
@@ -8,8 +8,11 @@ import { someSettings } from './builders';
 
 export const aSecret = () => randomBytes(32).toString('hex');
 
-export async function register(settings, { secret = aSecret(), now = NOW } = {}) {
-  await saveDevice({ secret, settings: settings && someSettings(settings) }, now);
+export async function register(
+  settings,
+  { secret = aSecret(), now = NOW, caller = randomUUID() } = {},
+) {
+  await saveDevice({ secret, settings: settings && someSettings(settings), caller }, now);
   return secret;
 }
 

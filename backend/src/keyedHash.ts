@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { setting } from '../config';
+import { setting } from './config';
 
 /** Cannot be made or reversed without SIGNING_KEY, and is worthless for any other `purpose`. */
 export function keyedHash(purpose: string, ...parts: string[]): string {
