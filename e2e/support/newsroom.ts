@@ -8,8 +8,8 @@ const SOURCES = { miljacka: 'Miljacka', neretva: 'Neretva', vrbas: 'Vrbas info',
 
 const homeUrl = (sourceId) => `${portalsOrigin(currentStack())}/${sourceId}/`;
 
-export function addSources() {
-  const entries = Object.entries(SOURCES).map(([id, name]) => ({
+export function addSources(names = SOURCES) {
+  const entries = Object.entries(names).map(([id, name]) => ({
     id,
     name,
     homeUrl: homeUrl(id),

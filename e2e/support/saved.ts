@@ -24,8 +24,8 @@ export async function expectSaved(page, titles) {
   await expect.poll(shown).toEqual(titles);
 }
 
-/** Puts "Stara 1" to "Stara N" on the device, for its next launch. */
-export function storeSaves(page, count) {
+/** Puts "Stara 1" to "Stara N" on the device, for its next launch, and gives their ids. */
+export async function storeSaves(page, count) {
   const entries = Array.from({ length: count }, (_, index) => {
     const article = anArticle({ title: `Stara ${index + 1}` });
     const times = { actedAt: article.publishedAt + index, addedAt: article.publishedAt + index };
@@ -36,8 +36,9 @@ export function storeSaves(page, count) {
     const guess = { ...times, notBefore: 1 };
     return { id: article.id, content, ...times, guess, owner: null, isSynced: false };
   });
-  return page.evaluate((all) => {
+  await page.evaluate((all) => {
     for (const data of all)
       localStorage.setItem(`vrelo/library/saved/${data.id}`, JSON.stringify({ version: 1, data }));
   }, entries);
+  return entries.map(({ id }) => id);
 }
