@@ -14,7 +14,7 @@ export type Language = z.infer<typeof languageSchema>;
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** People copy a code with the spaces or the dash that made it readable. */
-const codeSchema = z
+export const codeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d*$/)
