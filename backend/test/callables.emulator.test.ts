@@ -1,5 +1,6 @@
 import * as core from '@vrelo/core';
 import { mapValues } from 'es-toolkit';
+import pMap from 'p-map';
 import { expect, test } from 'vitest';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 import { roleRef } from '../src/accounts/refs';
@@ -114,9 +115,10 @@ test.each([
 ])("every editors' callable refuses %s", { timeout: 180_000 }, async (_who, signIn, reason) => {
   const caller = await signIn();
   const outcomes = mapValues(FOR_EDITORS, () => []);
-  for (const [name, requests] of Object.entries(FOR_EDITORS)) {
+  const callEach = async ([name, requests]) => {
     for (const request of requests) outcomes[name].push(await outcomeOf(caller, name, request));
-  }
+  };
+  await pMap(Object.entries(FOR_EDITORS), callEach, { concurrency: 3 });
   expect(outcomes).toEqual(mapValues(FOR_EDITORS, (requests) => requests.map(() => reason)));
 });
 
