@@ -2,7 +2,7 @@ import { DAY, instantSchema } from '@vrelo/core';
 import type * as z from 'zod';
 import { deviceRecord, type DeviceRecord } from '@/store/deviceRecord';
 import { guessTimes } from './actionTimes';
-import { isKept, keptIn, outboxIn, type Entry } from './entry';
+import { isKept, keptIn, type Entry } from './entry';
 import { ShelfStorage, type EraseScope } from './ShelfStorage';
 
 /** How long hidden entries wait for their account, which may have been deleted, to sign in again. */

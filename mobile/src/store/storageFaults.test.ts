@@ -1,34 +1,13 @@
 import { device } from './test/device';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { keptIn } from '@/library/entry';
-import { FIRST_RELEASE, installFirstRelease } from './test/firstRelease';
+import { contentsOf, FIRST_RELEASE, installFirstRelease } from './test/firstRelease';
 import { launch } from './test/launch';
 
 const KEYS = [...FIRST_RELEASE.keys()];
 const LATER_FORMAT = '{"version":2,"data":{"from":"a later release"}}';
 
 beforeEach(installFirstRelease);
-
-/** What the reader finds, under the name of the record that it comes from. */
-function contentsOf({ news, library, ...app }) {
-  const idsOn = (shelf) => keptIn(shelf.store.getState().entries).map(({ id }) => id);
-  return {
-    account: app.useAccount.getState().account,
-    frontPage: news.frontPage.store.getState().page,
-    'library/followed/mostovi': idsOn(library.followed).includes('mostovi'),
-    'library/saved/kros': idsOn(library.saved).includes('kros'),
-    'library/saved/most': idsOn(library.saved).includes('most'),
-    'lists/category/bih': news.list('category/bih').state.rows,
-    'lists/latest': news.list('latest').state.rows,
-    preferences: app.usePreferences.getState(),
-    pushes: app.usePushState.getState(),
-    readMarks: app.useReadMarks.getState(),
-    recentQueries: app.useRecentQueries.getState(),
-    signInDraft: app.useSignInDraft.getState(),
-    unseenNews: news.unseen.getState(),
-  };
-}
 
 const contentsAtLaunch = async () => contentsOf(await launch());
 

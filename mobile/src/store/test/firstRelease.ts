@@ -11,3 +11,24 @@ export const dataOf = (name) => records[`vrelo/${name}`].data;
 export function installFirstRelease() {
   device.records = new Map(FIRST_RELEASE);
 }
+
+/** What a launched app holds, under the name of the record that it comes from. */
+export function contentsOf({ news, library, ...app }) {
+  const entry = (shelf, id) => library[shelf].store.getState().entries.get(id);
+  return {
+    account: app.useAccount.getState().account,
+    frontPage: news.frontPage.store.getState().page,
+    'library/followed/mostovi': entry('followed', 'mostovi'),
+    'library/saved/kros': entry('saved', 'kros'),
+    'library/saved/most': entry('saved', 'most'),
+    'library/saved/sajam': entry('saved', 'sajam'),
+    'lists/category/bih': news.list('category/bih').state.rows,
+    'lists/latest': news.list('latest').state.rows,
+    preferences: app.usePreferences.getState(),
+    pushes: app.usePushState.getState(),
+    readMarks: app.useReadMarks.getState(),
+    recentQueries: app.useRecentQueries.getState(),
+    signInDraft: app.useSignInDraft.getState(),
+    unseenNews: news.unseen.getState(),
+  };
+}
