@@ -1,22 +1,24 @@
 import { parentPort } from 'node:worker_threads';
-import { mergeRepeats } from '../../src/feeds/mergeDrafts';
-import type { CleanItem } from '../../src/feeds/normaliseFeed';
 import { linkStories } from '../../src/topics/linkStories';
 import type { StoryEntry } from '../../src/topics/StoryMatcher';
 import { storyTermsOf } from '../../src/topics/storyTerms';
+import type { StoryText } from './startLinker';
 
-const entries = new Map<CleanItem, StoryEntry>();
+const entries = new Map<string, StoryEntry>();
 
-function entryOf({ id, sourceId, publishedAt, title, summary }: CleanItem): StoryEntry {
-  return { id, sourceId, publishedAt, topicId: null, terms: storyTermsOf(title, summary) };
-}
-
-parentPort?.on('message', (items: CleanItem[] | 'end') => {
-  if (items !== 'end') {
-    for (const item of items) entries.set(item, entryOf(item));
+parentPort?.on('message', (stories: StoryText[] | 'end') => {
+  if (stories === 'end') {
+    parentPort?.postMessage(linkStories([], [...entries.values()]).topicIds);
+    parentPort?.close();
     return;
   }
-  const stories = mergeRepeats([...entries.keys()]).map((it) => entries.get(it) ?? entryOf(it));
-  parentPort?.postMessage(linkStories([], stories).topicIds);
-  parentPort?.close();
+  for (const { id, sourceId, publishedAt, title, summary } of stories) {
+    entries.set(id, {
+      id,
+      sourceId,
+      publishedAt,
+      topicId: null,
+      terms: storyTermsOf(title, summary),
+    });
+  }
 });

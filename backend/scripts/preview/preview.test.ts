@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it, vi } from 'vitest';
-import { item, NOW, rss } from '../../src/feeds/test/feeds';
+import { item, NOW, rss, siteOfSource } from '../../src/feeds/test/feeds';
 import { serve, serveExempt } from '../../src/http/test/servers';
 import { readSource } from './readSource';
 
@@ -30,7 +30,10 @@ function preview(...args) {
 }
 
 it('prints articles as JSON, each once, linked across sources', async () => {
-  const listed = file('listed.xml', rss(story('https://www.klix.ba/vijesti/bih/odron/200107001')));
+  const listed = file(
+    'listed.xml',
+    rss(story(`https://www.${siteOfSource('klix')}/vijesti/bih/odron/200107001`)),
+  );
   const other = file('other.xml', rss(story('https://www.portal.example/odron')));
   const result = await preview('--json', '--now', '2020-01-07T16:05:00Z', listed, other, listed);
   expect(result).toMatchObject({ status: 0, stderr: '' });
@@ -97,7 +100,11 @@ it.each([[[]], [['--now', 'soon', 'a.xml']], [['--jsno', 'a.xml']]])(
 );
 
 it('names a fetched feed after the host of most of its links', async () => {
-  const links = ['https://oglas.example/a', 'https://sport.avaz.ba/a', 'https://sport.avaz.ba/b'];
+  const links = [
+    'https://oglas.example/a',
+    `https://sport.${siteOfSource('avaz')}/a`,
+    `https://sport.${siteOfSource('avaz')}/b`,
+  ];
   const origin = await serveExempt((_, response) => response.end(rss(...links.map(story))));
   expect((await readSource(origin, NOW)).context.source.id).toBe('avaz');
 });

@@ -1,7 +1,9 @@
 import { Worker } from 'node:worker_threads';
+import { mergeInto } from '../../src/feeds/mergeDrafts';
 import type { CleanItem } from '../../src/feeds/normaliseFeed';
 
 export type TopicIds = ReadonlyMap<string, string>;
+export type StoryText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
 
 interface Linker {
   add(items: readonly CleanItem[]): void;
@@ -13,8 +15,16 @@ export function startLinker(): Linker {
   // runPreview.js bundles linkWorker.ts under this name.
   const worker = new Worker(new URL('linkWorker.mjs', import.meta.url));
   const topicIds = new Promise<TopicIds>((resolve) => worker.once('message', resolve));
+  const seen = new Map<string, CleanItem>();
+
+  /** An article that a later feed repeats is sent again, as it will be printed. */
+  function textOf(item: CleanItem): StoryText {
+    const { id, sourceId, publishedAt, title, summary } = mergeInto(seen, item);
+    return { id, sourceId, publishedAt, title, summary };
+  }
+
   return {
-    add: (items) => worker.postMessage(items),
+    add: (items) => worker.postMessage(items.map(textOf)),
     finish() {
       worker.postMessage('end');
       return topicIds;

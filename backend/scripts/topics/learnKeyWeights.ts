@@ -1,4 +1,4 @@
-import { linkKeyOf, shortenNames } from '../../src/topics/linkKey';
+import { linkKeyOf, joinPhrases } from '../../src/topics/linkKey';
 import { storyTermsOf } from '../../src/topics/storyTerms';
 import { dayOf, type Headline } from './corpus';
 
@@ -7,7 +7,7 @@ const RARE_WEIGHT = 7;
 function keysOf({ title, summary }: Headline): Set<string> {
   const terms = storyTermsOf(title, summary);
   return new Set(
-    shortenNames(`${terms.title} ${terms.summary}`)
+    joinPhrases(`${terms.title} ${terms.summary}`)
       .split(' ')
       .flatMap((stem) => linkKeyOf(stem)?.key ?? []),
   );

@@ -17,14 +17,18 @@ export function mergeContent(preferred: ArticleContent, fallback: ArticleContent
   };
 }
 
+type Identified = ArticleContent & Pick<ArticleDraft, 'id'>;
+
 /** The first draft of an article wins, and later ones fill its gaps. */
-export function mergeRepeats<Draft extends ArticleContent & { id: string }>(
-  drafts: readonly Draft[],
-): Draft[] {
+export function mergeInto<Draft extends Identified>(byId: Map<string, Draft>, draft: Draft): Draft {
+  const first = byId.get(draft.id);
+  const merged = first ? { ...first, ...mergeContent(first, draft) } : draft;
+  byId.set(draft.id, merged);
+  return merged;
+}
+
+export function mergeRepeats<Draft extends Identified>(drafts: readonly Draft[]): Draft[] {
   const byId = new Map<string, Draft>();
-  for (const draft of drafts) {
-    const first = byId.get(draft.id);
-    byId.set(draft.id, first ? { ...first, ...mergeContent(first, draft) } : draft);
-  }
+  for (const draft of drafts) mergeInto(byId, draft);
   return [...byId.values()];
 }

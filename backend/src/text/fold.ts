@@ -7,10 +7,8 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   đ: 'dj', ð: 'dj', ı: 'i', ł: 'l', ø: 'o', æ: 'ae', ß: 'ss',
 };
 
-/** Lower-case Latin without diacritics: both "Ђоковић" and "Đoković" become "djokovic". */
-export function foldText(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
-  return text
+function foldCharacter(codePoint: number): string {
+  return String.fromCodePoint(codePoint)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\u00ad/g, '')
@@ -19,7 +17,16 @@ export function foldText(text: string): string {
 
 const foldedByCode = new Array<string | undefined>(2 ** 16).fill(undefined);
 
-/** `foldText` for one character code, for a reader that needs no folded copy of its text. */
-export function foldCode(code: number): string {
-  return (foldedByCode[code] ??= foldText(String.fromCharCode(code)));
+/** `foldText` for one character, for a reader that needs no folded copy of its text. */
+export function foldCode(codePoint: number): string {
+  if (codePoint >= foldedByCode.length) return foldCharacter(codePoint);
+  return (foldedByCode[codePoint] ??= foldCharacter(codePoint));
+}
+
+/** Lower-case Latin without diacritics: both "Ђоковић" and "Đoković" become "djokovic". */
+export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  let folded = '';
+  for (const character of text) folded += foldCode(character.codePointAt(0) ?? 0);
+  return folded;
 }

@@ -1,4 +1,3 @@
-import { cachePerWord } from './cachePerWord';
 import { foldText } from './fold';
 import { IRREGULAR_FORMS, WHOLE_BASES } from './stemExceptions';
 
@@ -34,9 +33,9 @@ function withoutSoundChanges(base: string): string {
  * The key that the forms of one Bosnian, Croatian or Serbian word share, in either script and with
  * or without diacritics. Day shards store stems, so a change here needs a new shard format.
  */
-export const stemOf = cachePerWord((word) => {
+export function stemOf(word: string): string {
   const spelling = spellingOf(word);
   if (/^\d/.test(spelling)) return spelling.replace(/\.(?=\d{3}\b)/g, '').replaceAll(',', '.');
   const base = withoutEndings(IRREGULAR_FORMS.get(spelling) ?? spelling);
   return WHOLE_BASES.has(base) ? base : withoutSoundChanges(base);
-});
+}

@@ -1,6 +1,6 @@
 import { chunkMapper } from '../text/chunkMapper';
 import { bagOf, codeOf, type Bag, type KeyCode } from './bag';
-import { linkKeyOf, shortenNames, type DetailKind } from './linkKey';
+import { linkKeyOf, joinPhrases, type DetailKind } from './linkKey';
 import type { StoryTerms } from './storyTerms';
 
 /** A summary says what happened at its start; the rest is background. */
@@ -16,7 +16,7 @@ const codedKeysIn = chunkMapper((stem) => {
   return linkKey && { code: codeOf(linkKey.key), kind: linkKey.kind };
 });
 
-const keysOf = (stems: string, limit?: number) => codedKeysIn(shortenNames(stems), limit);
+const keysOf = (stems: string, limit?: number) => codedKeysIn(joinPhrases(stems), limit);
 
 /** An article's terms, prepared for comparing. */
 export class StoryProfile {

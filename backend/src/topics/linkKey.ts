@@ -12,6 +12,7 @@ export interface LinkKey {
 }
 
 const COMMON_KEY_LENGTH = 5;
+const THOUSANDS = / (?<=(?:^| )\d{1,3} )(?:hiljad|tisuc)\b/g;
 const LEADING_ZERO = /^0(?=\d)/;
 const PLACE_ADJECTIVE_SUFFIX = /(?<=...)(?:sk|(?<=c)k)$/;
 const SHORT_NAMES = new Map([...lists.LONG_NAMES, ...lists.COMPOUND_PLACES]);
@@ -28,9 +29,11 @@ const LISTED_DETAILS = [
 /** Makes "cijena" meet "cena", and "mlijeko" (stemmed "mlijec") meet "mleko". */
 const asEkavian = (stem: string) => stem.replace(/(?<=.)i?je/g, 'e').replace(/ek$/, 'ec');
 
-/** Stored stems, with a long name such as "Banja Luka" made one. */
-export function shortenNames(stems: string): string {
-  return stems.replace(LONG_NAME, (name) => SHORT_NAMES.get(name) ?? name);
+/** Stored stems, with a long name such as "Banja Luka", or "20 hiljada", made one. */
+export function joinPhrases(stems: string): string {
+  return stems
+    .replace(LONG_NAME, (name) => SHORT_NAMES.get(name) ?? name)
+    .replace(THOUSANDS, '000');
 }
 
 /** Null for a word that says nothing about the story. */

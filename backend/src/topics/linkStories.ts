@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { newestFirst, type ArticleCursor } from '@vrelo/core';
 import { StoryMatcher, type StoryEntry } from './StoryMatcher';
 
@@ -13,7 +13,7 @@ const oldestFirst = (a: ArticleCursor, b: ArticleCursor) => newestFirst(b, a);
 
 /** Named after its first two articles, so that a repeated run makes the same topic. */
 const topicIdOf = (firstId: string, secondId: string) =>
-  createHash('sha256').update(`${firstId} ${secondId}`).digest('hex').slice(0, 20);
+  hash('sha256', `${firstId} ${secondId}`).slice(0, 20);
 
 /**
  * Links fresh articles to each other and to stored ones; no article ever changes its topic.

@@ -44,3 +44,7 @@ test('a title is never empty, and never longer than its headline', () => {
     }),
   );
 });
+
+test('drops a label after a final separator', () => {
+  expect(topicTitleOf('Otvoren most u Zenici | Foto')).toBe('Otvoren most u Zenici');
+});

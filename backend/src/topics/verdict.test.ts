@@ -17,6 +17,7 @@ describe('near-identical titles', () => {
     ['Cijene mlijeka rastu od srijede', 'Цене млека расту од среде'],
     ['Liverpool savladao Chelsea u derbiju', 'Ливерпул савладао Челси у дербију'],
     ['Nastava ubuduće počinje u 8 sati', 'Nastava ubuduće počinje u 08:00 sati'],
+    ['Kazna od 20.000 KM za zagađivače', 'Kazna od 20 hiljada maraka za zagađivače'],
     ['Vlada usvojila budžet', 'Vlada usvojila budžet'],
     ['Zemljotres u Banjoj Luci', 'Potres u Banjaluci'],
     ['Uhapšeno pet osoba u BiH', 'U Bosni i Hercegovini uhićeno 5 osoba'],

@@ -1,5 +1,5 @@
 import type { MediaFile } from '../parse/feedModel';
-import { resolveWebUrl } from '../url/webUrl';
+import { isWithinSite, resolveWebUrl } from '../url/webUrl';
 
 const IMAGE_FILE = /\.(?:jpe?g|png|webp|gif|avif)$/i;
 const VIDEO_FILE = /\.(?:mp4|m4v|mov|webm|m3u8)$/i;
@@ -7,8 +7,14 @@ const OTHER_FILE = /\.(?:mp3|m4a|aac|wav|og[gav]|flv|swf|wmv|avi|mkv|pdf|docx?|z
 const IMAGE_TYPE = /^(?:image|$)/i;
 const VIDEO_TYPE = /^video\/(?:mp4|x-m4v|quicktime|webm)|^application\/.*mpegurl/i;
 const AUDIO_TYPE = /^audio(?:\/(?:mp4|webm))?$/i;
-const PLAYER_PAGE =
-  /^(?:www\.|m\.|player\.)?(?:youtube(?:-nocookie)?\.com|youtu\.be|vimeo\.com|dailymotion\.com|facebook\.com)$/;
+export const PLAYER_SITES = [
+  'youtube.com',
+  'youtube-nocookie.com',
+  'youtu.be',
+  'vimeo.com',
+  'dailymotion.com',
+  'facebook.com',
+];
 
 /** Counters, spacers, emoji and avatars, which rarely state their size. */
 const NO_PICTURE_HOST =
@@ -65,6 +71,7 @@ function isPlayable({ type }: MediaFile, url: URL): boolean {
 }
 
 function mayBeMedia({ hostname, pathname, search }: URL): boolean {
-  if (OTHER_FILE.test(pathname) || PLAYER_PAGE.test(hostname)) return false;
+  if (OTHER_FILE.test(pathname) || PLAYER_SITES.some((site) => isWithinSite(hostname, site)))
+    return false;
   return !NO_FILE_PATH.test(pathname + search);
 }

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { cdata, draftOf } from '../test/feeds';
+import { PLAYER_SITES } from './chooseMedia';
 
 const body = (html) =>
   `<description>Tekst.</description><content:encoded>${cdata(html)}</content:encoded>`;
@@ -9,6 +10,11 @@ it.each([
   ['<media:content url="/slika"/>', 'slika', null],
   ['<enclosure url="a b.jpg" type="audio/mpeg"/>', 'a%20b.jpg', null],
   ['<image><url>a.jpg</url></image>', 'a.jpg', null],
+  ...PLAYER_SITES.map((site) => [
+    `<media:content url="//www.${site}/v/x" type="video/mp4"/>`,
+    null,
+    null,
+  ]),
   ['<thumbnail>a.jpg</thumbnail>', 'a.jpg', null],
   ...[
     'null',
@@ -42,7 +48,7 @@ it.each([
     null,
     null,
   ],
-  ['<media:content url="https://www.youtube.com/embed/x" type="video/mp4"/>', null, null],
+  ['<media:content url="https://video.example/embed/x" type="video/mp4"/>', null, null],
   [
     body('<video poster="p.jpg"><source src="v.ogv"><source src="v.mp4"></video>'),
     'p.jpg',

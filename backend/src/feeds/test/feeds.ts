@@ -1,5 +1,7 @@
 import { escapeUTF8 } from 'entities';
+import { CATALOGUE } from '../../sources/catalogue';
 import { readFeed } from '../readFeed';
+import { siteOf } from '../url/webUrl';
 
 export const NOW = Date.parse('2027-08-01T12:00:00Z');
 
@@ -17,3 +19,7 @@ export function read(content, { url = 'https://portal.example/rss', contentType 
 }
 
 export const draftOf = (fields) => read(rss(item(fields))).drafts[0];
+
+/** For links that are only parsed. No test fetches from a real portal. */
+export const siteOfSource = (id) =>
+  siteOf(new URL(CATALOGUE.find((source) => source.id === id).homeUrl));

@@ -31,18 +31,18 @@ export interface HtmlContent {
 }
 
 export function readHtml(written: string): HtmlContent {
-  const html = withMarkupUnescaped(written.slice(0, MAX_HTML_LENGTH));
-  const { text, media } = html.includes('<') ? walk(html) : { text: html, media: [] };
-  return { text: tidy(text), media };
-}
-
-/** Some portals escape their markup twice, or only the part that an editor pasted. */
-function withMarkupUnescaped(html: string): string {
-  const isEscaped = html.includes('&lt;') && ESCAPED_MARKUP.test(html) && !QUOTED_CODE.test(html);
-  return isEscaped ? decodeHTMLStrict(html) : html;
+  const html = written.slice(0, MAX_HTML_LENGTH);
+  const { text, media } = walk(html);
+  // Some portals escape their markup twice, or only the part that an editor pasted.
+  const isEscapedTwice =
+    text.includes('&lt;') && ESCAPED_MARKUP.test(text) && !QUOTED_CODE.test(html);
+  if (!isEscapedTwice) return { text: tidy(text), media };
+  const inner = walk(decodeHTMLStrict(text));
+  return { text: tidy(inner.text), media: [...media, ...inner.media] };
 }
 
 function walk(html: string): HtmlContent {
+  if (!html.includes('<')) return { text: html, media: [] };
   const media: MediaFile[] = [];
   const open: string[] = [];
   let silentFrom = Infinity;

@@ -19,6 +19,7 @@ describe('plain text', () => {
     ['<div><strong>Odsječeno <a href="https://por', 'Odsječeno'],
     ['&lt;p&gt;Dvaput zaštićeno&lt;/p&gt;', 'Dvaput zaštićeno'],
     ['<p>&lt;em&gt;Zalijepljeno&lt;/em&gt; u tekst</p>', 'Zalijepljeno u tekst'],
+    ['<img data-caption="&quot;&lt;p&gt;Foto&lt;/p&gt;" src="a.jpg">Tekst', 'Tekst'],
     ['Kod <code>&lt;b&gt;a&lt;/b&gt;</code>', 'Kod <b>a</b>'],
     ['<div style="display: none">Skriveno</div>Tekst <a href=', 'Tekst'],
     ['<figure><figcaption>Foto: arhiva</figcaption></figure>Tekst', 'Tekst'],

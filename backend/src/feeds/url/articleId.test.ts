@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { siteOfSource } from '../test/feeds';
 import { articleIdOf } from './articleId';
 import { resolveWebUrl, storedLinkOf } from './webUrl';
+
+const [klix, avaz, oslobodjenje, rtrs] = ['klix', 'avaz', 'oslobodjenje', 'rtrs'].map(siteOfSource);
 
 const urlOf = (address) => resolveWebUrl(address, 'https://portal.example/');
 const idOf = (address) => articleIdOf(urlOf(address));
@@ -23,11 +26,11 @@ it.each([
   ['/clanak/481516/stari-naslov', '/clanak/481516/novi_naslov.html'],
   ['/4815162/stari-naslov', '/4815162/novi-naslov'],
   ['/sport/stari-naslov-4815162', '/sport/novi-naslov-4815162'],
-  ['//klix.ba/vijesti/stari/270107001', '//klix.ba/biznis/novi/270107001'],
-  ['//avaz.ba/vijesti/bih/270107/stari', '//avaz.ba/vijesti/bih/270107/novi'],
-  ['//avaz.ba/vijesti/bih/1481516/stari', '//sport.avaz.ba/nogomet/1481516/novi'],
-  ['//oslobodjenje.ba/vijesti/stari-481516', '//oslobodjenje.ba/vijesti/novi-481516'],
-  ['http://www.rtrs.tv:443/vijest.php?id=7', 'https://lat.rtrs.tv/vijest.php?id=7'],
+  [`//${klix}/vijesti/stari/270107001`, `//${klix}/biznis/novi/270107001`],
+  [`//${avaz}/vijesti/bih/270107/stari`, `//${avaz}/vijesti/bih/270107/novi`],
+  [`//${avaz}/vijesti/bih/1481516/stari`, `//sport.${avaz}/nogomet/1481516/novi`],
+  [`//${oslobodjenje}/vijesti/stari-481516`, `//${oslobodjenje}/vijesti/novi-481516`],
+  [`http://www.${rtrs}:443/vijest.php?id=7`, `https://lat.${rtrs}/vijest.php?id=7`],
 ])('%s is the same article as %s', (a, b) => expect(idOf(a)).toBe(idOf(b)));
 
 it.each([
@@ -48,7 +51,7 @@ it.each([
   ['/12345-gledalaca', '/12345-potpisa'],
   ['/video/prvi/48151', '/vijesti/drugi/48151'],
   ['/v/48151/galerija/90210', '/v/48152/galerija/90210'],
-  ['//oslobodjenje.ba/v/kazna-250000', '//oslobodjenje.ba/v/nagrada-250000'],
+  [`//${oslobodjenje}/v/kazna-250000`, `//${oslobodjenje}/v/nagrada-250000`],
 ])('%s is not %s', (a, b) => expect(idOf(a)).not.toBe(idOf(b)));
 
 it('keeps the id that stored articles have', () => {

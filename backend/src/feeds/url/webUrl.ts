@@ -12,6 +12,7 @@ const HOST_VARIATION = /^(?:(?:www\d?|m|mobile|amp|lat|cir)\.)+(?=.+\..)|\.$/g;
 
 /** An absolute http(s) url that can be stored and opened, or null. */
 export function resolveWebUrl(written: string | undefined, base: string | null): URL | null {
+  // Parsing a host of foreign letters takes time that grows with the square of its length.
   if (!written || written.length > 2 * URL_MAX_LENGTH) return null;
   const address = withPlainAmpersands(written).trim().replace(SPARE_ORIGIN, '');
   if (NO_ADDRESS.test(address)) return null;
