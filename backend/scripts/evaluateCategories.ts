@@ -13,7 +13,7 @@ function inBrief({ right, macroF1, lowestF1 }: ReturnType<typeof marksOf>): stri
   return `${share}% right, macro-F1 ${macroF1.toFixed(3)}, lowest F1 ${lowestF1.toFixed(2)}`;
 }
 
-const data = readTrainingData();
+const data = await readTrainingData();
 for (const key of ['day', 'portal'] as const) {
   const trials = foldsBy(key, data).flatMap(({ test, training }) => {
     const weights = selfTrain(training);

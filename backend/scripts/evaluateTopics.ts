@@ -43,7 +43,7 @@ function sharesLinked(outcomes: readonly Outcome[]) {
   return { 'same linked': shareOf('same'), 'different linked': shareOf('different') };
 }
 
-const { stream, pairs } = readCorpus();
+const { stream, pairs } = await readCorpus();
 console.table({
   'shipped model': sharesLinked(pairs.map(linkAlone)),
   'cross-validated': sharesLinked(crossValidate(examplesOf(pairs, stream))),

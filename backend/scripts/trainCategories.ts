@@ -5,6 +5,6 @@ import { readTrainingData } from './categories/trainingData';
 
 const file = fileURLToPath(new URL('../src/categories/categories.model.json', import.meta.url));
 
-const weights = Buffer.from(selfTrain(readTrainingData()).buffer).toString('base64');
+const weights = Buffer.from(selfTrain(await readTrainingData()).buffer).toString('base64');
 writeFileSync(file, `${JSON.stringify({ weights })}\n`);
 console.log(`Wrote ${file}`);

@@ -8,7 +8,7 @@ function saveModel(name: string, model: unknown): void {
   console.log(`${name}.model.json: ${Math.ceil(json.length / 1000)} KB`);
 }
 
-const { stream, pairs } = readCorpus();
+const { stream, pairs } = await readCorpus();
 
 // Each step runs on the model saved before it, so its code is loaded only then.
 saveModel('commonWords', learnCommonWords(stream));

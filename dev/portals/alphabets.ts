@@ -1,3 +1,5 @@
+import { foldText } from '../../backend/src/text/fold';
+
 const LATIN = 'a b c č ć d dž đ e f g h i j k l lj m n nj o p r s š t u v z ž'.split(' ');
 const CYRILLIC = 'а б ц ч ћ д џ ђ е ф г х и ј к л љ м н њ о п р с ш т у в з ж'.split(' ');
 
@@ -9,11 +11,6 @@ export function toCyrillic(text: string): string {
   });
 }
 
-export function slugOf(latinText: string): string {
-  const plain = latinText
-    .toLowerCase()
-    .replaceAll('đ', 'dj')
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '');
-  return plain.split(/\W+/).filter(Boolean).join('-');
+export function slugOf(text: string): string {
+  return foldText(text).split(/\W+/).filter(Boolean).join('-');
 }

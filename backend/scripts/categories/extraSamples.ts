@@ -12,25 +12,25 @@ const inventedSchema = labelSchema.extend({ title: z.string(), summary: z.string
 const dataFile = (name: string) => join(import.meta.dirname, 'data', name);
 
 /** The articles that have a label in `file`. It holds no text, since that is the publishers'. */
-export function pickedSamples(
+export async function pickedSamples(
   articles: readonly Sample[],
   file = dataFile('labels.jsonl'),
-): (Sample & Label)[] {
+): Promise<(Sample & Label)[]> {
+  const labels = await readJsonLines(file, pickedSchema);
   const byHash = new Map(
     articles.map((article) => [hash('sha256', article.url).slice(0, URL_HASH_LENGTH), article]),
   );
-  return readJsonLines(file, pickedSchema).flatMap(({ urlHash, ...label }) => {
+  return labels.flatMap(({ urlHash, ...label }) => {
     const article = byHash.get(urlHash);
     return article ? { ...article, ...label } : [];
   });
 }
 
 /** Headlines about the seasons and events that the collected articles lack. */
-export function inventedSamples(): (Sample & Label)[] {
-  return readJsonLines(dataFile('invented.jsonl'), inventedSchema).map(
-    ({ title, summary, ...label }) => ({
-      ...sampleOf({ title, summary, portal: '', url: '', tags: [], publishedAt: '' }),
-      ...label,
-    }),
-  );
+export async function inventedSamples(): Promise<(Sample & Label)[]> {
+  const rows = await readJsonLines(dataFile('invented.jsonl'), inventedSchema);
+  return rows.map(({ title, summary, ...label }) => ({
+    ...sampleOf({ title, summary, portal: '', url: '', tags: [], publishedAt: '' }),
+    ...label,
+  }));
 }

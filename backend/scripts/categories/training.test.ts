@@ -72,7 +72,7 @@ it('marks an answer right when it is either label', () => {
   expect(macroF1).toBeCloseTo((1 + 2 / 3 + 2 / 3) / 8);
 });
 
-it('joins a stored label to its article by the hash of the url', () => {
+it('joins a stored label to its article by the hash of the url', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'vrelo-labels-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const [derby, other, absent] = ['derbi', 'drugo', 'nema'].map((title) => sample(title));
@@ -80,9 +80,10 @@ it('joins a stored label to its article by the hash of the url', () => {
     JSON.stringify({ urlHash: hash('sha256', url).slice(0, 10), category: 'sport' });
   const file = join(folder, 'labels.jsonl');
   writeFileSync(file, [derby, absent].map(lineOf).join('\n'));
-  expect(pickedSamples([other, derby], file)).toEqual([{ ...derby, category: 'sport' }]);
+  expect(await pickedSamples([other, derby], file)).toEqual([{ ...derby, category: 'sport' }]);
 });
 
-it('has invented headlines for every category', () => {
-  expect(new Set(inventedSamples().map(({ category }) => category))).toEqual(new Set(CATEGORIES));
+it('has invented headlines for every category', async () => {
+  const samples = await inventedSamples();
+  expect(new Set(samples.map(({ category }) => category))).toEqual(new Set(CATEGORIES));
 });

@@ -13,28 +13,25 @@ export interface TrainingData {
   readonly unlabelled: readonly Sample[];
 }
 
-function readLabelled(file: string): (Sample & Label)[] {
-  const rows = readJsonLines(file, rowSchema.extend(labelSchema.shape));
-  if (rows.length === 0) throw new Error(`${file} is empty.`);
+async function readLabelled(file: string): Promise<(Sample & Label)[]> {
+  const rows = await readJsonLines(file, rowSchema.extend(labelSchema.shape));
   return rows.map(({ category, alsoRight, ...row }) => ({ ...sampleOf(row), category, alsoRight }));
 }
 
+const readUnlabelled = async (file: string) => (await readJsonLines(file, rowSchema)).map(sampleOf);
+
 /** Reads the files that the command line names, or ends the command with the cause. */
-export function readTrainingData(): TrainingData {
+export async function readTrainingData(): Promise<TrainingData> {
   try {
     const { positionals, values } = parseArgs({
       allowPositionals: true,
       options: { unlabelled: { type: 'string', multiple: true, default: [] } },
     });
     if (positionals.length === 0) throw new Error('Name a file of labelled articles.');
-    const unlabelled = values.unlabelled
-      .flatMap((file) => readJsonLines(file, rowSchema))
-      .map(sampleOf);
-    return {
-      labelled: positionals.flatMap(readLabelled),
-      extra: [...pickedSamples(unlabelled), ...inventedSamples()],
-      unlabelled,
-    };
+    const labelled = (await Promise.all(positionals.map(readLabelled))).flat();
+    const unlabelled = (await Promise.all(values.unlabelled.map(readUnlabelled))).flat();
+    const extra = [...(await pickedSamples(unlabelled)), ...(await inventedSamples())];
+    return { labelled, extra, unlabelled };
   } catch (error) {
     console.error(`${error instanceof Error ? error.message : String(error)}\n${USAGE}`);
     process.exit(1);

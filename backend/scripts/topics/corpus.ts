@@ -25,16 +25,16 @@ export const dayOf = ({ publishedAt }: Pick<Headline, 'publishedAt'>) =>
   Math.floor(publishedAt / DAY);
 
 /** Reads the folder named on the command line. The stream comes oldest first. */
-export function readCorpus(folder = process.argv[2]) {
+export async function readCorpus(folder = process.argv[2]) {
   if (folder === undefined) {
     console.error(
       'Name the folder that holds stream.jsonl.gz and pairs.jsonl: see docs/topics.md.',
     );
     process.exit(2);
   }
-  const stream = readJsonLines(join(folder, 'stream.jsonl.gz'), headlineSchema);
+  const stream = await readJsonLines(join(folder, 'stream.jsonl.gz'), headlineSchema);
   return {
     stream: stream.sort((a, b) => a.publishedAt - b.publishedAt),
-    pairs: readJsonLines(join(folder, 'pairs.jsonl'), pairSchema),
+    pairs: await readJsonLines(join(folder, 'pairs.jsonl'), pairSchema),
   };
 }
