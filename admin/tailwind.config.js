@@ -37,7 +37,11 @@ export default {
     extend: { borderColor: { DEFAULT: 'rgb(var(--line))' } },
   },
   plugins: [
-    plugin(({ addBase }) => {
+    plugin(({ addBase, addVariant }) => {
+      // A table goes by its own width, since the sidebar takes its share of a window.
+      addVariant('stacked', '@container (width < 52rem)');
+      addVariant('columned', '@container (width >= 52rem)');
+      addVariant('tall', '@media (height >= 32rem)');
       addBase({
         ':root': variablesOf(light),
         '@media (prefers-color-scheme: dark)': { ':root': variablesOf(dark) },

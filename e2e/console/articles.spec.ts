@@ -36,7 +36,7 @@ test('pages, the search and the filters live in the address', async ({ page }) =
   await search.fill('doboj');
   await expect(rows(page)).toHaveText([new RegExp(BRIDGE)]);
   await page.getByLabel('Category', { exact: true }).selectOption('Sport');
-  await expect(page.getByText('No article matches.')).toBeVisible();
+  await expect(page.getByText('Nothing matches.')).toBeVisible();
   await expect(page).toHaveURL(/articles\?query=doboj&category=sport$/);
   await button(page, 'Clear filters').click();
   await expect(search).toHaveValue('');
@@ -77,8 +77,10 @@ test("an editor's flag, category and removal reach the app", async ({ page, newD
   await page.keyboard.press('Escape');
   await expect(dialog).toBeHidden();
   await page.keyboard.press('Enter');
+  await expect(button(dialog, 'Cancel')).toBeFocused();
   await button(dialog, 'Remove').click();
   await expect(rows(page)).toHaveCount(2);
+  await expect(rows(page).locator('a:focus')).toHaveCount(1);
   await page.getByLabel('Flag').selectOption('Top story');
   await expect(rows(page)).toHaveText([new RegExp(BRIDGE)]);
 
@@ -86,6 +88,16 @@ test("an editor's flag, category and removal reach the app", async ({ page, newD
   await phone.goto('/category/sport');
   await expect(headline(phone, DERBY)).toBeVisible();
   await expect(headline(phone, BUDGET)).toBeHidden();
+});
+
+test('removing the only article of the last page turns back a page', async ({ page }) => {
+  await publish(series('Utakmica', 21));
+  await openConsole(page, '/articles');
+  await button(page, 'Next').click();
+  await button(rowOf(page, 'Utakmica 21'), 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect(rows(page)).toHaveCount(20);
+  await expect(page).toHaveURL(/articles$/);
 });
 
 test('on a narrow window, articles chosen across searches make a topic', async ({ page }) => {
@@ -112,6 +124,8 @@ test('on a narrow window, articles chosen across searches make a topic', async (
   await expect(page.getByText('2 articles chosen')).toBeVisible();
 
   await button(page, 'New topic').click();
+  await expect(button(dialog, 'Create topic')).toBeInViewport({ ratio: 1 });
+  await expect(dialog.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await button(dialog, 'Create topic').click();
   await expect(dialog.getByRole('textbox', { name: 'Title' })).toHaveAttribute(
     'aria-invalid',

@@ -1,10 +1,13 @@
 import { DAY, HOUR } from '@vrelo/core';
+import { sendDueDigests } from '../../backend/src/digest/sendDueDigests';
+import { addReaders, manySubscribers } from '../../backend/src/digest/test/readers';
 import { currentStack } from '../../dev/stack/environment';
 import { runJob } from '../../dev/stack/jobs';
+import { zoneAt } from '../../dev/test/zoneAt';
 import { expectAccessible } from '../support/axe';
 import { openConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
-import { publish } from '../support/newsroom';
+import { publish, series } from '../support/newsroom';
 
 const figure = (page, name) => page.getByRole('link', { name });
 
@@ -46,4 +49,20 @@ test("the overview counts today's articles, and names the feeds that fail", asyn
   await page.clock.setFixedTime(Date.now() + HOUR / 2);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('Ingestion has stopped');
+});
+
+test('the digest card counts the subscribers and the e-mails that went out', async ({ page }) => {
+  await publish(series('Vijest', 3, { publishedAt: Date.now() - 2 * HOUR }));
+  await addReaders([
+    ...manySubscribers('budni', 2, { timezone: zoneAt(7) }),
+    ...manySubscribers('usnuli', 3, { timezone: zoneAt(2) }),
+  ]);
+  await sendDueDigests(Date.now());
+  await openConsole(page);
+  await expect(page.getByRole('list', { name: 'Daily digest' }).getByRole('listitem')).toHaveText([
+    'Subscribers5',
+    'Sent2',
+    'Waiting0',
+    'Failed0',
+  ]);
 });

@@ -37,8 +37,15 @@ test('the dialog counts who will get a push, and its result and the history agre
   await page.route('**/sendPush', (route) => route.abort(), { times: 1 });
   await button(dialog, 'Mark and send').click();
   await expect(dialog).toContainText(/is marked as breaking.*didn't confirm the push/);
-  await button(dialog, 'Mark and send').dblclick();
+  const sends = [];
+  page.on('request', (request) => request.url().endsWith('/sendPush') && sends.push(request));
+  // A double click, faster than the page can redraw.
+  await button(dialog, 'Mark and send').evaluate((send) => {
+    send.click();
+    send.click();
+  });
   await expect(dialog).toContainText(/Sent to 21 devices.*from 1 deviceSource is hidden1/);
+  expect(sends).toHaveLength(1);
   await expectAccessible(page);
   await button(dialog, 'Done').click();
   await expect(breaking).toHaveAttribute('aria-pressed', 'true');
@@ -64,6 +71,8 @@ test('the dialog counts who will get a push, and its result and the history agre
   ]);
   await expect(page.getByText('1.022 uređaja primaju')).toBeVisible();
   await expectAccessible(page);
+  await page.setViewportSize({ width: 320, height: 740 });
+  expect((await page.getByRole('table').boundingBox()).width).toBeLessThan(290);
 });
 
 test('an article is marked without a push when that is unticked or impossible', async ({

@@ -5,7 +5,7 @@ import { startSamplePortals } from '../../dev/portals/samplePortals';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 import { runJob } from '../../dev/stack/jobs';
 import { expectAccessible } from '../support/axe';
-import { expectToast, openConsole, rowOf } from '../support/console';
+import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/screen';
 
@@ -91,7 +91,9 @@ test('a failing feed is explained in both languages, and its source can be disab
   );
   await button(page, 'Close').click();
 
-  await button(page, 'With a failing feed 1').click();
+  await button(page, 'Failing 1').click();
+  await page.reload();
+  await expect(row).toBeVisible();
   await expect(rowOf(page, working.name)).toBeHidden();
   await button(row, `Edit ${moved.name}`).click();
   await page.getByLabel('Address of feed 1').fill(working.feeds[0].url);
@@ -104,12 +106,14 @@ test('a failing feed is explained in both languages, and its source can be disab
 
   await row.getByRole('switch').click();
   await expect(page.getByText('No feed is failing.')).toBeVisible();
+  await goTo(page, 'Overview');
+  await page.getByRole('link', { name: 'Working feeds 1 of 1' }).click();
   await button(page, 'Disabled 1').click();
   await expect(row).toContainText('Paused');
   await row.getByRole('switch', { checked: false }).click();
   await expectToast(page, `${moved.name} is enabled.`);
 
-  await button(page, 'All sources 2').click();
+  await button(page, 'All 2').click();
   await page.getByText('Bosanski').click();
   await expect(row).toContainText('Portal nema feed na ovoj adresi.');
 });

@@ -4,7 +4,7 @@ import { runUpkeep } from '../../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from '../support/axe';
 import { goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
-import { publish } from '../support/newsroom';
+import { publish, series } from '../support/newsroom';
 import { button } from '../support/screen';
 
 const DRAFT = 'Vlada utvrdila nacrt budžeta';
@@ -42,9 +42,20 @@ test('an editor makes a topic, renames it and takes its articles out', async ({ 
 
   await button(rowOf(page, UNIONS), 'Take out of topic').click();
   await expect(page.getByText('1 article · 1 source')).toBeVisible();
+  await expect(page.getByRole('link', { name: DRAFT })).toBeFocused();
   await button(rowOf(page, DRAFT), 'Take out of topic').click();
   await button(dialog, 'Take out and delete topic').click();
   await expect(page.getByText('This topic no longer exists.')).toBeVisible();
+});
+
+test("taking out the only article of a topic's last page turns back a page", async ({ page }) => {
+  const ids = (await publish(series('Vodostaj', 21))).map(({ id }) => id);
+  await createTopic({ id: 'floods', title: 'Poplave' }, ids, Date.now());
+  await openConsole(page, '/topics/floods');
+  await button(page, 'Next').click();
+  await button(rowOf(page, 'Vodostaj 21'), 'Take out of topic').click();
+  await expect(rows(page)).toHaveCount(20);
+  await expect(button(page, 'Next')).toBeHidden();
 });
 
 test("an archived topic is found and revived, and a merged one's link leads to its successor", async ({

@@ -7,12 +7,16 @@ import {
   getDocs,
   limit,
   query,
+  setLogLevel,
   startAfter,
   type QueryConstraint,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import type * as z from 'zod';
 import { firestore } from '../config/firebase';
+
+// The page itself tells of a failed read, which the SDK would also log as an error.
+setLogLevel('silent');
 
 export type Cursor = QueryDocumentSnapshot;
 
@@ -23,7 +27,7 @@ export interface RowPage<Row, After = Cursor> {
 }
 
 /** The lite SDK would wait for ever on a silent server. */
-const inTime = <Answer>(read: Promise<Answer>) => withTimeout(() => read, CALL_DEADLINE);
+export const inTime = <Answer>(read: Promise<Answer>) => withTimeout(() => read, CALL_DEADLINE);
 
 export async function readDocument<Data>(path: string, schema: z.ZodType<Data>) {
   const snapshot = await inTime(getDoc(doc(firestore, path)));

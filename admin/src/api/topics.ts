@@ -1,11 +1,9 @@
 import {
   articleSchema,
   idSchema,
-  listArticlesContract,
   listTopicsContract,
   PATHS,
   topicSchema,
-  type ArticleFilter,
   type Topic,
   type TopicFilter,
 } from '@vrelo/core';
@@ -26,9 +24,4 @@ export async function readTopic(id: string): Promise<Topic | null> {
 export function readMemberPage(topicId: string, after: Cursor | null) {
   const members = [where('topicId', '==', topicId), orderBy('publishedAt', 'desc')];
   return readPage(PATHS.articles, articleSchema, after, ...members);
-}
-
-export async function readCandidatePage(filter: ArticleFilter) {
-  const { articles, next } = await callFunction(listArticlesContract, filter);
-  return { rows: articles, next };
 }

@@ -1,6 +1,17 @@
-import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import type { RowPage } from '../api/documents';
+
+/** So it is once the only row of the last page has been removed. */
+export function isPastTheEnd(query: UseQueryResult<RowPage<unknown, unknown>>): boolean {
+  return !query.isFetching && query.data?.rows.length === 0 && query.data.next === null;
+}
 
 /** Walks a list a page at a time, and starts over when `key` changes. `pager` is a `Pager`'s props. */
 export function usePagedRows<Row, After extends { id: string }>(
@@ -20,5 +31,7 @@ export function usePagedRows<Row, After extends { id: string }>(
   const next = query.isPlaceholderData ? null : query.data?.next;
   const onTurn = (page: number) =>
     setWalk({ list, trail: walk.trail.concat(next ?? []).slice(0, page - 1) });
+  if (walk.list === list && after && isPastTheEnd(query)) onTurn(walk.trail.length);
+
   return { query, pager: { page: walk.trail.length + 1, hasNext: Boolean(next), onTurn } };
 }

@@ -1,4 +1,4 @@
-import { Newspaper, SearchX } from 'lucide-react';
+import { Newspaper } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleFilters } from '../components/articles/ArticleFilters';
@@ -6,14 +6,14 @@ import { ArticleTable } from '../components/articles/ArticleTable';
 import { ArticleTaskDialog, type ArticleTask } from '../components/articles/ArticleTaskDialog';
 import { ChosenBar } from '../components/articles/ChosenBar';
 import { Page } from '../components/layout/Page';
-import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
+import { NoMatch } from '../components/ui/NoMatch';
 import { Notice } from '../components/ui/Notice';
 import { PageLink } from '../components/ui/PageLink';
 import { Pager } from '../components/ui/Pager';
 import { RefreshButton } from '../components/ui/RefreshButton';
-import { useArticleListing } from '../hooks/useArticleListing';
+import { useArticleListing } from '../hooks/articles/useArticleListing';
 
 export function ArticlesPage() {
   const { t } = useTranslation(['articles', 'common']);
@@ -22,11 +22,7 @@ export function ArticlesPage() {
   const [task, setTask] = useState<ArticleTask | null>(null);
 
   const nothing = isFiltered ? (
-    <Notice icon={SearchX} title={t('noMatch.title')} hint={t('noMatch.hint')}>
-      <Button variant="secondary" onClick={clearFilters}>
-        {t('noMatch.action')}
-      </Button>
-    </Notice>
+    <NoMatch onClear={clearFilters} />
   ) : (
     <Notice icon={Newspaper} title={t('none.title')} hint={t('none.hint')}>
       <PageLink to="/sources">{t('none.action')}</PageLink>
@@ -42,8 +38,8 @@ export function ArticlesPage() {
       <Card isFlush>
         <ArticleFilters listing={listing} />
         <Loaded query={query} skeletonRows={8}>
-          {({ articles }) =>
-            articles.length > 0 ? <ArticleTable articles={articles} onTask={setTask} /> : nothing
+          {({ rows }) =>
+            rows.length > 0 ? <ArticleTable articles={rows} onTask={setTask} /> : nothing
           }
         </Loaded>
         <Pager {...pager} />

@@ -1,5 +1,6 @@
 import { MINUTE } from '@vrelo/core';
 import { formatDay } from '@vrelo/core/dates';
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/layout/Page';
 import { CategoryChart } from '../components/overview/CategoryChart';
@@ -11,18 +12,18 @@ import { LatestPushes } from '../components/overview/LatestPushes';
 import { NoChannelNotice } from '../components/pushes/NoChannelNotice';
 import { Loaded } from '../components/ui/Loaded';
 import { useNow } from '../hooks/useNow';
-import { useOverview } from '../hooks/useOverview';
+import { useOverview } from '../hooks/overview/useOverview';
 
 export function OverviewPage() {
   const { t, i18n } = useTranslation();
   const query = useOverview();
-  const today = formatDay(useNow(MINUTE), i18n.language);
+  const today = upperFirst(formatDay(useNow(MINUTE), i18n.language));
   return (
     <Page title={t('pages.overview')} subtitle={today}>
       <NoChannelNotice />
-      <Loaded query={query}>
+      <Loaded query={query} needsCard>
         {(overview) => (
-          <>
+          <div className="space-y-6">
             {overview.lastIngestion && (
               <LateIngestion lastRunAt={overview.lastIngestion.startedAt} />
             )}
@@ -33,7 +34,7 @@ export function OverviewPage() {
               <LatestPushes />
               <DigestFigures counts={overview.digests} />
             </div>
-          </>
+          </div>
         )}
       </Loaded>
     </Page>

@@ -7,15 +7,15 @@ import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
 import { Pager } from '../components/ui/Pager';
 import { RefreshButton } from '../components/ui/RefreshButton';
-import { usePushHistory } from '../hooks/usePushHistory';
-import { usePushReach } from '../hooks/usePushReach';
+import { usePushHistory } from '../hooks/pushes/usePushHistory';
+import { usePushReach } from '../hooks/pushes/usePushReach';
 
 export function PushesPage() {
   const { t } = useTranslation(['pushes', 'common']);
   const { query, pager } = usePushHistory();
   const reach = usePushReach().data;
   const listeners = reach?.hasChannel && (
-    <p className="text-right text-muted">{t('reach', { count: reach.devices })}</p>
+    <p className="text-muted">{t('reach', { count: reach.devices })}</p>
   );
   return (
     <Page

@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { MINUTE } from '@vrelo/core';
 import { Plus, Rss } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readSourceProfiles, type SourceProfile } from '../api/sourceProfiles';
+import type { SourceProfile } from '../api/sources';
 import { Page } from '../components/layout/Page';
 import { SourceBrowser } from '../components/sources/SourceBrowser';
 import { SourceDialog } from '../components/sources/SourceDialog';
@@ -11,14 +9,11 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
 import { Notice } from '../components/ui/Notice';
+import { useSourceProfiles } from '../hooks/sources/useSourceProfiles';
 
 export function SourcesPage() {
   const { t } = useTranslation(['sources', 'common']);
-  const query = useQuery({
-    queryKey: ['sourceProfiles'],
-    queryFn: readSourceProfiles,
-    refetchInterval: MINUTE,
-  });
+  const query = useSourceProfiles();
   const [form, setForm] = useState<SourceProfile | 'new' | null>(null);
 
   const add = (

@@ -1,19 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import { Layers } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useParams } from 'react-router';
-import { readTopic } from '../api/topics';
 import { Page } from '../components/layout/Page';
 import { TopicDetails } from '../components/topics/TopicDetails';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
 import { Notice } from '../components/ui/Notice';
 import { PageLink } from '../components/ui/PageLink';
+import { useTopicById } from '../hooks/topics/useTopicById';
 
 export function TopicPage() {
   const { t } = useTranslation('topics');
   const { id = '' } = useParams();
-  const query = useQuery({ queryKey: ['topic', id], queryFn: () => readTopic(id) });
+  const query = useTopicById(id);
 
   const topic = query.data;
   if (topic?.mergedInto) return <Navigate to={`/topics/${topic.mergedInto}`} replace />;

@@ -1,27 +1,26 @@
-import { topicSchema } from '@vrelo/core';
-import { Layers, Plus, SearchX } from 'lucide-react';
+import { Layers, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { Page } from '../components/layout/Page';
 import { NewTopicDialog } from '../components/topics/NewTopicDialog';
+import { TopicFilters } from '../components/topics/TopicFilters';
 import { TopicTable } from '../components/topics/TopicTable';
 import type { TopicTask } from '../components/topics/topicTask';
 import { TopicTaskDialog } from '../components/topics/TopicTaskDialog';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
+import { NoMatch } from '../components/ui/NoMatch';
 import { Notice } from '../components/ui/Notice';
 import { Pager } from '../components/ui/Pager';
-import { SearchField } from '../components/ui/SearchField';
-import { SelectField } from '../components/ui/SelectField';
-import { useTopicFilter } from '../hooks/useTopicFilter';
-import { useTopicListing } from '../hooks/useTopicListing';
+import { useTopicFilter } from '../hooks/topics/useTopicFilter';
+import { useTopicListing } from '../hooks/topics/useTopicListing';
 
 export function TopicsPage() {
   const { t } = useTranslation(['topics', 'common']);
   const navigate = useNavigate();
-  const { filter, setFilter } = useTopicFilter();
+  const { filter, clearFilters } = useTopicFilter();
   const { query, pager } = useTopicListing(filter);
   const [task, setTask] = useState<TopicTask | null>(null);
   const [isCreating, setCreating] = useState(false);
@@ -33,7 +32,7 @@ export function TopicsPage() {
   );
   const nothing =
     filter.query || filter.status ? (
-      <Notice icon={SearchX} title={t('noMatch.title')} hint={t('noMatch.hint')} />
+      <NoMatch onClear={clearFilters} />
     ) : (
       <Notice icon={Layers} title={t('empty.title')} hint={t('empty.hint')} />
     );
@@ -41,28 +40,7 @@ export function TopicsPage() {
   return (
     <Page title={t('common:pages.topics')} subtitle={t('subtitle')} actions={create}>
       <Card isFlush>
-        <div role="search" className="flex flex-wrap gap-3 border-b p-4 sm:px-6">
-          <SearchField
-            label={t('search')}
-            query={filter.query}
-            onSearch={(text) => setFilter('query', text)}
-            className="flex-[8_1_18rem]"
-          />
-          <SelectField
-            label={t('columns.status')}
-            isLabelHidden
-            value={filter.status ?? ''}
-            onChange={(event) => setFilter('status', event.target.value)}
-            className="flex-[1_1_11rem]"
-          >
-            <option value="">{t('status.any')}</option>
-            {topicSchema.shape.status.options.map((status) => (
-              <option key={status} value={status}>
-                {t(`status.${status}`)}
-              </option>
-            ))}
-          </SelectField>
-        </div>
+        <TopicFilters />
         <Loaded query={query} skeletonRows={8}>
           {({ rows }) =>
             rows.length > 0 ? <TopicTable topics={rows} onTask={setTask} /> : nothing

@@ -1,7 +1,7 @@
-import type { ListedArticle, Topic } from '@vrelo/core';
-import { useState } from 'react';
+import type { ListedArticle } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useTopicChange } from '../../hooks/useTopicChange';
+import { useTopicChange } from '../../hooks/topics/useTopicChange';
+import { useTopicChoice } from '../../hooks/topics/useTopicChoice';
 import { TopicPicker } from '../topics/TopicPicker';
 import { Callout } from '../ui/Callout';
 import { FormDialog } from '../ui/FormDialog';
@@ -14,28 +14,27 @@ interface AddToTopicDialogProps {
 
 export function AddToTopicDialog({ articles, onDone, onClose }: AddToTopicDialogProps) {
   const { t } = useTranslation(['articles', 'topics']);
-  const [topic, setTopic] = useState<Topic | null>(null);
-  const [wasTried, setTried] = useState(false);
+  const choice = useTopicChoice();
   const change = useTopicChange({ inDialog: true });
-  const moving = articles.filter(({ topicId }) => topicId && topicId !== topic?.id);
+  const moving = articles.filter(({ topicId }) => topicId && topicId !== choice.picker.value?.id);
 
   function add() {
-    setTried(true);
-    const articleIds = articles.map(({ id }) => id);
-    if (topic) change.mutate({ action: 'add', id: topic.id, articleIds }, { onSuccess: onDone });
+    const id = choice.submit();
+    const articleIds = articles.map((article) => article.id);
+    if (id) change.mutate({ action: 'add', id, articleIds }, { onSuccess: onDone });
   }
 
   return (
     <FormDialog
       title={t('chosen.addTitle', { count: articles.length })}
       submitLabel={t('topics:add.submit')}
-      problem={wasTried && !topic ? t('topics:chooseTopic') : change.problem}
+      problem={choice.problem ?? change.problem}
       isWide
       isBusy={change.isPending}
       onSubmit={add}
       onClose={onClose}
     >
-      <TopicPicker value={topic} onChange={setTopic} />
+      <TopicPicker {...choice.picker} />
       {moving.length > 0 && (
         <Callout tone="accent">{t('chosen.moving', { count: moving.length })}</Callout>
       )}

@@ -1,7 +1,7 @@
 import type { ListedArticle } from '@vrelo/core';
 import { BellRing, Star, Trash2, Zap } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useArticleFlag } from '../../hooks/useArticleFlag';
+import { useArticleFlag } from '../../hooks/articles/useArticleFlag';
 import { IconButton } from '../ui/IconButton';
 import type { OnTask } from './ArticleTaskDialog';
 

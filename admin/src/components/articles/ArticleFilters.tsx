@@ -1,7 +1,8 @@
 import { CATEGORIES } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useAllSources } from '../../hooks/useAllSources';
-import type { ArticleListing } from '../../hooks/useArticleListing';
+import { useAllSources } from '../../hooks/sources/useAllSources';
+import type { ArticleListing } from '../../hooks/articles/useArticleListing';
+import { FilterRow } from '../ui/FilterRow';
 import { SearchField } from '../ui/SearchField';
 import { SelectField } from '../ui/SelectField';
 
@@ -20,7 +21,7 @@ export function ArticleFilters({ listing: { filter, setFilter } }: ArticleFilter
     flag: FLAGS.map((id) => ({ id, name: t(`flags.${id}`) })),
   };
   return (
-    <div role="search" className="flex flex-wrap gap-3 border-b p-4 sm:px-6">
+    <FilterRow>
       <SearchField
         label={t('search')}
         query={filter.query ?? ''}
@@ -44,6 +45,6 @@ export function ArticleFilters({ listing: { filter, setFilter } }: ArticleFilter
           ))}
         </SelectField>
       ))}
-    </div>
+    </FilterRow>
   );
 }

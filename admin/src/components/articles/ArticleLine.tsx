@@ -2,7 +2,7 @@ import type { Article } from '@vrelo/core';
 import { Star, Zap } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAllSources } from '../../hooks/useAllSources';
+import { useAllSources } from '../../hooks/sources/useAllSources';
 import { Badge } from '../ui/Badge';
 import { Moment } from '../ui/Moment';
 import { OutsideLink } from '../ui/OutsideLink';
@@ -26,7 +26,7 @@ export function ArticleLine({ article, children }: ArticleLineProps) {
           {article.title}
         </OutsideLink>
         <div className="mt-1 flex min-h-6 flex-wrap items-center gap-x-2.5 gap-y-0.5 text-xs text-muted">
-          <span className="inline-flex items-center gap-1.5 font-semibold text-ink">
+          <span className="inline-flex items-center gap-1.5 font-semibold text-ink [overflow-wrap:anywhere]">
             {source && <SourceMark source={source} size={16} />}
             {source?.name ?? article.sourceId}
           </span>

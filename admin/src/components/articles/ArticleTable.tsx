@@ -12,10 +12,10 @@ import { ChooseBox } from './ChooseBox';
 import { TopicLink } from './TopicLink';
 
 const COLUMN_CLASSES = {
-  choose: 'w-11 sm:w-14',
-  article: 'max-md:w-[calc(100%-4rem)] max-md:pb-0',
-  category: 'md:w-px max-md:py-1 max-md:pl-4',
-  actions: 'md:w-px text-right max-md:ml-auto max-md:py-1',
+  choose: 'columned:w-14',
+  article: 'stacked:w-[calc(100%-2rem)]',
+  category: 'columned:w-px sm:stacked:ml-[6.5rem]',
+  actions: 'text-right stacked:-mr-3 stacked:ml-auto columned:w-px',
 };
 
 function columnsOf(
@@ -65,9 +65,7 @@ export function ArticleTable({ articles, onTask }: ArticleTableProps) {
       label={t('common:pages.articles')}
       columns={columns}
       columnClasses={COLUMN_CLASSES}
-      wrapsRows
       rows={articles}
-      rowId={({ id }) => id}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ListedArticle } from '@vrelo/core';
 import { Pencil } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../ui/Badge';
 import type { OnTask } from './ArticleTaskDialog';
+import { CategoryPill } from './CategoryPill';
 
 interface CategoryButtonProps {
   article: ListedArticle;
@@ -10,7 +10,7 @@ interface CategoryButtonProps {
 }
 
 export function CategoryButton({ article, onTask }: CategoryButtonProps) {
-  const { t } = useTranslation(['articles', 'common']);
+  const { t } = useTranslation('articles');
   return (
     <button
       type="button"
@@ -18,7 +18,7 @@ export function CategoryButton({ article, onTask }: CategoryButtonProps) {
       onClick={() => onTask({ kind: 'recategorise', article })}
       className="flex min-h-11 items-center gap-1.5 rounded-lg text-edge hover:text-ink"
     >
-      <Badge tone={article.category}>{t(`common:category.${article.category}`)}</Badge>
+      <CategoryPill category={article.category} />
       <Pencil className="size-3.5" />
     </button>
   );

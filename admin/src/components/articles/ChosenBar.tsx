@@ -38,7 +38,7 @@ export function ChosenBar() {
           )}
         </p>
       </div>
-      <div className="flex gap-2 max-sm:grow max-sm:*:grow">
+      <div className="flex gap-2 max-sm:grow max-sm:*:grow max-sm:*:px-2">
         <Button
           variant="secondary"
           icon={Layers}

@@ -16,7 +16,8 @@ export function Shell() {
       <main id="content" className="lg:pl-64">
         <Outlet />
       </main>
-      <ScrollRestoration />
+      {/* Every typed address has the same key, and would inherit the last one's offset. */}
+      <ScrollRestoration getKey={({ key, pathname }) => key + pathname} />
     </>
   );
 }

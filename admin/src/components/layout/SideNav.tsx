@@ -3,7 +3,7 @@ import { Bell, Layers, LayoutDashboard, LogOut, Menu, Newspaper, Rss, X } from '
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
-import { useAccess } from '../../hooks/useAccess';
+import { useAccess } from '../../hooks/signIn/useAccess';
 import { Brand } from './Brand';
 import { LanguageSwitch } from './LanguageSwitch';
 

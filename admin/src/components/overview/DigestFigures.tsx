@@ -19,15 +19,13 @@ interface DigestFiguresProps {
 export function DigestFigures({ counts }: DigestFiguresProps) {
   const { t, i18n } = useTranslation('overview', { keyPrefix: 'digests' });
   return (
-    <Card title={t('title')} action={<p className="text-right text-muted">{t('period')}</p>}>
-      <ul aria-label={t('title')} className="grid gap-4 sm:grid-cols-2">
+    <Card title={t('title')} action={<p className="text-muted">{t('period')}</p>} isFlush>
+      <ul aria-label={t('title')} className="divide-y">
         {FIGURES.map(({ name, icon, tone }) => (
-          <li key={name} className="flex items-center gap-3 rounded-xl border p-4">
+          <li key={name} className="flex items-center gap-4 p-4 sm:px-6">
             <IconTile icon={icon} tone={counts[name] > 0 ? tone : 'muted'} />
-            <div>
-              <p className="text-muted">{t(name)}</p>
-              <p className="text-xl font-bold">{formatNumber(counts[name], i18n.language)}</p>
-            </div>
+            <p className="grow font-medium">{t(name)}</p>
+            <p className="text-xl font-bold">{formatNumber(counts[name], i18n.language)}</p>
           </li>
         ))}
       </ul>

@@ -3,6 +3,7 @@ import { Bell, Clock, Newspaper, Rss } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../i18n/formatNumber';
 import { Moment } from '../ui/Moment';
+import { enabledFeeds } from './enabledFeeds';
 import { StatCard } from './StatCard';
 
 interface FiguresProps {
@@ -13,10 +14,10 @@ export function Figures({ overview }: FiguresProps) {
   const { t, i18n } = useTranslation('overview');
   const { lastIngestion, sources, articlesToday, activeTopicCount, pushesToday } = overview;
   const articleCount = Object.values(articlesToday).reduce((sum, count) => sum + count, 0);
-  const feeds = lastIngestion?.feeds ?? [];
+  const feeds = enabledFeeds(overview);
   const working = feeds.filter(({ failure }) => !failure).length;
   return (
-    <div className="grid gap-4 sm:grid-cols-2 sm:gap-6 xl:grid-cols-4">
+    <div className="grid grid-cols-2 gap-4 sm:gap-6 xl:grid-cols-4">
       <StatCard
         to="/articles"
         icon={Newspaper}
@@ -34,7 +35,7 @@ export function Figures({ overview }: FiguresProps) {
         detail={t('ingestion.added', { count: lastIngestion?.addedCount ?? 0 })}
       />
       <StatCard
-        to="/sources"
+        to={working < feeds.length ? '/sources?show=failing' : '/sources'}
         icon={Rss}
         tone={working < feeds.length ? 'bad' : 'good'}
         label={t('feeds.label')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePushHistory } from '../../hooks/usePushHistory';
+import { usePushHistory } from '../../hooks/pushes/usePushHistory';
 import { Delivered } from '../pushes/Delivered';
 import { NoPushes } from '../pushes/NoPushes';
 import { PushLine } from '../pushes/PushLine';

@@ -9,7 +9,10 @@ export function Delivered({ push: { recipients, failed } }: DeliveredProps) {
   const { t } = useTranslation('pushes');
   return (
     <div className="whitespace-nowrap">
-      <p className="font-semibold">{t('devices', { count: recipients })}</p>
+      <p className="font-semibold">
+        <span className="hidden stacked:inline">{t('history.delivered')} </span>
+        {t('devices', { count: recipients })}
+      </p>
       {failed > 0 && <p className="mt-1 text-xs text-bad">{t('history.failed', { failed })}</p>}
     </div>
   );

@@ -2,8 +2,8 @@ import { BREAKING_WINDOW, HOUR, MINUTE, pushTextSchema, type Article } from '@vr
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
-import { usePushAudience } from '../../hooks/usePushAudience';
-import { usePushSending } from '../../hooks/usePushSending';
+import { usePushAudience } from '../../hooks/pushes/usePushAudience';
+import { usePushSending } from '../../hooks/pushes/usePushSending';
 import { Callout } from '../ui/Callout';
 import { Checkbox } from '../ui/Checkbox';
 import { FormDialog } from '../ui/FormDialog';

@@ -8,9 +8,9 @@ import { HeldBackList } from './HeldBackList';
 import { PushLine } from './PushLine';
 
 const COLUMN_CLASSES = {
-  push: 'max-md:w-full',
-  delivered: 'md:w-44 max-md:w-full max-md:px-4 max-md:py-0',
-  heldBack: 'md:w-80 max-md:w-full max-md:px-4 max-md:pt-1',
+  push: 'stacked:mb-1 stacked:w-full',
+  delivered: 'stacked:grow stacked:self-start columned:w-44',
+  heldBack: 'w-full sm:w-80',
 };
 
 interface PushTableProps {
@@ -36,13 +36,6 @@ export function PushTable({ pushes }: PushTableProps) {
     [t],
   );
   return (
-    <Table
-      label={t('title')}
-      columns={columns}
-      columnClasses={COLUMN_CLASSES}
-      wrapsRows
-      rows={pushes}
-      rowId={({ id }) => id}
-    />
+    <Table label={t('title')} columns={columns} columnClasses={COLUMN_CLASSES} rows={pushes} />
   );
 }

@@ -3,7 +3,7 @@ import { requestCode } from '@vrelo/core';
 import { Mail } from 'lucide-react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { CodeSignIn } from '../../hooks/useCodeSignIn';
+import type { CodeSignIn } from '../../hooks/signIn/useCodeSignIn';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { CODE_LIFETIME, MINUTE, SECOND, verifyCode } from '@vrelo/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { CodeSignIn, SentCode } from '../../hooks/useCodeSignIn';
+import type { CodeSignIn, SentCode } from '../../hooks/signIn/useCodeSignIn';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';

@@ -1,6 +1,6 @@
 import { LoaderCircle } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useAccess } from '../../hooks/useAccess';
+import { useAccess } from '../../hooks/signIn/useAccess';
 import { Shell } from '../layout/Shell';
 import { Loaded } from '../ui/Loaded';
 import { Doorway } from './Doorway';
@@ -25,7 +25,7 @@ export function EditorGate() {
   }
   if (access.data?.isEditor) return <Shell />;
   return (
-    <Doorway title={t(access.data ? 'noAccess.title' : 'title')}>
+    <Doorway title={t(access.data ? 'noAccess.title' : 'common:console')}>
       <Loaded query={access}>{() => <NoAccess />}</Loaded>
     </Doorway>
   );

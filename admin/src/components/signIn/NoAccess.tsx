@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccess } from '../../hooks/useAccess';
+import { useAccess } from '../../hooks/signIn/useAccess';
 import { Button } from '../ui/Button';
 
 export function NoAccess() {

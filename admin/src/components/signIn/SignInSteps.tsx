@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCodeSignIn } from '../../hooks/useCodeSignIn';
+import { useCodeSignIn } from '../../hooks/signIn/useCodeSignIn';
 import { AddressForm } from './AddressForm';
 import { CodeForm } from './CodeForm';
 import { Doorway } from './Doorway';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFieldFault } from '../../hooks/useFieldFault';
-import { BLANK_FEED, type SourceForm } from '../../hooks/useSourceForm';
+import { BLANK_FEED, type SourceForm } from '../../hooks/sources/useSourceForm';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
@@ -50,7 +50,7 @@ export function FeedFields({ form, sourceId }: FeedFieldsProps) {
             error={faultOf(errors?.[index]?.section)}
             className="flex-[1_1_5rem]"
           />
-          <div className="mt-[1.625rem] flex gap-1">
+          <div className="flex gap-1 max-sm:w-full max-sm:border-b max-sm:pb-4 sm:mt-[1.625rem]">
             <Button variant="secondary" icon={FlaskConical} onClick={() => test(index)}>
               {t('trial.action')}
             </Button>

@@ -2,7 +2,7 @@ import type { FeedToTest } from '@vrelo/core';
 import { FlaskConical, Pause } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SourceProfile } from '../../api/sourceProfiles';
+import type { SourceProfile } from '../../api/sources';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { OutsideLink } from '../ui/OutsideLink';
@@ -21,7 +21,7 @@ export function FeedList({ source }: FeedListProps) {
     <>
       <ul className="space-y-3">
         {source.feeds.map(({ url, section, health }) => (
-          <li key={url} className="flex flex-wrap items-center justify-end gap-x-2">
+          <li key={url} className="flex flex-wrap items-center gap-x-6">
             <div className="min-w-0 grow basis-64 space-y-1">
               <p className="flex flex-wrap items-center gap-x-2">
                 <OutsideLink url={url}>{shortAddress(url)}</OutsideLink>
@@ -36,6 +36,7 @@ export function FeedList({ source }: FeedListProps) {
             <Button
               variant="plain"
               icon={FlaskConical}
+              className="-mx-4"
               onClick={() => setTested({ url, section, sourceId: source.id })}
             >
               {t('trial.action')}

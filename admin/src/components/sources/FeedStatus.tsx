@@ -67,7 +67,7 @@ function Verdict({ state, children }: VerdictProps) {
   return (
     <div className="flex flex-wrap items-start gap-x-2 gap-y-1">
       <Badge {...LOOKS[state]}>{t(`health.${state}`)}</Badge>
-      <p className="min-w-0 grow basis-40 text-xs leading-5 text-muted">{children}</p>
+      <p className="min-w-0 grow basis-56 text-xs leading-5 text-muted">{children}</p>
     </div>
   );
 }

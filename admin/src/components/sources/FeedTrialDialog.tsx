@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { testFeedContract, type FeedToTest } from '@vrelo/core';
+import type { FeedToTest } from '@vrelo/core';
 import { RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { callFunction } from '../../api/callFunction';
+import { useFeedTrial } from '../../hooks/sources/useFeedTrial';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Loaded } from '../ui/Loaded';
@@ -15,17 +14,11 @@ interface FeedTrialDialogProps {
 
 export function FeedTrialDialog({ feed, onClose }: FeedTrialDialogProps) {
   const { t } = useTranslation('sources');
-  const query = useQuery({
-    queryKey: ['feedTrial', feed],
-    queryFn: () => callFunction(testFeedContract, feed),
-    // The portal is asked once for each press, and never unbidden.
-    gcTime: 0,
-    staleTime: Infinity,
-  });
+  const query = useFeedTrial(feed);
   return (
     <Dialog title={t('trial.action')} isWide onClose={onClose}>
-      <div className="flex items-center justify-between gap-4">
-        <p className="text-muted [overflow-wrap:anywhere]">{feed.url}</p>
+      <div className="flex flex-wrap items-center gap-x-4 gap-y-2">
+        <p className="grow basis-56 text-muted [overflow-wrap:anywhere]">{feed.url}</p>
         <Button
           variant="secondary"
           icon={RefreshCw}

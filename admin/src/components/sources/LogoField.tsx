@@ -2,7 +2,7 @@ import { sourceFormSchema } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFieldFault } from '../../hooks/useFieldFault';
-import type { SourceForm } from '../../hooks/useSourceForm';
+import type { SourceForm } from '../../hooks/sources/useSourceForm';
 import { TextField } from '../ui/TextField';
 
 interface LogoFieldProps {

@@ -1,6 +1,6 @@
 import { CircleCheck } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFilterParams } from '../../hooks/useFilterParams';
 import { Badge } from '../ui/Badge';
 import { Notice } from '../ui/Notice';
 import { SourceTable, type SourceTableProps } from './SourceTable';
@@ -9,7 +9,8 @@ const VIEWS = ['all', 'failing', 'disabled'] as const;
 
 export function SourceBrowser({ sources, onEdit }: SourceTableProps) {
   const { t } = useTranslation('sources');
-  const [chosen, setChosen] = useState<(typeof VIEWS)[number]>('all');
+  const { params, setFilter } = useFilterParams();
+  const chosen = VIEWS.find((view) => view === params.get('show')) ?? 'all';
   const byView = {
     all: sources,
     failing: sources.filter(
@@ -29,8 +30,8 @@ export function SourceBrowser({ sources, onEdit }: SourceTableProps) {
             key={view}
             type="button"
             aria-pressed={view === chosen}
-            onClick={() => setChosen(view)}
-            className="flex min-h-11 items-center gap-2 rounded-lg border border-transparent px-3 font-semibold text-muted hover:text-ink aria-pressed:border-accent aria-pressed:text-accent"
+            onClick={() => setFilter('show', view)}
+            className="flex min-h-11 items-center gap-1.5 rounded-lg border border-transparent px-2 sm:px-3 font-semibold text-muted hover:text-ink aria-pressed:border-accent aria-pressed:text-accent"
           >
             {t(`show.${view}`)}
             <Badge tone={view === 'failing' && byView.failing.length > 0 ? 'bad' : 'muted'}>

@@ -1,10 +1,10 @@
 import type { SourceDetails } from '@vrelo/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { SourceProfile } from '../../api/sourceProfiles';
+import type { SourceProfile } from '../../api/sources';
 import { useFieldFault } from '../../hooks/useFieldFault';
-import { useSourceChange } from '../../hooks/useSourceChange';
-import { useSourceForm } from '../../hooks/useSourceForm';
+import { useSourceChange } from '../../hooks/sources/useSourceChange';
+import { useSourceForm } from '../../hooks/sources/useSourceForm';
 import { FormDialog } from '../ui/FormDialog';
 import { TextField } from '../ui/TextField';
 import { FeedFields } from './FeedFields';

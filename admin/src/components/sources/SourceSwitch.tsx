@@ -1,6 +1,6 @@
 import type { Source } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useSourceChange } from '../../hooks/useSourceChange';
+import { useSourceChange } from '../../hooks/sources/useSourceChange';
 import { Switch } from '../ui/Switch';
 
 interface SourceSwitchProps {

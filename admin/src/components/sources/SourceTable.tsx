@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { Pencil } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SourceProfile } from '../../api/sourceProfiles';
+import type { SourceProfile } from '../../api/sources';
 import { IconButton } from '../ui/IconButton';
 import { OutsideLink } from '../ui/OutsideLink';
 import { SourceMark } from '../ui/SourceMark';
@@ -13,10 +13,10 @@ import { shortAddress } from './shortAddress';
 import { SourceSwitch } from './SourceSwitch';
 
 const COLUMN_CLASSES = {
-  source: 'md:w-[28%] max-md:min-w-0 max-md:flex-1',
-  feeds: 'max-md:order-last max-md:w-full max-md:px-4 max-md:pt-0',
-  enabled: 'md:w-px',
-  actions: 'text-right md:w-px',
+  source: 'stacked:min-w-0 stacked:flex-1 columned:w-[28%]',
+  feeds: 'stacked:order-last stacked:mt-1 stacked:w-full',
+  enabled: 'columned:w-px',
+  actions: 'text-right stacked:-mr-3 columned:w-px',
 };
 
 export interface SourceTableProps {
@@ -76,9 +76,7 @@ export function SourceTable({ sources, onEdit }: SourceTableProps) {
       label={t('common:pages.sources')}
       columns={columns}
       columnClasses={COLUMN_CLASSES}
-      wrapsRows
       rows={sources}
-      rowId={({ id }) => id}
     />
   );
 }

@@ -33,7 +33,7 @@ export function TrialFindings({ trial }: TrialFindingsProps) {
         {itemCount > items.length && t('trial.newestOnly', { shown: items.length })} {skipped}{' '}
         {t('trial.nothingStored')}
       </Callout>
-      <ul className="max-h-[55vh] divide-y overflow-y-auto rounded-lg border">
+      <ul className="mt-4 divide-y rounded-lg border">
         {items.map((item) => (
           <TrialItemLine key={item.id} item={item} />
         ))}

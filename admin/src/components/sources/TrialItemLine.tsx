@@ -1,6 +1,7 @@
 import type { TrialItem } from '@vrelo/core';
 import { Play } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { CategoryPill } from '../articles/CategoryPill';
 import { Thumbnail } from '../articles/Thumbnail';
 import { Badge } from '../ui/Badge';
 import { Moment } from '../ui/Moment';
@@ -13,7 +14,7 @@ interface TrialItemLineProps {
 }
 
 export function TrialItemLine({ item }: TrialItemLineProps) {
-  const { t } = useTranslation(['sources', 'common']);
+  const { t } = useTranslation('sources');
   return (
     <li className="flex gap-4 p-3">
       <Thumbnail article={item} />
@@ -23,7 +24,7 @@ export function TrialItemLine({ item }: TrialItemLineProps) {
         </OutsideLink>
         <p className="break-words text-muted">{item.summary}</p>
         <div className="flex flex-wrap items-center gap-2 text-xs text-muted">
-          <Badge tone={item.category}>{t(`common:category.${item.category}`)}</Badge>
+          <CategoryPill category={item.category} />
           {item.videoUrl && <Badge icon={Play}>{t('trial.video')}</Badge>}
           <span className="mr-auto">
             <Moment time={item.publishedAt} />

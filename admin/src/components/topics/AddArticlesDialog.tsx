@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useArticleChoice } from '../../hooks/useArticleChoice';
-import { useTopicChange } from '../../hooks/useTopicChange';
+import { useArticleChoice } from '../../hooks/articles/useArticleChoice';
+import { useTopicChange } from '../../hooks/topics/useTopicChange';
 import { FormDialog } from '../ui/FormDialog';
 import { ArticlePicker } from './ArticlePicker';
 import type { TopicDialogProps } from './topicTask';

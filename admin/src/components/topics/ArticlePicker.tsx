@@ -1,10 +1,9 @@
-import type { ArticleFilter, ListedArticle } from '@vrelo/core';
+import type { ListedArticle } from '@vrelo/core';
 import { X } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readCandidatePage } from '../../api/topics';
-import { useAllSources } from '../../hooks/useAllSources';
-import { usePagedRows } from '../../hooks/usePagedRows';
+import { useAllSources } from '../../hooks/sources/useAllSources';
+import { useArticleSearch } from '../../hooks/articles/useArticleSearch';
 import { Moment } from '../ui/Moment';
 import { PickList } from './PickList';
 
@@ -16,12 +15,10 @@ interface ArticlePickerProps {
 }
 
 export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
-  const { t } = useTranslation(['topics', 'common']);
+  const { t } = useTranslation(['topics', 'articles', 'common']);
   const sources = useAllSources().data;
   const [query, setQuery] = useState('');
-  const listing = usePagedRows(['candidates', query], (after: ArticleFilter['after']) =>
-    readCandidatePage({ query, after }),
-  );
+  const listing = useArticleSearch(query);
 
   const isChosen = ({ id }: ListedArticle) => value.some((chosen) => chosen.id === id);
   const toggle = (article: ListedArticle) =>
@@ -30,7 +27,7 @@ export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
   return (
     <>
       <PickList
-        search={{ label: t('searchArticles'), query, onSearch: setQuery }}
+        search={{ label: t('articles:search'), query, onSearch: setQuery }}
         listing={listing}
         inputOf={(article) => ({
           type: 'checkbox',

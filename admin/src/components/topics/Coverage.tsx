@@ -1,5 +1,5 @@
 import type { Topic } from '@vrelo/core';
-import { useAllSources } from '../../hooks/useAllSources';
+import { useAllSources } from '../../hooks/sources/useAllSources';
 import { SourceMark } from '../ui/SourceMark';
 
 interface CoverageProps {
@@ -12,7 +12,7 @@ export function Coverage({ topic }: CoverageProps) {
   return (
     <ul className="flex min-h-4 flex-wrap gap-x-3 gap-y-1 text-xs text-muted">
       {sources?.map((source) => (
-        <li key={source.id} className="flex items-center gap-1.5">
+        <li key={source.id} className="flex items-center gap-1.5 [overflow-wrap:anywhere]">
           <SourceMark source={source} size={16} />
           {source.name}
         </li>

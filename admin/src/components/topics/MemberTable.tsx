@@ -3,23 +3,21 @@ import type { Article, Topic } from '@vrelo/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Cursor } from '../../api/documents';
-import { readMemberPage } from '../../api/topics';
-import { usePagedRows } from '../../hooks/usePagedRows';
+import { useTopicMembers } from '../../hooks/topics/useTopicMembers';
 import { ArticleLine } from '../articles/ArticleLine';
-import { Badge } from '../ui/Badge';
+import { CategoryPill } from '../articles/CategoryPill';
 import { Loaded } from '../ui/Loaded';
 import { Pager } from '../ui/Pager';
 import { Table } from '../ui/Table';
 import { TakeOutButton } from './TakeOutButton';
 
-const COLUMN_CLASSES = { category: 'w-px max-md:hidden', actions: 'w-px text-right' };
+const COLUMN_CLASSES = {
+  article: 'stacked:min-w-0 stacked:flex-1',
+  category: 'columned:w-px max-sm:hidden',
+  actions: 'text-right stacked:-mr-3 columned:w-px',
+};
 
-function columnsOf(
-  t: TFunction<['topics', 'common']>,
-  topicId: string,
-  isLast: boolean,
-): ColumnDef<Article>[] {
+function columnsOf(t: TFunction<['topics', 'common']>, topicId: string): ColumnDef<Article>[] {
   return [
     {
       id: 'article',
@@ -29,14 +27,12 @@ function columnsOf(
     {
       id: 'category',
       header: t('columns.category'),
-      cell: ({ row: { original } }) => (
-        <Badge tone={original.category}>{t(`common:category.${original.category}`)}</Badge>
-      ),
+      cell: ({ row: { original } }) => <CategoryPill category={original.category} />,
     },
     {
       id: 'actions',
       header: t('common:actions'),
-      cell: ({ row }) => <TakeOutButton topicId={topicId} articleId={row.id} isLast={isLast} />,
+      cell: ({ row }) => <TakeOutButton topicId={topicId} articleId={row.id} />,
     },
   ];
 }
@@ -47,11 +43,8 @@ interface MemberTableProps {
 
 export function MemberTable({ topic: { id, articleCount } }: MemberTableProps) {
   const { t } = useTranslation(['topics', 'common']);
-  const { query, pager } = usePagedRows(['members', id], (after: Cursor | null) =>
-    readMemberPage(id, after),
-  );
-  const isLast = articleCount === 1;
-  const columns = useMemo(() => columnsOf(t, id, isLast), [t, id, isLast]);
+  const { query, pager } = useTopicMembers(id);
+  const columns = useMemo(() => columnsOf(t, id), [t, id]);
   return (
     <>
       <Loaded query={query} skeletonRows={Math.min(articleCount, 6)}>
@@ -61,7 +54,6 @@ export function MemberTable({ topic: { id, articleCount } }: MemberTableProps) {
             columns={columns}
             columnClasses={COLUMN_CLASSES}
             rows={rows}
-            rowId={(article) => article.id}
           />
         )}
       </Loaded>

@@ -1,21 +1,18 @@
-import type { Topic } from '@vrelo/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTopicChange } from '../../hooks/useTopicChange';
+import { useTopicChange } from '../../hooks/topics/useTopicChange';
+import { useTopicChoice } from '../../hooks/topics/useTopicChoice';
 import { FormDialog } from '../ui/FormDialog';
 import { TopicPicker } from './TopicPicker';
 import type { TopicDialogProps } from './topicTask';
 
 export function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
   const { t } = useTranslation('topics');
-  const [successor, setSuccessor] = useState<Topic | null>(null);
-  const [wasSubmitted, setSubmitted] = useState(false);
+  const choice = useTopicChoice();
   const change = useTopicChange({ inDialog: true });
 
   function merge() {
-    setSubmitted(true);
-    if (successor)
-      change.mutate({ action: 'merge', id, intoId: successor.id }, { onSuccess: onClose });
+    const intoId = choice.submit();
+    if (intoId) change.mutate({ action: 'merge', id, intoId }, { onSuccess: onClose });
   }
 
   return (
@@ -24,12 +21,12 @@ export function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps)
       submitLabel={t('merge.action')}
       isWide
       isBusy={change.isPending}
-      problem={wasSubmitted && !successor ? t('chooseTopic') : change.problem}
+      problem={choice.problem ?? change.problem}
       onSubmit={merge}
       onClose={onClose}
     >
       <p className="break-words text-muted">{t('merge.hint', { title })}</p>
-      <TopicPicker value={successor} onChange={setSuccessor} exceptId={id} />
+      <TopicPicker {...choice.picker} exceptId={id} />
     </FormDialog>
   );
 }

@@ -26,7 +26,7 @@ export function PickList<Row extends { id: string; title: string }>({
   inputOf,
   detailsOf,
 }: PickListProps<Row>) {
-  const { t } = useTranslation('topics');
+  const { t } = useTranslation();
   const optionOf = (row: Row) => (
     <label
       key={row.id}
@@ -34,7 +34,9 @@ export function PickList<Row extends { id: string; title: string }>({
     >
       <input {...inputOf(row)} className="size-[1.125rem] shrink-0 accent-accent" />
       <span className="min-w-0">
-        <span className="block break-words font-semibold">{row.title}</span>
+        <span title={row.title} className="line-clamp-3 break-words font-semibold sm:line-clamp-2">
+          {row.title}
+        </span>
         <span className="block truncate text-xs text-muted">{detailsOf(row)}</span>
       </span>
     </label>
@@ -45,7 +47,10 @@ export function PickList<Row extends { id: string; title: string }>({
         <SearchField {...search} />
       </div>
       <div className="overflow-hidden rounded-lg border">
-        <div key={`${search.query} ${listing.pager.page}`} className="h-64 overflow-y-auto">
+        <div
+          key={`${search.query} ${listing.pager.page}`}
+          className="h-[clamp(12rem,100dvh-34rem,24rem)] overflow-y-auto"
+        >
           <Loaded query={listing.query} skeletonRows={3}>
             {({ rows }) =>
               rows.length > 0 ? (

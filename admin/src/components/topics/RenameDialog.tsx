@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { topicFormSchema } from '@vrelo/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useTopicChange } from '../../hooks/useTopicChange';
+import { useTopicChange } from '../../hooks/topics/useTopicChange';
 import { FormDialog } from '../ui/FormDialog';
 import { TitleField } from './TitleField';
 import type { TopicDialogProps } from './topicTask';

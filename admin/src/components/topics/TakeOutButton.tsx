@@ -1,19 +1,20 @@
 import { Unlink } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTopicChange } from '../../hooks/useTopicChange';
+import { useTopicById } from '../../hooks/topics/useTopicById';
+import { useTopicChange } from '../../hooks/topics/useTopicChange';
 import { FormDialog } from '../ui/FormDialog';
 import { IconButton } from '../ui/IconButton';
 
 interface TakeOutButtonProps {
   topicId: string;
   articleId: string;
-  /** The topic goes with its last article, so that one needs a confirmation. */
-  isLast: boolean;
 }
 
-export function TakeOutButton({ topicId, articleId, isLast }: TakeOutButtonProps) {
+export function TakeOutButton({ topicId, articleId }: TakeOutButtonProps) {
   const { t } = useTranslation('topics', { keyPrefix: 'takeOut' });
+  // The topic goes with its last article, so that one needs a confirmation.
+  const isLast = useTopicById(topicId).data?.articleCount === 1;
   const [isAsking, setAsking] = useState(false);
   const change = useTopicChange({ inDialog: isAsking });
   const takeOut = () => change.mutate({ action: 'takeOut', id: topicId, articleId });

@@ -5,7 +5,6 @@ import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
-import { PageLink } from '../ui/PageLink';
 import { Coverage } from './Coverage';
 import { MemberTable } from './MemberTable';
 import { StatusBadge } from './StatusBadge';
@@ -35,15 +34,17 @@ export function TopicDetails({ topic }: TopicDetailsProps) {
     </Button>
   ));
   return (
-    <Page title={topic.title} subtitle={counts.join(' · ')} actions={actions}>
+    <Page
+      title={topic.title}
+      subtitle={counts.join(' · ')}
+      parent={{ to: '/topics', label: t('all') }}
+      actions={actions}
+    >
       {topic.status === 'archived' && <Callout tone="caution">{t('archivedHint')}</Callout>}
       <Card isFlush>
-        <div className="flex items-center justify-between gap-4 border-b px-4 py-1.5 sm:px-6">
-          <div className="flex flex-wrap items-center gap-x-4 gap-y-2 py-2">
-            <StatusBadge status={topic.status} />
-            <Coverage topic={topic} />
-          </div>
-          <PageLink to="/topics">{t('all')}</PageLink>
+        <div className="flex flex-wrap items-center gap-x-4 gap-y-2 border-b p-4 sm:px-6">
+          <StatusBadge status={topic.status} />
+          <Coverage topic={topic} />
         </div>
         <MemberTable topic={topic} />
       </Card>

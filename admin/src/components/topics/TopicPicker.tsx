@@ -1,7 +1,7 @@
 import type { Topic } from '@vrelo/core';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTopicListing } from '../../hooks/useTopicListing';
+import { useTopicListing } from '../../hooks/topics/useTopicListing';
 import { Moment } from '../ui/Moment';
 import { PickList } from './PickList';
 

@@ -12,11 +12,11 @@ import { StatusBadge } from './StatusBadge';
 import { TOPIC_TASKS, type TopicTask } from './topicTask';
 
 const COLUMN_CLASSES = {
-  topic: 'max-md:w-full max-md:pb-0',
-  articles: 'whitespace-nowrap tabular-nums md:w-px max-md:self-center max-md:pl-4',
-  latest: 'w-px text-muted max-xl:hidden',
-  status: 'md:w-px max-md:self-center',
-  actions: 'whitespace-nowrap text-right md:w-px max-md:ml-auto max-md:py-1',
+  topic: 'stacked:w-full',
+  articles: 'whitespace-nowrap tabular-nums columned:w-px',
+  latest: 'text-muted columned:w-px max-sm:hidden',
+  status: 'columned:w-px',
+  actions: 'whitespace-nowrap text-right stacked:-mr-3 stacked:ml-auto columned:w-px',
 };
 
 interface TopicTableProps {
@@ -83,9 +83,7 @@ export function TopicTable({ topics, onTask }: TopicTableProps) {
       label={t('common:pages.topics')}
       columns={columns}
       columnClasses={COLUMN_CLASSES}
-      wrapsRows
       rows={topics}
-      rowId={({ id }) => id}
     />
   );
 }

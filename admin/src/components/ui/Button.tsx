@@ -4,7 +4,7 @@ import type { ComponentProps } from 'react';
 
 const VARIANTS = {
   primary: 'bg-accent text-on-accent hover:bg-accent/90',
-  secondary: 'border bg-card text-ink shadow-sm hover:bg-subtle',
+  secondary: 'border border-edge/50 bg-card text-ink shadow-sm hover:bg-subtle',
   danger: 'bg-danger text-on-danger hover:brightness-90',
   plain: 'text-accent hover:bg-accent-tint',
 };
@@ -34,7 +34,7 @@ export function Button({
       aria-disabled={isOff}
       onClick={isOff ? (event) => event.preventDefault() : onClick}
       className={clsx(
-        'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 rounded-lg px-4 font-semibold',
+        'inline-flex min-h-11 shrink-0 select-none items-center justify-center gap-2 rounded-lg px-4 font-semibold',
         isOff ? 'cursor-default opacity-60' : 'active:scale-[0.98]',
         VARIANTS[variant],
         className,

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { X } from 'lucide-react';
-import { useId, useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
+import { useId, type ReactNode, type SyntheticEvent } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
+import { useModalRef } from '../../hooks/useModalRef';
 import { IconButton } from './IconButton';
 
 export interface DialogProps {
@@ -12,17 +13,11 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. The browser traps the focus, and gives it back afterwards. */
+/** Open for as long as it is mounted. */
 export function Dialog({ title, isWide, onClose, children }: DialogProps) {
   const { t } = useTranslation();
   const titleId = useId();
-  const ref = useRef<HTMLDialogElement>(null);
-
-  useLayoutEffect(() => {
-    const dialog = ref.current;
-    dialog?.showModal();
-    return () => dialog?.close();
-  }, []);
+  const ref = useModalRef();
 
   function askToClose(event: SyntheticEvent) {
     event.preventDefault();
@@ -38,15 +33,17 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps) {
       // A second Escape closes a dialog even when the first was refused.
       onClose={() => ref.current?.showModal()}
       className={clsx(
-        'w-[calc(100%-2rem)] rounded-xl border bg-card text-ink shadow-xl backdrop:bg-veil',
+        'w-[calc(100%-2rem)] flex-col overflow-hidden rounded-xl border bg-card text-ink shadow-xl backdrop:bg-veil open:flex',
         isWide ? 'max-w-3xl' : 'max-w-lg',
       )}
     >
       <h2 id={titleId} className="break-words border-b py-4 pl-4 pr-16 text-lg font-bold sm:pl-6">
         {title}
       </h2>
-      <div className="space-y-4 p-4 sm:p-6">{children}</div>
-      {/* Last in the document, so that the first field gets the focus. */}
+      <div className="relative scroll-pt-12 overflow-y-auto tall:scroll-pb-28">
+        <div className="space-y-4 p-4 sm:p-6">{children}</div>
+      </div>
+      {/* Last in the document, so that the content gets the focus first. */}
       <div className="absolute right-3 top-2">
         <IconButton icon={X} label={t('close')} onClick={onClose} />
       </div>

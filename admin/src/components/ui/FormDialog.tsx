@@ -50,20 +50,22 @@ export function FormDialog({
     <Dialog {...dialog} onClose={leave}>
       <form noValidate onSubmit={submit} className="space-y-4">
         {children}
-        {problem && <Callout tone="bad">{problem}</Callout>}
-        <ButtonRow>
-          <Button variant="secondary" disabled={isBusy} onClick={leave}>
-            {t('cancel')}
-          </Button>
-          <Button
-            type="submit"
-            variant={isDestructive ? 'danger' : 'primary'}
-            disabled={isBlocked}
-            isBusy={isBusy}
-          >
-            {submitLabel}
-          </Button>
-        </ButtonRow>
+        <div className="bottom-0 -mx-4 !-mb-4 space-y-3 border-t bg-card p-4 sm:-mx-6 sm:!-mb-6 sm:!mt-6 sm:px-6 tall:sticky">
+          {problem && <Callout tone="bad">{problem}</Callout>}
+          <ButtonRow>
+            <Button variant="secondary" disabled={isBusy} onClick={leave}>
+              {t('cancel')}
+            </Button>
+            <Button
+              type="submit"
+              variant={isDestructive ? 'danger' : 'primary'}
+              disabled={isBlocked}
+              isBusy={isBusy}
+            >
+              {submitLabel}
+            </Button>
+          </ButtonRow>
+        </div>
       </form>
       {isAsking && (
         <Dialog title={t('unsaved.question')} onClose={() => setAsking(false)}>

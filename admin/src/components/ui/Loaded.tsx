@@ -3,44 +3,55 @@ import { CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { Card } from './Card';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
   skeletonRows?: number;
+  /** It stands on the bare page, so all but the data needs a card of its own. */
+  needsCard?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** A query's skeleton, its failure or its data. A failed reload keeps the data, and says so. */
-export function Loaded<Data>({ query, skeletonRows = 6, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, skeletonRows = 6, needsCard, children }: LoadedProps<Data>) {
   const { t } = useTranslation();
   const retry = (
     <Button variant="secondary" isBusy={query.isFetching} onClick={() => void query.refetch()}>
       {t('retry')}
     </Button>
   );
+  const framed = (state: ReactNode) => (needsCard ? <Card isFlush>{state}</Card> : state);
 
-  if (query.isPending) return <Skeleton rows={skeletonRows} />;
+  if (query.isPending) return framed(<Skeleton rows={skeletonRows} />);
   if (query.isLoadingError) {
-    return (
+    return framed(
       <Notice icon={CloudOff} tone="bad" title={t('loadFailed.title')} hint={t('loadFailed.hint')}>
         {retry}
-      </Notice>
+      </Notice>,
     );
   }
   return (
     <>
-      {query.isRefetchError && (
-        <div
-          role="status"
-          className="flex items-center justify-between gap-4 bg-caution-tint px-6 py-2 text-caution"
-        >
-          {t('loadFailed.stale')}
-          {retry}
-        </div>
-      )}
-      {children(query.data)}
+      {query.isRefetchError &&
+        framed(
+          <div
+            role="status"
+            className="flex items-center justify-between gap-4 bg-caution-tint px-4 py-2 text-caution sm:px-6"
+          >
+            {t('loadFailed.stale')}
+            {retry}
+          </div>,
+        )}
+      {/* The last list stays, dimmed, while another page or search loads. */}
+      <div
+        aria-busy={query.isPlaceholderData}
+        className="transition-opacity aria-busy:opacity-50 aria-busy:delay-300"
+      >
+        {children(query.data)}
+      </div>
     </>
   );
 }

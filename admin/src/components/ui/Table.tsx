@@ -1,45 +1,39 @@
 import { flexRender, getCoreRowModel, useReactTable, type ColumnDef } from '@tanstack/react-table';
 import { clsx } from 'clsx';
+import { handFocusOn } from '../../hooks/rowFocus';
 
-const CELL = 'px-2 first:pl-4 last:pr-4 sm:px-3 sm:first:pl-6 sm:last:pr-6';
+const CELL = 'stacked:p-0 columned:px-3 columned:first:pl-6 columned:last:pr-6';
+const STACKED_ROW =
+  'flex-wrap items-center gap-x-3 gap-y-1 stacked:flex stacked:px-4 stacked:py-3 sm:stacked:px-6';
 
 interface TableProps<Row> {
   label: string;
   /** Memoised: new columns remount every cell, which drops the keyboard's focus. */
   columns: ColumnDef<Row>[];
-  /** Widths and breakpoints, by column id. */
-  columnClasses?: Record<string, string>;
-  /** On a narrow window the cells wrap under one another, instead of scrolling sideways. */
-  wrapsRows?: boolean;
+  /** Each column's place when `stacked` and when `columned`, by its id. */
+  columnClasses: Record<string, string>;
   rows: Row[];
-  rowId: (row: Row) => string;
 }
 
-export function Table<Row>({
+/** Where its columns would be too narrow, a row's cells are stacked instead. */
+export function Table<Row extends { id: string }>({
   label,
   columns,
   columnClasses,
-  wrapsRows,
   rows,
-  rowId,
 }: TableProps<Row>) {
   // eslint-disable-next-line react-hooks/incompatible-library -- the console runs no React Compiler
   const table = useReactTable({
     columns,
     data: rows,
-    getRowId: rowId,
+    getRowId: ({ id }) => id,
     getCoreRowModel: getCoreRowModel(),
     manualPagination: true,
   });
   return (
-    <div className="relative overflow-x-auto">
+    <div className="relative overflow-x-auto [container-type:inline-size]">
       <table aria-label={label} className="w-full text-left">
-        <thead
-          className={clsx(
-            'border-b bg-page/60 text-xs uppercase tracking-wider text-muted',
-            wrapsRows && 'max-md:hidden',
-          )}
-        >
+        <thead className="border-b bg-page/60 text-xs uppercase tracking-wider text-muted stacked:hidden">
           <tr>
             {table.getFlatHeaders().map((header) => (
               <th
@@ -48,7 +42,7 @@ export function Table<Row>({
                 className={clsx(
                   CELL,
                   'h-11 whitespace-nowrap font-semibold',
-                  columnClasses?.[header.id],
+                  columnClasses[header.id],
                 )}
               >
                 {flexRender(header.column.columnDef.header, header.getContext())}
@@ -58,12 +52,12 @@ export function Table<Row>({
         </thead>
         <tbody className="divide-y">
           {table.getRowModel().rows.map((row) => (
-            <tr
-              key={row.id}
-              className={clsx('hover:bg-page/60', wrapsRows && 'flex-wrap max-md:flex')}
-            >
+            <tr key={row.id} ref={handFocusOn} className={clsx('hover:bg-page/60', STACKED_ROW)}>
               {row.getAllCells().map((cell) => (
-                <td key={cell.id} className={clsx(CELL, 'py-3', columnClasses?.[cell.column.id])}>
+                <td
+                  key={cell.id}
+                  className={clsx(CELL, 'columned:py-3', columnClasses[cell.column.id])}
+                >
                   {flexRender(cell.column.columnDef.cell, cell.getContext())}
                 </td>
               ))}

@@ -47,11 +47,6 @@ export const articles = inBothLanguages({
       hint: 'They appear once the feeds of an enabled source have been read.',
       action: 'Check the sources',
     },
-    noMatch: {
-      title: 'No article matches.',
-      hint: 'Try other words, or fewer filters.',
-      action: 'Clear filters',
-    },
   },
   bs: {
     subtitle: 'Svaka izmjena odmah stiže do čitalaca.',
@@ -65,7 +60,10 @@ export const articles = inBothLanguages({
     topic: 'Tema: {{title}}',
     sourceDisabled: 'Izvor je isključen',
     flags: { isBreaking: 'Udarna vijest', isTop: 'Glavna vijest' },
-    marked: { isBreaking: 'Označeno kao udarna vijest.', isTop: 'Označeno kao glavna vijest.' },
+    marked: {
+      isBreaking: 'Članak je označen kao udarna vijest.',
+      isTop: 'Članak je označen kao glavna vijest.',
+    },
     unmarked: {
       isBreaking: 'Oznaka udarne vijesti je uklonjena.',
       isTop: 'Oznaka glavne vijesti je uklonjena.',
@@ -76,7 +74,7 @@ export const articles = inBothLanguages({
       action: 'Ukloni',
       title: 'Ukloniti ovaj članak?',
       detail:
-        'Nestat će s početne, iz kategorija, pretrage i svoje teme, a feed ga neće vratiti. Čitaoci koji su ga sačuvali zadržavaju svoju kopiju. Ovo se ne može poništiti.',
+        'Nestat će s početnog ekrana, iz kategorija, pretrage i svoje teme i neće biti ponovo preuzet. Čitaoci koji su ga sačuvali zadržavaju svoju kopiju. Ovo se ne može poništiti.',
       done: 'Članak je uklonjen.',
     },
     choose: 'Odaberi: {{title}}',
@@ -99,13 +97,8 @@ export const articles = inBothLanguages({
     },
     none: {
       title: 'Još nema članaka.',
-      hint: 'Pojavit će se čim se pročitaju feedovi nekog uključenog izvora.',
+      hint: 'Pojavit će se nakon prvog preuzimanja iz uključenih izvora.',
       action: 'Provjeri izvore',
-    },
-    noMatch: {
-      title: 'Nijedan članak ne odgovara.',
-      hint: 'Pokušajte s drugim riječima ili s manje filtera.',
-      action: 'Ukloni filtere',
     },
   },
 });

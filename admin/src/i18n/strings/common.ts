@@ -36,7 +36,7 @@ export const common = inBothLanguages({
     sourceCount_one: '{{count, number}} source',
     sourceCount_other: '{{count, number}} sources',
     unsaved: {
-      question: 'Close without saving what you typed?',
+      question: 'Discard your changes?',
       keep: 'Keep editing',
       discard: 'Discard',
     },
@@ -45,13 +45,12 @@ export const common = inBothLanguages({
       hint: 'Check your connection and try again.',
       stale: "Couldn't refresh, so this may be out of date.",
     },
-    actionFailed: "That didn't go through. Check your connection and try again.",
-    refusals: {
-      notEditor: 'You are no longer an editor.',
-      signedOut: 'Sign in again to continue.',
-      invalidRequest: 'The server refused these values. Check them and try again.',
-      articleGone: 'The article has been removed in the meantime.',
+    noMatch: {
+      title: 'Nothing matches.',
+      hint: 'Try other words, or fewer filters.',
+      action: 'Clear filters',
     },
+    actionFailed: "That didn't go through. Check your connection and try again.",
     notFound: { title: "This page doesn't exist.", action: 'Go to Overview' },
     crash: { title: "This page couldn't be shown.", action: 'Reload' },
   },
@@ -92,7 +91,7 @@ export const common = inBothLanguages({
     sourceCount_few: '{{count, number}} izvora',
     sourceCount_other: '{{count, number}} izvora',
     unsaved: {
-      question: 'Zatvoriti bez čuvanja unesenog?',
+      question: 'Odbaciti izmjene?',
       keep: 'Nastavi uređivati',
       discard: 'Odbaci',
     },
@@ -101,14 +100,13 @@ export const common = inBothLanguages({
       hint: 'Provjerite vezu i pokušajte ponovo.',
       stale: 'Osvježavanje nije uspjelo, pa su podaci možda zastarjeli.',
     },
-    actionFailed: 'Radnja nije uspjela. Provjerite vezu i pokušajte ponovo.',
-    refusals: {
-      notEditor: 'Više nemate ulogu urednika.',
-      signedOut: 'Prijavite se ponovo da nastavite.',
-      invalidRequest: 'Server je odbio ove vrijednosti. Provjerite ih i pokušajte ponovo.',
-      articleGone: 'Članak je u međuvremenu uklonjen.',
+    noMatch: {
+      title: 'Nema rezultata.',
+      hint: 'Pokušajte s drugim riječima ili s manje filtera.',
+      action: 'Ukloni filtere',
     },
-    notFound: { title: 'Ova stranica ne postoji.', action: 'Idi na Pregled' },
+    actionFailed: 'Radnja nije uspjela. Provjerite vezu i pokušajte ponovo.',
+    notFound: { title: 'Ova stranica ne postoji.', action: 'Otvori pregled' },
     crash: { title: 'Ovu stranicu nije moguće prikazati.', action: 'Učitaj ponovo' },
   },
 });

@@ -3,6 +3,7 @@ export { common } from './common';
 export { fieldFaults } from './fieldFaults';
 export { overview } from './overview';
 export { pushes } from './pushes';
+export { refusals } from './refusals';
 export { signIn } from './signIn';
 export { sources } from './sources';
 export { topics } from './topics';

@@ -37,7 +37,7 @@ export const overview = inBothLanguages({
     },
     digests: {
       title: 'Daily digest',
-      period: 'Last 24 hours',
+      period: 'E-mails of the last 24 hours',
       subscribers: 'Subscribers',
       sent: 'Sent',
       queued: 'Waiting',
@@ -50,8 +50,8 @@ export const overview = inBothLanguages({
     activeTopics_few: '{{count, number}} aktivne teme',
     activeTopics_other: '{{count, number}} aktivnih tema',
     ingestion: {
-      label: 'Zadnje preuzimanje',
-      never: 'Još nijedno',
+      label: 'Posljednje preuzimanje',
+      never: 'Nije ga bilo',
       added_one: '{{count, number}} novi članak',
       added_few: '{{count, number}} nova članka',
       added_other: '{{count, number}} novih članaka',
@@ -63,10 +63,10 @@ export const overview = inBothLanguages({
       enabledSources_one: '{{count}} uključen izvor',
       enabledSources_few: '{{count}} uključena izvora',
       enabledSources_other: '{{count}} uključenih izvora',
-      failing: 'Feedovi koji ne rade',
+      failing: 'Feedovi u kvaru',
       all: 'Svi izvori',
-      noneFailing: 'Svi feedovi rade.',
-      unread: 'Feedovi još nisu pročitani.',
+      noneFailing: 'Nijedan feed nije u kvaru.',
+      unread: 'Feedovi još nisu provjereni.',
       schedule: 'Provjeravaju se svakih pet minuta.',
     },
     chart: {
@@ -84,11 +84,11 @@ export const overview = inBothLanguages({
     },
     digests: {
       title: 'Dnevni pregled',
-      period: 'Zadnja 24 sata',
+      period: 'Poruke u posljednja 24 sata',
       subscribers: 'Pretplatnici',
       sent: 'Poslano',
       queued: 'Na čekanju',
-      failed: 'Neuspjelo',
+      failed: 'Neuspješno',
     },
   },
 });

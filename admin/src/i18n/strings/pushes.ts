@@ -1,11 +1,11 @@
-import { inBothLanguages, type PushRefusal } from '@vrelo/core';
+import { inBothLanguages } from '@vrelo/core';
 
 export const pushes = inBothLanguages({
   en: {
     subtitle:
       "A device gets at most 5 editors' pushes a day, and from 23:00 to 07:00 only breaking news.",
-    reach_one: "{{count, number}} device takes editors' pushes",
-    reach_other: "{{count, number}} devices take editors' pushes",
+    reach_one: "{{count, number}} device accepts editors' pushes",
+    reach_other: "{{count, number}} devices accept editors' pushes",
     devices_one: '{{count, number}} device',
     devices_other: '{{count, number}} devices',
     kinds: { breaking: "Editor's push", topic: 'Followed topic' },
@@ -55,7 +55,7 @@ export const pushes = inBothLanguages({
       quietHours: 'Quiet hours, 23:00–07:00',
     },
     result: {
-      title: "The push's result",
+      title: 'Push result',
       sent_one: 'Sent to {{count, number}} device',
       sent_other: 'Sent to {{count, number}} devices',
       sentToNone: 'No device has got it',
@@ -65,14 +65,6 @@ export const pushes = inBothLanguages({
       stopped: 'It was stopped before it reached everyone.',
       done: 'Done',
     },
-    refusals: {
-      noChannel:
-        "No push channel is set up, so Vrelo can't send pushes. Whoever runs Vrelo can add one.",
-      missingArticle: 'This article has been removed.',
-      sourceDisabled: "This article's source is disabled, so it can't be pushed.",
-      articleTooOld: 'This article is too old to be pushed.',
-      alreadySent: 'This article has already been pushed to everyone who can get it now.',
-    } satisfies Record<PushRefusal, string>,
   },
   bs: {
     subtitle:
@@ -95,7 +87,7 @@ export const pushes = inBothLanguages({
     none: {
       title: 'Još nema obavještenja.',
       hint: 'Označite članak kao udarnu vijest ili pritisnite zvono u njegovom redu.',
-      action: 'Idi na Članke',
+      action: 'Otvori članke',
     },
     dialog: {
       mark: 'Označi kao udarnu vijest',
@@ -104,7 +96,7 @@ export const pushes = inBothLanguages({
       send: 'Pošalji',
       marked: 'Članak je označen kao udarna vijest.',
       missesBanner:
-        'Članak je stariji od {{hours}} sati, pa ga početna neće prikazati u traci udarnih vijesti.',
+        'Članak je stariji od {{hours}} sati, pa se neće prikazati u traci udarnih vijesti na početnom ekranu.',
       unconfirmed:
         'Server nije potvrdio slanje, ali obavještenje je možda na putu. Provjerite u Obavještenjima ili pošaljite ponovo: nijedan uređaj ne dobija isti članak dvaput.',
     },
@@ -143,14 +135,6 @@ export const pushes = inBothLanguages({
       sending: 'Slanje još traje. Konačni brojevi bit će u Obavještenjima.',
       stopped: 'Slanje je zaustavljeno prije nego što je stiglo do svih.',
       done: 'Gotovo',
-    },
-    refusals: {
-      noChannel:
-        'Kanal za obavještenja nije postavljen, pa ih Vrelo ne može slati. Može ga dodati administrator.',
-      missingArticle: 'Ovaj članak je uklonjen.',
-      sourceDisabled: 'Izvor ovog članka je isključen, pa se obavještenje ne može poslati.',
-      articleTooOld: 'Ovaj članak je prestar za obavještenje.',
-      alreadySent: 'Ovaj članak je već poslan svima koji ga sada mogu primiti.',
     },
   },
 });

@@ -4,7 +4,6 @@ export const topics = inBothLanguages({
   en: {
     subtitle: 'Articles about one story, which readers can follow.',
     search: 'Search topics',
-    searchArticles: 'Search articles',
     columns: {
       topic: 'Topic',
       articles: 'Articles',
@@ -18,7 +17,6 @@ export const topics = inBothLanguages({
       title: 'No topics yet.',
       hint: 'They appear when several portals report the same story. You can also make one.',
     },
-    noMatch: { title: 'Nothing matches.', hint: 'Try fewer words, or another filter.' },
     gone: 'This topic no longer exists.',
     all: 'All topics',
     archivedHint:
@@ -55,9 +53,8 @@ export const topics = inBothLanguages({
     },
   },
   bs: {
-    subtitle: 'Članci o istoj priči, koju čitaoci mogu pratiti.',
+    subtitle: 'Tema okuplja članke o istom događaju, a čitaoci je mogu pratiti.',
     search: 'Pretraži teme',
-    searchArticles: 'Pretraži članke',
     columns: {
       topic: 'Tema',
       articles: 'Članci',
@@ -69,13 +66,12 @@ export const topics = inBothLanguages({
     status: { any: 'Aktivne i arhivirane', active: 'Aktivna', archived: 'Arhivirana' },
     empty: {
       title: 'Još nema tema.',
-      hint: 'Nastaju kad više portala javi istu vijest. Možete ih napraviti i sami.',
+      hint: 'Nastaju kad više portala objavi istu vijest. Možete ih napraviti i sami.',
     },
-    noMatch: { title: 'Nema rezultata.', hint: 'Pokušajte s manje riječi ili s drugim filterom.' },
     gone: 'Ova tema više ne postoji.',
     all: 'Sve teme',
     archivedHint:
-      'Tema je arhivirana, pa pratioci ne dobijaju obavještenja. Dodajte članak iz posljednjih 7 dana da je oživite.',
+      'Tema je arhivirana, pa pratioci ne dobijaju obavještenja. Ponovo će biti aktivna kada dodate članak iz posljednjih 7 dana.',
     title: 'Naslov',
     titleHint: 'Čitaoci ga vide iznad hronologije i u obavještenjima.',
     chosen: 'Odabrano: {{choice}}',
@@ -94,17 +90,17 @@ export const topics = inBothLanguages({
       hint: 'Članci i pratioci teme „{{title}}“ prelaze u temu koju odaberete, a ona zadržava svoj naslov. Ovo se ne može poništiti.',
     },
     takeOut: {
-      action: 'Izdvoji iz teme',
-      title: 'Izdvojiti posljednji članak?',
+      action: 'Ukloni iz teme',
+      title: 'Ukloniti posljednji članak iz teme?',
       hint: 'Tema bez članaka se briše i pratioci je gube. Sam članak ostaje.',
-      submit: 'Izdvoji i obriši temu',
+      submit: 'Ukloni i obriši temu',
     },
     done: {
       create: 'Tema je napravljena.',
       add: 'Dodano u temu.',
       rename: 'Tema je preimenovana.',
       merge: 'Teme su spojene.',
-      takeOut: 'Članak je izdvojen iz teme.',
+      takeOut: 'Članak je uklonjen iz teme.',
     },
   },
 });

@@ -1,6 +1,7 @@
 import {
   ingestionReportSchema,
   PATHS,
+  sourceSchema,
   sourceSetupSchema,
   type FeedAddress,
   type FeedHealth,
@@ -8,8 +9,7 @@ import {
 } from '@vrelo/core';
 import { collection, getDocs } from 'firebase/firestore/lite';
 import { firestore } from '../config/firebase';
-import { readAllSources } from './allSources';
-import { readDocument } from './documents';
+import { inTime, readDocument, readPage, type Cursor } from './documents';
 
 /** A source, how it is read, and how that went in the last run. */
 export interface SourceProfile extends Source {
@@ -17,11 +17,21 @@ export interface SourceProfile extends Source {
   feeds: (FeedAddress & { health: FeedHealth | undefined })[];
 }
 
+async function readSourcesAfter(cursor: Cursor | null): Promise<Source[]> {
+  const { rows, next } = await readPage(PATHS.sources, sourceSchema, cursor);
+  return next ? [...rows, ...(await readSourcesAfter(next))] : rows;
+}
+
+/** Enabled or not, by name. */
+export async function readAllSources(): Promise<Source[]> {
+  return (await readSourcesAfter(null)).sort((a, b) => a.name.localeCompare(b.name, 'bs'));
+}
+
 export async function readSourceProfiles(): Promise<SourceProfile[]> {
   // A source and its setup are written together, so in this order every source finds its own.
   const sources = await readAllSources();
   const [setups, report] = await Promise.all([
-    getDocs(collection(firestore, PATHS.sourceSetups)),
+    inTime(getDocs(collection(firestore, PATHS.sourceSetups))),
     readDocument(PATHS.lastIngestion, ingestionReportSchema),
   ]);
   return sources.map((source) => {

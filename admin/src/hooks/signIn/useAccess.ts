@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { ACCESS_KEY } from '../api/queryClient';
-import { endSession, readAccess } from '../api/session';
-import { useUid } from '../store/session';
+import { ACCESS_KEY } from '../../api/queryClient';
+import { endSession, readAccess } from '../../api/session';
+import { useUid } from '../../store/session';
 
 export function useAccess() {
   const uid = useUid();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { pushReachContract } from '@vrelo/core';
-import { callFunction } from '../api/callFunction';
+import { callFunction } from '../../api/callFunction';
 
 export function usePushReach() {
   return useQuery({

@@ -1,6 +1,6 @@
 import { changeTopicContract } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useEditorAction } from './useEditorAction';
+import { useEditorAction } from '../useEditorAction';
 
 export function useTopicChange({ inDialog }: { inDialog: boolean }) {
   const { t } = useTranslation('topics');

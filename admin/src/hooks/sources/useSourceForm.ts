@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { sourceFormSchema } from '@vrelo/core';
 import { useForm } from 'react-hook-form';
-import type { SourceProfile } from '../api/sourceProfiles';
+import type { SourceProfile } from '../../api/sources';
 
 export const BLANK_FEED = { url: '', section: '' };
 

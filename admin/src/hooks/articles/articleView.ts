@@ -10,8 +10,6 @@ const filterSchema = z.object({
   flag: flag.catch(undefined),
 });
 
-export type FilterName = keyof typeof filterSchema.shape;
-
 export const writeCursor = ({ publishedAt, id }: ArticleCursor) => `${publishedAt}_${id}`;
 
 function readCursor(text: string) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { previewPushContract, refusalOf, type PushPreview } from '@vrelo/core';
-import { useTranslation } from 'react-i18next';
-import { callFunction } from '../api/callFunction';
+import { callFunction } from '../../api/callFunction';
+import { useRefusalText } from '../useRefusalText';
 
 /** The server counts for the article as it is stored. Flagged, it also passes the quiet hours. */
 function onceBreaking({ recipients, heldBack, ...preview }: PushPreview): PushPreview {
@@ -14,7 +14,7 @@ function onceBreaking({ recipients, heldBack, ...preview }: PushPreview): PushPr
 
 /** Who would get a push now, or the `obstacle` that keeps it from being sent at all. */
 export function usePushAudience(articleId: string, marksBreaking: boolean) {
-  const { t } = useTranslation('pushes');
+  const textOf = useRefusalText();
   const audience = useQuery({
     queryKey: ['pushAudience', articleId],
     queryFn: () => callFunction(previewPushContract, { articleId }),
@@ -24,7 +24,6 @@ export function usePushAudience(articleId: string, marksBreaking: boolean) {
     gcTime: 0,
     refetchOnWindowFocus: false,
   });
-  const refusals: Record<string, string> = t('refusals', { returnObjects: true });
   const reason = audience.data?.hasChannel === false ? 'noChannel' : refusalOf(audience.error);
-  return { audience, obstacle: refusals[reason ?? ''] };
+  return { audience, obstacle: textOf(reason) };
 }

@@ -1,6 +1,6 @@
 import { changeArticleContract, type Article } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useEditorAction } from './useEditorAction';
+import { useEditorAction } from '../useEditorAction';
 
 export function useArticleFlag(article: Article, flag: 'isBreaking' | 'isTop') {
   const { t } = useTranslation('articles');

@@ -1,12 +1,11 @@
-import { changeSourceContract, SOURCE_LIMIT } from '@vrelo/core';
+import { changeSourceContract } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useEditorAction } from './useEditorAction';
+import { useEditorAction } from '../useEditorAction';
 
 export function useSourceChange({ name, inDialog }: { name: string; inDialog: boolean }) {
   const { t } = useTranslation('sources');
   return useEditorAction(changeSourceContract, {
     success: (_, { action }) => t(`done.${action}`, { name }),
-    refusals: t('refusals', { returnObjects: true, limit: SOURCE_LIMIT }),
     inDialog,
   });
 }

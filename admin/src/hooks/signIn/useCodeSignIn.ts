@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { languageSchema, requestCode, signInProblemOf } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callFunction } from '../api/callFunction';
-import { signInByCode } from '../api/session';
+import { callFunction } from '../../api/callFunction';
+import { signInByCode } from '../../api/session';
 
 export interface SentCode {
   email: string;

@@ -1,7 +1,7 @@
 import { changeArticleContract, refusalOf, sendPushContract } from '@vrelo/core';
 import { toast } from 'react-hot-toast';
 import { useTranslation } from 'react-i18next';
-import { useEditorAction } from './useEditorAction';
+import { useEditorAction } from '../useEditorAction';
 
 interface PushJob {
   articleId: string;
@@ -13,9 +13,8 @@ interface PushJob {
 /** The flag goes first: it decides the push's title, and whether it passes the quiet hours. */
 export function usePushSending({ articleId, marksBreaking, onOnlyMarked }: PushJob) {
   const { t } = useTranslation(['pushes', 'articles']);
-  const refusals = t('refusals', { returnObjects: true });
   const marking = useEditorAction(changeArticleContract, { inDialog: true });
-  const sending = useEditorAction(sendPushContract, { inDialog: true, refusals });
+  const sending = useEditorAction(sendPushContract, { inDialog: true });
 
   function finish(text: string | null) {
     if (text === null) {

@@ -1,0 +1,35 @@
+import { topicSchema } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { useTopicFilter } from '../../hooks/topics/useTopicFilter';
+import { FilterRow } from '../ui/FilterRow';
+import { SearchField } from '../ui/SearchField';
+import { SelectField } from '../ui/SelectField';
+
+export function TopicFilters() {
+  const { t } = useTranslation('topics');
+  const { filter, setFilter } = useTopicFilter();
+  return (
+    <FilterRow>
+      <SearchField
+        label={t('search')}
+        query={filter.query}
+        onSearch={(text) => setFilter('query', text)}
+        className="flex-[8_1_18rem]"
+      />
+      <SelectField
+        label={t('columns.status')}
+        isLabelHidden
+        value={filter.status ?? ''}
+        onChange={(event) => setFilter('status', event.target.value)}
+        className="flex-[1_1_11rem]"
+      >
+        <option value="">{t('status.any')}</option>
+        {topicSchema.shape.status.options.map((status) => (
+          <option key={status} value={status}>
+            {t(`status.${status}`)}
+          </option>
+        ))}
+      </SelectField>
+    </FilterRow>
+  );
+}
