@@ -1,4 +1,3 @@
-import { MailDev } from 'maildev';
 import { join } from 'node:path';
 import type { Ports } from './ports';
 import { LOOPBACK } from './project';
@@ -6,6 +5,8 @@ import type { Service } from './service';
 
 /** Catches all mail. It stays on loopback, as its inbox holds the editor's sign-in codes. */
 export async function startMailServer(ports: Ports, dir: string): Promise<Service> {
+  // It takes seconds to load, which would hold up the launcher's first line.
+  const { MailDev } = await import('maildev');
   const server = new MailDev({
     smtp: ports.smtp,
     ip: LOOPBACK,
