@@ -44,7 +44,9 @@ test('the next page and the neighbouring categories load before the reader gets 
   expect(requests.filter((name) => name === 'world')).toHaveLength(1);
 });
 
-test('data saver on cellular loads nothing ahead', async ({ page }) => {
+test('data saver on cellular loads nothing ahead, and a swipe uncovers skeletons', async ({
+  page,
+}) => {
   await publish(sport(30));
   await storePreferences(page, { dataSaver: true });
   await page.addInitScript(() => {
@@ -59,6 +61,9 @@ test('data saver on cellular loads nothing ahead', async ({ page }) => {
   for (let screens = 0; screens < 4; screens++) await scrollBy(page, 500);
   expect(requests).toEqual(['sport']);
   await expect(page.getByTestId('story-list')).toHaveCount(1);
+  for (const neighbour of ['page-world', 'page-entertainment']) {
+    await expect(page.getByTestId(neighbour).getByTestId('story-skeleton').first()).toBeVisible();
+  }
 
   expect(await readDownTo(page, END)).toContain('Utakmica 30');
   expect(requests).toEqual(['sport', 'sport+']);

@@ -1,7 +1,7 @@
 import { querySchema } from '@vrelo/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useRootNavigation } from '@/components/navigation/routes';
 import { FilterMenus } from '@/components/search/FilterMenus';
 import { HitList } from '@/components/search/HitList';
@@ -12,6 +12,7 @@ import { QueryLimit } from '@/components/search/QueryLimit';
 import { RecentQueries } from '@/components/search/RecentQueries';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { TextScroller } from '@/components/ui/TextScroller';
 import { useSearchFilters } from '@/hooks/search/useSearchFilters';
 import { useSearchHits } from '@/hooks/search/useSearchHits';
 import { useTypedQuery } from '@/hooks/search/useTypedQuery';
@@ -67,7 +68,7 @@ export function SearchScreen() {
       {hasHits ? (
         <HitList key={results.key} results={results} onBrowse={rememberIfFound} />
       ) : (
-        <ScrollView {...KEYBOARD_MANNERS}>
+        <TextScroller {...KEYBOARD_MANNERS}>
           {isAsking || results.status === 'offline' ? (
             <HitsStandIn
               results={results}
@@ -80,7 +81,7 @@ export function SearchScreen() {
               <RecentQueries onChoose={repeat} />
             </>
           )}
-        </ScrollView>
+        </TextScroller>
       )}
     </Screen>
   );

@@ -109,7 +109,7 @@ test('a code that is being checked is neither changed nor sent twice', async () 
   await type(codeField(), '123456');
   fireEvent(codeField(), 'submitEditing');
   await type(codeField(), '654321');
-  expect(screen.getByRole('button', { name: 'Checking…' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Checking…', busy: true })).toBeDisabled();
   expect(codeField()).toHaveDisplayValue('123456');
   expect(openSession).toHaveBeenCalledTimes(1);
 });

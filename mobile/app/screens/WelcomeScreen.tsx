@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TextScroller } from '@/components/ui/TextScroller';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { askForPushes, postponePushes } from '@/push/permission';
 import logo from '../../assets/logo.png';
@@ -23,7 +24,7 @@ export function WelcomeScreen() {
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <ScrollView contentContainerClassName="grow items-center justify-center gap-4 px-6 py-6">
+      <TextScroller contentContainerClassName="grow items-center justify-center gap-4 px-6 py-6">
         <Image
           source={logo}
           accessibilityLabel={t('common:appName')}
@@ -32,15 +33,15 @@ export function WelcomeScreen() {
         <Text
           role="heading"
           variant={hasLargeText ? 'section' : 'display'}
-          className="w-full max-w-[360px] text-center"
+          className="w-full max-w-[320px] text-center"
         >
           {t('welcome.title')}
         </Text>
         <Text tone="muted" className="w-full max-w-[360px] text-center">
           {t('welcome.detail')}
         </Text>
-      </ScrollView>
-      <View className="gap-2 px-6 pb-6 pt-3">
+      </TextScroller>
+      <View className="w-full max-w-[440px] gap-2 self-center px-6 pb-6 pt-3">
         <Button
           label={t('welcome.accept')}
           leadingIcon={hasLargeText ? undefined : 'notifications'}

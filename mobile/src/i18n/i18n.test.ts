@@ -22,13 +22,15 @@ describe('strings', () => {
     expect(new Set(placeholdersOf(both.bs))).toEqual(new Set(placeholdersOf(both.en)));
   });
 
-  it('follow the Bosnian plural', () => {
-    const t = i18n.getFixedT('bs', 'story');
-    expect([2, 11, 21].map((count) => t('sources', { count }))).toEqual([
-      '2 izvora',
-      '11 izvora',
-      '21 izvor',
-    ]);
+  it.each([
+    ['story:sources', '1 izvor, 2 izvora, 5 izvora, 12 izvora, 21 izvor, 24 izvora'],
+    ['topic:articles', '1 članak, 2 članka, 5 članaka, 12 članaka, 21 članak, 24 članka'],
+    ['feed:newStories', '1 nova vijest, 3 nove vijesti, 11 novih vijesti, 21 nova vijest'],
+    ['settings:sources.hidden', '1 skriven, 4 skrivena, 5 skrivenih, 14 skrivenih'],
+    ['account:sync.waiting', '2 izmjene čekaju sinhronizaciju, 5 izmjena čeka sinhronizaciju'],
+  ])('follow the Bosnian plural in %s', (key, forms) => {
+    const t = i18n.getFixedT('bs');
+    for (const form of forms.split(', ')) expect(t(key, { count: parseInt(form) })).toBe(form);
   });
 
   it.each(["Glas & Riječ <BiH> d'oo", '$t(missing) {{source}}'])('keep "%s" as text', (source) => {

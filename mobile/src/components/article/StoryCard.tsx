@@ -6,8 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { useIsRead } from '@/hooks/article/useIsRead';
 import { usePictureUrl } from '@/hooks/article/usePictureUrl';
 import { useSource } from '@/hooks/source/useSource';
+import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
 import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { useRelativeTime } from '@/hooks/time/useRelativeTime';
+import { COLUMN_WIDTH } from '@/theme/tokens';
 import { CategoryLabel } from './CategoryLabel';
 import { highlighted } from './highlighted';
 import { StoryByline } from './StoryByline';
@@ -36,12 +38,13 @@ export const StoryCard = memo(function StoryCard({
   highlights,
   excerpt,
 }: StoryCardProps) {
-  const { id, title, category, imageUrl, sourceCount } = article;
+  const { id, title, summary, category, imageUrl, sourceCount } = article;
   const { t } = useTranslation('story');
   const source = useSource(article.sourceId) ?? storedSource;
   const isRead = useIsRead(id);
   const age = useRelativeTime(article.publishedAt);
   const hasLargeText = useHasLargeText();
+  const isRoomy = useColumnWidth() === COLUMN_WIDTH;
   const isWide = variant === 'lead' || hasLargeText;
   const pictureUrl = usePictureUrl(article, isWide ? 'wide' : 'thumbnail');
   if (!source) return null;
@@ -57,6 +60,8 @@ export const StoryCard = memo(function StoryCard({
     sourceCount > 1 && t('sources', { count: sourceCount }),
     excerpt?.text,
   ];
+  // On a tablet a headline takes one line, and would leave its thumbnail beside a gap.
+  const showsSummary = isRoomy && !isWide && !excerpt && summary !== '';
   // A match must not be cut off.
   const isUncut = hasLargeText || Boolean(highlights?.length);
 
@@ -75,6 +80,11 @@ export const StoryCard = memo(function StoryCard({
             >
               {highlighted(title, highlights)}
             </Text>
+            {showsSummary && (
+              <Text variant="detail" tone="muted" numberOfLines={2}>
+                {summary}
+              </Text>
+            )}
           </View>
           {!isWide && picture}
         </View>

@@ -23,7 +23,7 @@ export function ListEnd({ more, onLoadMore }: ListEndProps) {
       {more === 'manual' && <Button kind="plain" label={t('loadMore')} onPress={onLoadMore} />}
       {more === 'failed' && (
         <>
-          <Text variant="detail" tone="muted" className="shrink grow px-3">
+          <Text variant="detail" tone="muted" className="shrink px-3 text-center">
             {t('loadMoreFailed')}
           </Text>
           <Button kind="plain" label={t('common:retry')} onPress={onLoadMore} />

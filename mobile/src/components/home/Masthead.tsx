@@ -26,7 +26,7 @@ export function Masthead({ children }: MastheadProps) {
       title={t('appName')}
       leading={<Image source={logo} accessibilityLabel="" style={LOGO_SIZE} />}
     >
-      <View className="flex-1 flex-row items-center justify-end gap-2">
+      <View className="flex-1 flex-row items-center justify-end gap-2 pl-2">
         {hasRoomForDate && (
           <Text variant="caption" tone="muted" className="shrink text-right">
             {formatDay(today, i18n.language)}

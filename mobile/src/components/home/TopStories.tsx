@@ -5,9 +5,10 @@ import { ScrollView, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { GUTTER } from '@/theme/tokens';
 
-const CARD_SHARE = 0.8;
+const CARD_SHARE = { usual: 0.8, withLargeText: 0.87 };
 
 /** The card that peeks in, and the one after it. The rest cost no data until the reader swipes. */
 const PICTURES_AHEAD = 2;
@@ -19,7 +20,8 @@ interface TopStoriesProps {
 export function TopStories({ articles }: TopStoriesProps) {
   const { t } = useTranslation('home');
   const [furthestSeen, setFurthestSeen] = useState(0);
-  const cardWidth = Math.round(useColumnWidth() * CARD_SHARE);
+  const share = useHasLargeText() ? CARD_SHARE.withLargeText : CARD_SHARE.usual;
+  const cardWidth = Math.round(useColumnWidth() * share);
   const step = cardWidth + GUTTER;
 
   // Every card is mounted, so the tallest sets the height once and Latest never jumps.

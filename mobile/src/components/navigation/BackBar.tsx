@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import { useRootNavigation } from './routes';
 
 interface BackBarProps {
@@ -14,6 +15,7 @@ interface BackBarProps {
 export function BackBar({ title, children }: BackBarProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const variant = useHasLargeText() ? 'headline' : 'lead';
   return (
     <View className="flex-row items-center gap-1 px-3.5 py-2">
       {navigation.canGoBack() && (
@@ -21,7 +23,7 @@ export function BackBar({ title, children }: BackBarProps) {
       )}
       <View className="flex-1 px-1.5">
         {title !== undefined && (
-          <Text variant="lead" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         )}

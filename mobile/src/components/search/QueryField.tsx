@@ -5,10 +5,8 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
+import { hasCyrillic } from '@/components/ui/Text';
 import { useColours } from '@/hooks/theme/useColours';
-
-/** DM Sans has none, and a browser would fall back to a serif. */
-const CYRILLIC = /[Ѐ-ӿ]/;
 
 interface QueryFieldProps {
   text: string;
@@ -51,7 +49,7 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
         // No line height: with one, iOS draws an input's text off centre.
         className={clsx(
           'min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink web:outline-none',
-          !CYRILLIC.test(text) && 'font-sans',
+          !hasCyrillic(text) && 'font-sans',
         )}
         value={text}
         onChangeText={onType}

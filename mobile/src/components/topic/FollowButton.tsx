@@ -1,5 +1,4 @@
 import type { Topic } from '@vrelo/core';
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { TopicPushHint } from '@/components/push/TopicPushHint';
 import { Button } from '@/components/ui/Button';
@@ -31,18 +30,14 @@ export function FollowButton({ topic, shape }: FollowButtonProps) {
     );
   }
 
-  const tone = isFollowed ? 'on-accent' : 'accent';
   return (
     <Touchable
       aria-label={label}
-      className={clsx(
-        'min-h-touch flex-row items-center gap-1.5 rounded-full px-3.5',
-        isFollowed ? 'bg-accent' : 'bg-accent-tint',
-      )}
+      className="min-h-touch flex-row items-center gap-1.5 rounded-full bg-accent-tint px-3.5"
       onPress={toggle}
     >
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="detail" weight="bold" tone={tone}>
+      <Icon name={icon} size={16} tone="accent" />
+      <Text variant="detail" weight="bold" tone="accent">
         {label}
       </Text>
     </Touchable>

@@ -18,7 +18,7 @@ interface TopicTileProps {
   caption: ReactNode;
   /** Matches in the title. */
   highlights?: readonly Highlight[];
-  /** A control beside the title, or under it where the title needs the room. */
+  /** A control beside the title, or under large text. */
   children?: ReactNode;
 }
 
@@ -28,10 +28,10 @@ export function TopicTile({ id, title, caption, highlights, children }: TopicTil
   const hasLargeText = useHasLargeText();
   const isUncut = hasLargeText || highlights !== undefined;
   return (
-    <Card className="flex-row flex-wrap items-center justify-end">
+    <Card className={hasLargeText ? 'items-end' : 'flex-row items-center'}>
       <Touchable
         testID="topic-tile"
-        className={clsx('grow gap-1 px-4 py-3', hasLargeText ? 'w-full' : 'w-44')}
+        className={clsx('gap-1 py-3 pl-4 pr-2', hasLargeText ? 'w-full' : 'flex-1')}
         onPress={() => navigation.navigate('Topic', { id }, { pop: true })}
       >
         <View className="flex-row items-center gap-1.5">

@@ -11,7 +11,7 @@ const KINDS = {
   filled: { frame: `${BLOCK} bg-accent`, tone: 'on-accent' },
   tinted: { frame: `${BLOCK} bg-accent-tint`, tone: 'accent' },
   destructive: { frame: `${BLOCK} bg-danger`, tone: 'on-danger' },
-  plain: { frame: 'min-h-touch min-w-touch px-3', tone: 'accent' },
+  plain: { frame: 'min-h-touch min-w-touch px-3 py-1', tone: 'accent' },
 } as const;
 
 interface ButtonProps {

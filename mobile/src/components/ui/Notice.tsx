@@ -1,4 +1,6 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
 import type { ColourRole } from '@/theme/tokens';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -15,10 +17,22 @@ export interface NoticeProps {
 
 /** Stands in for content that is empty or failed, and says what to do next. */
 export function Notice({ icon, tone = 'muted', title, detail, action }: NoticeProps) {
+  // With large text, the disc and the margins would push the action out of sight.
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="grow items-center justify-center gap-1 px-8 py-10">
-      <IconDisc icon={icon} size="large" tone={tone} />
-      <Text role="status" aria-live="polite" variant="lead" className="mt-3 max-w-full text-center">
+    <View
+      className={clsx(
+        'grow items-center justify-center gap-1',
+        hasLargeText ? 'p-4' : 'px-8 py-10',
+      )}
+    >
+      {!hasLargeText && <IconDisc icon={icon} size="large" tone={tone} />}
+      <Text
+        role="status"
+        aria-live="polite"
+        variant={hasLargeText ? 'headline' : 'lead'}
+        className="mt-3 max-w-full text-center"
+      >
         {title}
       </Text>
       {detail !== undefined && (

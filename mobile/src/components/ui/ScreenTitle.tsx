@@ -14,7 +14,7 @@ export function ScreenTitle({ title, leading, children }: ScreenTitleProps) {
   // Like a system bar's title, it grows less than the text below, and so keeps to one row.
   const variant = useHasLargeText() ? 'compactTitle' : 'title';
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-1 px-4 py-2">
       <View className="min-h-touch max-w-full flex-row items-center gap-2.5">
         {leading}
         <Text role="heading" variant={variant} maxFontSizeMultiplier={2} className="shrink">

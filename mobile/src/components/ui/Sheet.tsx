@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
+import { TextScroller } from './TextScroller';
 
 type SheetProps = Omit<OverlayProps, 'className'>;
 
@@ -21,9 +22,9 @@ export function Sheet({ children, ...props }: SheetProps) {
           </Text>
           <IconButton icon="close" label={t('close')} onPress={props.onClose} />
         </View>
-        <ScrollView className="grow-0" contentContainerStyle={{ paddingBottom: bottom + GUTTER }}>
+        <TextScroller className="grow-0" contentContainerStyle={{ paddingBottom: bottom + GUTTER }}>
           {children}
-        </ScrollView>
+        </TextScroller>
       </View>
     </Overlay>
   );

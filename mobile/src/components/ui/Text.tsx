@@ -31,7 +31,7 @@ interface TextProps extends NativeTextProps {
   tone?: ColourRole;
 }
 
-function hasCyrillic(content: unknown): boolean {
+export function hasCyrillic(content: unknown): boolean {
   if (typeof content === 'string') return /[\u0400-\u04FF]/.test(content);
   if (Array.isArray(content)) return content.some(hasCyrillic);
   return isValidElement<PropsWithChildren>(content) && hasCyrillic(content.props.children);
