@@ -6,12 +6,6 @@ import { renderScreen } from '../../test/renderScreen';
 import { CategoryOrderScreen } from './CategoryOrderScreen';
 
 jest.mock('expo-haptics');
-// There is no native scroll view here for Reanimated to follow.
-jest.mock('react-native-reanimated', () => {
-  const reanimated = jest.requireActual('react-native-reanimated');
-  const useScrollViewOffset = () => reanimated.useSharedValue(0);
-  return { __esModule: true, ...reanimated, useScrollViewOffset };
-});
 jest.useFakeTimers();
 
 const actionsOf = (row) =>

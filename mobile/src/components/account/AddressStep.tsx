@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { requestCode, signInProblemOf } from '@vrelo/core';
-import { Controller, useForm } from 'react-hook-form';
+import { emailSchema, signInProblemOf } from '@vrelo/core';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCodeRequest } from '@/hooks/account/useSignIn';
 import { noteAddress } from '@/store/signInDraft';
 import { AddressField } from './AddressField';
 import { SignInStep } from './SignInStep';
-
-const resolver = zodResolver(requestCode.request.pick({ email: true }));
 
 interface AddressStepProps {
   typedEarlier: string;
@@ -18,32 +16,34 @@ interface AddressStepProps {
 export function AddressStep({ typedEarlier }: AddressStepProps) {
   const { t } = useTranslation('account');
   const request = useCodeRequest();
-  const form = useForm({ resolver, defaultValues: { email: typedEarlier } });
+  const field = useRef<TextInput>(null);
+  const [address, setAddress] = useState(typedEarlier);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
 
-  const problem = form.formState.errors.email
-    ? 'invalidEmail'
-    : request.error && signInProblemOf(request.error);
-  const submit = () => {
-    if (!request.isPending) void form.handleSubmit(({ email }) => request.mutate(email))();
-  };
+  const email = emailSchema.safeParse(address).data;
+  const problem =
+    wasSubmitted && !email ? 'invalidEmail' : request.error && signInProblemOf(request.error);
+
+  function change(typed: string) {
+    setAddress(typed);
+    noteAddress(typed);
+    if (request.isError) request.reset();
+  }
+
+  function submit() {
+    if (request.isPending) return;
+    setWasSubmitted(true);
+    if (email) request.mutate(email);
+    else field.current?.focus();
+  }
 
   const input = (
-    <Controller
-      control={form.control}
-      name="email"
-      render={({ field }) => (
-        <AddressField
-          ref={field.ref}
-          address={field.value}
-          isInvalid={problem === 'invalidEmail' || problem === 'addressRejected'}
-          onChange={(address) => {
-            field.onChange(address);
-            noteAddress(address);
-            if (request.isError) request.reset();
-          }}
-          onSubmit={submit}
-        />
-      )}
+    <AddressField
+      ref={field}
+      address={address}
+      isInvalid={problem === 'invalidEmail' || problem === 'addressRejected'}
+      onChange={change}
+      onSubmit={submit}
     />
   );
 

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { CODE_LENGTH, CODE_LIFETIME, MINUTE, signInProblemOf, verifyCode } from '@vrelo/core';
-import { Controller, useForm } from 'react-hook-form';
+import { CODE_LENGTH, CODE_LIFETIME, codeSchema, MINUTE, signInProblemOf } from '@vrelo/core';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCodeCheck, useCodeRequest } from '@/hooks/account/useSignIn';
@@ -10,8 +9,6 @@ import { noteAddress } from '@/store/signInDraft';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { SignInStep } from './SignInStep';
-
-const resolver = zodResolver(verifyCode.request.pick({ code: true }));
 
 interface CodeStepProps {
   email: string;
@@ -22,44 +19,43 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
   const { t } = useTranslation('account');
   const check = useCodeCheck(email);
   const request = useCodeRequest();
-  const form = useForm({ resolver, defaultValues: { code: '' } });
+  const field = useRef<TextInput>(null);
+  const [code, setCode] = useState('');
+  const [isIncomplete, setIsIncomplete] = useState(false);
 
   const error = request.error ?? check.error;
-  const problem = form.formState.errors.code ? 'incompleteCode' : error && signInProblemOf(error);
+  const problem = isIncomplete ? 'incompleteCode' : error && signInProblemOf(error);
 
-  function submit() {
+  function submit(typed: string) {
     if (check.isPending) return;
     if (!request.isPending) request.reset();
-    void form.handleSubmit(({ code }) => check.mutate(code))();
+    const isWhole = codeSchema.safeParse(typed).success;
+    setIsIncomplete(!isWhole);
+    if (isWhole) check.mutate(typed);
+    else field.current?.focus();
   }
 
-  function change(code: string) {
-    if (check.isPending || code === form.getValues('code')) return;
-    form.setValue('code', code);
-    form.clearErrors();
+  function change(typed: string) {
+    if (check.isPending || typed === code) return;
+    setCode(typed);
+    setIsIncomplete(false);
     check.reset();
-    if (code.length === CODE_LENGTH) submit();
+    if (typed.length === CODE_LENGTH) submit(typed);
   }
 
   function resend() {
     change('');
-    form.setFocus('code');
+    field.current?.focus();
     request.mutate(email);
   }
 
   const input = (
-    <Controller
-      control={form.control}
-      name="code"
-      render={({ field }) => (
-        <CodeField
-          ref={field.ref}
-          code={field.value}
-          isInvalid={problem !== null && problem !== 'unreachable' && !request.isError}
-          onChange={change}
-          onSubmit={submit}
-        />
-      )}
+    <CodeField
+      ref={field}
+      code={code}
+      isInvalid={problem !== null && problem !== 'unreachable' && !request.isError}
+      onChange={change}
+      onSubmit={() => submit(code)}
     />
   );
 
@@ -79,7 +75,7 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
       <Button
         label={t(check.isPending ? 'code.busy' : 'code.submit')}
         isBusy={check.isPending}
-        onPress={submit}
+        onPress={() => submit(code)}
       />
       <View>
         <ResendButton availableAt={resendAt} isBusy={request.isPending} onPress={resend} />

@@ -1,21 +1,18 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { tapLightly } from '@/components/ui/tapLightly';
 import { Text } from '@/components/ui/Text';
 import { setPreferences, usePreferences } from '@/store/preferences';
-import { GRID } from '@/theme/tokens';
 import { CategoryOrderRow } from './CategoryOrderRow';
+import { DraggableRows } from './DraggableRows';
 
 /** Every change is saved as it is made, so leaving by any route loses nothing. */
 export function CategoryOrderList() {
   const { t } = useTranslation(['categories', 'story']);
   const order = usePreferences((preferences) => preferences.categoryOrder);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [announcement, setAnnouncement] = useState('');
   const total = order.length;
 
@@ -35,27 +32,22 @@ export function CategoryOrderList() {
   }
 
   return (
-    <Animated.ScrollView ref={scrollRef}>
-      <View className="gap-4 px-4 pb-4">
+    <ScrollView>
+      <View className="gap-3 px-4 pb-4">
         <Text variant="detail" tone="muted">
           {t('order.hint')}
         </Text>
-        <Sortable.Grid
-          data={order}
-          rowGap={2 * GRID}
-          customHandle
-          overDrag="vertical"
-          activeItemScale={1.03}
-          inactiveItemOpacity={1}
-          scrollableRef={scrollRef}
-          onDragStart={tapLightly}
-          onDragEnd={({ data, toIndex }) => {
-            if (data[toIndex]) move(data[toIndex], toIndex);
-          }}
-          renderItem={({ item, index }) => (
-            <CategoryOrderRow category={item} place={index} total={total} onMove={move} />
-          )}
-        />
+        <DraggableRows onDrop={(from, to) => order[from] && move(order[from], to)}>
+          {order.map((category, place) => (
+            <CategoryOrderRow
+              key={category}
+              category={category}
+              place={place}
+              total={total}
+              onMove={move}
+            />
+          ))}
+        </DraggableRows>
         <Button
           kind="plain"
           label={t('order.reset')}
@@ -66,6 +58,6 @@ export function CategoryOrderList() {
           {announcement}
         </Text>
       </View>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }

@@ -1,7 +1,6 @@
 import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,7 +27,7 @@ export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrd
   const possibleMoves = moves.filter(({ to }) => to >= 0 && to < total);
 
   return (
-    <Card className="flex-row flex-wrap items-center justify-end pr-2">
+    <Card className="my-1 flex-row flex-wrap items-center justify-end pr-2">
       <View
         accessible
         testID="order-row"
@@ -39,19 +38,17 @@ export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrd
           const move = possibleMoves.find((each) => each.name === nativeEvent.actionName);
           if (move) onMove(category, move.to);
         }}
-        className="max-w-full grow"
+        className="max-w-full grow web:touch-none"
       >
-        <Sortable.Handle>
-          <View className="min-h-14 flex-row items-center gap-2 py-1 pl-2.5">
-            <Icon name="reorder-two" tone="muted" />
-            {!hasLargeText && (
-              <IconDisc icon={CATEGORY_ICONS[category]} size="small" tone={category} />
-            )}
-            <Text weight="semibold" className="shrink">
-              {name}
-            </Text>
-          </View>
-        </Sortable.Handle>
+        <View className="min-h-14 flex-row items-center gap-2 py-1 pl-2.5">
+          <Icon name="reorder-two" tone="muted" />
+          {!hasLargeText && (
+            <IconDisc icon={CATEGORY_ICONS[category]} size="small" tone={category} />
+          )}
+          <Text weight="semibold" className="shrink">
+            {name}
+          </Text>
+        </View>
       </View>
       <View className="flex-row py-1.5">
         {moves.map((move) => (
