@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 import { version } from './package.json';
 import { brand, dark, light } from './src/theme/colours.json';
 
@@ -53,4 +54,9 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** With a source map, Hermes leaves 1 MB of debug tables out of the app. Android always makes one. */
+export default withXcodeProject(config, (project) => {
+  const xcode = project.modResults as { addBuildProperty: (name: string, value: string) => void };
+  xcode.addBuildProperty('SOURCEMAP_FILE', '"$(DERIVED_FILE_DIR)/main.jsbundle.map"');
+  return project;
+});
