@@ -4,7 +4,7 @@ import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { headline } from '../support/lists';
 import { publish, series } from '../support/newsroom';
-import { button } from '../support/screen';
+import { button, openTab } from '../support/screen';
 
 const rows = (page) => page.locator('tbody tr');
 
@@ -88,6 +88,9 @@ test("an editor's flag, category and removal reach the app", async ({ page, newD
   await phone.goto('/category/sport');
   await expect(headline(phone, DERBY)).toBeVisible();
   await expect(headline(phone, BUDGET)).toBeHidden();
+  await openTab(phone, 'Search');
+  await phone.getByRole('searchbox').fill('budžet');
+  await expect(phone.getByText(/^Nothing found for/)).toBeVisible();
 });
 
 test('removing the only article of the last page turns back a page', async ({ page }) => {
