@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ScrollView } from 'react-native';
+import { useSource } from '@/hooks/source/useSource';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { TopStories } from './TopStories';
 
 const mockSource = aSource();
-jest.mock('@/hooks/source/useSource', () => ({ useSource: () => mockSource }));
+jest.mock('@/hooks/source/useSource', () => ({ useSource: jest.fn(() => mockSource) }));
 
 const pictures = () =>
   screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.source !== mockSource.logoUrl);
@@ -27,4 +28,17 @@ it('downloads pictures only as the reader swipes towards them, and keeps them', 
   swipeTo(0);
 
   expect(pictures()).toHaveLength(7);
+});
+
+it('draws the cards in sight and the longest headline first, and then the rest', () => {
+  const titles = ['Most', 'Park', 'Staza', 'Otvorena nova biblioteka', 'Trg'];
+  useSource.mockClear();
+
+  renderScreen(
+    <TopStories
+      articles={titles.map((title, index) => anArticle({ title, sourceId: `s${index}` }))}
+    />,
+  );
+
+  expect([...new Set(useSource.mock.calls.flat())]).toEqual(['s0', 's1', 's3', 's2', 's4']);
 });

@@ -1,5 +1,5 @@
 import type { Article } from '@vrelo/core';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StoryCard } from '@/components/article/StoryCard';
@@ -13,6 +13,14 @@ const CARD_SHARE = { usual: 0.8, withLargeText: 0.87 };
 /** The card that peeks in, and the one after it. The rest cost no data until the reader swipes. */
 const PICTURES_AHEAD = 2;
 
+const CARDS_IN_SIGHT = 2;
+
+/** The cards in sight, and the one with the longest headline, which gives the row its height. */
+function isDrawnFirst(articles: readonly Article[], index: number): boolean {
+  const lengths = articles.map(({ title }) => title.length);
+  return index < CARDS_IN_SIGHT || index === lengths.indexOf(Math.max(...lengths));
+}
+
 interface TopStoriesProps {
   articles: readonly Article[];
 }
@@ -23,8 +31,9 @@ export function TopStories({ articles }: TopStoriesProps) {
   const share = useHasLargeText() ? CARD_SHARE.withLargeText : CARD_SHARE.usual;
   const cardWidth = Math.round(useColumnWidth() * share);
   const step = cardWidth + GUTTER;
+  // The launch waits for few cards. The rest follow at once, so that no swipe changes the height.
+  const drawsAll = useDeferredValue(true, false);
 
-  // Every card is mounted, so the tallest sets the height once and Latest never jumps.
   return (
     <View testID="top-stories">
       <SectionTitle title={t('topStories')} />
@@ -43,11 +52,13 @@ export function TopStories({ articles }: TopStoriesProps) {
       >
         {articles.map((article, index) => (
           <View key={article.id} className="web:snap-start" style={{ width: cardWidth }}>
-            <StoryCard
-              article={article}
-              variant="lead"
-              isPictureHeld={index > furthestSeen + PICTURES_AHEAD}
-            />
+            {(drawsAll || isDrawnFirst(articles, index)) && (
+              <StoryCard
+                article={article}
+                variant="lead"
+                isPictureHeld={index > furthestSeen + PICTURES_AHEAD}
+              />
+            )}
           </View>
         ))}
       </ScrollView>
