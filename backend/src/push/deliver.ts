@@ -11,6 +11,8 @@ import type { PushMessage, PushSender } from './sender';
 export const BATCH_SIZE = 250;
 /** Long ledgers end a batch early, well before a commit's 10 MiB. */
 const BATCH_BYTES = 3 * 1024 * 1024;
+/** Inside the sweep's timeout, which would lose the batch in flight. The next sweep carries on. */
+const SENDING_TIME = 4 * MINUTE;
 const PAUSE_AFTER_FAILURE = 30 * MINUTE;
 
 /** `cursor` is the last device that the send has dealt with. */
@@ -48,7 +50,9 @@ function batchAfter(audience: Query, cursor: string | null): Query {
 export async function deliver(send: Send, sender: PushSender): Promise<{ retryAt: number }> {
   let progress: Progress = { ...send.record, cursor: null };
   let retryAt = Infinity;
+  const start = performance.now();
   while (progress.status === 'sending') {
+    if (performance.now() - start > SENDING_TIME) return { retryAt: progress.sentAt };
     const step = { before: progress, audience: send.audience, judge: await send.currentJudge() };
     const batch = await inTransaction((tx) => claimBatch(tx, step));
     const outcomes = await transmit(batch.claims, progress.id, sender);

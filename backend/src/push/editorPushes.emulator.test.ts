@@ -167,3 +167,19 @@ it('keeps a commit small when devices have long ledgers, and still reaches each 
   expect(sender.tokens()).toEqual(tokens.sort());
   expect(record).toMatchObject({ status: 'sent', recipients: 30 });
 });
+
+it('stops between batches before a timeout could lose one, and the sweep sends the rest', async () => {
+  const tokens = await addDevices(BATCH_SIZE + 1, {}, NOW);
+  const [articleId] = await storeArticles(1);
+  const clock = vi.spyOn(performance, 'now');
+  const sender = aSender({
+    afterBatch: (batch) => batch === 1 && clock.mockReturnValue(performance.now() + 4 * MINUTE),
+  });
+
+  const record = await sendEditorPush({ articleId, text: 'Tekst' }, NOW, sender);
+  clock.mockRestore();
+  await runPushSweep(NOW + 5 * MINUTE, sender);
+
+  expect(record).toMatchObject({ status: 'sending', recipients: BATCH_SIZE, failed: 0 });
+  expect(sender.tokens()).toEqual(tokens.sort());
+});

@@ -1,6 +1,7 @@
 import { pushSender } from '#pushSender';
 import { newestFirst } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import { readTopics } from '../archive/readTopics';
 import type { Queued } from '../archive/writer/queueForFollowers';
 import { refs } from '../db/refs';
@@ -43,7 +44,9 @@ export async function flushTopic(topicId: string, now: number, sender = pushSend
 
 /** Returns when the first follower who must wait can be told. */
 async function announce(pending: PendingNews, now: number, sender: PushSender): Promise<number> {
-  const [newest] = await storiesOf(pending);
+  // Most topics have no followers, and then no article is read.
+  const audiences = await audiencesOf(pending.knownAs);
+  const [newest] = audiences.length > 0 ? await storiesOf(pending) : [];
   if (!newest) return Infinity;
   const moment = momentAt(now);
   const currentJudge = async () => {
@@ -52,8 +55,7 @@ async function announce(pending: PendingNews, now: number, sender: PushSender): 
   };
 
   const retries = [];
-  for (const ids of chunk(pending.knownAs, IDS_PER_QUERY)) {
-    const audience = pushRefs.devices.where('topicIds', 'array-contains-any', ids);
+  for (const audience of audiences) {
     const record = blankRecord({
       kind: 'topic',
       articleId: newest.id,
@@ -63,6 +65,16 @@ async function announce(pending: PendingNews, now: number, sender: PushSender): 
     retries.push((await deliver({ record, audience, currentJudge }, sender)).retryAt);
   }
   return Math.min(...retries);
+}
+
+/** Queries for the devices that follow any of these ids, less those that would find none. */
+async function audiencesOf(topicIds: readonly string[]): Promise<Query[]> {
+  const audiences = [];
+  for (const ids of chunk(topicIds, IDS_PER_QUERY)) {
+    const audience = pushRefs.devices.where('topicIds', 'array-contains-any', ids);
+    if (!(await audience.select().limit(1).get()).empty) audiences.push(audience);
+  }
+  return audiences;
 }
 
 /** A device that has not been opened since a merge still follows the old id. */

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { storedArticle } from '../../test/archiveState';
+import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../archive/storeDrafts';
 import { writeArchive } from '../archive/writeArchive';
@@ -136,6 +137,12 @@ it('keeps and records nothing without a channel', async () => {
   sender = null;
   await arrive(NOW);
   expect([await stored('records'), await stored('topicQueues')]).toEqual([[], []]);
+});
+
+it('reads six documents for a topic that nobody follows, however much arrived', async () => {
+  await addToTopic('budzet', await storeArticles(5), NOW);
+  expect((await countOperations(() => flushDueTopics(NOW, sender))).reads).toBe(6);
+  expect(await stored('topicQueues')).toEqual([]);
 });
 
 it('tries a push that the transport failed again after half an hour', async () => {
