@@ -14,7 +14,7 @@ import {
   shownList,
   storePreferences,
 } from './support/lists';
-import { addSources, publish, series, sport } from './support/newsroom';
+import { addSources, publish, sport } from './support/newsroom';
 
 const EMPTY = 'No articles in this category yet.';
 
