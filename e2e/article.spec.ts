@@ -113,3 +113,25 @@ for (const path of ['/article', '/article/%E0%A4', '/nepoznato/mjesto']) {
     await expect(home.or(page.getByRole('button', { name: 'See the latest news' }))).toBeVisible();
   });
 }
+
+test('icons follow a theme that changes while their screen is opening', async ({ page }) => {
+  // The system turns dark once Article is drawn, just before its icons start to listen.
+  await page.addInitScript(() => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (query) => {
+      const list = matchMedia(query);
+      if (!query.includes('dark')) return list;
+      list.addListener = () => {
+        const isDrawn = document.querySelector('[aria-label=Back]');
+        if (isDrawn) Object.defineProperty(list, 'matches', { value: true });
+      };
+      return list;
+    };
+  });
+  await publish([STORY]);
+  await page.goto('/');
+  await page.getByTestId('story-card').first().click();
+
+  const icon = page.getByRole('button', { name: 'Back' }).locator('[aria-hidden]');
+  await expect(icon).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
