@@ -9,6 +9,9 @@ const SETTING_NAMES = [
 /** The Firebase CLI deploys these with the functions. Secrets go to Secret Manager instead. */
 const FUNCTION_SETTING_NAMES = ['MAIL_FROM', 'FUNCTIONS_URL'];
 
+/** Keeps Metro from swapping dev/ in, whatever the shell has set, and Expo off the network. */
+export const RELEASE_BUILD = { VRELO_LOCAL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 type Environment = Record<string, string | undefined>;
 
 export function requireSettings(environment: Environment): void {
