@@ -1,4 +1,4 @@
-import { removeArticle } from '../backend/src/archive/editArticle';
+import { removeArticle } from '../backend/src/news/editArticle';
 import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
 import { expect, test } from './support/fixtures';
 import { headline, headlinesInView, scrollBy, storePreferences } from './support/lists';

@@ -1,4 +1,4 @@
-import { editArticle } from '../backend/src/archive/editArticle';
+import { editArticle } from '../backend/src/news/editArticle';
 import { createTopic } from '../backend/src/editorial/topicActions';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { editArticle } from '../backend/src/archive/editArticle';
+import { editArticle } from '../backend/src/news/editArticle';
 import { createTopic } from '../backend/src/editorial/topicActions';
 import { expect, test } from './support/fixtures';
 import { headline } from './support/lists';

@@ -1,4 +1,4 @@
-import { removeArticle } from '../backend/src/archive/editArticle';
+import { removeArticle } from '../backend/src/news/editArticle';
 import { createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
 import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
 import { expectAccessible } from './support/axe';

@@ -1,4 +1,4 @@
-import { editArticle } from '../backend/src/archive/editArticle';
+import { editArticle } from '../backend/src/news/editArticle';
 import app from '../mobile/package.json' with { type: 'json' };
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';

@@ -11,6 +11,7 @@ const sourcePackages = [
 ];
 
 const projectFor = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{app,src}/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

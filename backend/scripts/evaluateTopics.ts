@@ -1,6 +1,6 @@
 import { MINUTE } from '@vrelo/core';
 import { linkStories } from '../src/topics/linkStories';
-import { storyTermsOf } from '../src/topics/storyTerms';
+import { articleTermsOf } from '../src/topics/articleTerms';
 import { isOneStory, verdictOf } from '../src/topics/verdict';
 import { readCorpus, type Headline, type LabelledPair } from './topics/corpus';
 import { examplesOf, type Example } from './topics/examples';
@@ -19,7 +19,7 @@ function linkAlone({ a, b, label }: LabelledPair): Outcome {
     sourceId: String(index),
     publishedAt: index * 30 * MINUTE,
     topicId: null,
-    terms: storyTermsOf(title, summary),
+    terms: articleTermsOf(title, summary),
   });
   return { label, isLinked: linkStories([], [a, b].map(entryOf)).newTopics.length > 0 };
 }

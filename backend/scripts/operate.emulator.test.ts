@@ -6,7 +6,7 @@ import { PROJECT_ID } from '../../dev/stack/project';
 import { refs } from '../src/db/refs';
 import { CATALOGUE } from '../src/sources/catalogue';
 import { setSourceEnabled } from '../src/sources/setSourceEnabled';
-import { allOf } from '../test/archiveState';
+import { allOf } from '../test/newsState';
 import { aReader } from '../test/callers';
 
 const run = (script, words, FIREBASE_PROJECT_ID = PROJECT_ID) =>

@@ -2,7 +2,7 @@ import * as core from '@vrelo/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { findAccount } from '../src/accounts/ensureAccount';
-import { storeDrafts } from '../src/archive/storeDrafts';
+import { storeDrafts } from '../src/news/storeDrafts';
 import { db } from '../src/db/firestore';
 import { sendDueDigests } from '../src/digest/sendDueDigests';
 import { readerOfLink } from '../src/digest/unsubscribeLink';
@@ -13,9 +13,9 @@ import { recallSources } from '../src/ingest/sourceMemory';
 import { sendEditorPush } from '../src/push/editorPushes';
 import { runPushSweep } from '../src/push/sweep';
 import { aSender, register, stored } from '../src/push/test/sends';
-import { searchArchive } from '../src/search/searchArchive';
+import { searchNews } from '../src/search/searchNews';
 import { readEnabledSources } from '../src/sources/readEnabledSources';
-import { dataOf, storedTopic } from './archiveState';
+import { dataOf, storedTopic } from './newsState';
 import { aDraft } from './drafts';
 // What release 1.0 stored. Databases like it exist, so mend the code and never this file.
 import frozen from './release1.json' with { type: 'json' };
@@ -50,8 +50,8 @@ function thaw(field, value) {
   return ['deleteAt', 'syncedAt'].includes(field) ? Timestamp.fromDate(new Date(value)) : value;
 }
 
-async function expectArchiveToCarryOn() {
-  const search = (query) => searchArchive({ query }, NOW);
+async function expectNewsToCarryOn() {
+  const search = (query) => searchNews({ query }, NOW);
   expect((await search('snijeg vozači')).stories).toMatchObject([{ article: { id: SNOW } }]);
   expect((await search('obilaznica')).topics).toMatchObject([{ topic: { id: TOPIC_ID } }]);
   expect(await readEnabledSources()).toMatchObject([{ id: 'una' }, { id: 'vrbas' }]);
@@ -99,7 +99,7 @@ test('a database that release 1.0 wrote opens, and everything carries on from it
 
   for (const [path, schema] of Object.entries(CLIENT_SCHEMAS))
     expect(schema.safeParse(frozen[path]).error, path).toBeUndefined();
-  await expectArchiveToCarryOn();
+  await expectNewsToCarryOn();
   await expectDeviceToCarryOn();
   await expectAccountToCarryOn();
 });

@@ -49,13 +49,13 @@ export type Highlight = z.infer<typeof highlightSchema>;
 const excerptSchema = z.object({ text: z.string(), highlights: z.array(highlightSchema) });
 export type Excerpt = z.infer<typeof excerptSchema>;
 
-const storyHitSchema = z.object({
+const articleHitSchema = z.object({
   article: articleSchema,
   highlights: z.array(highlightSchema),
   /** Part of the summary, when the title lacks a word of the query. */
   excerpt: excerptSchema.nullable(),
 });
-export type StoryHit = z.infer<typeof storyHitSchema>;
+export type ArticleHit = z.infer<typeof articleHitSchema>;
 
 const topicHitSchema = z.object({ topic: topicSchema, highlights: z.array(highlightSchema) });
 export type TopicHit = z.infer<typeof topicHitSchema>;
@@ -63,7 +63,7 @@ export type TopicHit = z.infer<typeof topicHitSchema>;
 const searchPageSchema = z.object({
   /** On the first page only. */
   topics: z.array(topicHitSchema),
-  stories: z.array(storyHitSchema),
+  stories: z.array(articleHitSchema),
   /** Null once all is searched. In a very large archive, it can follow a page that is not full. */
   next: articleCursorSchema.nullable(),
 });

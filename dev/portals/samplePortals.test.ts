@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@vrelo/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { linkStories } from '../../backend/src/topics/linkStories';
-import { storyTermsOf } from '../../backend/src/topics/storyTerms';
+import { articleTermsOf } from '../../backend/src/topics/articleTerms';
 import { startSamplePortals } from './samplePortals';
 import { articleAtPath, articlesAt } from './schedule';
 import { openPortals } from './test/harness';
@@ -38,7 +38,7 @@ test.each([0, 3, 6])('on day %i the samples find their categories and topics', a
   const entries = (await portals.drafts()).map((draft) => ({
     ...draft,
     topicId: null,
-    terms: storyTermsOf(draft.title, draft.summary),
+    terms: articleTermsOf(draft.title, draft.summary),
     sample: sampleOf(draft),
   }));
   const { topicIds } = linkStories([], entries);

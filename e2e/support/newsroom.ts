@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { MINUTE } from '@vrelo/core';
-import { storeDrafts } from '../../backend/src/archive/storeDrafts';
+import { storeDrafts } from '../../backend/src/news/storeDrafts';
 import { loadCatalogue } from '../../backend/src/sources/loadCatalogue';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 

@@ -4,9 +4,9 @@ import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { fetchTopic } from '@/api/topics';
-import * as body from '@/components/article/StoryBody';
+import * as body from '@/components/article/ArticleBody';
 import * as masthead from '@/components/home/Masthead';
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { setPreferences } from '@/store/preferences';
 import { anArticle, aSource, NOW } from '../../core/test/builders';
 import { App } from './App';
@@ -126,7 +126,7 @@ async function openWithCrashIn(module, name, link) {
 }
 
 it('keeps a crash inside its screen, with a way back', async () => {
-  await openWithCrashIn(body, 'StoryBody', `vrelo://article/${story.id}`);
+  await openWithCrashIn(body, 'ArticleBody', `vrelo://article/${story.id}`);
   await press('Back');
   expect(await heading('Latest')).toBeOnTheScreen();
 });

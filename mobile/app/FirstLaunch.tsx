@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePushPermission } from '@/hooks/push/usePushPermission';
+import { usePushPermission } from '@/hooks/push';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
 interface FirstLaunchProps {

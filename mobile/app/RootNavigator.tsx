@@ -6,14 +6,16 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DigestLocaleKeeper } from '@/components/digest/DigestLocaleKeeper';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
-import type { RootRoutes } from '@/components/navigation/routes';
+import type { RootRoutes } from '@/hooks/navigation';
 import { ToastHost } from '@/components/ui/Toast';
-import { useAccountWatch } from '@/hooks/account/useAccountWatch';
-import { useStorageWatch } from '@/hooks/device/useStorageWatch';
-import { useLibrarySync } from '@/hooks/library/useLibrarySync';
-import { useNavigationTheme } from '@/hooks/theme/useNavigationTheme';
-import { useNewsWatch } from '@/hooks/feed/useNewsWatch';
-import { usePushes } from '@/hooks/push/usePushes';
+import {
+  useAccountWatch,
+  useLibrarySync,
+  useNewsWatch,
+  usePushes,
+  useStorageWatch,
+} from './startup';
+import { useNavigationTheme } from '@/hooks/theme';
 import { linking } from './linking';
 import { ArticleScreen } from './screens/ArticleScreen';
 import { BrowserScreen } from './screens/BrowserScreen';

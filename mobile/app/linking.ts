@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import type { RootRoutes } from '@/components/navigation/routes';
+import type { RootRoutes } from '@/hooks/navigation';
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [createURL('/')],

@@ -5,8 +5,8 @@ import { AppState, Linking } from 'react-native';
 import { uploadDevice } from '@/api/devices';
 import { PushRows } from '@/components/push/PushRows';
 import { TopicPushHint } from '@/components/push/TopicPushHint';
-import { useFollowedTopicIds } from '@/hooks/library/useFollowedTopicIds';
-import { usePushes } from '@/hooks/push/usePushes';
+import { useFollowedTopicIds } from '@/hooks/saved';
+import { usePushes } from './startup';
 import { usePushState } from '@/push/pushState';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
@@ -20,7 +20,7 @@ jest.mock('@/config/pushChannel', () => ({
   },
 }));
 jest.mock('@/api/devices');
-jest.mock('@/hooks/library/useFollowedTopicIds', () => ({
+jest.mock('@/hooks/saved', () => ({
   useFollowedTopicIds: require('zustand').create(() => []),
 }));
 jest.mock('expo-crypto', () => ({

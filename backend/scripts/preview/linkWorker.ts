@@ -1,7 +1,7 @@
 import { parentPort } from 'node:worker_threads';
 import { linkStories } from '../../src/topics/linkStories';
 import type { StoryEntry } from '../../src/topics/StoryMatcher';
-import { storyTermsOf } from '../../src/topics/storyTerms';
+import { articleTermsOf } from '../../src/topics/articleTerms';
 import type { StoryText } from './startLinker';
 
 const entries = new Map<string, StoryEntry>();
@@ -18,7 +18,7 @@ parentPort?.on('message', (stories: StoryText[] | 'end') => {
       sourceId,
       publishedAt,
       topicId: null,
-      terms: storyTermsOf(title, summary),
+      terms: articleTermsOf(title, summary),
     });
   }
 });

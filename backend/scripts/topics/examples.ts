@@ -2,7 +2,7 @@ import { DAY } from '@vrelo/core';
 import { cosine } from '../../src/topics/bag';
 import { StoryIndex, type IndexedStory } from '../../src/topics/StoryIndex';
 import { StoryProfile } from '../../src/topics/StoryProfile';
-import { storyTermsOf } from '../../src/topics/storyTerms';
+import { articleTermsOf } from '../../src/topics/articleTerms';
 import { dayOf, type Headline, type LabelledPair } from './corpus';
 
 export interface Example {
@@ -16,7 +16,8 @@ const LEAST_DISTANCE = 4 * DAY;
 const LOOKALIKE_TITLE_COSINE = 0.4;
 const REPRINT_COSINE = 0.7;
 
-const profileOf = ({ title, summary }: Headline) => new StoryProfile(storyTermsOf(title, summary));
+const profileOf = ({ title, summary }: Headline) =>
+  new StoryProfile(articleTermsOf(title, summary));
 
 /** Look-alike titles that are days apart: mostly separate events, and they need no labelling. */
 function distantExamples(stream: readonly Headline[]): Example[] {

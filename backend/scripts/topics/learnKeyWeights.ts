@@ -1,11 +1,11 @@
 import { linkKeyOf, joinPhrases } from '../../src/topics/linkKey';
-import { storyTermsOf } from '../../src/topics/storyTerms';
+import { articleTermsOf } from '../../src/topics/articleTerms';
 import { dayOf, type Headline } from './corpus';
 
 const RARE_WEIGHT = 7;
 
 function keysOf({ title, summary }: Headline): Set<string> {
-  const terms = storyTermsOf(title, summary);
+  const terms = articleTermsOf(title, summary);
   return new Set(
     joinPhrases(`${terms.title} ${terms.summary}`)
       .split(' ')

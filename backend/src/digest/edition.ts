@@ -5,8 +5,8 @@ import {
   type Article,
   type Source,
 } from '@vrelo/core';
-import { readArticles } from '../archive/readArticles';
-import { readRowsSince } from '../archive/shards/readShards';
+import { readArticles } from '../news/readArticles';
+import { readRowsSince } from '../news/shards/readShards';
 import { db } from '../db/firestore';
 import { readAll, type Reader } from '../db/readAll';
 import { refs } from '../db/refs';

@@ -1,7 +1,7 @@
 import type { ArticleFilter } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { readArticles } from '../archive/readArticles';
-import { readTopics } from '../archive/readTopics';
+import { readArticles } from '../news/readArticles';
+import { readTopics } from '../news/readTopics';
 import type { Entry } from '../search/entry';
 import { openArchive } from '../search/openArchive';
 import { Query } from '../search/Query';

@@ -10,12 +10,12 @@ import {
 } from '@vrelo/core';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
-import { allOf, dataOf, expectConsistentArchive } from '../../test/archiveState';
+import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
 import { anEditor, nobody } from '../../test/callers';
 import { addSources, aDraft } from '../../test/drafts';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { editArticle } from '../archive/editArticle';
-import { storeDrafts } from '../archive/storeDrafts';
+import { editArticle } from '../news/editArticle';
+import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { setSourceEnabled } from '../sources/setSourceEnabled';
@@ -93,7 +93,7 @@ test('flags, a category and a removal reach Home, Categories and Search at once,
   await expect(edit(removed, { isTop: true })).rejects.toMatchObject({
     details: { reason: 'articleGone' },
   });
-  await expectConsistentArchive(Date.now());
+  await expectConsistentNews(Date.now());
 });
 
 test('the pages hold every article once, across days and among equal times', async () => {

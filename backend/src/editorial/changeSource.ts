@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SOURCE_LIMIT, type Source, type SourceChange, type SourceDetails } from '@vrelo/core';
-import { MissingError } from '../archive/MissingError';
-import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
+import { MissingError } from '../news/MissingError';
+import { writeNews, type NewsEdit } from '../news/writeNews';
 import { portalIconOf } from '../feeds/logo';
 import { forgetSource, recallSources } from '../ingest/sourceMemory';
 import { clashFinder } from '../sources/clashes';
@@ -18,7 +18,7 @@ export async function applySourceChange(change: SourceChange, now: number) {
 async function addSource(details: SourceDetails, now: number): Promise<string> {
   // Short, because every row and every entry of the change list repeats it.
   const id = randomUUID().slice(0, 8);
-  await writeArchive(now, async (edit) => {
+  await writeNews(now, async (edit) => {
     const others = await edit.sources.all();
     if (others.length >= SOURCE_LIMIT) throw refusal('tooManySources');
     await refuseClash(edit, others, details);
@@ -34,7 +34,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
 async function editSource(id: string, details: SourceDetails, now: number): Promise<void> {
   const { name, homeUrl, logoUrl, feeds } = details;
   const memory = (await recallSources([id])).get(id);
-  const hasMoved = await writeArchive(now, async (edit) => {
+  const hasMoved = await writeNews(now, async (edit) => {
     const all = await edit.sources.all();
     const source = all.find((stored) => stored.id === id);
     const [setup] = await edit.sources.setupsOf([id]);
@@ -53,7 +53,7 @@ async function editSource(id: string, details: SourceDetails, now: number): Prom
   if (hasMoved) await forgetSource(id);
 }
 
-async function refuseClash(edit: ArchiveEdit, others: Source[], details: SourceDetails) {
+async function refuseClash(edit: NewsEdit, others: Source[], details: SourceDetails) {
   const clashOf = await clashFinder(edit, others);
   const clash = clashOf(details);
   if (clash) throw refusal(clash);

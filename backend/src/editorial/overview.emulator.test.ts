@@ -5,7 +5,7 @@ import { NOW } from '../../../core/test/builders';
 import { anEditor } from '../../test/callers';
 import { aDraft } from '../../test/drafts';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { storeDrafts } from '../archive/storeDrafts';
+import { storeDrafts } from '../news/storeDrafts';
 import { db } from '../db/firestore';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { setSourceEnabled } from '../sources/setSourceEnabled';

@@ -1,5 +1,5 @@
 import type { EditorialRefusal } from '@vrelo/core';
-import { MissingError } from '../archive/MissingError';
+import { MissingError } from '../news/MissingError';
 import { Refusal } from '../triggers/Refusal';
 
 export const refusal = (reason: EditorialRefusal) => new Refusal('failed-precondition', reason);

@@ -1,7 +1,7 @@
 import { changeSourceContract, DAY, HOUR, MINUTE, searchContract, SOURCE_LIMIT } from '@vrelo/core';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
-import { allOf, dataOf, expectConsistentArchive } from '../../test/archiveState';
+import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
 import { anEditor, nobody } from '../../test/callers';
 import { addSources } from '../../test/drafts';
 import { anItem, feedOf, mockPortals } from '../../test/mockPortals';
@@ -54,7 +54,7 @@ test('a source typed in a hurry is read, and leaves Home and Search for as long 
   await expect(change({ action: 'edit', id: 'gone', details: detailsOf() })).rejects.toMatchObject({
     details: { reason: 'sourceGone' },
   });
-  await expectConsistentArchive(Date.now());
+  await expectConsistentNews(Date.now());
 });
 
 test('edited feeds are read from the next run, and the section map is kept', async () => {

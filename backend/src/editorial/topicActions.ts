@@ -1,8 +1,8 @@
 import type { Article } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { batchesOf } from '../archive/batches';
-import { MissingError } from '../archive/MissingError';
-import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
+import { batchesOf } from '../news/batches';
+import { MissingError } from '../news/MissingError';
+import { writeNews, type NewsEdit } from '../news/writeNews';
 
 type Newcomer = Pick<Article, 'id' | 'publishedAt' | 'topicId'>;
 
@@ -24,14 +24,14 @@ export function addToTopic(id: string, articleIds: readonly string[], now: numbe
 
 /** Leaves alone an article that another editor has moved in the meantime. */
 export async function takeOutOfTopic(id: string, articleId: string, now: number): Promise<void> {
-  await writeArchive(now, async ({ articles }) => {
+  await writeNews(now, async ({ articles }) => {
     const [article] = await articles.find([articleId]);
     if (article?.topicId === id) await articles.update(articleId, { topicId: null });
   });
 }
 
 export async function renameTopic(id: string, title: string, now: number): Promise<void> {
-  await writeArchive(now, async (edit) => {
+  await writeNews(now, async (edit) => {
     await requireUnmerged(edit, id);
     await edit.topics.update(id, { title });
   });
@@ -52,9 +52,9 @@ export async function mergeTopics(id: string, intoId: string, now: number): Prom
 async function gather(
   topicId: string,
   { now, isNews }: { now: number; isNews: boolean },
-  findNewcomers: (edit: ArchiveEdit) => Promise<Newcomer[]>,
+  findNewcomers: (edit: NewsEdit) => Promise<Newcomer[]>,
 ): Promise<void> {
-  const hasMore = await writeArchive(now, async (edit) => {
+  const hasMore = await writeNews(now, async (edit) => {
     const [batch = [], nextBatch] = batchesOf(await findNewcomers(edit));
     await requireUnmerged(edit, topicId);
     const inheritedIds = await moveInto(edit, topicId, batch);
@@ -68,7 +68,7 @@ async function gather(
  * A topic that this empties is merged, so that its follows carry over. Gives the ids of the articles
  * from such topics, which are no news to those followers.
  */
-async function moveInto({ articles, topics }: ArchiveEdit, topicId: string, batch: Newcomer[]) {
+async function moveInto({ articles, topics }: NewsEdit, topicId: string, batch: Newcomer[]) {
   for (const { id } of await articles.find(batch.map((newcomer) => newcomer.id))) {
     await articles.update(id, { topicId });
   }
@@ -79,14 +79,14 @@ async function moveInto({ articles, topics }: ArchiveEdit, topicId: string, batc
   return batch.filter((it) => emptied.some(({ id }) => id === it.topicId)).map(({ id }) => id);
 }
 
-async function chosenOutside({ articles }: ArchiveEdit, topicId: string, ids: readonly string[]) {
+async function chosenOutside({ articles }: NewsEdit, topicId: string, ids: readonly string[]) {
   const found = await articles.find(uniq(ids));
   const missingId = ids.find((id) => !found.some((article) => article.id === id));
   if (missingId) throw new MissingError('article', missingId);
   return found.filter((article) => article.topicId !== topicId);
 }
 
-async function requireUnmerged({ topics }: ArchiveEdit, id: string): Promise<void> {
+async function requireUnmerged({ topics }: NewsEdit, id: string): Promise<void> {
   const [topic] = await topics.find([id]);
   if (topic?.mergedInto !== null) throw new MissingError('topic', id);
 }

@@ -1,7 +1,7 @@
 import { newestFirst, PAGE_SIZE, topicSchema, type Topic, type TopicFilter } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
-import { readTopics } from '../archive/readTopics';
+import { readTopics } from '../news/readTopics';
 import { refs } from '../db/refs';
 import { openArchive } from '../search/openArchive';
 import { lineOf, Query } from '../search/Query';

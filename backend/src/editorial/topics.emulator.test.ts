@@ -12,18 +12,13 @@ import { NOW } from '../../../core/test/builders';
 import { currentStack } from '../../../dev/stack/environment';
 import { runJob } from '../../../dev/stack/jobs';
 import { zoneAt } from '../../../dev/test/zoneAt';
-import {
-  allOf,
-  expectConsistentArchive,
-  storedArticle,
-  storedTopic,
-} from '../../test/archiveState';
+import { allOf, expectConsistentNews, storedArticle, storedTopic } from '../../test/newsState';
 import { anEditor, nobody } from '../../test/callers';
 import { addSources, aDraft } from '../../test/drafts';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { MissingError } from '../archive/MissingError';
-import { storeDrafts } from '../archive/storeDrafts';
-import { writeArchive } from '../archive/writeArchive';
+import { MissingError } from '../news/MissingError';
+import { storeDrafts } from '../news/storeDrafts';
+import { writeNews } from '../news/writeNews';
 import { db } from '../db/firestore';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
@@ -39,7 +34,7 @@ const idsOf = (things) => things.map(({ id }) => id);
 async function topicsOf(fieldsById, now = NOW) {
   const drafts = Object.values(fieldsById).map((fields) => aDraft({ publishedAt: now, ...fields }));
   await storeDrafts(drafts, now);
-  await writeArchive(now, async ({ articles, topics }) => {
+  await writeNews(now, async ({ articles, topics }) => {
     for (const [index, topicId] of Object.keys(fieldsById).entries()) {
       topics.create(topicId, topicId);
       await articles.update(drafts[index].id, { topicId });
@@ -80,7 +75,7 @@ test("an editor's topic is made, grown, renamed and taken from, and ingestion le
   await expect(change({ action: 'merge', id, intoId: 'gone' })).rejects.toMatchObject({
     details: { reason: 'topicGone' },
   });
-  await expectConsistentArchive(Date.now());
+  await expectConsistentNews(Date.now());
 });
 
 test('followers hear of what an editor adds and of what ingestion links, but not of a merge', async () => {
@@ -139,7 +134,7 @@ test('of two editors who merge the same topics in opposite directions, one is re
 
   expect(outcomes.flatMap(({ reason }) => reason ?? [])).toEqual([expect.any(MissingError)]);
   expect((await topicPage({})).topics).toMatchObject([{ articleCount: 2 }]);
-  await expectConsistentArchive(NOW);
+  await expectConsistentNews(NOW);
 });
 
 test('a topic whose every article is chosen for another is merged into it, which is no news', async () => {

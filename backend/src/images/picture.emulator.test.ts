@@ -6,7 +6,7 @@ import { NOW } from '../../../core/test/builders';
 import { currentStack, portalsOrigin } from '../../../dev/stack/environment';
 import { serve } from '../../../dev/stack/service';
 import { addSources, aDraft } from '../../test/drafts';
-import { storeDrafts } from '../archive/storeDrafts';
+import { storeDrafts } from '../news/storeDrafts';
 import { serve as serveElsewhere } from '../http/test/servers';
 
 const files = new Map();

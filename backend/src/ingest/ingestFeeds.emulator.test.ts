@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { currentStack } from '../../../dev/stack/environment';
 import { runJob } from '../../../dev/stack/jobs';
-import { allOf, dataOf, expectConsistentArchive } from '../../test/archiveState';
+import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
 import { countOperations } from '../../test/countOperations';
 import { anItem, feedOf, mockPortals } from '../../test/mockPortals';
 import { refs } from '../db/refs';
@@ -21,7 +21,7 @@ test('the scheduled functions store and keep what the feeds list', async () => {
   }
   await runJob(currentStack(), 'ingest');
   await runJob(currentStack(), 'upkeep');
-  const articles = await expectConsistentArchive(Date.now());
+  const articles = await expectConsistentNews(Date.now());
   expect(articles).toMatchObject([{ sourceCount: 2 }, { sourceCount: 2 }]);
 });
 

@@ -1,8 +1,8 @@
 import { ingestionReportSchema, SECOND, type IngestionReport } from '@vrelo/core';
 import { isEqual } from 'es-toolkit';
 import pMap from 'p-map';
-import { storeDrafts } from '../archive/storeDrafts';
-import { writeArchive } from '../archive/writeArchive';
+import { storeDrafts } from '../news/storeDrafts';
+import { writeNews } from '../news/writeNews';
 import { underLease } from '../db/lease';
 import { refs } from '../db/refs';
 import { readEnabledSources } from '../sources/readEnabledSources';
@@ -23,7 +23,7 @@ export function ingestFeeds(now: number): Promise<IngestionReport | null> {
     const drafts = polls.flatMap((poll) => poll.drafts);
     const counts = await storeDrafts(drafts, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
-    await writeArchive(now, async (edit) => {
+    await writeNews(now, async (edit) => {
       for (const { source, after } of polls) await adoptLogo(edit, source, after);
     });
 

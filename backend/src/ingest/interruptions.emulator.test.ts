@@ -3,7 +3,7 @@ import { DocumentReference } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { clearStack } from '../../../dev/stack/clearStack';
-import { dataOf, expectConsistentArchive } from '../../test/archiveState';
+import { dataOf, expectConsistentNews } from '../../test/newsState';
 import { anItem, feedOf, mockPortals } from '../../test/mockPortals';
 import { db } from '../db/firestore';
 import { refs } from '../db/refs';
@@ -25,7 +25,7 @@ async function addTwoPortals() {
 }
 
 async function expectEverythingOnce() {
-  const articles = await expectConsistentArchive(NEXT_RUN);
+  const articles = await expectConsistentNews(NEXT_RUN);
   expect(articles.map(({ sourceCount }) => sourceCount)).toEqual(Array(60).fill(2));
   const { changes } = await dataOf(refs.changeList);
   expect(changes.filter(({ kind }) => kind === 'added')).toHaveLength(60);

@@ -1,6 +1,6 @@
 import { newestFirst } from '@vrelo/core';
-import { contentHashOf } from '../archive/contentHash';
-import { isExpired } from '../archive/retention';
+import { contentHashOf } from '../news/contentHash';
+import { isExpired } from '../news/retention';
 import type { ArticleDraft } from '../feeds/draft';
 import type { FeedMemory } from './sourceMemory';
 

@@ -1,4 +1,4 @@
-import type { ArchiveEdit } from '../archive/writeArchive';
+import type { NewsEdit } from '../news/writeNews';
 import { findPortalIcon } from '../feeds/logo';
 import type { SourceWithSetup } from '../sources/readEnabledSources';
 import type { SourceMemory } from './sourceMemory';
@@ -15,7 +15,7 @@ export async function findLogo(homeUrl: string, memory: SourceMemory): Promise<s
 
 /** Gives a source its newly found logo, unless an editor has chosen one. */
 export async function adoptLogo(
-  { sources }: ArchiveEdit,
+  { sources }: NewsEdit,
   source: SourceWithSetup,
   { logoUrl }: SourceMemory,
 ): Promise<void> {

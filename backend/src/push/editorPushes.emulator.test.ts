@@ -2,7 +2,7 @@ import { HOUR, MINUTE, PUSHABLE_AGE } from '@vrelo/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources } from '../../test/drafts';
-import { writeArchive } from '../archive/writeArchive';
+import { writeNews } from '../news/writeNews';
 import { BATCH_SIZE } from './deliver';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
 import { pushRefs } from './refs';
@@ -15,7 +15,7 @@ vi.mock('./leaveToSweep');
 const send = (articleId, sender, now = NOW) =>
   sendEditorPush({ articleId, text: 'Tekst' }, now, sender);
 const refused = (reason) => ({ details: { reason } });
-const remove = (id) => writeArchive(NOW, ({ articles }) => articles.remove(id));
+const remove = (id) => writeNews(NOW, ({ articles }) => articles.remove(id));
 
 beforeEach(async () => {
   await addSources();
@@ -47,7 +47,7 @@ it('reaches whom the preview promised, records why others were held back, and re
   ]);
 
   await expect(send(id, sender)).rejects.toMatchObject(refused('alreadySent'));
-  await writeArchive(NOW, ({ articles }) => articles.update(id, { isBreaking: true }));
+  await writeNews(NOW, ({ articles }) => articles.update(id, { isBreaking: true }));
   expect(await send(id, sender)).toMatchObject({ recipients: 1, heldBack: { alreadySent: 1 } });
   expect(sender.tokens()).toEqual(['asleep', 'awake']);
 });
@@ -94,7 +94,7 @@ it('refuses, and records nothing, when there is no channel or no article to open
   const [id, removedId] = await storeArticles(2);
   const [disabledId] = await storeArticles(1, { sourceId: 'una' });
   await remove(removedId);
-  await writeArchive(NOW, ({ sources }) => sources.update('una', { enabled: false }));
+  await writeNews(NOW, ({ sources }) => sources.update('una', { enabled: false }));
   await register({});
   const sender = aSender();
 

@@ -1,11 +1,11 @@
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
-import { storedArticle } from '../../test/archiveState';
+import { storedArticle } from '../../test/newsState';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
-import { storeDrafts } from '../archive/storeDrafts';
-import { writeArchive } from '../archive/writeArchive';
+import { storeDrafts } from '../news/storeDrafts';
+import { writeNews } from '../news/writeNews';
 import { addToTopic, createTopic, mergeTopics } from '../editorial/topicActions';
 import { BATCH_SIZE } from './deliver';
 import { flushDueTopics } from './flushTopic';
@@ -88,7 +88,7 @@ it.each([
   const first = await arrive(NOW);
   const waiting = await arrive(NOW + MINUTE, { sourceId: 'una' });
 
-  await writeArchive(NOW + HOUR, (edit) => change(edit, waiting.id));
+  await writeNews(NOW + HOUR, (edit) => change(edit, waiting.id));
   await runPushSweep(NOW + 2 * HOUR, sender);
 
   expect(sender.messages).toMatchObject([{ articleId: first.id }]);

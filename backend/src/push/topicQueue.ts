@@ -1,6 +1,6 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { NEWS_AGE, queuedSchema, type Queued } from '../archive/writer/queueForFollowers';
+import { NEWS_AGE, queuedSchema, type Queued } from '../news/writer/queueForFollowers';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { inTransaction } from '../db/transaction';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anArticle } from '../../../core/test/builders';
-import { rowOf } from '../archive/shards/row';
+import { rowOf } from '../news/shards/row';
 import { entryOf } from './entry';
 import { Query } from './Query';
-import { storyHitOf } from './storyHit';
+import { articleHitOf } from './articleHit';
 
 const marked = (text, highlights) => highlights.map(({ start, end }) => text.slice(start, end));
 
@@ -77,7 +77,7 @@ describe('an excerpt', () => {
     title: 'Radovi na mostu',
     summary: `${filler.repeat(6)}Obilazak vodi kroz Konjic. ${filler.repeat(6)}`,
   });
-  const excerptFor = (typed) => storyHitOf(article, new Query(typed)).excerpt;
+  const excerptFor = (typed) => articleHitOf(article, new Query(typed)).excerpt;
 
   test('is left out when the title has every word', () => {
     expect(excerptFor('most radovi')).toBeNull();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import type { ShardEntry } from '../archive/shards/manifest';
-import { rowSchema } from '../archive/shards/row';
+import type { ShardEntry } from '../news/shards/manifest';
+import { rowSchema } from '../news/shards/row';
 import { unpack } from '../db/packed';
 import { refs } from '../db/refs';
 import { entryOf, type Entry } from './entry';

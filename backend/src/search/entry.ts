@@ -1,4 +1,4 @@
-import type { Row } from '../archive/shards/row';
+import type { Row } from '../news/shards/row';
 import { lineOf } from './Query';
 
 /** A shard's row, cut down to what search needs, since an instance holds 90 days of them. */

@@ -3,8 +3,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { nobody } from '../../test/callers';
 import { addSources, aDraft, SOURCE_IDS } from '../../test/drafts';
-import { storeDrafts } from '../archive/storeDrafts';
-import { writeArchive } from '../archive/writeArchive';
+import { storeDrafts } from '../news/storeDrafts';
+import { writeNews } from '../news/writeNews';
 import { createTopic } from '../editorial/topicActions';
 
 async function relatedIds(articleId, hiddenSourceIds) {
@@ -36,7 +36,7 @@ test('gives the topic first, then each similar story once, and nothing unrelated
   expect(await relatedIds(unrelated)).toEqual([]);
   expect(await relatedIds('expired')).toEqual([]);
 
-  await writeArchive(NOW, ({ sources }) => sources.update('una', { enabled: false }));
+  await writeNews(NOW, ({ sources }) => sources.update('una', { enabled: false }));
   expect(await relatedIds(own, ['neretva'])).toEqual([itsCopy]);
 });
 

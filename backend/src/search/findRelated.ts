@@ -6,7 +6,7 @@ import {
   type RelatedRequest,
 } from '@vrelo/core';
 import { uniqBy } from 'es-toolkit';
-import { readArticles } from '../archive/readArticles';
+import { readArticles } from '../news/readArticles';
 import { refs } from '../db/refs';
 import { titleLineOf, type Entry } from './entry';
 import { openArchive } from './openArchive';

@@ -1,6 +1,6 @@
 import type { Topic, TopicHit } from '@vrelo/core';
 import { orderBy } from 'es-toolkit';
-import { readTopics } from '../archive/readTopics';
+import { readTopics } from '../news/readTopics';
 import { titleLineOf, type Entry } from './entry';
 import { lineOf, type Query } from './Query';
 import type { Scope } from './Scope';

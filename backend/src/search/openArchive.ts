@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import { readManifest } from '../archive/shards/manifest';
+import { readManifest } from '../news/shards/manifest';
 import { db } from '../db/firestore';
 import type { ShardShelf } from './ShardShelf';
 

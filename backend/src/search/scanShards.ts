@@ -1,5 +1,5 @@
 import { newestFirst, PAGE_SIZE, type ArticleCursor } from '@vrelo/core';
-import type { ShardEntry } from '../archive/shards/manifest';
+import type { ShardEntry } from '../news/shards/manifest';
 import type { Entry } from './entry';
 import type { ShardShelf } from './ShardShelf';
 

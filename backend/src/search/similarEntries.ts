@@ -2,7 +2,7 @@ import type { Article } from '@vrelo/core';
 import { escapeRegExp, orderBy } from 'es-toolkit';
 import { linkKeyOf } from '../topics/linkKey';
 import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
-import { storyTermsOf } from '../topics/storyTerms';
+import { articleTermsOf } from '../topics/articleTerms';
 import { titleLineOf, type Entry } from './entry';
 import { anyStemOf } from './Query';
 
@@ -11,7 +11,7 @@ export function similarEntries(
   { title, summary }: Pick<Article, 'title' | 'summary'>,
   entries: readonly Entry[],
 ): Entry[] {
-  const terms = storyTermsOf(title, summary);
+  const terms = articleTermsOf(title, summary);
   const tellingStems = terms.title.split(' ').filter((stem) => linkKeyOf(stem) !== null);
   const tellingStem = new RegExp(anyStemOf(tellingStems.map(escapeRegExp)));
   const similarityOf = similarityTo(terms);

@@ -1,5 +1,5 @@
 import type { CatalogueEntry, Source } from '@vrelo/core';
-import type { ArchiveEdit } from '../archive/writeArchive';
+import type { NewsEdit } from '../news/writeNews';
 import { siteOf } from '../feeds/url/webUrl';
 import { foldText } from '../text/fold';
 
@@ -7,7 +7,7 @@ import { foldText } from '../text/fold';
  * Tells whether a source would repeat one of `others`. An article belongs to the first source that
  * lists it, so a feed's second source would get none.
  */
-export async function clashFinder({ sources }: ArchiveEdit, others: readonly Source[]) {
+export async function clashFinder({ sources }: NewsEdit, others: readonly Source[]) {
   const setups = await sources.setupsOf(others.map(({ id }) => id));
   const feedKeys = new Set(setups.flatMap(({ feeds }) => feeds.map(({ url }) => feedKeyOf(url))));
   return ({ name, feeds }: Pick<CatalogueEntry, 'name' | 'feeds'>) => {

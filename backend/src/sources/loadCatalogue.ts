@@ -1,11 +1,11 @@
 import type { CatalogueEntry } from '@vrelo/core';
-import { writeArchive } from '../archive/writeArchive';
+import { writeNews } from '../news/writeNews';
 import { portalIconOf } from '../feeds/logo';
 import { clashFinder } from './clashes';
 
 /** Adds the sources that are missing, leaves the rest as editors have them, and counts the added. */
 export function loadCatalogue(entries: readonly CatalogueEntry[], now: number): Promise<number> {
-  return writeArchive(now, async (edit) => {
+  return writeNews(now, async (edit) => {
     const { sources } = edit;
     const stored = await sources.all();
     const clashOf = await clashFinder(edit, stored);

@@ -1,5 +1,5 @@
-import { writeArchive } from '../archive/writeArchive';
+import { writeNews } from '../news/writeNews';
 
 export async function setSourceEnabled(id: string, enabled: boolean, now: number): Promise<void> {
-  await writeArchive(now, ({ sources }) => sources.update(id, { enabled }));
+  await writeNews(now, ({ sources }) => sources.update(id, { enabled }));
 }

@@ -2,7 +2,7 @@ import { TOPIC_LINK_WINDOW } from '@vrelo/core';
 import { cosine } from './bag';
 import { StoryIndex, type IndexedStory } from './StoryIndex';
 import { StoryProfile } from './StoryProfile';
-import type { StoryTerms } from './storyTerms';
+import type { ArticleTerms } from './articleTerms';
 import { isOneStory, verdictOf } from './verdict';
 
 /** Every member must resemble its topic's first article, so that links cannot drift in a chain. */
@@ -13,7 +13,7 @@ export interface StoryEntry {
   readonly sourceId: string;
   readonly publishedAt: number;
   readonly topicId: string | null;
-  readonly terms: StoryTerms;
+  readonly terms: ArticleTerms;
 }
 
 interface Story extends IndexedStory {

@@ -1,7 +1,7 @@
 import { chunkMapper } from '../text/chunkMapper';
 import { bagOf, codeOf, type Bag, type KeyCode } from './bag';
 import { linkKeyOf, joinPhrases, type DetailKind } from './linkKey';
-import type { StoryTerms } from './storyTerms';
+import type { ArticleTerms } from './articleTerms';
 
 /** A summary says what happened at its start; the rest is background. */
 const SUMMARY_WORDS_READ = 45;
@@ -28,7 +28,7 @@ export class StoryProfile {
   readonly #summary: string;
   #text: Bag | undefined;
 
-  constructor({ title, summary, names, headline }: StoryTerms) {
+  constructor({ title, summary, names, headline }: ArticleTerms) {
     const [titleKeys, nameKeys] = [keysOf(title), keysOf(names)];
     this.title = bagOf(titleKeys.map(({ code }) => code));
     this.headline = headline ? bagOf(keysOf(headline).map(({ code }) => code)) : this.title;

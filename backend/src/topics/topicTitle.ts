@@ -2,7 +2,7 @@ import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
 import { splitKicker } from './kicker';
 import { StoryProfile } from './StoryProfile';
-import { storyTermsOf } from './storyTerms';
+import { articleTermsOf } from './articleTerms';
 import { DECORATIONS } from './wordLists';
 
 /** Where a label can stand. Outside brackets it is set off by a separator or by shouting. */
@@ -37,8 +37,8 @@ function withoutKicker(headline: string): string {
   const split = splitKicker(headline);
   if (!split) return headline;
   const { kicker, headline: rest } = split;
-  const { details } = new StoryProfile(storyTermsOf(kicker, ''));
-  const { codes } = new StoryProfile(storyTermsOf(rest, '')).title;
+  const { details } = new StoryProfile(articleTermsOf(kicker, ''));
+  const { codes } = new StoryProfile(articleTermsOf(rest, '')).title;
   const standsAlone =
     codes.length >= FEWEST_WORDS_LEFT && details.every(({ code }) => codes.includes(code));
   return standsAlone ? rest : headline;

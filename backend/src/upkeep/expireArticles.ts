@@ -1,14 +1,14 @@
-import { BATCH_SIZE } from '../archive/batches';
-import { isExpired } from '../archive/retention';
-import { writeArchive, type ArchiveEdit } from '../archive/writeArchive';
+import { BATCH_SIZE } from '../news/batches';
+import { isExpired } from '../news/retention';
+import { writeNews, type NewsEdit } from '../news/writeNews';
 
 export async function expireArticles(now: number): Promise<void> {
-  const count = await writeArchive(now, (edit) => expireOldest(edit, now));
+  const count = await writeNews(now, (edit) => expireOldest(edit, now));
   if (count > 0) await expireArticles(now);
 }
 
 /** Opens only the oldest shard, so that a backlog of any size takes little memory. */
-async function expireOldest({ articles, rows }: ArchiveEdit, now: number): Promise<number> {
+async function expireOldest({ articles, rows }: NewsEdit, now: number): Promise<number> {
   await rows.openOldest();
   const expired = rows.filter((row) => isExpired(row, now)).slice(0, BATCH_SIZE);
   for (const row of expired) await articles.expire(row);

@@ -1,9 +1,9 @@
 import { ARTICLE_RETENTION, DAY, HOUR, TOPIC_ARCHIVE_AGE } from '@vrelo/core';
 import { beforeEach, expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
-import { allOf, dataOf, expectConsistentArchive, storedTopic } from '../../test/archiveState';
+import { allOf, dataOf, expectConsistentNews, storedTopic } from '../../test/newsState';
 import { addSources, aDraft } from '../../test/drafts';
-import { storeDrafts } from '../archive/storeDrafts';
+import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
 import { addToTopic, createTopic } from '../editorial/topicActions';
 import { runUpkeep } from './runUpkeep';
@@ -37,9 +37,9 @@ test('articles expire unannounced after 90 days, and their topic with the last',
   const end = NOW + ARTICLE_RETENTION;
 
   await runUpkeep(end - 1);
-  expect(await expectConsistentArchive(end - 1)).toMatchObject([{ id: newer.id, sourceCount: 1 }]);
+  expect(await expectConsistentNews(end - 1)).toMatchObject([{ id: newer.id, sourceCount: 1 }]);
   await runUpkeep(end);
-  expect(await expectConsistentArchive(end)).toEqual([]);
+  expect(await expectConsistentNews(end)).toEqual([]);
   expect([...(await allOf(refs.topics)), ...(await allOf(refs.shards))]).toEqual([]);
   expect(await dataOf(refs.changeList)).toMatchObject({ latestChange });
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import logo from '../../../mobile/assets/logo.png';
 import { dismiss, tap } from './notifications';
 import { openSystemSettings } from './systemPermission';

@@ -1,5 +1,5 @@
 import { inBothLanguages } from '@vrelo/core';
-import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
+import { useReaderLanguage } from '@/hooks/device';
 
 const WORDS = inBothLanguages({
   en: {

@@ -1,19 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Absence } from '@/components/article/Absence';
-import { StoryActions } from '@/components/article/StoryActions';
-import { StoryPage } from '@/components/article/StoryPage';
-import { StorySkeleton } from '@/components/article/StorySkeleton';
+import { ArticleActions } from '@/components/article/ArticleActions';
+import { ArticlePage } from '@/components/article/ArticlePage';
+import { ArticleSkeleton } from '@/components/article/ArticleSkeleton';
 import { BackBar } from '@/components/navigation/BackBar';
-import type { RootRoutes } from '@/components/navigation/routes';
+import type { RootRoutes } from '@/hooks/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { useStory } from '@/hooks/article/useStory';
+import { useArticle } from '@/hooks/article';
 import { markRead } from '@/store/readMarks';
 
 type ArticleScreenProps = NativeStackScreenProps<RootRoutes, 'Article'>;
 
 export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
-  const { status, article, source, retry } = useStory(route.params.id);
+  const { status, article, source, retry } = useArticle(route.params.id);
 
   useEffect(() => {
     if (!article) return;
@@ -23,11 +23,13 @@ export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
 
   return (
     <Screen>
-      <BackBar>{status === 'ready' && <StoryActions article={article} source={source} />}</BackBar>
+      <BackBar>
+        {status === 'ready' && <ArticleActions article={article} source={source} />}
+      </BackBar>
       {status === 'ready' ? (
-        <StoryPage article={article} source={source} />
+        <ArticlePage article={article} source={source} />
       ) : (
-        <Absence subject="article" status={status} skeleton={<StorySkeleton />} onRetry={retry} />
+        <Absence subject="article" status={status} skeleton={<ArticleSkeleton />} onRetry={retry} />
       )}
     </Screen>
   );

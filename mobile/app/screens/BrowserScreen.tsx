@@ -2,15 +2,15 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Absence } from '@/components/article/Absence';
 import { PortalBrowser } from '@/components/browser/PortalBrowser';
 import { BackBar } from '@/components/navigation/BackBar';
-import type { RootRoutes } from '@/components/navigation/routes';
+import type { RootRoutes } from '@/hooks/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
-import { useStory } from '@/hooks/article/useStory';
+import { useArticle } from '@/hooks/article';
 
 type BrowserScreenProps = NativeStackScreenProps<RootRoutes, 'Browser'>;
 
 export function BrowserScreen({ route }: BrowserScreenProps) {
-  const { status, article, retry } = useStory(route.params.articleId);
+  const { status, article, retry } = useArticle(route.params.articleId);
   return (
     <Screen edges={['top', 'bottom']}>
       {status === 'ready' ? (

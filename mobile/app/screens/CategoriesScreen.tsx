@@ -4,18 +4,18 @@ import { useCallback, useRef } from 'react';
 import { CategoriesTitle } from '@/components/category/CategoriesTitle';
 import { CategoryChips } from '@/components/category/CategoryChips';
 import { CategoryPages } from '@/components/category/CategoryPages';
-import type { StoryListHandle } from '@/components/feed/StoryList';
+import type { NewsListHandle } from '@/components/feed/NewsList';
 import { Screen } from '@/components/ui/Screen';
-import { tapLightly } from '@/components/ui/tapLightly';
-import { useChosenCategory } from '@/hooks/feed/useChosenCategory';
-import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
+import { tapLightly } from '@/platform/haptics';
+import { useChosenCategory } from '@/hooks/chips';
+import { useColumnWidth } from '@/hooks/theme';
 import { usePreferences } from '@/store/preferences';
 
 export function CategoriesScreen() {
   const order = usePreferences((preferences) => preferences.categoryOrder);
   const [chosen, choose] = useChosenCategory();
   const width = useColumnWidth();
-  const listRef = useRef<StoryListHandle>(null);
+  const listRef = useRef<NewsListHandle>(null);
   useScrollToTop(listRef);
 
   const onChoose = useCallback(

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshButton } from '@/components/feed/RefreshButton';
-import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
 import { FrontPage } from '@/components/home/FrontPage';
 import { Masthead } from '@/components/home/Masthead';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +11,7 @@ const frontPage = <FrontPage />;
 
 export function HomeScreen() {
   const { t } = useTranslation('feed');
-  const list = useRef<StoryListHandle>(null);
+  const list = useRef<NewsListHandle>(null);
   const emptyNotice = useMemo(() => ({ icon: 'newspaper', title: t('unavailable') }) as const, [t]);
   useScrollToTop(list);
 
@@ -20,7 +20,7 @@ export function HomeScreen() {
       <Masthead>
         <RefreshButton onPress={() => list.current?.refresh()} />
       </Masthead>
-      <StoryList ref={list} listKey="latest" header={frontPage} emptyNotice={emptyNotice} />
+      <NewsList ref={list} listKey="latest" header={frontPage} emptyNotice={emptyNotice} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { SECOND } from '@vrelo/core';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { fetchTopic } from '@/api/topics';
-import { StoryActions } from '@/components/article/StoryActions';
+import { ArticleActions } from '@/components/article/ArticleActions';
 import { ToastHost } from '@/components/ui/Toast';
 import { library } from '@/store/library';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
@@ -46,7 +46,7 @@ beforeEach(async () => {
 });
 
 it('saves with a haptic, and says so when the phone refuses', async () => {
-  await show(<StoryActions {...aSave('Prva')} />);
+  await show(<ArticleActions {...aSave('Prva')} />);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
   await userEvent.press(button('Save'));
   expect(screen.getByTestId('toast')).toHaveTextContent(/Free up some space/);

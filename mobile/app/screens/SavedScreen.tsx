@@ -7,8 +7,8 @@ import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { useShelf } from '@/hooks/library/useShelf';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useShelf } from '@/hooks/saved';
+import { useHasLargeText } from '@/hooks/theme';
 import { library } from '@/store/library';
 
 const sync = () => void library.sync();

@@ -2,7 +2,7 @@ import { querySchema } from '@vrelo/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { FilterMenus } from '@/components/search/FilterMenus';
 import { HitList } from '@/components/search/HitList';
 import { HitsStandIn } from '@/components/search/HitsStandIn';
@@ -13,10 +13,7 @@ import { RecentQueries } from '@/components/search/RecentQueries';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TextScroller } from '@/components/ui/TextScroller';
-import { useSearchFilters } from '@/hooks/search/useSearchFilters';
-import { useSearchHits } from '@/hooks/search/useSearchHits';
-import { useTypedQuery } from '@/hooks/search/useTypedQuery';
-import { useWarmSearch } from '@/hooks/search/useWarmSearch';
+import { useSearchFilters, useSearchHits, useTypedQuery, useWarmSearch } from '@/hooks/search';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { showToast } from '@/components/ui/Toast';
-import { useInterfaceLanguage } from '@/hooks/device/useInterfaceLanguage';
+import { showToast } from '@/store/toast';
+import { useInterfaceLanguage } from '../startup';
 import { useAccount } from '@/store/account';
 import { newsClient } from '@/store/news';
 import { setPreferences, usePreferences } from '@/store/preferences';
@@ -8,7 +8,7 @@ import { aSource } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-jest.mock('@/components/ui/Toast');
+jest.mock('@/store/toast');
 jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
 
 function Settings() {

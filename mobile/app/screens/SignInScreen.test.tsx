@@ -7,7 +7,7 @@ import { renderScreen } from '../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
 const mockNavigation = { goBack: jest.fn() };
-jest.mock('@/components/navigation/routes', () => ({ useRootNavigation: () => mockNavigation }));
+jest.mock('@/hooks/navigation', () => ({ useRootNavigation: () => mockNavigation }));
 jest.mock('@/api/account', () => ({
   mailCode: jest.fn(),
   openSession: jest.fn(),

@@ -4,7 +4,7 @@ import { SourcesStandIn } from '@/components/settings/SourcesStandIn';
 import { SourceSwitches } from '@/components/settings/SourceSwitches';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useSourceChoices } from '@/hooks/source/useSourceChoices';
+import { useSourceChoices } from '@/hooks/sources';
 
 export function SourceListScreen() {
   const { t } = useTranslation('settings');

@@ -3,14 +3,14 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Absence } from '@/components/article/Absence';
 import { RefreshButton } from '@/components/feed/RefreshButton';
-import type { StoryListHandle } from '@/components/feed/StoryList';
+import type { NewsListHandle } from '@/components/feed/NewsList';
 import { BackBar } from '@/components/navigation/BackBar';
-import type { RootRoutes } from '@/components/navigation/routes';
+import type { RootRoutes } from '@/hooks/navigation';
 import { TopicSkeleton } from '@/components/topic/TopicSkeleton';
 import { TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
-import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
-import { useTopic } from '@/hooks/article/useTopic';
+import { useFollowCarryOver } from '@/hooks/saved';
+import { useTopic } from '@/hooks/topic';
 import { newsClient } from '@/store/news';
 
 type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
@@ -18,7 +18,7 @@ type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 export function TopicScreen({ route, navigation }: TopicScreenProps) {
   const { t } = useTranslation('topic');
   const { status, topic, reread } = useTopic(route.params.id);
-  const listRef = useRef<StoryListHandle>(null);
+  const listRef = useRef<NewsListHandle>(null);
   useFollowCarryOver(route.params.id, topic);
 
   const title = topic?.title;

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextScroller } from '@/components/ui/TextScroller';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import { askForPushes, postponePushes } from '@/push/permission';
 import logo from '../../assets/logo.png';
 

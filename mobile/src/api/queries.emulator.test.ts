@@ -3,7 +3,7 @@ import { MINUTE, newestFirst, PATHS } from '@vrelo/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { NewsClient } from '@/lists/NewsClient';
 import { usePreferences } from '@/store/preferences';
-import { editArticle, removeArticle } from '../../../backend/src/archive/editArticle';
+import { editArticle, removeArticle } from '../../../backend/src/news/editArticle';
 import { db } from '../../../backend/src/db/firestore';
 import { createTopic, mergeTopics } from '../../../backend/src/editorial/topicActions';
 import { billedReadsOf, isFirestoreRead } from '../../../dev/stack/billedReads';

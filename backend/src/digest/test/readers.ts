@@ -2,7 +2,7 @@ import { HOUR } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import { addSources, aDraft } from '../../../test/drafts';
 import { profileRef } from '../../accounts/refs';
-import { storeDrafts } from '../../archive/storeDrafts';
+import { storeDrafts } from '../../news/storeDrafts';
 import { db } from '../../db/firestore';
 import { digests } from '../refs';
 

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { NOW } from '../../../../core/test/builders';
 import { aDraft } from '../../../test/drafts';
-import { storeDrafts } from '../../archive/storeDrafts';
+import { storeDrafts } from '../../news/storeDrafts';
 import { saveDevice } from '../deviceRecords';
 import { pushRefs } from '../refs';
 import { someSettings } from './builders';

@@ -1,14 +1,14 @@
 import { MINUTE } from '@vrelo/core';
 import { NOW } from '../../../../core/test/builders';
 import { linkStories } from '../linkStories';
-import { storyTermsOf } from '../storyTerms';
+import { articleTermsOf } from '../articleTerms';
 
 let serial = 0;
 
 /** An article from a source of its own, unless told otherwise. */
 export function aStory(title, { summary = '', minute = 0, ...fields } = {}) {
   const id = `s${String(++serial).padStart(6, '0')}`;
-  const terms = storyTermsOf(title, summary);
+  const terms = articleTermsOf(title, summary);
   return { id, sourceId: id, publishedAt: NOW + minute * MINUTE, topicId: null, terms, ...fields };
 }
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { closeSession, deleteOnServer, isProfileGone, watchUser } from '@/api/account';
-import { showToast } from '@/components/ui/Toast';
-import { useAccountWatch } from '@/hooks/account/useAccountWatch';
-import { useSyncStatus } from '@/hooks/library/useSyncStatus';
+import { showToast } from '@/store/toast';
+import { useAccountWatch } from '../../../app/startup';
+import { useSyncStatus } from '@/hooks/saved';
 import { accountRecord, useAccount } from '@/store/account';
 import { flushLibrary } from '@/store/library';
 import { useNetwork } from '@/store/network';
@@ -16,8 +16,8 @@ jest.mock('@/api/account', () => ({
   isProfileGone: jest.fn(),
   watchUser: jest.fn(),
 }));
-jest.mock('@/components/ui/Toast', () => ({ showToast: jest.fn() }));
-jest.mock('@/hooks/library/useSyncStatus', () => ({ useSyncStatus: jest.fn() }));
+jest.mock('@/store/toast', () => ({ showToast: jest.fn() }));
+jest.mock('@/hooks/saved', () => ({ useSyncStatus: jest.fn() }));
 jest.mock('@/store/library', () => ({
   flushLibrary: jest.fn(),
   library: { eraseAccount: async () => {} },

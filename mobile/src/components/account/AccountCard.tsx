@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useColours } from '@/hooks/theme/useColours';
+import { useColours } from '@/hooks/theme';
 import { FieldFrame } from './FieldFrame';
 
 interface AddressFieldProps {

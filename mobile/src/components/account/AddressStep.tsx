@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCodeRequest } from '@/hooks/account/useSignIn';
+import { useCodeRequest } from '@/hooks/account';
 import { noteAddress } from '@/store/signInDraft';
 import { AddressField } from './AddressField';
 import { SignInStep } from './SignInStep';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCodeCheck, useCodeRequest } from '@/hooks/account/useSignIn';
+import { useCodeCheck, useCodeRequest } from '@/hooks/account';
 import { noteAddress } from '@/store/signInDraft';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';

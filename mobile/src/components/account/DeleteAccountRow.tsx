@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { useAccount, type Account } from '@/store/account';
 import { deleteOwnAccount } from '@/store/session';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
-import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
-import { useTextScale } from '@/hooks/theme/useTextScale';
+import { useColumnWidth } from '@/hooks/theme';
+import { useTextScale } from '@/hooks/textScale';
 
 /** In a narrower column the picture would break an ordinary address in two. */
 const ROOMY_WIDTH = 375;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useSecondsUntil } from '@/hooks/time/useSecondsUntil';
+import { useSecondsUntil } from '@/hooks/time';
 
 interface ResendButtonProps {
   /** Until then a countdown stands in for the button. */

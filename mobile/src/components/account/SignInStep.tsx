@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 
 /** On a shorter screen the picture would push the button under the keyboard. */
 const ROOMY_HEIGHT = 800;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useSignOut } from '@/hooks/account/useSignOut';
-import { useSyncStatus } from '@/hooks/library/useSyncStatus';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useSignOut } from '@/hooks/account';
+import { useSyncStatus } from '@/hooks/saved';
+import { useHasLargeText } from '@/hooks/theme';
 import { Identity } from './Identity';
 
 interface SignedInRowProps {

@@ -1,6 +1,6 @@
 import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CategoryLabel } from './CategoryLabel';

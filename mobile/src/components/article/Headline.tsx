@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 
 /** Syne is wide: a longer headline, or one in capitals, would fill a phone's screen. */
 function suitsDisplayFace(text: string): boolean {

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useRelatedStories } from '@/hooks/article/useRelatedStories';
-import { StoryCard } from './StoryCard';
-import { StoryCardSkeleton } from './StoryCardSkeleton';
+import { useRelatedStories } from '@/hooks/article';
+import { NewsCard } from './NewsCard';
+import { NewsCardSkeleton } from './NewsCardSkeleton';
 
 interface RelatedStoriesProps {
   article: Article;
@@ -25,11 +25,11 @@ export function RelatedStories({ article }: RelatedStoriesProps) {
       <SectionTitle title={t('related')} />
       <View className="gap-3 px-4">
         {stories.map((story) => (
-          <StoryCard key={story.id} article={story} />
+          <NewsCard key={story.id} article={story} />
         ))}
         {status === 'loading' && (
           <Skeleton>
-            <StoryCardSkeleton />
+            <NewsCardSkeleton />
           </Skeleton>
         )}
         {status === 'unavailable' && (

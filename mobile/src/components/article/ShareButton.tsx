@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { shareLink } from './shareLink';
 
 const ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';

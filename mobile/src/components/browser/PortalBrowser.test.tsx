@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { runInNewContext } from 'node:vm';
 import { BackHandler, Linking, Share } from 'react-native';
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { renderScreen } from '../../../test/renderScreen';
 import { commands } from '../../../test/webView';
 import { PortalBrowser } from './PortalBrowser';
 
-jest.mock('@/components/ui/Toast');
+jest.mock('@/store/toast');
 jest.useFakeTimers();
 
 const ARTICLE = { title: 'Otvoren most', url: 'https://www.miljacka.example/most' };

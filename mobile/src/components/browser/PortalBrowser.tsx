@@ -7,7 +7,7 @@ import { ShareButton } from '@/components/article/ShareButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { RetryNotice } from '@/components/ui/RetryNotice';
 import { BrowserBar } from './BrowserBar';
-import { openOutside } from './openOutside';
+import { openOutside } from '@/platform/openOutside';
 import { useSystemBack } from './useSystemBack';
 import { WebPage, type PageState } from './WebPage';
 

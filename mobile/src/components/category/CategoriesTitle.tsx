@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshButton } from '@/components/feed/RefreshButton';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 

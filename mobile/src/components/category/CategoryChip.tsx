@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TAB_ROLES, tabStop } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTextScale } from '@/hooks/theme/useTextScale';
+import { useTextScale } from '@/hooks/textScale';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 
 const ICON_SIZE = 16;

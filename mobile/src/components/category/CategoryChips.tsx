@@ -2,7 +2,7 @@ import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TAB_ROLES, useTabListKeys } from '@/components/ui/tabSemantics';
-import { useUnseenCategories } from '@/hooks/feed/useUnseenCategories';
+import { useUnseenCategories } from '@/hooks/lists';
 import { CategoryChip } from './CategoryChip';
 import { useCentredChip } from './useCentredChip';
 

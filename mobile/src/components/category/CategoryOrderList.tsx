@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { tapLightly } from '@/components/ui/tapLightly';
+import { tapLightly } from '@/platform/haptics';
 import { Text } from '@/components/ui/Text';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { CategoryOrderRow } from './CategoryOrderRow';

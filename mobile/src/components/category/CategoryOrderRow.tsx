@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 
 interface CategoryOrderRowProps {

@@ -3,7 +3,7 @@ import { memo, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankRows } from '@/components/feed/ListSkeleton';
-import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
 import { panelFocus } from '@/components/ui/tabSemantics';
 import { categoryList } from '@/lists/listKey';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
@@ -17,7 +17,7 @@ interface CategoryPageProps {
   isExpected: boolean;
   /** A swipe would uncover it. */
   isBeside: boolean;
-  ref?: Ref<StoryListHandle>;
+  ref?: Ref<NewsListHandle>;
 }
 
 /**
@@ -54,7 +54,7 @@ export const CategoryPage = memo(function CategoryPage({
       style={{ left: place * width, width }}
     >
       {isDrawn ? (
-        <StoryList
+        <NewsList
           ref={ref}
           listKey={categoryList(category)}
           isActive={isChosen}

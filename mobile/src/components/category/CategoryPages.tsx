@@ -1,10 +1,9 @@
 import { CATEGORIES, type Category } from '@vrelo/core';
 import { useMemo, type Ref } from 'react';
-import type { StoryListHandle } from '@/components/feed/StoryList';
-import { useIsSavingData } from '@/hooks/device/useIsSavingData';
-import { useListPrefetch } from '@/hooks/feed/useListPrefetch';
-import { useAfterPaint } from '@/hooks/time/useAfterPaint';
-import { useSettled } from '@/hooks/time/useSettled';
+import type { NewsListHandle } from '@/components/feed/NewsList';
+import { useIsSavingData } from '@/hooks/device';
+import { useListPrefetch } from '@/hooks/lists';
+import { useAfterPaint, useSettled } from '@/hooks/time';
 import { categoryList } from '@/lists/listKey';
 import { CategoryPage } from './CategoryPage';
 import { Pager } from './Pager';
@@ -18,7 +17,7 @@ interface CategoryPagesProps {
   width: number;
   onChoose: (category: Category) => void;
   /** Receives the chosen category's list. */
-  ref: Ref<StoryListHandle>;
+  ref: Ref<NewsListHandle>;
 }
 
 export function CategoryPages({ order, chosen, width, onChoose, ref }: CategoryPagesProps) {

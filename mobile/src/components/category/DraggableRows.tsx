@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { tapLightly } from '@/components/ui/tapLightly';
+import { tapLightly } from '@/platform/haptics';
 import { GRID, TOUCH_TARGET } from '@/theme/tokens';
 import { dropPlaceOf, placeAt, shiftOf, type Drag } from './dragging';
 

@@ -1,8 +1,7 @@
 import { HOUR } from '@vrelo/core';
 import { useEffect } from 'react';
-import { useDeviceTimeZone } from '@/hooks/device/useDeviceTimeZone';
-import { useSettingsChange, useStoredSettings } from '@/hooks/account/useProfileSettings';
-import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
+import { useDeviceTimeZone, useReaderLanguage } from '@/hooks/device';
+import { useSettingsChange, useStoredSettings } from '@/hooks/account';
 import { useAccount } from '@/store/account';
 import { useNetwork } from '@/store/network';
 

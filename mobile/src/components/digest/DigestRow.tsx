@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { DIGEST_HOURS, type ProfileSettings } from '@vrelo/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { Segments } from '@/components/settings/Segments';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SwitchRow } from '@/components/settings/SwitchRow';
@@ -10,12 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import {
-  usePendingChanges,
-  useSettingsChange,
-  useStoredSettings,
-} from '@/hooks/account/useProfileSettings';
-import { useDeviceTimeZone } from '@/hooks/device/useDeviceTimeZone';
+import { usePendingChanges, useSettingsChange, useStoredSettings } from '@/hooks/account';
+import { useDeviceTimeZone } from '@/hooks/device';
 import { useAccount } from '@/store/account';
 import { checkAccount } from '@/store/session';
 

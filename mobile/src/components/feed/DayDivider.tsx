@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { formatDay } from '@/i18n/dates';
-import { dayOf } from './storyRows';
+import { dayOf } from './listRows';
 
 interface DayDividerProps {
   day: number;

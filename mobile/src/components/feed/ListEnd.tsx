@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import type { useStoryList } from '@/hooks/feed/useStoryList';
+import type { useNewsList } from '@/hooks/lists';
 
 export interface ListEndProps {
-  more: ReturnType<typeof useStoryList>['more'];
+  more: ReturnType<typeof useNewsList>['more'];
   onLoadMore: () => void;
 }
 

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { StoryCardSkeleton } from '@/components/article/StoryCardSkeleton';
+import { NewsCardSkeleton } from '@/components/article/NewsCardSkeleton';
 import { TimelineEventSkeleton } from '@/components/topic/TimelineEventSkeleton';
 import { Skeleton } from '@/components/ui/Skeleton';
 
@@ -27,7 +27,7 @@ export function BlankRows({ withLead, asTimeline }: ListSkeletonProps) {
         asTimeline ? (
           <TimelineEventSkeleton key={place} />
         ) : (
-          <StoryCardSkeleton key={place} variant={withLead && place === 0 ? 'lead' : 'row'} />
+          <NewsCardSkeleton key={place} variant={withLead && place === 0 ? 'lead' : 'row'} />
         ),
       )}
     </View>

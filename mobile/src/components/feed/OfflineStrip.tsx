@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 
 interface OfflineStripProps {
   message?: string;

@@ -1,12 +1,12 @@
 import type { Article } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
-import { useSource } from '@/hooks/source/useSource';
+import { useHasLargeText } from '@/hooks/theme';
+import { useSource } from '@/hooks/sources';
 
 interface BreakingBannerProps {
   article: Article;

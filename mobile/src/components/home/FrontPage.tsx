@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useFrontPage } from '@/hooks/feed/useFrontPage';
-import { useStoryList } from '@/hooks/feed/useStoryList';
+import { useFrontPage, useNewsList } from '@/hooks/lists';
 import { BreakingBanner } from './BreakingBanner';
 import { TopStories } from './TopStories';
 
@@ -23,6 +22,6 @@ export function FrontPage() {
 /** Heads rows only, never a skeleton or a notice. */
 function LatestTitle() {
   const { t } = useTranslation('home');
-  const { status } = useStoryList('latest', false);
+  const { status } = useNewsList('latest', false);
   return status === 'ready' ? <SectionTitle title={t('latest')} /> : <View />;
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
-import { useNow } from '@/hooks/time/useNow';
+import { useHasLargeText } from '@/hooks/theme';
+import { useNow } from '@/hooks/time';
 import { formatDay } from '@/i18n/dates';
 import logo from '../../../assets/logo.png';
 

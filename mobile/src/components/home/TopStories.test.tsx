@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ScrollView } from 'react-native';
-import { useSource } from '@/hooks/source/useSource';
+import { useSource } from '@/hooks/sources';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { TopStories } from './TopStories';
 
 const mockSource = aSource();
-jest.mock('@/hooks/source/useSource', () => ({ useSource: jest.fn(() => mockSource) }));
+jest.mock('@/hooks/sources', () => ({ useSource: jest.fn(() => mockSource) }));
 
 const pictures = () =>
   screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.source !== mockSource.logoUrl);

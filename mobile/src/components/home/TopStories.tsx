@@ -2,10 +2,9 @@ import type { Article } from '@vrelo/core';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { StoryCard } from '@/components/article/StoryCard';
+import { NewsCard } from '@/components/article/NewsCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useColumnWidth } from '@/hooks/theme/useColumnWidth';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
 import { GUTTER } from '@/theme/tokens';
 
 const CARD_SHARE = { usual: 0.8, withLargeText: 0.87 };
@@ -53,7 +52,7 @@ export function TopStories({ articles }: TopStoriesProps) {
         {articles.map((article, index) => (
           <View key={article.id} className="web:snap-start" style={{ width: cardWidth }}>
             {(drawsAll || isDrawnFirst(articles, index)) && (
-              <StoryCard
+              <NewsCard
                 article={article}
                 variant="lead"
                 isPictureHeld={index > furthestSeen + PICTURES_AHEAD}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
-import { useRootNavigation } from './routes';
+import { useHasLargeText } from '@/hooks/theme';
+import { useRootNavigation } from '@/hooks/navigation';
 
 interface BackBarProps {
   title?: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import { Icon } from '@/components/ui/Icon';
-import { usePushPermission } from '@/hooks/push/usePushPermission';
+import { usePushPermission } from '@/hooks/push';
 import { setPushToggle } from '@/push/permission';
 import { usePushState } from '@/push/pushState';
 import { goToSystemSettings } from './goToSystemSettings';

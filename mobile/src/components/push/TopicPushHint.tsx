@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { usePushPermission } from '@/hooks/push/usePushPermission';
+import { usePushPermission } from '@/hooks/push';
 import { setPushToggle } from '@/push/permission';
 import { usePushState } from '@/push/pushState';
 import { goToSystemSettings } from './goToSystemSettings';

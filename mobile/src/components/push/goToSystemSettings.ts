@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { openSystemSettings } from '@/config/systemSettings';
 import { i18n } from '@/i18n/i18n';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { TopicProgress } from '@/components/topic/TopicProgress';
 import { TopicTile } from '@/components/topic/TopicTile';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTopic } from '@/hooks/article/useTopic';
-import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
-import { unfollow } from './libraryActions';
+import { useTopic } from '@/hooks/topic';
+import { useFollowCarryOver } from '@/hooks/saved';
+import { unfollow } from '@/store/savedActions';
 
 interface FollowedTopicRowProps {
   id: string;

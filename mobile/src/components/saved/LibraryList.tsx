@@ -4,7 +4,7 @@ import type { Follow, Save } from '@vrelo/core';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderedCell } from '@/components/feed/OrderedCell';
-import { useRootNavigation } from '@/components/navigation/routes';
+import { useRootNavigation } from '@/hooks/navigation';
 import { Button } from '@/components/ui/Button';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +12,7 @@ import type { KeptEntry } from '@/library/entry';
 import { GRID } from '@/theme/tokens';
 import { FollowedTopicRow } from './FollowedTopicRow';
 import { libraryRowsOf, type LibraryRow } from './libraryRows';
-import { SavedStoryRow } from './SavedStoryRow';
+import { SavedArticleRow } from './SavedArticleRow';
 
 const ROOM_FOR_A_TOAST = 15 * GRID;
 
@@ -43,7 +43,7 @@ export const LibraryList = memo(function LibraryList({ saves, follows }: Library
           />
         );
       case 'article':
-        return <SavedStoryRow {...row.save} />;
+        return <SavedArticleRow {...row.save} />;
     }
   }
 

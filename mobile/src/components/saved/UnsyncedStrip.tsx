@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { OfflineStrip } from '@/components/feed/OfflineStrip';
-import { useSyncStatus } from '@/hooks/library/useSyncStatus';
+import { useSyncStatus } from '@/hooks/saved';
 import { library } from '@/store/library';
 
 /** Saved works offline, so this shows only when a signed-in reader's sync has failed. */

@@ -1,24 +1,24 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import type { StoryHit } from '@vrelo/core';
+import type { ArticleHit } from '@vrelo/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StoryCard } from '@/components/article/StoryCard';
+import { NewsCard } from '@/components/article/NewsCard';
 import { ListEnd } from '@/components/feed/ListEnd';
 import { OrderedCell } from '@/components/feed/OrderedCell';
 import { TopicProgress } from '@/components/topic/TopicProgress';
 import { TopicTile } from '@/components/topic/TopicTile';
 import { GroupLabel } from '@/components/ui/GroupLabel';
-import { useScreensAhead } from '@/hooks/feed/useScreensAhead';
-import type { SearchHits } from '@/hooks/search/useSearchHits';
+import { useScreensAhead } from '@/hooks/lists';
+import type { SearchHits } from '@/hooks/search';
 import { KEYBOARD_MANNERS } from './keyboardManners';
 
-const keyOf = ({ article }: StoryHit) => article.id;
+const keyOf = ({ article }: ArticleHit) => article.id;
 
-const renderHit: ListRenderItem<StoryHit> = ({ item }) => (
+const renderHit: ListRenderItem<ArticleHit> = ({ item }) => (
   <View className="px-4 pb-3">
-    <StoryCard {...item} />
+    <NewsCard {...item} />
   </View>
 );
 
@@ -29,7 +29,7 @@ interface HitListProps {
 
 export function HitList({ results: { stories, topics, more, loadMore }, onBrowse }: HitListProps) {
   const { t } = useTranslation('search');
-  const listRef = useRef<FlashListRef<StoryHit>>(null);
+  const listRef = useRef<FlashListRef<ArticleHit>>(null);
   const screensAhead = useScreensAhead();
   useScrollToTop(listRef);
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { hasCyrillic } from '@/components/ui/Text';
-import { useColours } from '@/hooks/theme/useColours';
+import { useColours } from '@/hooks/theme';
 
 interface QueryFieldProps {
   text: string;

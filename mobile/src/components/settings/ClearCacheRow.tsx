@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/ui/Toast';
+import { showToast } from '@/store/toast';
 import { clearCache } from '@/store/news';
 import { SettingsRow } from './SettingsRow';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useReaderLanguage } from '@/hooks/device/useReaderLanguage';
+import { useReaderLanguage } from '@/hooks/device';
 import { setPreferences } from '@/store/preferences';
 import { Segments } from './Segments';
 import { SettingsRow } from './SettingsRow';

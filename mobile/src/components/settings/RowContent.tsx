@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 
 export interface RowContentProps {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { tabStop, useTabListKeys } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 
 interface SegmentsProps<Value> {
   label: string;

@@ -4,7 +4,7 @@ import { SourceLogo } from '@/components/source/SourceLogo';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
-import type { SourceChoice } from '@/hooks/source/useSourceChoices';
+import type { SourceChoice } from '@/hooks/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
 import { SettingsGroup } from './SettingsGroup';
 import { SwitchRow } from './SwitchRow';

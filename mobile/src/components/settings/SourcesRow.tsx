@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '@/components/navigation/routes';
-import { useSourceChoices } from '@/hooks/source/useSourceChoices';
+import { useRootNavigation } from '@/hooks/navigation';
+import { useSourceChoices } from '@/hooks/sources';
 import { SettingsRow } from './SettingsRow';
 
 export function SourcesRow() {

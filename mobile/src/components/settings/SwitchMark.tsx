@@ -1,5 +1,5 @@
 import { Switch, View } from 'react-native';
-import { useColours } from '@/hooks/theme/useColours';
+import { useColours } from '@/hooks/theme';
 
 export interface SwitchMarkProps {
   isOn: boolean;

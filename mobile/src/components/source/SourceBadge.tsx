@@ -2,8 +2,7 @@ import { DAY, type Source } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/time/useNow';
-import { useRelativeTime } from '@/hooks/time/useRelativeTime';
+import { useNow, useRelativeTime } from '@/hooks/time';
 import { formatDay, formatTimeOfDay } from '@/i18n/dates';
 import { SourceLogo } from './SourceLogo';
 

@@ -1,4 +1,4 @@
-import { isLoadable } from './isLoadable';
+import { isLoadable } from '@/platform/isLoadable';
 import { monogramOf, type Source } from '@vrelo/core';
 import { useState } from 'react';
 import { View } from 'react-native';

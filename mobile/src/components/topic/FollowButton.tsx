@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFollowToggle } from '@/hooks/library/useFollowToggle';
+import { useFollowToggle } from '@/hooks/saved';
 
 interface FollowButtonProps {
   topic: Topic;

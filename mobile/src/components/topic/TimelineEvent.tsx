@@ -1,11 +1,11 @@
 import type { Article } from '@vrelo/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { StoryByline } from '@/components/article/StoryByline';
-import { StoryFrame } from '@/components/article/StoryFrame';
+import { Byline } from '@/components/article/Byline';
+import { ArticleFrame } from '@/components/article/ArticleFrame';
 import { Text } from '@/components/ui/Text';
-import { useIsRead } from '@/hooks/article/useIsRead';
-import { useSource } from '@/hooks/source/useSource';
+import { useIsRead } from '@/hooks/article';
+import { useSource } from '@/hooks/sources';
 import { formatTimeOfDay } from '@/i18n/dates';
 import { TimelineRail } from './TimelineRail';
 
@@ -27,7 +27,7 @@ export const TimelineEvent = memo(function TimelineEvent({
     <View className="flex-row px-4">
       <TimelineRail tone={isNewest ? 'accent' : 'muted'} />
       <View className="flex-1 pb-3">
-        <StoryFrame
+        <ArticleFrame
           article={article}
           source={source}
           isRead={isRead}
@@ -35,12 +35,12 @@ export const TimelineEvent = memo(function TimelineEvent({
           bookmarkAt="top"
         >
           <View className="gap-1 px-4 py-3">
-            <StoryByline source={source} time={time} />
+            <Byline source={source} time={time} />
             <Text testID="story-title" variant="headline" tone={isRead ? 'muted' : 'ink'}>
               {article.title}
             </Text>
           </View>
-        </StoryFrame>
+        </ArticleFrame>
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { TopicHeader } from './TopicHeader';
 
 const mockSources = Array.from({ length: 26 }, (_, index) => aSource({ id: `portal${index}` }));
-jest.mock('@/hooks/source/useShownSources', () => ({ useShownSources: () => mockSources }));
+jest.mock('@/hooks/sources', () => ({ useShownSources: () => mockSources }));
 
 it("counts all of a big story's sources, and shows one row of their logos", async () => {
   const sourceIds = mockSources.map(({ id }) => id);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Headline } from '@/components/article/Headline';
 import { SourceLogo } from '@/components/source/SourceLogo';
 import { Text } from '@/components/ui/Text';
-import { useStoryList } from '@/hooks/feed/useStoryList';
-import { useShownSources } from '@/hooks/source/useShownSources';
+import { useNewsList } from '@/hooks/lists';
+import { useShownSources } from '@/hooks/sources';
 import { topicList } from '@/lists/listKey';
 import { ArchivedNotice } from './ArchivedNotice';
 import { FollowButton } from './FollowButton';
@@ -20,7 +20,7 @@ interface TopicHeaderProps {
 export function TopicHeader({ topic }: TopicHeaderProps) {
   const { t } = useTranslation(['topic', 'story']);
   const sources = useShownSources(topic.sourceIds);
-  const { articles, more } = useStoryList(topicList(topic.id), false);
+  const { articles, more } = useNewsList(topicList(topic.id), false);
   // The topic's own count includes hidden sources' articles, so with those only the rows can tell.
   const isCountKnown = more === 'end' || sources.length === topic.sourceIds.length;
   const counts = [

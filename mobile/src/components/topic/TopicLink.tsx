@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useTopic } from '@/hooks/article/useTopic';
-import { useFollowCarryOver } from '@/hooks/library/useFollowCarryOver';
-import { useShownSources } from '@/hooks/source/useShownSources';
+import { useTopic } from '@/hooks/topic';
+import { useFollowCarryOver } from '@/hooks/saved';
+import { useShownSources } from '@/hooks/sources';
 import { FollowButton } from './FollowButton';
 import { TopicTile } from './TopicTile';
 

@@ -1,6 +1,6 @@
 import type { Topic } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useRelativeTime } from '@/hooks/time/useRelativeTime';
+import { useRelativeTime } from '@/hooks/time';
 
 interface TopicProgressProps {
   topic: Topic;

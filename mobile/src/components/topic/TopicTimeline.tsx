@@ -1,7 +1,7 @@
 import type { Topic } from '@vrelo/core';
 import { useEffect, useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StoryList, type StoryListHandle } from '@/components/feed/StoryList';
+import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
 import { topicList } from '@/lists/listKey';
 import { newsClient } from '@/store/news';
 import { TopicHeader } from './TopicHeader';
@@ -10,7 +10,7 @@ interface TopicTimelineProps {
   topic: Topic;
   /** The topic may have changed with its rows: it has other counts, or was merged away. */
   onRowsChange: () => void;
-  ref: Ref<StoryListHandle>;
+  ref: Ref<NewsListHandle>;
 }
 
 export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) {
@@ -29,6 +29,6 @@ export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) 
   );
 
   return (
-    <StoryList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />
+    <NewsList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Overlay } from './Overlay';

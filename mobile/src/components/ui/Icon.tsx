@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useColours } from '@/hooks/theme/useColours';
+import { useColours } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 import { Button } from './Button';
 import type { IconName } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 import { Text } from './Text';
 
 interface ScreenTitleProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useColours } from '@/hooks/theme/useColours';
+import { useColours } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 
 interface SpinnerProps {

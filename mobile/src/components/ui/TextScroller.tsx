@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Platform, ScrollView } from 'react-native';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
 
 /** For text that may hold no control. When it is large, a keyboard needs a stop to scroll it by. */
 export function TextScroller(props: ComponentProps<typeof ScrollView>) {

@@ -2,30 +2,14 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
-import { useHasLargeText } from '@/hooks/theme/useHasLargeText';
+import { useHasLargeText } from '@/hooks/theme';
+import { hideToast, useShownToast, type Toast } from '@/store/toast';
 import { TAB_BAR_HEIGHT } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SHOWN_MS = { briefly: 3000, toActOn: 8000, toReachByEar: 30_000 };
-
-interface Toast {
-  message: string;
-  tone?: 'failure';
-  action?: { label: string; onPress: () => void };
-}
-
-const useShownToast = create<Toast | null>(() => null);
-
-/** Says briefly what happened, in place of any earlier toast. A tap dismisses it. */
-export function showToast(toast: Toast): void {
-  useShownToast.setState(toast, true);
-  AccessibilityInfo.announceForAccessibility(toast.message);
-}
-
-const hideToast = () => useShownToast.setState(null, true);
 
 async function timeFor({ action, tone }: Toast): Promise<number> {
   if (!action) return tone ? SHOWN_MS.toActOn : SHOWN_MS.briefly;

@@ -1,0 +1,188 @@
+import { DAY, HOUR, MINUTE, newestFirst, searchContract } from '@vrelo/core';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { NOW } from '../../../core/test/builders';
+import { nobody } from '../../test/callers';
+import { countOperations } from '../../test/countOperations';
+import { addSources, aDraft } from '../../test/drafts';
+import { readManifest } from '../news/shards/manifest';
+import { storeDrafts } from '../news/storeDrafts';
+import { writeNews } from '../news/writeNews';
+import { db } from '../db/firestore';
+import { createTopic, mergeTopics, renameTopic } from '../editorial/topicActions';
+import { searchNews, warmShelf } from './searchNews';
+import { ShardShelf } from './ShardShelf';
+
+async function store(...articles) {
+  const drafts = articles.flat().map((fields) => aDraft(fields));
+  await storeDrafts(drafts, NOW);
+  return drafts;
+}
+
+const many = (count, fieldsAt) => Array.from({ length: count }, (_, index) => fieldsAt(index));
+const reports = (title, sourceIds, fields) =>
+  sourceIds.map((sourceId) => ({ title, sourceId, ...fields }));
+const idsOf = (articles) => articles.map(({ id }) => id);
+const foundIds = ({ stories }) => stories.map(({ article }) => article.id);
+const find = async (query, filters) => foundIds(await searchNews({ query, filters }, NOW));
+const findTopics = async (query, filters) =>
+  (await searchNews({ query, filters }, NOW)).topics.map(({ topic }) => topic.title);
+
+beforeEach(() => addSources());
+
+test('pages stay full without hidden and disabled sources, while news arrives', async () => {
+  const sourceIds = ['miljacka', 'neretva', 'una'];
+  const drafts = await store(
+    many(135, (index) => ({
+      title: `Izbori ${index}`,
+      sourceId: sourceIds[index % 3],
+      publishedAt: NOW - HOUR - Math.floor(index / 25) * DAY,
+    })),
+  );
+  await writeNews(NOW, ({ sources }) => sources.update('una', { enabled: false }));
+  const request = { query: 'izborima', filters: { hiddenSourceIds: ['neretva'] } };
+
+  const first = await searchNews(request, NOW);
+  await store({ title: 'Izbori sutra' });
+  const second = await searchNews({ ...request, after: first.next }, NOW);
+  const third = await searchNews({ ...request, after: second.next }, NOW);
+
+  const pages = [first, second, third].map(foundIds);
+  const shown = drafts.filter(({ sourceId }) => sourceId === 'miljacka').sort(newestFirst);
+  expect(pages.map((page) => page.length)).toEqual([20, 20, 5]);
+  expect(pages.flat()).toEqual(idsOf(shown));
+  expect(third.next).toBeNull();
+});
+
+test('filters by category, source and period, alone and together', async () => {
+  const [today, lastWeek, lastMonth, old] = idsOf(
+    await store(
+      { title: 'Maraton u gradu', category: 'sport', publishedAt: NOW - 23 * HOUR },
+      { title: 'Maraton pregovora', sourceId: 'una', publishedAt: NOW - 25 * HOUR },
+      {
+        title: 'Prijave za maraton',
+        category: 'sport',
+        sourceId: 'una',
+        publishedAt: NOW - 8 * DAY,
+      },
+      { summary: 'Sjećanje na prvi maraton.', publishedAt: NOW - 89 * DAY },
+    ),
+  );
+  expect(await find('maraton')).toEqual([today, lastWeek, lastMonth, old]);
+  expect(await find('maraton', { period: 'day' })).toEqual([today]);
+  expect(await find('maraton', { period: 'week' })).toEqual([today, lastWeek]);
+  expect(await find('maraton', { period: 'month' })).toEqual([today, lastWeek, lastMonth]);
+  expect(await find('maraton', { category: 'sport' })).toEqual([today, lastMonth]);
+  expect(await find('maraton', { category: 'sport', sourceId: 'una' })).toEqual([lastMonth]);
+  expect(await find('maraton', { sourceId: 'una', hiddenSourceIds: ['una'] })).toEqual([]);
+});
+
+test('follows a rewording and a removal at once', async () => {
+  const [reworded, removed] = await store({ title: 'Požar u luci' }, { title: 'Požar na brdu' });
+  expect(await find('pozar')).toHaveLength(2);
+  await storeDrafts([{ ...reworded, title: 'Vježba vatrogasaca u luci' }], NOW);
+  await writeNews(NOW, ({ articles }) => articles.remove(removed.id));
+  expect(await find('pozar')).toEqual([]);
+  expect(await find('vatrogasci')).toEqual([reworded.id]);
+});
+
+describe('topics', () => {
+  const BUDGET = 'Skupština usvojila budžet poslije duge rasprave';
+  const BRIDGE = 'Novi most preko rijeke probio planirani budžet';
+
+  test('come largest first, with highlights, and obey the filters', async () => {
+    await store(
+      reports(BRIDGE, ['vrbas', 'drina'], { category: 'economy' }),
+      reports(BUDGET, ['miljacka', 'neretva', 'una'], { publishedAt: NOW - 2 * DAY }),
+    );
+    const { topics } = await searchNews({ query: 'budzetu' }, NOW);
+    expect(topics).toMatchObject([
+      { topic: { title: BUDGET, articleCount: 3 }, highlights: [{ start: 19, end: 25 }] },
+      { topic: { title: BRIDGE } },
+    ]);
+    expect(await findTopics('budzet', { category: 'economy' })).toEqual([BRIDGE]);
+    expect(await findTopics('budzet', { period: 'day' })).toEqual([BRIDGE]);
+    expect(await findTopics('budzet', { hiddenSourceIds: ['vrbas', 'drina'] })).toEqual([BUDGET]);
+  });
+
+  test('are found by the name that an editor gave, until renamed or merged', async () => {
+    const [first, second] = await store({}, {});
+    await createTopic({ id: 'zima', title: 'Zimska služba' }, [first.id], NOW);
+    await createTopic({ id: 'ceste', title: 'Stanje na cestama' }, [second.id], NOW);
+    expect(await findTopics('zimsku sluzbu')).toEqual(['Zimska služba']);
+
+    await renameTopic('zima', 'Veliki snijeg', NOW);
+    expect(await findTopics('zimska')).toEqual([]);
+    expect(await findTopics('снијег')).toEqual(['Veliki snijeg']);
+
+    await mergeTopics('zima', 'ceste', NOW);
+    expect(await findTopics('snijeg')).toEqual([]);
+    expect(Object.keys((await readManifest(db)).topicNames)).toEqual(['ceste']);
+  });
+
+  test('fit in 25 reads with a full page, even when new articles changed a shard', async () => {
+    await store(
+      reports(BUDGET, ['miljacka', 'neretva']),
+      reports(BRIDGE, ['vrbas', 'drina']),
+      reports('Klubovi traže veći budžet za omladinske škole', ['una', 'drina']),
+    );
+    await warmShelf();
+    await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
+    const { result, reads } = await countOperations(() => searchNews({ query: 'budzet' }, NOW));
+    expect([result.topics.length, result.stories.length, reads]).toEqual([2, 20, 24]);
+    expect((await readManifest(db)).topicNames).toEqual({});
+  });
+});
+
+test('a query stays within 25 reads however many shards changed, and its pages miss nothing', async () => {
+  const overThirtyDays = () =>
+    many(30, (age) => ({ title: `Izbori ${age}`, publishedAt: NOW - age * DAY }));
+  const earlier = await store(overThirtyDays());
+  await warmShelf();
+  const later = await store(overThirtyDays());
+
+  const found = [];
+  for (let after; after !== null;) {
+    const request = { query: 'izbori', after };
+    const { result, reads } = await countOperations(() => searchNews(request, NOW));
+    expect(reads).toBeLessThanOrEqual(25);
+    found.push(...foundIds(result));
+    after = result.next;
+  }
+  expect(found).toEqual(idsOf([...earlier, ...later].sort(newestFirst)));
+});
+
+test('a scan of more shards than the shelf holds leaves the newest on it', async () => {
+  await store(many(12, (day) => ({ publishedAt: NOW - day * DAY })));
+  const shelf = new ShardShelf(8);
+  const scan = () => searchNews({ query: 'nepostojeće' }, NOW, shelf);
+  const warming = await countOperations(() => Promise.all([warmShelf(shelf), warmShelf(shelf)]));
+  expect(warming.reads).toBe(1 + 1 + 8);
+  expect((await countOperations(scan)).reads).toBe(1 + 4);
+  expect((await countOperations(scan)).reads).toBe(1 + 4);
+});
+
+test('the callable answers anyone, and checks the query and the filters', async () => {
+  const [{ id }] = await store({ title: 'Избори у три општине' });
+  const call = (request) => nobody.call(searchContract, request);
+  const nothing = { topics: [], stories: [], next: null };
+
+  expect(await call(null)).toEqual(nothing);
+  expect(await call({ query: '?!' })).toEqual(nothing);
+  expect(await call({ query: 'c\u030c'.repeat(100) })).toEqual(nothing);
+  expect(await call({ query: '  izbo\n', filters: { category: null } })).toMatchObject({
+    stories: [{ article: { id }, highlights: [{ start: 0, end: 6 }], excerpt: null }],
+  });
+  for (const [request, field] of [
+    [{ query: ' i ' }, 'query'],
+    [{ query: 'a'.repeat(101) }, 'query'],
+    [{ query: 'izbori', filters: { category: 'weather' } }, 'category'],
+    [{ query: 'izbori', filters: { period: 'year' } }, 'period'],
+    [{ query: 'izbori', filters: { source: 'una' } }, 'source'],
+    [{ query: 'izbori', after: { id: 'a/b', publishedAt: NOW } }, 'after'],
+  ]) {
+    await expect(call(request)).rejects.toMatchObject({
+      status: 'INVALID_ARGUMENT',
+      message: expect.stringContaining(field),
+    });
+  }
+});

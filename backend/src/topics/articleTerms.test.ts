@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { stemOf } from '../text/stem';
+import { wordsOf } from '../text/words';
+import { RELATED_SIMILARITY, similarityTo } from './similarity';
+import { articleTermsOf } from './articleTerms';
+
+const stemsOf = (text) => wordsOf(text).map(stemOf).join(' ');
+
+test('terms hold every word of the title and the summary', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'aučЖM15 .,-"\u00a0\n'), size: 'large' });
+  fc.assert(
+    fc.property(text, text, (title, summary) => {
+      expect(articleTermsOf(title, summary)).toMatchObject({
+        title: stemsOf(title),
+        summary: stemsOf(summary),
+      });
+    }),
+  );
+});
+
+test.each([
+  ['Požar u Tuzli je ugašen', 'Tuzla'],
+  ['MOSTAR DOBIO NOVI BAZEN', 'Mostar'],
+  ['Vitez: Otvoren novi bazen', 'Vitez'],
+  ['Počela akcija Mreža', 'Mreža'],
+  ['Hapšenja u akciji „Mreža“', 'Mreža'],
+  ['Policija upozorava: Vozite oprezno', ''],
+])('finds the names in "%s"', (title, names) => {
+  expect(articleTermsOf(title, '').names).toBe(stemsOf(names));
+});
+
+test('similarity tells related stories from those that share a common word', () => {
+  const terms = (title) => articleTermsOf(title, '');
+  const similarity = similarityTo(terms('Nova žičara na Vlašiću primila prve skijaše'));
+  expect(similarity(terms('Нова жичара на Влашићу примила прве скијаше'))).toBe(1);
+  expect(similarity(terms('Skijaši na Vlašiću čekaju snijeg'))).toBeGreaterThan(RELATED_SIMILARITY);
+  expect(similarity(terms('Nova pravila za uvoz mlijeka'))).toBeLessThan(RELATED_SIMILARITY);
+  expect(similarity(terms('…'))).toBe(0);
+});

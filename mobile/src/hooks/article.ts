@@ -1,0 +1,98 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Article, Save, Source } from '@vrelo/core';
+import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { fetchArticle } from '@/api/articles';
+import { readInTime } from '@/api/queryClient';
+import { fetchRelatedStories } from '@/api/search';
+import { isLoadable } from '@/platform/isLoadable';
+import { openOutside } from '@/platform/openOutside';
+import { library } from '@/store/library';
+import { newsClient } from '@/store/news';
+import { usePreferences } from '@/store/preferences';
+import { useReadMarks } from '@/store/readMarks';
+import { useRootNavigation } from './navigation';
+import { useSave } from './saved';
+import { useSource } from './sources';
+
+type Story = { retry: () => void } & (
+  | { status: 'ready'; article: Article; source: Source }
+  | { status: 'loading' | 'missing' | 'unavailable'; article?: undefined; source?: undefined }
+);
+
+export const articleQueryKey = (id: string) => ['article', id];
+
+/** Outlasts the save's removal, which would otherwise take the only copy off the screen. */
+function useLastSave(id: string): Save | undefined {
+  const save = useSave(id);
+  const [last, setLast] = useState(save);
+  if (save && save !== last) setLast(save);
+  return last?.article.id === id ? last : undefined;
+}
+
+/** The device's copy shows at once, and is read again only if it may be out of date. */
+export function useArticle(id: string): Story {
+  const areSourcesKnown = useStore(newsClient.frontPage.store, (front) => front.page !== null);
+  const isOffline = useStore(newsClient.isOffline);
+  const copy = useMemo(() => newsClient.find(id), [id]);
+  const save = useLastSave(id);
+  const areSavesKnown = useStore(library.saved.store, (saves) => saves.isRestored);
+  const { data, isError, refetch } = useQuery({
+    queryKey: articleQueryKey(id),
+    queryFn: readInTime(() => fetchArticle(id)),
+    enabled: !copy?.isCurrent,
+  });
+  const article = (copy?.isCurrent || data === undefined ? copy?.article : data) ?? save?.article;
+  const source = useSource(article?.sourceId ?? '') ?? save?.source;
+  const retry = () => {
+    newsClient.recover();
+    void refetch();
+  };
+
+  if (article && source) return { status: 'ready', article, source, retry };
+  if (!areSavesKnown) return { status: 'loading', retry };
+  if (article ? areSourcesKnown : data === null) return { status: 'missing', retry };
+  return { status: (article ? isOffline : isError) ? 'unavailable' : 'loading', retry };
+}
+
+/** Hands the article over, so that one which is in no list, such as a search result, shows at once. */
+export function useOpenArticle(article: Article): () => void {
+  const navigation = useRootNavigation();
+  const client = useQueryClient();
+  return () => {
+    client.setQueryData<Article>(articleQueryKey(article.id), (known) => known ?? article, {
+      updatedAt: 0,
+    });
+    navigation.navigate('Article', { id: article.id }, { pop: true });
+  };
+}
+
+/** Opens the portal's page in the app, or in the reader's browser where the app cannot load it. */
+export function useOpenOriginal({ id, url }: Article): () => void {
+  const navigation = useRootNavigation();
+  // Portals refuse to be framed, and a browser allows a new tab only from the press itself.
+  if (Platform.OS === 'web' || !isLoadable(url)) return () => openOutside(url);
+  return () => navigation.navigate('Browser', { articleId: id });
+}
+
+export function useIsRead(articleId: string): boolean {
+  return useReadMarks(({ articleIds }) => articleIds.includes(articleId));
+}
+
+interface RelatedStories {
+  stories: Article[];
+  status: 'loading' | 'ready' | 'unavailable';
+  retry: () => void;
+}
+
+export function useRelatedStories({ id, topicId }: Article): RelatedStories {
+  const hiddenSourceIds = usePreferences((preferences) => preferences.hiddenSourceIds);
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['related', id, topicId, hiddenSourceIds],
+    queryFn: () => fetchRelatedStories({ articleId: id, hiddenSourceIds }),
+  });
+  const retry = () => void refetch();
+  if (data) return { stories: data, status: 'ready', retry };
+  return { stories: [], status: isError ? 'unavailable' : 'loading', retry };
+}

@@ -1,0 +1,41 @@
+import type { Source } from '@vrelo/core';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { newsClient } from '@/store/news';
+import { usePreferences } from '@/store/preferences';
+
+/** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
+export function useSource(id: string): Source | undefined {
+  return useStore(
+    newsClient.frontPage.store,
+    useShallow(({ page }) => page?.sources.find((source) => source.id === id)),
+  );
+}
+
+/** Those of these sources that are neither disabled nor hidden. */
+export function useShownSources(ids: readonly string[]): Source[] {
+  return useStore(
+    newsClient.frontPage.store,
+    useShallow(
+      ({ page, filter }) =>
+        page?.sources.filter(({ id }) => ids.includes(id) && filter?.shown.has(id)) ?? [],
+    ),
+  );
+}
+
+/** Made once: on Hermes, `localeCompare` builds a system collator for every comparison. */
+const alphabet = new Intl.Collator('bs');
+
+export interface SourceChoice {
+  source: Source;
+  isHidden: boolean;
+}
+
+/** The enabled sources by name. Undefined until the device has heard of them. */
+export function useSourceChoices(): SourceChoice[] | undefined {
+  const sources = useStore(newsClient.frontPage.store, ({ page }) => page?.sources);
+  const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
+  return sources
+    ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))
+    .sort((a, b) => alphabet.compare(a.source.name, b.source.name));
+}

@@ -1,0 +1,86 @@
+import { HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { formatAge } from '@/i18n/dates';
+
+const TICK = 20 * SECOND;
+
+const listeners = new Set<() => void>();
+let now = Date.now();
+let stopClock: (() => void) | undefined;
+
+function tick() {
+  now = Date.now();
+  for (const listener of listeners) listener();
+}
+
+function startClock() {
+  now = Date.now();
+  const timer = setInterval(tick, TICK);
+  // Timers sleep in the background.
+  const waking = AppState.addEventListener('change', tick);
+  return () => {
+    clearInterval(timer);
+    waking.remove();
+  };
+}
+
+function subscribe(listener: () => void) {
+  if (listeners.size === 0) stopClock = startClock();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopClock?.();
+  };
+}
+
+/** The app's one clock. With `select`, the caller renders again only when its result changes. */
+export function useNow(select = (time: number) => time): number {
+  return useSyncExternalStore(subscribe, () => select(now));
+}
+
+/** Drops what the wording would not show, so that most ticks render nothing. */
+function roundDown(age: number): number {
+  return age - (age % (age < HOUR ? MINUTE : HOUR));
+}
+
+export function useRelativeTime(time: number): string {
+  const { t, i18n } = useTranslation('story');
+  const age = useNow((now) => roundDown(now - time));
+  return age < MINUTE ? t('justNow') : formatAge(age, i18n.language);
+}
+
+/** Several looks a second, so that no figure is skipped. Only a change renders. */
+function onTick(listener: () => void): () => void {
+  const timer = setInterval(listener, SECOND / 4);
+  return () => clearInterval(timer);
+}
+
+export function useSecondsUntil(time: number): number {
+  return useSyncExternalStore(onTick, () => Math.max(0, Math.ceil((time - Date.now()) / SECOND)));
+}
+
+const SETTLING_MS = 300;
+
+/** Follows `value` once it has stopped changing, for work that should not delay the change. */
+export function useSettled<Value>(value: Value): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(value)), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
+
+/** Follows `value` once the frame that shows it is out. `useDeferredValue` often runs before it. */
+export function useAfterPaint<Value>(value: Value): Value {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => startTransition(() => setPainted(value)));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return painted;
+}
