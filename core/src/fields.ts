@@ -8,3 +8,13 @@ export const webUrlSchema = z
   .string()
   .max(URL_MAX_LENGTH)
   .regex(/^https?:\/\/\S+$/);
+
+/** Room for what tidying removes: runs of spaces, and marks sent apart from their letters. */
+const UNTIDY_FACTOR = 4;
+
+/**
+ * Starts a schema for text that may have `maxLength` characters once tidied. Far longer text is
+ * refused before any later step, since `normalize()` takes seconds over a long run of marks.
+ */
+export const rawText = (maxLength: number) =>
+  z.string().max(maxLength * UNTIDY_FACTOR, { error: 'tooLong', abort: true });

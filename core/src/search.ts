@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { articleCursorSchema, articleSchema } from './article';
 import type { Callable } from './callable';
 import { categorySchema } from './categories';
-import { idSchema } from './fields';
+import { idSchema, rawText } from './fields';
 import { DAY } from './time';
 import { topicSchema } from './topic';
 
@@ -17,8 +17,7 @@ export const SEARCH_PERIODS = { day: DAY, week: 7 * DAY, month: 30 * DAY };
 /** The same query however it was spaced, and whether č came as one character or as two. */
 export const tidyQuery = (typed: string) => typed.normalize().replace(/\s+/g, ' ').trim();
 
-export const querySchema = z
-  .string()
+export const querySchema = rawText(QUERY_MAX_LENGTH)
   .overwrite(tidyQuery)
   .min(QUERY_MIN_LENGTH)
   .max(QUERY_MAX_LENGTH);
