@@ -16,6 +16,23 @@ export interface Callable<
   deadline?: number;
 }
 
+/** A client's `httpsCallable`, bound to its Firebase app. */
+type CallTransport = (
+  functionName: string,
+  options: { timeout: number },
+) => (data: unknown) => Promise<{ data: unknown }>;
+
+/** Makes a client's `callFunction`, which keeps a contract's deadline and checks its response. */
+export function createCallFunction(transport: CallTransport) {
+  return async <Request extends z.ZodType, Response extends z.ZodType>(
+    contract: Callable<Request, Response>,
+    request: z.input<Request>,
+  ): Promise<z.output<Response>> => {
+    const call = transport(contract.name, { timeout: contract.deadline ?? CALL_DEADLINE });
+    return contract.response.parse((await call(request)).data);
+  };
+}
+
 const refusalSchema = z.object({ details: z.object({ reason: z.string() }) });
 
 /** Why the server said no, or null when it failed or was not reached. */
