@@ -5,7 +5,7 @@ import { findAccount } from '../src/accounts/ensureAccount';
 import { storeDrafts } from '../src/news/storeDrafts';
 import { db } from '../src/db/firestore';
 import { sendDueDigests } from '../src/digest/sendDueDigests';
-import { readerOfLink } from '../src/digest/unsubscribeLink';
+import { readerOfLink } from '../src/digest/unsubscribe';
 import { overviewAt } from '../src/editorial/overview';
 import { listEditors } from '../src/editorial/roles';
 import { articleIdOf } from '../src/feeds/url/articleId';

@@ -1,12 +1,12 @@
+import { MINUTE } from '@vrelo/core';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MINUTE } from '@vrelo/core';
 import { buildLocalConsole } from '../stack/consoleBuild';
 import { requireJava, startEmulators } from '../stack/emulators';
-import { enterStack } from '../stack/environment';
+import { enterStack, functionsUrl, type StackAddress } from '../stack/environment';
 import { startMetro } from '../stack/expo';
 import { startGateway } from '../stack/gateway';
-import { runJob } from '../stack/jobs';
+import { runJob, startTicker } from '../stack/jobs';
 import { startMailServer } from '../stack/mailServer';
 import { choosePorts } from '../stack/ports';
 import { LOCAL_DIR, loopbackOrigin } from '../stack/project';
@@ -15,8 +15,6 @@ import { startNewsSupply } from './newsSupply';
 import type { StartOptions } from './options';
 import { printAddresses } from './printAddresses';
 import { seed } from './seed';
-import { startTicker } from './ticker';
-import { warmFunctions } from './warmFunctions';
 
 /** Takes a service as it starts, so that it is closed however the run ends. */
 export type Keep = <T extends Service>(starting: Promise<T>) => Promise<T>;
@@ -75,4 +73,14 @@ async function buildWebBundle(metro: string, logFile: string): Promise<void> {
   const built = bundle === undefined ? undefined : await fetch(new URL(bundle, metro));
   if (!built?.ok) throw new Error(`The app did not build. See ${logFile}.`);
   await built.body?.cancel();
+}
+
+/** A browser loads six pictures at once, and its other requests wait behind them. */
+const FIRST_CALLS = [...Array<string>(6).fill('picture'), 'related', 'search'];
+
+/** The emulator starts a process for each simultaneous call. Any answer, even a refusal, will do. */
+export async function warmFunctions(stack: StackAddress): Promise<void> {
+  await Promise.all(
+    FIRST_CALLS.map((name) => fetch(`${functionsUrl(stack)}/${name}`, { method: 'OPTIONS' })),
+  );
 }

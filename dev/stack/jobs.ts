@@ -1,4 +1,5 @@
 import { jobRunnerUrl, type StackAddress } from './environment';
+import type { Service } from './service';
 
 /** Runs a scheduled function inside the emulator, which has no scheduler of its own. */
 export async function runJob(stack: StackAddress, name: string): Promise<void> {
@@ -9,4 +10,21 @@ export async function runJob(stack: StackAddress, name: string): Promise<void> {
 export async function listJobs(stack: StackAddress): Promise<string[]> {
   const response = await fetch(jobRunnerUrl(stack));
   return (await response.json()) as string[];
+}
+
+/** Runs every scheduled function at each tick. A job that has nothing to do yet does nothing. */
+export async function startTicker(stack: StackAddress, interval: number): Promise<Service> {
+  const jobs = await listJobs(stack);
+  const tick = async () => {
+    for (const job of jobs) {
+      await runJob(stack, job).catch((error: unknown) => console.error(String(error)));
+    }
+  };
+  const timer = setInterval(() => void tick(), interval);
+  return {
+    close() {
+      clearInterval(timer);
+      return Promise.resolve();
+    },
+  };
 }

@@ -6,7 +6,7 @@ import { NOW } from '../../../core/test/builders';
 import { startSmtpServer } from '../../test/smtpServer';
 import { allowanceRef } from '../limits/allowances';
 import { tryCode } from './codes';
-import { sendCode } from './sendCode';
+import { sendCode } from './signIn';
 import { codeIn, otherThan, outcomeOf } from './test/signingIn';
 
 vi.mock('firebase-functions/logger');

@@ -1,9 +1,9 @@
+import { PATHS } from '@vrelo/core';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import pMap from 'p-map';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { inTransaction } from '../db/transaction';
-import { forgetReader } from '../digest/forgetReader';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 
 /** Every step can be repeated, and none needs what an earlier one removed. */
@@ -11,7 +11,7 @@ export async function eraseAccount(uid: string, now: number): Promise<void> {
   // The profile goes first: without it the rules refuse the tokens that are still about.
   await db.batch().delete(profileRef(uid)).set(deletions.doc(uid), { triedAt: now }).commit();
   await db.recursiveDelete(profileRef(uid));
-  await forgetReader(uid);
+  await deleteDigestRecords(uid);
   await releaseAddress(uid);
   await roleRef(uid).delete();
   await deleteAuthUser(uid);
@@ -22,6 +22,13 @@ export async function eraseAccount(uid: string, now: number): Promise<void> {
 export async function resumeDeletions(now: number): Promise<void> {
   const { docs } = await deletions.get();
   await pMap(docs, ({ id }) => eraseAccount(id, now), { concurrency: 4, stopOnError: false });
+}
+
+export async function deleteDigestRecords(uid: string): Promise<void> {
+  const { docs } = await db.collection(PATHS.digests).where('userId', '==', uid).select().get();
+  const batch = db.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
 }
 
 /** In a transaction, because the address may be passing to its owner's new account. */

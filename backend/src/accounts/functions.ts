@@ -2,11 +2,9 @@ import * as contracts from '@vrelo/core';
 import { SECRETS } from '../config';
 import { callerOf } from '../limits/caller';
 import { publicCallable, readerCallable } from '../triggers/callables';
-import { scheduled } from '../triggers/scheduled';
-import type { Sizing } from '../triggers/sizing';
+import { scheduled, type Sizing } from '../triggers/triggers';
 import { eraseAccount, resumeDeletions } from './eraseAccount';
-import { redeemCode } from './redeemCode';
-import { sendCode } from './sendCode';
+import { redeemCode, sendCode } from './signIn';
 
 const SIZING: Sizing = {
   memory: '512MiB',

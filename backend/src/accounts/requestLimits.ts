@@ -3,9 +3,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { keptUntil } from '../db/keptUntil';
 import { inTransaction } from '../db/transaction';
 import { readAllowance } from '../limits/allowances';
+import { Refusal } from '../triggers/Refusal';
 import { readCodeState } from './codes';
 import { codeRef } from './refs';
-import { refusalFor } from './refusals';
 
 export const RESEND_PAUSE = MINUTE;
 
@@ -33,7 +33,7 @@ export function admitRequest(request: CodeRequest): Promise<number> {
     const { pausedUntil } = await readCodeState(tx, email);
     if (pausedUntil > now) return pausedUntil - now;
     const allowances = await readAllowances(tx, request);
-    if (allowances.some(({ isSpent }) => isSpent)) throw refusalFor('tooManyRequests');
+    if (allowances.some(({ isSpent }) => isSpent)) throw new Refusal('tooManyRequests');
 
     for (const allowance of allowances) allowance.spend();
     setPause(tx, request, now + RESEND_PAUSE);

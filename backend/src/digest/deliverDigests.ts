@@ -4,13 +4,12 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { profileRef } from '../accounts/refs';
 import { inPages } from '../db/inPages';
-import { failureCodesOf } from '../mail/failureCodes';
+import { failureCodesOf } from '../mail/failures';
 import { withMailer, type SendMail } from '../mail/sendMail';
 import { digestMail } from './digestMail';
 import { recipientIn } from './dueReaders';
 import type { Edition } from './edition';
-import { digests } from './refs';
-import { updateIfExists } from './updateIfExists';
+import { digests, updateIfExists } from './records';
 
 /** Also the most e-mails that a crash can repeat. */
 export const CONNECTIONS = 8;
@@ -48,17 +47,17 @@ async function deliver(snapshot: QueryDocumentSnapshot, send: SendMail, delivery
     return note({ status: 'failed', nextTryAt: null, failure: record.failure ?? 'EXPIRED' });
   }
 
-  const stories = await edition();
-  if (stories.length === 0) return;
+  const items = await edition();
+  if (items.length === 0) return;
   // Read at the last moment: since it was queued, the reader may have unsubscribed or left.
   const reader = recipientIn(await profileRef(record.userId).get());
   if (!reader) return snapshot.ref.delete();
 
   const attempt = {
     attempts: record.attempts + 1,
-    articleIds: stories.map(({ article }) => article.id),
+    articleIds: items.map(({ article }) => article.id),
   };
-  return send(digestMail(reader, record.date, stories)).then(
+  return send(digestMail(reader, record.date, items)).then(
     () => note({ ...attempt, status: 'sent', nextTryAt: null, failure: null }),
     (error: unknown) => {
       const nextTryAt = now + Math.min(FIRST_PAUSE * 2 ** record.attempts, LONGEST_PAUSE);

@@ -6,8 +6,8 @@ import { truncate } from 'es-toolkit/compat';
 import { html } from '../mail/html';
 import { brandedPage, STYLES } from '../mail/layout';
 import type { Mail } from '../mail/sendMail';
-import type { DigestStory, Edition } from './edition';
-import { unsubscribeLink } from './unsubscribeLink';
+import type { DigestItem, Edition } from './edition';
+import { unsubscribeLink } from './unsubscribe';
 
 const WORDING = {
   bs: {
@@ -33,7 +33,7 @@ const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 const shortened = (text: string, length: number) =>
   truncate(oneLine(text), { length, separator: ' ', omission: '…' });
 
-function entryOf({ article, source }: DigestStory, language: Language) {
+function entryOf({ article, source }: DigestItem, language: Language) {
   return {
     url: article.url,
     title: oneLine(article.title),
@@ -50,9 +50,9 @@ interface Letter {
   link: string;
 }
 
-export function digestMail(reader: Profile, date: string, stories: Edition): Mail {
+export function digestMail(reader: Profile, date: string, items: Edition): Mail {
   const { language } = reader;
-  const entries = stories.map((story) => entryOf(story, language));
+  const entries = items.map((item) => entryOf(item, language));
   const day = upperFirst(formatDay(parseISO(date).getTime(), language));
   const link = unsubscribeLink(reader);
   const letter = { language, day, entries, link };
@@ -74,16 +74,16 @@ export function digestMail(reader: Profile, date: string, stories: Edition): Mai
 
 function asText({ language, day, entries, link }: Letter): string {
   const { title, lead, readAt, why, unsubscribe } = WORDING[language];
-  const stories = entries.map((entry, index) =>
+  const items = entries.map((entry, index) =>
     [`${index + 1}. ${entry.title}`, entry.summary, `${readAt} ${entry.source}: ${entry.url}`]
       .filter(Boolean)
       .join('\n'),
   );
   const heading = `Vrelo · ${title}\n${day}\n${lead}`;
-  return [heading, ...stories, `${why}\n${unsubscribe}: ${link}`].join('\n\n');
+  return [heading, ...items, `${why}\n${unsubscribe}: ${link}`].join('\n\n');
 }
 
-const STORY_STYLES = {
+const ITEM_STYLES = {
   card: `${STYLES.card}margin-top:12px;padding:16px 20px;`,
   label: `${STYLES.muted}font-size:12px;line-height:16px;`,
   title: `${STYLES.text}margin:6px 0;font-size:19px;line-height:25px;font-weight:700;text-decoration:none;`,
@@ -94,15 +94,13 @@ function asHtml({ language, day, entries, link }: Letter): string {
   const { title, lead, readAt, why, unsubscribe } = WORDING[language];
   const cards = entries.map(
     (entry) =>
-      html`<div class="card" style="${STORY_STYLES.card}">
-        <p class="muted" style="${STORY_STYLES.label}">
-          <b>${entry.source}</b> · ${entry.category}
-        </p>
-        <h2 lang="bs" style="${STORY_STYLES.title}">
-          <a class="text" style="${STORY_STYLES.title}" href="${entry.url}">${entry.title}</a>
+      html`<div class="card" style="${ITEM_STYLES.card}">
+        <p class="muted" style="${ITEM_STYLES.label}"><b>${entry.source}</b> · ${entry.category}</p>
+        <h2 lang="bs" style="${ITEM_STYLES.title}">
+          <a class="text" style="${ITEM_STYLES.title}" href="${entry.url}">${entry.title}</a>
         </h2>
         <p lang="bs" class="muted" style="${STYLES.muted}">${entry.summary}</p>
-        <a class="link" style="${STORY_STYLES.more}" href="${entry.url}"
+        <a class="link" style="${ITEM_STYLES.more}" href="${entry.url}"
           >${readAt} ${entry.source}</a
         >
       </div>`,

@@ -1,12 +1,28 @@
-import { DAY, DIGEST_HOURS, digestRecordSchema, profileSchema, type Profile } from '@vrelo/core';
+import {
+  DAY,
+  DIGEST_HOURS,
+  digestRecordSchema,
+  profileSchema,
+  type DigestRecord,
+  type Profile,
+} from '@vrelo/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
 import { db } from '../db/firestore';
-import { readAll } from '../db/readAll';
 import { inPages } from '../db/inPages';
-import { morningOf } from './morning';
-import { digests, subscribers } from './refs';
+import { readAll } from '../db/readAll';
+import { localDay } from '../localDay';
+import { digests, subscribers } from './records';
+
+/** The reader's date at `now`, and when its digest is due, which may still be ahead. */
+export function morningOf(
+  { timezone, digestHour }: Pick<Profile, 'timezone' | 'digestHour'>,
+  now: number,
+): Pick<DigestRecord, 'date' | 'dueAt' | 'endsAt'> {
+  const { date, at } = localDay(now, timezone);
+  return { date, dueAt: at(digestHour), endsAt: at(24) };
+}
 
 /** The profile, if its reader may be sent a digest. */
 export function recipientIn(snapshot: DocumentSnapshot): Profile | null {

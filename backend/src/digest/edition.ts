@@ -1,31 +1,34 @@
 import {
   DIGEST_MIN_ARTICLES,
   frontPageSchema,
+  pickTopStories,
+  rankByImportance,
   TOP_STORY_WINDOW,
   type Article,
+  type Rankable,
   type Source,
 } from '@vrelo/core';
-import { readArticles } from '../news/readArticles';
-import { readRowsSince } from '../news/shards/readShards';
+import { union } from 'es-toolkit';
 import { db } from '../db/firestore';
 import { readAll, type Reader } from '../db/readAll';
 import { refs } from '../db/refs';
-import { pickDigestStories } from './pickDigestStories';
+import { readArticles } from '../news/readArticles';
+import { readRowsSince } from '../news/shards/readShards';
 
-export interface DigestStory {
+export interface DigestItem {
   article: Article;
   source: Source;
 }
 
 /** The stories that every e-mail of one run carries. Empty when there are too few to send. */
-export type Edition = readonly DigestStory[];
+export type Edition = readonly DigestItem[];
 
 export async function readEdition(now: number): Promise<Edition> {
-  const stories = await db.runTransaction((tx) => readStories(tx, now), { readOnly: true });
-  return stories.length < DIGEST_MIN_ARTICLES ? [] : stories;
+  const items = await db.runTransaction((tx) => readItems(tx, now), { readOnly: true });
+  return items.length < DIGEST_MIN_ARTICLES ? [] : items;
 }
 
-async function readStories(reader: Reader, now: number): Promise<DigestStory[]> {
+async function readItems(reader: Reader, now: number): Promise<DigestItem[]> {
   const [page] = await readAll(reader, [refs.frontPage]);
   const enabled = page ? frontPageSchema.parse(page.data()).sources : [];
   const sources = new Map(enabled.map((source) => [source.id, source]));
@@ -33,8 +36,15 @@ async function readStories(reader: Reader, now: number): Promise<DigestStory[]> 
   // Not the front page's candidates, which hold too little of a topic to fill a quiet day.
   const recent = await readRowsSince(reader, now - TOP_STORY_WINDOW);
   const shown = recent.filter(({ sourceId }) => sources.has(sourceId));
-  return (await readArticles(pickDigestStories(shown, now), reader)).flatMap((article) => {
+  return (await readArticles(pickDigestArticles(shown, now), reader)).flatMap((article) => {
     const source = sources.get(article.sourceId);
     return source ? { article, source } : [];
   });
+}
+
+/** Home's top items, filled up from their topics where folding leaves too few. */
+export function pickDigestArticles<T extends Rankable>(articles: readonly T[], now: number): T[] {
+  const folded = pickTopStories(articles, now);
+  const count = Math.max(folded.length, DIGEST_MIN_ARTICLES);
+  return union(folded, rankByImportance(articles, now)).slice(0, count);
 }

@@ -6,8 +6,8 @@ import { beforeEach, expect, it } from 'vitest';
 import { startSmtpServer } from '../../test/smtpServer';
 import { profileRef } from '../accounts/refs';
 import { CONNECTIONS } from './deliverDigests';
-import { digestCounts } from './digestCounts';
-import { forgetReader } from './forgetReader';
+import { digestCounts } from './records';
+import { deleteDigestRecords } from '../accounts/eraseAccount';
 import { sendDueDigests } from './sendDueDigests';
 import {
   addReaders,
@@ -119,7 +119,7 @@ it('does not retry for a reader who has unsubscribed or deleted the account', as
 
 it('keeps no record of a reader who is forgotten while their e-mail is in flight', async () => {
   await addReaders([aSubscriber('amra'), aSubscriber('boris')]);
-  smtp.beforeAnswer = () => forgetReader('amra');
+  smtp.beforeAnswer = () => deleteDigestRecords('amra');
   await sendDueDigests(SEVEN);
   expect(await storedDigests()).toMatchObject([{ userId: 'boris', status: 'sent' }]);
 });

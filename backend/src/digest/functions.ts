@@ -1,8 +1,7 @@
 import { MINUTE } from '@vrelo/core';
 import { SECRETS } from '../config';
-import { publicEndpoint } from '../triggers/publicEndpoint';
-import { scheduled } from '../triggers/scheduled';
-import { answerUnsubscribe } from './answerUnsubscribe';
+import { publicEndpoint, scheduled } from '../triggers/triggers';
+import { answerUnsubscribe } from './unsubscribe';
 import { sendDueDigests } from './sendDueDigests';
 
 /** Well inside the timeout, which would cut off e-mails in flight and have them sent again. */

@@ -2,10 +2,9 @@ import { DAY, instantSchema, type DigestRecord, type Profile } from '@vrelo/core
 import { db } from '../db/firestore';
 import { keptUntil } from '../db/keptUntil';
 import { readAll } from '../db/readAll';
-import { dueReaders } from './dueReaders';
+import { dueReaders, morningOf } from './dueReaders';
 import type { Edition } from './edition';
-import { morningOf } from './morning';
-import { digestRef, queueMarkRef } from './refs';
+import { digestRef, queueMarkRef } from './records';
 
 const RECORD_RETENTION = 30 * DAY;
 

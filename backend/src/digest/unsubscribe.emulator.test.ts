@@ -3,7 +3,7 @@ import { DocumentReference } from 'firebase-admin/firestore';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { startSmtpServer } from '../../test/smtpServer';
 import { profileRef } from '../accounts/refs';
-import { answerUnsubscribe } from './answerUnsubscribe';
+import { answerUnsubscribe } from './unsubscribe';
 import { sendDueDigests } from './sendDueDigests';
 import { addReaders, aSubscriber, publishBefore, SEVEN } from './test/readers';
 

@@ -6,7 +6,7 @@ import { portalIconOf } from '../feeds/logo';
 import { forgetSource, recallSources } from '../ingest/sourceMemory';
 import { clashFinder } from '../sources/clashes';
 import { setSourceEnabled } from '../sources/setSourceEnabled';
-import { refusal } from './refusals';
+import { Refusal } from '../triggers/Refusal';
 
 export async function applySourceChange(change: SourceChange, now: number) {
   if (change.action === 'add') return { sourceId: await addSource(change.details, now) };
@@ -20,7 +20,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
   const id = randomUUID().slice(0, 8);
   await writeNews(now, async (edit) => {
     const others = await edit.sources.all();
-    if (others.length >= SOURCE_LIMIT) throw refusal('tooManySources');
+    if (others.length >= SOURCE_LIMIT) throw new Refusal('tooManySources');
     await refuseClash(edit, others, details);
     const { name, homeUrl, logoUrl, feeds } = details;
     edit.sources.put(
@@ -56,5 +56,5 @@ async function editSource(id: string, details: SourceDetails, now: number): Prom
 async function refuseClash(edit: NewsEdit, others: Source[], details: SourceDetails) {
   const clashOf = await clashFinder(edit, others);
   const clash = clashOf(details);
-  if (clash) throw refusal(clash);
+  if (clash) throw new Refusal(clash);
 }

@@ -8,7 +8,7 @@ import {
   testFeedContract,
 } from '@vrelo/core';
 import { editorCallable } from '../triggers/callables';
-import type { Sizing } from '../triggers/sizing';
+import type { Sizing } from '../triggers/triggers';
 import { applyArticleChange } from './changeArticle';
 import { applySourceChange } from './changeSource';
 import { applyTopicChange } from './changeTopic';

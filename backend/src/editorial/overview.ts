@@ -12,7 +12,7 @@ import * as z from 'zod';
 import { readRowsSince } from '../news/shards/readShards';
 import { db } from '../db/firestore';
 import { refs } from '../db/refs';
-import { digestCounts } from '../digest/digestCounts';
+import { digestCounts } from '../digest/records';
 import { localDay } from '../localDay';
 import { pushRefs } from '../push/refs';
 

@@ -1,4 +1,4 @@
-import { publicEndpoint } from '../triggers/publicEndpoint';
+import { publicEndpoint } from '../triggers/triggers';
 import { answerPicture } from './answerPicture';
 
 export const picture = publicEndpoint(

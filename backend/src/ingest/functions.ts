@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@vrelo/core';
 import { flushDueTopics } from '../push/flushTopic';
-import { scheduled } from '../triggers/scheduled';
+import { scheduled } from '../triggers/triggers';
 import { INGEST_INTERVAL } from './health';
 import { INGEST_TIMEOUT, ingestFeeds } from './ingestFeeds';
 

@@ -45,7 +45,7 @@ export async function saveDevice(registration: Registration, now: number): Promi
 /** Every record costs a read at each send, so one caller cannot add them without end. */
 async function admitNewDevice(tx: Transaction, caller: string, now: number): Promise<void> {
   const allowance = await readAllowance(tx, 'devicesForCaller', caller, now);
-  if (allowance.isSpent) throw new Refusal('resource-exhausted', 'tooManyDevices');
+  if (allowance.isSpent) throw new Refusal('tooManyDevices');
   allowance.spend();
 }
 

@@ -21,8 +21,6 @@ import type { Story } from './wording';
 
 const audience = pushRefs.devices.where('pushBreaking', '==', true);
 
-const refusal = (reason: PushRefusal) => new Refusal('failed-precondition', reason);
-
 async function readPushable(articleId: string, now: number): Promise<Story | PushRefusal> {
   const [story] = await readStories([articleId]);
   if (!story) return 'missingArticle';
@@ -32,7 +30,7 @@ async function readPushable(articleId: string, now: number): Promise<Story | Pus
 
 async function requirePushable(articleId: string, now: number): Promise<Story> {
   const story = await readPushable(articleId, now);
-  if (typeof story === 'string') throw refusal(story);
+  if (typeof story === 'string') throw new Refusal(story);
   return story;
 }
 
@@ -66,16 +64,16 @@ export async function previewEditorPush(
 async function openRecord(story: Story, text: string, now: number): Promise<PushRecord> {
   const sends = await pushRefs.records.where('articleId', '==', story.id).get();
   const earlier = sends.docs.filter((send) => send.get('kind') === 'breaking');
-  if (earlier.some((send) => send.get('status') === 'sending')) throw refusal('alreadySent');
+  if (earlier.some((send) => send.get('status') === 'sending')) throw new Refusal('alreadySent');
   if (earlier.length > 0 && (await countAudience(story, now)).recipients === 0)
-    throw refusal('alreadySent');
+    throw new Refusal('alreadySent');
 
   // Editors who click at the same moment arrive at the same id, and only one can create it.
   const ref = pushRefs.records.doc(`${story.id}.${earlier.length + 1}`);
   const blank = blankRecord({ kind: 'breaking', articleId: story.id, text, sentAt: now });
   const record = { ...blank, id: ref.id };
   await inTransaction(async (tx) => {
-    if ((await tx.get(ref)).exists) throw refusal('alreadySent');
+    if ((await tx.get(ref)).exists) throw new Refusal('alreadySent');
     tx.create(ref, record);
   });
   return record;
@@ -86,7 +84,7 @@ export async function sendEditorPush(
   now: number,
   sender = pushSender,
 ): Promise<PushRecord> {
-  if (!sender) throw refusal('noChannel');
+  if (!sender) throw new Refusal('noChannel');
   const record = await openRecord(await requirePushable(articleId, now), text, now);
   await deliverEditorPush(record, now, sender).catch(leaveToSweep);
   return pushRecordSchema.parse((await pushRefs.records.doc(record.id).get()).data());

@@ -9,8 +9,7 @@ import {
 import { SECRETS } from '../config';
 import { callerOf } from '../limits/caller';
 import { editorCallable, publicCallable } from '../triggers/callables';
-import { scheduled } from '../triggers/scheduled';
-import type { Sizing } from '../triggers/sizing';
+import { scheduled, type Sizing } from '../triggers/triggers';
 import { saveDevice } from './deviceRecords';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
 import { runPushSweep } from './sweep';

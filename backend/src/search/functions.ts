@@ -1,6 +1,6 @@
 import { relatedContract, searchContract } from '@vrelo/core';
 import { publicCallable } from '../triggers/callables';
-import type { Sizing } from '../triggers/sizing';
+import type { Sizing } from '../triggers/triggers';
 import { findRelated } from './findRelated';
 import { EMPTY_PAGE, searchNews, warmShelf } from './searchNews';
 

@@ -3,7 +3,7 @@ import { onCall, type CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { Refusal } from './Refusal';
-import { PLACEMENT, type Sizing } from './sizing';
+import { PLACEMENT, type Sizing } from './triggers';
 
 interface Call<Uid> {
   uid: Uid;
@@ -22,19 +22,16 @@ function callablesFor<Uid>(admit: (request: CallableRequest<unknown>) => Uid | P
       const uid = await admit(request);
       const { data, error } = contract.request.safeParse(request.data);
       if (error)
-        throw new Refusal(
-          'invalid-argument',
-          'invalidRequest',
-          z.prettifyError({ issues: error.issues.slice(0, 3) }),
-        );
+        throw new Refusal('invalidRequest', {
+          message: z.prettifyError({ issues: error.issues.slice(0, 3) }),
+        });
       return answer(data, { uid, now: Date.now(), rawRequest: request.rawRequest });
     });
 }
 
 /** Vrelo signs people in with custom tokens only, so no other provider's account counts. */
 function admitReader({ auth }: CallableRequest<unknown>): string {
-  if (auth?.token.firebase.sign_in_provider !== 'custom')
-    throw new Refusal('unauthenticated', 'signedOut');
+  if (auth?.token.firebase.sign_in_provider !== 'custom') throw new Refusal('signedOut');
   return auth.uid;
 }
 
@@ -42,7 +39,7 @@ function admitReader({ auth }: CallableRequest<unknown>): string {
 async function admitEditor(request: CallableRequest<unknown>): Promise<string> {
   const uid = admitReader(request);
   const role = await db.collection(PATHS.editors).doc(uid).get();
-  if (!role.exists) throw new Refusal('permission-denied', 'notEditor');
+  if (!role.exists) throw new Refusal('notEditor');
   return uid;
 }
 

@@ -1,4 +1,4 @@
-import { scheduled } from '../triggers/scheduled';
+import { scheduled } from '../triggers/triggers';
 import { runUpkeep } from './runUpkeep';
 
 export const upkeep = scheduled(

@@ -4,7 +4,7 @@ import { addSources, aDraft } from '../../../test/drafts';
 import { profileRef } from '../../accounts/refs';
 import { storeDrafts } from '../../news/storeDrafts';
 import { db } from '../../db/firestore';
-import { digests } from '../refs';
+import { digests } from '../records';
 
 /** 07:00 in Sarajevo. */
 export const SEVEN = Date.parse('2027-01-08T06:00:00Z');

@@ -1,11 +1,30 @@
-import { randomUUID } from 'node:crypto';
-import { languageSchema } from '@vrelo/core';
+import { idSchema, languageSchema, type Profile } from '@vrelo/core';
 import type { HttpsFunction, Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
+import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
-import { readerOfLink } from './unsubscribeLink';
+import { setting } from '../config';
+import { keyedHash } from '../keyedHash';
+import { updateIfExists } from './records';
 import { unsubscribePage, type Stage } from './unsubscribePage';
-import { updateIfExists } from './updateIfExists';
+
+const keyOf = (uid: string) => keyedHash('unsubscribe', uid);
+const linkSchema = z.object({ reader: idSchema, key: z.hash('sha256') });
+
+/** It holds no date and no address, so it works for as long as SIGNING_KEY stays the same. */
+export function unsubscribeLink({ userId, language }: Profile): string {
+  const query = new URLSearchParams({ lang: language, reader: userId, key: keyOf(userId) });
+  return `${setting('FUNCTIONS_URL')}/unsubscribe?${query.toString()}`;
+}
+
+/** The uid in a link's query, if we made that link. */
+export function readerOfLink(query: unknown): string | null {
+  const { data: link } = linkSchema.safeParse(query);
+  if (!link) return null;
+  const isOurs = timingSafeEqual(Buffer.from(link.key), Buffer.from(keyOf(link.reader)));
+  return isOurs ? link.reader : null;
+}
 
 const STATUS: Record<Stage, number> = { asking: 200, done: 200, invalid: 404, failed: 503 };
 

@@ -1,7 +1,7 @@
 import { DIGEST_HOURS } from '@vrelo/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { morningOf } from './morning';
+import { morningOf } from './dueReaders';
 
 const wallClock = (time, timeZone) => new Date(time).toLocaleString('sv', { timeZone });
 
