@@ -3,7 +3,7 @@ export * from './digest/functions';
 export * from './editorial/functions';
 export * from './images/functions';
 export * from './ingest/functions';
-export * from './library/functions';
+export * from './saved/functions';
 export * from './push/functions';
 export * from './search/functions';
 export * from './upkeep/functions';

@@ -15,7 +15,6 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
-import { anArticle, aSource } from '../../core/test/builders';
 import { db } from '../src/db/firestore';
 import { aFollow, aProfile, aRemoval, aSave, clientOf, isAllowed, loadRules } from './ruleClients';
 
@@ -25,7 +24,7 @@ const save = doc(profile, 'saved/one');
 const follow = doc(profile, 'followed/one');
 
 const urlOf = (length) => 'https://example.com/'.padEnd(length, 'a');
-const withArticle = (fields) => aSave({ article: anArticle({ id: 'one', ...fields }) });
+const withArticle = (fields) => aSave({ article: { ...aSave().article, ...fields } });
 
 async function expectEach(verdict, write, ref, attempts) {
   for (const data of attempts)
@@ -82,7 +81,7 @@ test('the largest article that the server stores can be saved, twenty at a time'
   };
   const batch = writeBatch(client);
   for (let count = 0; count < 20; count++) {
-    const article = anArticle(largest);
+    const article = { ...aSave().article, ...largest };
     batch.set(doc(save.parent, article.id), aSave({ article }));
   }
   expect(await isAllowed(batch.commit())).toBe(true);
@@ -90,7 +89,7 @@ test('the largest article that the server stores can be saved, twenty at a time'
 
 test('an oversized or misshapen save is refused, whichever field holds the excess', async () => {
   const excess = urlOf(URL_MAX_LENGTH + 1);
-  const { summary, ...withoutSummary } = anArticle({ id: 'one' });
+  const { summary, ...withoutSummary } = aSave().article;
   await expectEach(false, setDoc, save, [
     withArticle({ title: 'a'.repeat(TITLE_MAX_LENGTH + 1) }),
     withArticle({ summary: 'a'.repeat(SUMMARY_MAX_LENGTH + 1) }),
@@ -98,9 +97,9 @@ test('an oversized or misshapen save is refused, whichever field holds the exces
     withArticle({ id: 'another' }),
     withArticle({ url: 'javascript:alert(1)' }),
     aSave({ article: { ...withoutSummary, notes: summary } }),
-    ...[...Object.keys(anArticle()), 'notes'].map((field) => withArticle({ [field]: excess })),
-    ...[...Object.keys(aSource()), 'notes'].map((field) =>
-      aSave({ source: { ...aSource(), [field]: excess } }),
+    ...[...Object.keys(aSave().article), 'notes'].map((field) => withArticle({ [field]: excess })),
+    ...[...Object.keys(aSave().source), 'notes'].map((field) =>
+      aSave({ source: { ...aSave().source, [field]: excess } }),
     ),
     ...[...Object.keys(aSave()), 'plan'].map((field) => aSave({ [field]: excess })),
     aSave({ deleted: true }),

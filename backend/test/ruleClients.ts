@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { saveOf } from '@vrelo/core';
 import { initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
@@ -57,6 +58,6 @@ export const aRemoval = (fields = {}) => ({
 });
 
 export const aSave = (fields = {}) =>
-  aRemoval({ deleted: false, article: anArticle({ id: 'one' }), source: aSource(), ...fields });
+  aRemoval({ deleted: false, ...saveOf(anArticle({ id: 'one' }), aSource()), ...fields });
 
 export const aFollow = (fields = {}) => aRemoval({ deleted: false, title: 'Budžet', ...fields });

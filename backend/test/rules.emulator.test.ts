@@ -85,8 +85,8 @@ async function seed({ hasRole = false, isDeleted = false } = {}) {
   const batch = db.batch();
   for (const path of ALL_PATHS) batch.set(db.doc(path), { userId: 'amra', actedAt: 1 });
   for (const uid of ['amra', 'boris', 'emir']) batch.set(db.doc(`users/${uid}`), aProfile(uid));
-  for (const shelf of ['saved', 'followed'])
-    batch.set(db.doc(`users/amra/${shelf}/one`), { actedAt: 1 });
+  for (const name of ['saved', 'followed'])
+    batch.set(db.doc(`users/amra/${name}/one`), { actedAt: 1 });
   if (!hasRole) batch.delete(db.doc('editors/amra'));
   if (isDeleted) batch.delete(db.doc('users/amra'));
   await batch.commit();
@@ -144,8 +144,8 @@ test('open lists are at most 50 long, and no query spans readers', async () => {
       false,
     ]);
   }
-  for (const shelf of ['saved', 'followed'])
-    expect(await isAllowed(getDocs(query(collectionGroup(client, shelf), limit(1))))).toBe(false);
+  for (const name of ['saved', 'followed'])
+    expect(await isAllowed(getDocs(query(collectionGroup(client, name), limit(1))))).toBe(false);
 });
 
 test('an open list cannot skip documents, each of which would be billed', async () => {

@@ -10,7 +10,7 @@ export * from './feedHealth';
 export * from './fields';
 export * from './frontPage';
 export * from './images';
-export * from './library';
+export * from './saved';
 export * from './limits';
 export * from './monogram';
 export * from './paths';

@@ -1,4 +1,4 @@
-import type { PushChannel } from '@/push/channel';
+import type { PushChannel } from '@/config/pushChannel';
 import { onOpen, onReceive } from './push/notifications';
 import { register } from './push/systemPermission';
 

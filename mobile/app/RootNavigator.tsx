@@ -8,13 +8,7 @@ import { DigestLocaleKeeper } from '@/components/digest/DigestLocaleKeeper';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/hooks/navigation';
 import { ToastHost } from '@/components/ui/Toast';
-import {
-  useAccountWatch,
-  useLibrarySync,
-  useNewsWatch,
-  usePushes,
-  useStorageWatch,
-} from './startup';
+import { useAccountWatch, useSavedSync, useNewsWatch, usePushes, useStorageWatch } from './startup';
 import { useNavigationTheme } from '@/hooks/theme';
 import { linking } from './linking';
 import { ArticleScreen } from './screens/ArticleScreen';
@@ -54,7 +48,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
   useNewsWatch();
   useAccountWatch();
   useStorageWatch();
-  useLibrarySync();
+  useSavedSync();
   usePushes(canNavigate ? navigation : null);
 
   return (

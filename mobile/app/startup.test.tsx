@@ -2,23 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { SECOND } from '@vrelo/core';
 import { AppState } from 'react-native';
-import { libraryServer } from '@/api/library';
+import { savedServer } from '@/api/saved';
 import { useAccount } from '@/store/account';
-import { library } from '@/store/library';
+import { saved } from '@/saved/saved';
 import { useNetwork } from '@/store/network';
-import { checkAccount } from '@/store/session';
+import { checkAccount } from '@/saved/session';
 import { renderScreen } from '../test/renderScreen';
-import { useLibrarySync } from './startup';
+import { useSavedSync } from './startup';
 
-jest.mock('@/api/library');
+jest.mock('@/api/saved');
 jest.mock('@/api/topics');
-jest.mock('@/store/session', () => ({ checkAccount: jest.fn() }));
+jest.mock('@/saved/session', () => ({ checkAccount: jest.fn() }));
 jest.useFakeTimers();
 
 const AMRA = { uid: 'amra', email: 'amra@example.com' };
 
 function Root() {
-  useLibrarySync();
+  useSavedSync();
   return null;
 }
 
@@ -28,9 +28,9 @@ async function after(change) {
 }
 
 async function syncsAfter(change) {
-  libraryServer.readTime.mockClear();
+  savedServer.readTime.mockClear();
   await after(change);
-  return libraryServer.readTime.mock.calls.length;
+  return savedServer.readTime.mock.calls.length;
 }
 
 function setAppState(state) {
@@ -39,10 +39,10 @@ function setAppState(state) {
 }
 
 const setAccount = (account) => useAccount.setState({ account, isKnown: true });
-const followCount = () => library.followed.store.getState().entries.size;
+const followCount = () => saved.follows.store.getState().entries.size;
 
 beforeEach(() => {
-  libraryServer.readTime.mockRejectedValue(new Error('offline'));
+  savedServer.readTime.mockRejectedValue(new Error('offline'));
   useAccount.setState({ account: null, isKnown: false });
   renderScreen(<Root />);
 });
@@ -60,8 +60,8 @@ it('leaves the launch alone, then syncs on reconnecting and in the foreground', 
 });
 
 it("hides an account's follows while nobody is signed in", async () => {
-  await library.setAccount(AMRA.uid);
-  await library.followed.add('budzet', { title: 'Budžet' });
+  await saved.setAccount(AMRA.uid);
+  await saved.follows.add('budzet', { title: 'Budžet' });
   await after(() => setAccount(null));
   expect(followCount()).toBe(0);
 

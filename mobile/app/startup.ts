@@ -11,20 +11,18 @@ import { useIsInForeground, useReaderLanguage } from '@/hooks/device';
 import type { RootRoutes } from '@/hooks/navigation';
 import { declareLanguage } from '@/i18n/declareLanguage';
 import { i18n } from '@/i18n/i18n';
-import { keepSynced } from '@/library/keepSynced';
-import { recheckPermission } from '@/push/permission';
-import { restorePushState } from '@/push/pushState';
+import { keepSynced } from '@/saved/keepSynced';
+import { recheckPermission, restorePushState } from '@/push/pushState';
 import { keepRegistered } from '@/push/registration';
 import { useAccount } from '@/store/account';
-import { unstoredChoices } from '@/store/keepOnDevice';
-import { library } from '@/store/library';
-import { watchLibraryOwner } from '@/store/libraryOwner';
+import { unstoredChoices } from '@/store/deviceRecord';
+import { saved } from '@/saved/saved';
+import { checkAccount, restoreSession, watchSavedOwner } from '@/saved/session';
 import { useNetwork, watchNetwork } from '@/store/network';
 import { newsClient } from '@/store/news';
 import { restorePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
 import { restoreRecentQueries } from '@/store/recentQueries';
-import { checkAccount, restoreSession } from '@/store/session';
 import { useDeviceSettings } from '@/hooks/push';
 
 /** True once the device's records are read. The reading starts with the app, and never fails. */
@@ -93,19 +91,19 @@ export function useAccountWatch(): void {
 /** Lets Home draw its first cards before hundreds of saves are read. */
 const LAUNCH_PAUSE = SECOND / 2;
 
-/** For the app's root: reads the library, hands it to whoever is signed in, and keeps it synced. */
-export function useLibrarySync(): void {
+/** For the app's root: reads Saved, hands it to whoever is signed in, and keeps it synced. */
+export function useSavedSync(): void {
   const isRestored = useRestoreAfterLaunch();
   const isReady = useAccount(({ isKnown }) => isRestored && isKnown);
   const uid = useAccount(({ account }) => (isReady ? account?.uid : undefined));
   const isConnected = useNetwork((network) => network.isConnected);
   const isActive = useIsInForeground() && isConnected && isReady;
 
-  useEffect(() => watchLibraryOwner(), []);
-  useEffect(() => (isActive && uid ? keepSynced(library) : undefined), [isActive, uid]);
+  useEffect(() => watchSavedOwner(), []);
+  useEffect(() => (isActive && uid ? keepSynced(saved) : undefined), [isActive, uid]);
   useQuery({
     queryKey: ['mergedFollows', uid],
-    queryFn: () => library.followSuccessors(fetchSuccessors).then(() => null),
+    queryFn: () => saved.followSuccessors(fetchSuccessors).then(() => null),
     enabled: isActive,
     staleTime: HOUR,
     notifyOnChangeProps: [],
@@ -115,7 +113,7 @@ export function useLibrarySync(): void {
 function useRestoreAfterLaunch(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    const restore = () => void library.restore().then(() => setIsRestored(true));
+    const restore = () => void saved.restore().then(() => setIsRestored(true));
     const timer = setTimeout(restore, LAUNCH_PAUSE);
     return () => clearTimeout(timer);
   }, []);

@@ -1,7 +1,7 @@
 import { SECOND, type PushContent } from '@vrelo/core';
 import { create } from 'zustand';
 import { callFunction } from '@/api/callFunction';
-import type { PushHandler } from '@/push/channel';
+import type { PushHandler } from '@/config/pushChannel';
 import { collectLocalPushesContract } from '../../push/contract';
 import { allowedToken } from './systemPermission';
 

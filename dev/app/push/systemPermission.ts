@@ -1,9 +1,8 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { randomSecret } from '@/push/randomSecret';
-import { deviceRecord } from '@/store/deviceRecord';
-import { keepOnDevice } from '@/store/keepOnDevice';
+import { randomSecret } from '@/push/registration';
+import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 
 const permissionSchema = z.object({ isAllowed: z.boolean().nullable(), token: z.string() });
 

@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { fetchTopic } from '@/api/topics';
 import { ArticleActions } from '@/components/article/ArticleActions';
 import { ToastHost } from '@/components/ui/Toast';
-import { library } from '@/store/library';
+import { saved } from '@/saved/saved';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SavedScreen } from './SavedScreen';
@@ -35,13 +35,13 @@ async function show(element) {
 }
 
 async function showSaved(...ids) {
-  for (const id of ids) await library.saved.add(id, aSave(id));
+  for (const id of ids) await saved.saves.add(id, aSave(id));
   return show(<SavedScreen />);
 }
 
 beforeEach(async () => {
-  for (const shelf of [library.saved, library.followed])
-    for (const id of shelf.store.getState().entries.keys()) await shelf.remove(id);
+  for (const collection of [saved.saves, saved.follows])
+    for (const id of collection.store.getState().entries.keys()) await collection.remove(id);
   impactAsync.mockClear();
 });
 
@@ -89,7 +89,7 @@ it('lists followed topics offline too, and folds a long list', async () => {
     if (id !== 't4') throw new Error('offline');
     return { id, title: 'Novi naziv', articleCount: 7, lastArticleAt: NOW, status: 'archived' };
   });
-  for (const n of [1, 2, 3, 4]) await library.followed.add(`t${n}`, { title: `Tema ${n}` });
+  for (const n of [1, 2, 3, 4]) await saved.follows.add(`t${n}`, { title: `Tema ${n}` });
   await showSaved();
   expect(await screen.findByText('7 articles · Archived topic')).toBeOnTheScreen();
   expect(screen.getByText('Novi naziv')).toBeOnTheScreen();

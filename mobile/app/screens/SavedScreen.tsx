@@ -2,21 +2,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { SAVE_LIMIT } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/feed/ListSkeleton';
-import { LibraryList } from '@/components/saved/LibraryList';
+import { SavedList } from '@/components/saved/SavedList';
 import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { useShelf } from '@/hooks/saved';
+import { useKept } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';
-import { library } from '@/store/library';
+import { saved } from '@/saved/saved';
 
-const sync = () => void library.sync();
+const sync = () => void saved.sync();
 
 export function SavedScreen() {
   const { t } = useTranslation(['saved', 'common']);
-  const saves = useShelf(library.saved);
-  const follows = useShelf(library.followed);
+  const saves = useKept(saved.saves);
+  const follows = useKept(saved.follows);
   const hasLargeText = useHasLargeText();
   const kept = saves?.length ?? 0;
   useFocusEffect(sync);
@@ -31,7 +31,7 @@ export function SavedScreen() {
         )}
       </ScreenTitle>
       <UnsyncedStrip />
-      {saves && follows ? <LibraryList saves={saves} follows={follows} /> : <ListSkeleton />}
+      {saves && follows ? <SavedList saves={saves} follows={follows} /> : <ListSkeleton />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextScroller } from '@/components/ui/TextScroller';
 import { useHasLargeText } from '@/hooks/theme';
-import { askForPushes, postponePushes } from '@/push/permission';
+import { askForPushes, postponePushes } from '@/push/pushState';
 import logo from '../../assets/logo.png';
 
 /** Says what the pushes are for, before the system asks for permission. */

@@ -1,6 +1,14 @@
-import { deleteAccount, PATHS, requestCode, verifyCode, type Language } from '@vrelo/core';
+import {
+  deleteAccount,
+  PATHS,
+  profileSettingsSchema,
+  requestCode,
+  verifyCode,
+  type Language,
+  type ProfileSettings,
+} from '@vrelo/core';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { doc, getDoc } from 'firebase/firestore/lite';
+import { doc, getDoc, updateDoc } from 'firebase/firestore/lite';
 import type * as z from 'zod';
 import { auth } from '@/config/firebaseAuth';
 import { callFunction } from './callFunction';
@@ -37,4 +45,14 @@ export function isProfileGone(uid: string): Promise<boolean> {
 
 export async function deleteOnServer(): Promise<void> {
   await callFunction(deleteAccount, {});
+}
+
+const profileOf = (uid: string) => doc(firestore, PATHS.users, uid);
+
+export async function fetchProfileSettings(uid: string): Promise<ProfileSettings> {
+  return profileSettingsSchema.parse((await getDoc(profileOf(uid))).data());
+}
+
+export function saveProfileSettings(uid: string, change: Partial<ProfileSettings>): Promise<void> {
+  return updateDoc(profileOf(uid), change);
 }

@@ -6,13 +6,12 @@ import {
   type SignInProblem,
 } from '@vrelo/core';
 import { getCalendars } from 'expo-localization';
-import { mailCode } from '@/api/account';
+import { fetchProfileSettings, mailCode, saveProfileSettings } from '@/api/account';
 import { withDeadline } from '@/api/deadline';
-import { fetchProfileSettings, saveProfileSettings } from '@/api/profile';
 import { readInTime } from '@/api/queryClient';
 import { i18n } from '@/i18n/i18n';
-import { flushLibrary } from '@/store/library';
-import { signIn, signOut } from '@/store/session';
+import { flushSaved } from '@/saved/saved';
+import { signIn, signOut } from '@/saved/session';
 import { noteCodeEnded, noteCodeSent } from '@/store/signInDraft';
 import { useIsInForeground } from './device';
 
@@ -48,7 +47,7 @@ export function useCodeCheck(email: string) {
 export function useSignOut() {
   const flush = useMutation({
     networkMode: 'always',
-    mutationFn: () => flushLibrary(),
+    mutationFn: () => flushSaved(),
     onSuccess: (isSynced) => (isSynced ? signOut() : undefined),
   });
   return {

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Article, Save, Source } from '@vrelo/core';
+import type { Article, OpenedSave, Source } from '@vrelo/core';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +8,7 @@ import { readInTime } from '@/api/queryClient';
 import { fetchRelatedStories } from '@/api/search';
 import { isLoadable } from '@/platform/isLoadable';
 import { openOutside } from '@/platform/openOutside';
-import { library } from '@/store/library';
+import { saved } from '@/saved/saved';
 import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 import { useReadMarks } from '@/store/readMarks';
@@ -24,7 +24,7 @@ type Story = { retry: () => void } & (
 export const articleQueryKey = (id: string) => ['article', id];
 
 /** Outlasts the save's removal, which would otherwise take the only copy off the screen. */
-function useLastSave(id: string): Save | undefined {
+function useLastSave(id: string): OpenedSave | undefined {
   const save = useSave(id);
   const [last, setLast] = useState(save);
   if (save && save !== last) setLast(save);
@@ -37,7 +37,7 @@ export function useArticle(id: string): Story {
   const isOffline = useStore(newsClient.isOffline);
   const copy = useMemo(() => newsClient.find(id), [id]);
   const save = useLastSave(id);
-  const areSavesKnown = useStore(library.saved.store, (saves) => saves.isRestored);
+  const areSavesKnown = useStore(saved.saves.store, (saves) => saves.isRestored);
   const { data, isError, refetch } = useQuery({
     queryKey: articleQueryKey(id),
     queryFn: readInTime(() => fetchArticle(id)),

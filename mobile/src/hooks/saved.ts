@@ -1,46 +1,49 @@
-import type { Article, Save, Source, Topic } from '@vrelo/core';
+import { openSave, type Article, type OpenedSave, type Source, type Topic } from '@vrelo/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isKept, keptIn, outboxIn, type Entries, type KeptEntry } from '@/library/entry';
-import type { Shelf } from '@/library/Shelf';
-import { library } from '@/store/library';
-import { follow, save, unfollow, unsave } from '@/store/savedActions';
+import { isKept, keptIn, outboxIn, type Entries, type KeptEntry } from '@/saved/entry';
+import type { Collection } from '@/saved/Collection';
+import { follow, save, unfollow, unsave } from '@/saved/actions';
+import { saved } from '@/saved/saved';
 
-/** What a shelf holds, newest first. Undefined until it has been read from the device. */
-export function useShelf<Content>(shelf: Shelf<Content>): KeptEntry<Content>[] | undefined {
-  const { entries, isRestored } = useStore(shelf.store);
-  useEffect(() => void shelf.restore(), [shelf]);
+/** What a collection holds, newest first. Undefined until it has been read from the device. */
+export function useKept<Content>(
+  collection: Collection<Content>,
+): KeptEntry<Content>[] | undefined {
+  const { entries, isRestored } = useStore(collection.store);
+  useEffect(() => void collection.restore(), [collection]);
   return useMemo(() => (isRestored ? keptIn(entries) : undefined), [entries, isRestored]);
 }
 
-export function useSave(id: string): Save | undefined {
+export function useSave(id: string): OpenedSave | undefined {
   // A link can open a saved article before the launch has got round to reading the saves.
-  useEffect(() => void library.restore(), []);
-  return useStore(library.saved.store, ({ entries }) => entries.get(id)?.content ?? undefined);
+  useEffect(() => void saved.restore(), []);
+  const content = useStore(saved.saves.store, ({ entries }) => entries.get(id)?.content);
+  return useMemo(() => (content ? openSave(content) : undefined), [content]);
 }
 
 /** `source` is stored with the save. An article whose source is unknown is shown nowhere. */
 export function useSaveToggle(article: Article, source: Source | undefined) {
-  const isSaved = useStore(library.saved.store, ({ entries }) => isKept(entries.get(article.id)));
+  const isSaved = useStore(saved.saves.store, ({ entries }) => isKept(entries.get(article.id)));
 
   function toggle() {
     if (isSaved) void unsave(article.id);
-    else if (source) void save({ article, source });
+    else if (source) void save(article, source);
   }
 
   return { isSaved, toggle };
 }
 
 export function useFollowToggle({ id, title }: Pick<Topic, 'id' | 'title'>) {
-  const isFollowed = useStore(library.followed.store, ({ entries }) => isKept(entries.get(id)));
+  const isFollowed = useStore(saved.follows.store, ({ entries }) => isKept(entries.get(id)));
   return { isFollowed, toggle: () => void (isFollowed ? unfollow(id) : follow(id, title)) };
 }
 
 /** Newest follow first. Undefined until they have been read from the device. */
 export function useFollowedTopicIds(): string[] | undefined {
   return useStore(
-    library.followed.store,
+    saved.follows.store,
     useShallow(({ entries, isRestored }) =>
       isRestored ? keptIn(entries).map(({ id }) => id) : undefined,
     ),
@@ -50,7 +53,7 @@ export function useFollowedTopicIds(): string[] | undefined {
 /** Moves a follow of `requestedId` to `topic`, when that is the one it was merged into. */
 export function useFollowCarryOver(requestedId: string, topic: Topic | undefined): void {
   useEffect(() => {
-    if (topic) void library.carryFollowOver(requestedId, topic);
+    if (topic) void saved.carryFollowOver(requestedId, topic);
   }, [requestedId, topic]);
 }
 
@@ -64,9 +67,9 @@ interface SyncStatus {
 const outboxSize = ({ entries }: { entries: Entries<unknown> }) => outboxIn(entries).length;
 
 export function useSyncStatus(): SyncStatus {
-  const { isRunning, hasFailed } = useStore(library.progress);
+  const { isRunning, hasFailed } = useStore(saved.progress);
   const waitingCount =
-    useStore(library.saved.store, outboxSize) + useStore(library.followed.store, outboxSize);
+    useStore(saved.saves.store, outboxSize) + useStore(saved.follows.store, outboxSize);
   const statusAtRest = hasFailed || waitingCount > 0 ? 'waiting' : 'synced';
   return { status: isRunning ? 'syncing' : statusAtRest, waitingCount, hasFailed };
 }

@@ -1,7 +1,6 @@
 import { MINUTE, type ChangeList } from '@vrelo/core';
 import { createStore } from 'zustand/vanilla';
-import { deviceRecord } from '@/store/deviceRecord';
-import { keepOnDevice } from '@/store/keepOnDevice';
+import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 import { findCopy, type Copy } from './findCopy';
 import { freshChanges } from './freshChanges';
 import { FrontPageClient, type HiddenSources } from './FrontPageClient';

@@ -1,8 +1,8 @@
 import { deviceSecretSchema, instantSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceRecord } from '@/store/deviceRecord';
-import { keepOnDevice } from '@/store/keepOnDevice';
+import { pushChannel } from '@/config/pushChannel';
+import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 
 /** Each field falls back by itself, so a damaged or newly added one resets no other. */
 const pushStateSchema = z.object({
@@ -26,4 +26,31 @@ export function restorePushState(): Promise<void> {
   return keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
     PUSH_TOGGLES.some((toggle) => state[toggle] !== before[toggle]),
   );
+}
+
+/** Shows the system's prompt the first time, and after that learns what the system allows. */
+export async function askForPushes(): Promise<void> {
+  if (!pushChannel) return;
+  try {
+    const pushToken = await pushChannel.register();
+    usePushState.setState({ pushToken, permission: pushToken === null ? 'denied' : 'allowed' });
+  } catch {
+    // A token needs a connection, and its lack is no refusal. The next check fetches one.
+    usePushState.setState({ permission: 'allowed' });
+  }
+}
+
+/** Never prompts a reader who has not agreed to be asked. */
+export async function recheckPermission(): Promise<void> {
+  const { permission } = usePushState.getState();
+  if (permission === 'allowed' || permission === 'denied') await askForPushes();
+}
+
+export function postponePushes(): void {
+  usePushState.setState({ permission: 'postponed', pushBreaking: false, pushTopics: false });
+}
+
+export async function setPushToggle(toggle: PushToggle, isOn: boolean): Promise<void> {
+  usePushState.setState({ [toggle]: isOn });
+  if (isOn && usePushState.getState().pushToken === null) await askForPushes();
 }

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND, type DeviceSettings } from '@vrelo/core';
+import { getRandomValues } from 'expo-crypto';
 import { uploadDevice } from '@/api/devices';
 import { usePushState } from './pushState';
-import { randomSecret } from './randomSecret';
 
 /** The server drops a device that stays silent for months. */
 const RENEWAL_AGE = 7 * DAY;
@@ -44,4 +44,9 @@ async function updateRecord(settings: DeviceSettings | null): Promise<void> {
   usePushState.setState({ secret, registered: null });
   await uploadDevice(secret, settings);
   usePushState.setState({ registered: { settings: JSON.stringify(settings), at: Date.now() } });
+}
+
+export function randomSecret(): string {
+  const bytes = getRandomValues(new Uint8Array(32));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }

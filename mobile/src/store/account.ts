@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceRecord } from './deviceRecord';
-import { reportUnstoredChoice } from './keepOnDevice';
+import { deviceRecord, reportUnstoredChoice } from './deviceRecord';
 
 const accountSchema = z.object({ uid: z.string(), email: z.string() });
 export type Account = z.infer<typeof accountSchema>;

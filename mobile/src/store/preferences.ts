@@ -3,8 +3,7 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord } from './deviceRecord';
-import { keepOnDevice } from './keepOnDevice';
+import { deviceRecord, keepOnDevice } from './deviceRecord';
 
 export const AUTOPLAY_MODES = ['always', 'wifi', 'never'] as const;
 

@@ -2,8 +2,7 @@ import { idSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord } from './deviceRecord';
-import { keepOnDevice } from './keepOnDevice';
+import { deviceRecord, keepOnDevice } from './deviceRecord';
 
 const MAX_READ_MARKS = 1000;
 

@@ -2,8 +2,7 @@ import { querySchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord } from './deviceRecord';
-import { keepOnDevice } from './keepOnDevice';
+import { deviceRecord, keepOnDevice } from './deviceRecord';
 
 const MAX_RECENT_QUERIES = 10;
 

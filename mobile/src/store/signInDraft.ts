@@ -1,8 +1,7 @@
 import { CODE_LIFETIME, instantSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceRecord } from './deviceRecord';
-import { keepOnDevice } from './keepOnDevice';
+import { deviceRecord, keepOnDevice } from './deviceRecord';
 
 const draftSchema = z.object({
   email: z.string(),

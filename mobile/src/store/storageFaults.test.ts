@@ -38,7 +38,7 @@ test('with anything at all in every record, the app starts and stores its next c
       device.records = new Map(KEYS.map((key, index) => [key, garbage[index]]));
       const app = await launch();
       changeEveryStore(app);
-      expect(await app.library.followed.add('mostovi', { title: 'Mostovi' })).toBe('done');
+      expect(await app.saved.follows.add('mostovi', { title: 'Mostovi' })).toBe('done');
       expect(await contentsAtLaunch()).toEqual(contentsOf(app));
     }),
     { numRuns: 25 },
@@ -71,7 +71,7 @@ test.each([
   const app = await launch();
   changeEveryStore(app);
   app.setSourceHidden('vrbas', true);
-  await app.library.restore();
+  await app.saved.restore();
   expect(device.records).toEqual(before);
   expect(app.unstoredChoices.getState()).toBe(1);
 });

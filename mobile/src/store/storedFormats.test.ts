@@ -8,11 +8,11 @@ beforeEach(installFirstRelease);
 
 test('every record of release 1.0 opens with all that it holds', async () => {
   const app = await launch();
-  const lastPullOf = (shelf) => shelf.enqueue(async (storage) => storage.lastPull);
+  const lastPullOf = (collection) => collection.enqueue(async (storage) => storage.lastPull);
   const opened = {
     ...contentsOf(app),
-    'library/followedLastPull': await lastPullOf(app.library.followed),
-    'library/savedLastPull': await lastPullOf(app.library.saved),
+    'library/followedLastPull': await lastPullOf(app.saved.follows),
+    'library/savedLastPull': await lastPullOf(app.saved.saves),
   };
   for (const [name, value] of Object.entries(opened)) {
     expect(value, name).toMatchObject(dataOf(name));

@@ -4,7 +4,7 @@ import { showToast } from '@/store/toast';
 import { useAccountWatch } from '../../../app/startup';
 import { useSyncStatus } from '@/hooks/saved';
 import { accountRecord, useAccount } from '@/store/account';
-import { flushLibrary } from '@/store/library';
+import { flushSaved } from '@/saved/saved';
 import { useNetwork } from '@/store/network';
 import { renderScreen } from '../../../test/renderScreen';
 import { AccountCard } from './AccountCard';
@@ -18,9 +18,9 @@ jest.mock('@/api/account', () => ({
 }));
 jest.mock('@/store/toast', () => ({ showToast: jest.fn() }));
 jest.mock('@/hooks/saved', () => ({ useSyncStatus: jest.fn() }));
-jest.mock('@/store/library', () => ({
-  flushLibrary: jest.fn(),
-  library: { eraseAccount: async () => {} },
+jest.mock('@/saved/saved', () => ({
+  flushSaved: jest.fn(),
+  saved: { eraseAccount: async () => {} },
 }));
 
 const ACCOUNT = { uid: 'uid1', email: 'amra@example.com' };
@@ -80,7 +80,7 @@ test.each([
 });
 
 test('signing out asks nothing when everything has synced', async () => {
-  flushLibrary.mockResolvedValue(true);
+  flushSaved.mockResolvedValue(true);
   await launch();
   await press('Sign out');
   expect(invitation()).toBeVisible();
@@ -90,7 +90,7 @@ test('signing out asks nothing when everything has synced', async () => {
 });
 
 test('signing out warns of changes that would be lost', async () => {
-  flushLibrary.mockResolvedValue(false);
+  flushSaved.mockResolvedValue(false);
   await launch();
   await press('Sign out');
   await press('Cancel');

@@ -5,7 +5,7 @@ import { SettingsRow } from '@/components/settings/SettingsRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/store/toast';
 import { useAccount, type Account } from '@/store/account';
-import { deleteOwnAccount } from '@/store/session';
+import { deleteOwnAccount } from '@/saved/session';
 
 export function DeleteAccountRow() {
   const account = useAccount((state) => state.account);

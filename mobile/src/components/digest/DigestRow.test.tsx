@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { READ_DEADLINE } from '@/api/deadline';
-import { fetchProfileSettings, saveProfileSettings } from '@/api/profile';
+import { fetchProfileSettings, saveProfileSettings } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
 import { useAccount } from '@/store/account';
 import { useNetwork } from '@/store/network';
@@ -12,8 +12,8 @@ import { renderScreen } from '../../../test/renderScreen';
 import { DigestLocaleKeeper } from './DigestLocaleKeeper';
 import { DigestRow } from './DigestRow';
 
-jest.mock('@/api/profile');
-jest.mock('@/store/session');
+jest.mock('@/api/account');
+jest.mock('@/saved/session');
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(),
   useLocales: () => [{ languageCode: 'en' }],

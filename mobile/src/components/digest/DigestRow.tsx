@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { usePendingChanges, useSettingsChange, useStoredSettings } from '@/hooks/account';
 import { useDeviceTimeZone } from '@/hooks/device';
 import { useAccount } from '@/store/account';
-import { checkAccount } from '@/store/session';
+import { checkAccount } from '@/saved/session';
 
 const LOOK = { icon: 'mail', tone: 'politics' } as const;
 const HOURS = DIGEST_HOURS.map((value) => ({ value, label: `${value}:00`.padStart(5, '0') }));

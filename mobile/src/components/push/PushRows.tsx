@@ -3,8 +3,7 @@ import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import { Icon } from '@/components/ui/Icon';
 import { usePushPermission } from '@/hooks/push';
-import { setPushToggle } from '@/push/permission';
-import { usePushState } from '@/push/pushState';
+import { setPushToggle, usePushState } from '@/push/pushState';
 import { goToSystemSettings } from './goToSystemSettings';
 
 const TOGGLES = [

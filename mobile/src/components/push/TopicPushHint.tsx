@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { usePushPermission } from '@/hooks/push';
-import { setPushToggle } from '@/push/permission';
-import { usePushState } from '@/push/pushState';
+import { setPushToggle, usePushState } from '@/push/pushState';
 import { goToSystemSettings } from './goToSystemSettings';
 
 /** Tells a topic's follower that its pushes cannot arrive, and offers the way to change that. */

@@ -5,7 +5,7 @@ import { TopicTile } from '@/components/topic/TopicTile';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTopic } from '@/hooks/topic';
 import { useFollowCarryOver } from '@/hooks/saved';
-import { unfollow } from '@/store/savedActions';
+import { unfollow } from '@/saved/actions';
 
 interface FollowedTopicRowProps {
   id: string;

@@ -13,15 +13,15 @@ export function installFirstRelease() {
 }
 
 /** What a launched app holds, under the name of the record that it comes from. */
-export function contentsOf({ news, library, ...app }) {
-  const entry = (shelf, id) => library[shelf].store.getState().entries.get(id);
+export function contentsOf({ news, saved, ...app }) {
+  const entry = (collection, id) => saved[collection].store.getState().entries.get(id);
   return {
     account: app.useAccount.getState().account,
     frontPage: news.frontPage.store.getState().page,
-    'library/followed/mostovi': entry('followed', 'mostovi'),
-    'library/saved/kros': entry('saved', 'kros'),
-    'library/saved/most': entry('saved', 'most'),
-    'library/saved/sajam': entry('saved', 'sajam'),
+    'library/followed/mostovi': entry('follows', 'mostovi'),
+    'library/saved/kros': entry('saves', 'kros'),
+    'library/saved/most': entry('saves', 'most'),
+    'library/saved/sajam': entry('saves', 'sajam'),
     'lists/category/bih': news.list('category/bih').state.rows,
     'lists/latest': news.list('latest').state.rows,
     preferences: app.usePreferences.getState(),

@@ -11,7 +11,7 @@ const api = vi.hoisted(() => ({
 export const accountApi = api;
 
 vi.mock('@/api/account', () => api);
-vi.mock('@/api/library', () => ({ libraryServer: {} }));
+vi.mock('@/api/saved', () => ({ savedServer: {} }));
 
 beforeEach(() => {
   vi.resetAllMocks();
@@ -26,19 +26,19 @@ export async function launch(newsServer = {}) {
   vi.resetModules();
   const app = {
     ...(await import('../account')),
-    ...(await import('../keepOnDevice')),
-    ...(await import('../library')),
-    ...(await import('../libraryOwner')),
+    ...(await import('../deviceRecord')),
+    ...(await import('../../saved/saved')),
+    ...(await import('../../saved/session')),
     ...(await import('../preferences')),
     ...(await import('../readMarks')),
     ...(await import('../recentQueries')),
-    ...(await import('../session')),
+    ...(await import('../../saved/session')),
     ...(await import('../signInDraft')),
     ...(await import('@/push/pushState')),
     ...(await import('@/lists/NewsClient')),
   };
   const news = new app.NewsClient(newsServer, app.usePreferences);
-  app.watchLibraryOwner();
+  app.watchSavedOwner();
   await Promise.all([
     app.restorePreferences(),
     app.restoreReadMarks(),
@@ -47,6 +47,6 @@ export async function launch(newsServer = {}) {
     app.restoreSession(),
     news.restore(),
   ]);
-  await app.library.restore();
+  await app.saved.restore();
   return { ...app, news };
 }

@@ -30,9 +30,9 @@ async function play(phones, script) {
     async toggle(phone, id) {
       const { undo } = await phone.remove(id);
       if (undo) return places.delete(id);
-      const before = phone.library.actionCount.getState();
+      const before = phone.store.actionCount.getState();
       await phone.save(id);
-      if (phone.library.actionCount.getState() > before) places.set(id, Date.now());
+      if (phone.store.actionCount.getState() > before) places.set(id, Date.now());
     },
     async undo(phone, id) {
       const { undo } = await phone.remove(id);

@@ -1,19 +1,20 @@
 import { device } from '@/store/test/device';
+import { saveOf } from '@vrelo/core';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { keptIn, outboxIn } from '../entry';
-import { Library } from '../Library';
+import { SavedStore } from '../SavedStore';
 
-export const aSave = (id, fields = {}) => ({
-  article: anArticle({ id, ...fields }),
-  source: aSource(),
-});
+export const aSave = (id, fields = {}) => {
+  const { article, source } = saveOf(anArticle({ id }), aSource());
+  return { article: { ...article, ...fields }, source };
+};
 export const numbered = (prefix, count) => Array.from({ length: count }, (_, n) => `${prefix}${n}`);
 
 const idsOf = (entries) => entries.map(({ id }) => id);
 
 let launches = 0;
 
-/** A library with a clock, a network and a part of the disk of its own. */
+/** Saved with a clock, a network and a part of the disk of its own. */
 export class Phone {
   isOnline = true;
   uid = null;
@@ -27,15 +28,15 @@ export class Phone {
   }
 
   get saved() {
-    return idsOf(keptIn(this.library.saved.store.getState().entries));
+    return idsOf(keptIn(this.store.saves.store.getState().entries));
   }
 
   get followed() {
-    return idsOf(keptIn(this.library.followed.store.getState().entries));
+    return idsOf(keptIn(this.store.follows.store.getState().entries));
   }
 
   get outbox() {
-    return idsOf(outboxIn(this.library.saved.store.getState().entries));
+    return idsOf(outboxIn(this.store.saves.store.getState().entries));
   }
 
   get records() {
@@ -50,37 +51,37 @@ export class Phone {
   }
 
   async save(...ids) {
-    const outcomes = await Promise.all(ids.map((id) => this.library.saved.add(id, aSave(id))));
+    const outcomes = await Promise.all(ids.map((id) => this.store.saves.add(id, aSave(id))));
     return outcomes.at(-1);
   }
 
   remove(id) {
-    return this.library.saved.remove(id);
+    return this.store.saves.remove(id);
   }
 
   follow(id) {
-    return this.library.followed.add(id, { title: `Tema ${id}` });
+    return this.store.follows.add(id, { title: `Tema ${id}` });
   }
 
   sync() {
-    return this.library.sync();
+    return this.store.sync();
   }
 
   async signIn(uid = 'amra') {
     this.uid = uid;
-    await Promise.all([this.library.setAccount(uid), this.library.restore()]);
+    await Promise.all([this.store.setAccount(uid), this.store.restore()]);
     return this.sync();
   }
 
   async signOut(scope = 'everything') {
-    await this.library.eraseAccount(scope);
+    await this.store.eraseAccount(scope);
     await this.signIn(null);
   }
 
   /** A kill: the next launch finds the disk as it is now, and the old one reaches nothing more. */
   async restart() {
     this.launch(this.records);
-    await Promise.all([this.library.setAccount(this.uid), this.library.restore()]);
+    await Promise.all([this.store.setAccount(this.uid), this.store.restore()]);
   }
 
   launch(records) {
@@ -99,16 +100,16 @@ export class Phone {
         requireNetwork();
         return answer?.next ? { ...answer, next: overNetwork('next', answer.next) } : answer;
       };
-    const shelf = (calls) =>
+    const collection = (calls) =>
       Object.fromEntries(
         Object.entries(calls).map(([name, call]) => [name, overNetwork(name, call)]),
       );
-    const { readTime, saved, followed } = this.server;
-    this.library = new Library(
+    const { readTime, saves, follows } = this.server;
+    this.store = new SavedStore(
       {
         readTime: overNetwork('readTime', readTime),
-        saved: shelf(saved),
-        followed: shelf(followed),
+        saves: collection(saves),
+        follows: collection(follows),
       },
       folder,
       () => Date.now() + this.clockError,

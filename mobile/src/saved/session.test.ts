@@ -1,7 +1,7 @@
-import { device } from './test/device';
+import { device } from '@/store/test/device';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { installFirstRelease } from './test/firstRelease';
-import { accountApi, launch } from './test/launch';
+import { installFirstRelease } from '@/store/test/firstRelease';
+import { accountApi, launch } from '@/store/test/launch';
 
 let app;
 beforeEach(async () => {
@@ -17,7 +17,7 @@ async function dropAuthUser() {
   await vi.waitUntil(() => app.useAccount.getState().endedElsewhere);
 }
 
-test("signing out erases the account's library before its own record", async () => {
+test("signing out erases the account's saves and follows before its own record", async () => {
   const deletions = vi.spyOn(device.records, 'delete');
   await app.signOut();
   expect(recordsOfAccount()).toEqual([]);
@@ -35,12 +35,12 @@ test('a deleted account leaves nothing, also if Auth ends its session during the
   expect(recordsOfAccount()).toEqual([]);
 });
 
-test('a damaged account record hides the library until its reader signs in again', async () => {
+test('a damaged account record hides the saves until their reader signs in again', async () => {
   device.records.set('vrelo/account', '{"vers');
-  const { library, signIn } = await launch();
-  expect(library.saved.store.getState().entries.size).toBe(0);
+  const { saved, signIn } = await launch();
+  expect(saved.saves.store.getState().entries.size).toBe(0);
 
   await signIn({ email: 'amra@example.com', code: '123456' });
-  await library.restore();
-  expect([...library.saved.store.getState().entries.keys()]).toEqual(['kros', 'most', 'sajam']);
+  await saved.restore();
+  expect([...saved.saves.store.getState().entries.keys()]).toEqual(['kros', 'most', 'sajam']);
 });

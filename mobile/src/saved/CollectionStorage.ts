@@ -21,10 +21,10 @@ const isFinishedRemoval = ({ content, owner, isSynced }: Entry<unknown>) =>
   content === null && (isSynced || owner === null);
 
 /**
- * A shelf on the device, a record for each entry. The store shows only what the device holds, and
+ * A collection on the device, a record for each entry. The store shows only what the device holds, and
  * of that only the owner's and the anonymous entries. Any other account's are hidden.
  */
-export class ShelfStorage<Content> {
+export class CollectionStorage<Content> {
   readonly store = createStore<{ entries: Entries<Content>; isRestored: boolean }>(() => ({
     entries: new Map(),
     isRestored: false,

@@ -7,35 +7,34 @@ import {
   type Topic,
 } from '@vrelo/core';
 import { createStore } from 'zustand';
-import { AccountSync, type SyncProgress } from './AccountSync';
+import { AccountSync, CollectionSync, type SyncProgress } from './sync';
 import { isKept, keptIn, outboxIn } from './entry';
-import type { LibraryServer } from './libraryServer';
-import { Shelf } from './Shelf';
-import type { EraseScope } from './ShelfStorage';
-import { ShelfSync } from './ShelfSync';
+import type { SavedServer } from '@/api/saved';
+import { Collection } from './Collection';
+import type { EraseScope } from './CollectionStorage';
 
 /** What a reader keeps: saved articles and followed topics, synced while they are signed in. */
-export class Library {
-  readonly saved: Shelf<Save>;
-  readonly followed: Shelf<Follow>;
+export class SavedStore {
+  readonly saves: Collection<Save>;
+  readonly follows: Collection<Follow>;
   readonly progress = createStore<SyncProgress>(() => ({ isRunning: false, hasFailed: false }));
   readonly actionCount = createStore(() => 0);
   private accountSync: AccountSync | null = null;
 
   constructor(
-    private readonly server: LibraryServer,
+    private readonly server: SavedServer,
     folder: string,
     private readonly now: () => number,
   ) {
     const onAction = () => this.actionCount.setState((count) => count + 1);
-    this.saved = new Shelf({
+    this.saves = new Collection({
       folder: `${folder}/saved`,
       contentSchema: saveSchema,
       limit: SAVE_LIMIT,
       now,
       onAction,
     });
-    this.followed = new Shelf({
+    this.follows = new Collection({
       folder: `${folder}/followed`,
       contentSchema: followSchema,
       limit: Infinity,
@@ -45,20 +44,20 @@ export class Library {
   }
 
   async restore(): Promise<void> {
-    await Promise.all([this.saved.restore(), this.followed.restore()]);
+    await Promise.all([this.saves.restore(), this.follows.restore()]);
   }
 
   /** Erases any other account's entries. Null only hides them, since their reader may be back. */
   async setAccount(uid: string | null): Promise<void> {
     if (uid === this.accountSync?.uid) return;
     this.syncWith(uid);
-    await Promise.all([this.saved.setAccount(uid), this.followed.setAccount(uid)]);
+    await Promise.all([this.saves.setAccount(uid), this.follows.setAccount(uid)]);
   }
 
-  /** For the end of a session: makes the library anonymous, and erases the account's entries. */
+  /** For the end of a session: makes Saved anonymous, and erases the account's entries. */
   async eraseAccount(scope: EraseScope): Promise<void> {
     this.syncWith(null);
-    await Promise.all([this.saved.eraseAccount(scope), this.followed.eraseAccount(scope)]);
+    await Promise.all([this.saves.eraseAccount(scope), this.follows.eraseAccount(scope)]);
   }
 
   /** False if it did not finish. */
@@ -69,7 +68,7 @@ export class Library {
   /** True when the account has every change that was made on this device. */
   async flush(): Promise<boolean> {
     const isEmpty = () =>
-      [this.saved, this.followed].every(
+      [this.saves, this.follows].every(
         ({ store }) => outboxIn<unknown>(store.getState().entries).length === 0,
       );
     await this.restore();
@@ -79,16 +78,16 @@ export class Library {
 
   /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */
   async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
-    await this.followed.restore();
-    if (id === topic.id || !isKept(this.followed.store.getState().entries.get(id))) return;
+    await this.follows.restore();
+    if (id === topic.id || !isKept(this.follows.store.getState().entries.get(id))) return;
     // Another device may have ended the follow already, and moving it would bring it back.
-    if (await this.sync()) await this.followed.replace(id, topic.id, { title: topic.title });
+    if (await this.sync()) await this.follows.replace(id, topic.id, { title: topic.title });
   }
 
   /** `findSuccessors` answers only for the topics that were merged. */
   async followSuccessors(findSuccessors: (ids: string[]) => Promise<Map<string, Topic>>) {
-    await this.followed.restore();
-    const ids = keptIn(this.followed.store.getState().entries).map(({ id }) => id);
+    await this.follows.restore();
+    const ids = keptIn(this.follows.store.getState().entries).map(({ id }) => id);
     for (const [id, topic] of await findSuccessors(ids)) await this.carryFollowOver(id, topic);
   }
 
@@ -100,9 +99,9 @@ export class Library {
 
   private accountSyncOf(uid: string): AccountSync {
     return new AccountSync(uid, {
-      shelves: [
-        new ShelfSync(uid, this.saved, this.server.saved),
-        new ShelfSync(uid, this.followed, this.server.followed),
+      collections: [
+        new CollectionSync(uid, this.saves, this.server.saves),
+        new CollectionSync(uid, this.follows, this.server.follows),
       ],
       readServerTime: () => this.server.readTime(),
       now: this.now,

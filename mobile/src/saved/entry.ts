@@ -1,6 +1,6 @@
 import { instantSchema } from '@vrelo/core';
 import * as z from 'zod';
-import type { Action } from './libraryServer';
+import type { Action } from '@/api/saved';
 
 /** What the phone knew about the time of an action, until the server's clock corrects it. */
 const guessSchema = z.object({
@@ -50,4 +50,10 @@ export function keptIn<Content>(entries: Entries<Content>): KeptEntry<Content>[]
 
 export function outboxIn<Content>(entries: Entries<Content>): Entry<Content>[] {
   return [...entries.values()].filter((entry) => !entry.isSynced);
+}
+
+/** The later action wins, and a removal wins a tie. The security rules say the same. */
+export function supersedes(action: Action<unknown>, other: Action<unknown>): boolean {
+  if (action.actedAt !== other.actedAt) return action.actedAt > other.actedAt;
+  return action.content === null && other.content !== null;
 }

@@ -1,11 +1,11 @@
-import { aSave, numbered, Phone } from '@/library/test/Phone';
+import { aSave, numbered, Phone } from './test/Phone';
 import { DAY, HOUR, SUMMARY_MAX_LENGTH, TITLE_MAX_LENGTH, URL_MAX_LENGTH } from '@vrelo/core';
 import { signInWithCustomToken } from 'firebase/auth';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { auth } from '@/config/firebase';
 import { profileRef } from '../../../backend/src/accounts/refs';
 import { aReader } from '../../../backend/test/callers';
-import { libraryServer } from './library';
+import { savedServer } from '@/api/saved';
 
 vi.mock('@/config/firebase', async () => {
   const { initializeApp } = await import('firebase/app');
@@ -33,8 +33,8 @@ beforeEach(async () => {
   const reader = await aReader();
   await signInWithCustomToken(auth, reader.token);
   uid = reader.uid;
-  phone = new Phone(libraryServer, { clockError: 2000 * DAY });
-  tablet = new Phone(libraryServer, { clockError: -2000 * DAY });
+  phone = new Phone(savedServer, { clockError: 2000 * DAY });
+  tablet = new Phone(savedServer, { clockError: -2000 * DAY });
 });
 
 test('saves, follows and removals pass the rules from phones that are years out', async () => {
@@ -43,17 +43,17 @@ test('saves, follows and removals pass the rules from phones that are years out'
     'Ђ'.repeat(length),
   );
   const largest = aSave('largest', { title, summary, url, imageUrl: url, videoUrl: url });
-  await phone.library.saved.add('largest', largest);
+  await phone.store.saves.add('largest', largest);
   await phone.save(...numbered('a', 110));
   await phone.follow('budzet');
   expect([await phone.signIn(uid), await tablet.signIn(uid)]).toEqual([true, true]);
   expect([tablet.saved, tablet.followed]).toEqual([phone.saved, ['budzet']]);
-  expect(tablet.library.saved.store.getState().entries.get('largest').content).toEqual(largest);
+  expect(tablet.store.saves.store.getState().entries.get('largest').content).toEqual(largest);
 
   const before = phone.saved;
   expect(before).toEqual([...numbered('a', 110).reverse(), 'largest']);
   const { undo } = await tablet.remove('a7');
-  await tablet.library.followed.remove('budzet');
+  await tablet.store.follows.remove('budzet');
   await tablet.sync();
   await phone.sync();
   expect([phone.saved, phone.followed]).toEqual([before.filter((id) => id !== 'a7'), []]);
@@ -67,7 +67,7 @@ test('saves, follows and removals pass the rules from phones that are years out'
 
 test('an upload that a later action overtook is refused and dropped, and blocks no other', async () => {
   await phone.save('contested', 'other');
-  await phone.library.saved.add('oversized', aSave('oversized', { summary: 'x'.repeat(501) }));
+  await phone.store.saves.add('oversized', aSave('oversized', { summary: 'x'.repeat(501) }));
   await pause();
   await tablet.signIn(uid);
   await tablet.save('contested');
@@ -85,7 +85,7 @@ test('a pull skips what is old or malformed', async () => {
   await phone.signIn(uid);
   await stored('old').update({ syncedAt: new Date(Date.now() - DAY) });
   await stored('malformed').update({ article: 7 });
-  const { actions } = await libraryServer.saved.pull(uid, Date.now() - HOUR);
+  const { actions } = await savedServer.saves.pull(uid, Date.now() - HOUR);
   expect(actions.map(({ id }) => id)).toEqual(['new']);
 });
 
@@ -93,6 +93,6 @@ test('a deleted account takes nothing more', async () => {
   await phone.signIn(uid);
   await phone.save('late');
   phone.beforeAnswer = (call) => call === 'pull' && profileRef(uid).delete();
-  expect(await phone.library.flush()).toBe(false);
+  expect(await phone.store.flush()).toBe(false);
   expect((await stored('late').get()).exists).toBe(false);
 });

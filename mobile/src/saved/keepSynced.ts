@@ -1,23 +1,23 @@
 import { MINUTE, SECOND } from '@vrelo/core';
-import type { Library } from './Library';
+import type { SavedStore } from './SavedStore';
 
 /** Gathers a burst of actions into one sync. */
 const ACTION_PAUSE = SECOND;
 const RETRY_INTERVAL = MINUTE;
 
 /** Syncs now, soon after each action and again after a failure, until the result is called. */
-export function keepSynced(library: Library): () => void {
+export function keepSynced(saved: SavedStore): () => void {
   let pause: ReturnType<typeof setTimeout> | undefined;
   const sync = () => {
     clearTimeout(pause);
     pause = undefined;
-    void library.sync();
+    void saved.sync();
   };
-  const stopListening = library.actionCount.subscribe(() => {
+  const stopListening = saved.actionCount.subscribe(() => {
     pause ??= setTimeout(sync, ACTION_PAUSE);
   });
   const retries = setInterval(() => {
-    if (library.progress.getState().hasFailed) sync();
+    if (saved.progress.getState().hasFailed) sync();
   }, RETRY_INTERVAL);
   sync();
 

@@ -3,12 +3,12 @@ import type * as z from 'zod';
 import { deviceRecord, type DeviceRecord } from '@/store/deviceRecord';
 import { guessTimes } from './actionTimes';
 import { isKept, keptIn, type Entry } from './entry';
-import { ShelfStorage, type EraseScope } from './ShelfStorage';
+import { CollectionStorage, type EraseScope } from './CollectionStorage';
 
 /** How long hidden entries wait for their account, which may have been deleted, to sign in again. */
 const HIDDEN_LIFETIME = 30 * DAY;
 
-/** `full`: the shelf is at its limit. `unwritten`: the device refused, and nothing changed. */
+/** `full`: the collection is at its limit. `unwritten`: the device refused, and nothing changed. */
 export type Outcome = 'done' | 'full' | 'unwritten';
 
 export interface Removal {
@@ -17,7 +17,7 @@ export interface Removal {
   undo?: () => Promise<Outcome>;
 }
 
-interface ShelfOptions<Content> {
+interface CollectionOptions<Content> {
   folder: string;
   contentSchema: z.ZodType<Content>;
   limit: number;
@@ -26,16 +26,16 @@ interface ShelfOptions<Content> {
 }
 
 /** A reader's saves or follows. Changes run one at a time, and after the device has been read. */
-export class Shelf<Content> {
-  readonly store: ShelfStorage<Content>['store'];
-  private readonly storage: ShelfStorage<Content>;
+export class Collection<Content> {
+  readonly store: CollectionStorage<Content>['store'];
+  private readonly storage: CollectionStorage<Content>;
   private readonly hiddenSince: DeviceRecord<number>;
   /** Undefined until the app knows who is signed in. */
   private account: string | null | undefined;
   private lastChange: Promise<unknown> | undefined;
 
-  constructor(private readonly options: ShelfOptions<Content>) {
-    this.storage = new ShelfStorage(options.folder, options.contentSchema);
+  constructor(private readonly options: CollectionOptions<Content>) {
+    this.storage = new CollectionStorage(options.folder, options.contentSchema);
     this.store = this.storage.store;
     this.hiddenSince = deviceRecord(`${options.folder}HiddenSince`, instantSchema);
   }
@@ -57,7 +57,7 @@ export class Shelf<Content> {
       const removed = this.storage.entries.get(id);
       if (!isKept(removed)) return { outcome: 'done' };
 
-      // A shelf that a merge took over its limit still takes back what it held.
+      // A collection that a merge took over its limit still takes back what it held.
       const limit = Math.max(this.options.limit, keptIn(this.storage.entries).length);
       const undo = () =>
         this.enqueue(async () =>
@@ -86,7 +86,7 @@ export class Shelf<Content> {
     if (this.lastChange) await this.enqueue(() => this.changeOwner(uid));
   }
 
-  /** Leaves the shelf anonymous. Whatever is not erased stays hidden. */
+  /** Leaves the collection anonymous. Whatever is not erased stays hidden. */
   eraseAccount(scope: EraseScope): Promise<void> {
     this.account = null;
     return this.enqueue(async (storage) => {
@@ -96,7 +96,9 @@ export class Shelf<Content> {
     });
   }
 
-  enqueue<Result>(change: (storage: ShelfStorage<Content>) => Promise<Result>): Promise<Result> {
+  enqueue<Result>(
+    change: (storage: CollectionStorage<Content>) => Promise<Result>,
+  ): Promise<Result> {
     const result = (this.lastChange ?? this.open()).then(() => change(this.storage));
     this.lastChange = Promise.allSettled([result]);
     return result;

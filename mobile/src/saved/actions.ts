@@ -1,14 +1,15 @@
-import type { Save } from '@vrelo/core';
+import { saveOf, type Article, type Source } from '@vrelo/core';
 import { tapLightly } from '@/platform/haptics';
 import { showToast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
-import type { Outcome, Removal } from '@/library/Shelf';
-import { library } from './library';
+import type { Outcome, Removal } from './Collection';
+import { saved } from './saved';
 
-export const save = (copy: Save) => report(library.saved.add(copy.article.id, copy));
-export const unsave = (id: string) => offerUndo(library.saved.remove(id), 'unsaved');
-export const follow = (id: string, title: string) => report(library.followed.add(id, { title }));
-export const unfollow = (id: string) => offerUndo(library.followed.remove(id), 'unfollowed');
+export const save = (article: Article, source: Source) =>
+  report(saved.saves.add(article.id, saveOf(article, source)));
+export const unsave = (id: string) => offerUndo(saved.saves.remove(id), 'unsaved');
+export const follow = (id: string, title: string) => report(saved.follows.add(id, { title }));
+export const unfollow = (id: string) => offerUndo(saved.follows.remove(id), 'unfollowed');
 
 /** A success is felt and a failure is said. True if the change was made. */
 async function report(change: Outcome | Promise<Outcome>): Promise<boolean> {

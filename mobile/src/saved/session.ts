@@ -6,9 +6,9 @@ import {
   watchUser,
   type Credentials,
 } from '@/api/account';
-import { accountRecord, setAccount, useAccount } from './account';
-import { library } from './library';
-import { noteAddress, restoreSignInDraft } from './signInDraft';
+import { accountRecord, setAccount, useAccount } from '@/store/account';
+import { noteAddress, restoreSignInDraft } from '@/store/signInDraft';
+import { saved } from './saved';
 
 let stopWatching: (() => void) | undefined;
 
@@ -20,7 +20,7 @@ function watchSession(uid: string): void {
   stopWatching = watchUser((authUid) => {
     if (authUid === uid) return;
     stopWatching?.();
-    void library.eraseAccount('synced').then(() => setAccount(null, { endedElsewhere: true }));
+    void saved.eraseAccount('synced').then(() => setAccount(null, { endedElsewhere: true }));
   });
 }
 
@@ -42,10 +42,8 @@ export async function signIn(credentials: Credentials): Promise<void> {
 
 export async function signOut({ endedElsewhere = false } = {}): Promise<void> {
   stopWatching?.();
-  // The library goes first, so that a kill halfway leaves nothing behind a reader who is signed out.
-  const forget = library
-    .eraseAccount('everything')
-    .then(() => setAccount(null, { endedElsewhere }));
+  // Saved goes first, so that a kill halfway leaves nothing behind a reader who is signed out.
+  const forget = saved.eraseAccount('everything').then(() => setAccount(null, { endedElsewhere }));
   // Auth may first wait out a silent network, so the device forgets the account without it.
   await Promise.allSettled([forget, closeSession()]);
 }
@@ -56,10 +54,28 @@ export async function checkAccount(): Promise<void> {
   if (uid === undefined || !(await isProfileGone(uid))) return;
   if (currentUid() === uid) await signOut({ endedElsewhere: true });
   // Auth noticed first, and kept unsynced changes for an account that cannot return.
-  else if (currentUid() === undefined) await library.eraseAccount('everything');
+  else if (currentUid() === undefined) await saved.eraseAccount('everything');
 }
 
 export async function deleteOwnAccount(): Promise<void> {
   await deleteOnServer();
   await signOut();
+}
+
+function passAccountOn(): void {
+  const { account, isKnown } = useAccount.getState();
+  if (isKnown) void saved.setAccount(account?.uid ?? null);
+}
+
+/** Tells Saved who is signed in, until the result is called. */
+export function watchSavedOwner(): () => void {
+  passAccountOn();
+  const stops = [
+    useAccount.subscribe(passAccountOn),
+    saved.progress.subscribe(({ isRunning, hasFailed }) => {
+      // A sync also fails once the account has been deleted on another device.
+      if (hasFailed && !isRunning) void checkAccount();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

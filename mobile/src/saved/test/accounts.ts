@@ -14,7 +14,7 @@ afterEach(() => {
 export const pass = (time) => vi.setSystemTime(Date.now() + time);
 
 /** One collection in memory, which refuses what the security rules refuse. */
-function aShelfServer(meter) {
+function aCollectionServer(meter) {
   const documents = new Map();
 
   function isAllowed(uid, { id, actedAt, addedAt, content }) {
@@ -58,7 +58,7 @@ export function anAccountServer() {
   return {
     meter,
     readTime: vi.fn(async () => Date.now()),
-    saved: aShelfServer(meter),
-    followed: aShelfServer(meter),
+    saves: aCollectionServer(meter),
+    follows: aCollectionServer(meter),
   };
 }

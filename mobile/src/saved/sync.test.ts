@@ -170,7 +170,7 @@ describe('a sync', () => {
   test('keeps a refused save, and uploads the rest', async () => {
     server.meter.refusedId = 'p3';
     await phone.save(...numbered('p', 45));
-    expect(await phone.library.flush()).toBe(false);
+    expect(await phone.store.flush()).toBe(false);
     await tablet.sync();
     expect([phone.outbox, phone.saved.length, tablet.saved.length]).toEqual([['p3'], 45, 44]);
   });
@@ -185,7 +185,7 @@ describe('a sync', () => {
 
   test('runs once for a burst of actions, again after a failure, and on leaving the app', async () => {
     vi.useFakeTimers({ now: Date.now() });
-    const stop = keepSynced(phone.library);
+    const stop = keepSynced(phone.store);
     await vi.advanceTimersByTimeAsync(0);
     server.readTime.mockClear();
     await phone.save('a', 'b');
@@ -212,7 +212,7 @@ describe('a follow of a merged topic', () => {
 
   test('passes to the successor, in its place', async () => {
     await inOrder(...['gone', 'old', 'other'].map((id) => () => tablet.follow(id)));
-    await tablet.library.followSuccessors(findSuccessors);
+    await tablet.store.followSuccessors(findSuccessors);
     await expectBothToShow([]);
     expect(phone.followed).toEqual(['other', 'new', 'gone']);
   });
@@ -221,10 +221,10 @@ describe('a follow of a merged topic', () => {
     await phone.follow('old');
     await expectBothToShow([]);
     await inOrder(
-      () => tablet.library.followed.remove('old'),
+      () => tablet.store.follows.remove('old'),
       () => tablet.sync(),
     );
-    await phone.library.followSuccessors(findSuccessors);
+    await phone.store.followSuccessors(findSuccessors);
     expect(phone.followed).toEqual([]);
   });
 });

@@ -5,7 +5,9 @@ import {
   PATHS,
   saveSchema,
   serverTimeContract,
-  type ShelfName,
+  type Follow,
+  type Save,
+  type SavedCollectionName,
 } from '@vrelo/core';
 import {
   collection,
@@ -23,10 +25,39 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import type { Action, ActionPage, LibraryServer, ShelfServer } from '@/library/libraryServer';
 import { callFunction } from './callFunction';
 import { withDeadline } from './deadline';
 import { firestore } from './firestore';
+
+/** The latest thing that a reader did to one article or topic. */
+export interface Action<Content> {
+  id: string;
+  actedAt: number;
+  /** Gives the place in the list. It is earlier than `actedAt` once a removal is undone. */
+  addedAt: number;
+  /** Null for a removal. */
+  content: Content | null;
+}
+
+export interface ActionPage<Content> {
+  actions: Action<Content>[];
+  next: (() => Promise<ActionPage<Content>>) | null;
+}
+
+/** One collection of every account. Each call rejects when the server is not reached in time. */
+export interface CollectionServer<Content> {
+  /** What reached the account after `since`, by the server's clock. */
+  pull(uid: string, since: number): Promise<ActionPage<Content>>;
+  find(uid: string, id: string): Promise<Action<Content> | null>;
+  /** Stores all or none. False when the server refuses one of them. */
+  upload(uid: string, actions: Action<Content>[]): Promise<boolean>;
+}
+
+export interface SavedServer {
+  readTime(): Promise<number>;
+  saves: CollectionServer<Save>;
+  follows: CollectionServer<Follow>;
+}
 
 const PULL_PAGE_SIZE = 50;
 
@@ -40,11 +71,11 @@ const refusalSchema = z.object({ code: z.enum(['permission-denied', 'invalid-arg
 /** Nobody is watching a sync, so a slow network gets more time than a list's read does. */
 const inTime = <Answer>(work: Promise<Answer>) => withDeadline(work, { deadline: CALL_DEADLINE });
 
-function shelfServer<Content extends object>(
-  name: ShelfName,
+function collectionServer<Content extends object>(
+  name: SavedCollectionName,
   contentSchema: z.ZodType<Content>,
-): ShelfServer<Content> {
-  const shelfOf = (uid: string) => collection(firestore, PATHS.users, uid, name);
+): CollectionServer<Content> {
+  const collectionOf = (uid: string) => collection(firestore, PATHS.users, uid, name);
 
   function actionIn(document: DocumentSnapshot): Action<Content> | null {
     const data = document.data();
@@ -56,7 +87,7 @@ function shelfServer<Content extends object>(
   }
 
   async function readPage(uid: string, start: QueryConstraint): Promise<ActionPage<Content>> {
-    const page = query(shelfOf(uid), orderBy('syncedAt'), start, limit(PULL_PAGE_SIZE));
+    const page = query(collectionOf(uid), orderBy('syncedAt'), start, limit(PULL_PAGE_SIZE));
     const { docs } = await inTime(getDocs(page));
     const lastOfFullPage = docs[PULL_PAGE_SIZE - 1];
     return {
@@ -67,13 +98,13 @@ function shelfServer<Content extends object>(
 
   return {
     pull: (uid, since) => readPage(uid, startAfter(Timestamp.fromMillis(since))),
-    find: async (uid, id) => actionIn(await inTime(getDoc(doc(shelfOf(uid), id)))),
+    find: async (uid, id) => actionIn(await inTime(getDoc(doc(collectionOf(uid), id)))),
     async upload(uid, actions) {
       try {
         const batch = writeBatch(firestore);
         for (const { id, actedAt, addedAt, content } of actions) {
           const head = { actedAt, addedAt, deleted: content === null, syncedAt: serverTimestamp() };
-          batch.set(doc(shelfOf(uid), id), { ...head, ...content });
+          batch.set(doc(collectionOf(uid), id), { ...head, ...content });
         }
         await inTime(batch.commit());
         return true;
@@ -85,8 +116,8 @@ function shelfServer<Content extends object>(
   };
 }
 
-export const libraryServer: LibraryServer = {
+export const savedServer: SavedServer = {
   readTime: () => inTime(callFunction(serverTimeContract, null)),
-  saved: shelfServer('saved', saveSchema),
-  followed: shelfServer('followed', followSchema),
+  saves: collectionServer('saved', saveSchema),
+  follows: collectionServer('followed', followSchema),
 };

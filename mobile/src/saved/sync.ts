@@ -1,10 +1,11 @@
 import { CALL_DEADLINE, MINUTE } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
+import once from 'es-toolkit/compat/once';
+import type { Action, CollectionServer } from '@/api/saved';
 import { withServerTimes, type ClockReading } from './actionTimes';
-import { outboxIn, type Entry } from './entry';
-import { supersedes, type Action, type ShelfServer } from './libraryServer';
-import type { Shelf } from './Shelf';
-import type { ShelfStorage } from './ShelfStorage';
+import type { Collection } from './Collection';
+import type { CollectionStorage } from './CollectionStorage';
+import { outboxIn, supersedes, type Entry } from './entry';
 
 /** How long after a sync's start the server's clock may be read: a first page, and then the call. */
 export const CLOCK_DEADLINE = 2 * CALL_DEADLINE;
@@ -21,19 +22,19 @@ function replacesEntry(action: Action<unknown>, entry: Entry<unknown> | undefine
   return !entry.guess && !supersedes(entry, action);
 }
 
-/** Keeps one shelf in step with one account, from a sign-in until `stop`. */
-export class ShelfSync<Content> {
+/** Keeps one collection in step with one account, from a sign-in until `stop`. */
+export class CollectionSync<Content> {
   private isStopped = false;
 
   constructor(
     private readonly uid: string,
-    private readonly shelf: Shelf<Content>,
-    private readonly server: ShelfServer<Content>,
+    private readonly collection: Collection<Content>,
+    private readonly server: CollectionServer<Content>,
   ) {}
 
   /** Rejects if the server was not reached. What the server refuses stays in the outbox. */
   async run(readClock: ReadClock): Promise<void> {
-    await this.shelf.restore();
+    await this.collection.restore();
     const lastPull = await this.enqueue((storage) => Promise.resolve(storage.lastPull));
     if (!lastPull || this.outbox.length > 0) await this.claimAndDate(await readClock());
     const isPulled = await this.pull(lastPull, readClock);
@@ -47,7 +48,7 @@ export class ShelfSync<Content> {
   }
 
   private get outbox(): Entry<Content>[] {
-    return outboxIn(this.shelf.store.getState().entries);
+    return outboxIn(this.collection.store.getState().entries);
   }
 
   /** Stored before the upload, so that a repeated upload carries the same time. */
@@ -105,9 +106,9 @@ export class ShelfSync<Content> {
   }
 
   private enqueue<Result>(
-    change: (storage: ShelfStorage<Content>) => Promise<Result>,
+    change: (storage: CollectionStorage<Content>) => Promise<Result>,
   ): Promise<Result> {
-    return this.shelf.enqueue((storage) => {
+    return this.collection.enqueue((storage) => {
       this.requireRunning();
       return change(storage);
     });
@@ -115,5 +116,69 @@ export class ShelfSync<Content> {
 
   private requireRunning(): void {
     if (this.isStopped) throw new Error('The account has left this device');
+  }
+}
+
+export interface SyncProgress {
+  isRunning: boolean;
+  hasFailed: boolean;
+}
+
+interface AccountSyncOptions {
+  collections: Pick<CollectionSync<unknown>, 'run' | 'stop'>[];
+  readServerTime: () => Promise<number>;
+  now: () => number;
+  onProgress: (progress: Partial<SyncProgress>) => void;
+}
+
+/** Runs one account's syncs, one at a time, from a sign-in until `stop`. */
+export class AccountSync {
+  private running: Promise<boolean> | undefined;
+  private queued: Promise<boolean> | undefined;
+  private isStopped = false;
+
+  constructor(
+    readonly uid: string,
+    private readonly options: AccountSyncOptions,
+  ) {}
+
+  /** A run that is under way may miss a change, so another follows it. */
+  request(): Promise<boolean> {
+    this.queued ??= Promise.resolve(this.running).then(() => {
+      this.queued = undefined;
+      this.running = this.run();
+      return this.running;
+    });
+    return this.queued;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    for (const collection of this.options.collections) collection.stop();
+  }
+
+  private async run(): Promise<boolean> {
+    this.report({ isRunning: true });
+    const startedAt = this.options.now();
+    // A function call, so it is made only if a collection needs it, and once for both.
+    const readClock = once(() => this.readClock(startedAt));
+    const runs = await Promise.allSettled(this.options.collections.map((it) => it.run(readClock)));
+    const hasFailed = runs.some(({ status }) => status === 'rejected');
+    this.report({ isRunning: false, hasFailed });
+    return !hasFailed;
+  }
+
+  private report(progress: Partial<SyncProgress>): void {
+    if (!this.isStopped) this.options.onProgress(progress);
+  }
+
+  private async readClock(startedAt: number): Promise<ClockReading> {
+    const serverTime = await this.options.readServerTime();
+    // A cold function is slow before it reads its clock, so the answer is compared on arrival.
+    const answeredAt = this.options.now();
+    if (answeredAt < startedAt || answeredAt - startedAt > CLOCK_DEADLINE) {
+      throw new Error('The phone slept, or its clock was set, during the sync');
+    }
+    return { serverTime, offset: serverTime - answeredAt };
   }
 }

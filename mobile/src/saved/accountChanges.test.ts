@@ -104,14 +104,14 @@ describe('signing out', () => {
     await phone.signOut('synced');
     phone.launch(phone.records);
     const shown = [];
-    phone.library.saved.store.subscribe(() => shown.push(...phone.saved));
+    phone.store.saves.store.subscribe(() => shown.push(...phone.saved));
     await phone.save('early');
     await phone.restart();
     expect([shown, phone.saved]).toEqual([['early'], ['early']]);
   });
 
   test('and in again brings everything back', async () => {
-    expect(await phone.library.flush()).toBe(true);
+    expect(await phone.store.flush()).toBe(true);
     await inOrder(
       () => phone.sync(),
       () => phone.signOut(),

@@ -4,30 +4,59 @@ import type { Follow, Save } from '@vrelo/core';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderedCell } from '@/components/feed/OrderedCell';
-import { useRootNavigation } from '@/hooks/navigation';
 import { Button } from '@/components/ui/Button';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Notice } from '@/components/ui/Notice';
-import type { KeptEntry } from '@/library/entry';
+import { useRootNavigation } from '@/hooks/navigation';
+import type { KeptEntry } from '@/saved/entry';
 import { GRID } from '@/theme/tokens';
 import { FollowedTopicRow } from './FollowedTopicRow';
-import { libraryRowsOf, type LibraryRow } from './libraryRows';
 import { SavedArticleRow } from './SavedArticleRow';
+
+/** More would push the saved articles off the first screen. */
+const FOLDED_TOPIC_COUNT = 3;
+
+type SavedRow = { key: string } & (
+  | { kind: 'heading'; key: 'topics' | 'articles' }
+  | { kind: 'topic'; follow: KeptEntry<Follow> }
+  | { kind: 'article'; save: Save }
+  | { kind: 'fold' }
+);
+
+function rowsOf(
+  saves: KeptEntry<Save>[],
+  follows: KeptEntry<Follow>[],
+  isUnfolded: boolean,
+): SavedRow[] {
+  const articles = saves.map<SavedRow>(({ id, content }) => ({
+    kind: 'article',
+    key: `article/${id}`,
+    save: content,
+  }));
+  if (follows.length === 0) return articles;
+
+  const topics = (isUnfolded ? follows : follows.slice(0, FOLDED_TOPIC_COUNT)).map<SavedRow>(
+    (follow) => ({ kind: 'topic', key: `topic/${follow.id}`, follow }),
+  );
+  if (follows.length > FOLDED_TOPIC_COUNT) topics.push({ kind: 'fold', key: 'fold' });
+  if (saves.length > 0) articles.unshift({ kind: 'heading', key: 'articles' });
+  return [{ kind: 'heading', key: 'topics' }, ...topics, ...articles];
+}
 
 const ROOM_FOR_A_TOAST = 15 * GRID;
 
-interface LibraryListProps {
+interface SavedListProps {
   saves: KeptEntry<Save>[];
   follows: KeptEntry<Follow>[];
 }
 
-export const LibraryList = memo(function LibraryList({ saves, follows }: LibraryListProps) {
+export const SavedList = memo(function SavedList({ saves, follows }: SavedListProps) {
   const { t } = useTranslation('saved');
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const ref = useRef<FlashListRef<LibraryRow>>(null);
+  const ref = useRef<FlashListRef<SavedRow>>(null);
   useScrollToTop(ref);
 
-  function renderRow(row: LibraryRow) {
+  function renderRow(row: SavedRow) {
     switch (row.kind) {
       case 'heading':
         return <GroupLabel label={t(row.key)} className="mx-4 pb-3 pt-2" />;
@@ -43,7 +72,7 @@ export const LibraryList = memo(function LibraryList({ saves, follows }: Library
           />
         );
       case 'article':
-        return <SavedArticleRow {...row.save} />;
+        return <SavedArticleRow save={row.save} />;
     }
   }
 
@@ -51,7 +80,7 @@ export const LibraryList = memo(function LibraryList({ saves, follows }: Library
     <FlashList
       ref={ref}
       testID="story-list"
-      data={libraryRowsOf(saves, follows, isUnfolded)}
+      data={rowsOf(saves, follows, isUnfolded)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => renderRow(item)}
