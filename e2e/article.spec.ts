@@ -1,5 +1,5 @@
 import { removeArticle } from '../backend/src/news/editArticle';
-import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
+import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expect, test } from './support/fixtures';
 import { headline, headlinesInView, scrollBy, storePreferences } from './support/lists';
 import { publish, series } from './support/newsroom';

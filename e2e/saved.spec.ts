@@ -1,6 +1,6 @@
 import { removeArticle } from '../backend/src/news/editArticle';
 import { createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
-import { setSourceEnabled } from '../backend/src/sources/setSourceEnabled';
+import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expectAccessible } from './support/axe';
 import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';

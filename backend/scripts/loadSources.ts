@@ -5,7 +5,7 @@ import { operate } from './operate';
 await operate(async () => {
   // Refuses any argument, so that a hopeful --dry-run or --project writes nothing.
   parseArgs();
-  const { loadCatalogue } = await import('../src/sources/loadCatalogue');
+  const { loadCatalogue } = await import('../src/sources/storedSources');
   const added = await loadCatalogue(CATALOGUE, Date.now());
   return `Sources added: ${added}. Already there, and left as they are: ${CATALOGUE.length - added}.`;
 });

@@ -5,7 +5,7 @@ import { NOW } from '../../core/test/builders';
 import { PROJECT_ID } from '../../dev/stack/project';
 import { refs } from '../src/db/refs';
 import { CATALOGUE } from '../src/sources/catalogue';
-import { setSourceEnabled } from '../src/sources/setSourceEnabled';
+import { setSourceEnabled } from '../src/sources/storedSources';
 import { allOf } from '../test/newsState';
 import { aReader } from '../test/callers';
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { NOW } from '../../core/test/builders';
-import { loadCatalogue } from '../src/sources/loadCatalogue';
+import { loadCatalogue } from '../src/sources/storedSources';
 
 const SYLLABLES = [...'bcdfghjklmnprstvz'].flatMap((first) => [...'aeiou'].map((it) => first + it));
 

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { NOW } from '../../core/test/builders';
 import { rssXml } from '../../dev/portals/feedXml';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
-import { loadCatalogue } from '../src/sources/loadCatalogue';
+import { loadCatalogue } from '../src/sources/storedSources';
 import { wordsFor } from './drafts';
 
 const urlOf = (path) => `${portalsOrigin(currentStack())}/${path}`;

@@ -14,7 +14,7 @@ import { sendEditorPush } from '../src/push/editorPushes';
 import { runPushSweep } from '../src/push/sweep';
 import { aSender, register, stored } from '../src/push/test/sends';
 import { searchNews } from '../src/search/searchNews';
-import { readEnabledSources } from '../src/sources/readEnabledSources';
+import { readEnabledSources } from '../src/sources/storedSources';
 import { dataOf, storedTopic } from './newsState';
 import { aDraft } from './drafts';
 // What release 1.0 stored. Databases like it exist, so mend the code and never this file.

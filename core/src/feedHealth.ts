@@ -1,7 +1,23 @@
 import * as z from 'zod';
-import { feedFaultSchema } from './feedFault';
 import { idSchema, webUrlSchema } from './fields';
 import { instantSchema } from './time';
+
+/** Why a feed could not be read. Stored as a code, so that each interface words it itself. */
+export const feedFaultSchema = z.enum([
+  'invalidAddress',
+  'privateAddress',
+  'unreachable',
+  'timeout',
+  'tooManyRedirects',
+  'httpStatus',
+  'tooLarge',
+  'cutOff',
+  'empty',
+  'htmlPage',
+  'notFeed',
+  'tooDeep',
+]);
+export type FeedFault = z.infer<typeof feedFaultSchema>;
 
 const feedHealthSchema = z.object({
   sourceId: idSchema,

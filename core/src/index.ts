@@ -5,7 +5,6 @@ export * from './categories';
 export * from './changeList';
 export * from './digest';
 export * from './editorial';
-export * from './feedFault';
 export * from './feedHealth';
 export * from './fields';
 export * from './frontPage';

@@ -1,9 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND, type Category } from '@vrelo/core';
 import { slugOf } from './alphabets';
-import { fillBlanks } from './blanks';
-import { cycle } from './cycle';
+import { fillBlanks, runningOrder, type Story } from './stories';
+import { cycle } from './dice';
 import { inScriptOf, PORTALS, type PortalId } from './portals';
-import { runningOrder, type Story } from './stories';
 
 const VIDEO_PATH = '/media/panorama.mp4';
 

@@ -1,6 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { CATEGORIES, type Category } from '@vrelo/core';
+import { readFileSync } from 'node:fs';
 import * as z from 'zod';
+import { cycle } from './dice';
+import places from './news/places.json' with { type: 'json' };
 import { isSceneName, type SceneName } from './pictures/scenes';
 import { PORTAL_IDS } from './portals';
 
@@ -41,4 +43,19 @@ export function runningOrder(kind: StoryKind): Story[] {
   )
     .sort((a, b) => a.place - b.place)
     .map(({ story }) => story);
+}
+
+/**
+ * Fills a story's blanks, differently at each `turn`: `{grad}`, `{grada}` and `{gradu}` are the
+ * cases of a town in BiH, `{metropola}`, `{metropole}` and `{metropoli}` those of a city abroad,
+ * and `{dva|tri}` is a choice.
+ */
+export function fillBlanks(text: string, turn: number): string {
+  const [grad, grada, gradu] = cycle(places.towns, turn);
+  const [metropola, metropole, metropoli] = cycle(places.citiesAbroad, turn);
+  const names = new Map(Object.entries({ grad, grada, gradu, metropola, metropole, metropoli }));
+  return text.replace(
+    /\{(.+?)\}/g,
+    (_, blank: string) => names.get(blank) ?? cycle(blank.split('|'), turn),
+  );
 }

@@ -1,6 +1,6 @@
 import { DAY } from '@vrelo/core';
 import { refs } from '../../backend/src/db/refs';
-import { loadCatalogue } from '../../backend/src/sources/loadCatalogue';
+import { loadCatalogue } from '../../backend/src/sources/storedSources';
 import { startSamplePortals } from '../../dev/portals/samplePortals';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 import { runJob } from '../../dev/stack/jobs';

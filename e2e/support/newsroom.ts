@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { MINUTE } from '@vrelo/core';
 import { storeDrafts } from '../../backend/src/news/storeDrafts';
-import { loadCatalogue } from '../../backend/src/sources/loadCatalogue';
+import { loadCatalogue } from '../../backend/src/sources/storedSources';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 
 const SOURCES = { miljacka: 'Miljacka', neretva: 'Neretva', vrbas: 'Vrbas info', una: 'Una press' };

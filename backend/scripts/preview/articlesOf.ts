@@ -1,6 +1,5 @@
 import { importanceOf, type Article } from '@vrelo/core';
-import type { ArticleDraft } from '../../src/feeds/draft';
-import { mergeRepeats } from '../../src/feeds/mergeDrafts';
+import { mergeRepeats, type ArticleDraft } from '../../src/feeds/draft';
 import type { TopicIds } from './startLinker';
 
 /** An article as it is printed: with ISO times, and without the count that only ranking needs. */

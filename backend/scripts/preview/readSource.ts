@@ -1,9 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
-import { normaliseFeed, type CleanFeed } from '../../src/feeds/normaliseFeed';
+import { normaliseFeed, type CleanFeed, type FeedContext } from '../../src/feeds/readFeed';
 import type { FeedDocument, FeedItem } from '../../src/feeds/parse/feedModel';
 import { parseFeed } from '../../src/feeds/parse/parseFeed';
-import type { FeedContext } from '../../src/feeds/readFeed';
 import { isWithinSite, siteOf } from '../../src/feeds/url/webUrl';
 import { readWithinLimit } from '../../src/http/readWithinLimit';
 import { CATALOGUE } from '../../src/sources/catalogue';

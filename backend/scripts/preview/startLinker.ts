@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
-import { mergeInto } from '../../src/feeds/mergeDrafts';
-import type { CleanItem } from '../../src/feeds/normaliseFeed';
+import { mergeInto } from '../../src/feeds/draft';
+import type { CleanItem } from '../../src/feeds/readFeed';
 
 export type TopicIds = ReadonlyMap<string, string>;
 export type StoryText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;

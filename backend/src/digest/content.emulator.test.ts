@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { SOURCE_IDS } from '../../test/drafts';
 import { startSmtpServer } from '../../test/smtpServer';
 import { refs } from '../db/refs';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { sendDueDigests } from './sendDueDigests';
 import { addReaders, aSubscriber, publishBefore, SEVEN, storedDigests } from './test/readers';
 

@@ -18,7 +18,7 @@ import { editArticle } from '../news/editArticle';
 import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { articlePage } from './articlePage';
 import { createTopic } from './topicActions';
 

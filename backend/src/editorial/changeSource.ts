@@ -4,8 +4,7 @@ import { MissingError } from '../news/MissingError';
 import { writeNews, type NewsEdit } from '../news/writeNews';
 import { portalIconOf } from '../feeds/logo';
 import { forgetSource, recallSources } from '../ingest/sourceMemory';
-import { clashFinder } from '../sources/clashes';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { clashFinder, setSourceEnabled } from '../sources/storedSources';
 import { Refusal } from '../triggers/Refusal';
 
 export async function applySourceChange(change: SourceChange, now: number) {

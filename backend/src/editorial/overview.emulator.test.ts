@@ -8,7 +8,7 @@ import { anItem, mockPortals } from '../../test/mockPortals';
 import { storeDrafts } from '../news/storeDrafts';
 import { db } from '../db/firestore';
 import { ingestFeeds } from '../ingest/ingestFeeds';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { runUpkeep } from '../upkeep/runUpkeep';
 import { overviewAt } from './overview';
 

@@ -7,7 +7,7 @@ import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
 import { countOperations } from '../../test/countOperations';
 import { anItem, feedOf, mockPortals } from '../../test/mockPortals';
 import { refs } from '../db/refs';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { runUpkeep } from '../upkeep/runUpkeep';
 import { ingestFeeds } from './ingestFeeds';
 

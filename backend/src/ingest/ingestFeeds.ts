@@ -5,7 +5,7 @@ import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { underLease } from '../db/lease';
 import { refs } from '../db/refs';
-import { readEnabledSources } from '../sources/readEnabledSources';
+import { readEnabledSources } from '../sources/storedSources';
 import { INGEST_INTERVAL } from './health';
 import { adoptLogo } from './logos';
 import { pollSource, type SourcePoll } from './pollSource';

@@ -1,6 +1,6 @@
 import type { NewsEdit } from '../news/writeNews';
 import { findPortalIcon } from '../feeds/logo';
-import type { SourceWithSetup } from '../sources/readEnabledSources';
+import type { SourceWithSetup } from '../sources/storedSources';
 import type { SourceMemory } from './sourceMemory';
 
 const siteOf = (url: string) => new URL(url).hostname.replace(/^www\./, '');

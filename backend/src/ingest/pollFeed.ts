@@ -5,10 +5,9 @@ import type { ArticleDraft } from '../feeds/draft';
 import { readFeed } from '../feeds/readFeed';
 import { download } from '../http/download';
 import { FeedError } from '../http/FeedError';
-import type { SourceWithSetup } from '../sources/readEnabledSources';
-import type { FeedMemory } from './sourceMemory';
+import type { SourceWithSetup } from '../sources/storedSources';
+import { listingOf, newsAmong, type FeedMemory } from './sourceMemory';
 import { afterFailure, afterSuccess, isDue } from './health';
-import { listingOf, newsAmong } from './listing';
 
 interface FeedToPoll {
   source: SourceWithSetup;

@@ -1,7 +1,7 @@
 import type { FeedHealth } from '@vrelo/core';
 import pMap from 'p-map';
 import type { ArticleDraft } from '../feeds/draft';
-import type { SourceWithSetup } from '../sources/readEnabledSources';
+import type { SourceWithSetup } from '../sources/storedSources';
 import { untriedFeed } from './health';
 import { findLogo } from './logos';
 import { pollFeed } from './pollFeed';

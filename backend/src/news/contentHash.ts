@@ -1,5 +1,5 @@
 import { fingerprintOf } from '../db/fingerprint';
-import type { ArticleContent } from '../feeds/mergeDrafts';
+import type { ArticleContent } from '../feeds/draft';
 
 /** Leaves out the link, which follows a reworded title but is no reason to write by itself. */
 export function contentHashOf({ title, summary, imageUrl, videoUrl }: ArticleContent): string {

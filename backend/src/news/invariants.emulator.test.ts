@@ -6,7 +6,7 @@ import { clearStack } from '../../../dev/stack/clearStack';
 import { expectConsistentNews } from '../../test/newsState';
 import { addSources, aDraft, SOURCE_IDS } from '../../test/drafts';
 import { addToTopic, createTopic, mergeTopics, takeOutOfTopic } from '../editorial/topicActions';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { runUpkeep } from '../upkeep/runUpkeep';
 import { editArticle, removeArticle } from './editArticle';
 import { storeDrafts } from './storeDrafts';

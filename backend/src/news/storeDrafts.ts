@@ -1,5 +1,4 @@
-import type { ArticleDraft } from '../feeds/draft';
-import { mergeContent, mergeRepeats } from '../feeds/mergeDrafts';
+import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
 import { linkToTopics } from './linkToTopics';

@@ -12,7 +12,7 @@ import {
   renameTopic,
   takeOutOfTopic,
 } from '../editorial/topicActions';
-import { setSourceEnabled } from '../sources/setSourceEnabled';
+import { setSourceEnabled } from '../sources/storedSources';
 import { editArticle } from './editArticle';
 import { MissingError } from './MissingError';
 import { storeDrafts } from './storeDrafts';

@@ -2,8 +2,7 @@ import { DAY, HOUR } from '@vrelo/core';
 import express from 'express';
 import { logoPng } from '../pictures/render';
 import { servePortals, type PortalsOptions, type RunningPortals } from '../serve';
-import { groupByPortal, headlinesXml, moveToPresent } from './headlineFeeds';
-import { readHeadlines } from './headlines';
+import { groupByPortal, headlinesXml, moveToPresent, readHeadlines } from './headlines';
 
 /** Over a day, so that the first ingestion still finds the file's oldest headlines. */
 const FEED_SPAN = DAY + HOUR;

@@ -3,8 +3,7 @@ import { decodeHTMLAttribute, decodeHTMLStrict, replaceCodePoint } from 'entitie
 import { Parser } from 'htmlparser2';
 import { embeddedMediaOf } from '../media/embeddedMedia';
 import type { MediaFile } from '../parse/feedModel';
-import { BLOCK_TAGS, SILENT_TAGS } from './htmlTags';
-import { escapeLiteralBrackets } from './literalBrackets';
+import { BLOCK_TAGS, escapeLiteralBrackets, SILENT_TAGS } from './htmlTags';
 
 const MAX_HTML_LENGTH = 500_000;
 /** The parser's work for each tag grows with the depth. */

@@ -1,7 +1,6 @@
 import { DAY, HOME_TIME_ZONE, HOUR, SECOND } from '@vrelo/core';
 import type { FeedItem } from '../parse/feedModel';
-import { parseTime } from './parseTime';
-import { offsetAt } from './zones';
+import { offsetAt, parseTime } from './parseTime';
 
 /** Anything older is an empty field that was printed as a date, such as 1 January 1970. */
 const EARLIEST = Date.UTC(1990, 0, 1);

@@ -1,4 +1,4 @@
-import { cycle } from '../../cycle';
+import { cycle } from '../../dice';
 import {
   BRIGHTS,
   CHALK,

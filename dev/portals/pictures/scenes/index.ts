@@ -1,4 +1,4 @@
-import { seededDice } from '../dice';
+import { seededDice } from '../../dice';
 import { mirrored, svgOf } from '../shapes';
 import * as ballGames from './ballGames';
 import * as business from './business';
