@@ -18,7 +18,7 @@ test('a card opens Article, which shares and opens the original page', async ({
   const [{ id, url }] = await publish([STORY]);
   await context.route(url, (route) => route.fulfill({ body: 'Cijela vijest' }));
   await page.goto('/');
-  await page.getByTestId('story-card').first().click();
+  await page.getByTestId('article-card').first().click();
 
   await expect(page).toHaveURL(`/article/${id}`);
   await expect(page).toHaveTitle(`${STORY.title} · Vrelo`);
@@ -45,7 +45,7 @@ test('Back from a linked article leads to Home, where it is marked read', async 
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page).toHaveURL('/');
-  await expect(page.getByTestId('story-card').first()).toHaveAccessibleName(/Already read$/);
+  await expect(page.getByTestId('article-card').first()).toHaveAccessibleName(/Already read$/);
 });
 
 test('Home keeps its place under Article, out of reach of the keyboard', async ({ page }) => {
@@ -57,7 +57,7 @@ test('Home keeps its place under Article, out of reach of the keyboard', async (
 
   await headline(page, before[1].title).click();
   await expect(page.getByRole('article')).toBeVisible();
-  await expect(page.locator('[data-testid=story-card]:not([inert] *)')).toHaveCount(0);
+  await expect(page.locator('[data-testid=article-card]:not([inert] *)')).toHaveCount(0);
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect.poll(() => headlinesInView(page)).toEqual(before);
@@ -130,7 +130,7 @@ test('icons follow a theme that changes while their screen is opening', async ({
   });
   await publish([STORY]);
   await page.goto('/');
-  await page.getByTestId('story-card').first().click();
+  await page.getByTestId('article-card').first().click();
 
   const icon = page.getByRole('button', { name: 'Back' }).locator('[aria-hidden]');
   await expect(icon).toHaveCSS('color', 'rgb(255, 255, 255)');

@@ -43,7 +43,7 @@ test('acceptance check 6: under "Wi-Fi only", a video does not start on cellular
   await page.getByRole('radio', { name: 'Wi-Fi only' }).click();
   await switchNetwork(page, 'cellular4g');
   await page.getByRole('tab', { name: 'Home' }).click();
-  await page.getByTestId('story-card').first().click();
+  await page.getByTestId('article-card').first().click();
 
   await expect(playButton(page)).toBeVisible();
   await expectAccessible(page);
@@ -69,7 +69,7 @@ test('on Wi-Fi a video starts muted, and stops out of view or when Wi-Fi is lost
   await playButton(page).click();
   await expectPlaying(page);
 
-  await page.getByTestId('story-page').evaluate((scroller) => scroller.scrollBy({ top: 300 }));
+  await page.getByTestId('article-page').evaluate((scroller) => scroller.scrollBy({ top: 300 }));
   await expect(video(page)).toHaveJSProperty('paused', true);
 });
 

@@ -152,7 +152,7 @@ test('a late answer lands under its own chip', async ({ page }) => {
 
   release();
   await expect(page.getByTestId('page-sport')).toContainText('Utakmica 1');
-  await expect(shownList(page).getByTestId('story-title')).toHaveText(['Samit 1', 'Samit 2']);
+  await expect(shownList(page).getByTestId('article-title')).toHaveText(['Samit 1', 'Samit 2']);
 });
 
 test('a link opens its category, and an unknown one opens the last', async ({ page }) => {

@@ -5,8 +5,8 @@ import { expect, test } from './support/fixtures';
 import { headlinesInView, NO_NEWS, OFFLINE } from './support/lists';
 import { publish, series, titlesOf } from './support/newsroom';
 
-const topStories = (page) => page.getByTestId('top-stories').getByTestId('story-card');
-const card = (page, title) => page.getByTestId('story-card').filter({ hasText: title }).first();
+const topStories = (page) => page.getByTestId('top-stories').getByTestId('article-card');
+const card = (page, title) => page.getByTestId('article-card').filter({ hasText: title }).first();
 
 const latestTitles = async (page) => titlesOf(await headlinesInView(page));
 
@@ -40,7 +40,7 @@ test('acceptance check 1: every card names its source, newest first', async ({ p
   ];
   await expect.poll(() => latestTitles(page)).toEqual(['Prva', 'Druga', 'Treća']);
   for (const hasText of cards)
-    await expect(page.getByTestId('story-card').filter({ hasText })).toHaveCount(2);
+    await expect(page.getByTestId('article-card').filter({ hasText })).toHaveCount(2);
   await expect(topStories(page)).toHaveText(cards);
 });
 
@@ -94,7 +94,7 @@ test('a short headline leaves no gap in its top story', async ({ page }) => {
   ]);
   await page.goto('/');
 
-  const title = await card(page, 'Kiša').getByTestId('story-title').boundingBox();
+  const title = await card(page, 'Kiša').getByTestId('article-title').boundingBox();
   const source = await card(page, 'Kiša').getByText('Miljacka').boundingBox();
   expect(source.y - (title.y + title.height)).toBeLessThan(16);
 });
@@ -166,7 +166,7 @@ test('Home follows the device: Bosnian for Serbian, and the dark theme', async (
 
   await expect(page.getByRole('heading', { name: 'Glavne vijesti' })).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'bs');
-  const headline = page.getByTestId('story-title').first();
+  const headline = page.getByTestId('article-title').first();
   await expect(headline).toHaveCSS('color', 'rgb(255, 255, 255)');
   await expect(headline).toHaveCSS('font-family', /sans-serif/);
   await expect(headline).toHaveCSS('font-weight', '700');
@@ -178,7 +178,7 @@ test('at 200% text on a small phone, a long headline is whole', async ({ page })
   await page.goto('/');
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
 
-  const headline = page.getByTestId('story-title').first();
+  const headline = page.getByTestId('article-title').first();
   await expect(headline).toHaveCSS('font-size', '32px');
   await expect(headline).toHaveCSS('-webkit-line-clamp', 'none');
   expect(await page.evaluate(() => document.body.scrollWidth)).toBe(320);

@@ -18,11 +18,11 @@ test('every story comes once and in order, from few mounted rows, up to a marked
   const articles = await publish(sport(50, { publishedAt: Date.now() }));
   const requests = recordPageRequests(page);
   await page.goto('/category/sport');
-  await expect(shownList(page).getByTestId('story-card').first()).toBeVisible();
+  await expect(shownList(page).getByTestId('article-card').first()).toBeVisible();
 
   const byId = articles.sort((a, b) => (a.id < b.id ? 1 : -1));
   expect(await readDownTo(page, END)).toEqual(titlesOf(byId));
-  expect(await shownList(page).getByTestId('story-card').count()).toBeLessThan(20);
+  expect(await shownList(page).getByTestId('article-card').count()).toBeLessThan(20);
   expect(requests.filter((name) => /sport/.test(name))).toEqual(['sport', 'sport+', 'sport+']);
 });
 
@@ -62,7 +62,7 @@ test('data saver on cellular loads nothing ahead, and a swipe uncovers skeletons
   expect(requests).toEqual(['sport']);
   await expect(page.getByTestId('story-list')).toHaveCount(1);
   for (const neighbour of ['page-world', 'page-entertainment']) {
-    await expect(page.getByTestId(neighbour).getByTestId('story-skeleton').first()).toBeVisible();
+    await expect(page.getByTestId(neighbour).getByTestId('article-skeleton').first()).toBeVisible();
   }
 
   expect(await readDownTo(page, END)).toContain('Utakmica 30');
@@ -107,7 +107,7 @@ test('the Tab key follows recycled rows in their order on screen', async ({ page
   await page.getByRole('button', { name: /Utakmica 1 / }).focus();
 
   for (const title of titlesOf(sport(25))) {
-    await expect(page.locator(':focus').getByTestId('story-title')).toHaveText(title);
+    await expect(page.locator(':focus').getByTestId('article-title')).toHaveText(title);
     await page.keyboard.press('Tab');
     await expect(page.locator(':focus')).toHaveAccessibleName('Save');
     await page.keyboard.press('Tab');

@@ -28,7 +28,7 @@ test('skeletons show until the server really answers with nothing', async ({ pag
   await addSources();
   const release = await holdPage(page, 'sport');
   await page.goto('/category/sport');
-  await expect(shownList(page).getByTestId('story-skeleton').first()).toBeInViewport();
+  await expect(shownList(page).getByTestId('article-skeleton').first()).toBeInViewport();
   await expect(shownList(page)).not.toContainText(EMPTY);
 
   release();
@@ -176,8 +176,8 @@ test("the first story leads, and a recycled row never shows another row's pictur
       pictures.map((picture) => ({
         url: picture.src,
         title: picture
-          .closest('[data-testid=story-card]')
-          .querySelector('[data-testid=story-title]').textContent,
+          .closest('[data-testid=article-card]')
+          .querySelector('[data-testid=article-title]').textContent,
       })),
     );
   expect(shown.map(({ title }) => title)).toContain('Utakmica 14');
@@ -193,7 +193,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await page.addInitScript(() => {
       window.entered = [];
       addEventListener('animationstart', ({ target }) => {
-        const title = target.querySelector('[data-testid=story-title]');
+        const title = target.querySelector('[data-testid=article-title]');
         if (title) window.entered.push(title.textContent);
       });
     });

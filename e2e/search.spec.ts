@@ -75,7 +75,7 @@ test('a reader pages, filters, opens a topic and finds the query again', async (
 
   await field(page).fill('maratonu');
   await filterBy(page, 'Source', 'Una press');
-  await expect(page.getByTestId('story-title')).toHaveText([title]);
+  await expect(page.getByTestId('article-title')).toHaveText([title]);
   await button(page, 'Date').click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: '24 h' }).click();

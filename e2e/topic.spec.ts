@@ -33,7 +33,7 @@ test('acceptance check 11: up to 5 related stories, and Topic lists them newest 
   await publish([{ title: 'Otvorena nova staza', summary: '' }]);
   await page.goto(`/article/${articles[1].id}`);
 
-  const related = page.getByTestId('related-stories').getByTestId('story-title');
+  const related = page.getByTestId('related-stories').getByTestId('article-title');
   await expect(related).toHaveText(titlesOf(articles.toSpliced(1, 1).slice(0, 5)));
   await expectAccessible(page);
   await button(page, 'Follow').click();
@@ -64,7 +64,7 @@ test('a hidden source leaves the timeline, its counts and the related stories', 
   expect(await readDownTo(page, END)).toEqual(['Sjednica 1', 'Sjednica 3', 'Sjednica 4']);
 
   await headline(page, 'Sjednica 1').click();
-  const related = page.getByTestId('related-stories').getByTestId('story-title');
+  const related = page.getByTestId('related-stories').getByTestId('article-title');
   await expect(related).toHaveText(['Sjednica 3', 'Sjednica 4']);
 });
 

@@ -39,7 +39,9 @@ export function scrollBy(page, distance) {
 export function headlinesInView(page) {
   return shownList(page).evaluate((list) => {
     const frame = list.getBoundingClientRect();
-    return [...list.querySelectorAll('[data-testid=story-title]:not([data-testid=top-stories] *)')]
+    return [
+      ...list.querySelectorAll('[data-testid=article-title]:not([data-testid=top-stories] *)'),
+    ]
       .map((node) => ({ title: node.textContent, y: Math.round(node.getBoundingClientRect().y) }))
       .filter(({ y }) => y >= frame.top && y < frame.bottom)
       .sort((a, b) => a.y - b.y);

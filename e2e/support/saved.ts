@@ -5,7 +5,7 @@ import { openTab } from './screen';
 
 export const bookmarkOf = (page, title) =>
   shownList(page)
-    .locator('[data-testid=story-card]:not([data-testid=top-stories] *)', { hasText: title })
+    .locator('[data-testid=article-card]:not([data-testid=top-stories] *)', { hasText: title })
     .locator('+ *')
     .getByRole('button');
 

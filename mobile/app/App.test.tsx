@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { fetchTopic } from '@/api/topics';
-import * as body from '@/components/article/ArticleBody';
+import * as body from '@/components/article/ArticlePage';
 import * as masthead from '@/components/home/Masthead';
 import { showToast } from '@/store/toast';
 import { setPreferences } from '@/store/preferences';

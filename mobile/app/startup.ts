@@ -9,7 +9,7 @@ import { showToast } from '@/store/toast';
 import { pushChannel } from '@/config/pushChannel';
 import { useIsInForeground, useReaderLanguage } from '@/hooks/device';
 import type { RootRoutes } from '@/hooks/navigation';
-import { declareLanguage } from '@/i18n/declareLanguage';
+import { declareLanguage } from '@/platform/declareLanguage';
 import { i18n } from '@/i18n/i18n';
 import { keepSynced } from '@/saved/keepSynced';
 import { recheckPermission, restorePushState } from '@/push/pushState';

@@ -1,5 +1,5 @@
 import { SwitchRow } from '@/components/settings/SwitchRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Overlay';
 import { closeSystemWindow, setAllowed, useSystemPermission } from './systemPermission';
 import { useSystemWords } from './useSystemWords';
 

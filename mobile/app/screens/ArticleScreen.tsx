@@ -1,9 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Absence } from '@/components/article/Absence';
+import { ScreenFallback } from '@/components/navigation/ScreenFallback';
 import { ArticleActions } from '@/components/article/ArticleActions';
-import { ArticlePage } from '@/components/article/ArticlePage';
-import { ArticleSkeleton } from '@/components/article/ArticleSkeleton';
+import { ArticlePage, ArticleSkeleton } from '@/components/article/ArticlePage';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/hooks/navigation';
 import { Screen } from '@/components/ui/Screen';
@@ -29,7 +28,12 @@ export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
       {status === 'ready' ? (
         <ArticlePage article={article} source={source} />
       ) : (
-        <Absence subject="article" status={status} skeleton={<ArticleSkeleton />} onRetry={retry} />
+        <ScreenFallback
+          subject="article"
+          status={status}
+          skeleton={<ArticleSkeleton />}
+          onRetry={retry}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { Absence } from '@/components/article/Absence';
+import { ScreenFallback } from '@/components/navigation/ScreenFallback';
 import { PortalBrowser } from '@/components/browser/PortalBrowser';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/hooks/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { Spinner } from '@/components/ui/Spinner';
+import { Spinner } from '@/components/ui/Loading';
 import { useArticle } from '@/hooks/article';
 
 type BrowserScreenProps = NativeStackScreenProps<RootRoutes, 'Browser'>;
@@ -18,7 +18,12 @@ export function BrowserScreen({ route }: BrowserScreenProps) {
       ) : (
         <>
           <BackBar />
-          <Absence subject="article" status={status} skeleton={<Spinner />} onRetry={retry} />
+          <ScreenFallback
+            subject="article"
+            status={status}
+            skeleton={<Spinner />}
+            onRetry={retry}
+          />
         </>
       )}
     </Screen>

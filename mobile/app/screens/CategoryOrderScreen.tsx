@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { CategoryOrderList } from '@/components/category/CategoryOrderList';
 import { useRootNavigation } from '@/hooks/navigation';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { ScreenTitle } from '@/components/ui/Titles';
 
 export function CategoryOrderScreen() {
   const { t } = useTranslation(['categories', 'common']);

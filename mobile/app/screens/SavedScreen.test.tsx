@@ -19,7 +19,7 @@ const aSave = (title) => ({ article: anArticle({ id: title, title }), source: aS
 const button = (name) => screen.getByRole('button', { name });
 const titles = () =>
   screen
-    .queryAllByTestId('story-title')
+    .queryAllByTestId('article-title')
     .map((it) => it.children.join(''))
     .sort();
 

@@ -5,7 +5,7 @@ import { ListSkeleton } from '@/components/feed/ListSkeleton';
 import { SavedList } from '@/components/saved/SavedList';
 import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { ScreenTitle } from '@/components/ui/Titles';
 import { Text } from '@/components/ui/Text';
 import { useKept } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';

@@ -86,7 +86,7 @@ it('never lets a slow answer replace a newer one', async () => {
   await searchFor('mostar');
   answerSlowly(pageOf(['About most']));
   await pass(10);
-  expect(screen.getByTestId('story-title')).toHaveTextContent('About mostar');
+  expect(screen.getByTestId('article-title')).toHaveTextContent('About mostar');
 });
 
 it('keeps results while the reader types on, but not after the field was emptied', async () => {

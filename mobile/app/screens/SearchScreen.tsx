@@ -11,8 +11,8 @@ import { QueryField } from '@/components/search/QueryField';
 import { QueryLimit } from '@/components/search/QueryLimit';
 import { RecentQueries } from '@/components/search/RecentQueries';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { TextScroller } from '@/components/ui/TextScroller';
+import { ScreenTitle } from '@/components/ui/Titles';
+import { TextScroller } from '@/components/ui/Text';
 import { useSearchFilters, useSearchHits, useTypedQuery, useWarmSearch } from '@/hooks/search';
 import { rememberQuery } from '@/store/recentQueries';
 

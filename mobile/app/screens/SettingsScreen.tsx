@@ -13,7 +13,7 @@ import { MediaRows } from '@/components/settings/MediaRows';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SourcesRow } from '@/components/settings/SourcesRow';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { ScreenTitle } from '@/components/ui/Titles';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { AddressStep } from '@/components/account/AddressStep';
 import { CodeStep } from '@/components/account/CodeStep';
 import { useRootNavigation } from '@/hooks/navigation';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/store/account';
 import { useSignInDraft } from '@/store/signInDraft';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { DetailScreen } from '@/components/navigation/DetailScreen';
+import { DetailScreen } from '@/components/navigation/BackBar';
 import { SourcesStandIn } from '@/components/settings/SourcesStandIn';
 import { SourceSwitches } from '@/components/settings/SourceSwitches';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { ScreenTitle } from '@/components/ui/Titles';
 import { useSourceChoices } from '@/hooks/sources';
 
 export function SourceListScreen() {

@@ -1,13 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Absence } from '@/components/article/Absence';
+import { ScreenFallback } from '@/components/navigation/ScreenFallback';
 import { RefreshButton } from '@/components/feed/RefreshButton';
 import type { NewsListHandle } from '@/components/feed/NewsList';
 import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/hooks/navigation';
-import { TopicSkeleton } from '@/components/topic/TopicSkeleton';
-import { TopicTimeline } from '@/components/topic/TopicTimeline';
+import { TopicSkeleton, TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { useFollowCarryOver } from '@/hooks/saved';
 import { useTopic } from '@/hooks/topic';
@@ -38,7 +37,12 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
       {status === 'ready' ? (
         <TopicTimeline key={topic.id} ref={listRef} topic={topic} onRowsChange={reread} />
       ) : (
-        <Absence subject="topic" status={status} skeleton={<TopicSkeleton />} onRetry={retry} />
+        <ScreenFallback
+          subject="topic"
+          status={status}
+          skeleton={<TopicSkeleton />}
+          onRetry={retry}
+        />
       )}
     </Screen>
   );

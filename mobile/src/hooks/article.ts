@@ -7,12 +7,11 @@ import { fetchArticle } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
 import { fetchRelatedStories } from '@/api/search';
 import { isLoadable } from '@/platform/isLoadable';
-import { openOutside } from '@/platform/openOutside';
 import { saved } from '@/saved/saved';
 import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 import { useReadMarks } from '@/store/readMarks';
-import { useRootNavigation } from './navigation';
+import { openOutside, useRootNavigation } from './navigation';
 import { useSave } from './saved';
 import { useSource } from './sources';
 

@@ -1,8 +1,13 @@
 import {
+  useFocusEffect,
   useNavigation,
   type NavigationProp,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { BackHandler, Linking } from 'react-native';
+import { i18n } from '@/i18n/i18n';
+import { showToast } from '@/store/toast';
 
 export type TabRoutes = {
   Home: undefined;
@@ -26,4 +31,30 @@ export type RootRoutes = {
 
 export function useRootNavigation() {
   return useNavigation<NavigationProp<RootRoutes>>();
+}
+
+/** Takes over the system's Back while there is a handler. Without one, Back leaves the screen. */
+export function useSystemBack(onBack: (() => void) | undefined): void {
+  const navigation = useNavigation();
+  const gestureEnabled = onBack === undefined;
+  // iOS goes back by a swipe, which the web view gets only if the screen does not take it.
+  useEffect(() => navigation.setOptions({ gestureEnabled }), [navigation, gestureEnabled]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
+
+/** In the phone's own browser, or a new tab. */
+export function openOutside(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast({ message: i18n.t('linkFailed', { ns: 'article' }), tone: 'failure' }),
+  );
 }

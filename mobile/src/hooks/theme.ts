@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, PALETTES, type Palette } from '@/theme/tokens';
-import { useTextScale } from './textScale';
+import { useTextScale } from '@/platform/textScale';
 
 function watchAppearance(onChange: () => void) {
   const subscription = Appearance.addChangeListener(onChange);

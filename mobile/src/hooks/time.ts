@@ -46,7 +46,7 @@ function roundDown(age: number): number {
 }
 
 export function useRelativeTime(time: number): string {
-  const { t, i18n } = useTranslation('story');
+  const { t, i18n } = useTranslation('news');
   const age = useNow((now) => roundDown(now - time));
   return age < MINUTE ? t('justNow') : formatAge(age, i18n.language);
 }

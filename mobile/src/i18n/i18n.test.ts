@@ -23,7 +23,7 @@ describe('strings', () => {
   });
 
   it.each([
-    ['story:sources', '1 izvor, 2 izvora, 5 izvora, 12 izvora, 21 izvor, 24 izvora'],
+    ['news:sources', '1 izvor, 2 izvora, 5 izvora, 12 izvora, 21 izvor, 24 izvora'],
     ['topic:articles', '1 članak, 2 članka, 5 članaka, 12 članaka, 21 članak, 24 članka'],
     ['feed:newStories', '1 nova vijest, 3 nove vijesti, 11 novih vijesti, 21 nova vijest'],
     ['settings:sources.hidden', '1 skriven, 4 skrivena, 5 skrivenih, 14 skrivenih'],

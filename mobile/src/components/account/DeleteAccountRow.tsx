@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmDialog } from '@/components/ui/Overlay';
 import { showToast } from '@/store/toast';
 import { useAccount, type Account } from '@/store/account';
 import { deleteOwnAccount } from '@/saved/session';

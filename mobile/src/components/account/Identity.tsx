@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { IconDisc } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useColumnWidth } from '@/hooks/theme';
-import { useTextScale } from '@/hooks/textScale';
+import { useTextScale } from '@/platform/textScale';
 
 /** In a narrower column the picture would break an ordinary address in two. */
 const ROOMY_WIDTH = 375;

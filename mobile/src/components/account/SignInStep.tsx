@@ -2,9 +2,8 @@ import type { SignInProblem } from '@vrelo/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import type { IconName } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
-import { InlineError } from '@/components/ui/InlineError';
+import { IconDisc, type IconName } from '@/components/ui/Icon';
+import { InlineError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmDialog } from '@/components/ui/Overlay';
 import { useSignOut } from '@/hooks/account';
 import { useSyncStatus } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';

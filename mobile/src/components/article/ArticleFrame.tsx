@@ -34,7 +34,7 @@ export function ArticleFrame({
   bookmarkAt,
   children,
 }: ArticleFrameProps) {
-  const { t } = useTranslation(['story', 'saved']);
+  const { t } = useTranslation(['news', 'saved']);
   const open = useOpenArticle(article);
   const { isSaved, toggle } = useSaveToggle(article, source);
   const spoken = [article.title, source.name, ...details, isRead && t('alreadyRead')];
@@ -42,7 +42,7 @@ export function ArticleFrame({
   return (
     <View className="grow">
       <Touchable
-        testID="story-card"
+        testID="article-card"
         spokenAs={spoken.filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'save', label: t(isSaved ? 'saved:unsave' : 'saved:save') }]}
         className={clsx('grow', CARD_SURFACE)}

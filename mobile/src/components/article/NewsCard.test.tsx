@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '@vrelo/core';
 import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
-import { useTextScale } from '@/hooks/textScale';
+import { useTextScale } from '@/platform/textScale';
 import { useNetwork } from '@/store/network';
 import { markRead } from '@/store/readMarks';
 import { anArticle, aSource } from '../../../../core/test/builders';
@@ -12,7 +12,7 @@ import { NewsCard } from './NewsCard';
 
 const mockSources = { miljacka: aSource() };
 jest.mock('@/hooks/sources', () => ({ useSource: (id) => mockSources[id] }));
-jest.mock('@/hooks/textScale');
+jest.mock('@/platform/textScale');
 jest.mock('expo-haptics');
 
 const FIRST_PICTURE = 'https://miljacka.example/1.jpg';
@@ -88,7 +88,7 @@ it('marks matches without changing the text', () => {
 
   const marks = screen.getAllByTestId('highlight').map(({ props }) => props.children);
   expect(marks).toEqual(['Избори', 'изборима', 'izbora']);
-  expect(screen.getByTestId('story-title')).toHaveTextContent(title);
+  expect(screen.getByTestId('article-title')).toHaveTextContent(title);
   expect(screen.getByText(excerpt.text)).toBeOnTheScreen();
 });
 
@@ -101,11 +101,11 @@ it('asks for no logo over plain http, which phones refuse', () => {
 
 it('dims once read, and says so', () => {
   renderScreen(card({ id: 'procitan' }));
-  expect(screen.getByTestId('story-title').props.className).toContain('text-ink');
+  expect(screen.getByTestId('article-title').props.className).toContain('text-ink');
 
   act(() => markRead('procitan'));
 
-  expect(screen.getByTestId('story-title').props.className).toContain('text-muted');
+  expect(screen.getByTestId('article-title').props.className).toContain('text-muted');
   expect(screen.getByRole('button')).toHaveAccessibleName(/Already read$/);
 });
 
@@ -161,5 +161,5 @@ it("shows the source's initial until its logo has loaded", () => {
 it('cuts no headline short at a large text size', () => {
   useTextScale.mockReturnValue(2);
   renderScreen(card());
-  expect(screen.getByTestId('story-title').props.numberOfLines).toBeUndefined();
+  expect(screen.getByTestId('article-title').props.numberOfLines).toBeUndefined();
 });

@@ -1,7 +1,9 @@
 import type { Article, Excerpt, Highlight, Source } from '@vrelo/core';
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsRead } from '@/hooks/article';
 import { usePictureUrl } from '@/hooks/media';
@@ -9,11 +11,11 @@ import { useSource } from '@/hooks/sources';
 import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
 import { useRelativeTime } from '@/hooks/time';
 import { COLUMN_WIDTH } from '@/theme/tokens';
+import { ArticleFrame } from './ArticleFrame';
+import { ArticlePicture, PICTURE_SHAPES } from './ArticlePicture';
+import { Byline } from './Byline';
 import { CategoryLabel } from './CategoryLabel';
 import { highlighted } from './highlighted';
-import { Byline } from './Byline';
-import { ArticleFrame } from './ArticleFrame';
-import { ArticlePicture } from './ArticlePicture';
 
 const HEADLINE_LINES = { thumbnail: 5, cover: 3, band: 5 };
 
@@ -38,7 +40,7 @@ export const NewsCard = memo(function NewsCard({
   excerpt,
 }: NewsCardProps) {
   const { id, title, summary, category, imageUrl, sourceCount } = article;
-  const { t } = useTranslation('story');
+  const { t } = useTranslation('news');
   const source = useSource(article.sourceId) ?? storedSource;
   const isRead = useIsRead(id);
   const age = useRelativeTime(article.publishedAt);
@@ -72,7 +74,7 @@ export const NewsCard = memo(function NewsCard({
           <View className="flex-1 gap-1">
             <CategoryLabel category={category} />
             <Text
-              testID="story-title"
+              testID="article-title"
               variant={variant === 'lead' && !hasLargeText ? 'lead' : 'headline'}
               tone={isRead ? 'muted' : 'ink'}
               numberOfLines={isUncut ? undefined : HEADLINE_LINES[shape]}
@@ -97,3 +99,26 @@ export const NewsCard = memo(function NewsCard({
     </ArticleFrame>
   );
 });
+
+type NewsCardSkeletonProps = Pick<NewsCardProps, 'variant'>;
+
+export function NewsCardSkeleton({ variant = 'row' }: NewsCardSkeletonProps) {
+  return (
+    <Card testID="article-skeleton">
+      {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
+      <View className="gap-3 p-4">
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-2.5">
+            <View className="h-3 w-16 rounded-full bg-line" />
+            <View className="h-4 w-11/12 rounded-full bg-line" />
+            <View className="h-4 w-2/3 rounded-full bg-line" />
+          </View>
+          {variant === 'row' && (
+            <View className={clsx('rounded-picture bg-line', PICTURE_SHAPES.thumbnail)} />
+          )}
+        </View>
+        <View className="h-4 w-2/5 rounded-full bg-line" />
+      </View>
+    </Card>
+  );
+}

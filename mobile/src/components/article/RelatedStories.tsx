@@ -2,12 +2,11 @@ import type { Article } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SectionTitle } from '@/components/ui/Titles';
+import { Skeleton } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import { useRelatedStories } from '@/hooks/article';
-import { NewsCard } from './NewsCard';
-import { NewsCardSkeleton } from './NewsCardSkeleton';
+import { NewsCard, NewsCardSkeleton } from './NewsCard';
 
 interface RelatedStoriesProps {
   article: Article;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRootNavigation } from '@/hooks/navigation';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { hostOf } from './webAddress';
+import { hostOf } from './WebPage';
 
 interface BrowserBarProps {
   url: string;

@@ -3,12 +3,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { WebView } from 'react-native-webview';
-import { ShareButton } from '@/components/article/ShareButton';
-import { IconButton } from '@/components/ui/IconButton';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { ShareButton } from '@/components/article/ArticleActions';
+import { IconButton } from '@/components/ui/Button';
+import { RetryNotice } from '@/components/ui/Notice';
 import { BrowserBar } from './BrowserBar';
-import { openOutside } from '@/platform/openOutside';
-import { useSystemBack } from './useSystemBack';
+import { openOutside, useSystemBack } from '@/hooks/navigation';
 import { WebPage, type PageState } from './WebPage';
 
 const UNLOADED = { canGoBack: false, progress: 0, hasFailed: false };

@@ -1,6 +1,5 @@
 import type { RefObject } from 'react';
 import { WebView } from 'react-native-webview';
-import { isWebUrl, mayLoad } from './webAddress';
 
 // The library hands whatever is not on this list to other apps, without asking `mayLoad`.
 const EVERY_ORIGIN = ['*'];
@@ -49,4 +48,15 @@ export function WebPage({ startUrl, onChange, ref }: WebPageProps) {
       onContentProcessDidTerminate={fail}
     />
   );
+}
+
+export const isWebUrl = (url: string) => /^https?:\/\//i.test(url) && URL.canParse(url);
+
+export function hostOf(url: string): string {
+  return isWebUrl(url) ? new URL(url).hostname.replace(/^www\./, '') : '';
+}
+
+/** Embedded posts and players start as an empty frame, which loads nothing. */
+export function mayLoad({ url, isTopFrame }: { url: string; isTopFrame: boolean }): boolean {
+  return isWebUrl(url) || (!isTopFrame && /^about:(?:blank|srcdoc)$/.test(url));
 }

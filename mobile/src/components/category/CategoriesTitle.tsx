@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshButton } from '@/components/feed/RefreshButton';
 import { useRootNavigation } from '@/hooks/navigation';
-import { IconButton } from '@/components/ui/IconButton';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { IconButton } from '@/components/ui/Button';
+import { ScreenTitle } from '@/components/ui/Titles';
 
 interface CategoriesTitleProps {
   onRefresh: () => void;

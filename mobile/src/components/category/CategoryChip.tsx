@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TAB_ROLES, tabStop } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTextScale } from '@/hooks/textScale';
+import { useTextScale } from '@/platform/textScale';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 
 const ICON_SIZE = 16;
@@ -28,9 +28,9 @@ export const CategoryChip = memo(function CategoryChip({
   onPress,
   ref,
 }: CategoryChipProps) {
-  const { t } = useTranslation(['categories', 'story']);
+  const { t } = useTranslation(['categories', 'news']);
   const scale = useTextScale();
-  const name = t(`story:category.${category}`);
+  const name = t(`news:category.${category}`);
   return (
     <Touchable
       ref={ref}

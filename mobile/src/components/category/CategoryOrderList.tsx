@@ -11,7 +11,7 @@ import { DraggableRows } from './DraggableRows';
 
 /** Every change is saved as it is made, so leaving by any route loses nothing. */
 export function CategoryOrderList() {
-  const { t } = useTranslation(['categories', 'story']);
+  const { t } = useTranslation(['categories', 'news']);
   const order = usePreferences((preferences) => preferences.categoryOrder);
   const [announcement, setAnnouncement] = useState('');
   const total = order.length;
@@ -27,7 +27,7 @@ export function CategoryOrderList() {
   function move(category: Category, place: number) {
     const moved = order.filter((other) => other !== category);
     moved.splice(place, 0, category);
-    const name = t(`story:category.${category}`);
+    const name = t(`news:category.${category}`);
     save(moved, t('order.place', { name, place: place + 1, total }));
   }
 

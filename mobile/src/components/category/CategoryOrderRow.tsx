@@ -2,9 +2,8 @@ import type { Category } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { Icon, IconDisc } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
 import { CATEGORY_ICONS } from '@/theme/categoryIcons';
@@ -17,9 +16,9 @@ interface CategoryOrderRowProps {
 }
 
 export function CategoryOrderRow({ category, place, total, onMove }: CategoryOrderRowProps) {
-  const { t } = useTranslation(['categories', 'story']);
+  const { t } = useTranslation(['categories', 'news']);
   const hasLargeText = useHasLargeText();
-  const name = t(`story:category.${category}`);
+  const name = t(`news:category.${category}`);
   const moves = [
     { name: 'up', label: t('order.moveUp', { name }), to: place - 1 },
     { name: 'down', label: t('order.moveDown', { name }), to: place + 1 },

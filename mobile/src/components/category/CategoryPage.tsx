@@ -33,7 +33,7 @@ export const CategoryPage = memo(function CategoryPage({
   isBeside,
   ref,
 }: CategoryPageProps) {
-  const { t } = useTranslation(['categories', 'story']);
+  const { t } = useTranslation(['categories', 'news']);
   const [isDrawn, setIsDrawn] = useState(false);
   const emptyNotice = useMemo(
     () => ({ icon: CATEGORY_ICONS[category], tone: category, title: t('empty') }),
@@ -47,7 +47,7 @@ export const CategoryPage = memo(function CategoryPage({
       testID={`page-${category}`}
       collapsable={false}
       role="tabpanel"
-      aria-label={t(`story:category.${category}`)}
+      aria-label={t(`news:category.${category}`)}
       aria-hidden={!isChosen}
       {...panelFocus(isChosen)}
       className="absolute inset-y-0"

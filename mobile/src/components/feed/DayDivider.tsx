@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '@/components/ui/GroupLabel';
+import { GroupLabel } from '@/components/ui/Titles';
 import { formatDay } from '@/i18n/dates';
 import { dayOf } from './listRows';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Spinner } from '@/components/ui/Spinner';
+import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import type { useNewsList } from '@/hooks/lists';
 

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { NewsCardSkeleton } from '@/components/article/NewsCardSkeleton';
-import { TimelineEventSkeleton } from '@/components/topic/TimelineEventSkeleton';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { NewsCardSkeleton } from '@/components/article/NewsCard';
+import { TimelineEventSkeleton } from '@/components/topic/TimelineEvent';
+import { Skeleton } from '@/components/ui/Loading';
 
 const CARDS_TO_FILL_A_SCREEN = 4;
 

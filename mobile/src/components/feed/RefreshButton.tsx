@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/Button';
 
 interface RefreshButtonProps {
   onPress: () => void;

@@ -1,5 +1,5 @@
 import { Platform, View } from 'react-native';
-import { Spinner } from '@/components/ui/Spinner';
+import { Spinner } from '@/components/ui/Loading';
 
 /** Stands in for pull to refresh's own spinner, which the web lacks. */
 export function RefreshSpinner() {

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { ScreenTitle } from '@/components/ui/Titles';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
 import { useNow } from '@/hooks/time';

@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { NewsCard } from '@/components/article/NewsCard';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SectionTitle } from '@/components/ui/Titles';
 import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
 import { GUTTER } from '@/theme/tokens';
 

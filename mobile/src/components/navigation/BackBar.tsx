@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/theme';
 import { useRootNavigation } from '@/hooks/navigation';
+import { useHasLargeText } from '@/hooks/theme';
+import { GUTTER } from '@/theme/tokens';
 
 interface BackBarProps {
   title?: string;
@@ -30,5 +33,18 @@ export function BackBar({ title, children }: BackBarProps) {
       </View>
       {children}
     </View>
+  );
+}
+
+/** Scrolling content under a bar that holds the way back. */
+export function DetailScreen({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen>
+      <BackBar />
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + GUTTER }}>
+        {children}
+      </ScrollView>
+    </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { DetailScreen } from './DetailScreen';
-import { FocusScope } from './FocusScope';
+import { DetailScreen } from './BackBar';
+import { FocusScope } from '@/platform/FocusScope';
 
 function CrashNotice({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();

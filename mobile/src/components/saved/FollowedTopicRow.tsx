@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TopicProgress } from '@/components/topic/TopicProgress';
-import { TopicTile } from '@/components/topic/TopicTile';
-import { IconButton } from '@/components/ui/IconButton';
+import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
+import { IconButton } from '@/components/ui/Button';
 import { useTopic } from '@/hooks/topic';
 import { useFollowCarryOver } from '@/hooks/saved';
 import { unfollow } from '@/saved/actions';

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/Button';
 
 const UNSAVED_TONES = { plain: 'muted', round: 'ink' } as const;
 

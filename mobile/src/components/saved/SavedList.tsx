@@ -5,7 +5,7 @@ import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderedCell } from '@/components/feed/OrderedCell';
 import { Button } from '@/components/ui/Button';
-import { GroupLabel } from '@/components/ui/GroupLabel';
+import { GroupLabel } from '@/components/ui/Titles';
 import { Notice } from '@/components/ui/Notice';
 import { useRootNavigation } from '@/hooks/navigation';
 import type { KeptEntry } from '@/saved/entry';

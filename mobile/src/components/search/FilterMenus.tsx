@@ -19,7 +19,7 @@ interface FilterMenusProps {
 }
 
 export function FilterMenus({ filters, sources, onChange }: FilterMenusProps) {
-  const { t } = useTranslation(['search', 'story']);
+  const { t } = useTranslation(['search', 'news']);
   return (
     <ScrollView
       horizontal
@@ -33,7 +33,7 @@ export function FilterMenus({ filters, sources, onChange }: FilterMenusProps) {
         kind="category"
         options={CATEGORIES.map((category) => ({
           value: category,
-          label: t(`story:category.${category}`),
+          label: t(`news:category.${category}`),
           symbol: <Icon name={CATEGORY_ICONS[category]} tone={category} />,
         }))}
         value={filters.category}

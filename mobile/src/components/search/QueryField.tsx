@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Spinner } from '@/components/ui/Spinner';
+import { IconButton } from '@/components/ui/Button';
+import { Spinner } from '@/components/ui/Loading';
 import { hasCyrillic } from '@/components/ui/Text';
 import { useColours } from '@/hooks/theme';
 

@@ -1,7 +1,7 @@
 import { QUERY_MAX_LENGTH, QUERY_MIN_LENGTH } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { InlineError } from '@/components/ui/InlineError';
+import { InlineError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 
 interface QueryLimitProps {

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { SettingsRow } from './SettingsRow';
 

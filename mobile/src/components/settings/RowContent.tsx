@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';

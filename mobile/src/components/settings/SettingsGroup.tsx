@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { GroupLabel } from '@/components/ui/GroupLabel';
+import { GroupLabel } from '@/components/ui/Titles';
 
 interface SettingsGroupProps {
   title?: string;

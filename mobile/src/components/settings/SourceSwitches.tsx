@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SourceLogo } from '@/components/source/SourceLogo';
 import { Button } from '@/components/ui/Button';
-import { InlineError } from '@/components/ui/InlineError';
+import { InlineError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { SourceChoice } from '@/hooks/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';

@@ -8,7 +8,7 @@ interface SourceCountBadgeProps {
 }
 
 export function SourceCountBadge({ count }: SourceCountBadgeProps) {
-  const { t } = useTranslation('story');
+  const { t } = useTranslation('news');
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-accent-tint px-2 py-1">
       <Icon name="layers" size={12} tone="accent" />

@@ -1,13 +1,14 @@
 import type { Article } from '@vrelo/core';
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Byline } from '@/components/article/Byline';
 import { ArticleFrame } from '@/components/article/ArticleFrame';
+import { Byline } from '@/components/article/Byline';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsRead } from '@/hooks/article';
 import { useSource } from '@/hooks/sources';
 import { formatTimeOfDay } from '@/i18n/dates';
-import { TimelineRail } from './TimelineRail';
 
 interface TimelineEventProps {
   article: Article;
@@ -36,7 +37,7 @@ export const TimelineEvent = memo(function TimelineEvent({
         >
           <View className="gap-1 px-4 py-3">
             <Byline source={source} time={time} />
-            <Text testID="story-title" variant="headline" tone={isRead ? 'muted' : 'ink'}>
+            <Text testID="article-title" variant="headline" tone={isRead ? 'muted' : 'ink'}>
               {article.title}
             </Text>
           </View>
@@ -45,3 +46,30 @@ export const TimelineEvent = memo(function TimelineEvent({
     </View>
   );
 });
+
+export function TimelineEventSkeleton() {
+  return (
+    <View className="flex-row">
+      <TimelineRail tone="line" />
+      <Card className="mb-3 flex-1 gap-2.5 p-4">
+        <View className="h-3.5 w-2/5 rounded-full bg-line" />
+        <View className="h-4 w-11/12 rounded-full bg-line" />
+        <View className="h-4 w-3/5 rounded-full bg-line" />
+      </Card>
+    </View>
+  );
+}
+
+interface TimelineRailProps {
+  tone: 'accent' | 'muted' | 'line';
+}
+
+/** One row's stretch of the line, with its dot. */
+export function TimelineRail({ tone }: TimelineRailProps) {
+  return (
+    <View aria-hidden className="mr-3 w-3 items-center">
+      <View className="absolute inset-y-0 w-0.5 bg-line" />
+      <View className={clsx('mt-5 size-3 rounded-full', `bg-${tone}`)} />
+    </View>
+  );
+}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Headline } from '@/components/article/Headline';
 import { SourceLogo } from '@/components/source/SourceLogo';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useNewsList } from '@/hooks/lists';
 import { useShownSources } from '@/hooks/sources';
 import { topicList } from '@/lists/listKey';
-import { ArchivedNotice } from './ArchivedNotice';
 import { FollowButton } from './FollowButton';
 
 /** A big story has dozens of sources, whose logos would push its timeline off the screen. */
@@ -18,14 +18,14 @@ interface TopicHeaderProps {
 }
 
 export function TopicHeader({ topic }: TopicHeaderProps) {
-  const { t } = useTranslation(['topic', 'story']);
+  const { t } = useTranslation(['topic', 'news']);
   const sources = useShownSources(topic.sourceIds);
   const { articles, more } = useNewsList(topicList(topic.id), false);
   // The topic's own count includes hidden sources' articles, so with those only the rows can tell.
   const isCountKnown = more === 'end' || sources.length === topic.sourceIds.length;
   const counts = [
     isCountKnown && t('articles', { count: more === 'end' ? articles.length : topic.articleCount }),
-    t('story:sources', { count: sources.length }),
+    t('news:sources', { count: sources.length }),
   ];
 
   return (
@@ -50,6 +50,18 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
       )}
       {topic.status === 'archived' && <ArchivedNotice />}
       <FollowButton topic={topic} shape="wide" />
+    </View>
+  );
+}
+
+export function ArchivedNotice() {
+  const { t } = useTranslation('topic');
+  return (
+    <View className="flex-row items-center gap-3 rounded-control bg-subtle px-4 py-3">
+      <Icon name="archive-outline" tone="muted" />
+      <Text variant="detail" tone="muted" className="flex-1">
+        {t('archived')}
+      </Text>
     </View>
   );
 }

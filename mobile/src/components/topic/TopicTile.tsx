@@ -1,14 +1,20 @@
-import type { Highlight } from '@vrelo/core';
+import type { Highlight, Topic } from '@vrelo/core';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { highlighted } from '@/components/article/highlighted';
-import { useRootNavigation } from '@/hooks/navigation';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useRootNavigation } from '@/hooks/navigation';
+import { useFollowCarryOver } from '@/hooks/saved';
+import { useShownSources } from '@/hooks/sources';
 import { useHasLargeText } from '@/hooks/theme';
+import { useRelativeTime } from '@/hooks/time';
+import { useTopic } from '@/hooks/topic';
+import { FollowButton } from './FollowButton';
 
 const TITLE_LINES = 3;
 
@@ -47,5 +53,42 @@ export function TopicTile({ id, title, caption, highlights, children }: TopicTil
       </Touchable>
       {children && <View className="py-3 pr-3">{children}</View>}
     </Card>
+  );
+}
+
+interface TopicProgressProps {
+  topic: Topic;
+}
+
+/** Text such as "7 articles · 2 hours ago". */
+export function TopicProgress({ topic }: TopicProgressProps) {
+  const { t } = useTranslation('topic');
+  const age = useRelativeTime(topic.lastArticleAt);
+  const state = topic.status === 'archived' ? t('archivedLabel') : age;
+  return `${t('articles', { count: topic.articleCount })} · ${state}`;
+}
+
+interface TopicLinkProps {
+  topicId: string;
+}
+
+/** Article's way into its topic. It holds its place, and leads on, before the title has come. */
+export function TopicLink({ topicId }: TopicLinkProps) {
+  const { t } = useTranslation(['topic', 'news']);
+
+  const { topic, status } = useTopic(topicId);
+  const count = useShownSources(topic?.sourceIds ?? []).length;
+  useFollowCarryOver(topicId, topic);
+  if (status === 'missing') return null;
+
+  const kind = t(topic?.status === 'archived' ? 'archivedLabel' : 'title');
+  return (
+    <TopicTile
+      id={topic?.id ?? topicId}
+      title={topic?.title ?? t('untitled')}
+      caption={count > 0 ? `${kind} · ${t('news:sources', { count })}` : kind}
+    >
+      {topic && <FollowButton topic={topic} shape="pill" />}
+    </TopicTile>
   );
 }

@@ -1,7 +1,10 @@
 import type { Topic } from '@vrelo/core';
 import { useEffect, useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlankRows } from '@/components/feed/ListSkeleton';
 import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
+import { Skeleton } from '@/components/ui/Loading';
 import { topicList } from '@/lists/listKey';
 import { newsClient } from '@/store/news';
 import { TopicHeader } from './TopicHeader';
@@ -30,5 +33,18 @@ export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) 
 
   return (
     <NewsList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />
+  );
+}
+
+export function TopicSkeleton() {
+  return (
+    <Skeleton>
+      <View className="gap-4 px-4 pb-12 pt-2">
+        <View className="h-7 w-4/5 rounded-full bg-line" />
+        <View className="h-5 w-3/5 rounded-full bg-line" />
+        <View className="h-14 rounded-control bg-line" />
+      </View>
+      <BlankRows asTimeline />
+    </Skeleton>
   );
 }

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
 import { useHasLargeText } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 import { Button } from './Button';
-import type { IconName } from './Icon';
-import { IconDisc } from './IconDisc';
+import { Icon, IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface NoticeProps {
@@ -41,6 +42,36 @@ export function Notice({ icon, tone = 'muted', title, detail, action }: NoticePr
         </Text>
       )}
       {action && <Button kind="plain" {...action} />}
+    </View>
+  );
+}
+
+interface RetryNoticeProps extends Pick<NoticeProps, 'title' | 'detail'> {
+  onRetry: () => void;
+}
+
+/** Stands in for content that could not be loaded. */
+export function RetryNotice({ onRetry, ...text }: RetryNoticeProps) {
+  const { t } = useTranslation();
+  return <Notice icon="cloud-offline" action={{ label: t('retry'), onPress: onRetry }} {...text} />;
+}
+
+interface InlineErrorProps {
+  message: string;
+}
+
+/** What went wrong, beside the control that it concerns. */
+export function InlineError({ message }: InlineErrorProps) {
+  // A browser reads an alert out by itself; a phone must be asked.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name="alert-circle" size={18} tone="danger-ink" />
+      <Text role="alert" variant="detail" tone="danger-ink" className="flex-1">
+        {message}
+      </Text>
     </View>
   );
 }

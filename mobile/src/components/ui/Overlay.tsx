@@ -1,9 +1,15 @@
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { use, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '@/hooks/theme';
+import { GUTTER } from '@/theme/tokens';
+import { Button, IconButton } from './Button';
+import { InlineError } from './Notice';
+import { Text, TextScroller } from './Text';
 
 export interface OverlayProps {
   isOpen: boolean;
@@ -55,5 +61,68 @@ export function Overlay({ isOpen, title, onClose, className, children }: Overlay
         {children}
       </View>
     </Modal>
+  );
+}
+
+type SheetProps = Omit<OverlayProps, 'className'>;
+
+/** A panel at the bottom of the screen, as tall as its content, which scrolls when it must. */
+export function Sheet({ children, ...props }: SheetProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay className="justify-end" {...props}>
+      <View className="mt-12 w-full max-w-column shrink rounded-t-card bg-card">
+        <View className="flex-row items-center gap-3 py-3 pl-4 pr-3.5">
+          <Text role="heading" aria-level={2} variant="section" className="flex-1">
+            {props.title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={props.onClose} />
+        </View>
+        <TextScroller className="grow-0" contentContainerStyle={{ paddingBottom: bottom + GUTTER }}>
+          {children}
+        </TextScroller>
+      </View>
+    </Overlay>
+  );
+}
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** While the confirmed action runs, the dialog can be neither answered nor closed. */
+  isBusy?: boolean;
+  error?: string;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { isOpen, title, message, confirmLabel, onConfirm, onCancel, isBusy, error } = props;
+  const { t } = useTranslation();
+  const titleVariant = useHasLargeText() ? 'headline' : 'lead';
+  const close = () => {
+    if (!isBusy) onCancel();
+  };
+  return (
+    <Overlay isOpen={isOpen} title={title} onClose={close} className="justify-center">
+      <View className="my-6 w-11/12 max-w-[360px] shrink rounded-card bg-card">
+        <TextScroller className="grow-0" contentContainerClassName="gap-2 px-5 pt-6">
+          <Text role="heading" aria-level={2} variant={titleVariant}>
+            {title}
+          </Text>
+          <Text tone="muted">{message}</Text>
+        </TextScroller>
+        {/* Reversed, so that the dialog's first focus falls on the harmless answer. */}
+        <View className="flex-col-reverse gap-2 px-5 pb-3 pt-4">
+          <Button kind="plain" label={t('cancel')} disabled={isBusy} onPress={onCancel} />
+          <Button kind="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+          {error !== undefined && <InlineError message={error} />}
+        </View>
+      </View>
+    </Overlay>
   );
 }

@@ -1,6 +1,18 @@
 import { clsx } from 'clsx';
-import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Children,
+  isValidElement,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  Platform,
+  ScrollView,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { useHasLargeText } from '@/hooks/theme';
 import type { ColourRole } from '@/theme/tokens';
 
 /** DM Sans and Syne have no Cyrillic, which takes the system's sans at the same weight. */
@@ -65,4 +77,10 @@ export function Text({
       {variant === 'overline' ? inCapitals(children) : children}
     </NativeText>
   );
+}
+
+/** For text that may hold no control. When it is large, a keyboard needs a stop to scroll it by. */
+export function TextScroller(props: ComponentProps<typeof ScrollView>) {
+  const isTabStop = useHasLargeText() && Platform.OS === 'web';
+  return <ScrollView tabIndex={isTabStop ? 0 : undefined} {...props} />;
 }

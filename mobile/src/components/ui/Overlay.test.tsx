@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/renderScreen';
-import { ConfirmDialog } from './ConfirmDialog';
+import { ConfirmDialog } from './Overlay';
 
 function answerInEveryWay(props) {
   const answers = { onConfirm: jest.fn(), onCancel: jest.fn() };

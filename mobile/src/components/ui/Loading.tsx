@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useColours } from '@/hooks/theme';
+import type { ColourRole } from '@/theme/tokens';
 
 interface SkeletonProps {
   className?: string;
@@ -18,4 +20,13 @@ export function Skeleton({ className, children }: SkeletonProps) {
       <View className={clsx(!isMotionReduced && 'animate-pulse', className)}>{children}</View>
     </View>
   );
+}
+
+interface SpinnerProps {
+  tone?: ColourRole;
+}
+
+export function Spinner({ tone = 'accent' }: SpinnerProps) {
+  const { t } = useTranslation('common');
+  return <ActivityIndicator aria-label={t('loading')} color={useColours()[tone]} />;
 }

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useRootNavigation } from '@/hooks/navigation';
-import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { Notice, RetryNotice } from '@/components/ui/Notice';
 
 const ICONS = { article: 'newspaper', topic: 'layers' } as const;
 
-interface AbsenceProps {
+interface ScreenFallbackProps {
   subject: keyof typeof ICONS;
   status: 'loading' | 'missing' | 'unavailable';
   skeleton: ReactNode;
@@ -15,7 +14,7 @@ interface AbsenceProps {
 }
 
 /** What a screen shows while its subject is still loading, out of reach, or gone. */
-export function Absence({ subject, status, skeleton, onRetry }: AbsenceProps) {
+export function ScreenFallback({ subject, status, skeleton, onRetry }: ScreenFallbackProps) {
   const { t } = useTranslation(['article', 'topic']);
   const navigation = useRootNavigation();
   if (status === 'loading') return <View className="flex-1 overflow-hidden">{skeleton}</View>;

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '@/hooks/theme';
@@ -23,5 +24,37 @@ export function ScreenTitle({ title, leading, children }: ScreenTitleProps) {
       </View>
       {children}
     </View>
+  );
+}
+
+interface SectionTitleProps {
+  title: string;
+}
+
+export function SectionTitle({ title }: SectionTitleProps) {
+  return (
+    <Text role="heading" aria-level={2} variant="section" className="px-4 pb-3">
+      {title}
+    </Text>
+  );
+}
+
+interface GroupLabelProps {
+  label: string;
+  className?: string;
+}
+
+/** The small heading over a group of cards or rows. */
+export function GroupLabel({ label, className }: GroupLabelProps) {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="overline"
+      tone="muted"
+      className={clsx('px-1', className)}
+    >
+      {label}
+    </Text>
   );
 }

@@ -1,6 +1,6 @@
 import { CATEGORY_NAMES, inBothLanguages } from '@vrelo/core';
 
-export const story = inBothLanguages({
+export const news = inBothLanguages({
   en: {
     category: CATEGORY_NAMES.en,
     alreadyRead: 'Already read',
