@@ -1,5 +1,5 @@
 import { addToTopic, createTopic } from '../backend/src/editorial/topicActions';
-import { flushDueTopics } from '../backend/src/push/flushTopic';
+import { flushDueTopics } from '../backend/src/push/topicPushes';
 import { pushRefs } from '../backend/src/push/refs';
 import { pushSender } from '../dev/functions/pushSender';
 import { zoneAt } from '../dev/test/zoneAt';

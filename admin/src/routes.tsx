@@ -1,8 +1,7 @@
 import { createBrowserRouter } from 'react-router';
 import { EditorGate } from './components/signIn/EditorGate';
 import { ArticlesPage } from './pages/ArticlesPage';
-import { CrashPage } from './pages/CrashPage';
-import { NotFoundPage } from './pages/NotFoundPage';
+import { CrashPage, NotFoundPage } from './pages/ErrorPages';
 import { OverviewPage } from './pages/OverviewPage';
 import { PushesPage } from './pages/PushesPage';
 import { SourcesPage } from './pages/SourcesPage';

@@ -18,3 +18,17 @@ const UNTIDY_FACTOR = 4;
  */
 export const rawText = (maxLength: number) =>
   z.string().max(maxLength * UNTIDY_FACTOR, { error: 'tooLong', abort: true });
+
+export const countSchema = z.int().min(0);
+
+/** The messages of the editors' form schemas. The console words them in the editor's language. */
+export const fieldFaultSchema = z.enum(['required', 'tooLong', 'notAddress', 'repeatedFeed']);
+
+/** One line of text as an editor types or pastes it. */
+export const typedLine = (maxLength: number) =>
+  rawText(maxLength)
+    .normalize()
+    .overwrite((text) => text.replace(/\p{Cf}/gu, '').replace(/[\s\p{Cc}]+/gu, ' '))
+    .trim()
+    .min(1, 'required')
+    .max(maxLength, 'tooLong');

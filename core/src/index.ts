@@ -5,6 +5,7 @@ export * from './categories';
 export * from './changeList';
 export * from './digest';
 export * from './editorial';
+export * from './editorialSources';
 export * from './feedHealth';
 export * from './fields';
 export * from './frontPage';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { languageSchema } from './account';
 import type { Callable } from './callable';
-import { idSchema } from './fields';
+import { countSchema, idSchema, rawText } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { DAY, instantSchema, MINUTE } from './time';
 
@@ -15,7 +15,6 @@ export const DEVICE_LIST_LIMIT = 500;
 /** A send and its preview go through every device, which takes minutes for a large audience. */
 export const PUSH_DEADLINE = 9 * MINUTE;
 
-const countSchema = z.int().min(0);
 const deviceListSchema = z.array(idSchema).max(DEVICE_LIST_LIMIT);
 
 export const pushContentSchema = z.object({
@@ -92,7 +91,7 @@ export const previewPushContract = {
 } satisfies Callable;
 export type PushPreview = z.infer<typeof previewPushContract.response>;
 
-export const pushTextSchema = z.string().trim().min(1).max(PUSH_TEXT_MAX_LENGTH);
+export const pushTextSchema = rawText(PUSH_TEXT_MAX_LENGTH).trim().min(1).max(PUSH_TEXT_MAX_LENGTH);
 
 export const sendPushContract = {
   name: 'sendPush',

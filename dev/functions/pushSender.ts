@@ -1,4 +1,4 @@
-import type { PushSender } from '../../backend/src/push/sender';
+import type { PushSender } from '../../backend/src/push/pushSender';
 import { post } from '../push/postbox';
 
 export const pushSender: PushSender = {

@@ -1,6 +1,6 @@
 import { pushContentSchema } from '@vrelo/core';
 import { db } from '../../backend/src/db/firestore';
-import type { PushMessage } from '../../backend/src/push/sender';
+import type { PushMessage } from '../../backend/src/push/pushSender';
 import { publicCallable } from '../../backend/src/triggers/callables';
 import { collectLocalPushesContract } from './contract';
 

@@ -1,7 +1,6 @@
 import { byLanguage, languageForDevice } from '@vrelo/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { formatNumber } from './formatNumber';
 import * as subjects from './strings';
 
 declare module 'i18next' {
@@ -29,3 +28,8 @@ void i18n.use(initReactI18next).init({
 });
 
 i18n.services.formatter?.add('number', formatNumber);
+
+/** Chromium has no Bosnian number data and would write 1,234. Croatian also writes 1.234. */
+export function formatNumber(value: number, language?: string): string {
+  return value.toLocaleString(language === 'bs' ? 'hr' : language);
+}

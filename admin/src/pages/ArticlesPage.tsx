@@ -7,13 +7,12 @@ import { ArticleTaskDialog, type ArticleTask } from '../components/articles/Arti
 import { ChosenBar } from '../components/articles/ChosenBar';
 import { Page } from '../components/layout/Page';
 import { Card } from '../components/ui/Card';
-import { Loaded } from '../components/ui/Loaded';
-import { NoMatch } from '../components/ui/NoMatch';
+import { Loaded, RefreshButton } from '../components/ui/Loaded';
+import { NoMatch } from '../components/ui/Filters';
 import { Notice } from '../components/ui/Notice';
-import { PageLink } from '../components/ui/PageLink';
+import { PageLink } from '../components/ui/Links';
 import { Pager } from '../components/ui/Pager';
-import { RefreshButton } from '../components/ui/RefreshButton';
-import { useArticleListing } from '../hooks/articles/useArticleListing';
+import { useArticleListing } from '../hooks/articles';
 
 export function ArticlesPage() {
   const { t } = useTranslation(['articles', 'common']);

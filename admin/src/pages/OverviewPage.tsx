@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../components/layout/Page';
 import { CategoryChart } from '../components/overview/CategoryChart';
 import { DigestFigures } from '../components/overview/DigestFigures';
-import { FailingFeeds } from '../components/overview/FailingFeeds';
+import { FailingFeeds, LateIngestion } from '../components/overview/Health';
 import { Figures } from '../components/overview/Figures';
-import { LateIngestion } from '../components/overview/LateIngestion';
 import { LatestPushes } from '../components/overview/LatestPushes';
-import { NoChannelNotice } from '../components/pushes/NoChannelNotice';
+import { NoChannelNotice } from '../components/pushes/Audience';
 import { Loaded } from '../components/ui/Loaded';
-import { useNow } from '../hooks/useNow';
-import { useOverview } from '../hooks/overview/useOverview';
+import { useNow } from '../hooks/time';
+import { useOverview } from '../hooks/overview';
 
 export function OverviewPage() {
   const { t, i18n } = useTranslation();

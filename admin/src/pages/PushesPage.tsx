@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/layout/Page';
-import { NoChannelNotice } from '../components/pushes/NoChannelNotice';
-import { NoPushes } from '../components/pushes/NoPushes';
-import { PushTable } from '../components/pushes/PushTable';
+import { NoChannelNotice } from '../components/pushes/Audience';
+import { NoPushes, PushTable } from '../components/pushes/PushTable';
 import { Card } from '../components/ui/Card';
-import { Loaded } from '../components/ui/Loaded';
+import { Loaded, RefreshButton } from '../components/ui/Loaded';
 import { Pager } from '../components/ui/Pager';
-import { RefreshButton } from '../components/ui/RefreshButton';
-import { usePushHistory } from '../hooks/pushes/usePushHistory';
-import { usePushReach } from '../hooks/pushes/usePushReach';
+import { usePushHistory, usePushReach } from '../hooks/pushes';
 
 export function PushesPage() {
   const { t } = useTranslation(['pushes', 'common']);

@@ -9,7 +9,7 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
 import { Notice } from '../components/ui/Notice';
-import { useSourceProfiles } from '../hooks/sources/useSourceProfiles';
+import { useSourceProfiles } from '../hooks/sources';
 
 export function SourcesPage() {
   const { t } = useTranslation(['sources', 'common']);

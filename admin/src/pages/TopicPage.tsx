@@ -6,8 +6,8 @@ import { TopicDetails } from '../components/topics/TopicDetails';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
 import { Notice } from '../components/ui/Notice';
-import { PageLink } from '../components/ui/PageLink';
-import { useTopicById } from '../hooks/topics/useTopicById';
+import { PageLink } from '../components/ui/Links';
+import { useTopicById } from '../hooks/topics';
 
 export function TopicPage() {
   const { t } = useTranslation('topics');

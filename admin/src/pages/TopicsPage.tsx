@@ -6,16 +6,14 @@ import { Page } from '../components/layout/Page';
 import { NewTopicDialog } from '../components/topics/NewTopicDialog';
 import { TopicFilters } from '../components/topics/TopicFilters';
 import { TopicTable } from '../components/topics/TopicTable';
-import type { TopicTask } from '../components/topics/topicTask';
-import { TopicTaskDialog } from '../components/topics/TopicTaskDialog';
+import { TopicTaskDialog, type TopicTask } from '../components/topics/TopicTaskDialog';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
-import { NoMatch } from '../components/ui/NoMatch';
+import { NoMatch } from '../components/ui/Filters';
 import { Notice } from '../components/ui/Notice';
 import { Pager } from '../components/ui/Pager';
-import { useTopicFilter } from '../hooks/topics/useTopicFilter';
-import { useTopicListing } from '../hooks/topics/useTopicListing';
+import { useTopicFilter, useTopicListing } from '../hooks/topics';
 
 export function TopicsPage() {
   const { t } = useTranslation(['topics', 'common']);

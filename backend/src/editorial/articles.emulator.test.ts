@@ -19,7 +19,7 @@ import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { setSourceEnabled } from '../sources/storedSources';
-import { articlePage } from './articlePage';
+import { articlePage } from './articles';
 import { createTopic } from './topicActions';
 
 const portals = mockPortals();

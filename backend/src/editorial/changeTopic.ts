@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TopicChange } from '@vrelo/core';
-import { flushTopic } from '../push/flushTopic';
-import { leaveToSweep } from '../push/leaveToSweep';
+import { flushTopic } from '../push/topicPushes';
+import { leaveToSweep } from '../push/deliver';
 import { addToTopic, createTopic, mergeTopics, renameTopic, takeOutOfTopic } from './topicActions';
 
 export async function applyTopicChange(change: TopicChange, now: number) {

@@ -9,10 +9,9 @@ import {
 } from '@vrelo/core';
 import { editorCallable } from '../triggers/callables';
 import type { Sizing } from '../triggers/triggers';
-import { applyArticleChange } from './changeArticle';
+import { applyArticleChange, articlePage } from './articles';
 import { applySourceChange } from './changeSource';
 import { applyTopicChange } from './changeTopic';
-import { articlePage } from './articlePage';
 import { topicPage } from './topicPage';
 import { overviewAt } from './overview';
 import { refuseIfGone } from './refusals';

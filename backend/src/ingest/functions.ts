@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@vrelo/core';
-import { flushDueTopics } from '../push/flushTopic';
+import { flushDueTopics } from '../push/topicPushes';
 import { scheduled } from '../triggers/triggers';
 import { INGEST_INTERVAL } from './health';
 import { INGEST_TIMEOUT, ingestFeeds } from './ingestFeeds';

@@ -1,12 +1,13 @@
 import { MINUTE, pushRecordSchema, type PushRecord } from '@vrelo/core';
 import { FieldPath, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
+import { error } from 'firebase-functions/logger';
 import * as z from 'zod';
 import { inTransaction } from '../db/transaction';
 import { deviceSchema, type Device } from './device';
 import { releaseClaims, type Undelivered } from './deviceRecords';
+import type { PushMessage, PushSender } from './pushSender';
 import { pushRefs } from './refs';
 import { NONE_HELD, withHolds, type Verdict } from './rules';
-import type { PushMessage, PushSender } from './sender';
 
 export const BATCH_SIZE = 250;
 /** Long ledgers end a batch early, well before a commit's 10 MiB. */
@@ -127,4 +128,9 @@ async function transmit(claims: Claim[], recordId: string, sender: PushSender) {
   });
   await releaseClaims(undelivered);
   return outcomes;
+}
+
+/** What is left of a send is on record, so its failure need not fail the caller's other work. */
+export function leaveToSweep(cause: unknown): void {
+  error('A push was interrupted. The next sweep carries on with it.', cause);
 }

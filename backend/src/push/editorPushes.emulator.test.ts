@@ -10,7 +10,7 @@ import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
 
-vi.mock('./leaveToSweep');
+vi.mock('./deliver');
 
 const send = (articleId, sender, now = NOW) =>
   sendEditorPush({ articleId, text: 'Tekst' }, now, sender);

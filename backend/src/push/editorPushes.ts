@@ -9,14 +9,12 @@ import {
 import { inPages } from '../db/inPages';
 import { inTransaction } from '../db/transaction';
 import { Refusal } from '../triggers/Refusal';
-import { blankRecord, deliver } from './deliver';
+import { blankRecord, deliver, leaveToSweep } from './deliver';
 import { deviceSchema } from './device';
-import { leaveToSweep } from './leaveToSweep';
-import { momentAt } from './moment';
+import { judgeEditorPush, momentAt, NONE_HELD, withHolds } from './rules';
 import { readStories } from './readStories';
 import { pushRefs } from './refs';
-import { judgeEditorPush, NONE_HELD, withHolds } from './rules';
-import type { PushSender } from './sender';
+import type { PushSender } from './pushSender';
 import type { Story } from './wording';
 
 const audience = pushRefs.devices.where('pushBreaking', '==', true);

@@ -3,8 +3,7 @@ import { countBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anArticle, NOW } from '../../../core/test/builders';
-import { momentAt } from './moment';
-import { judgeEditorPush, judgeTopicPush } from './rules';
+import { judgeEditorPush, judgeTopicPush, momentAt } from './rules';
 import { aDevice } from './test/builders';
 
 const aStory = (fields = {}) => ({ sourceName: 'Una', arrivedAt: NOW, ...anArticle(fields) });

@@ -1,7 +1,8 @@
 import { HOUR, newestFirst, type HeldBack, type PushContent } from '@vrelo/core';
+import { memoize } from 'es-toolkit';
+import { localDay } from '../localDay';
 import type { Device } from './device';
 import { ledgerOf, type Ledger } from './ledger';
-import type { Moment } from './moment';
 import { wordEditorPush, wordTopicPush, type Story } from './wording';
 
 const DAILY_CAP = 5;
@@ -89,4 +90,31 @@ export function withHolds(before: HeldBack, verdicts: readonly Verdict[]): HeldB
   const heldBack = { ...before };
   for (const { heldFor } of verdicts) if (heldFor) heldBack[heldFor] += 1;
   return heldBack;
+}
+
+const QUIET_FROM = 23;
+const QUIET_UNTIL = 7;
+
+interface DeviceDay {
+  start: number;
+  end: number;
+  /** Null outside the quiet hours. */
+  quietUntil: number | null;
+}
+
+export interface Moment {
+  now: number;
+  dayIn: (timezone: string) => DeviceDay;
+}
+
+/** A send meets thousands of devices but few zones, so each zone's day is worked out once. */
+export function momentAt(now: number): Moment {
+  const dayIn = (timezone: string): DeviceDay => {
+    const day = localDay(now, timezone);
+    const isEarly = day.hour < QUIET_UNTIL;
+    const isQuiet = isEarly || day.hour >= QUIET_FROM;
+    const nextMorning = day.at(isEarly ? QUIET_UNTIL : 24 + QUIET_UNTIL);
+    return { start: day.at(0), end: day.at(24), quietUntil: isQuiet ? nextMorning : null };
+  };
+  return { now, dayIn: memoize(dayIn) };
 }

@@ -2,10 +2,10 @@ import { pushSender } from '#pushSender';
 import { HOUR, pushRecordSchema } from '@vrelo/core';
 import { dropUnseenDevices } from './deviceRecords';
 import { deliverEditorPush } from './editorPushes';
-import { flushDueTopics } from './flushTopic';
-import { leaveToSweep } from './leaveToSweep';
+import { flushDueTopics } from './topicPushes';
+import { leaveToSweep } from './deliver';
 import { pushRefs } from './refs';
-import type { PushSender } from './sender';
+import type { PushSender } from './pushSender';
 
 /** Any later, an interrupted push would bring stale news. */
 const RESUME_WINDOW = HOUR;

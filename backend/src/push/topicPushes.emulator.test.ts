@@ -7,14 +7,13 @@ import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { addToTopic, createTopic, mergeTopics } from '../editorial/topicActions';
-import { BATCH_SIZE } from './deliver';
-import { flushDueTopics } from './flushTopic';
-import { leaveToSweep } from './leaveToSweep';
+import { BATCH_SIZE, leaveToSweep } from './deliver';
+import { flushDueTopics } from './topicPushes';
 import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
 
-vi.mock('./leaveToSweep');
+vi.mock('./deliver');
 
 let sender;
 

@@ -1,9 +1,10 @@
 import type { ListedArticle } from '@vrelo/core';
-import { BellRing, Star, Trash2, Zap } from 'lucide-react';
+import { BellRing, Pencil, Star, Trash2, Zap } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useArticleFlag } from '../../hooks/articles/useArticleFlag';
-import { IconButton } from '../ui/IconButton';
+import { useArticleFlag } from '../../hooks/articles';
+import { IconButton } from '../ui/Button';
 import type { OnTask } from './ArticleTaskDialog';
+import { CategoryPill } from './CategoryPill';
 
 interface ArticleActionsProps {
   article: ListedArticle;
@@ -44,5 +45,25 @@ export function ArticleActions({ article, onTask }: ArticleActionsProps) {
         onClick={() => onTask({ kind: 'remove', article })}
       />
     </div>
+  );
+}
+
+interface CategoryButtonProps {
+  article: ListedArticle;
+  onTask: OnTask;
+}
+
+export function CategoryButton({ article, onTask }: CategoryButtonProps) {
+  const { t } = useTranslation('articles');
+  return (
+    <button
+      type="button"
+      title={t('recategorise.title')}
+      onClick={() => onTask({ kind: 'recategorise', article })}
+      className="flex min-h-11 items-center gap-1.5 rounded-lg text-edge hover:text-ink"
+    >
+      <CategoryPill category={article.category} />
+      <Pencil className="size-3.5" />
+    </button>
   );
 }

@@ -1,10 +1,9 @@
 import { CATEGORIES } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useAllSources } from '../../hooks/sources/useAllSources';
-import type { ArticleListing } from '../../hooks/articles/useArticleListing';
-import { FilterRow } from '../ui/FilterRow';
-import { SearchField } from '../ui/SearchField';
-import { SelectField } from '../ui/SelectField';
+import { useAllSources } from '../../hooks/sources';
+import type { ArticleListing } from '../../hooks/articles';
+import { FilterRow, SearchField } from '../ui/Filters';
+import { SelectField } from '../ui/Field';
 
 const FLAGS = ['isBreaking', 'isTop'] as const;
 const SELECTS = ['category', 'sourceId', 'flag'] as const;

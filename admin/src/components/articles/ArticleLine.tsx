@@ -1,13 +1,16 @@
-import type { Article } from '@vrelo/core';
-import { Star, Zap } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { Article, ListedArticle } from '@vrelo/core';
+import { clsx } from 'clsx';
+import { Layers, Star, Zap } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAllSources } from '../../hooks/sources/useAllSources';
+import { Link } from 'react-router';
+import { useAllSources } from '../../hooks/sources';
 import { Badge } from '../ui/Badge';
-import { Moment } from '../ui/Moment';
-import { OutsideLink } from '../ui/OutsideLink';
+import { OutsideLink } from '../ui/Links';
 import { SourceMark } from '../ui/SourceMark';
-import { Thumbnail } from './Thumbnail';
+import { TimeAgo } from '../ui/TimeAgo';
+import { tinted } from '../ui/tone';
+import { CATEGORY_ICONS } from './CategoryPill';
 
 interface ArticleLineProps {
   article: Article;
@@ -30,7 +33,7 @@ export function ArticleLine({ article, children }: ArticleLineProps) {
             {source && <SourceMark source={source} size={16} />}
             {source?.name ?? article.sourceId}
           </span>
-          <Moment time={article.publishedAt} />
+          <TimeAgo time={article.publishedAt} />
           {source?.enabled === false && <Badge tone="caution">{t('sourceDisabled')}</Badge>}
           {article.isBreaking && (
             <Badge tone="bad" icon={Zap}>
@@ -46,5 +49,55 @@ export function ArticleLine({ article, children }: ArticleLineProps) {
         </div>
       </div>
     </div>
+  );
+}
+
+interface ThumbnailProps {
+  article: Pick<Article, 'imageUrl' | 'category'>;
+}
+
+export function Thumbnail({ article: { imageUrl, category } }: ThumbnailProps) {
+  const [brokenUrl, setBrokenUrl] = useState<string>();
+  const Icon = CATEGORY_ICONS[category];
+  return (
+    <span
+      className={clsx(
+        'relative grid size-14 shrink-0 place-items-center overflow-hidden rounded-lg max-sm:hidden',
+        tinted(category),
+      )}
+    >
+      <Icon className="size-5" />
+      {imageUrl && imageUrl !== brokenUrl && (
+        <img
+          alt=""
+          loading="lazy"
+          referrerPolicy="no-referrer"
+          src={imageUrl}
+          onError={() => setBrokenUrl(imageUrl)}
+          className="absolute size-full object-cover"
+        />
+      )}
+    </span>
+  );
+}
+
+interface TopicLinkProps {
+  article: ListedArticle;
+}
+
+export function TopicLink({ article: { topicId, topicTitle } }: TopicLinkProps) {
+  const { t } = useTranslation('articles');
+  if (!topicId || !topicTitle) return null;
+  const label = t('topic', { title: topicTitle });
+  return (
+    <Link
+      to={`/topics/${topicId}`}
+      title={label}
+      aria-label={label}
+      className="inline-grid min-h-6 max-w-56 grid-flow-col items-center gap-1 rounded font-medium text-accent hover:underline"
+    >
+      <Layers className="size-3.5" />
+      <span className="truncate">{topicTitle}</span>
+    </Link>
   );
 }

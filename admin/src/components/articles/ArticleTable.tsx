@@ -3,13 +3,12 @@ import type { ListedArticle } from '@vrelo/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setChosen, useChosenArticles } from '../../store/chosenArticles';
 import { Table } from '../ui/Table';
-import { ArticleActions } from './ArticleActions';
-import { ArticleLine } from './ArticleLine';
+import { Checkbox } from '../ui/Toggles';
+import { ArticleActions, CategoryButton } from './ArticleActions';
+import { ArticleLine, TopicLink } from './ArticleLine';
 import type { OnTask } from './ArticleTaskDialog';
-import { CategoryButton } from './CategoryButton';
-import { ChooseBox } from './ChooseBox';
-import { TopicLink } from './TopicLink';
 
 const COLUMN_CLASSES = {
   choose: 'columned:w-14',
@@ -66,6 +65,25 @@ export function ArticleTable({ articles, onTask }: ArticleTableProps) {
       columns={columns}
       columnClasses={COLUMN_CLASSES}
       rows={articles}
+    />
+  );
+}
+
+interface ChooseBoxProps {
+  label: string;
+  articles: ListedArticle[];
+}
+
+export function ChooseBox({ label, articles }: ChooseBoxProps) {
+  const areChosen = useChosenArticles((chosen) =>
+    articles.every(({ id }) => chosen.some((article) => article.id === id)),
+  );
+  return (
+    <Checkbox
+      label={label}
+      isLabelHidden
+      checked={areChosen}
+      onChange={() => setChosen(articles, !areChosen)}
     />
   );
 }

@@ -1,7 +1,12 @@
-import type { ListedArticle } from '@vrelo/core';
+import { CATEGORIES, changeArticleContract, type Article, type ListedArticle } from '@vrelo/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditorAction } from '../../hooks/actions';
+import { setChosen } from '../../store/chosenArticles';
 import { PushDialog } from '../pushes/PushDialog';
-import { RecategoriseDialog } from './RecategoriseDialog';
-import { RemoveDialog } from './RemoveDialog';
+import { FormDialog } from '../ui/FormDialog';
+import { ArticleLine } from './ArticleLine';
+import { CATEGORY_ICONS } from './CategoryPill';
 
 export interface ArticleTask {
   kind: 'markBreaking' | 'push' | 'recategorise' | 'remove';
@@ -19,4 +24,89 @@ export function ArticleTaskDialog({ kind, ...dialog }: ArticleTaskDialogProps) {
   if (kind === 'remove') return <RemoveDialog {...dialog} />;
   if (kind === 'recategorise') return <RecategoriseDialog {...dialog} />;
   return <PushDialog {...dialog} marksBreaking={kind === 'markBreaking'} />;
+}
+
+interface RecategoriseDialogProps {
+  article: Article;
+  onClose: () => void;
+}
+
+export function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
+  const { t } = useTranslation(['articles', 'common']);
+  const [category, setCategory] = useState(article.category);
+  const edit = useEditorAction(changeArticleContract, {
+    success: () => t('recategorise.done', { category: t(`common:category.${category}`) }),
+    inDialog: true,
+  });
+  return (
+    <FormDialog
+      title={t('recategorise.title')}
+      submitLabel={t('common:save')}
+      isBusy={edit.isPending}
+      problem={edit.problem}
+      onSubmit={() =>
+        edit.mutate(
+          { action: 'edit', id: article.id, choices: { category } },
+          { onSuccess: onClose },
+        )
+      }
+      onClose={onClose}
+    >
+      <fieldset className="grid gap-2 sm:grid-cols-2">
+        <legend className="mb-4 font-semibold [overflow-wrap:anywhere]">{article.title}</legend>
+        {CATEGORIES.map((choice) => {
+          const Icon = CATEGORY_ICONS[choice];
+          return (
+            <label
+              key={choice}
+              className="flex min-h-11 cursor-pointer items-center gap-3 rounded-lg border px-3 font-medium hover:bg-subtle has-[:checked]:border-accent has-[:checked]:bg-accent-tint"
+            >
+              <Icon className={`size-4 text-${choice}`} />
+              {t(`common:category.${choice}`)}
+              <input
+                type="radio"
+                name="category"
+                checked={choice === category}
+                onChange={() => setCategory(choice)}
+                className="ml-auto size-4 accent-accent"
+              />
+            </label>
+          );
+        })}
+      </fieldset>
+    </FormDialog>
+  );
+}
+
+interface RemoveDialogProps {
+  article: ListedArticle;
+  onClose: () => void;
+}
+
+export function RemoveDialog({ article, onClose }: RemoveDialogProps) {
+  const { t } = useTranslation('articles', { keyPrefix: 'remove' });
+  const removal = useEditorAction(changeArticleContract, {
+    success: () => t('done'),
+    inDialog: true,
+  });
+
+  function onSuccess() {
+    setChosen([article], false);
+    onClose();
+  }
+
+  return (
+    <FormDialog
+      title={t('title')}
+      submitLabel={t('action')}
+      isDestructive
+      isBusy={removal.isPending}
+      problem={removal.problem}
+      onSubmit={() => removal.mutate({ action: 'remove', id: article.id }, { onSuccess })}
+      onClose={onClose}
+    >
+      <ArticleLine article={article} />
+      <p className="text-muted">{t('detail')}</p>
+    </FormDialog>
+  );
 }

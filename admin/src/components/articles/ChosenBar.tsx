@@ -1,12 +1,14 @@
-import { CHOSEN_ARTICLES_LIMIT } from '@vrelo/core';
+import { CHOSEN_ARTICLES_LIMIT, type ListedArticle } from '@vrelo/core';
 import { Layers, Plus, X } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTopicChange, useTopicChoice } from '../../hooks/topics';
 import { clearChosen, useChosenArticles } from '../../store/chosenArticles';
 import { NewTopicDialog } from '../topics/NewTopicDialog';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { AddToTopicDialog } from './AddToTopicDialog';
+import { TopicPicker } from '../topics/Pickers';
+import { Button, IconButton } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { FormDialog } from '../ui/FormDialog';
 
 export function ChosenBar() {
   const { t } = useTranslation('articles', { keyPrefix: 'chosen' });
@@ -54,5 +56,41 @@ export function ChosenBar() {
       {open === 'create' && <NewTopicDialog {...{ articles, onDone, onClose }} />}
       {open === 'add' && <AddToTopicDialog {...{ articles, onDone, onClose }} />}
     </section>
+  );
+}
+
+interface AddToTopicDialogProps {
+  articles: ListedArticle[];
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function AddToTopicDialog({ articles, onDone, onClose }: AddToTopicDialogProps) {
+  const { t } = useTranslation(['articles', 'topics']);
+  const choice = useTopicChoice();
+  const change = useTopicChange({ inDialog: true });
+  const moving = articles.filter(({ topicId }) => topicId && topicId !== choice.picker.value?.id);
+
+  function add() {
+    const id = choice.submit();
+    const articleIds = articles.map((article) => article.id);
+    if (id) change.mutate({ action: 'add', id, articleIds }, { onSuccess: onDone });
+  }
+
+  return (
+    <FormDialog
+      title={t('chosen.addTitle', { count: articles.length })}
+      submitLabel={t('topics:add.submit')}
+      problem={choice.problem ?? change.problem}
+      isWide
+      isBusy={change.isPending}
+      onSubmit={add}
+      onClose={onClose}
+    >
+      <TopicPicker {...choice.picker} />
+      {moving.length > 0 && (
+        <Callout tone="accent">{t('chosen.moving', { count: moving.length })}</Callout>
+      )}
+    </FormDialog>
   );
 }

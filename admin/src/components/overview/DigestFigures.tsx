@@ -1,9 +1,9 @@
 import type { DigestCounts } from '@vrelo/core';
 import { Hourglass, MailCheck, MailX, Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../i18n/formatNumber';
+import { formatNumber } from '../../i18n/i18n';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { IconTile } from '../ui/Badge';
 
 const FIGURES = [
   { name: 'subscribers', icon: Users, tone: 'accent' },

@@ -1,10 +1,12 @@
 import type { Overview } from '@vrelo/core';
 import { Bell, Clock, Newspaper, Rss } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../i18n/formatNumber';
-import { Moment } from '../ui/Moment';
-import { enabledFeeds } from './enabledFeeds';
-import { StatCard } from './StatCard';
+import { Link } from 'react-router';
+import { formatNumber } from '../../i18n/i18n';
+import { IconTile, type IconTileProps } from '../ui/Badge';
+import { TimeAgo } from '../ui/TimeAgo';
+import { enabledFeeds } from './Health';
 
 interface FiguresProps {
   overview: Overview;
@@ -31,7 +33,7 @@ export function Figures({ overview }: FiguresProps) {
         icon={Clock}
         tone="bih"
         label={t('ingestion.label')}
-        figure={lastIngestion ? <Moment time={lastIngestion.startedAt} /> : t('ingestion.never')}
+        figure={lastIngestion ? <TimeAgo time={lastIngestion.startedAt} /> : t('ingestion.never')}
         detail={t('ingestion.added', { count: lastIngestion?.addedCount ?? 0 })}
       />
       <StatCard
@@ -53,5 +55,30 @@ export function Figures({ overview }: FiguresProps) {
         detail={t('pushes.deliveries', { count: pushesToday.recipients })}
       />
     </div>
+  );
+}
+
+interface StatCardProps extends IconTileProps {
+  to: string;
+  label: string;
+  figure: ReactNode;
+  detail: string;
+}
+
+export function StatCard({ to, label, figure, detail, ...tile }: StatCardProps) {
+  return (
+    <Link
+      to={to}
+      className="row-span-3 grid grid-rows-subgrid gap-0 rounded-xl border bg-card p-4 shadow-sm hover:border-accent sm:p-5"
+    >
+      <div className="flex gap-3 sm:items-center">
+        <div className="max-sm:hidden">
+          <IconTile {...tile} />
+        </div>
+        <p className="font-medium text-muted">{label}</p>
+      </div>
+      <p className="mt-3 text-xl font-bold *:whitespace-normal sm:text-2xl">{figure}</p>
+      <p className="mt-1 text-xs text-muted">{detail}</p>
+    </Link>
   );
 }

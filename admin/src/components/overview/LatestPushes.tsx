@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { usePushHistory } from '../../hooks/pushes/usePushHistory';
-import { Delivered } from '../pushes/Delivered';
-import { NoPushes } from '../pushes/NoPushes';
-import { PushLine } from '../pushes/PushLine';
+import { usePushHistory } from '../../hooks/pushes';
+import { Delivered, NoPushes, PushLine } from '../pushes/PushTable';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
-import { PageLink } from '../ui/PageLink';
+import { PageLink } from '../ui/Links';
 
 const SHOWN = 3;
 

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { PushPreview } from '@vrelo/core';
+import { heldBackSchema, type HeldBack, type PushPreview } from '@vrelo/core';
 import { Smartphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { usePushReach } from '../../hooks/pushes';
+import { formatNumber } from '../../i18n/i18n';
 import { Button } from '../ui/Button';
-import { HeldBackList } from './HeldBackList';
+import { Callout } from '../ui/Callout';
 
 interface AudienceProps {
   audience: UseQueryResult<PushPreview>;
@@ -28,4 +30,34 @@ export function Audience({ audience: { data, isError, refetch } }: AudienceProps
       {data && <HeldBackList heldBack={data.heldBack} />}
     </div>
   );
+}
+
+interface HeldBackListProps {
+  heldBack: HeldBack;
+}
+
+export function HeldBackList({ heldBack }: HeldBackListProps) {
+  const { t, i18n } = useTranslation('pushes', { keyPrefix: 'heldBack' });
+  const reasons = heldBackSchema.keyof().options.filter((reason) => heldBack[reason] > 0);
+  const count = reasons.reduce((sum, reason) => sum + heldBack[reason], 0);
+  if (count === 0) return <p className="text-muted">{t('none')}</p>;
+  return (
+    <div>
+      <p className="font-semibold">{t('total', { count })}</p>
+      <dl className="text-muted">
+        {reasons.map((reason) => (
+          <div key={reason} className="mt-1 flex justify-between gap-4">
+            <dt>{t(reason)}</dt>
+            <dd className="tabular-nums">{formatNumber(heldBack[reason], i18n.language)}</dd>
+          </div>
+        ))}
+      </dl>
+    </div>
+  );
+}
+
+export function NoChannelNotice() {
+  const { t } = useTranslation('refusals');
+  const { data } = usePushReach();
+  return data?.hasChannel === false && <Callout tone="caution">{t('reasons.noChannel')}</Callout>;
 }

@@ -1,16 +1,22 @@
-import { BREAKING_WINDOW, HOUR, MINUTE, pushTextSchema, type Article } from '@vrelo/core';
+import {
+  BREAKING_WINDOW,
+  HOUR,
+  MINUTE,
+  PUSH_TEXT_MAX_LENGTH,
+  pushTextSchema,
+  type Article,
+} from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
-import { usePushAudience } from '../../hooks/pushes/usePushAudience';
-import { usePushSending } from '../../hooks/pushes/usePushSending';
-import { Callout } from '../ui/Callout';
-import { Checkbox } from '../ui/Checkbox';
-import { FormDialog } from '../ui/FormDialog';
+import { usePushAudience, usePushSending } from '../../hooks/pushes';
+import { useNow } from '../../hooks/time';
 import { ArticleLine } from '../articles/ArticleLine';
+import { Callout } from '../ui/Callout';
+import { Field } from '../ui/Field';
+import { FormDialog } from '../ui/FormDialog';
+import { Checkbox } from '../ui/Toggles';
 import { Audience } from './Audience';
 import { PushResult } from './PushResult';
-import { PushTextField } from './PushTextField';
 
 interface PushDialogProps {
   article: Article;
@@ -58,5 +64,33 @@ export function PushDialog({ article, marksBreaking, onClose }: PushDialogProps)
       {sends && <Audience audience={audience} />}
       {sending.isMarked && sending.problem && <Callout tone="good">{t('marked')}</Callout>}
     </FormDialog>
+  );
+}
+
+interface PushTextFieldProps {
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function PushTextField({ text, onChange }: PushTextFieldProps) {
+  const { t } = useTranslation('pushes', { keyPrefix: 'text' });
+  const size = { length: text.trim().length, limit: PUSH_TEXT_MAX_LENGTH };
+  const fault = size.length === 0 ? t('required') : t('tooLong', size);
+  return (
+    <Field
+      label={t('label')}
+      hint={t('hint', size)}
+      error={pushTextSchema.safeParse(text).success ? undefined : fault}
+    >
+      {(control) => (
+        <textarea
+          {...control}
+          rows={3}
+          value={text}
+          onChange={(event) => onChange(event.target.value)}
+          className="control min-h-20 text-base [field-sizing:content]"
+        />
+      )}
+    </Field>
   );
 }

@@ -1,12 +1,11 @@
 import type { PushRecord } from '@vrelo/core';
 import { BellOff, BellRing } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
+import { Button, ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Dialog } from '../ui/Dialog';
-import { IconTile } from '../ui/IconTile';
-import { HeldBackList } from './HeldBackList';
+import { IconTile } from '../ui/Badge';
+import { HeldBackList } from './Audience';
 
 interface PushResultProps {
   push: PushRecord;

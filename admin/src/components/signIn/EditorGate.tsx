@@ -1,10 +1,10 @@
 import { LoaderCircle } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useAccess } from '../../hooks/signIn/useAccess';
+import { useAccess } from '../../hooks/session';
 import { Shell } from '../layout/Shell';
+import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
-import { Doorway } from './Doorway';
-import { NoAccess } from './NoAccess';
+import { SignInLayout } from './SignInLayout';
 import { SignInSteps } from './SignInSteps';
 
 /** Stands in front of every address, so a link still leads to its page after signing in. */
@@ -25,8 +25,33 @@ export function EditorGate() {
   }
   if (access.data?.isEditor) return <Shell />;
   return (
-    <Doorway title={t(access.data ? 'noAccess.title' : 'common:console')}>
+    <SignInLayout title={t(access.data ? 'noAccess.title' : 'common:console')}>
       <Loaded query={access}>{() => <NoAccess />}</Loaded>
-    </Doorway>
+    </SignInLayout>
+  );
+}
+
+export function NoAccess() {
+  const { t } = useTranslation(['signIn', 'common']);
+  const { access, signOut } = useAccess();
+  return (
+    <div className="space-y-5">
+      <p role="alert" className="text-muted">
+        {t('noAccess.detail')}
+      </p>
+      <p className="break-words rounded-lg bg-subtle px-4 py-3 font-semibold empty:hidden">
+        {access.data?.email}
+      </p>
+      <div className="flex flex-wrap gap-3 *:grow">
+        <Button
+          variant="secondary"
+          isBusy={access.isFetching}
+          onClick={() => void access.refetch()}
+        >
+          {t('noAccess.check')}
+        </Button>
+        <Button onClick={signOut}>{t('common:signOut')}</Button>
+      </div>
+    </div>
   );
 }

@@ -3,11 +3,10 @@ import { FlaskConical, Plus, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFieldFault } from '../../hooks/useFieldFault';
-import { BLANK_FEED, type SourceForm } from '../../hooks/sources/useSourceForm';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { TextField } from '../ui/TextField';
+import { useFieldFault } from '../../hooks/actions';
+import { BLANK_FEED, type SourceForm } from '../../hooks/sources';
+import { Button, IconButton } from '../ui/Button';
+import { TextField } from '../ui/Field';
 import { FeedTrialDialog } from './FeedTrialDialog';
 
 interface FeedFieldsProps {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { SourceProfile } from '../../api/sources';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { OutsideLink } from '../ui/OutsideLink';
+import { OutsideLink, shortAddress } from '../ui/Links';
 import { FeedStatus } from './FeedStatus';
 import { FeedTrialDialog } from './FeedTrialDialog';
-import { shortAddress } from './shortAddress';
 
 interface FeedListProps {
   source: SourceProfile;

@@ -1,11 +1,10 @@
-import { DAY, type FeedHealth } from '@vrelo/core';
+import { DAY, type FeedFault, type FeedHealth } from '@vrelo/core';
 import { formatTimeOfDay } from '@vrelo/core/dates';
 import { CircleAlert, CircleCheck, Clock, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
-import { Moment } from '../ui/Moment';
-import { FeedFaultText } from './FeedFaultText';
+import { TimeAgo } from '../ui/TimeAgo';
 
 /** Longer than a weekend with a holiday on either side. */
 const STALE_AGE = 5 * DAY;
@@ -25,49 +24,72 @@ interface FeedStatusProps {
 
 export function FeedStatus({ health }: FeedStatusProps) {
   const { t } = useTranslation(['sources', 'common']);
-  if (!health) return <Verdict state="waiting">{t('health.waitingHint')}</Verdict>;
+  if (!health) return <StatusLine state="waiting">{t('health.waitingHint')}</StatusLine>;
 
   const { failure, lastSuccessAt, itemCount, skippedCount, checkedAt, newestItemAt } = health;
   if (failure) {
     return (
-      <Verdict state="failing">
+      <StatusLine state="failing">
         <span className="block text-sm text-ink">
           <FeedFaultText fault={failure.fault} detail={failure.detail} />
         </span>
         {t(lastSuccessAt === null ? 'health.neverWorked' : 'health.lastWorked')}{' '}
-        {lastSuccessAt !== null && <Moment time={lastSuccessAt} />}
+        {lastSuccessAt !== null && <TimeAgo time={lastSuccessAt} />}
         {` · ${t('health.nextTry', { time: formatTimeOfDay(failure.retryAt) })}`}
-      </Verdict>
+      </StatusLine>
     );
   }
-  if (itemCount === 0) return <Verdict state="idle">{t('health.idleHint')}</Verdict>;
+  if (itemCount === 0) return <StatusLine state="idle">{t('health.idleHint')}</StatusLine>;
   if (newestItemAt !== null && checkedAt - newestItemAt > STALE_AGE) {
     return (
-      <Verdict state="stale">
-        {t('health.staleHint')} <Moment time={newestItemAt} />.
-      </Verdict>
+      <StatusLine state="stale">
+        {t('health.staleHint')} <TimeAgo time={newestItemAt} />.
+      </StatusLine>
     );
   }
   return (
-    <Verdict state="working">
+    <StatusLine state="working">
       {t('common:articleCount', { count: itemCount })} · {t('health.checked')}{' '}
-      <Moment time={checkedAt} />
+      <TimeAgo time={checkedAt} />
       {skippedCount > 0 && ` · ${t('health.skipped', { count: skippedCount })}`}
-    </Verdict>
+    </StatusLine>
   );
 }
 
-interface VerdictProps {
+interface StatusLineProps {
   state: keyof typeof LOOKS;
   children: ReactNode;
 }
 
-function Verdict({ state, children }: VerdictProps) {
+function StatusLine({ state, children }: StatusLineProps) {
   const { t } = useTranslation('sources');
   return (
     <div className="flex flex-wrap items-start gap-x-2 gap-y-1">
       <Badge {...LOOKS[state]}>{t(`health.${state}`)}</Badge>
       <p className="min-w-0 grow basis-56 text-xs leading-5 text-muted">{children}</p>
     </div>
+  );
+}
+
+/** Answers that waiting will not mend. */
+const PERMANENT_FAULTS: Record<string, 'notFound' | 'forbidden'> = {
+  'HTTP 401': 'forbidden',
+  'HTTP 403': 'forbidden',
+  'HTTP 404': 'notFound',
+  'HTTP 410': 'notFound',
+};
+
+interface FeedFaultTextProps {
+  fault: FeedFault;
+  detail: string | null;
+}
+
+export function FeedFaultText({ fault, detail }: FeedFaultTextProps) {
+  const { t } = useTranslation('sources');
+  return (
+    <>
+      {t(`faults.${PERMANENT_FAULTS[detail ?? ''] ?? fault}`)}
+      {detail && ` (${detail})`}
+    </>
   );
 }

@@ -1,11 +1,17 @@
-import type { FeedToTest } from '@vrelo/core';
-import { RefreshCw } from 'lucide-react';
+import type { FeedToTest, FeedTrial, TrialItem } from '@vrelo/core';
+import { Play, RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useFeedTrial } from '../../hooks/sources/useFeedTrial';
+import { useFeedTrial } from '../../hooks/sources';
+import { Thumbnail } from '../articles/ArticleLine';
+import { CategoryPill } from '../articles/CategoryPill';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { Dialog } from '../ui/Dialog';
+import { OutsideLink } from '../ui/Links';
 import { Loaded } from '../ui/Loaded';
-import { TrialFindings } from './TrialFindings';
+import { TimeAgo } from '../ui/TimeAgo';
+import { FeedFaultText } from './FeedStatus';
 
 interface FeedTrialDialogProps {
   feed: FeedToTest;
@@ -32,5 +38,72 @@ export function FeedTrialDialog({ feed, onClose }: FeedTrialDialogProps) {
         {(trial) => <TrialFindings trial={trial} />}
       </Loaded>
     </Dialog>
+  );
+}
+
+interface TrialFindingsProps {
+  trial: FeedTrial;
+}
+
+export function TrialFindings({ trial }: TrialFindingsProps) {
+  const { t } = useTranslation(['sources', 'common']);
+  if (trial.outcome === 'failed') {
+    return (
+      <Callout tone="bad">
+        <FeedFaultText fault={trial.fault} detail={trial.detail} />
+      </Callout>
+    );
+  }
+
+  const { items, itemCount, skippedCount } = trial;
+  const skipped = skippedCount > 0 && `${t('health.skipped', { count: skippedCount })}.`;
+  if (itemCount === 0)
+    return (
+      <Callout tone="caution">
+        {t('health.idleHint')} {skipped}
+      </Callout>
+    );
+  return (
+    <>
+      <Callout tone="good">
+        {t('trial.works', { articles: t('common:articleCount', { count: itemCount }) })}{' '}
+        {itemCount > items.length && t('trial.newestOnly', { shown: items.length })} {skipped}{' '}
+        {t('trial.nothingStored')}
+      </Callout>
+      <ul className="mt-4 divide-y rounded-lg border">
+        {items.map((item) => (
+          <TrialItemLine key={item.id} item={item} />
+        ))}
+      </ul>
+    </>
+  );
+}
+
+const FATE_TONES = { new: 'good', stored: 'muted', removed: 'bad', tooOld: 'caution' } as const;
+
+interface TrialItemLineProps {
+  item: TrialItem;
+}
+
+export function TrialItemLine({ item }: TrialItemLineProps) {
+  const { t } = useTranslation('sources');
+  return (
+    <li className="flex gap-4 p-3">
+      <Thumbnail article={item} />
+      <div className="min-w-0 grow space-y-1">
+        <OutsideLink url={item.url} className="font-semibold">
+          {item.title}
+        </OutsideLink>
+        <p className="break-words text-muted">{item.summary}</p>
+        <div className="flex flex-wrap items-center gap-2 text-xs text-muted">
+          <CategoryPill category={item.category} />
+          {item.videoUrl && <Badge icon={Play}>{t('trial.video')}</Badge>}
+          <span className="mr-auto">
+            <TimeAgo time={item.publishedAt} />
+          </span>
+          <Badge tone={FATE_TONES[item.fate]}>{t(`trial.fates.${item.fate}`)}</Badge>
+        </div>
+      </div>
+    </li>
   );
 }

@@ -1,9 +1,9 @@
 import { sourceFormSchema } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFieldFault } from '../../hooks/useFieldFault';
-import type { SourceForm } from '../../hooks/sources/useSourceForm';
-import { TextField } from '../ui/TextField';
+import { useFieldFault } from '../../hooks/actions';
+import type { SourceForm } from '../../hooks/sources';
+import { TextField } from '../ui/Field';
 
 interface LogoFieldProps {
   form: SourceForm;

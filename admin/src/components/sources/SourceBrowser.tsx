@@ -1,6 +1,6 @@
 import { CircleCheck } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useFilterParams } from '../../hooks/useFilterParams';
+import { useFilterParams } from '../../hooks/lists';
 import { Badge } from '../ui/Badge';
 import { Notice } from '../ui/Notice';
 import { SourceTable, type SourceTableProps } from './SourceTable';

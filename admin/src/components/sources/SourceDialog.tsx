@@ -2,11 +2,10 @@ import type { SourceDetails } from '@vrelo/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SourceProfile } from '../../api/sources';
-import { useFieldFault } from '../../hooks/useFieldFault';
-import { useSourceChange } from '../../hooks/sources/useSourceChange';
-import { useSourceForm } from '../../hooks/sources/useSourceForm';
+import { useFieldFault } from '../../hooks/actions';
+import { useSourceChange, useSourceForm } from '../../hooks/sources';
 import { FormDialog } from '../ui/FormDialog';
-import { TextField } from '../ui/TextField';
+import { TextField } from '../ui/Field';
 import { FeedFields } from './FeedFields';
 import { LogoField } from './LogoField';
 

@@ -1,16 +1,17 @@
 import type { ColumnDef } from '@tanstack/react-table';
+import type { Source } from '@vrelo/core';
 import type { TFunction } from 'i18next';
 import { Pencil } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SourceProfile } from '../../api/sources';
-import { IconButton } from '../ui/IconButton';
-import { OutsideLink } from '../ui/OutsideLink';
+import { useSourceChange } from '../../hooks/sources';
+import { IconButton } from '../ui/Button';
+import { OutsideLink, shortAddress } from '../ui/Links';
 import { SourceMark } from '../ui/SourceMark';
 import { Table } from '../ui/Table';
+import { Switch } from '../ui/Toggles';
 import { FeedList } from './FeedList';
-import { shortAddress } from './shortAddress';
-import { SourceSwitch } from './SourceSwitch';
 
 const COLUMN_CLASSES = {
   source: 'stacked:min-w-0 stacked:flex-1 columned:w-[28%]',
@@ -77,6 +78,23 @@ export function SourceTable({ sources, onEdit }: SourceTableProps) {
       columns={columns}
       columnClasses={COLUMN_CLASSES}
       rows={sources}
+    />
+  );
+}
+
+interface SourceSwitchProps {
+  source: Source;
+}
+
+export function SourceSwitch({ source: { id, name, enabled } }: SourceSwitchProps) {
+  const { t } = useTranslation('sources');
+  const change = useSourceChange({ name, inDialog: false });
+  return (
+    <Switch
+      label={t('toggle', { name })}
+      isOn={change.isPending ? change.variables.action === 'enable' : enabled}
+      isBusy={change.isPending}
+      onChange={(isOn) => change.mutate({ action: isOn ? 'enable' : 'disable', id })}
     />
   );
 }

@@ -1,15 +1,17 @@
 import type { ColumnDef } from '@tanstack/react-table';
 import type { Article, Topic } from '@vrelo/core';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
+import { Unlink } from 'lucide-react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTopicMembers } from '../../hooks/topics/useTopicMembers';
+import { useTopicById, useTopicChange, useTopicMembers } from '../../hooks/topics';
 import { ArticleLine } from '../articles/ArticleLine';
 import { CategoryPill } from '../articles/CategoryPill';
+import { IconButton } from '../ui/Button';
+import { FormDialog } from '../ui/FormDialog';
 import { Loaded } from '../ui/Loaded';
 import { Pager } from '../ui/Pager';
 import { Table } from '../ui/Table';
-import { TakeOutButton } from './TakeOutButton';
 
 const COLUMN_CLASSES = {
   article: 'stacked:min-w-0 stacked:flex-1',
@@ -58,6 +60,43 @@ export function MemberTable({ topic: { id, articleCount } }: MemberTableProps) {
         )}
       </Loaded>
       <Pager {...pager} />
+    </>
+  );
+}
+
+interface TakeOutButtonProps {
+  topicId: string;
+  articleId: string;
+}
+
+export function TakeOutButton({ topicId, articleId }: TakeOutButtonProps) {
+  const { t } = useTranslation('topics', { keyPrefix: 'takeOut' });
+  // The topic goes with its last article, so that one needs a confirmation.
+  const isLast = useTopicById(topicId).data?.articleCount === 1;
+  const [isAsking, setAsking] = useState(false);
+  const change = useTopicChange({ inDialog: isAsking });
+  const takeOut = () => change.mutate({ action: 'takeOut', id: topicId, articleId });
+  return (
+    <>
+      <IconButton
+        icon={Unlink}
+        label={t('action')}
+        isBusy={change.isPending}
+        onClick={isLast ? () => setAsking(true) : takeOut}
+      />
+      {isAsking && (
+        <FormDialog
+          title={t('title')}
+          submitLabel={t('submit')}
+          isDestructive
+          isBusy={change.isPending}
+          problem={change.problem}
+          onSubmit={takeOut}
+          onClose={() => setAsking(false)}
+        >
+          <p>{t('hint')}</p>
+        </FormDialog>
+      )}
     </>
   );
 }

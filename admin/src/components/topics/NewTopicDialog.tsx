@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { topicFormSchema, type ListedArticle } from '@vrelo/core';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useArticleChoice } from '../../hooks/articles/useArticleChoice';
-import { useTopicChange } from '../../hooks/topics/useTopicChange';
+import { useFieldFault } from '../../hooks/actions';
+import { useArticleChoice } from '../../hooks/articles';
+import { useTopicChange } from '../../hooks/topics';
+import { TextField } from '../ui/Field';
 import { FormDialog } from '../ui/FormDialog';
-import { ArticlePicker } from './ArticlePicker';
-import { TitleField } from './TitleField';
+import { ArticlePicker } from './Pickers';
 
 interface NewTopicDialogProps {
   /** Those that are chosen to begin with. */
@@ -40,5 +41,23 @@ export function NewTopicDialog({ articles, onDone, onClose }: NewTopicDialogProp
       <TitleField form={form} />
       <ArticlePicker {...choice.picker} />
     </FormDialog>
+  );
+}
+
+interface TitleFieldProps {
+  form: UseFormReturn<{ title: string }>;
+}
+
+export function TitleField({ form }: TitleFieldProps) {
+  const { t } = useTranslation('topics');
+  const faultOf = useFieldFault();
+  return (
+    <TextField
+      {...form.register('title')}
+      autoComplete="off"
+      label={t('title')}
+      hint={t('titleHint')}
+      error={faultOf(form.formState.errors.title)}
+    />
   );
 }

@@ -5,11 +5,9 @@ import { Page } from '../layout/Page';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
-import { Coverage } from './Coverage';
+import { Coverage, StatusBadge } from './TopicBadges';
 import { MemberTable } from './MemberTable';
-import { StatusBadge } from './StatusBadge';
-import { TOPIC_TASKS, type TopicTask } from './topicTask';
-import { TopicTaskDialog } from './TopicTaskDialog';
+import { TOPIC_TASKS, TopicTaskDialog, type TopicTask } from './TopicTaskDialog';
 
 interface TopicDetailsProps {
   topic: Topic;

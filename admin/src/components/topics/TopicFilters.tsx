@@ -1,9 +1,8 @@
 import { topicSchema } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useTopicFilter } from '../../hooks/topics/useTopicFilter';
-import { FilterRow } from '../ui/FilterRow';
-import { SearchField } from '../ui/SearchField';
-import { SelectField } from '../ui/SelectField';
+import { useTopicFilter } from '../../hooks/topics';
+import { FilterRow, SearchField } from '../ui/Filters';
+import { SelectField } from '../ui/Field';
 
 export function TopicFilters() {
   const { t } = useTranslation('topics');

@@ -4,12 +4,11 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { IconButton } from '../ui/IconButton';
-import { Moment } from '../ui/Moment';
+import { IconButton } from '../ui/Button';
+import { TimeAgo } from '../ui/TimeAgo';
 import { Table } from '../ui/Table';
-import { Coverage } from './Coverage';
-import { StatusBadge } from './StatusBadge';
-import { TOPIC_TASKS, type TopicTask } from './topicTask';
+import { Coverage, StatusBadge } from './TopicBadges';
+import { TOPIC_TASKS, type TopicTask } from './TopicTaskDialog';
 
 const COLUMN_CLASSES = {
   topic: 'stacked:w-full',
@@ -52,7 +51,7 @@ function columnsOf(
     {
       id: 'latest',
       header: t('columns.latest'),
-      cell: ({ row }) => <Moment time={row.original.lastArticleAt} />,
+      cell: ({ row }) => <TimeAgo time={row.original.lastArticleAt} />,
     },
     {
       id: 'status',

@@ -22,3 +22,16 @@ export function Badge({ tone = 'muted', icon: Icon, children }: BadgeProps) {
     </span>
   );
 }
+
+export interface IconTileProps {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export function IconTile({ icon: Icon, tone }: IconTileProps) {
+  return (
+    <span className={clsx('grid size-12 shrink-0 place-items-center rounded-xl', tinted(tone))}>
+      <Icon className="size-6" />
+    </span>
+  );
+}

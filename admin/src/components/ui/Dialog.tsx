@@ -3,8 +3,8 @@ import { X } from 'lucide-react';
 import { useId, type ReactNode, type SyntheticEvent } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { useModalRef } from '../../hooks/useModalRef';
-import { IconButton } from './IconButton';
+import { useModalRef } from '../../hooks/focus';
+import { IconButton } from './Button';
 
 export interface DialogProps {
   title: string;

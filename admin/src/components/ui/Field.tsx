@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { CircleAlert } from 'lucide-react';
-import { useId, type ReactNode } from 'react';
+import { ChevronDown, CircleAlert, type LucideIcon } from 'lucide-react';
+import { useId, type ComponentProps, type ReactNode } from 'react';
 
 export interface Labelling {
   label: string;
@@ -40,5 +40,54 @@ export function Field({ label, isLabelHidden, hint, error, className, children }
         )}
       </div>
     </div>
+  );
+}
+
+interface TextFieldProps extends Labelling, ComponentProps<'input'> {
+  icon?: LucideIcon;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  className,
+  icon: Icon,
+  ...input
+}: TextFieldProps) {
+  return (
+    <Field {...{ label, isLabelHidden, hint, error, className }}>
+      {(control) => (
+        <div className="relative">
+          {Icon && (
+            <Icon className="pointer-events-none absolute left-3 top-3.5 size-4 text-muted" />
+          )}
+          <input {...input} {...control} className={clsx('control', Icon && 'pl-9')} />
+        </div>
+      )}
+    </Field>
+  );
+}
+
+interface SelectFieldProps extends Labelling, ComponentProps<'select'> {}
+
+export function SelectField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  className,
+  ...select
+}: SelectFieldProps) {
+  return (
+    <Field {...{ label, isLabelHidden, hint, error, className }}>
+      {(control) => (
+        <div className="relative">
+          <select {...select} {...control} className="control appearance-none truncate pr-9" />
+          <ChevronDown className="pointer-events-none absolute right-3 top-3.5 size-4 text-muted" />
+        </div>
+      )}
+    </Field>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
+import { Button, ButtonRow } from './Button';
 import { Callout } from './Callout';
 import { Dialog, type DialogProps } from './Dialog';
 

@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { CloudOff } from 'lucide-react';
+import { CloudOff, RefreshCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
-import { Skeleton } from './Skeleton';
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
@@ -53,5 +52,48 @@ export function Loaded<Data>({ query, skeletonRows = 6, needsCard, children }: L
         {children(query.data)}
       </div>
     </>
+  );
+}
+
+interface SkeletonProps {
+  rows: number;
+}
+
+export function Skeleton({ rows }: SkeletonProps) {
+  const { t } = useTranslation();
+  return (
+    <div
+      role="progressbar"
+      aria-label={t('loading')}
+      className="divide-y motion-safe:animate-pulse"
+    >
+      {Array.from({ length: rows }, (_, row) => (
+        <div key={row} className="flex items-center gap-4 px-6 py-4">
+          <div className="size-10 rounded-lg bg-line" />
+          <div className="flex-1 space-y-2">
+            <div className="h-3.5 w-2/3 rounded bg-line" />
+            <div className="h-3 w-1/4 rounded bg-line" />
+          </div>
+        </div>
+      ))}
+    </div>
+  );
+}
+
+interface RefreshButtonProps {
+  query: UseQueryResult;
+}
+
+export function RefreshButton({ query }: RefreshButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="secondary"
+      icon={RefreshCw}
+      isBusy={query.isFetching}
+      onClick={() => void query.refetch()}
+    >
+      {t('refresh')}
+    </Button>
   );
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { IconTile } from './IconTile';
+import { IconTile } from './Badge';
 import type { Tone } from './tone';
 
 interface NoticeProps {

@@ -1,6 +1,6 @@
 import { flexRender, getCoreRowModel, useReactTable, type ColumnDef } from '@tanstack/react-table';
 import { clsx } from 'clsx';
-import { handFocusOn } from '../../hooks/rowFocus';
+import { keepFocusInTable } from '../../hooks/focus';
 
 const CELL = 'stacked:p-0 columned:px-3 columned:first:pl-6 columned:last:pr-6';
 const STACKED_ROW =
@@ -52,7 +52,11 @@ export function Table<Row extends { id: string }>({
         </thead>
         <tbody className="divide-y">
           {table.getRowModel().rows.map((row) => (
-            <tr key={row.id} ref={handFocusOn} className={clsx('hover:bg-page/60', STACKED_ROW)}>
+            <tr
+              key={row.id}
+              ref={keepFocusInTable}
+              className={clsx('hover:bg-page/60', STACKED_ROW)}
+            >
               {row.getAllCells().map((cell) => (
                 <td
                   key={cell.id}

@@ -1,9 +1,8 @@
 export { articles } from './articles';
 export { common } from './common';
-export { fieldFaults } from './fieldFaults';
 export { overview } from './overview';
+export { fieldFaults, refusals } from './problems';
 export { pushes } from './pushes';
-export { refusals } from './refusals';
 export { signIn } from './signIn';
 export { sources } from './sources';
 export { topics } from './topics';

@@ -1,2 +1,0 @@
-/** As a browser's address bar shows it. */
-export const shortAddress = (url: string) => url.replace(/^https?:\/\/(?:www\.)?|\/$/g, '');

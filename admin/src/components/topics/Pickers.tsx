@@ -1,0 +1,165 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ListedArticle, Topic } from '@vrelo/core';
+import { SearchX, X } from 'lucide-react';
+import { useId, useState, type ComponentProps, type KeyboardEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useArticleSearch } from '../../hooks/articles';
+import { useAllSources } from '../../hooks/sources';
+import { useTopicListing } from '../../hooks/topics';
+import { SearchField } from '../ui/Filters';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Pager } from '../ui/Pager';
+import { TimeAgo } from '../ui/TimeAgo';
+
+interface ArticlePickerProps {
+  value: ListedArticle[];
+  onChange: (articles: ListedArticle[]) => void;
+  /** The topic that they are going to, unless it is a new one. */
+  intoId?: string;
+}
+
+export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
+  const { t } = useTranslation(['topics', 'articles', 'common']);
+  const sources = useAllSources().data;
+  const [query, setQuery] = useState('');
+  const listing = useArticleSearch(query);
+
+  const isChosen = ({ id }: ListedArticle) => value.some((chosen) => chosen.id === id);
+  const toggle = (article: ListedArticle) =>
+    onChange(isChosen(article) ? value.filter(({ id }) => id !== article.id) : [...value, article]);
+
+  return (
+    <>
+      <PickList
+        search={{ label: t('articles:search'), query, onSearch: setQuery }}
+        listing={listing}
+        inputOf={(article) => ({
+          type: 'checkbox',
+          checked: article.topicId === intoId || isChosen(article),
+          disabled: article.topicId === intoId,
+          onChange: () => toggle(article),
+        })}
+        detailsOf={({ sourceId, publishedAt, topicId, topicTitle: title }) => (
+          <>
+            {sources?.find(({ id }) => id === sourceId)?.name} · <TimeAgo time={publishedAt} />
+            {title && ` · ${topicId === intoId ? t('alreadyHere') : t('nowIn', { title })}`}
+          </>
+        )}
+      />
+      <div className="flex max-h-28 flex-wrap items-center gap-2 overflow-y-auto p-1">
+        <p aria-live="polite" className="font-semibold leading-8">
+          {t('chosen', { choice: t('common:articleCount', { count: value.length }) })}
+        </p>
+        {value.map((article) => (
+          <button
+            key={article.id}
+            type="button"
+            title={article.title}
+            aria-label={t('unchoose', { title: article.title })}
+            onClick={() => toggle(article)}
+            className="flex h-8 max-w-52 items-center gap-1 rounded-full bg-accent-tint pl-3 pr-2 text-xs font-semibold text-accent hover:line-through"
+          >
+            <span className="truncate">{article.title}</span>
+            <X className="size-3.5 shrink-0" />
+          </button>
+        ))}
+      </div>
+    </>
+  );
+}
+
+interface TopicPickerProps {
+  value: Topic | null;
+  onChange: (topic: Topic) => void;
+  /** A topic that cannot be chosen. */
+  exceptId?: string;
+}
+
+export function TopicPicker({ value, onChange, exceptId }: TopicPickerProps) {
+  const { t } = useTranslation(['topics', 'common']);
+  const name = useId();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <PickList
+        search={{ label: t('search'), query, onSearch: setQuery }}
+        listing={useTopicListing({ query })}
+        inputOf={(topic) => ({
+          type: 'radio',
+          name,
+          checked: topic.id === value?.id,
+          disabled: topic.id === exceptId,
+          onChange: () => onChange(topic),
+        })}
+        detailsOf={({ id, status, articleCount, lastArticleAt }) => (
+          <>
+            {t(id === exceptId ? 'thisTopic' : `status.${status}`)} ·{' '}
+            {t('common:articleCount', { count: articleCount })} · <TimeAgo time={lastArticleAt} />
+          </>
+        )}
+      />
+      {value && <p className="break-words font-semibold">{t('chosen', { choice: value.title })}</p>}
+    </>
+  );
+}
+
+interface PickListProps<Row> {
+  search: ComponentProps<typeof SearchField>;
+  listing: { query: UseQueryResult<{ rows: Row[] }>; pager: ComponentProps<typeof Pager> };
+  /** The checkbox or the radio button of a row. */
+  inputOf: (row: Row) => ComponentProps<'input'>;
+  detailsOf: (row: Row) => ReactNode;
+}
+
+/** Enter in the search box must not submit the dialog that the list stands in. */
+function ignoreEnter(event: KeyboardEvent) {
+  if (event.key === 'Enter') event.preventDefault();
+}
+
+export function PickList<Row extends { id: string; title: string }>({
+  search,
+  listing,
+  inputOf,
+  detailsOf,
+}: PickListProps<Row>) {
+  const { t } = useTranslation();
+  const optionOf = (row: Row) => (
+    <label
+      key={row.id}
+      className="flex cursor-pointer items-center gap-3 border-b px-4 py-2.5 hover:bg-subtle has-[:disabled]:cursor-default has-[:disabled]:text-muted has-[:checked]:bg-accent/5"
+    >
+      <input {...inputOf(row)} className="size-[1.125rem] shrink-0 accent-accent" />
+      <span className="min-w-0">
+        <span title={row.title} className="line-clamp-3 break-words font-semibold sm:line-clamp-2">
+          {row.title}
+        </span>
+        <span className="block truncate text-xs text-muted">{detailsOf(row)}</span>
+      </span>
+    </label>
+  );
+  return (
+    <div className="space-y-2">
+      <div role="search" onKeyDown={ignoreEnter}>
+        <SearchField {...search} />
+      </div>
+      <div className="overflow-hidden rounded-lg border">
+        <div
+          key={`${search.query} ${listing.pager.page}`}
+          className="h-[clamp(12rem,100dvh-34rem,24rem)] overflow-y-auto"
+        >
+          <Loaded query={listing.query} skeletonRows={3}>
+            {({ rows }) =>
+              rows.length > 0 ? (
+                rows.map(optionOf)
+              ) : (
+                <Notice icon={SearchX} title={t('noMatch.title')} />
+              )
+            }
+          </Loaded>
+        </div>
+        <Pager {...listing.pager} />
+      </div>
+    </div>
+  );
+}

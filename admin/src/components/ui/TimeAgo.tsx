@@ -1,0 +1,23 @@
+import { MINUTE } from '@vrelo/core';
+import { formatAge, formatDay, formatTimeOfDay } from '@vrelo/core/dates';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/time';
+
+interface TimeAgoProps {
+  time: number;
+}
+
+/** How long ago, with the day and the time as its tooltip. */
+export function TimeAgo({ time }: TimeAgoProps) {
+  const { t, i18n } = useTranslation();
+  const age = useNow(MINUTE) - time;
+  return (
+    <time
+      dateTime={new Date(time).toISOString()}
+      title={`${formatDay(time, i18n.language)}, ${formatTimeOfDay(time)}`}
+      className="whitespace-nowrap"
+    >
+      {age < MINUTE ? t('justNow') : formatAge(age, i18n.language)}
+    </time>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { fieldFaultSchema, refusalOf, SOURCE_LIMIT, type Callable } from '@vrelo/core';
+import { useId } from 'react';
+import type { FieldError } from 'react-hook-form';
+import { toast } from 'react-hot-toast';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { callFunction } from '../api/callFunction';
+
+interface ActionWording<Request, Result> {
+  /** The toast that confirms the action. */
+  success?: (result: Result, request: Request) => string;
+  /** A dialog covers the toasts, so it shows the action's `problem` itself. */
+  inDialog?: boolean;
+}
+
+/** Calls a function, reloads what is on screen, and only then says that it is done. */
+export function useEditorAction<Request extends z.ZodType, Response extends z.ZodType>(
+  contract: Callable<Request, Response>,
+  { success, inDialog }: ActionWording<z.input<Request>, z.output<Response>>,
+) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const textOf = useRefusalText();
+  const explain = (error: Error) => textOf(refusalOf(error)) ?? t('actionFailed');
+
+  const mutationKey = [useId()];
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: (request: z.input<Request>) => callFunction(contract, request),
+    async onSuccess(result, request) {
+      await queryClient.invalidateQueries();
+      if (success) toast.success(success(result, request));
+    },
+    onError(error) {
+      if (!inDialog) toast.error(explain(error));
+      // A refusal often means that another editor got there first.
+      if (refusalOf(error)) void queryClient.invalidateQueries();
+    },
+  });
+
+  // The second click of a double click can come before the button is drawn as busy.
+  const mutate: typeof mutation.mutate = (...call) => {
+    if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...call);
+  };
+  return { ...mutation, mutate, problem: mutation.error && explain(mutation.error) };
+}
+
+/** Words the reason for which the server said no. */
+export function useRefusalText() {
+  const { t } = useTranslation('refusals');
+  return (reason: string | null): string | undefined => {
+    const texts: Record<string, string> = t('reasons', {
+      returnObjects: true,
+      limit: SOURCE_LIMIT,
+    });
+    return reason === null ? undefined : texts[reason];
+  };
+}
+
+/** Words the error of a field that one of core's form schemas checks. */
+export function useFieldFault() {
+  const { t } = useTranslation('fieldFaults');
+  return (error: FieldError | undefined) =>
+    error && t(fieldFaultSchema.catch('required').parse(error.message));
+}

@@ -1,0 +1,59 @@
+import { inBothLanguages, type EditorialRefusal, type PushRefusal } from '@vrelo/core';
+
+type Reason = 'notEditor' | 'signedOut' | 'invalidRequest' | EditorialRefusal | PushRefusal;
+
+export const refusals = inBothLanguages({
+  en: {
+    reasons: {
+      notEditor: 'You are no longer an editor.',
+      signedOut: 'Sign in again to continue.',
+      invalidRequest: 'The server refused these values. Check them and try again.',
+      articleGone: 'The article has been removed in the meantime.',
+      topicGone: 'The topic has been merged or deleted in the meantime.',
+      sourceGone: 'This source no longer exists.',
+      nameInUse: 'Another source already has this name.',
+      feedInUse: 'Another source already reads one of these feeds.',
+      tooManySources: 'There can be at most {{limit}} sources. Edit a disabled one instead.',
+      noChannel:
+        "No push channel is set up, so Vrelo can't send pushes. Whoever runs Vrelo can add one.",
+      missingArticle: 'This article has been removed.',
+      sourceDisabled: "This article's source is disabled, so it can't be pushed.",
+      articleTooOld: 'This article is too old to be pushed.',
+      alreadySent: 'This article has already been pushed to everyone who can get it now.',
+    } satisfies Record<Reason, string>,
+  },
+  bs: {
+    reasons: {
+      notEditor: 'Više nemate ulogu urednika.',
+      signedOut: 'Prijavite se ponovo da nastavite.',
+      invalidRequest: 'Server nije prihvatio unos. Provjerite ga i pokušajte ponovo.',
+      articleGone: 'Članak je u međuvremenu uklonjen.',
+      topicGone: 'Tema je u međuvremenu spojena s drugom ili obrisana.',
+      sourceGone: 'Ovaj izvor više ne postoji.',
+      nameInUse: 'Drugi izvor već ima ovaj naziv.',
+      feedInUse: 'Drugi izvor već čita jedan od ovih feedova.',
+      tooManySources: 'Može biti najviše {{limit}} izvora. Uredite neki od isključenih.',
+      noChannel:
+        'Kanal za obavještenja nije postavljen, pa ih Vrelo ne može slati. Može ga dodati administrator.',
+      missingArticle: 'Ovaj članak je uklonjen.',
+      sourceDisabled: 'Izvor ovog članka je isključen, pa se obavještenje ne može poslati.',
+      articleTooOld: 'Ovaj članak je prestar za obavještenje.',
+      alreadySent: 'Ovaj članak je već poslan svima koji ga sada mogu primiti.',
+    },
+  },
+});
+
+export const fieldFaults = inBothLanguages({
+  en: {
+    required: 'Fill this in.',
+    tooLong: 'This is too long. Shorten it.',
+    notAddress: 'Enter one web address, such as www.portal.ba.',
+    repeatedFeed: 'This feed is already listed above.',
+  },
+  bs: {
+    required: 'Popunite ovo polje.',
+    tooLong: 'Unos je predug. Skratite ga.',
+    notAddress: 'Unesite jednu web adresu, npr. www.portal.ba.',
+    repeatedFeed: 'Ovaj feed je već naveden iznad.',
+  },
+});
