@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import { readCorpus } from './topics/corpus';
-import { learnCommonWords } from './topics/learnCommonWords';
 
 function saveModel(name: string, model: unknown): void {
   const json = `${JSON.stringify(model, null, 2)}\n`;
@@ -11,8 +10,6 @@ function saveModel(name: string, model: unknown): void {
 const { stream, pairs } = await readCorpus();
 
 // Each step runs on the model saved before it, so its code is loaded only then.
-saveModel('commonWords', learnCommonWords(stream));
-
 const { learnKeyWeights } = await import('./topics/learnKeyWeights');
 saveModel('keyWeights', learnKeyWeights(stream));
 

@@ -52,7 +52,7 @@ function thaw(field, value) {
 
 async function expectNewsToCarryOn() {
   const search = (query) => searchNews({ query }, NOW);
-  expect((await search('snijeg vozači')).stories).toMatchObject([{ article: { id: SNOW } }]);
+  expect((await search('snijeg vozači')).hits).toMatchObject([{ article: { id: SNOW } }]);
   expect((await search('obilaznica')).topics).toMatchObject([{ topic: { id: TOPIC_ID } }]);
   expect(await readEnabledSources()).toMatchObject([{ id: 'una' }, { id: 'vrbas' }]);
   expect((await recallSources(['una'])).get('una').feeds[0].listing).toHaveProperty(BRIDGE);

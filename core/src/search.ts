@@ -62,8 +62,8 @@ export type TopicHit = z.infer<typeof topicHitSchema>;
 const searchPageSchema = z.object({
   /** On the first page only. */
   topics: z.array(topicHitSchema),
-  stories: z.array(articleHitSchema),
-  /** Null once all is searched. In a very large archive, it can follow a page that is not full. */
+  hits: z.array(articleHitSchema),
+  /** Null once all is searched. It can follow a page that is not full. */
   next: articleCursorSchema.nullable(),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
@@ -84,5 +84,5 @@ export type RelatedRequest = z.infer<typeof relatedRequestSchema>;
 export const relatedContract = {
   name: 'related',
   request: relatedRequestSchema,
-  response: z.object({ stories: z.array(articleSchema) }),
+  response: z.object({ articles: z.array(articleSchema) }),
 } satisfies Callable;

@@ -1,7 +1,7 @@
 import { unescape } from 'node:querystring';
 import type { Category, SourceSetup } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { cachePerWord } from '../text/cachePerWord';
+import { cachePerWord } from '../text/caches';
 import { foldText } from '../text/fold';
 
 /** Where a portal filed an article. */

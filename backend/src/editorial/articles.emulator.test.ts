@@ -28,8 +28,8 @@ const idsOf = (articles) => articles.map(({ id }) => id);
 async function readersView() {
   const { candidates } = await dataOf(refs.frontPage);
   const found = async (filters) => {
-    const { stories } = await nobody.call(searchContract, { query: 'stadion', filters });
-    return stories.map(({ article }) => article.id);
+    const { hits } = await nobody.call(searchContract, { query: 'stadion', filters });
+    return hits.map(({ article }) => article.id);
   };
   return {
     banner: idsOf(pickBreaking(candidates, Date.now())),

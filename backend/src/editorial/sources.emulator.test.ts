@@ -36,8 +36,8 @@ test('a source typed in a hurry is read, and leaves Home and Search for as long 
   await ingestFeeds(Date.now());
   const shownCounts = async () => {
     const { sources, candidates } = await dataOf(refs.frontPage);
-    const { stories } = await nobody.call(searchContract, { query: 'derbi' });
-    return [sources.length, candidates.length, stories.length];
+    const { hits } = await nobody.call(searchContract, { query: 'derbi' });
+    return [sources.length, candidates.length, hits.length];
   };
   expect(await allOf(refs.sources)).toMatchObject([{ id, name: 'Una press' }]);
   expect(await allOf(refs.articles)).toMatchObject([{ sourceId: id, category: 'sport' }]);

@@ -8,8 +8,8 @@ import { writeNews } from '../news/writeNews';
 import { createTopic } from '../editorial/topicActions';
 
 async function relatedIds(articleId, hiddenSourceIds) {
-  const { stories } = await nobody.call(relatedContract, { articleId, hiddenSourceIds });
-  return stories.map(({ id }) => id);
+  const { articles } = await nobody.call(relatedContract, { articleId, hiddenSourceIds });
+  return articles.map(({ id }) => id);
 }
 
 const report = (title, sourceId, age) =>

@@ -5,13 +5,16 @@ import {
   type Article,
   type RelatedRequest,
 } from '@vrelo/core';
-import { uniqBy } from 'es-toolkit';
-import { readArticles } from '../news/readArticles';
+import { escapeRegExp, orderBy, uniqBy } from 'es-toolkit';
 import { refs } from '../db/refs';
+import { readArticles } from '../news/readArticles';
+import { articleTermsOf } from '../topics/articleTerms';
+import { linkKeyOf } from '../topics/linkKey';
+import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
 import { titleLineOf, type Entry } from './entry';
 import { openArchive } from './openArchive';
+import { anyStemOf } from './Query';
 import { instanceShelf } from './ShardShelf';
-import { similarEntries } from './similarEntries';
 
 /** How far before and after an article similar ones are looked for. */
 const REACH = 3 * DAY;
@@ -67,4 +70,23 @@ export async function findRelated({
     .filter((entry) => topicId === null || entry.topicId !== topicId);
   const similar = oneOfEachStory(similarEntries(article, others)).slice(0, room);
   return [...members, ...(await readArticles(similar))];
+}
+
+/** Those of `entries` that resemble the article, the closest first. */
+export function similarEntries(
+  { title, summary }: Pick<Article, 'title' | 'summary'>,
+  entries: readonly Entry[],
+): Entry[] {
+  const terms = articleTermsOf(title, summary);
+  const tellingStems = terms.title.split(' ').filter((stem) => linkKeyOf(stem) !== null);
+  const tellingStem = new RegExp(anyStemOf(tellingStems.map(escapeRegExp)));
+  const similarityOf = similarityTo(terms);
+  const measured = entries.flatMap((entry) => {
+    const titleLine = titleLineOf(entry);
+    if (!tellingStem.test(titleLine)) return [];
+    const other = { title: titleLine, summary: entry.line.slice(entry.summaryStart), names: '' };
+    const similarity = similarityOf(other);
+    return similarity >= RELATED_SIMILARITY ? [{ entry, similarity }] : [];
+  });
+  return orderBy(measured, ['similarity'], ['desc']).map(({ entry }) => entry);
 }

@@ -14,5 +14,5 @@ export const search = publicCallable(searchContract, SIZING, async (request, { n
 });
 
 export const related = publicCallable(relatedContract, SIZING, async (request) => ({
-  stories: await findRelated(request),
+  articles: await findRelated(request),
 }));

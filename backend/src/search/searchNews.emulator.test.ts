@@ -22,7 +22,7 @@ const many = (count, fieldsAt) => Array.from({ length: count }, (_, index) => fi
 const reports = (title, sourceIds, fields) =>
   sourceIds.map((sourceId) => ({ title, sourceId, ...fields }));
 const idsOf = (articles) => articles.map(({ id }) => id);
-const foundIds = ({ stories }) => stories.map(({ article }) => article.id);
+const foundIds = ({ hits }) => hits.map(({ article }) => article.id);
 const find = async (query, filters) => foundIds(await searchNews({ query, filters }, NOW));
 const findTopics = async (query, filters) =>
   (await searchNews({ query, filters }, NOW)).topics.map(({ topic }) => topic.title);
@@ -128,7 +128,7 @@ describe('topics', () => {
     await warmShelf();
     await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
     const { result, reads } = await countOperations(() => searchNews({ query: 'budzet' }, NOW));
-    expect([result.topics.length, result.stories.length, reads]).toEqual([2, 20, 24]);
+    expect([result.topics.length, result.hits.length, reads]).toEqual([2, 20, 24]);
     expect((await readManifest(db)).topicNames).toEqual({});
   });
 });
@@ -164,13 +164,13 @@ test('a scan of more shards than the shelf holds leaves the newest on it', async
 test('the callable answers anyone, and checks the query and the filters', async () => {
   const [{ id }] = await store({ title: 'Избори у три општине' });
   const call = (request) => nobody.call(searchContract, request);
-  const nothing = { topics: [], stories: [], next: null };
+  const nothing = { topics: [], hits: [], next: null };
 
   expect(await call(null)).toEqual(nothing);
   expect(await call({ query: '?!' })).toEqual(nothing);
   expect(await call({ query: 'c\u030c'.repeat(100) })).toEqual(nothing);
   expect(await call({ query: '  izbo\n', filters: { category: null } })).toMatchObject({
-    stories: [{ article: { id }, highlights: [{ start: 0, end: 6 }], excerpt: null }],
+    hits: [{ article: { id }, highlights: [{ start: 0, end: 6 }], excerpt: null }],
   });
   for (const [request, field] of [
     [{ query: ' i ' }, 'query'],

@@ -11,7 +11,7 @@ import { articleHitOf } from './articleHit';
 
 const SHARDS_READ_AT_ONCE = 3;
 
-export const EMPTY_PAGE: SearchPage = { topics: [], stories: [], next: null };
+export const EMPTY_PAGE: SearchPage = { topics: [], hits: [], next: null };
 
 /** One page of the stored articles that have every word of the query, newest first. */
 export async function searchNews(
@@ -34,7 +34,7 @@ export async function searchNews(
     readArticles(page),
     after ? [] : findTopics({ query, scope, topicNames, scanned }),
   ]);
-  return { topics, stories: articles.map((article) => articleHitOf(article, query)), next };
+  return { topics, hits: articles.map((article) => articleHitOf(article, query)), next };
 }
 
 /** Fills the shelf while the reader is still typing. */

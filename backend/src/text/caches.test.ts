@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { cachePerWord } from './cachePerWord';
-import { chunkMapper } from './chunkMapper';
+import { cachePerWord, chunkMapper } from './caches';
 
 const manyWords = Array.from({ length: 300_000 }, (_, index) => index.toString(36));
 

@@ -1,6 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
-import { spellingOf, stemOf } from './stem';
-import { IRREGULAR_FORMS } from './stemExceptions';
+import { IRREGULAR_FORMS, spellingOf, stemOf } from './stem';
 import { wordsOf } from './words';
 
 /** The rest of a word that was cut where its stem differs from its spelling: minista|r, izbori|ma. */

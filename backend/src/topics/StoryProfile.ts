@@ -1,4 +1,4 @@
-import { chunkMapper } from '../text/chunkMapper';
+import { chunkMapper } from '../text/caches';
 import { bagOf, codeOf, type Bag, type KeyCode } from './bag';
 import { linkKeyOf, joinPhrases, type DetailKind } from './linkKey';
 import type { ArticleTerms } from './articleTerms';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { chunkMapper } from '../text/chunkMapper';
+import { chunkMapper } from '../text/caches';
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
-import { isCommonWord } from './commonWords';
+import { isCommonWord } from '../text/commonWords';
 import { splitKicker } from './kicker';
 import { ALSO_NAMES } from './wordLists';
 

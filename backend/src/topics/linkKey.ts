@@ -1,5 +1,5 @@
 import { stemOf } from '../text/stem';
-import { isCommonWord } from './commonWords';
+import { isCommonWord } from '../text/commonWords';
 import * as lists from './wordLists';
 
 /** The details that tell two look-alike headlines apart. Only details of one kind can disagree. */

@@ -17,7 +17,7 @@ const CURSOR = { id: 'a1', publishedAt: NOW };
 
 const pageOf = (titles, next = null) => ({
   topics: [],
-  stories: titles.map((title) => ({
+  hits: titles.map((title) => ({
     article: anArticle({ title }),
     highlights: [],
     excerpt: null,

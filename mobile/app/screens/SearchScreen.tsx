@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useRootNavigation } from '@/hooks/navigation';
 import { FilterMenus } from '@/components/search/FilterMenus';
-import { HitList } from '@/components/search/HitList';
-import { HitsStandIn } from '@/components/search/HitsStandIn';
-import { KEYBOARD_MANNERS } from '@/components/search/keyboardManners';
-import { QueryField } from '@/components/search/QueryField';
-import { QueryLimit } from '@/components/search/QueryLimit';
+import { HitList, KEYBOARD_SCROLL_PROPS } from '@/components/search/HitList';
+import { HitsFallback } from '@/components/search/HitsFallback';
+import { QueryField, QueryLimit } from '@/components/search/QueryField';
 import { RecentQueries } from '@/components/search/RecentQueries';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
@@ -65,9 +63,9 @@ export function SearchScreen() {
       {hasHits ? (
         <HitList key={results.key} results={results} onBrowse={rememberIfFound} />
       ) : (
-        <TextScroller {...KEYBOARD_MANNERS}>
+        <TextScroller {...KEYBOARD_SCROLL_PROPS}>
           {isAsking || results.status === 'offline' ? (
-            <HitsStandIn
+            <HitsFallback
               results={results}
               query={query}
               onRemoveFilters={hasFilters ? () => setFilters({}) : undefined}

@@ -17,5 +17,5 @@ export function warmSearch(): Promise<unknown> {
 }
 
 export async function fetchRelatedStories(request: RelatedRequest): Promise<Article[]> {
-  return (await callFunction(relatedContract, request)).stories;
+  return (await callFunction(relatedContract, request)).articles;
 }

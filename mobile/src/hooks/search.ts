@@ -73,13 +73,13 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     gcTime: MINUTE,
   });
   const pages = answer.data?.pages;
-  const stories = useMemo(() => pages?.flatMap((page) => page.stories) ?? [], [pages]);
+  const hits = useMemo(() => pages?.flatMap((page) => page.hits) ?? [], [pages]);
   const topics = pages?.[0]?.topics ?? [];
 
   function statusOf() {
     const isAnswered = isValid && pages !== undefined && !answer.isPlaceholderData;
     if (!isAnswered && !isConnected) return 'offline';
-    if (stories.length + topics.length > 0) return 'ready';
+    if (hits.length + topics.length > 0) return 'ready';
     if (answer.isFetching || !isValid) return 'loading';
     return answer.isError ? 'failed' : 'empty';
   }
@@ -89,11 +89,11 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     if (answer.isFetchNextPageError) return 'failed';
     if (!answer.hasNextPage) return 'end';
     // The server went far back for nothing, so going further is the reader's choice.
-    return pages?.at(-1)?.stories.length === 0 ? 'manual' : 'idle';
+    return pages?.at(-1)?.hits.length === 0 ? 'manual' : 'idle';
   }
 
   return {
-    stories,
+    hits,
     topics,
     status: statusOf(),
     more: moreOf(),

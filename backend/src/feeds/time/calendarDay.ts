@@ -1,4 +1,4 @@
-import { cachePerWord } from '../../text/cachePerWord';
+import { cachePerWord } from '../../text/caches';
 import { foldText } from '../../text/fold';
 
 /** How each month begins in English, Bosnian, Serbian and Croatian. */

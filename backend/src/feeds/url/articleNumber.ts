@@ -1,4 +1,4 @@
-import { cachePerWord } from '../../text/cachePerWord';
+import { cachePerWord } from '../../text/caches';
 import { isWithinSite } from './webUrl';
 
 const OWN_SEGMENT = /^(?:a-)?([1-9]\d{4,})(?:\.[a-z]+)?$/;

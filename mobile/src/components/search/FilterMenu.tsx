@@ -1,12 +1,36 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { FilterChoice, type FilterChoiceProps } from './FilterChoice';
+
+export interface FilterChoiceProps {
+  label: string;
+  symbol: ReactNode;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function FilterChoice({ label, symbol, isChosen, onPress }: FilterChoiceProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      spokenAs={label}
+      className="min-h-12 flex-row items-center gap-3 py-2 pl-4 pr-6"
+      onPress={onPress}
+    >
+      <View className="w-6 items-center">{symbol}</View>
+      <Text weight={isChosen ? 'bold' : 'regular'} className="flex-1">
+        {label}
+      </Text>
+      {isChosen && <Icon name="checkmark" size={22} tone="accent" />}
+    </Touchable>
+  );
+}
 
 interface FilterMenuProps<Value> {
   kind: 'category' | 'source' | 'period';

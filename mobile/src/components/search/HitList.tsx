@@ -11,7 +11,13 @@ import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
 import { GroupLabel } from '@/components/ui/Titles';
 import { useScreensAhead } from '@/hooks/lists';
 import type { SearchHits } from '@/hooks/search';
-import { KEYBOARD_MANNERS } from './keyboardManners';
+
+/** For what scrolls under the open keyboard: the first tap counts, and a drag closes it. */
+export const KEYBOARD_SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'on-drag',
+  automaticallyAdjustKeyboardInsets: true,
+} as const;
 
 const keyOf = ({ article }: ArticleHit) => article.id;
 
@@ -26,7 +32,7 @@ interface HitListProps {
   onBrowse: () => void;
 }
 
-export function HitList({ results: { stories, topics, more, loadMore }, onBrowse }: HitListProps) {
+export function HitList({ results: { hits, topics, more, loadMore }, onBrowse }: HitListProps) {
   const { t } = useTranslation('search');
   const listRef = useRef<FlashListRef<ArticleHit>>(null);
   const screensAhead = useScreensAhead();
@@ -46,7 +52,7 @@ export function HitList({ results: { stories, topics, more, loadMore }, onBrowse
           />
         ))}
       </View>
-      {stories.length > 0 && <GroupLabel label={t('stories')} />}
+      {hits.length > 0 && <GroupLabel label={t('articles')} />}
     </View>
   );
 
@@ -54,7 +60,7 @@ export function HitList({ results: { stories, topics, more, loadMore }, onBrowse
     <FlashList
       ref={listRef}
       testID="story-list"
-      data={stories}
+      data={hits}
       keyExtractor={keyOf}
       renderItem={renderHit}
       CellRendererComponent={OrderedCell}
@@ -63,7 +69,7 @@ export function HitList({ results: { stories, topics, more, loadMore }, onBrowse
       onEndReached={more === 'idle' ? loadMore : undefined}
       onEndReachedThreshold={screensAhead}
       onScrollBeginDrag={onBrowse}
-      {...KEYBOARD_MANNERS}
+      {...KEYBOARD_SCROLL_PROPS}
     />
   );
 }

@@ -1,11 +1,13 @@
+import { QUERY_MAX_LENGTH, QUERY_MIN_LENGTH } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Loading';
-import { hasCyrillic } from '@/components/ui/Text';
+import { InlineError } from '@/components/ui/Notice';
+import { hasCyrillic, Text } from '@/components/ui/Text';
 import { useColours } from '@/hooks/theme';
 
 interface QueryFieldProps {
@@ -59,6 +61,27 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
       />
       {text !== '' && (
         <IconButton kind="plain" icon="close-circle" label={t('clearField')} onPress={clear} />
+      )}
+    </View>
+  );
+}
+
+interface QueryLimitProps {
+  length: number;
+}
+
+/** Says why a query of this length is not searched for. */
+export function QueryLimit({ length }: QueryLimitProps) {
+  const { t } = useTranslation('search');
+  if (length === 0) return null;
+  return (
+    <View className="px-5 py-1">
+      {length > QUERY_MAX_LENGTH ? (
+        <InlineError message={t('tooLong', { length: QUERY_MAX_LENGTH })} />
+      ) : (
+        <Text variant="detail" tone="muted">
+          {t('tooShort', { length: QUERY_MIN_LENGTH })}
+        </Text>
       )}
     </View>
   );

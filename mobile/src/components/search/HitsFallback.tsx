@@ -3,7 +3,7 @@ import { ListSkeleton } from '@/components/feed/ListSkeleton';
 import { Notice, RetryNotice } from '@/components/ui/Notice';
 import type { SearchHits } from '@/hooks/search';
 
-interface HitsStandInProps {
+interface HitsFallbackProps {
   results: SearchHits;
   query: string;
   /** Given when a filter is set. */
@@ -11,7 +11,7 @@ interface HitsStandInProps {
 }
 
 /** Says why a search shows no results. */
-export function HitsStandIn({ results, query, onRemoveFilters }: HitsStandInProps) {
+export function HitsFallback({ results, query, onRemoveFilters }: HitsFallbackProps) {
   const { t } = useTranslation('search');
   const { status, more, renew, loadMore } = results;
 
