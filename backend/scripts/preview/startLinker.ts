@@ -3,14 +3,14 @@ import { mergeInto } from '../../src/feeds/draft';
 import type { CleanItem } from '../../src/feeds/readFeed';
 
 export type TopicIds = ReadonlyMap<string, string>;
-export type StoryText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
+export type ArticleText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
 
 interface Linker {
   add(items: readonly CleanItem[]): void;
   finish(): Promise<TopicIds>;
 }
 
-/** Links stories on a second thread, which analyses one feed while this one reads the next. */
+/** Links articles on a second thread, which analyses one feed while this one reads the next. */
 export function startLinker(): Linker {
   // runPreview.js bundles linkWorker.ts under this name.
   const worker = new Worker(new URL('linkWorker.mjs', import.meta.url));
@@ -18,7 +18,7 @@ export function startLinker(): Linker {
   const seen = new Map<string, CleanItem>();
 
   /** An article that a later feed repeats is sent again, as it will be printed. */
-  function textOf(item: CleanItem): StoryText {
+  function textOf(item: CleanItem): ArticleText {
     const { id, sourceId, publishedAt, title, summary } = mergeInto(seen, item);
     return { id, sourceId, publishedAt, title, summary };
   }

@@ -1,10 +1,10 @@
 import { MINUTE } from '@vrelo/core';
-import { linkStories } from '../src/topics/linkStories';
-import { articleTermsOf } from '../src/topics/articleTerms';
-import { isOneStory, verdictOf } from '../src/topics/verdict';
-import { readCorpus, type Headline, type LabelledPair } from './topics/corpus';
-import { examplesOf, type Example } from './topics/examples';
-import { learnSameStory } from './topics/learnSameStory';
+import { linkStories } from '../../src/topics/linkStories';
+import { articleTermsOf } from '../../src/topics/articleTerms';
+import { isOneStory, verdictOf } from '../../src/topics/verdict';
+import { readCorpus, type Headline, type LabelledPair } from './corpus';
+import { examplesOf, type Example } from './examples';
+import { learnSameStory } from './learnSameStory';
 
 const FOLDS = 5;
 
