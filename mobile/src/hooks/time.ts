@@ -1,7 +1,14 @@
 import { HOUR, MINUTE, SECOND } from '@vrelo/core';
-import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { formatAge } from '@/i18n/dates';
 
 const TICK = 20 * SECOND;
@@ -51,7 +58,7 @@ export function useRelativeTime(time: number): string {
   return age < MINUTE ? t('justNow') : formatAge(age, i18n.language);
 }
 
-/** Several looks a second, so that no figure is skipped. Only a change renders. */
+/** Checks four times a second, so that no second is skipped. Only a change renders. */
 function onTick(listener: () => void): () => void {
   const timer = setInterval(listener, SECOND / 4);
   return () => clearInterval(timer);
@@ -65,12 +72,8 @@ const SETTLING_MS = 300;
 
 /** Follows `value` once it has stopped changing, for work that should not delay the change. */
 export function useSettled<Value>(value: Value): Value {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(value)), SETTLING_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
+  const [settled] = useDebounce(value, SETTLING_MS);
+  return useDeferredValue(settled);
 }
 
 /** Follows `value` once the frame that shows it is out. `useDeferredValue` often runs before it. */

@@ -2,6 +2,6 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 export function tapLightly() {
-  // All that a browser has is a long buzz.
+  // A browser can only vibrate, which is too strong for a tap.
   if (Platform.OS !== 'web') void impactAsync(ImpactFeedbackStyle.Light);
 }

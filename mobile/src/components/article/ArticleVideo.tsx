@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   video: { width: '100%', height: '100%', backgroundColor: PALETTES.dark.page },
 });
 
-/** Its ring keeps it apart from any picture. */
+/** The ring keeps the disc visible on any picture. */
 export function VideoDisc({ children }: PropsWithChildren) {
   return (
     <View className="absolute inset-0 items-center justify-center">

@@ -25,7 +25,7 @@ export function FrontPage() {
   );
 }
 
-/** Heads rows only, never a skeleton or a notice. */
+/** Shown only above rows, not above a skeleton or a notice. */
 function LatestTitle() {
   const { t } = useTranslation('home');
   const { status } = useNewsList('latest', false);

@@ -35,7 +35,7 @@ export function CrashedApp(props: FallbackProps) {
   );
 }
 
-/** A navigator's `screenLayout`: a crash stays inside its screen, which offers a way on. */
+/** A navigator's `screenLayout`: a crash stays inside its screen, which offers Back and Retry. */
 export function guardScreen({ children }: { children: ReactElement }) {
   return (
     <FocusScope>

@@ -11,7 +11,7 @@ interface SkeletonProps {
   children: ReactNode;
 }
 
-/** Pulses the grey shapes of what is on its way. A screen reader meets one "Loading". */
+/** Pulses its grey shapes while content loads. A screen reader says "Loading" once. */
 export function Skeleton({ className, children }: SkeletonProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();

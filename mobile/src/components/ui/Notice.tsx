@@ -16,7 +16,7 @@ export interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Stands in for content that is empty or failed, and says what to do next. */
+/** Replaces content that is empty or failed, and says what to do next. */
 export function Notice({ icon, tone = 'muted', title, detail, action }: NoticeProps) {
   // With large text, the disc and the margins would push the action out of sight.
   const hasLargeText = useHasLargeText();
@@ -50,7 +50,7 @@ interface RetryNoticeProps extends Pick<NoticeProps, 'title' | 'detail'> {
   onRetry: () => void;
 }
 
-/** Stands in for content that could not be loaded. */
+/** Replaces content that could not be loaded. */
 export function RetryNotice({ onRetry, ...text }: RetryNoticeProps) {
   const { t } = useTranslation();
   return <Notice icon="cloud-offline" action={{ label: t('retry'), onPress: onRetry }} {...text} />;
