@@ -1,13 +1,16 @@
 import * as z from 'zod';
-import { articleSchema } from './article';
+import { articleFields } from './article';
 
-export const changeSchema = articleSchema
+export const changeSchema = articleFields
   .pick({ id: true, sourceId: true, category: true, publishedAt: true })
   .extend({
     number: z.int().min(1),
-    topicId: articleSchema.shape.topicId.default(null),
+    topicId: articleFields.shape.topicId.default(null),
+    eventId: articleFields.shape.eventId,
+    /** Of the whole event as this change left it, the first to report first. */
+    eventSourceIds: articleFields.shape.eventSourceIds,
     /** Also that of the topic's other articles, which are not announced for it. */
-    sourceCount: articleSchema.shape.sourceCount.optional(),
+    sourceCount: articleFields.shape.sourceCount.optional(),
     /** An `updated` article may have moved: `category` is always where it is now. */
     kind: z.enum(['added', 'updated', 'removed']),
   });

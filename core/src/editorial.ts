@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { articleCursorSchema, articleSchema } from './article';
+import { articleCursorSchema, articleFields, articleSchema } from './article';
 import type { Callable } from './callable';
 import { categorySchema } from './categories';
 import { digestCountsSchema } from './digest';
@@ -55,7 +55,7 @@ export const listArticlesContract = {
 } satisfies Callable;
 export type ArticleFilter = z.infer<typeof listArticlesContract.request>;
 
-const articleChoicesSchema = articleSchema
+const articleChoicesSchema = articleFields
   .pick({ isBreaking: true, isTop: true, category: true })
   .partial()
   .strict();

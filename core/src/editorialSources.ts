@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { articleSchema } from './article';
+import { articleFields } from './article';
 import type { Callable } from './callable';
 import { feedFaultSchema } from './feedHealth';
 import { countSchema, idSchema, typedLine } from './fields';
@@ -52,7 +52,7 @@ export const changeSourceContract = {
 } satisfies Callable;
 export type SourceChange = z.infer<typeof changeSourceContract.request>;
 
-const trialItemSchema = articleSchema
+const trialItemSchema = articleFields
   .pick({
     id: true,
     url: true,

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './article';
+export * from './badDocument';
 export * from './callable';
 export * from './categories';
 export * from './changeList';
@@ -14,6 +15,7 @@ export * from './saved';
 export * from './limits';
 export * from './monogram';
 export * from './paths';
+export * from './publicDocument';
 export * from './push';
 export * from './ranking';
 export * from './search';

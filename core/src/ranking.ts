@@ -40,3 +40,28 @@ export function pickBreaking<T extends Rankable>(articles: readonly T[], now: nu
     .filter((article) => article.isBreaking && now - article.publishedAt < BREAKING_WINDOW)
     .sort(newestFirst);
 }
+
+/** The candidates as a reader sees them: without the articles and the counts of other sources. */
+export function candidatesAsShown<T extends Pick<Article, 'sourceId' | 'eventSourceIds'>>(
+  candidates: readonly T[],
+  isShown: (sourceId: string) => boolean,
+): T[] {
+  return candidates
+    .filter(({ sourceId }) => isShown(sourceId))
+    .map((article) => ({ ...article, eventSourceIds: article.eventSourceIds.filter(isShown) }));
+}
+
+/** A category's three most widely reported stories of 24 hours, or none if little stands out. */
+export function pickMostReported<T extends Article>(
+  articles: readonly T[],
+  category: Article['category'],
+  now: number,
+): T[] {
+  const storyOf = ({ topicId, eventId }: Article) => topicId ?? eventId;
+  const cards = articles
+    .filter((it) => it.category === category && now - it.publishedAt < TOP_STORY_WINDOW)
+    .filter(({ eventSourceIds }) => eventSourceIds.length >= 3)
+    .sort((a, b) => b.eventSourceIds.length - a.eventSourceIds.length || newestFirst(a, b))
+    .filter((card, index, all) => all.findIndex((it) => storyOf(it) === storyOf(card)) === index);
+  return cards.length < 2 ? [] : cards.slice(0, 3);
+}

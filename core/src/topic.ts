@@ -1,17 +1,83 @@
 import * as z from 'zod';
+import { oldestFirst, type Article } from './article';
 import { idSchema } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { instantSchema } from './time';
+
+/** A topic lists this many of its events, so that a long one stays a small download. */
+export const TOPIC_EVENTS_LISTED = 30;
+
+const count = z.int().min(0);
+
+const topicEventSchema = z.object({
+  id: idSchema,
+  /** The first to report first. */
+  sourceIds: z.array(idSchema),
+  firstAt: instantSchema,
+  lastAt: instantSchema,
+});
+export type TopicEvent = z.infer<typeof topicEventSchema>;
 
 export const topicSchema = z.object({
   id: idSchema,
   title: z.string().min(1).max(TITLE_MAX_LENGTH),
   createdAt: instantSchema,
   lastArticleAt: instantSchema,
-  articleCount: z.int().min(0),
+  articleCount: count,
+  /** By source id. */
+  articleCounts: z.record(z.string(), count).default({}),
   sourceIds: z.array(idSchema),
+  eventCount: count.default(0),
+  /** The newest by `firstAt`, newest first. */
+  events: z.array(topicEventSchema).default([]),
   status: z.enum(['active', 'archived']),
   /** The topic that took this one's articles, so that follows and links carry over. */
   mergedInto: idSchema.nullable(),
 });
 export type Topic = z.infer<typeof topicSchema>;
+
+type Member = Pick<Article, 'id' | 'eventId' | 'sourceId' | 'publishedAt'>;
+
+/** The fields of a topic that follow from its articles. */
+export function topicSummaryOf(members: readonly Member[]) {
+  const articleCounts = new Map<string, number>();
+  const events = new Map<string, TopicEvent>();
+  let lastArticleAt = 0;
+  for (const { eventId: id, sourceId, publishedAt } of [...members].sort(oldestFirst)) {
+    const earlier = events.get(id);
+    const sourceIds = [...new Set(earlier?.sourceIds).add(sourceId)];
+    lastArticleAt = publishedAt;
+    events.set(id, {
+      id,
+      sourceIds,
+      firstAt: earlier?.firstAt ?? publishedAt,
+      lastAt: publishedAt,
+    });
+    articleCounts.set(sourceId, (articleCounts.get(sourceId) ?? 0) + 1);
+  }
+  return {
+    lastArticleAt,
+    articleCount: members.length,
+    articleCounts: Object.fromEntries(articleCounts),
+    sourceIds: [...articleCounts.keys()].sort(),
+    eventCount: events.size,
+    events: [...events.values()].reverse().slice(0, TOPIC_EVENTS_LISTED),
+  };
+}
+
+/** The topic as a reader sees it: its counts, sources and events without the other sources. */
+export function topicAsShown(topic: Topic, isShown: (sourceId: string) => boolean): Topic {
+  const counts = Object.entries(topic.articleCounts);
+  const hiddenCount = counts.reduce((sum, [id, count]) => (isShown(id) ? sum : sum + count), 0);
+  const events = topic.events
+    .map((event) => ({ ...event, sourceIds: event.sourceIds.filter(isShown) }))
+    .filter(({ sourceIds }) => sourceIds.length > 0);
+  return {
+    ...topic,
+    articleCount: topic.articleCount - hiddenCount,
+    articleCounts: Object.fromEntries(counts.filter(([id]) => isShown(id))),
+    sourceIds: topic.sourceIds.filter(isShown),
+    eventCount: topic.eventCount - (topic.events.length - events.length),
+    events,
+  };
+}

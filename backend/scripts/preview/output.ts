@@ -6,7 +6,7 @@ import type { TopicIds } from './startLinker';
 /** An article as it is printed: with ISO times, and without the count that only ranking needs. */
 export interface PreviewArticle extends Omit<
   Article,
-  'sourceCount' | 'publishedAt' | 'ingestedAt'
+  'eventId' | 'eventSourceIds' | 'sourceCount' | 'publishedAt' | 'ingestedAt'
 > {
   publishedAt: string;
   ingestedAt: string;

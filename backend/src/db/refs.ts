@@ -16,5 +16,6 @@ export const refs = {
   tombstones: db.collection('tombstones'),
   sourceMemories: db.collection('sourceMemories'),
   manifest: db.doc('server/manifest'),
+  badDocuments: db.collection('badDocuments'),
   leases: db.collection('leases'),
 };

@@ -1,10 +1,10 @@
-import { articleSchema } from '@vrelo/core';
+import { articleFields } from '@vrelo/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { FeedError } from '../http/FeedError';
 import { cdata, escaped, item, NOW, read, rss } from './test/feeds';
 
-const draftSchema = articleSchema.partial();
+const draftSchema = articleFields.partial();
 const fragments = fc.constantFrom(
   ...['<', '>', '&', '"', ' ', '\n', '%', '<p>', '</p>', '<script>', '<!--', '<![CDATA[', ']]>'],
   ...[

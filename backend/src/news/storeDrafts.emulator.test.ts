@@ -21,7 +21,14 @@ test('a draft becomes an article, a candidate and a change', async () => {
 
   const alone = { topicId: null, sourceCount: 1, isBreaking: false, isTop: false };
   expect(await expectConsistentNews(NOW)).toEqual([
-    { ...draft, ...alone, importance: 12, ingestedAt: NOW },
+    {
+      ...draft,
+      ...alone,
+      eventId: draft.id,
+      eventSourceIds: ['miljacka'],
+      importance: 12,
+      ingestedAt: NOW,
+    },
   ]);
   expect((await dataOf(refs.changeList)).changes).toMatchObject([{ id: draft.id, kind: 'added' }]);
 });

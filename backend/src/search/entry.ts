@@ -2,7 +2,10 @@ import type { Row } from '../news/shards/row';
 import { lineOf } from './Query';
 
 /** A shard's row, cut down to what search needs, since an instance holds 90 days of them. */
-export interface Entry extends Omit<Row, 'terms' | 'contentHash' | 'sourceCount' | 'isKeptApart'> {
+export interface Entry extends Omit<
+  Row,
+  'terms' | 'eventId' | 'eventSourceIds' | 'contentHash' | 'sourceCount' | 'isKeptApart'
+> {
   /** The stems of the title, then those of the summary. */
   readonly line: string;
   readonly summaryStart: number;

@@ -1,5 +1,5 @@
 import {
-  articleSchema,
+  articleFields,
   idSchema,
   PAGE_SIZE,
   PATHS,
@@ -24,7 +24,7 @@ import { publicFirestore } from './firestore';
 import { validArticles, validItemsOf } from './schemas';
 
 const validCursors = validItemsOf(
-  articleSchema.pick({ publishedAt: true }).extend({ id: z.string() }),
+  articleFields.pick({ publishedAt: true }).extend({ id: z.string() }),
 );
 
 async function readDocuments(...constraints: QueryConstraint[]): Promise<unknown[]> {

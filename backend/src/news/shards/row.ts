@@ -1,15 +1,17 @@
-import { articleSchema, type Article } from '@vrelo/core';
+import { articleFields, type Article } from '@vrelo/core';
 import * as z from 'zod';
 import { articleTermsOf, articleTermsSchema } from '../../topics/articleTerms';
 import { contentHashOf } from '../contentHash';
 
 /** What deduplication, linking, ranking, retention and search know of an article. */
-export const rowSchema = articleSchema
+export const rowSchema = articleFields
   .pick({
     id: true,
     sourceId: true,
     publishedAt: true,
     category: true,
+    eventId: true,
+    eventSourceIds: true,
     topicId: true,
     isBreaking: true,
     isTop: true,

@@ -42,7 +42,10 @@ export class ArticleEdits {
     const alone = { topicId: null, sourceCount: 1, isBreaking: false, isTop: false };
     const added = [];
     for (const draft of drafts.filter(({ id }) => newIds.has(id))) {
-      added.push(await this.put('added', { ...draft, ...alone, ingestedAt: this.now }));
+      const ownEvent = { eventId: draft.id, eventSourceIds: [draft.sourceId] };
+      added.push(
+        await this.put('added', { ...draft, ...alone, ...ownEvent, ingestedAt: this.now }),
+      );
     }
     return added;
   }

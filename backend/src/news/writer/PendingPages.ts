@@ -66,6 +66,8 @@ export class PendingPages {
       id,
       sourceId,
       category,
+      eventId: article.eventId,
+      eventSourceIds: article.eventSourceIds,
       topicId,
       sourceCount,
       publishedAt,

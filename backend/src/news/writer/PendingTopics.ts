@@ -1,4 +1,10 @@
-import { TOPIC_ARCHIVE_AGE, topicSchema, type Rankable, type Topic } from '@vrelo/core';
+import {
+  TOPIC_ARCHIVE_AGE,
+  topicSchema,
+  topicSummaryOf,
+  type Rankable,
+  type Topic,
+} from '@vrelo/core';
 import { isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../../db/readAll';
@@ -41,7 +47,7 @@ export class PendingTopics {
   /** `id` must be new. A topic that no article joins is not stored. */
   create(id: string, title: string): void {
     const { now } = this;
-    const empty = { articleCount: 0, sourceIds: [], lastArticleAt: now, mergedInto: null };
+    const empty = { ...topicSummaryOf([]), lastArticleAt: now, mergedInto: null };
     this.track({ ...empty, id, title, createdAt: now, status: 'active' }, null);
   }
 
@@ -119,7 +125,9 @@ export class PendingTopics {
     }
 
     const status = this.now - newestTimeOf(joined) < TOPIC_ARCHIVE_AGE ? 'active' : topic.status;
-    open.topic = { ...topic, sourceIds, lastArticleAt, status };
+    const atHand = this.rows.filter(({ topicId }) => topicId === topic.id);
+    const summary = atHand.length === topic.articleCount ? topicSummaryOf(atHand) : {};
+    open.topic = { ...topic, ...summary, sourceIds, lastArticleAt, status };
     return recounted.map((member) => ({ ...member, sourceCount: sourceIds.length }));
   }
 
