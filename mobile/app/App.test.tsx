@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
 import { fetchTopic } from '@/api/topics';
-import * as body from '@/components/article/ArticlePage';
+import * as articlePage from '@/components/article/ArticlePage';
 import * as masthead from '@/components/home/Masthead';
 import { showToast } from '@/store/toast';
 import { setPreferences } from '@/store/preferences';
@@ -126,7 +126,7 @@ async function openWithCrashIn(module, name, link) {
 }
 
 it('keeps a crash inside its screen, with a way back', async () => {
-  await openWithCrashIn(body, 'ArticleBody', `vrelo://article/${story.id}`);
+  await openWithCrashIn(articlePage, 'ArticlePage', `vrelo://article/${story.id}`);
   await press('Back');
   expect(await heading('Latest')).toBeOnTheScreen();
 });
