@@ -1,4 +1,4 @@
-import { removeArticle } from '../backend/src/news/editArticle';
+import { removeArticle } from '../backend/src/news/editArticles';
 import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expect, test } from './support/fixtures';
 import { headline, headlinesInView, scrollBy, storePreferences } from './support/lists';

@@ -1,5 +1,5 @@
-import { editArticle } from '../backend/src/news/editArticle';
-import { createTopic } from '../backend/src/editorial/topicActions';
+import { editArticle } from '../backend/src/news/editArticles';
+import { createTopic } from '../backend/src/news/editTopics';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { addSources, idsOf, publish } from './support/newsroom';

@@ -1,5 +1,5 @@
 import { CALL_DEADLINE } from '@vrelo/core';
-import { createTopic } from '../backend/src/editorial/topicActions';
+import { createTopic } from '../backend/src/news/editTopics';
 import { cutOffBackend, FAULTS, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { NO_NEWS } from './support/lists';

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@vrelo/core';
-import { editArticle } from '../backend/src/news/editArticle';
+import { editArticle } from '../backend/src/news/editArticles';
 import { FAULTS, FIRESTORE } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { headlinesInView, NO_NEWS, OFFLINE } from './support/lists';

@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@vrelo/core';
-import { removeArticle } from '../backend/src/news/editArticle';
+import { removeArticle } from '../backend/src/news/editArticles';
 import { FIRESTORE } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {

@@ -1,4 +1,4 @@
-import { addToTopic, createTopic } from '../backend/src/editorial/topicActions';
+import { addToTopic, createTopic } from '../backend/src/news/editTopics';
 import { flushDueTopics } from '../backend/src/push/topicPushes';
 import { pushRefs } from '../backend/src/push/refs';
 import { pushSender } from '../dev/functions/pushSender';

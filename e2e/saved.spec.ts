@@ -1,5 +1,5 @@
-import { removeArticle } from '../backend/src/news/editArticle';
-import { createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
+import { removeArticle } from '../backend/src/news/editArticles';
+import { createTopic, mergeTopics } from '../backend/src/news/editTopics';
 import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expectAccessible } from './support/axe';
 import { cutOffBackend, reachBackend } from './support/backend';

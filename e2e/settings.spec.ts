@@ -1,4 +1,4 @@
-import { editArticle } from '../backend/src/news/editArticle';
+import { editArticle } from '../backend/src/news/editArticles';
 import app from '../mobile/package.json' with { type: 'json' };
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';

@@ -1,6 +1,6 @@
 import { DAY } from '@vrelo/core';
-import { addToTopic, createTopic, mergeTopics } from '../backend/src/editorial/topicActions';
-import { archiveQuietTopics } from '../backend/src/upkeep/archiveQuietTopics';
+import { addToTopic, createTopic, mergeTopics } from '../backend/src/news/editTopics';
+import { archiveQuietTopics } from '../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import {

@@ -2,7 +2,7 @@ import { pickBreaking, pickTopStories, TOP_STORY_WINDOW } from '@vrelo/core';
 import { sortBy, uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 import { readManifest } from '../src/news/shards/manifest';
-import { readShards, shardCache } from '../src/news/shards/readShards';
+import { shardCache } from '../src/news/shards/ShardCache';
 import { rowOf } from '../src/news/shards/row';
 import { db } from '../src/db/firestore';
 import { refs } from '../src/db/refs';
@@ -50,7 +50,7 @@ async function expectShardsToMatch(articles, now) {
   expect(bounds).toEqual(bounds.toSorted((a, b) => a - b));
 
   shardCache.clear();
-  const rows = [...(await readShards(db, shards)).values()].flat();
+  const rows = (await Promise.all(shards.map((shard) => shardCache.rowsOf(shard)))).flat();
   const comparable = ({ isKeptApart, ...row }) =>
     now - row.publishedAt < TOP_STORY_WINDOW ? row : { ...row, sourceCount: null };
   expect(sortBy(rows, ['id']).map(comparable)).toEqual(

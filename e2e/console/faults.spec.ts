@@ -1,5 +1,5 @@
 import { CALL_DEADLINE } from '@vrelo/core';
-import { createTopic, takeOutOfTopic } from '../../backend/src/editorial/topicActions';
+import { createTopic, takeOutOfTopic } from '../../backend/src/news/editTopics';
 import { expectAccessible } from '../support/axe';
 import { cutOffBackend, reachBackend } from '../support/backend';
 import { expectToast, goTo, openConsole, rowOf } from '../support/console';

@@ -1,5 +1,5 @@
 import { DAY } from '@vrelo/core';
-import { createTopic } from '../../backend/src/editorial/topicActions';
+import { createTopic } from '../../backend/src/news/editTopics';
 import { runUpkeep } from '../../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from '../support/axe';
 import { goTo, openConsole, rowOf } from '../support/console';

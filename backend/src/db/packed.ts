@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
+import { fingerprintOf } from './fingerprint';
 
 const FORMAT = 1;
 
@@ -16,4 +17,10 @@ export function pack(value: unknown): Packed {
 export function unpack<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T {
   const { gzip } = packedSchema.parse(snapshot.data());
   return schema.parse(JSON.parse(gunzipSync(gzip).toString()));
+}
+
+/** Differs for any change to a packed document, without unpacking it. */
+export function versionOf(stored: unknown): string {
+  const packed = packedSchema.safeParse(stored).data;
+  return packed ? fingerprintOf(packed.gzip) : '';
 }

@@ -12,8 +12,7 @@ import { union } from 'es-toolkit';
 import { db } from '../db/firestore';
 import { readAll, type Reader } from '../db/readAll';
 import { refs } from '../db/refs';
-import { readArticles } from '../news/readArticles';
-import { readRowsSince } from '../news/shards/readShards';
+import { readArticles, readRowsSince } from '../news/readNews';
 
 export interface DigestItem {
   article: Article;
@@ -34,7 +33,7 @@ async function readItems(reader: Reader, now: number): Promise<DigestItem[]> {
   const sources = new Map(enabled.map((source) => [source.id, source]));
 
   // Not the front page's candidates, which hold too little of a topic to fill a quiet day.
-  const recent = await readRowsSince(reader, now - TOP_STORY_WINDOW);
+  const recent = await readRowsSince(now - TOP_STORY_WINDOW);
   const shown = recent.filter(({ sourceId }) => sources.has(sourceId));
   return (await readArticles(pickDigestArticles(shown, now), reader)).flatMap((article) => {
     const source = sources.get(article.sourceId);

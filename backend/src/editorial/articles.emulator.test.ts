@@ -14,13 +14,13 @@ import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
 import { anEditor, nobody } from '../../test/callers';
 import { addSources, aDraft } from '../../test/drafts';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { editArticle } from '../news/editArticle';
+import { editArticle } from '../news/editArticles';
 import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { setSourceEnabled } from '../sources/storedSources';
 import { articlePage } from './articles';
-import { createTopic } from './topicActions';
+import { createTopic } from '../news/editTopics';
 
 const portals = mockPortals();
 const idsOf = (articles) => articles.map(({ id }) => id);

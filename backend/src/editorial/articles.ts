@@ -1,24 +1,22 @@
 import type { ArticleChange, ArticleFilter } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { editArticle, removeArticle } from '../news/editArticle';
-import { readArticles } from '../news/readArticles';
-import { readTopics } from '../news/readTopics';
-import type { Entry } from '../search/entry';
-import { openArchive } from '../search/openArchive';
-import { Query } from '../search/Query';
+import { editArticle, removeArticle } from '../news/editArticles';
+import { openNews, readArticles, readTopics } from '../news/readNews';
+import type { Row } from '../news/shards/row';
+import { Query, textLineOf } from '../search/Query';
 import { scanShards } from '../search/scanShards';
-import { instanceShelf } from '../search/ShardShelf';
+import { shardCache } from '../news/shards/ShardCache';
 
 export async function articlePage({ query: text, category, sourceId, flag, after }: ArticleFilter) {
   const query = text ? new Query(text) : null;
-  const isWanted = (entry: Entry) =>
-    (!category || entry.category === category) &&
-    (!sourceId || entry.sourceId === sourceId) &&
-    (!flag || entry[flag]) &&
-    (!query || query.matches(entry.line));
+  const isWanted = (row: Row) =>
+    (!category || row.category === category) &&
+    (!sourceId || row.sourceId === sourceId) &&
+    (!flag || row[flag]) &&
+    (!query || query.matches(textLineOf(row)));
 
-  const { shards } = await openArchive(instanceShelf);
-  const { page, next } = await scanShards(instanceShelf, shards, after ?? null, isWanted);
+  const { shards } = await openNews();
+  const { page, next } = await scanShards(shardCache, shards, after ?? null, isWanted);
   const found = await readArticles(page);
   const topics = await readTopics(uniq(found.flatMap(({ topicId }) => topicId ?? [])));
   const articles = found.map((article) => ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SOURCE_LIMIT, type Source, type SourceChange, type SourceDetails } from '@vrelo/core';
-import { MissingError } from '../news/MissingError';
+import { MissingError } from '../news/stored';
 import { writeNews, type NewsEdit } from '../news/writeNews';
 import { portalIconOf } from '../feeds/logo';
 import { forgetSource, recallSources } from '../ingest/sourceMemory';

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { TopicChange } from '@vrelo/core';
 import { flushTopic } from '../push/topicPushes';
 import { leaveToSweep } from '../push/deliver';
-import { addToTopic, createTopic, mergeTopics, renameTopic, takeOutOfTopic } from './topicActions';
+import {
+  addToTopic,
+  createTopic,
+  mergeTopics,
+  renameTopic,
+  takeOutOfTopic,
+} from '../news/editTopics';
 
 export async function applyTopicChange(change: TopicChange, now: number) {
   switch (change.action) {

@@ -9,8 +9,7 @@ import {
 import { countBy } from 'es-toolkit';
 import { AggregateField } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { readRowsSince } from '../news/shards/readShards';
-import { db } from '../db/firestore';
+import { readRowsSince } from '../news/readNews';
 import { refs } from '../db/refs';
 import { digestCounts } from '../digest/records';
 import { localDay } from '../localDay';
@@ -40,7 +39,7 @@ export async function overviewAt(now: number): Promise<Overview> {
 }
 
 async function countArticlesSince(start: number): Promise<Overview['articlesToday']> {
-  const byCategory = countBy(await readRowsSince(db, start), ({ category }): string => category);
+  const byCategory = countBy(await readRowsSince(start), ({ category }): string => category);
   const counts = CATEGORIES.map((name) => [name, byCategory[name] ?? 0]);
   return z.record(categorySchema, z.int()).parse(Object.fromEntries(counts));
 }

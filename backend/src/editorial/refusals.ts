@@ -1,4 +1,4 @@
-import { MissingError } from '../news/MissingError';
+import { MissingError } from '../news/stored';
 import { Refusal } from '../triggers/Refusal';
 
 /** Another editor, or expiry, can remove a thing while it is still on this editor's screen. */

@@ -1,11 +1,10 @@
 import { newestFirst, PAGE_SIZE, topicSchema, type Topic, type TopicFilter } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
-import { readTopics } from '../news/readTopics';
+import { openNews, readTopics } from '../news/readNews';
 import { refs } from '../db/refs';
-import { openArchive } from '../search/openArchive';
-import { lineOf, Query } from '../search/Query';
-import { instanceShelf } from '../search/ShardShelf';
+import { lineOf, Query, textLineOf } from '../search/Query';
+import { shardCache } from '../news/shards/ShardCache';
 
 /** One more than a page, which tells whether there is another. */
 const WANTED = PAGE_SIZE + 1;
@@ -44,15 +43,16 @@ async function matching(query: Query, { status, after }: TopicFilter): Promise<T
 
 /** Each matching topic with the time of its latest article, from the shards alone. */
 async function placesOfMatches(query: Query) {
-  const { shards, topicNames } = await openArchive(instanceShelf);
+  const { shards, topicNames } = await openNews();
   const named = Object.entries(topicNames).filter(([, stems]) => query.matches(lineOf([stems])));
   const matchingIds = new Set(named.map(([id]) => id));
   const latestById = new Map<string, number>();
-  for (const shard of shards.filter((it) => instanceShelf.hasRoomFor(it))) {
-    for (const { topicId, publishedAt, line } of await instanceShelf.entriesOf(shard)) {
+  for (const shard of shards.filter((it) => shardCache.hasRoomFor(it))) {
+    for (const row of await shardCache.rowsOf(shard)) {
+      const { topicId, publishedAt } = row;
       if (topicId === null) continue;
       if (!latestById.has(topicId)) latestById.set(topicId, publishedAt);
-      if (query.matches(line)) matchingIds.add(topicId);
+      if (query.matches(textLineOf(row))) matchingIds.add(topicId);
     }
   }
   return [...latestById]

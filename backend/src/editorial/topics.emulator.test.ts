@@ -16,7 +16,7 @@ import { allOf, expectConsistentNews, storedArticle, storedTopic } from '../../t
 import { anEditor, nobody } from '../../test/callers';
 import { addSources, aDraft } from '../../test/drafts';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { MissingError } from '../news/MissingError';
+import { MissingError } from '../news/stored';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { db } from '../db/firestore';
@@ -24,7 +24,13 @@ import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { addDevices } from '../push/test/devices';
 import { runUpkeep } from '../upkeep/runUpkeep';
-import { addToTopic, createTopic, mergeTopics, renameTopic, takeOutOfTopic } from './topicActions';
+import {
+  addToTopic,
+  createTopic,
+  mergeTopics,
+  renameTopic,
+  takeOutOfTopic,
+} from '../news/editTopics';
 import { topicPage } from './topicPage';
 
 const portals = mockPortals();

@@ -7,7 +7,7 @@ import { allOf } from '../../test/newsState';
 import { anEditor } from '../../test/callers';
 import { countOperations } from '../../test/countOperations';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { removeArticle } from '../news/editArticle';
+import { removeArticle } from '../news/editArticles';
 import { refs } from '../db/refs';
 import { ingestFeeds } from '../ingest/ingestFeeds';
 import { tryFeed } from './tryFeed';

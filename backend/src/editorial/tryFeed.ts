@@ -6,7 +6,7 @@ import {
   type TrialItem,
 } from '@vrelo/core';
 import type { CollectionReference } from 'firebase-admin/firestore';
-import { isExpired } from '../news/retention';
+import { isExpired } from '../news/stored';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { countOperations } from '../../test/countOperations';
 import { anItem, mockPortals } from '../../test/mockPortals';
-import { shardCache } from '../news/shards/readShards';
+import { shardCache } from '../news/shards/ShardCache';
 import { ingestFeeds } from './ingestFeeds';
 
 const portals = mockPortals();

@@ -6,7 +6,7 @@ import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import type { ArticleDraft } from '../feeds/draft';
 import { contentHashOf } from '../news/contentHash';
-import { isExpired } from '../news/retention';
+import { isExpired } from '../news/stored';
 
 const feedMemorySchema = z.object({
   url: z.string(),

@@ -5,10 +5,10 @@ import { NOW } from '../../../core/test/builders';
 import { clearStack } from '../../../dev/stack/clearStack';
 import { expectConsistentNews } from '../../test/newsState';
 import { addSources, aDraft, SOURCE_IDS } from '../../test/drafts';
-import { addToTopic, createTopic, mergeTopics, takeOutOfTopic } from '../editorial/topicActions';
+import { addToTopic, createTopic, mergeTopics, takeOutOfTopic } from './editTopics';
 import { setSourceEnabled } from '../sources/storedSources';
 import { runUpkeep } from '../upkeep/runUpkeep';
-import { editArticle, removeArticle } from './editArticle';
+import { editArticle, removeArticle } from './editArticles';
 import { storeDrafts } from './storeDrafts';
 
 /** Each acts on the archive, and notes in `world` which articles should exist, and since when. */

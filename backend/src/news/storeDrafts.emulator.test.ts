@@ -5,8 +5,8 @@ import { allOf, dataOf, expectConsistentNews, storedArticle } from '../../test/n
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft, SOURCE_IDS, wordsFor } from '../../test/drafts';
 import { refs } from '../db/refs';
-import { takeOutOfTopic } from '../editorial/topicActions';
-import { editArticle, removeArticle } from './editArticle';
+import { takeOutOfTopic } from './editTopics';
+import { editArticle, removeArticle } from './editArticles';
 import { SHARD_MAX_BYTES } from './shards/packShard';
 import { storeDrafts } from './storeDrafts';
 import { CHANGES_KEPT } from './writer/PendingPages';

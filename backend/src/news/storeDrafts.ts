@@ -2,7 +2,7 @@ import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
 import { linkToTopics } from './linkToTopics';
-import { isExpired } from './retention';
+import { isExpired } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
 
 interface StoreReceipt {

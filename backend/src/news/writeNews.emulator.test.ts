@@ -5,16 +5,10 @@ import { dataOf, expectConsistentNews, storedArticle, storedTopic } from '../../
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
 import { refs } from '../db/refs';
-import {
-  addToTopic,
-  createTopic,
-  mergeTopics,
-  renameTopic,
-  takeOutOfTopic,
-} from '../editorial/topicActions';
+import { addToTopic, createTopic, mergeTopics, renameTopic, takeOutOfTopic } from './editTopics';
 import { setSourceEnabled } from '../sources/storedSources';
-import { editArticle } from './editArticle';
-import { MissingError } from './MissingError';
+import { editArticle } from './editArticles';
+import { MissingError } from './stored';
 import { storeDrafts } from './storeDrafts';
 
 const [una, vrbas, drina] = ['una', 'vrbas', 'drina'].map((sourceId) => aDraft({ sourceId }));

@@ -1,6 +1,6 @@
 import { sourceSchema } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { readArticles } from '../news/readArticles';
+import { readArticles } from '../news/readNews';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';

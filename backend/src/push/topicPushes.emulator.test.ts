@@ -6,7 +6,7 @@ import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
-import { addToTopic, createTopic, mergeTopics } from '../editorial/topicActions';
+import { addToTopic, createTopic, mergeTopics } from '../news/editTopics';
 import { BATCH_SIZE, leaveToSweep } from './deliver';
 import { flushDueTopics } from './topicPushes';
 import { runPushSweep } from './sweep';

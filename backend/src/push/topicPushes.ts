@@ -7,7 +7,7 @@ import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import { inTransaction } from '../db/transaction';
-import { readTopics } from '../news/readTopics';
+import { readTopics } from '../news/readNews';
 import { NEWS_AGE, queuedSchema, type Queued } from '../news/writer/queueForFollowers';
 import { blankRecord, deliver, leaveToSweep } from './deliver';
 import type { Device } from './device';

@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anArticle } from '../../../core/test/builders';
 import { rowOf } from '../news/shards/row';
-import { entryOf } from './entry';
-import { Query } from './Query';
+import { Query, textLineOf } from './Query';
 import { articleHitOf } from './articleHit';
 
 const marked = (text, highlights) => highlights.map(({ start, end }) => text.slice(start, end));
@@ -11,7 +10,7 @@ const marked = (text, highlights) => highlights.map(({ start, end }) => text.sli
 /** The highlighted words, or null when the stored row does not match. */
 function found(typed, title) {
   const query = new Query(typed);
-  const { line } = entryOf(rowOf(anArticle({ title, summary: '' })));
+  const line = textLineOf(rowOf(anArticle({ title, summary: '' })));
   return query.matches(line) ? marked(title, query.highlightsIn(title)).join(' ') : null;
 }
 

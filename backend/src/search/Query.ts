@@ -1,5 +1,6 @@
 import type { Highlight } from '@vrelo/core';
 import { escapeRegExp, uniq } from 'es-toolkit';
+import type { Row } from '../news/shards/row';
 import { prefixPatternsOf } from '../text/prefix';
 import { stemOf } from '../text/stem';
 import { wordsOf, wordSpansOf } from '../text/words';
@@ -10,6 +11,9 @@ const ENDS_QUOTED = /["'“”‘’«»]$/;
 
 /** Stems with a space on both sides of each, so that a plain pattern finds whole ones only. */
 export const lineOf = (stems: readonly string[]) => ['', ...stems, ''].join(' ');
+
+export const titleLineOf = ({ terms }: Row) => ` ${terms.title} `;
+export const textLineOf = ({ terms }: Row) => ` ${terms.title} ${terms.summary} `;
 
 /** Finds any of `patterns` as a whole stem, or a run of stems, in a line. */
 export const anyStemOf = (patterns: readonly string[]) => ` (?:${uniq(patterns).join('|')})(?= )`;

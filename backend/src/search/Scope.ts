@@ -1,5 +1,5 @@
 import { SEARCH_PERIODS, type Category, type SearchFilters } from '@vrelo/core';
-import type { Entry } from './entry';
+import type { Row } from '../news/shards/row';
 
 /** The part of the archive that a reader's filters leave. */
 export class Scope {
@@ -17,7 +17,7 @@ export class Scope {
     this.sourceIds = new Set([...shownSourceIds].filter((id) => !sourceId || id === sourceId));
   }
 
-  has({ publishedAt, category, sourceId }: Entry): boolean {
+  has({ publishedAt, category, sourceId }: Row): boolean {
     const hasCategory = this.category === null || category === this.category;
     return hasCategory && publishedAt >= this.since && this.sourceIds.has(sourceId);
   }

@@ -5,7 +5,7 @@ import { nobody } from '../../test/callers';
 import { addSources, aDraft, SOURCE_IDS } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
-import { createTopic } from '../editorial/topicActions';
+import { createTopic } from '../news/editTopics';
 
 async function relatedIds(articleId, hiddenSourceIds) {
   const { articles } = await nobody.call(relatedContract, { articleId, hiddenSourceIds });

@@ -7,14 +7,13 @@ import {
 } from '@vrelo/core';
 import { escapeRegExp, orderBy, uniqBy } from 'es-toolkit';
 import { refs } from '../db/refs';
-import { readArticles } from '../news/readArticles';
+import { openNews, readArticles } from '../news/readNews';
 import { articleTermsOf } from '../topics/articleTerms';
 import { linkKeyOf } from '../topics/linkKey';
 import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
-import { titleLineOf, type Entry } from './entry';
-import { openArchive } from './openArchive';
-import { anyStemOf } from './Query';
-import { instanceShelf } from './ShardShelf';
+import type { Row } from '../news/shards/row';
+import { anyStemOf, titleLineOf } from './Query';
+import { shardCache } from '../news/shards/ShardCache';
 
 /** How far before and after an article similar ones are looked for. */
 const REACH = 3 * DAY;
@@ -37,9 +36,9 @@ async function readNewestOfTopic(topicId: string, isOffered: (article: Article) 
 }
 
 /** Five portals' reports of one other event would be one story five times. */
-const oneOfEachStory = (entries: readonly Entry[]) =>
+const oneOfEachStory = (rows: readonly Row[]) =>
   uniqBy(
-    uniqBy(entries, ({ id, topicId }) => topicId ?? id),
+    uniqBy(rows, ({ id, topicId }) => topicId ?? id),
     titleLineOf,
   );
 
@@ -49,13 +48,13 @@ export async function findRelated({
   hiddenSourceIds,
 }: RelatedRequest): Promise<Article[]> {
   const [{ shards, shownSourceIds }, [article]] = await Promise.all([
-    openArchive(instanceShelf, hiddenSourceIds),
+    openNews(hiddenSourceIds),
     readArticles([{ id: articleId }]),
   ]);
   if (!article) return [];
 
   const { topicId, publishedAt } = article;
-  const isOffered = ({ id, sourceId }: Article | Entry) =>
+  const isOffered = ({ id, sourceId }: Article | Row) =>
     id !== articleId && shownSourceIds.has(sourceId);
   const members = topicId === null ? [] : await readNewestOfTopic(topicId, isOffered);
   const room = RELATED_STORY_COUNT - members.length;
@@ -64,29 +63,27 @@ export async function findRelated({
   const isNear = (from: number, to = from) =>
     from <= publishedAt + REACH && to >= publishedAt - REACH;
   const nearShards = shards.filter(({ oldest, newest }) => isNear(oldest, newest));
-  const others = (await Promise.all(nearShards.map((shard) => instanceShelf.entriesOf(shard))))
+  const others = (await Promise.all(nearShards.map((shard) => shardCache.rowsOf(shard))))
     .flat()
-    .filter((entry) => isOffered(entry) && isNear(entry.publishedAt))
-    .filter((entry) => topicId === null || entry.topicId !== topicId);
-  const similar = oneOfEachStory(similarEntries(article, others)).slice(0, room);
+    .filter((row) => isOffered(row) && isNear(row.publishedAt))
+    .filter((row) => topicId === null || row.topicId !== topicId);
+  const similar = oneOfEachStory(similarRows(article, others)).slice(0, room);
   return [...members, ...(await readArticles(similar))];
 }
 
-/** Those of `entries` that resemble the article, the closest first. */
-export function similarEntries(
+/** Those of `rows` that resemble the article, the closest first. */
+export function similarRows(
   { title, summary }: Pick<Article, 'title' | 'summary'>,
-  entries: readonly Entry[],
-): Entry[] {
+  rows: readonly Row[],
+): Row[] {
   const terms = articleTermsOf(title, summary);
   const tellingStems = terms.title.split(' ').filter((stem) => linkKeyOf(stem) !== null);
   const tellingStem = new RegExp(anyStemOf(tellingStems.map(escapeRegExp)));
   const similarityOf = similarityTo(terms);
-  const measured = entries.flatMap((entry) => {
-    const titleLine = titleLineOf(entry);
-    if (!tellingStem.test(titleLine)) return [];
-    const other = { title: titleLine, summary: entry.line.slice(entry.summaryStart), names: '' };
-    const similarity = similarityOf(other);
-    return similarity >= RELATED_SIMILARITY ? [{ entry, similarity }] : [];
+  const measured = rows.flatMap((row) => {
+    if (!tellingStem.test(titleLineOf(row))) return [];
+    const similarity = similarityOf(row.terms);
+    return similarity >= RELATED_SIMILARITY ? [{ row, similarity }] : [];
   });
-  return orderBy(measured, ['similarity'], ['desc']).map(({ entry }) => entry);
+  return orderBy(measured, ['similarity'], ['desc']).map(({ row }) => row);
 }

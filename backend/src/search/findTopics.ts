@@ -1,8 +1,8 @@
 import type { Topic, TopicHit } from '@vrelo/core';
 import { orderBy } from 'es-toolkit';
-import { readTopics } from '../news/readTopics';
-import { titleLineOf, type Entry } from './entry';
-import { lineOf, type Query } from './Query';
+import { readTopics } from '../news/readNews';
+import type { Row } from '../news/shards/row';
+import { lineOf, titleLineOf, type Query } from './Query';
 import type { Scope } from './Scope';
 
 /** More would push the first article off a phone's screen. */
@@ -14,7 +14,7 @@ interface TopicSearch {
   /** The stems of the titles that editors gave. */
   topicNames: Readonly<Record<string, string>>;
   /** Newest first. */
-  scanned: readonly (readonly Entry[])[];
+  scanned: readonly (readonly Row[])[];
 }
 
 /** What the scanned shards show of one topic. */
@@ -29,15 +29,15 @@ interface Tally {
 
 function tallyTopics({ scanned, query, scope }: TopicSearch): Map<string, Tally> {
   const tallies = new Map<string, Tally>();
-  for (const entries of scanned) {
-    for (const entry of entries) {
-      const id = entry.topicId;
+  for (const rows of scanned) {
+    for (const row of rows) {
+      const id = row.topicId;
       if (id === null) continue;
       const { size = 0, hasMatch = false } = tallies.get(id) ?? {};
-      const isMatch = query.matches(titleLineOf(entry));
+      const isMatch = query.matches(titleLineOf(row));
       tallies.set(id, {
         id,
-        size: size + Number(scope.has(entry)),
+        size: size + Number(scope.has(row)),
         hasMatch: hasMatch || isMatch,
         beginsWithMatch: isMatch,
       });

@@ -2,14 +2,14 @@ import { relatedContract, searchContract } from '@vrelo/core';
 import { publicCallable } from '../triggers/callables';
 import type { Sizing } from '../triggers/triggers';
 import { findRelated } from './findRelated';
-import { EMPTY_PAGE, searchNews, warmShelf } from './searchNews';
+import { EMPTY_PAGE, searchNews, warmShardCache } from './searchNews';
 
-/** Few instances that each serve many calls, because every instance fills a shelf of its own. */
+/** Few instances that each serve many calls, because every instance fills a cache of its own. */
 const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 5 };
 
 export const search = publicCallable(searchContract, SIZING, async (request, { now }) => {
   if (request) return searchNews(request, now);
-  await warmShelf();
+  await warmShardCache();
   return EMPTY_PAGE;
 });
 

@@ -18,12 +18,12 @@ async function readAllPages(rows, shardSize, capacity) {
   const pages = [];
   for (let after = null; after || pages.length === 0;) {
     let reads = 0;
-    const entriesOf = async (shard) => {
+    const rowsOf = async (shard) => {
       if (!hasRoomFor(shard)) reads++;
       return shard.entries;
     };
-    const shelf = { hasRoomFor, entriesOf, holdsOutdated: () => false };
-    const scan = await scanShards(shelf, shards, after, (it) => it.isWanted);
+    const cache = { hasRoomFor, rowsOf, holdsOutdated: () => false };
+    const scan = await scanShards(cache, shards, after, (it) => it.isWanted);
     pages.push({ entries: scan.page, reads: reads + scan.page.length });
     after = scan.next;
   }
@@ -37,7 +37,7 @@ const rowsUpTo = (max) =>
   });
 const shardSizes = fc.integer({ min: 1, max: 60 });
 
-test('pages skip and repeat nothing, however times tie and whatever the shelf holds', () =>
+test('pages skip and repeat nothing, however times tie and whatever the cache holds', () =>
   fc.assert(
     fc.asyncProperty(fc.nat(60).chain(rowsUpTo), shardSizes, fc.nat(10), async (...archive) => {
       const { pages, wanted } = await readAllPages(...archive);
@@ -45,7 +45,7 @@ test('pages skip and repeat nothing, however times tie and whatever the shelf ho
     }),
   ));
 
-test('every page but the last is full while the shelf holds the archive', () =>
+test('every page but the last is full while the cache holds the archive', () =>
   fc.assert(
     fc.asyncProperty(rowsUpTo(20), shardSizes, async (rows, shardSize) => {
       const { pages } = await readAllPages(rows, shardSize, Infinity);
@@ -53,7 +53,7 @@ test('every page but the last is full while the shelf holds the archive', () =>
     }),
   ));
 
-test('shards beyond the shelf and articles together cost a page of reads at most', async () => {
+test('shards beyond the cache and articles together cost a page of reads at most', async () => {
   const rows = Array.from({ length: 900 }, (_, time) => ({
     publishedAt: time,
     isWanted: time % 37 === 0,

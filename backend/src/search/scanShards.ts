@@ -1,39 +1,39 @@
 import { newestFirst, PAGE_SIZE, type ArticleCursor } from '@vrelo/core';
-import type { ShardEntry } from '../news/shards/manifest';
-import type { Entry } from './entry';
-import type { ShardShelf } from './ShardShelf';
+import type { Shard } from '../news/shards/manifest';
+import type { Row } from '../news/shards/row';
+import type { ShardCache } from '../news/shards/ShardCache';
 
 /** Sorts after every id, so that a cursor with it stands before all articles of its instant. */
 const LAST_ID = 'z'.repeat(64);
 
 interface Scan {
-  page: Entry[];
+  page: Row[];
   next: ArticleCursor | null;
-  /** The entries of each shard that was opened. */
-  scanned: (readonly Entry[])[];
+  /** The rows of each shard that was opened. */
+  scanned: (readonly Row[])[];
 }
 
 /**
  * Goes back in time until a page is full. To keep a query's reads bounded, a shard takes an article's
- * place in the page if the shelf has no room for it, or if it is not the first that has changed.
+ * place in the page if the cache has no room for it, or if it is not the first that has changed.
  */
 export async function scanShards(
-  shelf: ShardShelf,
-  shards: readonly ShardEntry[],
+  cache: ShardCache,
+  shards: readonly Shard[],
   after: ArticleCursor | null,
-  isWanted: (entry: Entry) => boolean,
+  isWanted: (row: Row) => boolean,
 ): Promise<Scan> {
-  const isDue = (entry: Entry) => (!after || newestFirst(after, entry) < 0) && isWanted(entry);
+  const isDue = (row: Row) => (!after || newestFirst(after, row) < 0) && isWanted(row);
   const start = after?.publishedAt ?? Infinity;
   const ahead = shards.filter(({ oldest }) => oldest <= start);
-  const furtherChanged = ahead.filter((shard) => shelf.holdsOutdated(shard)).slice(1);
+  const furtherChanged = ahead.filter((shard) => cache.holdsOutdated(shard)).slice(1);
   const scanned = [];
-  let found: Entry[] = [];
+  let found: Row[] = [];
   let room = PAGE_SIZE;
   let unopened: ArticleCursor | null = null;
 
   for (const shard of ahead) {
-    const cost = !shelf.hasRoomFor(shard) || furtherChanged.includes(shard) ? 1 : 0;
+    const cost = !cache.hasRoomFor(shard) || furtherChanged.includes(shard) ? 1 : 0;
     // Neighbouring shards can share an instant, whose order is known only once both are open.
     const settled = found.filter(({ publishedAt }) => publishedAt > shard.newest);
     if (settled.length + cost >= room && shard.newest < start) {
@@ -41,10 +41,10 @@ export async function scanShards(
       unopened = { publishedAt: shard.newest, id: LAST_ID };
       break;
     }
-    const entries = await shelf.entriesOf(shard);
+    const rows = await cache.rowsOf(shard);
     room = Math.max(1, room - cost);
-    scanned.push(entries);
-    found = found.concat(entries.filter(isDue)).sort(newestFirst);
+    scanned.push(rows);
+    found = found.concat(rows.filter(isDue)).sort(newestFirst);
   }
 
   const page = found.slice(0, room);

@@ -8,9 +8,9 @@ import { readManifest } from '../news/shards/manifest';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { db } from '../db/firestore';
-import { createTopic, mergeTopics, renameTopic } from '../editorial/topicActions';
-import { searchNews, warmShelf } from './searchNews';
-import { ShardShelf } from './ShardShelf';
+import { createTopic, mergeTopics, renameTopic } from '../news/editTopics';
+import { searchNews, warmShardCache } from './searchNews';
+import { ShardCache } from '../news/shards/ShardCache';
 
 async function store(...articles) {
   const drafts = articles.flat().map((fields) => aDraft(fields));
@@ -125,7 +125,7 @@ describe('topics', () => {
       reports(BRIDGE, ['vrbas', 'drina']),
       reports('Klubovi traže veći budžet za omladinske škole', ['una', 'drina']),
     );
-    await warmShelf();
+    await warmShardCache();
     await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
     const { result, reads } = await countOperations(() => searchNews({ query: 'budzet' }, NOW));
     expect([result.topics.length, result.hits.length, reads]).toEqual([2, 20, 24]);
@@ -137,7 +137,7 @@ test('a query stays within 25 reads however many shards changed, and its pages m
   const overThirtyDays = () =>
     many(30, (age) => ({ title: `Izbori ${age}`, publishedAt: NOW - age * DAY }));
   const earlier = await store(overThirtyDays());
-  await warmShelf();
+  await warmShardCache();
   const later = await store(overThirtyDays());
 
   const found = [];
@@ -151,11 +151,13 @@ test('a query stays within 25 reads however many shards changed, and its pages m
   expect(found).toEqual(idsOf([...earlier, ...later].sort(newestFirst)));
 });
 
-test('a scan of more shards than the shelf holds leaves the newest on it', async () => {
+test('a scan of more shards than the cache holds leaves the newest on it', async () => {
   await store(many(12, (day) => ({ publishedAt: NOW - day * DAY })));
-  const shelf = new ShardShelf(8);
-  const scan = () => searchNews({ query: 'nepostojeće' }, NOW, shelf);
-  const warming = await countOperations(() => Promise.all([warmShelf(shelf), warmShelf(shelf)]));
+  const cache = new ShardCache(8);
+  const scan = () => searchNews({ query: 'nepostojeće' }, NOW, cache);
+  const warming = await countOperations(() =>
+    Promise.all([warmShardCache(cache), warmShardCache(cache)]),
+  );
   expect(warming.reads).toBe(1 + 1 + 8);
   expect((await countOperations(scan)).reads).toBe(1 + 4);
   expect((await countOperations(scan)).reads).toBe(1 + 4);

@@ -1,12 +1,11 @@
 import type { SearchPage, SearchRequest } from '@vrelo/core';
 import pMap from 'p-map';
-import { readArticles } from '../news/readArticles';
+import { openNews, readArticles } from '../news/readNews';
 import { findTopics } from './findTopics';
-import { openArchive } from './openArchive';
-import { Query } from './Query';
+import { Query, textLineOf } from './Query';
 import { scanShards } from './scanShards';
 import { Scope } from './Scope';
-import { instanceShelf } from './ShardShelf';
+import { shardCache } from '../news/shards/ShardCache';
 import { articleHitOf } from './articleHit';
 
 const SHARDS_READ_AT_ONCE = 3;
@@ -17,18 +16,18 @@ export const EMPTY_PAGE: SearchPage = { topics: [], hits: [], next: null };
 export async function searchNews(
   { query: text, filters, after }: SearchRequest,
   now: number,
-  shelf = instanceShelf,
+  cache = shardCache,
 ): Promise<SearchPage> {
   const query = new Query(text);
   if (!query.hasWords) return EMPTY_PAGE;
 
-  const { shards, shownSourceIds, topicNames } = await openArchive(shelf, filters?.hiddenSourceIds);
+  const { shards, shownSourceIds, topicNames } = await openNews(filters?.hiddenSourceIds, cache);
   const scope = new Scope(filters ?? {}, shownSourceIds, now);
   const { page, next, scanned } = await scanShards(
-    shelf,
+    cache,
     shards.filter(({ newest }) => newest >= scope.since),
     after ?? null,
-    (entry) => query.matches(entry.line) && scope.has(entry),
+    (row) => query.matches(textLineOf(row)) && scope.has(row),
   );
   const [articles, topics] = await Promise.all([
     readArticles(page),
@@ -37,9 +36,9 @@ export async function searchNews(
   return { topics, hits: articles.map((article) => articleHitOf(article, query)), next };
 }
 
-/** Fills the shelf while the reader is still typing. */
-export async function warmShelf(shelf = instanceShelf): Promise<void> {
-  const { shards } = await openArchive(shelf);
-  const kept = shards.filter((shard) => shelf.hasRoomFor(shard));
-  await pMap(kept, (shard) => shelf.entriesOf(shard), { concurrency: SHARDS_READ_AT_ONCE });
+/** Fills the cache while the reader is still typing. */
+export async function warmShardCache(cache = shardCache): Promise<void> {
+  const { shards } = await openNews(null, cache);
+  const kept = shards.filter((shard) => cache.hasRoomFor(shard));
+  await pMap(kept, (shard) => cache.rowsOf(shard), { concurrency: SHARDS_READ_AT_ONCE });
 }

@@ -5,7 +5,7 @@ import { allOf, dataOf, expectConsistentNews, storedTopic } from '../../test/new
 import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
-import { addToTopic, createTopic } from '../editorial/topicActions';
+import { addToTopic, createTopic } from '../news/editTopics';
 import { runUpkeep } from './runUpkeep';
 
 const older = aDraft({ publishedAt: NOW - 2 * DAY });

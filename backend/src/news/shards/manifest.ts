@@ -4,18 +4,18 @@ import { unpack } from '../../db/packed';
 import { readAll, type Reader } from '../../db/readAll';
 import { refs } from '../../db/refs';
 
-const shardEntrySchema = z.object({
+const shardSchema = z.object({
   /** The UTC day, then a random part: a busy day has several shards, each for a span of time. */
   id: z.string(),
   version: z.string(),
   oldest: instantSchema,
   newest: instantSchema,
 });
-export type ShardEntry = z.infer<typeof shardEntrySchema>;
+export type Shard = z.infer<typeof shardSchema>;
 
 const manifestSchema = z.object({
   /** Oldest first. Neighbours may share an instant, but overlap no further. */
-  shards: z.array(shardEntrySchema),
+  shards: z.array(shardSchema),
   /** The front page's sources again, which saves every search a read. */
   enabledSourceIds: z.array(idSchema).default([]),
   /** The sources whose first import is complete. */

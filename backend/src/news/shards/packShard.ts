@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { newestFirst } from '@vrelo/core';
 import { fingerprintOf } from '../../db/fingerprint';
 import { pack, type Packed } from '../../db/packed';
-import type { ShardEntry } from './manifest';
+import type { Shard } from './manifest';
 import type { Row } from './row';
 
 /** A quarter of Firestore's limit, because every new article rewrites its whole shard. */
@@ -12,7 +12,7 @@ export const SHARD_MAX_BYTES = 256 * 1024;
 const NEWER_SHARE = 0.2;
 
 interface PackedShard {
-  entry: ShardEntry;
+  entry: Shard;
   rows: readonly Row[];
   packed: Packed;
 }

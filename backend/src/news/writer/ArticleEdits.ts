@@ -1,7 +1,7 @@
 import { importanceOf, type Article } from '@vrelo/core';
 import { isEqual, toMerged } from 'es-toolkit';
 import type { ArticleDraft } from '../../feeds/draft';
-import { MissingError } from '../MissingError';
+import { MissingError } from '../stored';
 import { rowOf, type Row } from '../shards/row';
 import type { PendingArticles } from './PendingArticles';
 import type { PendingPages } from './PendingPages';

@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { refs } from '../../db/refs';
-import type { ShardEntry } from '../shards/manifest';
+import type { Shard } from '../shards/manifest';
 import { dayOf, newShardId, packShard } from '../shards/packShard';
-import { readShards, shardCache } from '../shards/readShards';
+import { shardCache } from '../shards/ShardCache';
 import type { Row } from '../shards/row';
 
 interface TimeSpan {
@@ -13,16 +13,17 @@ interface TimeSpan {
 
 /** The shards that one transaction has opened, with its changes to their rows. */
 export class PendingRows {
-  private readonly entries: ShardEntry[];
+  private readonly entries: Shard[];
   private readonly openShards = new Map<string, Map<string, Row>>();
   private readonly shardByArticle = new Map<string, Map<string, Row>>();
   private readonly changed = new Set<Map<string, Row>>();
 
   constructor(
     private readonly tx: Transaction,
-    entries: readonly ShardEntry[],
+    entries: readonly Shard[],
   ) {
     this.entries = [...entries];
+    shardCache.keepNewest(entries);
   }
 
   openOldest(): Promise<void> {
@@ -30,7 +31,7 @@ export class PendingRows {
   }
 
   async open(spans: readonly TimeSpan[]): Promise<void> {
-    const overlaps = ({ oldest, newest }: ShardEntry) =>
+    const overlaps = ({ oldest, newest }: Shard) =>
       spans.some(({ from, to }) => oldest <= to && newest >= from);
     await this.load(this.entries.filter(overlaps));
   }
@@ -56,7 +57,7 @@ export class PendingRows {
   }
 
   /** Writes the changed shards, and returns the manifest's new entries. */
-  write(): ShardEntry[] {
+  write(): Shard[] {
     const entries = this.entries.flatMap((stored) => {
       const shard = this.openShards.get(stored.id);
       if (!shard || !this.changed.has(shard)) return [stored];
@@ -64,16 +65,18 @@ export class PendingRows {
       return packShard(stored.id, shard.values()).map(({ entry, rows, packed }) => {
         const { id, version } = entry;
         this.tx.set(refs.shards.doc(id), { ...packed, version });
-        shardCache.set(id, { version, rows });
+        shardCache.put(entry, rows);
         return entry;
       });
     });
     return sortBy(entries, ['oldest', 'newest']);
   }
 
-  private async load(entries: readonly ShardEntry[]): Promise<void> {
+  private async load(entries: readonly Shard[]): Promise<void> {
     const closed = entries.filter(({ id }) => !this.openShards.has(id));
-    for (const [id, rows] of await readShards(this.tx, closed)) {
+    for (const entry of closed) {
+      const { id } = entry;
+      const rows = await shardCache.rowsOf(entry);
       const shard = new Map<string, Row>();
       for (const row of rows) this.shardByArticle.set(row.id, shard.set(row.id, row));
       this.openShards.set(id, shard);

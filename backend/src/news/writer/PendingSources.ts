@@ -2,7 +2,7 @@ import { sourceSchema, sourceSetupSchema, type Source, type SourceSetup } from '
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../../db/readAll';
 import { refs } from '../../db/refs';
-import { MissingError } from '../MissingError';
+import { MissingError } from '../stored';
 import type { PendingPages } from './PendingPages';
 
 /** Sources go through the writer because the front page lists them and ranks only their news. */

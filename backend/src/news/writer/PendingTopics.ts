@@ -10,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../../db/readAll';
 import { refs } from '../../db/refs';
 import { articleTermsOf } from '../../topics/articleTerms';
-import { MissingError } from '../MissingError';
+import { MissingError } from '../stored';
 import type { PendingArticles } from './PendingArticles';
 import type { PendingRows } from './PendingRows';
 

@@ -1,3 +1,5 @@
+import { ARTICLE_RETENTION } from '@vrelo/core';
+
 /** An edit named something that is not stored, or no longer is. Nothing was written. */
 export class MissingError extends Error {
   override readonly name = 'MissingError';
@@ -8,4 +10,8 @@ export class MissingError extends Error {
   ) {
     super(`There is no ${kind} "${id}"`);
   }
+}
+
+export function isExpired({ publishedAt }: { publishedAt: number }, now: number): boolean {
+  return now - publishedAt >= ARTICLE_RETENTION;
 }

@@ -1,8 +1,8 @@
 import type { Article } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
-import { batchesOf } from '../news/batches';
-import { MissingError } from '../news/MissingError';
-import { writeNews, type NewsEdit } from '../news/writeNews';
+import { batchesOf } from './batches';
+import { MissingError } from './stored';
+import { writeNews, type NewsEdit } from './writeNews';
 
 type Newcomer = Pick<Article, 'id' | 'publishedAt' | 'topicId'>;
 

@@ -1,0 +1,52 @@
+import {
+  articleSchema,
+  frontPageSchema,
+  topicSchema,
+  type Article,
+  type FrontPage,
+  type Topic,
+} from '@vrelo/core';
+import { difference } from 'es-toolkit';
+import { parseDocuments } from '../db/badDocuments';
+import { db } from '../db/firestore';
+import { readAll, type Reader } from '../db/readAll';
+import { refs } from '../db/refs';
+import { readManifest } from './shards/manifest';
+import type { Row } from './shards/row';
+import { shardCache } from './shards/ShardCache';
+
+/** In the order given, less any that is gone or bad. */
+export async function readArticles(
+  wanted: readonly { id: string }[],
+  reader: Reader = db,
+): Promise<Article[]> {
+  const targets = wanted.map(({ id }) => refs.articles.doc(id));
+  return parseDocuments(await readAll(reader, targets), articleSchema);
+}
+
+/** In the order given, less any that is gone or bad. */
+export async function readTopics(ids: readonly string[]): Promise<Topic[]> {
+  const targets = ids.map((id) => refs.topics.doc(id));
+  return parseDocuments(await readAll(db, targets), topicSchema);
+}
+
+/** Blank while it is missing or damaged, which the next write mends. */
+export async function readFrontPage(): Promise<FrontPage> {
+  const page = frontPageSchema.safeParse((await refs.frontPage.get()).data()).data;
+  return page ?? { builtAt: 0, latestChange: 0, sources: [], candidates: [] };
+}
+
+/** What one reader can search now, at the price of one read. Shards are newest first. */
+export async function openNews(hiddenSourceIds?: readonly string[] | null, cache = shardCache) {
+  const { shards, enabledSourceIds, topicNames } = await readManifest(db);
+  cache.keepNewest(shards);
+  const shownSourceIds = new Set(difference(enabledSourceIds, hiddenSourceIds ?? []));
+  return { shards: shards.toReversed(), shownSourceIds, topicNames };
+}
+
+/** Newest first, those of disabled sources included. */
+export async function readRowsSince(start: number): Promise<Row[]> {
+  const recent = (await openNews()).shards.filter(({ newest }) => newest >= start);
+  const rows = await Promise.all(recent.map((shard) => shardCache.rowsOf(shard)));
+  return rows.flat().filter(({ publishedAt }) => publishedAt >= start);
+}
