@@ -9,12 +9,12 @@ import { readerOfLink } from '../src/digest/unsubscribe';
 import { overviewAt } from '../src/editorial/overview';
 import { listEditors } from '../src/editorial/roles';
 import { articleIdOf } from '../src/feeds/url/articleId';
-import { recallSources } from '../src/ingest/sourceMemory';
+import { readMemories } from '../src/ingest/sourceMemory';
 import { sendEditorPush } from '../src/push/editorPushes';
 import { runPushSweep } from '../src/push/sweep';
 import { aSender, register, stored } from '../src/push/test/sends';
 import { searchNews } from '../src/search/searchNews';
-import { readEnabledSources } from '../src/sources/storedSources';
+import { readSources } from '../src/sources/storedSources';
 import { dataOf, storedTopic } from './newsState';
 import { aDraft } from './drafts';
 // What release 1.0 stored. Databases like it exist, so mend the code and never this file.
@@ -54,8 +54,8 @@ async function expectNewsToCarryOn() {
   const search = (query) => searchNews({ query }, NOW);
   expect((await search('snijeg vozači')).hits).toMatchObject([{ article: { id: SNOW } }]);
   expect((await search('obilaznica')).topics).toMatchObject([{ topic: { id: TOPIC_ID } }]);
-  expect(await readEnabledSources()).toMatchObject([{ id: 'una' }, { id: 'vrbas' }]);
-  expect((await recallSources(['una'])).get('una').feeds[0].listing).toHaveProperty(BRIDGE);
+  expect(await readSources()).toMatchObject([{ id: 'una' }, { id: 'vrbas' }]);
+  expect((await readMemories(['una'])).get('una').feeds[0].listing).toHaveProperty(BRIDGE);
   expect(await overviewAt(NOW)).toMatchObject({
     lastIngestion: { addedCount: 1 },
     pushesToday: { recipients: 1 },

@@ -27,7 +27,9 @@ const feedHealthSchema = z.object({
   /** Usable and unusable items, when the feed was last read in full. */
   itemCount: z.int().min(0),
   skippedCount: z.int().min(0),
-  /** Tells a feed that the portal has abandoned, but still serves. */
+  /** New items beyond one run's limit, which the next runs take. */
+  waitingCount: z.int().min(0).default(0),
+  /** Shows when a portal still serves a feed that it no longer updates. */
   newestItemAt: instantSchema.nullable().default(null),
   /** Null while the feed works. */
   failure: z

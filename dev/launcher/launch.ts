@@ -6,7 +6,7 @@ import { requireJava, startEmulators } from '../stack/emulators';
 import { enterStack, functionsUrl, type StackAddress } from '../stack/environment';
 import { startMetro } from '../stack/expo';
 import { startGateway } from '../stack/gateway';
-import { runJob, startTicker } from '../stack/jobs';
+import { importBacklog, runJob, startTicker } from '../stack/jobs';
 import { startMailServer } from '../stack/mailServer';
 import { choosePorts } from '../stack/ports';
 import { LOCAL_DIR, loopbackOrigin } from '../stack/project';
@@ -55,7 +55,9 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
   console.log(`3/4 Reading the feeds of ${catalogue.length} portals`);
   await seed(catalogue);
   await Promise.all([
-    runJob(stack, 'ingest').then(() => console.log('4/4 Building the app and the console')),
+    importBacklog(() => runJob(stack, 'ingest')).then(() =>
+      console.log('4/4 Building the app and the console'),
+    ),
     buildLocalConsole(),
     warmFunctions(stack),
     buildWebBundle(loopbackOrigin(ports.metro), appLog),

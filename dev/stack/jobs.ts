@@ -1,3 +1,4 @@
+import { ingestionReportSchema } from '@vrelo/core';
 import { jobRunnerUrl, type StackAddress } from './environment';
 import type { Service } from './service';
 
@@ -27,4 +28,12 @@ export async function startTicker(stack: StackAddress, interval: number): Promis
       return Promise.resolve();
     },
   };
+}
+
+/** Repeats ingestion until no feed has items waiting, since one run takes only so many of each. */
+export async function importBacklog(ingest: () => Promise<unknown>): Promise<void> {
+  await ingest();
+  const { refs } = await import('../../backend/src/db/refs');
+  const { feeds } = ingestionReportSchema.parse((await refs.lastIngestion.get()).data());
+  if (feeds.some((feed) => feed.waitingCount > 0 && !feed.failure)) await importBacklog(ingest);
 }

@@ -3,7 +3,7 @@ import { SOURCE_LIMIT, type Source, type SourceChange, type SourceDetails } from
 import { MissingError } from '../news/stored';
 import { writeNews, type NewsEdit } from '../news/writeNews';
 import { portalIconOf } from '../feeds/logo';
-import { forgetSource, recallSources } from '../ingest/sourceMemory';
+import { deleteMemory, readMemories } from '../ingest/sourceMemory';
 import { clashFinder, setSourceEnabled } from '../sources/storedSources';
 import { Refusal } from '../triggers/Refusal';
 
@@ -32,7 +32,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
 
 async function editSource(id: string, details: SourceDetails, now: number): Promise<void> {
   const { name, homeUrl, logoUrl, feeds } = details;
-  const memory = (await recallSources([id])).get(id);
+  const memory = (await readMemories([id])).get(id);
   const hasMoved = await writeNews(now, async (edit) => {
     const all = await edit.sources.all();
     const source = all.find((stored) => stored.id === id);
@@ -49,7 +49,7 @@ async function editSource(id: string, details: SourceDetails, now: number): Prom
     return source.homeUrl !== homeUrl;
   });
   // The remembered logo is that of the old home page.
-  if (hasMoved) await forgetSource(id);
+  if (hasMoved) await deleteMemory(id);
 }
 
 async function refuseClash(edit: NewsEdit, others: Source[], details: SourceDetails) {

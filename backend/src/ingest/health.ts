@@ -12,6 +12,7 @@ export function untriedFeed(sourceId: string, url: string, now: number): FeedHea
     newestItemAt: null,
     itemCount: 0,
     skippedCount: 0,
+    waitingCount: 0,
     failure: null,
   };
   return { sourceId, url, checkedAt: now, ...nothingYet };

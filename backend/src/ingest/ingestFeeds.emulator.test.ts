@@ -1,4 +1,5 @@
 import { DAY, HOUR, ingestionReportSchema, MINUTE } from '@vrelo/core';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { currentStack } from '../../../dev/stack/environment';
@@ -10,6 +11,7 @@ import { refs } from '../db/refs';
 import { setSourceEnabled } from '../sources/storedSources';
 import { runUpkeep } from '../upkeep/runUpkeep';
 import { ingestFeeds } from './ingestFeeds';
+import { NEWS_PER_RUN } from './sourceMemory';
 
 const portals = mockPortals();
 const logoOf = async (id) => (await dataOf(refs.sources.doc(id))).logoUrl;
@@ -144,4 +146,24 @@ test("without a feed image, the logo is the portal's icon, looked up once", asyn
   await ingestFeeds(NOW + HOUR);
   expect(await logoOf('una')).toBe(portals.urlOf('znak.png'));
   expect(portals.statusesOf('una/')).toEqual([200]);
+});
+
+test('a flood of items is taken over several runs, the newest at once, and none is lost', async () => {
+  await portals.addSource('una');
+  const items = range(2 * NEWS_PER_RUN + 20).map((age) =>
+    anItem({ publishedAt: NOW - age * MINUTE }),
+  );
+  portals.list('una', items);
+  expect(await ingestFeeds(NOW)).toMatchObject({
+    addedCount: NEWS_PER_RUN,
+    feeds: [{ waitingCount: NEWS_PER_RUN + 20 }],
+  });
+  expect((await allOf(refs.articles)).map(({ url }) => url)).toContain(items[0].url);
+
+  portals.list('una', items.slice(0, -50));
+  expect((await ingestFeeds(NOW)).addedCount).toBe(NEWS_PER_RUN);
+  expect(await ingestFeeds(NOW)).toMatchObject({ addedCount: 20, feeds: [{ waitingCount: 0 }] });
+  await ingestFeeds(NOW);
+  expect(portals.statusesOf('una')).toEqual([200, 200, 200, 304]);
+  expect(await allOf(refs.articles)).toHaveLength(items.length);
 });

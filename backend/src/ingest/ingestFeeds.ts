@@ -3,19 +3,20 @@ import { isEqual } from 'es-toolkit';
 import pMap from 'p-map';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
+import { parseDocument } from '../db/badDocuments';
 import { underLease } from '../db/lease';
 import { refs } from '../db/refs';
-import { readEnabledSources } from '../sources/storedSources';
+import { readSources } from '../sources/storedSources';
 import { INGEST_INTERVAL } from './health';
 import { adoptLogo } from './logos';
 import { pollSource, type SourcePoll } from './pollSource';
-import { NO_MEMORY, recallSources, rememberSource } from './sourceMemory';
+import { readMemories, saveMemory } from './sourceMemory';
 
 /** Also the lease's length, so a run that was killed never holds up the next. */
 export const INGEST_TIMEOUT = INGEST_INTERVAL - 30 * SECOND;
 const PORTALS_AT_ONCE = 16;
 
-/** Reads every enabled source's feeds into the archive. Null means that another run is at it. */
+/** Stores what the enabled sources' feeds list. Null means that another run holds the lease. */
 export function ingestFeeds(now: number): Promise<IngestionReport | null> {
   return underLease({ name: 'ingest', now, duration: INGEST_TIMEOUT }, async () => {
     const start = performance.now();
@@ -29,7 +30,7 @@ export function ingestFeeds(now: number): Promise<IngestionReport | null> {
 
     // Saved last: after a run that dies earlier, the next is sent the same items again.
     const changed = polls.filter(({ before, after }) => !isEqual(before, after));
-    await Promise.all(changed.map(({ source, after }) => rememberSource(source.id, after)));
+    await Promise.all(changed.map(({ source, after }) => saveMemory(source.id, after)));
 
     const duration = Math.round(performance.now() - start);
     const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };
@@ -39,12 +40,13 @@ export function ingestFeeds(now: number): Promise<IngestionReport | null> {
 }
 
 async function pollSources(now: number): Promise<SourcePoll[]> {
-  const [sources, lastRun] = await Promise.all([readEnabledSources(), refs.lastIngestion.get()]);
-  const health = lastRun.exists ? ingestionReportSchema.parse(lastRun.data()).feeds : [];
-  const memories = await recallSources(sources.map(({ id }) => id));
+  const [sources, lastRun] = await Promise.all([readSources(), refs.lastIngestion.get()]);
+  const enabled = sources.filter((source) => source.enabled);
+  const health = (await parseDocument(lastRun, ingestionReportSchema))?.feeds ?? [];
+  const memories = await readMemories(enabled.map(({ id }) => id));
   return pMap(
-    sources,
-    (source) => pollSource(source, { memory: memories.get(source.id) ?? NO_MEMORY, health }, now),
+    enabled,
+    (source) => pollSource(source, { memory: memories.get(source.id), health }, now),
     { concurrency: PORTALS_AT_ONCE },
   );
 }

@@ -1,15 +1,16 @@
 import type { NewsEdit } from '../news/writeNews';
 import { findPortalIcon } from '../feeds/logo';
+import { siteOf } from '../feeds/url/webUrl';
 import type { SourceWithSetup } from '../sources/storedSources';
 import type { SourceMemory } from './sourceMemory';
-
-const siteOf = (url: string) => new URL(url).hostname.replace(/^www\./, '');
 
 /** A feed's image, else the portal's icon, which is looked for once. */
 export async function findLogo(homeUrl: string, memory: SourceMemory): Promise<string | null> {
   const known = memory.feeds.find(({ logoUrl }) => logoUrl)?.logoUrl ?? memory.logoUrl;
   // Ingestion asks nothing of a site that has not served it a feed.
-  const hasAnswered = memory.feeds.some(({ url }) => siteOf(url) === siteOf(homeUrl));
+  const hasAnswered = memory.feeds.some(
+    ({ url }) => siteOf(new URL(url)) === siteOf(new URL(homeUrl)),
+  );
   return known ?? (hasAnswered ? findPortalIcon(homeUrl) : null);
 }
 

@@ -1,12 +1,11 @@
 import type { FeedAddress, FeedHealth } from '@vrelo/core';
-import { maxBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import type { ArticleDraft } from '../feeds/draft';
 import { readFeed } from '../feeds/readFeed';
 import { download } from '../http/download';
 import { FeedError } from '../http/FeedError';
 import type { SourceWithSetup } from '../sources/storedSources';
-import { listingOf, newsAmong, type FeedMemory } from './sourceMemory';
+import { listableAmong, takeShare, type FeedMemory } from './sourceMemory';
 import { afterFailure, afterSuccess, isDue } from './health';
 
 interface FeedToPoll {
@@ -30,23 +29,28 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
   if (!isDue(health, now)) return { drafts: [], health, memory };
 
   try {
-    const answer = await download(feed.url, {
-      etag: memory?.etag,
-      lastModified: memory?.lastModified,
-    });
+    // "Not modified" would leave a feed that the last report lacks without its counts.
+    const answer = await download(feed.url, health.lastSuccessAt === null ? {} : memory);
     if (answer.notModified) return { drafts: [], health: afterSuccess(health, now), memory };
 
-    const { etag, lastModified } = answer;
     const context = { source, feedSection: feed.section, now };
     const { drafts, skipped, logoUrl } = readFeed(answer, context);
-    const listing = listingOf(drafts, source.feeds.length, now);
+    const listable = listableAmong(drafts, source.feeds.length);
+    const { news, waitingCount, listing } = takeShare(
+      listable,
+      { own: memory, all: memories },
+      now,
+    );
+    // With no ETag, the next run is sent the waiting items again.
+    const { etag = null, lastModified = null } = waitingCount === 0 ? answer : {};
     return {
-      drafts: newsAmong(drafts, memory, memories),
+      drafts: news,
       health: {
         ...afterSuccess(health, now),
-        itemCount: drafts.length,
-        skippedCount: skipped,
-        newestItemAt: maxBy(drafts, (draft) => draft.publishedAt)?.publishedAt ?? null,
+        itemCount: listable.length,
+        skippedCount: skipped + drafts.length - listable.length,
+        waitingCount,
+        newestItemAt: listable[0]?.publishedAt ?? null,
       },
       memory: { url: feed.url, etag, lastModified, logoUrl, listing },
     };

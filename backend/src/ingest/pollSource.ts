@@ -5,7 +5,7 @@ import type { SourceWithSetup } from '../sources/storedSources';
 import { untriedFeed } from './health';
 import { findLogo } from './logos';
 import { pollFeed } from './pollFeed';
-import type { SourceMemory } from './sourceMemory';
+import { NO_MEMORY, type SourceMemory } from './sourceMemory';
 
 const CONNECTIONS_PER_PORTAL = 4;
 
@@ -14,16 +14,16 @@ export interface SourcePoll {
   /** In the order of the source's feeds, so that its first feed's wording wins. */
   drafts: ArticleDraft[];
   health: FeedHealth[];
-  before: SourceMemory;
+  before: SourceMemory | undefined;
   after: SourceMemory;
 }
 
 export async function pollSource(
   source: SourceWithSetup,
-  last: { memory: SourceMemory; health: readonly FeedHealth[] },
+  last: { memory: SourceMemory | undefined; health: readonly FeedHealth[] },
   now: number,
 ): Promise<SourcePoll> {
-  const before = last.memory;
+  const before = last.memory ?? NO_MEMORY;
   const healthOf = (url: string) =>
     last.health.find((health) => health.sourceId === source.id && health.url === url) ??
     untriedFeed(source.id, url, now);
@@ -37,7 +37,7 @@ export async function pollSource(
     source,
     drafts: polls.flatMap(({ drafts }) => drafts),
     health: polls.map(({ health }) => health),
-    before,
+    before: last.memory,
     after: { feeds, logoUrl: await findLogo(source.homeUrl, { ...before, feeds }) },
   };
 }

@@ -1,5 +1,6 @@
 import { newestFirst } from '@vrelo/core';
 import * as z from 'zod';
+import { noteBadDocument } from '../db/badDocuments';
 import { db } from '../db/firestore';
 import { pack, unpack } from '../db/packed';
 import { readAll } from '../db/readAll';
@@ -18,7 +19,7 @@ const feedMemorySchema = z.object({
 });
 export type FeedMemory = z.infer<typeof feedMemorySchema>;
 
-/** A source as it was when all of it had been stored. Losing this costs reads, never articles. */
+/** What earlier runs took from a source. Losing it costs reads, never articles. */
 const sourceMemorySchema = z.object({
   /** The logo that ingestion found, whether or not an editor has chosen another. */
   logoUrl: z.string().nullable(),
@@ -28,44 +29,73 @@ export type SourceMemory = z.infer<typeof sourceMemorySchema>;
 
 export const NO_MEMORY: SourceMemory = { logoUrl: null, feeds: [] };
 
-export async function recallSources(ids: readonly string[]): Promise<Map<string, SourceMemory>> {
+/** By source id. A damaged or older memory counts as none, and the next run replaces it. */
+export async function readMemories(ids: readonly string[]): Promise<Map<string, SourceMemory>> {
   const targets = ids.map((id) => refs.sourceMemories.doc(id));
-  const snapshots = await readAll(db, targets);
-  return new Map(snapshots.map((snapshot) => [snapshot.id, unpack(snapshot, sourceMemorySchema)]));
+  const memories = new Map<string, SourceMemory>();
+  for (const snapshot of await readAll(db, targets)) {
+    try {
+      memories.set(snapshot.id, unpack(snapshot, sourceMemorySchema));
+    } catch {
+      await noteBadDocument(snapshot, 'Damaged, or of another format');
+    }
+  }
+  return memories;
 }
 
-export async function forgetSource(id: string): Promise<void> {
+export async function deleteMemory(id: string): Promise<void> {
   await refs.sourceMemories.doc(id).delete();
 }
 
-export async function rememberSource(id: string, memory: SourceMemory): Promise<void> {
+export async function saveMemory(id: string, memory: SourceMemory): Promise<void> {
   await refs.sourceMemories.doc(id).set(pack(memory));
 }
 
-/** Fills about half a document. Items beyond it are looked up whenever their feed changes. */
+/** Fills about half a document. */
 const LISTED_PER_SOURCE = 20_000;
+/** What one feed may add or revise in a run. */
+export const NEWS_PER_RUN = 300;
 
-/** Leaves out what is too old to store, so that an item is taken once a mistyped year is mended. */
-export function listingOf(drafts: readonly ArticleDraft[], feedCount: number, now: number) {
-  const newest = drafts
-    .filter((draft) => !isExpired(draft, now))
-    .sort(newestFirst)
-    .slice(0, LISTED_PER_SOURCE / feedCount);
-  return Object.fromEntries(newest.map((draft) => [draft.id, contentHashOf(draft)]));
+/** The newest of a feed's drafts, as many as its share of the memory can list. */
+export function listableAmong(drafts: readonly ArticleDraft[], feedCount: number): ArticleDraft[] {
+  return drafts.toSorted(newestFirst).slice(0, LISTED_PER_SOURCE / feedCount);
+}
+
+interface Share {
+  news: ArticleDraft[];
+  /** Left for later runs. */
+  waitingCount: number;
+  /** What to remember once `news` is stored. */
+  listing: FeedMemory['listing'];
 }
 
 /**
- * The drafts that are new to the source, or that this very feed has reworded. Each feed is compared
- * with itself, so two feeds that word an article differently do not take turns rewriting it.
+ * This run's share of the drafts, given newest first, that are new to the source or that this feed
+ * has changed. Each feed is compared with itself, so that two feeds which word an article
+ * differently do not take turns rewriting it.
  */
-export function newsAmong(
+export function takeShare(
   drafts: readonly ArticleDraft[],
-  own: FeedMemory | undefined,
-  ofSource: readonly FeedMemory[],
-): ArticleDraft[] {
-  return drafts.filter((draft) => {
-    const listed = own?.listing[draft.id];
-    if (listed !== undefined) return listed !== contentHashOf(draft);
-    return !ofSource.some(({ listing }) => draft.id in listing);
-  });
+  memories: { own: FeedMemory | undefined; all: readonly FeedMemory[] },
+  now: number,
+): Share {
+  // Expired items are not remembered, so that one is taken once its mistyped year is mended.
+  const listed = drafts
+    .filter((draft) => !isExpired(draft, now))
+    .map((draft) => ({
+      draft,
+      hash: contentHashOf(draft),
+      known: memories.own?.listing[draft.id],
+    }));
+  const changed = listed.filter(({ draft, hash, known }) =>
+    known ? known !== hash : !memories.all.some(({ listing }) => draft.id in listing),
+  );
+  // The newest are the news, and the oldest are about to leave the feed, so the middle waits.
+  const waiting = new Set(changed.splice(NEWS_PER_RUN / 2, changed.length - NEWS_PER_RUN));
+  const listing: Share['listing'] = {};
+  for (const item of listed) {
+    const hash = waiting.has(item) ? item.known : item.hash;
+    if (hash) listing[item.draft.id] = hash;
+  }
+  return { news: changed.map(({ draft }) => draft), waitingCount: waiting.size, listing };
 }

@@ -1,10 +1,13 @@
 import {
-  frontPageSchema,
+  sourceSchema,
   sourceSetupSchema,
   type CatalogueEntry,
   type Source,
   type SourceSetup,
 } from '@vrelo/core';
+import { union } from 'es-toolkit';
+import type { CollectionReference, QuerySnapshot } from 'firebase-admin/firestore';
+import { noteBadDocument, parseDocument } from '../db/badDocuments';
 import { refs } from '../db/refs';
 import { portalIconOf } from '../feeds/logo';
 import { siteOf } from '../feeds/url/webUrl';
@@ -13,14 +16,27 @@ import { foldText } from '../text/fold';
 
 export type SourceWithSetup = Source & SourceSetup;
 
-export async function readEnabledSources(): Promise<SourceWithSetup[]> {
-  // The front page lists them all, for the price of one read.
-  const [page, setups] = await Promise.all([refs.frontPage.get(), refs.sourceSetups.get()]);
-  const sources = page.exists ? frontPageSchema.parse(page.data()).sources : [];
-  return sources.map((source) => ({
-    ...source,
-    ...sourceSetupSchema.parse(setups.docs.find(({ id }) => id === source.id)?.data()),
-  }));
+/** Enabled or not. A source that lacks one of its two documents is named in the console instead. */
+export async function readSources(): Promise<SourceWithSetup[]> {
+  const [sources, setups] = await Promise.all([refs.sources.get(), refs.sourceSetups.get()]);
+  const idsIn = ({ docs }: QuerySnapshot) => docs.map(({ id }) => id);
+  const whole = [];
+  for (const id of union(idsIn(sources), idsIn(setups))) {
+    const source = await parseDocument(await halfOf(id, refs.sources, sources), sourceSchema);
+    const setup = await parseDocument(
+      await halfOf(id, refs.sourceSetups, setups),
+      sourceSetupSchema,
+    );
+    if (source && setup) whole.push({ ...source, ...setup });
+  }
+  return whole;
+}
+
+async function halfOf(id: string, collection: CollectionReference, { docs }: QuerySnapshot) {
+  // A source that was added between the two queries is in only one of them.
+  const half = docs.find((snapshot) => snapshot.id === id) ?? (await collection.doc(id).get());
+  if (!half.exists) await noteBadDocument(half, 'Missing, so this source is not read');
+  return half;
 }
 
 export async function setSourceEnabled(id: string, enabled: boolean, now: number): Promise<void> {
