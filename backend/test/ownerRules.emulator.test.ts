@@ -81,7 +81,7 @@ test('the largest article that the server stores can be saved, twenty at a time'
   };
   const batch = writeBatch(client);
   for (let count = 0; count < 20; count++) {
-    const article = { ...aSave().article, ...largest };
+    const article = { ...aSave().article, ...largest, id: `a${count}` };
     batch.set(doc(save.parent, article.id), aSave({ article }));
   }
   expect(await isAllowed(batch.commit())).toBe(true);
