@@ -1,5 +1,4 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
-import { useLocales } from 'expo-localization';
 import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
@@ -7,6 +6,7 @@ import { fetchTopic } from '@/api/topics';
 import * as articlePage from '@/components/article/ArticlePage';
 import * as masthead from '@/components/home/Masthead';
 import { showToast } from '@/store/toast';
+import { useDevice } from '@/store/device';
 import { setPreferences } from '@/store/preferences';
 import { anArticle, aSource, NOW } from '../../core/test/builders';
 import { App } from './App';
@@ -35,12 +35,12 @@ beforeEach(() => {
   fetchChangeList.mockResolvedValue({ ...versions, changes: [] });
   fetchPage.mockResolvedValue({ articles: [story], next: null });
   fetchArticle.mockImplementation(async (id) => ({ ...story, id }));
-  useLocales.mockReturnValue([{ languageCode: 'en' }]);
+  useDevice.setState({ language: 'en' });
   setPreferences({ language: null });
 });
 
 it("speaks the device's language until the reader chooses one", async () => {
-  useLocales.mockReturnValue([{ languageCode: 'hr' }]);
+  useDevice.setState({ language: 'bs' });
   openApp();
   expect(await heading('Najnovije')).toBeOnTheScreen();
 

@@ -7,20 +7,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { CrashedApp } from '@/components/navigation/ScreenGuard';
-import { useInterfaceLanguage, useStoredDataReady } from './startup';
 import { FONT_FILES } from '@/theme/fontFiles';
 import { FirstLaunch } from './FirstLaunch';
 import { RootNavigator } from './RootNavigator';
+import { useIsPrepared } from './startup';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const hasStoredData = useStoredDataReady();
-  useInterfaceLanguage();
+  const isPrepared = useIsPrepared();
 
   // The news in the system's font is better than none.
-  const isReady = hasStoredData && (hasFonts || fontError !== null);
+  const isReady = isPrepared && (hasFonts || fontError !== null);
 
   return (
     <GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,7 +8,6 @@ import { DigestLocaleKeeper } from '@/components/digest/DigestLocaleKeeper';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/hooks/navigation';
 import { ToastHost } from '@/components/ui/Toast';
-import { useAccountWatch, useSavedSync, useNewsWatch, usePushes, useStorageWatch } from './startup';
 import { useNavigationTheme } from '@/hooks/theme';
 import { linking } from './linking';
 import { ArticleScreen } from './screens/ArticleScreen';
@@ -17,6 +16,7 @@ import { CategoryOrderScreen } from './screens/CategoryOrderScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SourceListScreen } from './screens/SourceListScreen';
 import { TopicScreen } from './screens/TopicScreen';
+import { start } from './startup';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -45,11 +45,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [canNavigate, setCanNavigate] = useState(false);
-  useNewsWatch();
-  useAccountWatch();
-  useStorageWatch();
-  useSavedSync();
-  usePushes(canNavigate ? navigation : null);
+  useEffect(() => (canNavigate ? start(navigation) : undefined), [canNavigate, navigation]);
 
   return (
     <NavigationContainer

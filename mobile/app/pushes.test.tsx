@@ -1,13 +1,14 @@
 import { DAY, MINUTE } from '@vrelo/core';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { uploadDevice } from '@/api/devices';
 import { PushRows } from '@/components/push/PushRows';
 import { TopicPushHint } from '@/components/push/TopicPushHint';
-import { useFollowedTopicIds } from '@/hooks/saved';
-import { usePushes } from './startup';
 import { usePushState } from '@/push/pushState';
+import { watchPushes } from '@/push/watchPushes';
+import { saved } from '@/saved/saved';
+import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
 import { renderScreen } from '../test/renderScreen';
@@ -20,19 +21,12 @@ jest.mock('@/config/pushChannel', () => ({
   },
 }));
 jest.mock('@/api/devices');
-jest.mock('@/hooks/saved', () => ({
-  useFollowedTopicIds: require('zustand').create(() => []),
-}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
-jest.mock('expo-localization', () => ({
-  useLocales: () => [{ languageCode: 'en' }],
-  getCalendars: jest.fn(),
-}));
 jest.useFakeTimers();
 
-const appStateListeners = new Set();
+const handlers = { onReceive: jest.fn(), onOpen: jest.fn() };
 const settle = (change = () => undefined, wait = 0) =>
   act(async () => {
     change();
@@ -43,8 +37,8 @@ const toggles = () =>
   screen.getAllByRole('switch').map(({ props }) => props.accessibilityState.checked);
 const uploads = () => uploadDevice.mock.calls.map(([, settings]) => settings);
 
-function Root({ navigation = null }) {
-  usePushes(navigation);
+function Root() {
+  useEffect(() => watchPushes(handlers), []);
   return (
     <FirstLaunch>
       <PushRows />
@@ -55,26 +49,23 @@ function Root({ navigation = null }) {
 async function launch(state = {}) {
   usePushState.setState(state);
   renderScreen(<Root />);
-  await settle();
+  await settle(() => saved.restore());
 }
 
 async function leaveAndReturn() {
-  for (const state of ['background', 'active']) {
-    AppState.currentState = state;
-    await settle(() => appStateListeners.forEach((listener) => listener(state)));
-  }
+  for (const isInForeground of [false, true])
+    await settle(() => useDevice.setState({ isInForeground }));
 }
 
 beforeEach(() => {
-  mockChannel = { register: jest.fn(async () => 'token'), onReceive: jest.fn(), onOpen: jest.fn() };
+  mockChannel = {
+    register: jest.fn(async () => 'token'),
+    onReceive: jest.fn(() => jest.fn()),
+    onOpen: () => jest.fn(),
+  };
   uploadDevice.mockReset();
-  getCalendars.mockReturnValue([{ timeZone: 'Europe/Sarajevo' }]);
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
+  useDevice.setState({ timezone: 'Europe/Sarajevo' });
   usePushState.setState(usePushState.getInitialState());
-  useFollowedTopicIds.setState([], true);
   setPreferences({ language: null, hiddenSourceIds: [] });
 });
 
@@ -145,14 +136,11 @@ it('shows no explainer and says so plainly in a build with no channel', async ()
 });
 
 it('keeps the record in step under one secret, and calls only for a change or once a week', async () => {
-  useFollowedTopicIds.setState(undefined, true);
+  for (const id of ['budzet', 'izbori']) await saved.follows.add(id, { title: id });
   await launch({ permission: 'allowed' });
-  await settle(() => useFollowedTopicIds.setState(['izbori', 'budzet'], true));
-  await settle(() => useFollowedTopicIds.setState(['budzet', 'izbori'], true));
   await settle(() => setPreferences({ hiddenSourceIds: ['una'], language: 'bs' }));
   await press(/Breaking and important news/, 'switch');
-  getCalendars.mockReturnValue([{ timeZone: 'Europe/Vienna' }]);
-  await leaveAndReturn();
+  await settle(() => useDevice.setState({ timezone: 'Europe/Vienna' }));
   await leaveAndReturn();
 
   expect(uploads()).toMatchObject([
@@ -181,14 +169,13 @@ it('corrects a call whose answer was lost, until it succeeds', async () => {
   expect(uploads().map(({ pushBreaking }) => pushBreaking)).toEqual([true, false, true, true]);
 });
 
-it('takes the tap that launched the app only once it can navigate', async () => {
-  const navigation = { navigate: jest.fn() };
-  mockChannel.onOpen.mockImplementationOnce((handler) => handler({ articleId: 'a1' }));
+it('hands over the tap that launched the app', async () => {
+  mockChannel.onOpen = (handler) => {
+    handler({ articleId: 'a1' });
+    return jest.fn();
+  };
   await launch({ permission: 'allowed' });
-
-  screen.rerender(<Root navigation={navigation} />);
-
-  expect(navigation.navigate.mock.calls).toEqual([['Article', { id: 'a1' }]]);
+  expect(handlers.onOpen.mock.calls).toEqual([[{ articleId: 'a1' }]]);
 });
 
 it("offers a topic's follower to turn its pushes on", async () => {

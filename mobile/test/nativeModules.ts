@@ -13,8 +13,8 @@ jest.mock(
 jest.mock('expo-video', () => require('./expoVideo'));
 jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('expo-localization', () => ({
-  useLocales: jest.fn(() => [{ languageCode: 'en' }]),
-  getCalendars: () => [{ timeZone: 'Europe/Sarajevo' }],
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Sarajevo' }]),
 }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 

@@ -1,4 +1,4 @@
-import { SwitchRow } from '@/components/settings/SwitchRow';
+import { SwitchRow } from '@/components/settings/SettingsRow';
 import { Sheet } from '@/components/ui/Overlay';
 import { closeSystemWindow, setAllowed, useSystemPermission } from './systemPermission';
 import { useSystemWords } from './useSystemWords';

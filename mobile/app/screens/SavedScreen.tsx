@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { SAVE_LIMIT } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/feed/ListSkeleton';
+import { OfflineStrip } from '@/components/feed/OfflineStrip';
 import { SavedList } from '@/components/saved/SavedList';
-import { UnsyncedStrip } from '@/components/saved/UnsyncedStrip';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/Titles';
 import { Text } from '@/components/ui/Text';
-import { useKept } from '@/hooks/saved';
+import { ScreenTitle } from '@/components/ui/Titles';
+import { useKept, useSyncStatus } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';
 import { saved } from '@/saved/saved';
 
@@ -34,4 +34,11 @@ export function SavedScreen() {
       {saves && follows ? <SavedList saves={saves} follows={follows} /> : <ListSkeleton />}
     </Screen>
   );
+}
+
+/** Saved works offline, so this shows only when a signed-in reader's sync has failed. */
+function UnsyncedStrip() {
+  const { t } = useTranslation('saved');
+  const { problem } = useSyncStatus();
+  return problem && <OfflineStrip message={t(`unsynced.${problem}`)} onRetry={sync} />;
 }

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { showToast } from '@/store/toast';
-import { useInterfaceLanguage } from '../startup';
+import { useIsPrepared } from '../startup';
 import { useAccount } from '@/store/account';
 import { newsClient } from '@/store/news';
 import { setPreferences, usePreferences } from '@/store/preferences';
@@ -11,10 +11,7 @@ import { SettingsScreen } from './SettingsScreen';
 jest.mock('@/store/toast');
 jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
 
-function Settings() {
-  useInterfaceLanguage();
-  return <SettingsScreen />;
-}
+beforeAll(() => waitFor(() => expect(useIsPrepared.getState()).toBe(true)));
 
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
@@ -24,7 +21,7 @@ beforeEach(async () => {
   useAccount.setState({ account: null, isKnown: true });
   const sources = ['miljacka', 'una'].map((id) => aSource({ id }));
   newsClient.frontPage.store.setState({ page: { sources, candidates: [] } });
-  ({ navigation } = renderScreen(<Settings />));
+  ({ navigation } = renderScreen(<SettingsScreen />));
   await act(async () => {});
 });
 

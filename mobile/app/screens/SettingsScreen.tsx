@@ -8,10 +8,8 @@ import { DigestRow } from '@/components/digest/DigestRow';
 import { PushRows } from '@/components/push/PushRows';
 import { AboutRow } from '@/components/settings/AboutRow';
 import { ClearCacheRow } from '@/components/settings/ClearCacheRow';
-import { LanguageRow } from '@/components/settings/LanguageRow';
-import { MediaRows } from '@/components/settings/MediaRows';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { SourcesRow } from '@/components/settings/SourcesRow';
+import { LanguageRow, MediaRows, SourcesRow } from '@/components/settings/PreferenceRows';
+import { SettingsGroup } from '@/components/settings/SettingsRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
 

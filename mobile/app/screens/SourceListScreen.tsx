@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/navigation/BackBar';
-import { SourcesStandIn } from '@/components/settings/SourcesStandIn';
+import { SourcesFallback } from '@/components/settings/SourcesFallback';
 import { SourceSwitches } from '@/components/settings/SourceSwitches';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/Titles';
@@ -12,7 +12,7 @@ export function SourceListScreen() {
   return (
     <DetailScreen>
       <ScreenTitle title={t('sources.label')} />
-      {!choices && <SourcesStandIn />}
+      {!choices && <SourcesFallback />}
       {choices?.length === 0 && (
         <Notice icon="newspaper" title={t('sources.none')} detail={t('sources.comeBack')} />
       )}

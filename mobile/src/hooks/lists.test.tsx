@@ -4,15 +4,16 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@vrelo/core';
 import { Image } from 'expo-image';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import * as articles from '@/api/articles';
 import * as documents from '@/api/publicDocuments';
 import { queryClient } from '@/api/queryClient';
 import { Newsroom } from '@/lists/test/newsroom';
 import { clearCache } from '@/store/news';
+import { useDevice } from '@/store/device';
 import { setPreferences } from '@/store/preferences';
 import { useListPrefetch, useNewsList } from './lists';
-import { useNewsWatch } from '../../app/startup';
+import { start } from '../../app/startup';
 import { useArticle } from './article';
 
 jest.mock('@/api/articles');
@@ -35,12 +36,11 @@ const setNetwork = (type) =>
   act(() => NetInfo.addEventListener.mock.lastCall[0]({ type, isConnected: type !== 'none' }));
 
 function setAppState(state) {
-  AppState.currentState = state;
-  act(() => AppState.addEventListener.mock.lastCall[1](state));
+  act(() => useDevice.setState({ isInForeground: state === 'active' }));
 }
 
 function Providers({ children }) {
-  useNewsWatch();
+  useEffect(() => start(), []);
   useNewsList('latest');
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -1,11 +1,11 @@
 import { openSave, type Article, type OpenedSave, type Source, type Topic } from '@vrelo/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { isKept, keptIn, outboxIn, type Entries, type KeptEntry } from '@/saved/entry';
 import type { Collection } from '@/saved/Collection';
 import { follow, save, unfollow, unsave } from '@/saved/actions';
 import { saved } from '@/saved/saved';
+import type { SyncProgress } from '@/saved/sync';
 
 /** What a collection holds, newest first. Undefined until it has been read from the device. */
 export function useKept<Content>(
@@ -40,16 +40,6 @@ export function useFollowToggle({ id, title }: Pick<Topic, 'id' | 'title'>) {
   return { isFollowed, toggle: () => void (isFollowed ? unfollow(id) : follow(id, title)) };
 }
 
-/** Newest follow first. Undefined until they have been read from the device. */
-export function useFollowedTopicIds(): string[] | undefined {
-  return useStore(
-    saved.follows.store,
-    useShallow(({ entries, isRestored }) =>
-      isRestored ? keptIn(entries).map(({ id }) => id) : undefined,
-    ),
-  );
-}
-
 /** Moves a follow of `requestedId` to `topic`, when that is the one it was merged into. */
 export function useFollowCarryOver(requestedId: string, topic: Topic | undefined): void {
   useEffect(() => {
@@ -57,19 +47,11 @@ export function useFollowCarryOver(requestedId: string, topic: Topic | undefined
   }, [requestedId, topic]);
 }
 
-interface SyncStatus {
-  /** `waiting`: the last sync failed, or some changes are still only on this device. */
-  status: 'synced' | 'syncing' | 'waiting';
-  waitingCount: number;
-  hasFailed: boolean;
-}
-
 const outboxSize = ({ entries }: { entries: Entries<unknown> }) => outboxIn(entries).length;
 
-export function useSyncStatus(): SyncStatus {
-  const { isRunning, hasFailed } = useStore(saved.progress);
+/** `waitingCount` changes are only on this device. */
+export function useSyncStatus(): SyncProgress & { waitingCount: number } {
   const waitingCount =
     useStore(saved.saves.store, outboxSize) + useStore(saved.follows.store, outboxSize);
-  const statusAtRest = hasFailed || waitingCount > 0 ? 'waiting' : 'synced';
-  return { status: isRunning ? 'syncing' : statusAtRest, waitingCount, hasFailed };
+  return { ...useStore(saved.progress), waitingCount };
 }

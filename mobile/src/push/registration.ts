@@ -1,32 +1,57 @@
-import { DAY, MINUTE, SECOND, type DeviceSettings } from '@vrelo/core';
+import { DAY, DEVICE_LIST_LIMIT, MINUTE, SECOND, type DeviceSettings } from '@vrelo/core';
+import { retry } from 'es-toolkit/function';
+import { limitAsync } from 'es-toolkit/promise';
 import { getRandomValues } from 'expo-crypto';
 import { uploadDevice } from '@/api/devices';
+import { keptIn } from '@/saved/entry';
+import { saved } from '@/saved/saved';
+import { readerLanguage, useDevice } from '@/store/device';
+import { useNetwork } from '@/store/network';
+import { usePreferences } from '@/store/preferences';
+import { watch, type Stop } from '@/store/watch';
 import { usePushState } from './pushState';
 
 /** The server drops a device that stays silent for months. */
 const RENEWAL_AGE = 7 * DAY;
-const FIRST_RETRY_DELAY = 15 * SECOND;
-const LONGEST_RETRY_DELAY = 15 * MINUTE;
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const retryDelay = (attempts: number) => Math.min(15 * SECOND * 2 ** attempts, 15 * MINUTE);
 
-/** Brings the server's record to `settings`, retrying until the returned function is called. */
-export function keepRegistered(settings: DeviceSettings | null): () => void {
-  let isWanted = true;
-  let timer: ReturnType<typeof setTimeout>;
-  const attempt = (retryDelay: number) => {
-    // One call at a time, so that an earlier one cannot overwrite a later.
-    lastUpdate = lastUpdate
-      .then(() => (isWanted ? updateRecord(settings) : undefined))
-      .catch(() => {
-        const nextDelay = Math.min(2 * retryDelay, LONGEST_RETRY_DELAY);
-        if (isWanted) timer = setTimeout(() => attempt(nextDelay), retryDelay);
-      });
-  };
-  attempt(FIRST_RETRY_DELAY);
-  return () => {
-    isWanted = false;
-    clearTimeout(timer);
+/** Keeps the server's record of this installation in step with the reader's choices. */
+export function keepRegistered(): Stop {
+  return watch(
+    [usePushState, usePreferences, saved.follows.store, useDevice, useNetwork],
+    () => [
+      JSON.stringify(wantedSettings()),
+      useNetwork.getState().isConnected,
+      useDevice.getState().isInForeground,
+    ],
+    () => {
+      if (!useNetwork.getState().isConnected) return;
+      const retries = new AbortController();
+      // It rejects only when a later change has taken over.
+      retry(updateRecord, { delay: retryDelay, signal: retries.signal }).catch(() => undefined);
+      return () => retries.abort();
+    },
+  );
+}
+
+/** Sorted, so that a new order alone costs no call. */
+const asDeviceList = (ids: string[]) => ids.slice(0, DEVICE_LIST_LIMIT).sort();
+
+/** What the server should hold: null without a token, and undefined until the follows are read. */
+function wantedSettings(): DeviceSettings | null | undefined {
+  const { pushToken: token, pushBreaking, pushTopics } = usePushState.getState();
+  const follows = saved.follows.store.getState();
+  if (token === null) return null;
+  if (!follows.isRestored) return undefined;
+  return {
+    token,
+    timezone: useDevice.getState().timezone,
+    language: readerLanguage(),
+    pushBreaking,
+    pushTopics,
+    topicIds: pushTopics ? asDeviceList(keptIn(follows.entries).map(({ id }) => id)) : [],
+    hiddenSourceIds: asDeviceList(usePreferences.getState().hiddenSourceIds),
   };
 }
 
@@ -37,14 +62,16 @@ function isUpToDate(settings: DeviceSettings | null): boolean {
   return settings === null || Math.abs(Date.now() - registered.at) < RENEWAL_AGE;
 }
 
-async function updateRecord(settings: DeviceSettings | null): Promise<void> {
-  if (isUpToDate(settings)) return;
+/** One call at a time, so that an earlier one cannot overwrite a later. */
+const updateRecord = limitAsync(async () => {
+  const settings = wantedSettings();
+  if (settings === undefined || isUpToDate(settings)) return;
   const secret = usePushState.getState().secret ?? randomSecret();
   // A call that fails may still have arrived.
   usePushState.setState({ secret, registered: null });
   await uploadDevice(secret, settings);
   usePushState.setState({ registered: { settings: JSON.stringify(settings), at: Date.now() } });
-}
+}, 1);
 
 export function randomSecret(): string {
   const bytes = getRandomValues(new Uint8Array(32));

@@ -1,4 +1,5 @@
 import { DAY, instantSchema } from '@vrelo/core';
+import { limitAsync } from 'es-toolkit/promise';
 import type * as z from 'zod';
 import { deviceRecord, type DeviceRecord } from '@/store/deviceRecord';
 import { guessTimes } from './actionTimes';
@@ -32,7 +33,7 @@ export class Collection<Content> {
   private readonly hiddenSince: DeviceRecord<number>;
   /** Undefined until the app knows who is signed in. */
   private account: string | null | undefined;
-  private lastChange: Promise<unknown> | undefined;
+  private isOpened = false;
 
   constructor(private readonly options: CollectionOptions<Content>) {
     this.storage = new CollectionStorage(options.folder, options.contentSchema);
@@ -83,7 +84,7 @@ export class Collection<Content> {
   /** This alone does not start the reading of the device, so it is free to call at launch. */
   async setAccount(uid: string | null): Promise<void> {
     this.account = uid;
-    if (this.lastChange) await this.enqueue(() => this.changeOwner(uid));
+    if (this.isOpened) await this.enqueue(() => this.changeOwner(uid));
   }
 
   /** Leaves the collection anonymous. Whatever is not erased stays hidden. */
@@ -96,15 +97,16 @@ export class Collection<Content> {
     });
   }
 
-  enqueue<Result>(
-    change: (storage: CollectionStorage<Content>) => Promise<Result>,
-  ): Promise<Result> {
-    const result = (this.lastChange ?? this.open()).then(() => change(this.storage));
-    this.lastChange = Promise.allSettled([result]);
-    return result;
-  }
+  readonly enqueue = limitAsync(
+    async <Result>(change: (storage: CollectionStorage<Content>) => Promise<Result>) => {
+      if (!this.isOpened) await this.open();
+      return change(this.storage);
+    },
+    1,
+  );
 
   private async open(): Promise<void> {
+    this.isOpened = true;
     await this.storage.read();
     if (this.account === undefined) this.storage.showFor(this.storage.lastSyncedAccount);
     else await this.changeOwner(this.account);

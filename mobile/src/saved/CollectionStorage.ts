@@ -1,4 +1,5 @@
 import chunk from 'es-toolkit/compat/chunk';
+import { delay } from 'es-toolkit/promise';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import { deviceRecord, recordsIn, type DeviceRecord } from '@/store/deviceRecord';
@@ -81,7 +82,7 @@ export class CollectionStorage<Content> {
     const unread = ids.filter((id) => !this.stored.has(id));
     this.faults.clear();
     for (const [index, batch] of chunk(unread, RECORDS_BETWEEN_FRAMES).entries()) {
-      if (index > 0) await new Promise((resume) => setTimeout(resume, 0));
+      if (index > 0) await delay(0);
       await Promise.all(batch.map((id) => this.readEntry(id)));
     }
     this.storedPull = (await this.lastPullRecord.read()).data;

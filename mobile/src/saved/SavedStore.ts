@@ -1,23 +1,31 @@
 import {
   followSchema,
+  MINUTE,
   SAVE_LIMIT,
   saveSchema,
+  SECOND,
   type Follow,
   type Save,
   type Topic,
 } from '@vrelo/core';
+import { debounce } from 'es-toolkit/function';
 import { createStore } from 'zustand';
-import { AccountSync, CollectionSync, type SyncProgress } from './sync';
-import { isKept, keptIn, outboxIn } from './entry';
 import type { SavedServer } from '@/api/saved';
+import { stopAll, type Stop } from '@/store/watch';
 import { Collection } from './Collection';
 import type { EraseScope } from './CollectionStorage';
+import { isKept, keptIn, outboxIn } from './entry';
+import { AccountSync, CollectionSync, type SyncProgress } from './sync';
+
+/** Gathers a burst of actions into one sync. */
+const ACTION_PAUSE = SECOND;
+const RETRY_DELAY = MINUTE;
 
 /** What a reader keeps: saved articles and followed topics, synced while they are signed in. */
 export class SavedStore {
   readonly saves: Collection<Save>;
   readonly follows: Collection<Follow>;
-  readonly progress = createStore<SyncProgress>(() => ({ isRunning: false, hasFailed: false }));
+  readonly progress = createStore<SyncProgress>(() => ({ isRunning: false, problem: null }));
   readonly actionCount = createStore(() => 0);
   private accountSync: AccountSync | null = null;
 
@@ -60,9 +68,25 @@ export class SavedStore {
     await Promise.all([this.saves.eraseAccount(scope), this.follows.eraseAccount(scope)]);
   }
 
-  /** False if it did not finish. */
+  /** False if it did not finish, or the server refused a change. */
   sync(): Promise<boolean> {
     return this.accountSync?.request() ?? Promise.resolve(true);
+  }
+
+  /** Syncs now, soon after each action and again after a failure. */
+  keepSynced(): Stop {
+    const sync = () => void this.sync();
+    const [syncSoon, syncLater] = [debounce(sync, ACTION_PAUSE), debounce(sync, RETRY_DELAY)];
+    sync();
+    return stopAll(
+      this.actionCount.subscribe(() => syncSoon()),
+      this.progress.subscribe(({ problem }) =>
+        problem === 'failed' ? syncLater() : syncLater.cancel(),
+      ),
+      syncLater.cancel,
+      // Timers stop in the background, where an app that was just closed still has a few seconds.
+      syncSoon.flush,
+    );
   }
 
   /** True when the account has every change that was made on this device. */

@@ -1,14 +1,42 @@
-import { SECOND } from '@vrelo/core';
-import { withDeadline } from '@/api/deadline';
+import { HOUR, SECOND } from '@vrelo/core';
+import { withTimeout } from 'es-toolkit/promise';
+import { queryClient } from '@/api/queryClient';
 import { savedServer } from '@/api/saved';
+import { fetchSuccessors } from '@/api/topics';
+import { useAccount } from '@/store/account';
+import { whileOnline } from '@/store/device';
+import { stopAll, watch, type Stop } from '@/store/watch';
 import { SavedStore } from './SavedStore';
 
+/** Lets Home draw its first cards before hundreds of saves are read. */
+const LAUNCH_PAUSE = SECOND / 2;
 /** The reader is waiting, and a sync on a silent network takes a minute to give up. */
 const FLUSH_DEADLINE = 15 * SECOND;
 
 /** `library` is the folder in which release 1.0 stored these records. */
 export const saved = new SavedStore(savedServer, 'library', () => Date.now());
 
+/** Reads the saves and follows soon after the launch, and from then on keeps them synced. */
+export function watchSaved(): Stop {
+  const timer = setTimeout(() => void saved.restore(), LAUNCH_PAUSE);
+  const stopSyncing = watch(
+    [saved.saves.store, useAccount],
+    () => ({ ...useAccount.getState(), isRestored: saved.saves.store.getState().isRestored }),
+    ({ isKnown, isRestored }) => (isKnown && isRestored ? whileOnline(keepCurrent) : undefined),
+  );
+  return stopAll(() => clearTimeout(timer), stopSyncing);
+}
+
+function keepCurrent(): Stop {
+  void queryClient.prefetchQuery({
+    queryKey: ['mergedFollows', useAccount.getState().account?.uid],
+    queryFn: () => saved.followSuccessors(fetchSuccessors).then(() => null),
+    staleTime: HOUR,
+    gcTime: Infinity,
+  });
+  return saved.keepSynced();
+}
+
 /** For sign-out: tries to upload what waits, and is false if anything would be lost. */
 export const flushSaved = (): Promise<boolean> =>
-  withDeadline(saved.flush(), { deadline: FLUSH_DEADLINE }).catch(() => false);
+  withTimeout(() => saved.flush(), FLUSH_DEADLINE).catch(() => false);

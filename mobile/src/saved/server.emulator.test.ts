@@ -1,5 +1,12 @@
 import { aSave, numbered, Phone } from './test/Phone';
-import { DAY, HOUR, SUMMARY_MAX_LENGTH, TITLE_MAX_LENGTH, URL_MAX_LENGTH } from '@vrelo/core';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  SUMMARY_MAX_LENGTH,
+  TITLE_MAX_LENGTH,
+  URL_MAX_LENGTH,
+} from '@vrelo/core';
 import { signInWithCustomToken } from 'firebase/auth';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { auth } from '@/config/firebase';
@@ -22,9 +29,6 @@ vi.mock('@/config/firebase', async () => {
     functions: getFunctions(app, env.FUNCTIONS_URL),
   };
 });
-
-/** Longer than an answer takes to arrive, which is how far a measured offset can be out. */
-const pause = () => new Promise((resume) => setTimeout(resume, 1500));
 
 let uid, phone, tablet;
 const stored = (id) => profileRef(uid).collection('saved').doc(id);
@@ -68,13 +72,15 @@ test('saves, follows and removals pass the rules from phones that are years out'
 test('an upload that a later action overtook is refused and dropped, and blocks no other', async () => {
   await phone.save('contested', 'other');
   await phone.store.saves.add('oversized', aSave('oversized', { summary: 'x'.repeat(501) }));
-  await pause();
+  // Dates the phone's saves a minute before the tablet's.
+  phone.clockError += MINUTE;
   await tablet.signIn(uid);
   await tablet.save('contested');
   await tablet.remove('contested');
   phone.beforeAnswer = (call) => call === 'pull' && tablet.sync();
 
-  expect(await phone.signIn(uid)).toBe(true);
+  expect(await phone.signIn(uid)).toBe(false);
+  expect(phone.store.progress.getState().problem).toBe('refused');
   await tablet.sync();
   expect(phone.saved).toEqual(['oversized', 'other']);
   expect([phone.outbox, tablet.saved]).toEqual([['oversized'], ['other']]);

@@ -6,8 +6,12 @@ import {
   watchUser,
   type Credentials,
 } from '@/api/account';
+import { i18n } from '@/i18n/i18n';
 import { accountRecord, setAccount, useAccount } from '@/store/account';
+import { whileOnline } from '@/store/device';
 import { noteAddress, restoreSignInDraft } from '@/store/signInDraft';
+import { showToast } from '@/store/toast';
+import { stopAll, type Stop } from '@/store/watch';
 import { saved } from './saved';
 
 let stopWatching: (() => void) | undefined;
@@ -15,7 +19,7 @@ let stopWatching: (() => void) | undefined;
 const currentUid = () => useAccount.getState().account?.uid;
 
 /** Auth keeps its user offline, but drops them on any server error, so unsynced changes are kept. */
-function watchSession(uid: string): void {
+function watchAuth(uid: string): void {
   stopWatching?.();
   stopWatching = watchUser((authUid) => {
     if (authUid === uid) return;
@@ -29,13 +33,15 @@ export async function restoreSession(): Promise<void> {
     accountRecord.read(),
     restoreSignInDraft(),
   ]);
-  if (account) watchSession(account.uid);
+  if (account) watchAuth(account.uid);
+  void saved.setAccount(account?.uid ?? null);
   useAccount.setState({ account, isKnown: true });
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
   const uid = await openSession(credentials);
-  watchSession(uid);
+  watchAuth(uid);
+  void saved.setAccount(uid);
   await setAccount({ uid, email: credentials.email });
   noteAddress('');
 }
@@ -62,20 +68,19 @@ export async function deleteOwnAccount(): Promise<void> {
   await signOut();
 }
 
-function passAccountOn(): void {
-  const { account, isKnown } = useAccount.getState();
-  if (isKnown) void saved.setAccount(account?.uid ?? null);
-}
-
-/** Tells Saved who is signed in, until the result is called. */
-export function watchSavedOwner(): () => void {
-  passAccountOn();
-  const stops = [
-    useAccount.subscribe(passAccountOn),
-    saved.progress.subscribe(({ isRunning, hasFailed }) => {
+/** Resumes the session, and notices when it has ended elsewhere. */
+export function watchSession(): Stop {
+  const check = () => void checkAccount();
+  void restoreSession().then(check);
+  return stopAll(
+    whileOnline(check),
+    saved.progress.subscribe(({ isRunning, problem }) => {
       // A sync also fails once the account has been deleted on another device.
-      if (hasFailed && !isRunning) void checkAccount();
+      if (problem && !isRunning) check();
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+    useAccount.subscribe(({ endedElsewhere }, before) => {
+      if (endedElsewhere && before.account)
+        showToast({ message: i18n.t('account:signOut.elsewhere') });
+    }),
+  );
 }

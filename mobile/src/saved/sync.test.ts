@@ -1,7 +1,6 @@
 import { device } from '@/store/test/device';
 import { DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { keepSynced } from './keepSynced';
 import { pass } from './test/accounts';
 import { numbered } from './test/Phone';
 import { during, expectBothToShow, inOrder, phone, server, tablet } from './test/twoDevices';
@@ -167,10 +166,11 @@ describe('a sync', () => {
     expect(phone.saved).toHaveLength(9);
   });
 
-  test('keeps a refused save, and uploads the rest', async () => {
+  test('keeps a refused save, says so, and uploads the rest', async () => {
     server.meter.refusedId = 'p3';
     await phone.save(...numbered('p', 45));
-    expect(await phone.store.flush()).toBe(false);
+    expect([await phone.sync(), await phone.store.flush()]).toEqual([false, false]);
+    expect(phone.store.progress.getState().problem).toBe('refused');
     await tablet.sync();
     expect([phone.outbox, phone.saved.length, tablet.saved.length]).toEqual([['p3'], 45, 44]);
   });
@@ -185,7 +185,7 @@ describe('a sync', () => {
 
   test('runs once for a burst of actions, again after a failure, and on leaving the app', async () => {
     vi.useFakeTimers({ now: Date.now() });
-    const stop = keepSynced(phone.store);
+    const stop = phone.store.keepSynced();
     await vi.advanceTimersByTimeAsync(0);
     server.readTime.mockClear();
     await phone.save('a', 'b');

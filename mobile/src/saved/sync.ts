@@ -1,6 +1,7 @@
 import { CALL_DEADLINE, MINUTE } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
-import once from 'es-toolkit/compat/once';
+import { once } from 'es-toolkit/function';
+import { limitAsync } from 'es-toolkit/promise';
 import type { Action, CollectionServer } from '@/api/saved';
 import { withServerTimes, type ClockReading } from './actionTimes';
 import type { Collection } from './Collection';
@@ -32,15 +33,17 @@ export class CollectionSync<Content> {
     private readonly server: CollectionServer<Content>,
   ) {}
 
-  /** Rejects if the server was not reached. What the server refuses stays in the outbox. */
-  async run(readClock: ReadClock): Promise<void> {
+  /** Rejects if it did not finish. False if the server refused a change, which stays in the outbox. */
+  async run(readClock: ReadClock): Promise<boolean> {
     await this.collection.restore();
     const lastPull = await this.enqueue((storage) => Promise.resolve(storage.lastPull));
     if (!lastPull || this.outbox.length > 0) await this.claimAndDate(await readClock());
     const isPulled = await this.pull(lastPull, readClock);
     const dated = this.outbox.filter(({ guess }) => !guess);
-    for (const batch of chunk(dated, UPLOAD_BATCH_SIZE)) await this.upload(batch);
+    const uploads = [];
+    for (const batch of chunk(dated, UPLOAD_BATCH_SIZE)) uploads.push(await this.upload(batch));
     if (!isPulled) throw new Error("The device could not take the account's changes");
+    return uploads.every(Boolean);
   }
 
   stop(): void {
@@ -80,17 +83,22 @@ export class CollectionSync<Content> {
     });
   }
 
-  private async upload(batch: Entry<Content>[]): Promise<void> {
+  private async upload(batch: Entry<Content>[]): Promise<boolean> {
     this.requireRunning();
-    if (await this.server.upload(this.uid, batch)) await this.accept(batch);
-    else await Promise.all(batch.map((entry) => this.uploadAlone(entry)));
+    if (!(await this.server.upload(this.uid, batch))) {
+      return (await Promise.all(batch.map((entry) => this.uploadAlone(entry)))).every(Boolean);
+    }
+    await this.accept(batch);
+    return true;
   }
 
-  /** A refusal nearly always means that the account holds a later action. */
-  private async uploadAlone(entry: Entry<Content>): Promise<void> {
+  /** The rules also refuse an action when the account holds a later one, which is no fault. */
+  private async uploadAlone(entry: Entry<Content>): Promise<boolean> {
     const isStored = await this.server.upload(this.uid, [entry]);
     const stored = isStored ? entry : await this.server.find(this.uid, entry.id);
-    if (stored) await this.accept([stored]);
+    if (!stored || supersedes(entry, stored)) return false;
+    await this.accept([stored]);
+    return true;
   }
 
   /** Takes in actions that the account holds. An unread record may hold a later one, so it stays. */
@@ -121,7 +129,8 @@ export class CollectionSync<Content> {
 
 export interface SyncProgress {
   isRunning: boolean;
-  hasFailed: boolean;
+  /** Of the last sync. */
+  problem: 'failed' | 'refused' | null;
 }
 
 interface AccountSyncOptions {
@@ -133,8 +142,8 @@ interface AccountSyncOptions {
 
 /** Runs one account's syncs, one at a time, from a sign-in until `stop`. */
 export class AccountSync {
-  private running: Promise<boolean> | undefined;
-  private queued: Promise<boolean> | undefined;
+  private next: Promise<boolean> | undefined;
+  private readonly runInTurn = limitAsync(() => this.run(), 1);
   private isStopped = false;
 
   constructor(
@@ -144,12 +153,7 @@ export class AccountSync {
 
   /** A run that is under way may miss a change, so another follows it. */
   request(): Promise<boolean> {
-    this.queued ??= Promise.resolve(this.running).then(() => {
-      this.queued = undefined;
-      this.running = this.run();
-      return this.running;
-    });
-    return this.queued;
+    return (this.next ??= this.runInTurn());
   }
 
   stop(): void {
@@ -158,14 +162,17 @@ export class AccountSync {
   }
 
   private async run(): Promise<boolean> {
+    this.next = undefined;
     this.report({ isRunning: true });
     const startedAt = this.options.now();
     // A function call, so it is made only if a collection needs it, and once for both.
     const readClock = once(() => this.readClock(startedAt));
     const runs = await Promise.allSettled(this.options.collections.map((it) => it.run(readClock)));
     const hasFailed = runs.some(({ status }) => status === 'rejected');
-    this.report({ isRunning: false, hasFailed });
-    return !hasFailed;
+    const isRefused = runs.some((run) => run.status === 'fulfilled' && !run.value);
+    const problem = hasFailed ? 'failed' : isRefused ? 'refused' : null;
+    this.report({ isRunning: false, problem });
+    return problem === null;
   }
 
   private report(progress: Partial<SyncProgress>): void {

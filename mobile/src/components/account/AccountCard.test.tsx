@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { closeSession, deleteOnServer, isProfileGone, watchUser } from '@/api/account';
+import { watchSession } from '@/saved/session';
 import { showToast } from '@/store/toast';
-import { useAccountWatch } from '../../../app/startup';
 import { useSyncStatus } from '@/hooks/saved';
 import { accountRecord, useAccount } from '@/store/account';
 import { flushSaved } from '@/saved/saved';
@@ -19,8 +20,8 @@ jest.mock('@/api/account', () => ({
 jest.mock('@/store/toast', () => ({ showToast: jest.fn() }));
 jest.mock('@/hooks/saved', () => ({ useSyncStatus: jest.fn() }));
 jest.mock('@/saved/saved', () => ({
+  ...jest.requireActual('@/saved/saved'),
   flushSaved: jest.fn(),
-  saved: { eraseAccount: async () => {} },
 }));
 
 const ACCOUNT = { uid: 'uid1', email: 'amra@example.com' };
@@ -28,7 +29,7 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(1));
 const invitation = () => screen.getByRole('button', { name: /Sign in/ });
 
 function Settings() {
-  useAccountWatch();
+  useEffect(() => watchSession(), []);
   return (
     <>
       <AccountCard />
@@ -52,7 +53,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   isProfileGone.mockResolvedValue(false);
-  useSyncStatus.mockReturnValue({ status: 'synced', waitingCount: 0 });
+  useSyncStatus.mockReturnValue({ waitingCount: 0 });
   useAccount.setState(useAccount.getInitialState());
   await accountRecord.write(ACCOUNT);
 });
@@ -68,12 +69,12 @@ test('an anonymous reader is invited to sign in, and Auth is never started', asy
 });
 
 test.each([
-  ['synced', 0, 'Sve je sinhronizovano'],
-  ['syncing', 1, 'Sinhronizacija…'],
-  ['waiting', 0, 'Sinhronizacija čeka vezu'],
-  ['waiting', 3, '3 izmjene čekaju sinhronizaciju'],
-])('the card shows the address and "%s" with %i changes', async (status, waitingCount, text) => {
-  useSyncStatus.mockReturnValue({ status, waitingCount });
+  [{}, 0, 'Sve je sinhronizovano'],
+  [{ isRunning: true }, 1, 'Sinhronizacija…'],
+  [{ problem: 'failed' }, 0, 'Sinhronizacija čeka vezu'],
+  [{ problem: 'failed' }, 3, '3 izmjene čekaju sinhronizaciju'],
+])('the card shows the address and %j with %i changes', async (status, waitingCount, text) => {
+  useSyncStatus.mockReturnValue({ ...status, waitingCount });
   await launch({ language: 'bs' });
   expect(screen.getByText('amra\u200B@example.com')).toBeVisible();
   expect(screen.getByText(text)).toBeVisible();

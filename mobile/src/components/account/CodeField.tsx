@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame } from './SignInStep';
 import { typedCode } from './typedCode';
 
 interface CodeFieldProps {

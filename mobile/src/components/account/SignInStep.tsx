@@ -1,4 +1,5 @@
 import type { SignInProblem } from '@vrelo/core';
+import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -56,5 +57,29 @@ export function SignInStep({ icon, title, lead, field, problem, children }: Sign
       {problem && <InlineError message={t(`problem.${problem}`)} />}
       {children}
     </ScrollView>
+  );
+}
+
+interface FieldFrameProps {
+  isInvalid: boolean;
+  hasFocus: boolean;
+  className: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({ isInvalid, hasFocus, className, children }: FieldFrameProps) {
+  const calmEdge = hasFocus ? 'border-accent' : 'border-muted/60';
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center justify-center bg-card',
+        // The padding gives way to the thicker edge, so that nothing moves.
+        hasFocus ? 'border-2' : 'border p-px',
+        isInvalid ? 'border-danger-ink' : calmEdge,
+        className,
+      )}
+    >
+      {children}
+    </View>
   );
 }

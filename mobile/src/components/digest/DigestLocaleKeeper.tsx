@@ -1,8 +1,9 @@
 import { HOUR } from '@vrelo/core';
 import { useEffect } from 'react';
-import { useDeviceTimeZone, useReaderLanguage } from '@/hooks/device';
+import { useReaderLanguage } from '@/hooks/device';
 import { useSettingsChange, useStoredSettings } from '@/hooks/account';
 import { useAccount } from '@/store/account';
+import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 
 /** For the app's root: the digest follows the language and the zone of the device in use. */
@@ -17,7 +18,7 @@ interface KeeperProps {
 
 function Keeper({ uid }: KeeperProps) {
   const language = useReaderLanguage();
-  const timezone = useDeviceTimeZone();
+  const timezone = useDevice((device) => device.timezone);
   const isConnected = useNetwork((network) => network.isConnected);
   const { data, dataUpdatedAt } = useStoredSettings(uid, { isWanted: true, staleTime: HOUR });
   const { mutate } = useSettingsChange(uid);

@@ -1,11 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
-import { AppState } from 'react-native';
 import { READ_DEADLINE } from '@/api/deadline';
 import { fetchProfileSettings, saveProfileSettings } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
 import { useAccount } from '@/store/account';
+import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
 import { renderScreen } from '../../../test/renderScreen';
@@ -14,10 +13,6 @@ import { DigestRow } from './DigestRow';
 
 jest.mock('@/api/account');
 jest.mock('@/saved/session');
-jest.mock('expo-localization', () => ({
-  getCalendars: jest.fn(),
-  useLocales: () => [{ languageCode: 'en' }],
-}));
 jest.useFakeTimers();
 
 let onServer;
@@ -42,9 +37,8 @@ async function open() {
 }
 
 async function leaveAndReturn() {
-  for (const state of ['background', 'active']) {
-    AppState.currentState = state;
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  for (const isInForeground of [false, true]) {
+    act(() => useDevice.setState({ isInForeground }));
     await pass();
   }
 }
@@ -54,7 +48,7 @@ beforeEach(() => {
   onServer = { digestEnabled: true, digestHour: 7, timezone: 'Europe/Sarajevo', language: 'en' };
   fetchProfileSettings.mockReset().mockImplementation(async () => onServer);
   saveProfileSettings.mockReset().mockImplementation(saveAfter(0));
-  getCalendars.mockReturnValue([{ timeZone: 'Europe/Sarajevo' }]);
+  act(() => useDevice.setState({ timezone: 'Europe/Sarajevo' }));
   setPreferences({ language: null });
   useAccount.setState({ account: { uid: 'amra', email: 'amra@example.com' }, isKnown: true });
 });
@@ -126,7 +120,7 @@ it('follows the device into another time zone, and writes nothing otherwise', as
   await open();
   await leaveAndReturn();
   expect(saveProfileSettings).not.toHaveBeenCalled();
-  getCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
+  act(() => useDevice.setState({ timezone: 'America/New_York' }));
   await leaveAndReturn();
   expect(screen.getByText('Time zone: America/New York')).toBeOnTheScreen();
   expect(onServer.timezone).toBe('America/New_York');

@@ -4,15 +4,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '@/hooks/navigation';
 import { Segments } from '@/components/settings/Segments';
-import { SettingsRow } from '@/components/settings/SettingsRow';
-import { SwitchRow } from '@/components/settings/SwitchRow';
+import { SettingsRow, SwitchRow } from '@/components/settings/SettingsRow';
 import { IconButton } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import { usePendingChanges, useSettingsChange, useStoredSettings } from '@/hooks/account';
-import { useDeviceTimeZone } from '@/hooks/device';
 import { useAccount } from '@/store/account';
+import { useDevice } from '@/store/device';
 import { checkAccount } from '@/saved/session';
 
 const LOOK = { icon: 'mail', tone: 'politics' } as const;
@@ -40,7 +39,7 @@ interface SubscriptionProps {
 
 function Subscription({ uid }: SubscriptionProps) {
   const { t } = useTranslation(['settings', 'common']);
-  const zone = useDeviceTimeZone().replaceAll('_', ' ');
+  const zone = useDevice((device) => device.timezone).replaceAll('_', ' ');
   // Never fresh: an e-mail's link or another device may have turned the digest off.
   const stored = useStoredSettings(uid, { isWanted: useIsFocused(), staleTime: 0 });
   const pending = usePendingChanges(uid);

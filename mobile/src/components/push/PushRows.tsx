@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '@/components/settings/SettingsRow';
-import { SwitchRow } from '@/components/settings/SwitchRow';
+import { SettingsRow, SwitchRow } from '@/components/settings/SettingsRow';
 import { Icon } from '@/components/ui/Icon';
-import { usePushPermission } from '@/hooks/push';
+import { goToSystemSettings, usePushPermission } from '@/hooks/push';
 import { setPushToggle, usePushState } from '@/push/pushState';
-import { goToSystemSettings } from './goToSystemSettings';
 
 const TOGGLES = [
   { name: 'pushBreaking', icon: 'flash', tone: 'crime' },

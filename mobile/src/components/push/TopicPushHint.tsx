@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { usePushPermission } from '@/hooks/push';
+import { goToSystemSettings, usePushPermission } from '@/hooks/push';
 import { setPushToggle, usePushState } from '@/push/pushState';
-import { goToSystemSettings } from './goToSystemSettings';
 
 /** Tells a topic's follower that its pushes cannot arrive, and offers the way to change that. */
 export function TopicPushHint() {

@@ -7,7 +7,7 @@ import { NewsCard } from '@/components/article/NewsCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { unsave } from '@/saved/actions';
-import { ignoreDraggedClicks } from './ignoreDraggedClicks';
+import { ignoreDraggedClicks } from '@/platform/ignoreDraggedClicks';
 
 export const SavedArticleRow = memo(function SavedArticleRow({ save }: { save: Save }) {
   const { article, source } = openSave(save);

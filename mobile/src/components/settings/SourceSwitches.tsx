@@ -6,8 +6,7 @@ import { InlineError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { SourceChoice } from '@/hooks/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
-import { SettingsGroup } from './SettingsGroup';
-import { SwitchRow } from './SwitchRow';
+import { SettingsGroup, SwitchRow } from './SettingsRow';
 
 interface SourceSwitchesProps {
   choices: readonly SourceChoice[];

@@ -21,7 +21,10 @@ export const saved = inBothLanguages({
     },
     browse: 'Browse the news',
     unfollow: 'Unfollow {{title}}',
-    unsynced: 'Not synced yet',
+    unsynced: {
+      failed: 'Not synced yet',
+      refused: 'The server refused some changes, so they are only on this device.',
+    },
   },
   bs: {
     save: 'Sačuvaj',
@@ -43,6 +46,9 @@ export const saved = inBothLanguages({
     },
     browse: 'Pregledaj vijesti',
     unfollow: 'Prestani pratiti: {{title}}',
-    unsynced: 'Još nije sinhronizovano',
+    unsynced: {
+      failed: 'Još nije sinhronizovano',
+      refused: 'Server je odbio neke izmjene, pa su samo na ovom uređaju.',
+    },
   },
 });

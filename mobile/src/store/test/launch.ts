@@ -11,6 +11,9 @@ const api = vi.hoisted(() => ({
 export const accountApi = api;
 
 vi.mock('@/api/account', () => api);
+vi.mock('@/api/topics', () => ({}));
+vi.mock('../device', () => ({}));
+vi.mock('../toast', () => ({ showToast: vi.fn(), hideToast: vi.fn() }));
 vi.mock('@/api/saved', () => ({ savedServer: {} }));
 
 beforeEach(() => {
@@ -32,13 +35,11 @@ export async function launch(newsServer = {}) {
     ...(await import('../preferences')),
     ...(await import('../readMarks')),
     ...(await import('../recentQueries')),
-    ...(await import('../../saved/session')),
     ...(await import('../signInDraft')),
     ...(await import('@/push/pushState')),
     ...(await import('@/lists/NewsClient')),
   };
   const news = new app.NewsClient(newsServer, app.usePreferences);
-  app.watchSavedOwner();
   await Promise.all([
     app.restorePreferences(),
     app.restoreReadMarks(),

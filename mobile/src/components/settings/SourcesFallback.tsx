@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import { RetryNotice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Loading';
 import { newsClient } from '@/store/news';
-import { SettingsGroup } from './SettingsGroup';
+import { SettingsGroup } from './SettingsRow';
 
 const NAME_WIDTHS = ['w-2/5', 'w-1/4', 'w-1/2', 'w-1/3', 'w-3/5'];
 
 /** Shown until the device has a list of sources: its skeleton, or why it has not come. */
-export function SourcesStandIn() {
+export function SourcesFallback() {
   const { t } = useTranslation('settings');
   const isOffline = useStore(newsClient.isOffline);
 
