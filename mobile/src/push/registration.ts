@@ -1,5 +1,5 @@
 import { DAY, DEVICE_LIST_LIMIT, MINUTE, SECOND, type DeviceSettings } from '@vrelo/core';
-import { retry } from 'es-toolkit/function';
+import { noop, retry } from 'es-toolkit/function';
 import { limitAsync } from 'es-toolkit/promise';
 import { getRandomValues } from 'expo-crypto';
 import { uploadDevice } from '@/api/devices';
@@ -29,7 +29,7 @@ export function keepRegistered(): Stop {
       if (!useNetwork.getState().isConnected) return;
       const retries = new AbortController();
       // It rejects only when a later change has taken over.
-      retry(updateRecord, { delay: retryDelay, signal: retries.signal }).catch(() => undefined);
+      retry(updateRecord, { delay: retryDelay, signal: retries.signal }).catch(noop);
       return () => retries.abort();
     },
   );

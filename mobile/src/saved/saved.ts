@@ -1,4 +1,5 @@
 import { HOUR, SECOND } from '@vrelo/core';
+import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { queryClient } from '@/api/queryClient';
 import { savedServer } from '@/api/saved';
@@ -28,12 +29,14 @@ export function watchSaved(): Stop {
 }
 
 function keepCurrent(): Stop {
-  void queryClient.prefetchQuery({
-    queryKey: ['mergedFollows', useAccount.getState().account?.uid],
-    queryFn: () => saved.followSuccessors(fetchSuccessors).then(() => null),
-    staleTime: HOUR,
-    gcTime: Infinity,
-  });
+  queryClient
+    .query({
+      queryKey: ['mergedFollows', useAccount.getState().account?.uid],
+      queryFn: () => saved.followSuccessors(fetchSuccessors).then(() => null),
+      staleTime: HOUR,
+      gcTime: Infinity,
+    })
+    .catch(noop);
   return saved.keepSynced();
 }
 
