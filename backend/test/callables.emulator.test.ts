@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { currentStack, portalsOrigin } from '../../dev/stack/environment';
 import { roleRef } from '../src/accounts/refs';
 import { revokeEditor } from '../src/editorial/roles';
+import * as deployed from '../src/index';
 import { someSettings } from '../src/push/test/builders';
 import { anEditor, aPasswordAccount, aReader, nobody } from './callers';
 
@@ -21,7 +22,7 @@ const FOR_EDITORS = {
     { action: 'edit', id: 'a', choices: { isBreaking: true, isTop: true, category: 'bih' } },
     { action: 'remove', id: 'a' },
   ],
-  listTopics: [{ query: 'izbori', status: 'active', after: { lastArticleAt: 1, id: 't' } }],
+  listTopics: [{ query: 'izbori', status: 'active', after: { value: 1, id: 't' } }],
   changeTopic: [
     { action: 'create', title: 'Izbori', articleIds: ['a'] },
     { action: 'rename', id: 't', title: 'Izbori' },
@@ -64,8 +65,10 @@ const REQUESTS = { ...FOR_EDITORS, ...FOR_OTHERS };
 
 const CONTRACTS = Object.values(core).filter((value) => value.request && value.response);
 
+const contractOf = (name) => CONTRACTS.find((contract) => contract.name === name);
+
 const outcomeOf = (caller, name, request) =>
-  caller.call({ name }, request).then(
+  caller.call(contractOf(name), request).then(
     () => 'answered',
     (error) => core.refusalOf(error) ?? error.message,
   );
@@ -91,6 +94,20 @@ test('the tables hold a well-formed request of every callable in core', () => {
   for (const { name, request: schema } of CONTRACTS) {
     for (const request of REQUESTS[name])
       expect(schema.safeParse(request).error, name).toBeUndefined();
+  }
+});
+
+test("every callable is deployed, in far fewer functions than a new project's 20", () => {
+  const called = CONTRACTS.map((contract) => core.routeCall(contract).functionName);
+  expect(Object.keys(deployed)).toEqual(expect.arrayContaining([...called, 'sendPush']));
+  expect(Object.keys(deployed).length).toBeLessThanOrEqual(17);
+});
+
+test("the editors' function refuses a name that it does not serve", async () => {
+  const editor = await anEditor();
+  for (const name of ['sendPush', 'constructor']) {
+    const call = editor.call({ name, servedBy: core.EDITORS_FUNCTION }, null);
+    await expect(call).rejects.toMatchObject({ details: { reason: 'invalidRequest' } });
   }
 });
 

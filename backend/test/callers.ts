@@ -1,4 +1,4 @@
-import { PATHS } from '@vrelo/core';
+import { PATHS, routeCall } from '@vrelo/core';
 import { getAuth } from 'firebase-admin/auth';
 import { ensureAccount } from '../src/accounts/ensureAccount';
 import { db } from '../src/db/firestore';
@@ -27,8 +27,9 @@ export function callerWith(idToken) {
   const credentials = idToken ? { authorization: `Bearer ${idToken}` } : {};
   return {
     idToken,
-    async call(contract, data = {}, headers = {}) {
-      const url = `${process.env.FUNCTIONS_URL}/${contract.name}`;
+    async call(contract, request = {}, headers = {}) {
+      const { functionName, data } = routeCall(contract, request);
+      const url = `${process.env.FUNCTIONS_URL}/${functionName}`;
       return (await post(url, { data }, { ...credentials, ...headers })).result;
     },
   };

@@ -14,6 +14,16 @@ export interface Callable<
   response: Response;
   /** For one whose work can outlast `CALL_DEADLINE`. */
   deadline?: number;
+  /** The Cloud Function that answers it, when that is shared and not named after it. */
+  servedBy?: typeof EDITORS_FUNCTION;
+}
+
+/** A new project may run 20 CPUs, and each function takes one, so the editors' callables share. */
+export const EDITORS_FUNCTION = 'editorial';
+
+/** The Cloud Function to call, and what to send it. */
+export function routeCall({ name, servedBy }: Callable, request: unknown) {
+  return { functionName: servedBy ?? name, data: servedBy ? { name, request } : request };
 }
 
 /** A client's `httpsCallable`, bound to its Firebase app. */
@@ -28,8 +38,9 @@ export function createCallFunction(transport: CallTransport) {
     contract: Callable<Request, Response>,
     request: z.input<Request>,
   ): Promise<z.output<Response>> => {
-    const call = transport(contract.name, { timeout: contract.deadline ?? CALL_DEADLINE });
-    return contract.response.parse((await call(request)).data);
+    const { functionName, data } = routeCall(contract, request);
+    const call = transport(functionName, { timeout: contract.deadline ?? CALL_DEADLINE });
+    return contract.response.parse((await call(data)).data);
   };
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { articleCursorSchema, articleFields, articleSchema } from './article';
-import type { Callable } from './callable';
+import { EDITORS_FUNCTION, type Callable } from './callable';
 import { categorySchema } from './categories';
 import { digestCountsSchema } from './digest';
 import type { SourceRefusal } from './editorialSources';
@@ -31,6 +31,7 @@ export type Overview = z.infer<typeof overviewSchema>;
 
 export const readOverviewContract = {
   name: 'readOverview',
+  servedBy: EDITORS_FUNCTION,
   request: z.null(),
   response: overviewSchema,
 } satisfies Callable;
@@ -41,6 +42,7 @@ export type ListedArticle = z.infer<typeof listedArticleSchema>;
 /** A page of articles, newest first, those of disabled sources included. */
 export const listArticlesContract = {
   name: 'listArticles',
+  servedBy: EDITORS_FUNCTION,
   request: z.strictObject({
     query: filterText,
     category: categorySchema.nullish(),
@@ -62,6 +64,7 @@ const articleChoicesSchema = articleFields
 
 export const changeArticleContract = {
   name: 'changeArticle',
+  servedBy: EDITORS_FUNCTION,
   request: z.discriminatedUnion('action', [
     z.strictObject({ action: z.literal('edit'), id: idSchema, choices: articleChoicesSchema }),
     z.strictObject({ action: z.literal('remove'), id: idSchema }),
@@ -70,11 +73,13 @@ export const changeArticleContract = {
 } satisfies Callable;
 export type ArticleChange = z.infer<typeof changeArticleContract.request>;
 
-const topicCursorSchema = topicSchema.pick({ lastArticleAt: true, id: true });
+/** `value` is that of the field which the list is sorted by. */
+const topicCursorSchema = z.object({ value: z.int(), id: idSchema });
 
 /** A page of topics by their latest article. `query` looks in their titles and their articles. */
 export const listTopicsContract = {
   name: 'listTopics',
+  servedBy: EDITORS_FUNCTION,
   request: z.strictObject({
     query: filterText,
     status: topicSchema.shape.status.nullish(),
@@ -90,6 +95,7 @@ const articleIds = z.array(idSchema).min(1).max(CHOSEN_ARTICLES_LIMIT);
 /** Answers with the id of the topic that was made, changed or merged into. */
 export const changeTopicContract = {
   name: 'changeTopic',
+  servedBy: EDITORS_FUNCTION,
   request: z.discriminatedUnion('action', [
     topicFormSchema.extend({ action: z.literal('create'), articleIds }),
     topicFormSchema.extend({ action: z.literal('rename'), id: idSchema }),

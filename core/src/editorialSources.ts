@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { articleFields } from './article';
-import type { Callable } from './callable';
+import { EDITORS_FUNCTION, type Callable } from './callable';
 import { feedFaultSchema } from './feedHealth';
 import { countSchema, idSchema, typedLine } from './fields';
 import { FEEDS_PER_SOURCE, SOURCE_NAME_MAX_LENGTH } from './source';
@@ -43,6 +43,7 @@ export type SourceDetails = z.infer<typeof sourceFormSchema>;
 
 export const changeSourceContract = {
   name: 'changeSource',
+  servedBy: EDITORS_FUNCTION,
   request: z.discriminatedUnion('action', [
     z.strictObject({ action: z.literal('add'), details: sourceFormSchema }),
     z.strictObject({ action: z.literal('edit'), id: idSchema, details: sourceFormSchema }),
@@ -69,6 +70,7 @@ export type TrialItem = z.infer<typeof trialItemSchema>;
 /** Reads a feed as ingestion would, and stores nothing. */
 export const testFeedContract = {
   name: 'testFeed',
+  servedBy: EDITORS_FUNCTION,
   request: feedFormSchema.extend({ sourceId: idSchema.nullable() }),
   response: z.discriminatedUnion('outcome', [
     z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { languageSchema } from './account';
-import type { Callable } from './callable';
+import { EDITORS_FUNCTION, type Callable } from './callable';
 import { countSchema, idSchema, rawText } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { DAY, instantSchema, MINUTE } from './time';
@@ -81,6 +81,7 @@ export type PushRefusal =
 
 export const previewPushContract = {
   name: 'previewPush',
+  servedBy: EDITORS_FUNCTION,
   deadline: PUSH_DEADLINE,
   request: z.object({ articleId: idSchema }),
   response: z.object({
@@ -102,6 +103,7 @@ export const sendPushContract = {
 
 export const pushReachContract = {
   name: 'pushReach',
+  servedBy: EDITORS_FUNCTION,
   request: z.null(),
   /** `devices` are those that want editors' pushes. */
   response: z.object({ hasChannel: z.boolean(), devices: countSchema }),

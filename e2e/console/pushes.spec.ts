@@ -2,7 +2,7 @@ import { DAY } from '@vrelo/core';
 import { addDevices } from '../../backend/src/push/test/devices';
 import { zoneAt } from '../../dev/test/zoneAt';
 import { expectAccessible } from '../support/axe';
-import { expectToast, goTo, openConsole, rowOf } from '../support/console';
+import { calledName, expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { publish } from '../support/newsroom';
 import { button } from '../support/screen';
@@ -100,7 +100,9 @@ test('an article is marked without a push when that is unticked or impossible', 
   await markOnly(OLD, () => expect(dialog).toContainText(/over 6 hours old.*too old to be pushed/));
 
   // The local server has a channel, so these two answers are those of a release without one.
-  await page.route(/\/(previewPush|pushReach)$/, async (route) => {
+  await page.route('**/editorial', async (route) => {
+    if (!['previewPush', 'pushReach'].includes(calledName(route.request())))
+      return route.continue();
     const { result } = await (await route.fetch()).json();
     await route.fulfill({ json: { result: { ...result, hasChannel: false } } });
   });

@@ -33,3 +33,7 @@ export const rowOf = (page, text) =>
 
 export const expectToast = (page, text) =>
   expect(page.getByRole('status').filter({ hasText: text }).first()).toBeVisible();
+
+/** Which of the editors' callables a request is for, if any. */
+export const calledName = (request) =>
+  request.url().endsWith('/editorial') ? request.postDataJSON().data.name : undefined;

@@ -1,7 +1,6 @@
 import { PATHS, pushRecordSchema } from '@vrelo/core';
-import { orderBy } from 'firebase/firestore/lite';
 import { readPage, type Cursor } from './documents';
 
 export function readPushes(after: Cursor | null) {
-  return readPage(PATHS.pushes, pushRecordSchema, after, orderBy('sentAt', 'desc'));
+  return readPage({ path: PATHS.pushes, schema: pushRecordSchema, newestBy: 'sentAt' }, after);
 }

@@ -1,15 +1,16 @@
 import {
   ingestionReportSchema,
   PATHS,
+  SOURCE_LIMIT,
   sourceSchema,
   sourceSetupSchema,
   type FeedAddress,
   type FeedHealth,
   type Source,
 } from '@vrelo/core';
-import { collection, getDocs } from 'firebase/firestore/lite';
+import { collection, getDocs, limit, query } from 'firebase/firestore/lite';
 import { firestore } from '../config/firebase';
-import { inTime, readDocument, readPage, type Cursor } from './documents';
+import { inTime, readDocument, validRows } from './documents';
 
 /** A source, how it is read, and how that went in the last run. */
 export interface SourceProfile extends Source {
@@ -17,14 +18,11 @@ export interface SourceProfile extends Source {
   feeds: (FeedAddress & { health: FeedHealth | undefined })[];
 }
 
-async function readSourcesAfter(cursor: Cursor | null): Promise<Source[]> {
-  const { rows, next } = await readPage(PATHS.sources, sourceSchema, cursor);
-  return next ? [...rows, ...(await readSourcesAfter(next))] : rows;
-}
-
 /** Enabled or not, by name. */
 export async function readAllSources(): Promise<Source[]> {
-  return (await readSourcesAfter(null)).sort((a, b) => a.name.localeCompare(b.name, 'bs'));
+  const all = query(collection(firestore, PATHS.sources), limit(SOURCE_LIMIT));
+  const sources = validRows((await inTime(getDocs(all))).docs, sourceSchema);
+  return sources.sort((a, b) => a.name.localeCompare(b.name, 'bs'));
 }
 
 export async function readSourceProfiles(): Promise<SourceProfile[]> {

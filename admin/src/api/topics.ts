@@ -11,8 +11,8 @@ import { orderBy, where } from 'firebase/firestore/lite';
 import { callFunction } from './callFunction';
 import { readDocument, readPage, type Cursor } from './documents';
 
-export async function readTopicPage(filter: TopicFilter) {
-  const { topics, next } = await callFunction(listTopicsContract, filter);
+export async function readTopicPage(filter: TopicFilter, after: Cursor | null) {
+  const { topics, next } = await callFunction(listTopicsContract, { ...filter, after });
   return { rows: topics, next };
 }
 
@@ -22,6 +22,9 @@ export async function readTopic(id: string): Promise<Topic | null> {
 }
 
 export function readMemberPage(topicId: string, after: Cursor | null) {
-  const members = [where('topicId', '==', topicId), orderBy('publishedAt', 'desc')];
-  return readPage(PATHS.articles, articleSchema, after, ...members);
+  const filters = [where('topicId', '==', topicId)];
+  return readPage(
+    { path: PATHS.articles, schema: articleSchema, newestBy: 'publishedAt', filters },
+    after,
+  );
 }

@@ -6,36 +6,40 @@ import { toast } from 'react-hot-toast';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { callFunction } from '../api/callFunction';
+import type { Subject } from '../api/queryClient';
 
-interface ActionWording<Request, Result> {
+interface ActionOptions<Request, Result> {
+  changes: Subject[];
   /** The toast that confirms the action. */
   success?: (result: Result, request: Request) => string;
   /** A dialog covers the toasts, so it shows the action's `problem` itself. */
   inDialog?: boolean;
 }
 
-/** Calls a function, reloads what is on screen, and only then says that it is done. */
+/** Calls a function, reloads what it changes, and only then says that it is done. */
 export function useEditorAction<Request extends z.ZodType, Response extends z.ZodType>(
   contract: Callable<Request, Response>,
-  { success, inDialog }: ActionWording<z.input<Request>, z.output<Response>>,
+  { changes, success, inDialog }: ActionOptions<z.input<Request>, z.output<Response>>,
 ) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const textOf = useRefusalText();
   const explain = (error: Error) => textOf(refusalOf(error)) ?? t('actionFailed');
+  const reload = () =>
+    Promise.all(changes.map((subject) => queryClient.invalidateQueries({ queryKey: [subject] })));
 
   const mutationKey = [useId()];
   const mutation = useMutation({
     mutationKey,
     mutationFn: (request: z.input<Request>) => callFunction(contract, request),
     async onSuccess(result, request) {
-      await queryClient.invalidateQueries();
+      await reload();
       if (success) toast.success(success(result, request));
     },
     onError(error) {
       if (!inDialog) toast.error(explain(error));
       // A refusal often means that another editor got there first.
-      if (refusalOf(error)) void queryClient.invalidateQueries();
+      if (refusalOf(error)) void reload();
     },
   });
 

@@ -1,62 +1,38 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import {
   changeArticleContract,
   CHOSEN_ARTICLES_LIMIT,
+  listArticlesContract,
   type Article,
+  type ArticleChange,
   type ArticleFilter,
   type ListedArticle,
 } from '@vrelo/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readArticlePage } from '../api/articles';
 import { useEditorAction } from './actions';
-import { readArticleView, writeCursor } from './listAddress';
-import { isPastTheEnd, useFilterParams, usePagedRows } from './lists';
+import { readFilter } from './listAddress';
+import { useFilterParams, usePagedList, useSearchedList, type PagedList } from './lists';
+
+const articleList = (filter: ArticleFilter): PagedList<ListedArticle> => ({
+  key: ['articles', filter],
+  read: (after) => readArticlePage(filter, after),
+  // Rows must stay in place for an editor who returns from reading one.
+  refetchOnWindowFocus: false,
+});
 
 export type ArticleListing = ReturnType<typeof useArticleListing>;
 
 /** The page of articles that the address describes. */
 export function useArticleListing() {
-  const { params, setParams, ...filtering } = useFilterParams();
-  const { filter, trail } = readArticleView(params);
-  const request = { ...filter, after: trail.at(-1) };
-  const query = useQuery({
-    queryKey: ['articles', request],
-    queryFn: () => readArticlePage(request),
-    placeholderData: keepPreviousData,
-    // Rows must not move under the hand of an editor who returns from reading one.
-    refetchOnWindowFocus: false,
-  });
-  const next = query.isPlaceholderData ? null : query.data?.next;
-
-  function paramsOf(page: number) {
-    const changed = new URLSearchParams(params);
-    changed.delete('after');
-    for (const cursor of trail.concat(next ?? []).slice(0, page - 1))
-      changed.append('after', writeCursor(cursor));
-    return changed;
-  }
-
-  const mustTurnBack = trail.length > 0 && isPastTheEnd(query);
-  const turnBackTo = useEffectEvent((page: number) => setParams(paramsOf(page), { replace: true }));
-  useEffect(() => {
-    if (mustTurnBack) turnBackTo(trail.length);
-  }, [mustTurnBack, trail.length]);
-
-  const onTurn = (page: number) => setParams(paramsOf(page));
-  return {
-    ...filtering,
-    query,
-    filter,
-    isFiltered: Object.values(filter).some(Boolean),
-    pager: { page: trail.length + 1, hasNext: Boolean(next), onTurn },
-  };
+  const { params, ...filtering } = useFilterParams();
+  const filter = readFilter(params, listArticlesContract.request);
+  const isFiltered = Object.values(filter).some(Boolean);
+  return { ...filtering, ...usePagedList(articleList(filter)), filter, isFiltered };
 }
 
-export function useArticleSearch(query: string) {
-  return usePagedRows(['articleSearch', query], (after: ArticleFilter['after']) =>
-    readArticlePage({ query, after }),
-  );
+export function useArticleSearch() {
+  return useSearchedList((query) => articleList({ query }));
 }
 
 /** The state of an `ArticlePicker`. A wrong number of articles is a `problem` once it is submitted. */
@@ -79,6 +55,7 @@ export function useArticleChoice(initial: ListedArticle[] = []) {
 export function useArticleFlag(article: Article, flag: 'isBreaking' | 'isTop') {
   const { t } = useTranslation('articles');
   const { mutate, isPending } = useEditorAction(changeArticleContract, {
+    changes: ['articles', 'desk'],
     success: (_, change) =>
       t(change.action === 'edit' && change.choices[flag] ? `marked.${flag}` : `unmarked.${flag}`),
   });

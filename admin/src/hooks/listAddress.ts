@@ -1,26 +1,21 @@
-import { listArticlesContract, type ArticleCursor } from '@vrelo/core';
+import { idSchema } from '@vrelo/core';
 import * as z from 'zod';
+import type { Cursor } from '../api/documents';
 
-const { query, category, sourceId, flag, after } = listArticlesContract.request.shape;
+const cursorSchema = z.object({ value: z.int(), id: idSchema });
 
-const filterSchema = z.object({
-  query: query.catch(undefined),
-  category: category.catch(undefined),
-  sourceId: sourceId.catch(undefined),
-  flag: flag.catch(undefined),
-});
+export const writeCursor = ({ value, id }: Cursor) => `${value}_${id}`;
 
-export const writeCursor = ({ publishedAt, id }: ArticleCursor) => `${publishedAt}_${id}`;
-
-function readCursor(text: string) {
-  const [, time, id] = /^(\d+)_(.+)$/.exec(text) ?? [];
-  return after.safeParse({ publishedAt: Number(time), id }).data;
+/** The cursor of each page that was turned. A garbled one is left out. */
+export function readTrail(params: URLSearchParams): Cursor[] {
+  return params.getAll('after').flatMap((text) => {
+    const [, value, id] = /^(\d+)_(.+)$/.exec(text) ?? [];
+    return cursorSchema.safeParse({ value: Number(value), id }).data ?? [];
+  });
 }
 
-/** The filters in an address, and a cursor for each page turned. What is garbled is left out. */
-export function readArticleView(params: URLSearchParams) {
-  return {
-    filter: filterSchema.parse(Object.fromEntries(params)),
-    trail: params.getAll('after').flatMap((text) => readCursor(text) ?? []),
-  };
+/** The fields of a list's request that an address holds. A garbled one is left out. */
+export function readFilter<Request extends z.ZodObject>(params: URLSearchParams, request: Request) {
+  const valid = [...params].filter(([name, text]) => request.safeParse({ [name]: text }).success);
+  return request.parse(Object.fromEntries(valid));
 }

@@ -1,13 +1,9 @@
-import {
-  hashKey,
-  keepPreviousData,
-  useQuery,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useState } from 'react';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSearchParams } from 'react-router';
-import type { RowPage } from '../api/documents';
+import type { Cursor, RowPage } from '../api/documents';
+import type { Subject } from '../api/queryClient';
+import { readTrail, writeCursor } from './listAddress';
 
 /** A list keeps its filters in the address, so that Back, reloads and links all work. */
 export function useFilterParams() {
@@ -22,33 +18,61 @@ export function useFilterParams() {
     setParams(changed, { replace: name === 'query' && params.has(name), flushSync: true });
   }
 
-  return { params, setParams, setFilter, clearFilters: () => setParams({}) };
+  return { params, setFilter, clearFilters: () => setParams({}) };
 }
 
-/** So it is once the only row of the last page has been removed. */
-export function isPastTheEnd(query: UseQueryResult<RowPage<unknown, unknown>>): boolean {
-  return !query.isFetching && query.data?.rows.length === 0 && query.data.next === null;
+export interface PagedList<Row> extends Pick<
+  UseQueryOptions<RowPage<Row>>,
+  'refetchInterval' | 'refetchOnWindowFocus'
+> {
+  key: [Subject, ...unknown[]];
+  read: (after: Cursor | null) => Promise<RowPage<Row>>;
 }
 
-/** Walks a list a page at a time, and starts over when `key` changes. `pager` is a `Pager`'s props. */
-export function usePagedRows<Row, After extends { id: string }>(
-  key: QueryKey,
-  read: (after: After | null) => Promise<RowPage<Row, After>>,
+/** `trail` holds the cursor of each page that was turned. `pager` is a `Pager`'s props. */
+function usePages<Row>(
+  { key, read, ...options }: PagedList<Row>,
+  trail: Cursor[],
+  setTrail: (trail: Cursor[], history?: { replace: boolean }) => void,
 ) {
-  const list = hashKey(key);
-  const [walk, setWalk] = useState<{ list: string; trail: After[] }>({ list, trail: [] });
-  if (walk.list !== list) setWalk({ list, trail: [] });
-
-  const after = walk.trail.at(-1) ?? null;
+  const after = trail.at(-1) ?? null;
   const query = useQuery({
-    queryKey: [...key, after?.id],
+    ...options,
+    queryKey: [...key, after],
     queryFn: () => read(after),
     placeholderData: keepPreviousData,
   });
-  const next = query.isPlaceholderData ? null : query.data?.next;
-  const onTurn = (page: number) =>
-    setWalk({ list, trail: walk.trail.concat(next ?? []).slice(0, page - 1) });
-  if (walk.list === list && after && isPastTheEnd(query)) onTurn(walk.trail.length);
+  const next = query.isPlaceholderData ? undefined : query.data?.next;
 
-  return { query, pager: { page: walk.trail.length + 1, hasNext: Boolean(next), onTurn } };
+  // Removing the only row of the last page leaves that page empty.
+  const isPastTheEnd = after && !query.isFetching && next === null && query.data?.rows.length === 0;
+  const turnBack = useEffectEvent(() => setTrail(trail.slice(0, -1), { replace: true }));
+  useEffect(() => {
+    if (isPastTheEnd) turnBack();
+  }, [isPastTheEnd, trail.length]);
+
+  const onTurn = (page: number) => setTrail(trail.concat(next ?? []).slice(0, page - 1));
+  return { query, pager: { page: trail.length + 1, hasNext: Boolean(next), onTurn } };
+}
+
+/** A page's list, which keeps its place in the address. */
+export function usePagedList<Row>(list: PagedList<Row>) {
+  const [params, setParams] = useSearchParams();
+  return usePages(list, readTrail(params), (trail, history) => {
+    const changed = new URLSearchParams(params);
+    changed.delete('after');
+    for (const cursor of trail) changed.append('after', writeCursor(cursor));
+    setParams(changed, history);
+  });
+}
+
+export type SearchedList<Row> = ReturnType<typeof useSearchedList<Row>>;
+
+/** A dialog's list, with a search and a place of its own. */
+export function useSearchedList<Row>(listFor: (query: string) => PagedList<Row>) {
+  const [{ query, trail }, setPlace] = useState({ query: '', trail: [] as Cursor[] });
+  return {
+    ...usePages(listFor(query), trail, (turned) => setPlace({ query, trail: turned })),
+    search: { query, onSearch: (typed: string) => setPlace({ query: typed, trail: [] }) },
+  };
 }

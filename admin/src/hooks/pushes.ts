@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/callFunction';
 import { readPushes } from '../api/pushes';
 import { useEditorAction, useRefusalText } from './actions';
-import { usePagedRows } from './lists';
+import { usePagedList } from './lists';
 
 export function usePushHistory() {
-  return usePagedRows(['pushes'], readPushes);
+  return usePagedList({ key: ['pushes'], read: readPushes });
 }
 
 export function usePushReach() {
@@ -60,8 +60,14 @@ interface PushJob {
 /** The flag goes first: it decides the push's title, and whether it passes the quiet hours. */
 export function usePushSending({ articleId, marksBreaking, onOnlyMarked }: PushJob) {
   const { t } = useTranslation(['pushes', 'articles']);
-  const marking = useEditorAction(changeArticleContract, { inDialog: true });
-  const sending = useEditorAction(sendPushContract, { inDialog: true });
+  const marking = useEditorAction(changeArticleContract, {
+    changes: ['articles', 'desk'],
+    inDialog: true,
+  });
+  const sending = useEditorAction(sendPushContract, {
+    changes: ['pushes', 'desk', 'overview'],
+    inDialog: true,
+  });
 
   function finish(text: string | null) {
     if (text === null) {

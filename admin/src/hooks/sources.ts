@@ -14,12 +14,12 @@ import { readAllSources, readSourceProfiles, type SourceProfile } from '../api/s
 import { useEditorAction } from './actions';
 
 export function useAllSources() {
-  return useQuery({ queryKey: ['allSources'], queryFn: readAllSources, staleTime: 5 * MINUTE });
+  return useQuery({ queryKey: ['sources', 'all'], queryFn: readAllSources, staleTime: 5 * MINUTE });
 }
 
 export function useSourceProfiles() {
   return useQuery({
-    queryKey: ['sourceProfiles'],
+    queryKey: ['sources', 'profiles'],
     queryFn: readSourceProfiles,
     refetchInterval: MINUTE,
   });
@@ -46,6 +46,7 @@ export function useSourceForm(source: SourceProfile | null) {
 export function useSourceChange({ name, inDialog }: { name: string; inDialog: boolean }) {
   const { t } = useTranslation('sources');
   return useEditorAction(changeSourceContract, {
+    changes: ['sources', 'desk', 'overview'],
     success: (_, { action }) => t(`done.${action}`, { name }),
     inDialog,
   });

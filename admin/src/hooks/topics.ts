@@ -2,34 +2,38 @@ import { useQuery } from '@tanstack/react-query';
 import { changeTopicContract, listTopicsContract, type Topic, type TopicFilter } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Cursor } from '../api/documents';
 import { readMemberPage, readTopic, readTopicPage } from '../api/topics';
 import { useEditorAction } from './actions';
-import { useFilterParams, usePagedRows } from './lists';
+import { readFilter } from './listAddress';
+import { useFilterParams, usePagedList, useSearchedList, type PagedList } from './lists';
 
-const { shape } = listTopicsContract.request;
+const topicList = (filter: TopicFilter): PagedList<Topic> => ({
+  key: ['topics', filter],
+  read: (after) => readTopicPage(filter, after),
+});
 
-export function useTopicFilter() {
-  const { params, setFilter, clearFilters } = useFilterParams();
-  const filter = {
-    query: shape.query.safeParse(params.get('query')).data ?? '',
-    status: shape.status.safeParse(params.get('status')).data ?? null,
-  };
-  return { filter, setFilter, clearFilters };
+export type TopicListing = ReturnType<typeof useTopicListing>;
+
+/** The page of topics that the address describes. */
+export function useTopicListing() {
+  const { params, ...filtering } = useFilterParams();
+  const filter = readFilter(params, listTopicsContract.request);
+  return { ...filtering, ...usePagedList(topicList(filter)), filter };
 }
 
-export function useTopicListing(filter: Omit<TopicFilter, 'after'>) {
-  return usePagedRows(['topics', filter], (after: TopicFilter['after']) =>
-    readTopicPage({ ...filter, after }),
-  );
+export function useTopicSearch() {
+  return useSearchedList((query) => topicList({ query }));
 }
 
 export function useTopicById(id: string) {
-  return useQuery({ queryKey: ['topic', id], queryFn: () => readTopic(id) });
+  return useQuery({ queryKey: ['topics', id], queryFn: () => readTopic(id) });
 }
 
-export function useTopicMembers(id: string) {
-  return usePagedRows(['members', id], (after: Cursor | null) => readMemberPage(id, after));
+export function useTopicMembers(topicId: string) {
+  return usePagedList({
+    key: ['articles', { topicId }],
+    read: (after) => readMemberPage(topicId, after),
+  });
 }
 
 /** The state of a `TopicPicker`. No choice is a `problem` once it is submitted. */
@@ -50,6 +54,7 @@ export function useTopicChoice() {
 export function useTopicChange({ inDialog }: { inDialog: boolean }) {
   const { t } = useTranslation('topics');
   return useEditorAction(changeTopicContract, {
+    changes: ['topics', 'articles', 'desk'],
     success: (_, { action }) => t(`done.${action}`),
     inDialog,
   });

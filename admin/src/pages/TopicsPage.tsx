@@ -13,13 +13,13 @@ import { Loaded } from '../components/ui/Loaded';
 import { NoMatch } from '../components/ui/Filters';
 import { Notice } from '../components/ui/Notice';
 import { Pager } from '../components/ui/Pager';
-import { useTopicFilter, useTopicListing } from '../hooks/topics';
+import { useTopicListing } from '../hooks/topics';
 
 export function TopicsPage() {
   const { t } = useTranslation(['topics', 'common']);
   const navigate = useNavigate();
-  const { filter, clearFilters } = useTopicFilter();
-  const { query, pager } = useTopicListing(filter);
+  const listing = useTopicListing();
+  const { query, pager, filter, clearFilters } = listing;
   const [task, setTask] = useState<TopicTask | null>(null);
   const [isCreating, setCreating] = useState(false);
 
@@ -38,7 +38,7 @@ export function TopicsPage() {
   return (
     <Page title={t('common:pages.topics')} subtitle={t('subtitle')} actions={create}>
       <Card isFlush>
-        <TopicFilters />
+        <TopicFilters listing={listing} />
         <Loaded query={query} skeletonRows={8}>
           {({ rows }) =>
             rows.length > 0 ? <TopicTable topics={rows} onTask={setTask} /> : nothing

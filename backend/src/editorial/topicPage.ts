@@ -13,7 +13,7 @@ export async function topicPage(filter: TopicFilter) {
   const found = await (filter.query ? matching(new Query(filter.query), filter) : latest(filter));
   const topics = found.slice(0, PAGE_SIZE);
   const last = found.length > PAGE_SIZE ? topics.at(-1) : undefined;
-  return { topics, next: last ? { lastArticleAt: last.lastArticleAt, id: last.id } : null };
+  return { topics, next: last ? { value: last.lastArticleAt, id: last.id } : null };
 }
 
 async function latest({ status, after }: TopicFilter): Promise<Topic[]> {
@@ -22,14 +22,12 @@ async function latest({ status, after }: TopicFilter): Promise<Topic[]> {
     .orderBy('lastArticleAt', 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(WANTED);
-  const { docs } = await (
-    after ? ordered.startAfter(after.lastArticleAt, after.id) : ordered
-  ).get();
+  const { docs } = await (after ? ordered.startAfter(after.value, after.id) : ordered).get();
   return docs.map((snapshot) => topicSchema.parse(snapshot.data()));
 }
 
 async function matching(query: Query, { status, after }: TopicFilter): Promise<Topic[]> {
-  const start = after && { id: after.id, publishedAt: after.lastArticleAt };
+  const start = after && { id: after.id, publishedAt: after.value };
   const dueIds = (await placesOfMatches(query))
     .filter((place) => !start || newestFirst(start, place) < 0)
     .map(({ id }) => id);

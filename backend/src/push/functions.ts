@@ -1,11 +1,4 @@
-import {
-  previewPushContract,
-  PUSH_DEADLINE,
-  pushReachContract,
-  registerDeviceContract,
-  SECOND,
-  sendPushContract,
-} from '@vrelo/core';
+import { PUSH_DEADLINE, registerDeviceContract, SECOND, sendPushContract } from '@vrelo/core';
 import { SECRETS } from '../config';
 import { callerOf } from '../limits/caller';
 import { editorCallable, publicCallable } from '../triggers/callables';
@@ -34,12 +27,6 @@ export const registerDevice = publicCallable(
     await saveDevice({ ...request, caller: callerOf(rawRequest) }, now);
     return null;
   },
-);
-
-export const pushReach = editorCallable(pushReachContract, FOR_EDITORS, () => readReach());
-
-export const previewPush = editorCallable(previewPushContract, FOR_EDITORS, (request, { now }) =>
-  previewEditorPush(request.articleId, now),
 );
 
 export const sendPush = editorCallable(sendPushContract, FOR_EDITORS, (request, { now }) =>

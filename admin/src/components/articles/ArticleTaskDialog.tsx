@@ -35,6 +35,7 @@ export function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps
   const { t } = useTranslation(['articles', 'common']);
   const [category, setCategory] = useState(article.category);
   const edit = useEditorAction(changeArticleContract, {
+    changes: ['articles', 'desk', 'overview'],
     success: () => t('recategorise.done', { category: t(`common:category.${category}`) }),
     inDialog: true,
   });
@@ -86,6 +87,7 @@ interface RemoveDialogProps {
 export function RemoveDialog({ article, onClose }: RemoveDialogProps) {
   const { t } = useTranslation('articles', { keyPrefix: 'remove' });
   const removal = useEditorAction(changeArticleContract, {
+    changes: ['articles', 'topics', 'desk', 'overview'],
     success: () => t('done'),
     inDialog: true,
   });

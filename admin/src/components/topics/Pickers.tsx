@@ -1,11 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ListedArticle, Topic } from '@vrelo/core';
 import { SearchX, X } from 'lucide-react';
-import { useId, useState, type ComponentProps, type KeyboardEvent, type ReactNode } from 'react';
+import { useId, type ComponentProps, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArticleSearch } from '../../hooks/articles';
+import type { SearchedList } from '../../hooks/lists';
 import { useAllSources } from '../../hooks/sources';
-import { useTopicListing } from '../../hooks/topics';
+import { useTopicSearch } from '../../hooks/topics';
 import { SearchField } from '../ui/Filters';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
@@ -22,8 +22,7 @@ interface ArticlePickerProps {
 export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
   const { t } = useTranslation(['topics', 'articles', 'common']);
   const sources = useAllSources().data;
-  const [query, setQuery] = useState('');
-  const listing = useArticleSearch(query);
+  const listing = useArticleSearch();
 
   const isChosen = ({ id }: ListedArticle) => value.some((chosen) => chosen.id === id);
   const toggle = (article: ListedArticle) =>
@@ -32,7 +31,7 @@ export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
   return (
     <>
       <PickList
-        search={{ label: t('articles:search'), query, onSearch: setQuery }}
+        searchLabel={t('articles:search')}
         listing={listing}
         inputOf={(article) => ({
           type: 'checkbox',
@@ -79,12 +78,12 @@ interface TopicPickerProps {
 export function TopicPicker({ value, onChange, exceptId }: TopicPickerProps) {
   const { t } = useTranslation(['topics', 'common']);
   const name = useId();
-  const [query, setQuery] = useState('');
+  const listing = useTopicSearch();
   return (
     <>
       <PickList
-        search={{ label: t('search'), query, onSearch: setQuery }}
-        listing={useTopicListing({ query })}
+        searchLabel={t('search')}
+        listing={listing}
         inputOf={(topic) => ({
           type: 'radio',
           name,
@@ -105,8 +104,8 @@ export function TopicPicker({ value, onChange, exceptId }: TopicPickerProps) {
 }
 
 interface PickListProps<Row> {
-  search: ComponentProps<typeof SearchField>;
-  listing: { query: UseQueryResult<{ rows: Row[] }>; pager: ComponentProps<typeof Pager> };
+  searchLabel: string;
+  listing: SearchedList<Row>;
   /** The checkbox or the radio button of a row. */
   inputOf: (row: Row) => ComponentProps<'input'>;
   detailsOf: (row: Row) => ReactNode;
@@ -118,7 +117,7 @@ function ignoreEnter(event: KeyboardEvent) {
 }
 
 export function PickList<Row extends { id: string; title: string }>({
-  search,
+  searchLabel,
   listing,
   inputOf,
   detailsOf,
@@ -141,11 +140,11 @@ export function PickList<Row extends { id: string; title: string }>({
   return (
     <div className="space-y-2">
       <div role="search" onKeyDown={ignoreEnter}>
-        <SearchField {...search} />
+        <SearchField label={searchLabel} {...listing.search} />
       </div>
       <div className="overflow-hidden rounded-lg border">
         <div
-          key={`${search.query} ${listing.pager.page}`}
+          key={`${listing.search.query} ${listing.pager.page}`}
           className="h-[clamp(12rem,100dvh-34rem,24rem)] overflow-y-auto"
         >
           <Loaded query={listing.query} skeletonRows={3}>

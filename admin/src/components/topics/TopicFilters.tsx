@@ -1,17 +1,20 @@
 import { topicSchema } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { useTopicFilter } from '../../hooks/topics';
+import type { TopicListing } from '../../hooks/topics';
 import { FilterRow, SearchField } from '../ui/Filters';
 import { SelectField } from '../ui/Field';
 
-export function TopicFilters() {
+interface TopicFiltersProps {
+  listing: TopicListing;
+}
+
+export function TopicFilters({ listing: { filter, setFilter } }: TopicFiltersProps) {
   const { t } = useTranslation('topics');
-  const { filter, setFilter } = useTopicFilter();
   return (
     <FilterRow>
       <SearchField
         label={t('search')}
-        query={filter.query}
+        query={filter.query ?? ''}
         onSearch={(text) => setFilter('query', text)}
         className="flex-[8_1_18rem]"
       />
