@@ -7,7 +7,7 @@ import {
   type Topic,
   type TopicFilter,
 } from '@vrelo/core';
-import { orderBy, where } from 'firebase/firestore/lite';
+import { where } from 'firebase/firestore/lite';
 import { callFunction } from './callFunction';
 import { readDocument, readPage, type Cursor } from './documents';
 

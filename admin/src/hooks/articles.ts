@@ -3,7 +3,6 @@ import {
   CHOSEN_ARTICLES_LIMIT,
   listArticlesContract,
   type Article,
-  type ArticleChange,
   type ArticleFilter,
   type ListedArticle,
 } from '@vrelo/core';

@@ -1,12 +1,12 @@
 import { useLayoutEffect, useRef } from 'react';
 
-/** Where the keyboard goes on from, once the table row that holds `element` is gone. */
-export function nextRowLink(element: Element | null) {
+/** The link to focus once the table row that holds `element` is gone. */
+function nextRowLink(element: Element | null) {
   const row = element?.closest('tr');
   return (row?.nextElementSibling ?? row?.previousElementSibling)?.querySelector('a');
 }
 
-/** The ref of a row that hands the focus on when it leaves its table. */
+/** A row's ref. When a focused row is removed, its neighbour gets the focus. */
 export function keepFocusInTable(row: HTMLTableRowElement) {
   return () => {
     if (row.contains(document.activeElement)) nextRowLink(row)?.focus();

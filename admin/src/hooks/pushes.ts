@@ -20,7 +20,7 @@ export function usePushHistory() {
 
 export function usePushReach() {
   return useQuery({
-    queryKey: ['pushReach'],
+    queryKey: ['pushes', 'reach'],
     queryFn: () => callFunction(pushReachContract, null),
   });
 }

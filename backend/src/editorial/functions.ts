@@ -25,7 +25,7 @@ import { tryFeed } from './tryFeed';
 const SIZING: Sizing = { memory: '1GiB', timeoutSeconds: 120, concurrency: 8, maxInstances: 2 };
 
 /** Another editor, or expiry, can remove a thing while it is still on this editor's screen. */
-export function refuseIfGone(error: unknown): never {
+function refuseIfGone(error: unknown): never {
   throw error instanceof MissingError ? new Refusal(`${error.kind}Gone`) : error;
 }
 

@@ -94,10 +94,10 @@ async function claimDevices(tx: Transaction, { before, audience, judge }: Step):
   let bytes = 0;
   for (const doc of docs) {
     if (bytes > BATCH_BYTES) break;
-    const device = deviceSchema.parse(doc.data());
-    const verdict = judge(device);
+    const device = deviceSchema.safeParse(doc.data()).data;
+    const verdict = device ? judge(device) : {};
     verdicts.push(verdict);
-    if (!verdict.claim) continue;
+    if (!device || !verdict.claim) continue;
     const { content, entries, ledger } = verdict.claim;
     tx.update(doc.ref, { ledger });
     bytes += JSON.stringify(ledger).length;

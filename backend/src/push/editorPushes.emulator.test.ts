@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, PUSHABLE_AGE } from '@vrelo/core';
+import { FieldValue } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources } from '../../test/drafts';
@@ -10,7 +11,7 @@ import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
 
-vi.mock('./deliver');
+vi.mock('firebase-functions/logger');
 
 const send = (articleId, sender, now = NOW) =>
   sendEditorPush({ articleId, text: 'Tekst' }, now, sender);
@@ -61,6 +62,17 @@ it('uses no allowance for a push that the transport failed, and lets the editor 
     expect(await send(id, broken)).toMatchObject({ recipients: 0, failed: 1 });
 
   expect(await send(id, aSender())).toMatchObject({ recipients: 1, failed: 0 });
+});
+
+it('reaches every other device when one has lost its language', async () => {
+  const [id] = await storeArticles(1);
+  await addDevices(900, {}, NOW);
+  const [damaged] = (await pushRefs.devices.limit(1).get()).docs;
+  await damaged.ref.update({ language: FieldValue.delete() });
+  const sender = aSender();
+
+  expect(await previewEditorPush(id, NOW, sender)).toMatchObject({ recipients: 899 });
+  expect(await send(id, sender)).toMatchObject({ status: 'sent', recipients: 899 });
 });
 
 it('sends once when several editors click at the same moment', async () => {

@@ -36,9 +36,9 @@ async function countAudience(story: Story, now: number) {
   const moment = momentAt(now);
   const counts = { recipients: 0, heldBack: NONE_HELD };
   for await (const docs of inPages(audience)) {
-    const verdicts = docs.map((doc) =>
-      judgeEditorPush(deviceSchema.parse(doc.data()), { story, text: story.title }, moment),
-    );
+    const verdicts = docs
+      .flatMap((doc) => deviceSchema.safeParse(doc.data()).data ?? [])
+      .map((device) => judgeEditorPush(device, { story, text: story.title }, moment));
     counts.recipients += verdicts.filter(({ claim }) => claim).length;
     counts.heldBack = withHolds(counts.heldBack, verdicts);
   }

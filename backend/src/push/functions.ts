@@ -4,7 +4,7 @@ import { callerOf } from '../limits/caller';
 import { editorCallable, publicCallable } from '../triggers/callables';
 import { scheduled, type Sizing } from '../triggers/triggers';
 import { saveDevice } from './deviceRecords';
-import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
+import { sendEditorPush } from './editorPushes';
 import { runPushSweep } from './sweep';
 
 const FOR_EDITORS: Sizing = {

@@ -102,7 +102,7 @@ interface DeviceDay {
   quietUntil: number | null;
 }
 
-export interface Moment {
+interface Moment {
   now: number;
   dayIn: (timezone: string) => DeviceDay;
 }

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import { error as logError } from 'firebase-functions/logger';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { storedArticle } from '../../test/newsState';
@@ -7,13 +8,13 @@ import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { addToTopic, createTopic, mergeTopics } from '../news/editTopics';
-import { BATCH_SIZE, leaveToSweep } from './deliver';
+import { BATCH_SIZE } from './deliver';
 import { flushDueTopics } from './topicPushes';
 import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
 
-vi.mock('./deliver');
+vi.mock('firebase-functions/logger');
 
 let sender;
 
@@ -34,7 +35,9 @@ const follow = (token, fields = {}) => register({ token, topicIds: ['budzet'], .
 
 beforeEach(async () => {
   sender = aSender();
-  leaveToSweep.mockImplementation((cause) => Promise.reject(cause));
+  logError.mockImplementation((_message, cause) => {
+    throw cause;
+  });
   await addSources();
   await addTopic('budzet');
   await storeArticles(1, { sourceId: 'una' });
@@ -171,7 +174,7 @@ it('tells of an article whose ingestion died as soon as it was stored', async ()
 
 it('goes on after a crash without repeats', async () => {
   const tokens = await addDevices(BATCH_SIZE + 3, { topicIds: ['budzet'] }, NOW);
-  leaveToSweep.mockReturnValueOnce();
+  logError.mockReturnValueOnce();
   sender = aSender({ afterBatch: (batch) => batch === 1 && Promise.reject(new Error('Killed')) });
 
   await arrive(NOW);

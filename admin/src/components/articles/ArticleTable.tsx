@@ -74,7 +74,7 @@ interface ChooseBoxProps {
   articles: ListedArticle[];
 }
 
-export function ChooseBox({ label, articles }: ChooseBoxProps) {
+function ChooseBox({ label, articles }: ChooseBoxProps) {
   const areChosen = useChosenArticles((chosen) =>
     articles.every(({ id }) => chosen.some((article) => article.id === id)),
   );

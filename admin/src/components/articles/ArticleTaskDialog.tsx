@@ -31,7 +31,7 @@ interface RecategoriseDialogProps {
   onClose: () => void;
 }
 
-export function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
+function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
   const { t } = useTranslation(['articles', 'common']);
   const [category, setCategory] = useState(article.category);
   const edit = useEditorAction(changeArticleContract, {
@@ -84,7 +84,7 @@ interface RemoveDialogProps {
   onClose: () => void;
 }
 
-export function RemoveDialog({ article, onClose }: RemoveDialogProps) {
+function RemoveDialog({ article, onClose }: RemoveDialogProps) {
   const { t } = useTranslation('articles', { keyPrefix: 'remove' });
   const removal = useEditorAction(changeArticleContract, {
     changes: ['articles', 'topics', 'desk', 'overview'],

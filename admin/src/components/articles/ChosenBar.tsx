@@ -65,7 +65,7 @@ interface AddToTopicDialogProps {
   onClose: () => void;
 }
 
-export function AddToTopicDialog({ articles, onDone, onClose }: AddToTopicDialogProps) {
+function AddToTopicDialog({ articles, onDone, onClose }: AddToTopicDialogProps) {
   const { t } = useTranslation(['articles', 'topics']);
   const choice = useTopicChoice();
   const change = useTopicChange({ inDialog: true });

@@ -21,7 +21,7 @@ export function Shell() {
       <main id="content" className="lg:pl-64">
         <Outlet />
       </main>
-      {/* Every typed address has the same key, and would inherit the last one's offset. */}
+      {/* The router gives every typed address one key, so they would share a scroll position. */}
       <ScrollRestoration getKey={({ key, pathname }) => key + pathname} />
     </>
   );
@@ -39,7 +39,7 @@ const ROW =
   'flex items-center gap-3 rounded-lg px-4 py-3 text-base font-medium outline-paper hover:bg-sidebar-raised hover:text-paper aria-[current=page]:bg-sidebar-chosen aria-[current=page]:text-paper';
 
 /** A fixed column on a wide window, and a bar that unfolds on a narrow one. */
-export function SideNav() {
+function SideNav() {
   const { t } = useTranslation();
   const { access, signOut } = useAccess();
   const [isUnfolded, setUnfolded] = useState(false);

@@ -65,7 +65,7 @@ interface StatCardProps extends IconTileProps {
   detail: string;
 }
 
-export function StatCard({ to, label, figure, detail, ...tile }: StatCardProps) {
+function StatCard({ to, label, figure, detail, ...tile }: StatCardProps) {
   return (
     <Link
       to={to}

@@ -72,7 +72,7 @@ interface PushTextFieldProps {
   onChange: (text: string) => void;
 }
 
-export function PushTextField({ text, onChange }: PushTextFieldProps) {
+function PushTextField({ text, onChange }: PushTextFieldProps) {
   const { t } = useTranslation('pushes', { keyPrefix: 'text' });
   const size = { length: text.trim().length, limit: PUSH_TEXT_MAX_LENGTH };
   const fault = size.length === 0 ? t('required') : t('tooLong', size);

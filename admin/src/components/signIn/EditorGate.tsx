@@ -7,7 +7,7 @@ import { Loaded } from '../ui/Loaded';
 import { SignInLayout } from './SignInLayout';
 import { SignInSteps } from './SignInSteps';
 
-/** Stands in front of every address, so a link still leads to its page after signing in. */
+/** Wraps every route, so a link still leads to its page after signing in. */
 export function EditorGate() {
   const { t } = useTranslation(['signIn', 'common']);
   const { isSignedOut, access } = useAccess();
@@ -31,7 +31,7 @@ export function EditorGate() {
   );
 }
 
-export function NoAccess() {
+function NoAccess() {
   const { t } = useTranslation(['signIn', 'common']);
   const { access, signOut } = useAccess();
   return (

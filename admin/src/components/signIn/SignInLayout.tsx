@@ -8,7 +8,6 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of all that is shown to someone who is not yet known to be an editor. */
 export function SignInLayout({ title, children }: SignInLayoutProps) {
   const { t } = useTranslation();
   return (

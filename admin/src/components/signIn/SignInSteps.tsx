@@ -28,7 +28,7 @@ interface AddressFormProps {
   signIn: CodeSignIn;
 }
 
-export function AddressForm({ signIn: { ask, problem } }: AddressFormProps) {
+function AddressForm({ signIn: { ask, problem } }: AddressFormProps) {
   const { t } = useTranslation('signIn');
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(requestCode.request.pick({ email: true })),
@@ -59,7 +59,7 @@ interface CodeFormProps {
   signIn: CodeSignIn;
 }
 
-export function CodeForm({ sent: { email, resendAt }, signIn }: CodeFormProps) {
+function CodeForm({ sent: { email, resendAt }, signIn }: CodeFormProps) {
   const { t } = useTranslation('signIn');
   const { ask, verify, startOver, problem } = signIn;
   const { register, handleSubmit, setFocus, formState } = useForm({

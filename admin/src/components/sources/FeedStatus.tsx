@@ -71,7 +71,6 @@ function StatusLine({ state, children }: StatusLineProps) {
   );
 }
 
-/** Answers that waiting will not mend. */
 const PERMANENT_FAULTS: Record<string, 'notFound' | 'forbidden'> = {
   'HTTP 401': 'forbidden',
   'HTTP 403': 'forbidden',

@@ -45,7 +45,7 @@ interface TrialFindingsProps {
   trial: FeedTrial;
 }
 
-export function TrialFindings({ trial }: TrialFindingsProps) {
+function TrialFindings({ trial }: TrialFindingsProps) {
   const { t } = useTranslation(['sources', 'common']);
   if (trial.outcome === 'failed') {
     return (
@@ -85,7 +85,7 @@ interface TrialItemLineProps {
   item: TrialItem;
 }
 
-export function TrialItemLine({ item }: TrialItemLineProps) {
+function TrialItemLine({ item }: TrialItemLineProps) {
   const { t } = useTranslation('sources');
   return (
     <li className="flex gap-4 p-3">

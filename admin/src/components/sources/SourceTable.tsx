@@ -86,7 +86,7 @@ interface SourceSwitchProps {
   source: Source;
 }
 
-export function SourceSwitch({ source: { id, name, enabled } }: SourceSwitchProps) {
+function SourceSwitch({ source: { id, name, enabled } }: SourceSwitchProps) {
   const { t } = useTranslation('sources');
   const change = useSourceChange({ name, inDialog: false });
   return (

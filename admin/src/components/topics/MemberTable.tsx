@@ -69,7 +69,7 @@ interface TakeOutButtonProps {
   articleId: string;
 }
 
-export function TakeOutButton({ topicId, articleId }: TakeOutButtonProps) {
+function TakeOutButton({ topicId, articleId }: TakeOutButtonProps) {
   const { t } = useTranslation('topics', { keyPrefix: 'takeOut' });
   // The topic goes with its last article, so that one needs a confirmation.
   const isLast = useTopicById(topicId).data?.articleCount === 1;

@@ -116,7 +116,7 @@ function ignoreEnter(event: KeyboardEvent) {
   if (event.key === 'Enter') event.preventDefault();
 }
 
-export function PickList<Row extends { id: string; title: string }>({
+function PickList<Row extends { id: string; title: string }>({
   searchLabel,
   listing,
   inputOf,

@@ -20,7 +20,7 @@ export interface TopicTask {
   topic: Topic;
 }
 
-export interface TopicDialogProps {
+interface TopicDialogProps {
   topic: Topic;
   onClose: () => void;
 }
@@ -32,7 +32,7 @@ export function TopicTaskDialog({ kind, ...dialog }: TopicTask & TopicDialogProp
   return <TaskDialog {...dialog} />;
 }
 
-export function AddArticlesDialog({ topic: { id }, onClose }: TopicDialogProps) {
+function AddArticlesDialog({ topic: { id }, onClose }: TopicDialogProps) {
   const { t } = useTranslation('topics');
   const choice = useArticleChoice();
   const change = useTopicChange({ inDialog: true });
@@ -58,7 +58,7 @@ export function AddArticlesDialog({ topic: { id }, onClose }: TopicDialogProps) 
   );
 }
 
-export function RenameDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
+function RenameDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
   const { t } = useTranslation(['topics', 'common']);
   const form = useForm({ resolver: zodResolver(topicFormSchema), defaultValues: { title } });
   const change = useTopicChange({ inDialog: true });
@@ -79,7 +79,7 @@ export function RenameDialog({ topic: { id, title }, onClose }: TopicDialogProps
   );
 }
 
-export function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
+function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
   const { t } = useTranslation('topics');
   const choice = useTopicChoice();
   const change = useTopicChange({ inDialog: true });

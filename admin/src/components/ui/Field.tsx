@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { ChevronDown, CircleAlert, type LucideIcon } from 'lucide-react';
 import { useId, type ComponentProps, type ReactNode } from 'react';
 
-export interface Labelling {
+interface Labelling {
   label: string;
   /** Keeps the label for screen readers only, where the control explains itself. */
   isLabelHidden?: boolean;

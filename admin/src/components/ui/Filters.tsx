@@ -1,7 +1,8 @@
 import { QUERY_MAX_LENGTH, tidyQuery } from '@vrelo/core';
 import { Search, SearchX } from 'lucide-react';
-import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
 import { Button } from './Button';
 import { TextField } from './Field';
 import { Notice } from './Notice';
@@ -26,18 +27,20 @@ interface SearchFieldProps {
 /** Searches when the typing pauses, and follows a `query` that changes by other means. */
 export function SearchField({ label, query, onSearch, className }: SearchFieldProps) {
   const [typed, setTyped] = useState(query);
-  const [followed, setFollowed] = useState(query);
-  if (query !== followed) {
-    setFollowed(query);
+  const [lastQuery, setLastQuery] = useState(query);
+  if (query !== lastQuery) {
+    setLastQuery(query);
     if (query !== tidyQuery(typed)) setTyped(query);
   }
 
-  const search = useEffectEvent(onSearch);
-  useEffect(() => {
-    if (tidyQuery(typed) === query) return;
-    const timer = setTimeout(() => search(tidyQuery(typed)), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed, query]);
+  const searchSoon = useDebouncedCallback(() => {
+    if (tidyQuery(typed) !== query) onSearch(tidyQuery(typed));
+  }, PAUSE_MS);
+
+  function type(text: string) {
+    setTyped(text);
+    searchSoon();
+  }
 
   return (
     <TextField
@@ -48,7 +51,7 @@ export function SearchField({ label, query, onSearch, className }: SearchFieldPr
       placeholder={label}
       maxLength={QUERY_MAX_LENGTH}
       value={typed}
-      onChange={(event) => setTyped(event.target.value)}
+      onChange={(event) => type(event.target.value)}
       className={className}
     />
   );

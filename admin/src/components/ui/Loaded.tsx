@@ -9,7 +9,7 @@ import { Notice } from './Notice';
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
   skeletonRows?: number;
-  /** It stands on the bare page, so all but the data needs a card of its own. */
+  /** Wraps the skeleton and the failure in a card, for use outside one. */
   needsCard?: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -59,7 +59,7 @@ interface SkeletonProps {
   rows: number;
 }
 
-export function Skeleton({ rows }: SkeletonProps) {
+function Skeleton({ rows }: SkeletonProps) {
   const { t } = useTranslation();
   return (
     <div

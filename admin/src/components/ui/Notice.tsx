@@ -12,7 +12,7 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** Stands where content would be, when there is none or it could not be loaded. */
+/** An empty or a failed state, shown in place of the content. */
 export function Notice({ icon, tone = 'accent', title, hint, children }: NoticeProps) {
   return (
     <div role="status" className="flex flex-col items-center px-6 py-10 text-center">

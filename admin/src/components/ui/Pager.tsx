@@ -9,7 +9,7 @@ interface PagerProps {
   onTurn: (page: number) => void;
 }
 
-/** Stands under its list, and brings the list's top into view at each turn. */
+/** Scrolls to the top of its parent, the list, when a page is turned. */
 export function Pager({ page, hasNext, onTurn }: PagerProps) {
   const { t } = useTranslation('common', { keyPrefix: 'pager' });
   const ref = useRef<HTMLElement>(null);
