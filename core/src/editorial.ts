@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { articleCursorSchema, articleFields, articleSchema } from './article';
+import { badDocumentSchema } from './badDocument';
 import { EDITORS_FUNCTION, type Callable } from './callable';
 import { categorySchema } from './categories';
 import { digestCountsSchema } from './digest';
@@ -26,6 +27,7 @@ const overviewSchema = z.object({
   activeTopicCount: countSchema,
   pushesToday: z.object({ count: countSchema, recipients: countSchema }),
   digests: digestCountsSchema,
+  badDocuments: z.array(badDocumentSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 

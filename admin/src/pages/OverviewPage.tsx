@@ -3,6 +3,7 @@ import { formatDay } from '@vrelo/core/dates';
 import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/layout/Page';
+import { BadDocuments } from '../components/overview/BadDocuments';
 import { CategoryChart } from '../components/overview/CategoryChart';
 import { DigestFigures } from '../components/overview/DigestFigures';
 import { FailingFeeds, LateIngestion } from '../components/overview/Health';
@@ -26,6 +27,7 @@ export function OverviewPage() {
             {overview.lastIngestion && (
               <LateIngestion lastRunAt={overview.lastIngestion.startedAt} />
             )}
+            <BadDocuments documents={overview.badDocuments} />
             <Figures overview={overview} />
             <div className="grid gap-6 xl:grid-cols-2">
               <CategoryChart counts={overview.articlesToday} />

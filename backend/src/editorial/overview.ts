@@ -9,10 +9,11 @@ import {
 import { countBy } from 'es-toolkit';
 import { AggregateField } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { readRowsSince } from '../news/readNews';
+import { listBadDocuments, parseDocument, parseDocuments } from '../db/badDocuments';
 import { refs } from '../db/refs';
 import { digestCounts } from '../digest/records';
 import { localDay } from '../localDay';
+import { readRowsSince } from '../news/readNews';
 import { pushRefs } from '../push/refs';
 
 export async function overviewAt(now: number): Promise<Overview> {
@@ -29,12 +30,13 @@ export async function overviewAt(now: number): Promise<Overview> {
     digestCounts(now),
   ]);
   return {
-    lastIngestion: report.exists ? ingestionReportSchema.parse(report.data()) : null,
-    sources: sources.docs.map((source) => sourceSchema.parse(source.data())),
+    lastIngestion: (await parseDocument(report, ingestionReportSchema)) ?? null,
+    sources: await parseDocuments(sources.docs, sourceSchema),
     articlesToday,
     activeTopicCount: activeTopics.data().count,
     pushesToday: pushes.data(),
     digests,
+    badDocuments: await listBadDocuments(),
   };
 }
 

@@ -2,6 +2,7 @@ import { MINUTE, pushRecordSchema, type PushRecord } from '@vrelo/core';
 import { FieldPath, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 import { error } from 'firebase-functions/logger';
 import * as z from 'zod';
+import { parseDocument } from '../db/badDocuments';
 import { inTransaction } from '../db/transaction';
 import { deviceSchema, type Device } from './device';
 import { releaseClaims, type Undelivered } from './deviceRecords';
@@ -94,7 +95,7 @@ async function claimDevices(tx: Transaction, { before, audience, judge }: Step):
   let bytes = 0;
   for (const doc of docs) {
     if (bytes > BATCH_BYTES) break;
-    const device = deviceSchema.safeParse(doc.data()).data;
+    const device = await parseDocument(doc, deviceSchema);
     const verdict = device ? judge(device) : {};
     verdicts.push(verdict);
     if (!device || !verdict.claim) continue;

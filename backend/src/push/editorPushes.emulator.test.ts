@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources } from '../../test/drafts';
+import { listBadDocuments } from '../db/badDocuments';
 import { writeNews } from '../news/writeNews';
 import { BATCH_SIZE } from './deliver';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
@@ -73,6 +74,7 @@ it('reaches every other device when one has lost its language', async () => {
 
   expect(await previewEditorPush(id, NOW, sender)).toMatchObject({ recipients: 899 });
   expect(await send(id, sender)).toMatchObject({ status: 'sent', recipients: 899 });
+  expect(await listBadDocuments()).toMatchObject([{ path: damaged.ref.path }]);
 });
 
 it('sends once when several editors click at the same moment', async () => {

@@ -6,6 +6,7 @@ import {
   type PushRecord,
   type PushRefusal,
 } from '@vrelo/core';
+import { parseDocuments } from '../db/badDocuments';
 import { inPages } from '../db/inPages';
 import { inTransaction } from '../db/transaction';
 import { Refusal } from '../triggers/Refusal';
@@ -36,9 +37,9 @@ async function countAudience(story: Story, now: number) {
   const moment = momentAt(now);
   const counts = { recipients: 0, heldBack: NONE_HELD };
   for await (const docs of inPages(audience)) {
-    const verdicts = docs
-      .flatMap((doc) => deviceSchema.safeParse(doc.data()).data ?? [])
-      .map((device) => judgeEditorPush(device, { story, text: story.title }, moment));
+    const verdicts = (await parseDocuments(docs, deviceSchema)).map((device) =>
+      judgeEditorPush(device, { story, text: story.title }, moment),
+    );
     counts.recipients += verdicts.filter(({ claim }) => claim).length;
     counts.heldBack = withHolds(counts.heldBack, verdicts);
   }

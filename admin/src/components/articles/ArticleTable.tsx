@@ -3,7 +3,7 @@ import type { ListedArticle } from '@vrelo/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setChosen, useChosenArticles } from '../../store/chosenArticles';
+import { choose, unchoose, useChosenArticles } from '../../store/chosenArticles';
 import { Table } from '../ui/Table';
 import { Checkbox } from '../ui/Toggles';
 import { ArticleActions, CategoryButton } from './ArticleActions';
@@ -83,7 +83,7 @@ function ChooseBox({ label, articles }: ChooseBoxProps) {
       label={label}
       isLabelHidden
       checked={areChosen}
-      onChange={() => setChosen(articles, !areChosen)}
+      onChange={() => (areChosen ? unchoose(articles.map(({ id }) => id)) : choose(articles))}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { CATEGORIES, changeArticleContract, type Article, type ListedArticle } from '@vrelo/core';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorAction } from '../../hooks/actions';
-import { setChosen } from '../../store/chosenArticles';
+import { unchoose } from '../../store/chosenArticles';
 import { PushDialog } from '../pushes/PushDialog';
 import { FormDialog } from '../ui/FormDialog';
 import { ArticleLine } from './ArticleLine';
@@ -21,7 +21,13 @@ interface ArticleTaskDialogProps extends ArticleTask {
 
 /** Belongs to the page, since an article's row may leave the list while its dialog is open. */
 export function ArticleTaskDialog({ kind, ...dialog }: ArticleTaskDialogProps) {
-  if (kind === 'remove') return <RemoveDialog {...dialog} />;
+  if (kind === 'remove') {
+    return (
+      <RemoveDialog id={dialog.article.id} onClose={dialog.onClose}>
+        <ArticleLine article={dialog.article} />
+      </RemoveDialog>
+    );
+  }
   if (kind === 'recategorise') return <RecategoriseDialog {...dialog} />;
   return <PushDialog {...dialog} marksBreaking={kind === 'markBreaking'} />;
 }
@@ -80,11 +86,13 @@ function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
 }
 
 interface RemoveDialogProps {
-  article: ListedArticle;
+  id: string;
   onClose: () => void;
+  /** Names the article. */
+  children: ReactNode;
 }
 
-function RemoveDialog({ article, onClose }: RemoveDialogProps) {
+export function RemoveDialog({ id, onClose, children }: RemoveDialogProps) {
   const { t } = useTranslation('articles', { keyPrefix: 'remove' });
   const removal = useEditorAction(changeArticleContract, {
     changes: ['articles', 'topics', 'desk', 'overview'],
@@ -93,7 +101,7 @@ function RemoveDialog({ article, onClose }: RemoveDialogProps) {
   });
 
   function onSuccess() {
-    setChosen([article], false);
+    unchoose([id]);
     onClose();
   }
 
@@ -104,10 +112,10 @@ function RemoveDialog({ article, onClose }: RemoveDialogProps) {
       isDestructive
       isBusy={removal.isPending}
       problem={removal.problem}
-      onSubmit={() => removal.mutate({ action: 'remove', id: article.id }, { onSuccess })}
+      onSubmit={() => removal.mutate({ action: 'remove', id }, { onSuccess })}
       onClose={onClose}
     >
-      <ArticleLine article={article} />
+      {children}
       <p className="text-muted">{t('detail')}</p>
     </FormDialog>
   );

@@ -23,6 +23,10 @@ export const overview = inBothLanguages({
       unread: "The feeds haven't been read yet.",
       schedule: 'They are checked every five minutes.',
     },
+    badDocuments: {
+      title: 'Damaged documents',
+      hint: 'Vrelo leaves these out until they are mended. Send their names to whoever runs it.',
+    },
     chart: {
       title: "Today's articles by category",
       none: 'No articles today yet.',
@@ -68,6 +72,10 @@ export const overview = inBothLanguages({
       noneFailing: 'Nijedan feed nije u kvaru.',
       unread: 'Feedovi još nisu provjereni.',
       schedule: 'Provjeravaju se svakih pet minuta.',
+    },
+    badDocuments: {
+      title: 'Oštećeni dokumenti',
+      hint: 'Vrelo ih preskače dok se ne poprave. Pošaljite njihove nazive administratoru.',
     },
     chart: {
       title: 'Današnji članci po kategorijama',
