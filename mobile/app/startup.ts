@@ -2,6 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { create } from 'zustand';
 import type { RootRoutes } from '@/hooks/navigation';
 import { i18n } from '@/i18n/i18n';
+import { checkForNews, restoreNews, watchNews } from '@/lists/news';
 import { declareLanguage } from '@/platform/declareLanguage';
 import { restorePushState } from '@/push/pushState';
 import { watchPushes } from '@/push/watchPushes';
@@ -10,7 +11,6 @@ import { watchSession } from '@/saved/session';
 import { readerLanguage, useDevice, watchDevice } from '@/store/device';
 import { unstoredChoices } from '@/store/deviceRecord';
 import { watchNetwork } from '@/store/network';
-import { newsClient, watchNews } from '@/store/news';
 import { restorePreferences, usePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
 import { restoreRecentQueries } from '@/store/recentQueries';
@@ -26,7 +26,7 @@ async function prepare(): Promise<void> {
     restoreReadMarks(),
     restorePushState(),
     restoreRecentQueries(),
-    newsClient.restore(),
+    restoreNews(),
   ]);
   watch([usePreferences, useDevice], readerLanguage, (language) => {
     void i18n.changeLanguage(language);
@@ -51,7 +51,7 @@ export function start(navigation: NavigationContainerRef<RootRoutes>): Stop {
     watchSession(),
     watchSaved(),
     watchPushes({
-      onReceive: () => newsClient.checkNow(),
+      onReceive: checkForNews,
       onOpen: ({ articleId }) => navigation.navigate('Article', { id: articleId }),
     }),
   );

@@ -1,6 +1,6 @@
 import { SECOND, type PushContent } from '@vrelo/core';
 import { create } from 'zustand';
-import { callFunction } from '@/api/callFunction';
+import { callFunction } from '@/api/backend';
 import type { PushHandler } from '@/config/pushChannel';
 import { collectLocalPushesContract } from '../../push/contract';
 import { allowedToken } from './systemPermission';

@@ -35,8 +35,8 @@ beforeEach(() => {
   impactAsync.mockClear();
   fetchFrontPage.mockResolvedValue({ builtAt: NOW, sources: [aSource()], candidates: [] });
   fetchChangeList.mockResolvedValue({ latestChange: 0, changes: [] });
-  fetchPage.mockImplementation(async (key) => {
-    const category = key.split('/')[1];
+  fetchPage.mockImplementation(async (scope) => {
+    const category = scope?.value ?? 'bih';
     return { articles: [anArticle({ title: `Story in ${category}`, category })], next: null };
   });
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { fetchSearchPage, warmSearch } from '@/api/search';
 import { useNetwork } from '@/store/network';
-import { newsClient } from '@/store/news';
+import { setSources } from '@/lists/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
 import { forgetAllQueries, useRecentQueries } from '@/store/recentQueries';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
@@ -42,8 +42,7 @@ async function searchFor(text) {
 beforeEach(async () => {
   warmSearch.mockReset().mockResolvedValue(pageOf([]));
   fetchSearchPage.mockReset().mockImplementation(async ({ query }) => pageOf([`About ${query}`]));
-  const page = { builtAt: NOW, sources: [aSource(), aSource({ id: 'una' })], candidates: [] };
-  newsClient.frontPage.store.setState({ page });
+  setSources([aSource(), aSource({ id: 'una' })]);
   useNetwork.setState({ isConnected: true });
   setPreferences({ hiddenSourceIds: [] });
   forgetAllQueries();

@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { showToast } from '@/store/toast';
 import { useIsPrepared } from '../startup';
 import { useAccount } from '@/store/account';
-import { newsClient } from '@/store/news';
+import { setSources } from '@/lists/sources';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { aSource } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
@@ -20,7 +22,7 @@ beforeEach(async () => {
   usePreferences.setState(usePreferences.getInitialState());
   useAccount.setState({ account: null, isKnown: true });
   const sources = ['miljacka', 'una'].map((id) => aSource({ id }));
-  newsClient.frontPage.store.setState({ page: { sources, candidates: [] } });
+  setSources(sources);
   ({ navigation } = renderScreen(<SettingsScreen />));
   await act(async () => {});
 });
@@ -52,9 +54,11 @@ it.each([
   [true, { message: 'Cache cleared.' }],
   [false, { message: "Couldn't clear the cache. Try again.", tone: 'failure' }],
 ])('says whether the cache was cleared (%s)', async (outcome, toast) => {
-  jest.spyOn(newsClient, 'clearSavedCopies').mockResolvedValueOnce(outcome);
+  const clearPictures = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  if (!outcome) AsyncStorage.removeItem.mockRejectedValueOnce(new Error('disk fault'));
   await press('button', /Clear cache/);
   expect(showToast).toHaveBeenLastCalledWith(toast);
+  expect(clearPictures).toHaveBeenCalled();
 });
 
 it('shows the version, and closes About when another screen opens', async () => {

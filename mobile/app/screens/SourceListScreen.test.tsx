@@ -1,19 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { newsClient } from '@/store/news';
+import { fetchFrontPage } from '@/api/publicDocuments';
+import { setSources } from '@/lists/sources';
+import { useNetwork } from '@/store/network';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { aSource } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SourceListScreen } from './SourceListScreen';
 
+jest.mock('@/api/publicDocuments', () => ({
+  fetchFrontPage: jest.fn(() => new Promise(() => {})),
+  fetchChangeList: () => new Promise(() => {}),
+}));
+jest.useFakeTimers();
+
 function offer(...ids) {
-  const page = { sources: ids.map((id) => aSource({ id })), candidates: [] };
-  act(() => newsClient.frontPage.store.setState({ page }));
+  act(() => setSources(ids.map((id) => aSource({ id }))));
 }
 
 beforeEach(() => {
   setPreferences({ hiddenSourceIds: [] });
-  newsClient.frontPage.store.setState({ page: null });
-  newsClient.setConnected(true);
+  setSources(null);
+  useNetwork.setState({ isConnected: true });
   renderScreen(<SourceListScreen />);
 });
 
@@ -34,11 +41,10 @@ it('warns when every source is hidden, and shows them all again', () => {
 });
 
 it('shows that it is loading, then offline with a retry, then empty', () => {
-  const recover = jest.spyOn(newsClient, 'recover').mockImplementation(() => {});
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
-  act(() => newsClient.setConnected(false));
+  act(() => useNetwork.setState({ isConnected: false }));
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  expect(recover).toHaveBeenCalledTimes(1);
+  expect(fetchFrontPage).toHaveBeenCalledTimes(1);
   offer();
   expect(screen.getByText('No sources yet.')).toBeOnTheScreen();
 });

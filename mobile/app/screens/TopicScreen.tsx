@@ -10,7 +10,7 @@ import { TopicSkeleton, TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { useFollowCarryOver } from '@/hooks/saved';
 import { useTopic } from '@/hooks/topic';
-import { newsClient } from '@/store/news';
+import { retryNews } from '@/lists/news';
 
 type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 
@@ -25,7 +25,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
 
   function retry() {
     // A first launch without a connection has no sources either.
-    newsClient.recover();
+    retryNews();
     reread();
   }
 

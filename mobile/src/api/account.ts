@@ -11,8 +11,7 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 import { doc, getDoc, updateDoc } from 'firebase/firestore/lite';
 import type * as z from 'zod';
 import { auth } from '@/config/firebaseAuth';
-import { callFunction } from './callFunction';
-import { firestore } from './firestore';
+import { callFunction, firestore } from './backend';
 
 export type Credentials = z.input<typeof verifyCode.request>;
 

@@ -18,10 +18,20 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import { categoryOfList, topicOfList, type ListKey } from '@/lists/listKey';
-import type { Page } from '@/lists/newsServer';
-import { publicFirestore } from './firestore';
+import { publicFirestore } from './backend';
 import { validArticles, validItemsOf } from './schemas';
+
+/** The articles that have this value in this field. */
+export interface Scope {
+  field: 'category' | 'topicId';
+  value: string;
+}
+
+export interface Page {
+  articles: Article[];
+  /** What the next page starts after. Null on the last page. */
+  next: ArticleCursor | null;
+}
 
 const validCursors = validItemsOf(
   articleFields.pick({ publishedAt: true }).extend({ id: z.string() }),
@@ -33,12 +43,9 @@ async function readDocuments(...constraints: QueryConstraint[]): Promise<unknown
   return docs.map((document) => ({ ...document.data(), id: document.id }));
 }
 
-export async function fetchPage(key: ListKey, after: ArticleCursor | null): Promise<Page> {
-  const category = categoryOfList(key);
-  const topicId = topicOfList(key);
+export async function fetchPage(scope: Scope | null, after: ArticleCursor | null): Promise<Page> {
   const documents = await readDocuments(
-    ...(category ? [where('category', '==', category)] : []),
-    ...(topicId ? [where('topicId', '==', topicId)] : []),
+    ...(scope ? [where(scope.field, '==', scope.value)] : []),
     orderBy('publishedAt', 'desc'),
     orderBy(documentId(), 'desc'),
     ...(after ? [startAfter(after.publishedAt, after.id)] : []),

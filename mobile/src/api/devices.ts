@@ -1,5 +1,5 @@
 import { registerDeviceContract, type DeviceSettings } from '@vrelo/core';
-import { callFunction } from './callFunction';
+import { callFunction } from './backend';
 
 export async function uploadDevice(secret: string, settings: DeviceSettings | null): Promise<void> {
   await callFunction(registerDeviceContract, { secret, settings });

@@ -1,6 +1,6 @@
 import { PATHS, type ChangeList, type FrontPage } from '@vrelo/core';
 import { doc, getDoc } from 'firebase/firestore/lite';
-import { publicFirestore } from './firestore';
+import { publicFirestore } from './backend';
 import { validChangeList, validFrontPage } from './schemas';
 
 // Neither document exists until the server has ingested for the first time.

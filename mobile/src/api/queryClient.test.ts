@@ -1,6 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { READ_DEADLINE } from './deadline';
-import { queryClient, readInTime } from './queryClient';
+import { queryClient, READ_DEADLINE, readInTime } from './queryClient';
 
 const queryKey = ['digestHour'];
 const readSlowly = () => new Promise((answer) => setTimeout(answer, 2 * READ_DEADLINE, 7));

@@ -1,6 +1,30 @@
-import { QueryClient, type QueryFunction } from '@tanstack/react-query';
-import { MINUTE } from '@vrelo/core';
-import { withDeadline } from './deadline';
+import {
+  hashKey,
+  QueryClient,
+  type QueryExecuteOptions,
+  type QueryFunction,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { MINUTE, SECOND } from '@vrelo/core';
+
+export const READ_DEADLINE = 4 * SECOND;
+
+/**
+ * Rejects when `work` is overdue, so that the reader is told. The work carries on, and on a slow
+ * network often succeeds: its answer, already paid for, then goes to `onLate`.
+ */
+export function withDeadline<T>(
+  work: Promise<T>,
+  { deadline = READ_DEADLINE, onLate }: { deadline?: number; onLate?: (answer: T) => void },
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new Error('The server did not answer in time'));
+      work.then(onLate, reject);
+    }, deadline);
+    work.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,15 +39,53 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** For a query that stays for the whole session, and is fetched whenever the app asks for it. */
+export const READ_ON_DEMAND = {
+  gcTime: Infinity,
+  // Zero would count the data as fresh after the device's clock was set back.
+  staleTime: -Infinity,
+  initialDataUpdatedAt: 0,
+  structuralSharing: false,
+};
+
+/** Fetches a query, or joins its running fetch. False if that failed. */
+export function tryQuery<T, Key extends QueryKey>(
+  options: QueryExecuteOptions<T, Error, T, T, Key>,
+): Promise<boolean> {
+  return queryClient.query(options).then(
+    () => true,
+    () => false,
+  );
+}
+
+export const hasFailed = ({ queryKey }: { queryKey: QueryKey }) =>
+  queryClient.getQueryState(queryKey)?.status === 'error';
+
+/** Calls `listener` whenever an answer, timely or late, has changed the query's data. */
+export function onNewData({ queryKey }: { queryKey: QueryKey }, listener: () => void): void {
+  const hash = hashKey(queryKey);
+  let known: unknown;
+  queryClient.getQueryCache().subscribe((event) => {
+    const isAnswer = event.type === 'updated' && event.action.type === 'success';
+    if (!isAnswer || event.query.queryHash !== hash || event.query.state.data === known) return;
+    known = event.query.state.data;
+    listener();
+  });
+}
+
 /** A query function that fails when overdue, and recovers by itself if the answer still comes. */
 export function readInTime<T>(read: () => Promise<T>): QueryFunction<T> {
   return ({ client, queryKey }) => {
     const lastUpdate = () => client.getQueryState(queryKey)?.dataUpdatedAt;
     const before = lastUpdate();
+    // Whatever was read or saved in the meantime stands, and makes up for a failure.
+    const isOvertaken = () => lastUpdate() !== before;
     const onLate = (answer: T) => {
-      // Whatever was read or saved in the meantime is newer.
-      if (lastUpdate() === before) client.setQueryData(queryKey, answer);
+      if (!isOvertaken()) client.setQueryData(queryKey, answer);
     };
-    return withDeadline(read(), { onLate });
+    return withDeadline(read(), { onLate }).catch((error: unknown) => {
+      if (!isOvertaken()) throw error;
+      return client.getQueryData(queryKey) as T;
+    });
   };
 }

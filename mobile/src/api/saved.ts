@@ -25,9 +25,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import { callFunction } from './callFunction';
-import { withDeadline } from './deadline';
-import { firestore } from './firestore';
+import { callFunction, firestore } from './backend';
+import { withDeadline } from './queryClient';
 
 /** The latest thing that a reader did to one article or topic. */
 export interface Action<Content> {

@@ -6,7 +6,7 @@ import {
   type SearchPage,
   type SearchRequest,
 } from '@vrelo/core';
-import { callFunction } from './callFunction';
+import { callFunction } from './backend';
 
 export function fetchSearchPage(request: SearchRequest): Promise<SearchPage> {
   return callFunction(searchContract, request);

@@ -1,7 +1,7 @@
 import { idSchema, PATHS, topicSchema, type Topic } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
 import { collection, doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore/lite';
-import { publicFirestore } from './firestore';
+import { publicFirestore } from './backend';
 
 /** The most values that Firestore takes in an `in` filter. */
 const IDS_PER_QUERY = 30;

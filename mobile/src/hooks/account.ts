@@ -7,8 +7,7 @@ import {
 } from '@vrelo/core';
 import { getCalendars } from 'expo-localization';
 import { fetchProfileSettings, mailCode, saveProfileSettings } from '@/api/account';
-import { withDeadline } from '@/api/deadline';
-import { readInTime } from '@/api/queryClient';
+import { readInTime, withDeadline } from '@/api/queryClient';
 import { i18n } from '@/i18n/i18n';
 import { flushSaved } from '@/saved/saved';
 import { signIn, signOut } from '@/saved/session';

@@ -1,26 +1,23 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { Article, OpenedSave, Source } from '@vrelo/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { fetchArticle } from '@/api/articles';
-import { readInTime } from '@/api/queryClient';
 import { fetchRelatedStories } from '@/api/search';
+import { articleQuery, offerArticle, retryNews, useIsOffline } from '@/lists/news';
+import { useSources } from '@/lists/sources';
 import { isLoadable } from '@/platform/isLoadable';
 import { saved } from '@/saved/saved';
-import { newsClient } from '@/store/news';
 import { usePreferences } from '@/store/preferences';
 import { useReadMarks } from '@/store/readMarks';
 import { openOutside, useRootNavigation } from './navigation';
 import { useSave } from './saved';
 import { useSource } from './sources';
 
-type Story = { retry: () => void } & (
+type ArticleRead = { retry: () => void } & (
   | { status: 'ready'; article: Article; source: Source }
   | { status: 'loading' | 'missing' | 'unavailable'; article?: undefined; source?: undefined }
 );
-
-export const articleQueryKey = (id: string) => ['article', id];
 
 /** Outlasts the save's removal, which would otherwise take the only copy off the screen. */
 function useLastSave(id: string): OpenedSave | undefined {
@@ -31,21 +28,16 @@ function useLastSave(id: string): OpenedSave | undefined {
 }
 
 /** The device's copy shows at once, and is read again only if it may be out of date. */
-export function useArticle(id: string): Story {
-  const areSourcesKnown = useStore(newsClient.frontPage.store, (front) => front.page !== null);
-  const isOffline = useStore(newsClient.isOffline);
-  const copy = useMemo(() => newsClient.find(id), [id]);
+export function useArticle(id: string): ArticleRead {
+  const areSourcesKnown = useSources(({ sources }) => sources !== null);
+  const isOffline = useIsOffline();
   const save = useLastSave(id);
   const areSavesKnown = useStore(saved.saves.store, (saves) => saves.isRestored);
-  const { data, isError, refetch } = useQuery({
-    queryKey: articleQueryKey(id),
-    queryFn: readInTime(() => fetchArticle(id)),
-    enabled: !copy?.isCurrent,
-  });
-  const article = (copy?.isCurrent || data === undefined ? copy?.article : data) ?? save?.article;
+  const { data, isError, refetch } = useQuery(articleQuery(id));
+  const article = data ?? save?.article;
   const source = useSource(article?.sourceId ?? '') ?? save?.source;
   const retry = () => {
-    newsClient.recover();
+    retryNews();
     void refetch();
   };
 
@@ -58,11 +50,8 @@ export function useArticle(id: string): Story {
 /** Hands the article over, so that one which is in no list, such as a search result, shows at once. */
 export function useOpenArticle(article: Article): () => void {
   const navigation = useRootNavigation();
-  const client = useQueryClient();
   return () => {
-    client.setQueryData<Article>(articleQueryKey(article.id), (known) => known ?? article, {
-      updatedAt: 0,
-    });
+    offerArticle(article);
     navigation.navigate('Article', { id: article.id }, { pop: true });
   };
 }

@@ -1,38 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Article, Category } from '@vrelo/core';
-import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { changeLogQuery } from '@/lists/changeLog';
+import { usePicks } from '@/lists/frontPage';
 import type { ListKey } from '@/lists/listKey';
-import { summaryOf } from '@/lists/listState';
-import { onlyShown } from '@/lists/sourceFilter';
-import { unseenCategoriesOf } from '@/lists/unseenNews';
-import { newsClient } from '@/store/news';
+import { listQuery, loadMore, readingOf, setAtTop, useReadings } from '@/lists/listQuery';
+import { shownRowsOf, summaryOf } from '@/lists/listState';
+import { prefetchLists, refreshList, showNewStories, useIsOffline } from '@/lists/news';
+import { useSources } from '@/lists/sources';
+import { markSeen, unseenCategoriesOf, useUnseenNews } from '@/lists/unseenNews';
 import { useIsSavingData } from './device';
 
 /** Only an active list, the one that the reader looks at, loads by itself and loses its dot. */
 export function useNewsList(key: ListKey, isActive = true) {
-  const { store } = newsClient.list(key);
-  const filter = useStore(newsClient.frontPage.store, (front) => front.filter);
-  const isOffline = useStore(newsClient.isOffline);
-  const rows = useStore(store, (list) => list.rows);
-  const summary = useStore(
-    store,
-    useShallow((list) => summaryOf(list, { filter, isOffline })),
+  const { data: contents, isError: hasFailed } = useQuery({ ...listQuery(key), enabled: isActive });
+  const { data: log } = useQuery({ ...changeLogQuery, enabled: false });
+  const filter = useSources((state) => state.filter);
+  const wanted = useReadings(() => readingOf(key).wanted);
+  const isOffline = useIsOffline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const articles = useMemo(() => shownRowsOf({ contents, log, filter }), [contents, log, filter]);
+  const summary = useMemo(
+    () => summaryOf({ contents, log, filter, wanted }, { hasFailed, isOffline }),
+    [contents, log, filter, wanted, hasFailed, isOffline],
   );
-  const articles = useMemo(() => onlyShown(rows, filter), [rows, filter]);
   const actions = useMemo(
     () => ({
-      loadMore: () => newsClient.list(key).loadMore(),
-      refresh: () => newsClient.refresh(key),
-      showNew: () => newsClient.showNew(key),
-      setAtTop: (isAtTop: boolean) => newsClient.setAtTop(key, isAtTop),
+      loadMore: () => loadMore(key),
+      refresh: () => {
+        setIsRefreshing(true);
+        return refreshList(key).finally(() => setIsRefreshing(false));
+      },
+      showNew: () => showNewStories(key),
+      setAtTop: (isAtTop: boolean) => setAtTop(key, isAtTop),
     }),
     [key],
   );
 
-  useEffect(() => (isActive ? newsClient.visit(key) : undefined), [key, isActive]);
+  useEffect(() => {
+    if (isActive) markSeen(key);
+  }, [key, isActive]);
 
-  return { articles, ...summary, ...actions };
+  return { articles, isRefreshing, ...summary, ...actions };
 }
 
 /** Long enough that chips which the reader only passes through fetch no neighbours. */
@@ -44,7 +55,7 @@ export function useListPrefetch(keys: readonly ListKey[]): void {
 
   useEffect(() => {
     if (isSavingData) return;
-    const timer = setTimeout(() => void newsClient.prefetch(keys), IDLE_DELAY);
+    const timer = setTimeout(() => void prefetchLists(keys), IDLE_DELAY);
     return () => clearTimeout(timer);
   }, [keys, isSavingData]);
 }
@@ -55,17 +66,11 @@ export function useScreensAhead(): number {
 }
 
 export function useFrontPage(): { breaking: Article | null; topStories: Article[] } {
-  return useStore(
-    newsClient.frontPage.store,
-    useShallow(({ breaking, topStories }) => ({ breaking, topStories })),
-  );
+  return usePicks(useShallow(({ breaking, topStories }) => ({ breaking, topStories })));
 }
 
 /** The categories with news since the reader last looked at them. */
 export function useUnseenCategories(): ReadonlySet<Category> {
-  const filter = useStore(newsClient.frontPage.store, (front) => front.filter);
-  return useStore(
-    newsClient.unseen,
-    useShallow((unseen) => unseenCategoriesOf(unseen, filter)),
-  );
+  const filter = useSources((state) => state.filter);
+  return useUnseenNews(useShallow((unseen) => unseenCategoriesOf(unseen, filter)));
 }

@@ -11,7 +11,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { fetchSearchPage, warmSearch } from '@/api/search';
 import type { ListSummary } from '@/lists/listState';
 import { useNetwork } from '@/store/network';
-import { newsClient } from '@/store/news';
+import { retryNews } from '@/lists/news';
 import { usePreferences } from '@/store/preferences';
 import { useSourceChoices } from './sources';
 
@@ -60,7 +60,7 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     queryFn: async ({ pageParam: after }: { pageParam: ArticleCursor | null }) => {
       const page = await fetchSearchPage({ ...request, after });
       // A card needs its source, which a launch without the server has not loaded.
-      newsClient.recover();
+      retryNews();
       return { ...page, request };
     },
     initialPageParam: null,

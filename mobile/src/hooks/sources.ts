@@ -1,24 +1,19 @@
 import type { Source } from '@vrelo/core';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { newsClient } from '@/store/news';
+import { useSources } from '@/lists/sources';
 import { usePreferences } from '@/store/preferences';
 
 /** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
 export function useSource(id: string): Source | undefined {
-  return useStore(
-    newsClient.frontPage.store,
-    useShallow(({ page }) => page?.sources.find((source) => source.id === id)),
-  );
+  return useSources(useShallow(({ sources }) => sources?.find((source) => source.id === id)));
 }
 
 /** Those of these sources that are neither disabled nor hidden. */
 export function useShownSources(ids: readonly string[]): Source[] {
-  return useStore(
-    newsClient.frontPage.store,
+  return useSources(
     useShallow(
-      ({ page, filter }) =>
-        page?.sources.filter(({ id }) => ids.includes(id) && filter?.shown.has(id)) ?? [],
+      ({ sources, filter }) =>
+        sources?.filter(({ id }) => ids.includes(id) && filter?.shown.has(id)) ?? [],
     ),
   );
 }
@@ -33,7 +28,7 @@ export interface SourceChoice {
 
 /** The enabled sources by name. Undefined until the device has heard of them. */
 export function useSourceChoices(): SourceChoice[] | undefined {
-  const sources = useStore(newsClient.frontPage.store, ({ page }) => page?.sources);
+  const sources = useSources((state) => state.sources);
   const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
   return sources
     ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))

@@ -23,12 +23,12 @@ describe('checking for news', () => {
   test('stops in the background, and does not hurry on a quick return', async () => {
     const app = await launch(server);
     app.stopWatching();
-    const stop = app.client.watch();
+    const stop = app.news.watchNews();
     await pass(30 * SECOND);
     stop();
     await pass(10 * MINUTE);
     expect(server.requests).toEqual([]);
-    app.client.watch();
+    app.news.watchNews();
     await pass();
     expect(server.requests).toEqual(['changeList']);
   });
@@ -150,11 +150,11 @@ describe('an article', () => {
 
   test('that is reworded is no news, but is read again with the next news', async () => {
     const app = await launch(server);
-    expect(app.client.find(rows[0].id)).toEqual({ article: rows[0], isCurrent: true });
+    expect(app.news.findArticle(rows[0].id)).toEqual({ article: rows[0], isCurrent: true });
     const reworded = server.edit(rows[0].id, { title: 'Ispravka' });
     await pass(MINUTE);
     expect(app.view()).toMatchObject({ newCount: 0, articles: rows });
-    expect(app.client.find(rows[0].id).isCurrent).toBe(false);
+    expect(app.news.findArticle(rows[0].id).isCurrent).toBe(false);
 
     const fresh = server.publish();
     await pass(MINUTE);
@@ -179,7 +179,7 @@ describe('after a gap in the changes', () => {
 
   test('a list that is being read waits for a tap', async () => {
     const app = await launch(server, { key: 'category/bih' });
-    app.client.setAtTop('category/bih', false);
+    app.news.setAtTop('category/bih', false);
     const missed = await missChanges();
     expect(app.view()).toMatchObject({ newCount: 1, articles: rows });
     await app.showNew();
@@ -242,7 +242,7 @@ describe('a dot', () => {
     server.publishMany(90, { category: 'sport', sourceId: 'neretva' });
     await pass(MINUTE);
     expect(app.dots()).toEqual(['sport']);
-    expect(app.client.unseen.getState().arrivals).toHaveLength(4);
+    expect(app.news.useUnseenNews.getState().arrivals).toHaveLength(4);
   });
 });
 
@@ -263,11 +263,11 @@ describe('the front page', () => {
 
   test('holds the banner back until the reader returns to the top', async () => {
     const app = await launch(server);
-    app.client.setAtTop('latest', false);
+    app.news.setAtTop('latest', false);
     const breaking = server.publish({ isBreaking: true });
     await pass(MINUTE);
     expect(app.front().breaking).toBeNull();
-    app.client.setAtTop('latest', true);
+    app.news.setAtTop('latest', true);
     expect(app.front().breaking).toEqual(breaking);
   });
 
@@ -275,10 +275,10 @@ describe('the front page', () => {
     await launch(server);
     const breaking = server.publish({ isBreaking: true });
     const app = await start(server);
-    app.client.setAtTop('latest', false);
+    app.news.setAtTop('latest', false);
     await pass();
     expect(app.front()).toMatchObject({ breaking: null, topStories: rows.slice(0, 10) });
-    app.client.setAtTop('latest', true);
+    app.news.setAtTop('latest', true);
     expect(app.front()).toMatchObject({ breaking, topStories: [breaking, ...rows.slice(0, 9)] });
   });
 
@@ -301,7 +301,7 @@ describe('the front page', () => {
     app.stopWatching();
     await pass(HOUR);
     const second = server.publish({ isTop: true });
-    app.client.watch();
+    app.news.watchNews();
     await pass();
     expect(app.front().topStories[0]).toEqual(second);
   });

@@ -1,29 +1,70 @@
 import { newestFirst, type Article, type ArticleCursor, type Change } from '@vrelo/core';
+import uniqBy from 'es-toolkit/compat/uniqBy';
+import type { Page } from '@/api/articles';
+import type { ChangeLog } from './changeLog';
 import { belongsTo, type ListKey } from './listKey';
-import type { Page } from './newsServer';
 
-export type PendingChange = Omit<Change, 'number'>;
-export type PendingChanges = ReadonlyMap<string, PendingChange>;
+export type ListRead =
+  | { kind: 'firstPage' }
+  | { kind: 'nextPage'; after: ArticleCursor }
+  | { kind: 'byId'; ids: string[] };
 
-/** What a list holds. The functions here are pure, and apply an answer or a change to it. */
+/** `asOf` is the change log's version at the request. */
+export type Answer = ListRead & Page & { asOf: number };
+
+/** What the server has answered for one list. The change log says what has happened since. */
 export interface Contents {
   key: ListKey;
   /** Newest first. Hidden sources' rows are here too, so that unhiding one costs no read. */
   rows: readonly Article[];
   /** What the next page starts after. Null when there is none. */
   next: ArticleCursor | null;
-  /**
-   * The latest change to each article since it was read. A change is kept even if it concerns no
-   * row, because a page that left the server before it may yet arrive.
-   */
-  pending: PendingChanges;
+  /** That of the first page. */
+  asOf: number;
+  /** That of each article that was read later. */
+  asOfById: ReadonlyMap<string, number>;
+  /** An answer that would have moved the rows while the reader was further down. */
+  held: Answer | null;
 }
 
-const idsOf = (items: readonly { id: string }[]) => new Set(items.map(({ id }) => id));
+/** Rows of unknown age: every logged change applies to them, and their first page is due. */
+export function uncheckedContents(key: ListKey, rows: readonly Article[]): Contents {
+  return { key, rows, next: rows.at(-1) ?? null, asOf: -1, asOfById: new Map(), held: null };
+}
 
-export function isGone({ key, pending }: Contents, id: string): boolean {
-  const change = pending.get(id);
-  return change !== undefined && (change.kind === 'removed' || !belongsTo(key, change));
+export function withAnswer(contents: Contents, answer: Answer): Contents {
+  const { articles, next, asOf } = answer;
+  if (answer.kind === 'firstPage')
+    return { ...uncheckedContents(contents.key, articles), next, asOf };
+  if (answer.kind === 'nextPage') {
+    const ids = articles.map(({ id }) => id);
+    const isNext = answer.after === contents.next;
+    return isNext ? { ...withRows(contents, ids, articles, asOf), next } : contents;
+  }
+  const found = articles.filter(
+    (article) => belongsTo(contents.key, article) && isInLoadedRange(contents, article),
+  );
+  return { ...withRows(contents, answer.ids, found, asOf), held: null };
+}
+
+/** An id without an article has left the list. */
+function withRows(contents: Contents, ids: string[], articles: Article[], asOf: number): Contents {
+  const others = contents.rows.filter(({ id }) => !ids.includes(id));
+  return {
+    ...contents,
+    rows: [...others, ...articles].sort(newestFirst),
+    asOfById: new Map([...contents.asOfById, ...ids.map((id) => [id, asOf] as const)]),
+  };
+}
+
+/**
+ * - `live`: the rows and the change log together account for every change.
+ * - `unchecked`: the rows are a saved copy, or changes were missed. The first page is due.
+ * - `behind`: that page came while the reader was further down, and is held.
+ */
+export function freshnessOf({ asOf, held }: Contents, { completeSince }: ChangeLog) {
+  if (asOf >= completeSince) return 'live';
+  return held?.kind === 'firstPage' && held.asOf >= completeSince ? 'behind' : 'unchecked';
 }
 
 /** No later page will bring an article that appears in this range. */
@@ -31,107 +72,45 @@ export function isInLoadedRange({ next }: Contents, place: ArticleCursor): boole
   return next === null || newestFirst(place, next) <= 0;
 }
 
-function withoutGoneRows(contents: Contents): Contents {
-  const rows = contents.rows.filter(({ id }) => !isGone(contents, id));
-  return rows.length === contents.rows.length ? contents : { ...contents, rows };
+/** The latest change to an article, if the list's answers do not include it. */
+export function pendingChangeOf(contents: Contents, log: ChangeLog, id: string): Change | null {
+  const change = log.changes.get(id);
+  return change && change.version > (contents.asOfById.get(id) ?? contents.asOf) ? change : null;
 }
 
-/** An answer includes the changes that were known at its request, but maybe not a later one. */
-function stillPending(
-  pending: PendingChanges,
-  pendingAtRequest: PendingChanges,
-  answeredIds: Iterable<string>,
-): PendingChanges {
-  const remaining = new Map(pending);
-  for (const id of answeredIds) {
-    if (pending.get(id) === pendingAtRequest.get(id)) remaining.delete(id);
-  }
-  return remaining;
+export function isDeparture(key: ListKey, change: Change | null): boolean {
+  return change !== null && (change.kind === 'removed' || !belongsTo(key, change));
 }
 
-/** A topic's articles share one source count, so news of any of them updates the others. */
-function withSourceCountFrom(
-  news: readonly Pick<Change, 'topicId' | 'sourceCount'>[],
-  row: Article,
-): Article {
-  const ofTopic = news.filter(({ topicId }) => topicId !== null && topicId === row.topicId);
-  const sourceCount = ofTopic.at(-1)?.sourceCount ?? row.sourceCount;
-  return sourceCount === row.sourceCount ? row : { ...row, sourceCount };
-}
+const pendingChangesOf = (contents: Contents, log: ChangeLog) =>
+  [...log.changes.keys()].flatMap((id) => pendingChangeOf(contents, log, id) ?? []);
 
-/** Changes only badges that stay on their cards, since one that came or went would move the rows. */
-function withBadgesUpdated(rows: readonly Article[], changes: readonly PendingChange[]) {
-  const news = changes.filter(({ kind, sourceCount = 1 }) => kind !== 'removed' && sourceCount > 1);
-  const updated = rows.map((row) => (row.sourceCount > 1 ? withSourceCountFrom(news, row) : row));
-  return updated.some((row, index) => row !== rows[index]) ? updated : rows;
-}
-
-export function withChanges(contents: Contents, changes: readonly PendingChange[]): Contents {
-  const pending = new Map(contents.pending);
-  for (const change of changes) pending.set(change.id, change);
-  return withoutGoneRows({ ...contents, rows: withBadgesUpdated(contents.rows, changes), pending });
-}
-
-/** Announces these articles as arrivals, and leaves the rows as they are. */
-export function withArrivals(contents: Contents, articles: readonly Article[]): Contents {
-  const unknown = articles.filter(({ id }) => !contents.pending.has(id));
-  return withChanges(
-    contents,
-    unknown.map((article) => ({ ...article, kind: 'added' })),
+/** Without the rows that have been removed or have moved away. */
+export function currentRowsOf(contents: Contents, log: ChangeLog): Article[] {
+  const counts = new Map(
+    pendingChangesOf(contents, log)
+      .filter(({ kind, sourceCount = 1 }) => kind !== 'removed' && sourceCount > 1)
+      .map(({ topicId, sourceCount }) => [topicId, sourceCount]),
   );
-}
-
-export function withFirstPage(
-  contents: Contents,
-  page: Page,
-  pendingAtRequest: PendingChanges,
-): Contents {
-  const pending = stillPending(contents.pending, pendingAtRequest, pendingAtRequest.keys());
-  return withoutGoneRows({ ...contents, rows: page.articles, next: page.next, pending });
-}
-
-export function withNextPage(
-  contents: Contents,
-  page: Page,
-  pendingAtRequest: PendingChanges,
-): Contents {
-  const pending = stillPending(contents.pending, pendingAtRequest, idsOf(page.articles));
-  const rows = [...contents.rows, ...page.articles];
-  return withoutGoneRows({ ...contents, rows, next: page.next, pending });
-}
-
-/** Puts what was fetched by id in its place. An id that brought nothing no longer exists. */
-export function withFetched(
-  contents: Contents,
-  answer: { ids: readonly string[]; articles: readonly Article[] },
-  pendingAtRequest: PendingChanges,
-): Contents {
-  const changedIds = new Set(answer.ids.filter((id) => contents.pending.has(id)));
-  const fetched = answer.articles.filter(
-    (article) =>
-      changedIds.has(article.id) &&
-      belongsTo(contents.key, article) &&
-      isInLoadedRange(contents, article),
-  );
-  const others = contents.rows
-    .filter(({ id }) => !changedIds.has(id))
-    .map((row) => withSourceCountFrom(fetched, row));
-  return withoutGoneRows({
-    ...contents,
-    rows: [...fetched, ...others].sort(newestFirst),
-    pending: stillPending(contents.pending, pendingAtRequest, changedIds),
-  });
+  return contents.rows
+    .filter(({ id }) => !isDeparture(contents.key, pendingChangeOf(contents, log, id)))
+    .map((row) => {
+      // A topic's articles share one count. A first badge would move the rows, so it waits.
+      const sourceCount = counts.get(row.topicId) ?? row.sourceCount;
+      if (row.topicId === null || row.sourceCount === 1) return row;
+      counts.set(row.topicId, sourceCount);
+      return sourceCount === row.sourceCount ? row : { ...row, sourceCount };
+    });
 }
 
 /** Articles that belong among the rows and are not there yet. */
-export function arrivalsOf(contents: Contents): PendingChange[] {
-  const rowIds = idsOf(contents.rows);
-  return [...contents.pending.values()].filter(
-    (change) =>
-      !rowIds.has(change.id) && !isGone(contents, change.id) && isInLoadedRange(contents, change),
+export function arrivalsOf(contents: Contents, log: ChangeLog): (Article | Change)[] {
+  const rowIds = new Set(contents.rows.map(({ id }) => id));
+  const announced = [...pendingChangesOf(contents, log), ...(contents.held?.articles ?? [])];
+  return uniqBy(announced, ({ id }) => id).filter(
+    (arrival) =>
+      !rowIds.has(arrival.id) &&
+      isInLoadedRange(contents, arrival) &&
+      !isDeparture(contents.key, pendingChangeOf(contents, log, arrival.id)),
   );
-}
-
-export function isOutdated({ pending }: Contents, id: string): boolean {
-  return pending.get(id)?.kind === 'updated';
 }

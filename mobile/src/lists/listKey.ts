@@ -1,25 +1,24 @@
-import { CATEGORIES, type Article, type Category } from '@vrelo/core';
+import type { Article, Category } from '@vrelo/core';
+import type { Scope } from '@/api/articles';
 
-const TOPIC_PREFIX = 'topic/';
-
-export type ListKey = 'latest' | `category/${Category}` | `${typeof TOPIC_PREFIX}${string}`;
+export type ListKey = 'latest' | `category/${Category}` | `topic/${string}`;
 
 export const categoryList = (category: Category): ListKey => `category/${category}`;
 
-export const topicList = (topicId: string): ListKey => `${TOPIC_PREFIX}${topicId}`;
+export const topicList = (topicId: string): ListKey => `topic/${topicId}`;
 
-/** The lists that have a copy on the device. */
-export const CACHED_LIST_KEYS: readonly ListKey[] = ['latest', ...CATEGORIES.map(categoryList)];
+const FIELDS: Record<string, Scope['field']> = { category: 'category', topic: 'topicId' };
 
-const categoryByList = new Map(CATEGORIES.map((category) => [categoryList(category), category]));
-
-export const categoryOfList = (key: ListKey): Category | undefined => categoryByList.get(key);
-
-export function topicOfList(key: ListKey): string | undefined {
-  return key.startsWith(TOPIC_PREFIX) ? key.slice(TOPIC_PREFIX.length) : undefined;
+/** Null for Latest, which has every article. */
+export function scopeOf(key: ListKey): Scope | null {
+  const [kind = '', value = ''] = key.split('/');
+  const field = FIELDS[kind];
+  return field ? { field, value } : null;
 }
 
-export function belongsTo(key: ListKey, article: Pick<Article, 'category' | 'topicId'>): boolean {
-  const { category, topicId } = article;
-  return key === 'latest' || categoryOfList(key) === category || topicOfList(key) === topicId;
+export const isTopicList = (key: ListKey) => scopeOf(key)?.field === 'topicId';
+
+export function belongsTo(key: ListKey, article: Pick<Article, Scope['field']>): boolean {
+  const scope = scopeOf(key);
+  return !scope || article[scope.field] === scope.value;
 }

@@ -26,11 +26,12 @@ describe('pages', () => {
 
   test('are asked for one at a time', async () => {
     server.publishMany(100);
-    const { client } = await launch(server);
-    const list = client.list('latest');
-    void Promise.all([list.loadMore(), list.loadMore()]);
+    const { news } = await launch(server);
+    const loadMore = () => news.loadMore('latest');
+    const reload = () => news.askFor('latest', 'refresh');
+    void Promise.all([loadMore(), loadMore()]);
     await pass(10);
-    void Promise.all([list.loadMore(), list.reload(), list.reload()]);
+    void Promise.all([loadMore(), reload(), reload()]);
     await pass(50);
     expect(server.requests).toEqual(['nextPage']);
     await pass();
@@ -40,8 +41,7 @@ describe('pages', () => {
   test('can be asked for the very moment that the last one lands', async () => {
     server.publishMany(100);
     const app = await launch(server);
-    const list = app.client.list('latest');
-    list.store.subscribe(({ paging }) => paging === 'idle' && void list.loadMore());
+    app.onUpdate(() => app.view().more === 'idle' && void app.news.loadMore('latest'));
     await app.loadMore();
     expect(app.view().articles).toHaveLength(100);
   });
@@ -112,14 +112,14 @@ describe('a category', () => {
   test('is prefetched once, after the list on screen', async () => {
     server.publishMany(30, { category: 'world' });
     const app = await launch(server);
-    app.client.visit(SPORT);
-    void app.client.prefetch([WORLD]);
+    app.go(SPORT);
+    void app.news.prefetchLists([WORLD]);
     await pass(50);
     expect(server.takeBill().requests).toEqual(['firstPage']);
     await pass();
     expect(server.takeBill().requests).toEqual(['firstPage']);
 
-    void app.client.prefetch([WORLD]);
+    void app.news.prefetchLists([WORLD]);
     await app.open(WORLD);
     expect(server.requests).toEqual([]);
     expect(app.view().articles).toHaveLength(20);
@@ -140,7 +140,7 @@ describe('sources', () => {
     const old = server.publish({ publishedAt: Date.now() - DAY });
     const app = await start(server, { hidden: ['neretva'] });
     const statuses = new Set();
-    app.client.list('latest').store.subscribe(() => statuses.add(app.view().status));
+    app.onUpdate(() => statuses.add(app.view().status));
     await pass(200 * SECOND);
     expect(server.requests.filter((request) => request === 'nextPage')).toHaveLength(5);
     expect([...statuses]).toEqual(['loading', 'allHidden']);

@@ -1,4 +1,5 @@
-import { MINUTE } from '@vrelo/core';
+import { environmentManager } from '@tanstack/react-query';
+import { HOUR, MINUTE } from '@vrelo/core';
 import { expect, test } from 'vitest';
 import { launch, pass } from './test/launch';
 import { Newsroom } from './test/newsroom';
@@ -39,8 +40,8 @@ test('a reopened topic keeps its rows offline, and is otherwise read afresh', as
   const old = server.publishMany(2, { topicId: 'budzet' });
   const app = await launch(server, { key });
   const reopen = () => {
-    app.client.setAtTop(key, false);
-    app.client.close(key);
+    app.news.setAtTop(key, false);
+    app.news.closeList(key);
     return app.open(key);
   };
   const fresh = server.publish({ topicId: 'budzet' });
@@ -54,18 +55,21 @@ test('a reopened topic keeps its rows offline, and is otherwise read afresh', as
   expect(app.view()).toMatchObject({ articles: [fresh, ...old], newCount: 0, isOffline: false });
 });
 
-test('only the 20 topics that were closed last stay in memory', async () => {
+test('a topic leaves memory half an hour after its last visit, and a chip never', async () => {
+  // TanStack Query collects nothing where it finds no window, as on a server.
+  environmentManager.setIsServer(() => false);
   const server = new Newsroom();
+  const articles = ['t1', 't2'].map((topicId) => server.publish({ topicId }));
+  articles.push(server.publish({ category: 'sport' }));
+  server.publishMany(40, { publishedAt: Date.now() + HOUR });
   const app = await launch(server, { key: 'category/sport' });
-  const ids = Array.from({ length: 22 }, (_, index) => `t${index}`);
-  const articles = ids.map((topicId) => server.publish({ topicId }));
 
-  for (const id of [...ids.slice(0, 20), 't0', ...ids.slice(20)]) {
+  for (const id of ['t1', 't2']) {
     await app.open(`topic/${id}`);
-    await app.open('category/sport');
-    app.client.close(`topic/${id}`);
+    await app.open('category/world');
+    await pass(20 * MINUTE);
   }
 
-  const forgotten = articles.filter(({ id }) => !app.client.find(id));
-  expect(forgotten.map(({ topicId }) => topicId)).toEqual(['t1', 't2']);
+  const forgotten = articles.filter(({ id }) => !app.news.findArticle(id));
+  expect(forgotten.map(({ topicId }) => topicId)).toEqual(['t1']);
 });

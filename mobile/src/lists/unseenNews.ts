@@ -1,18 +1,27 @@
 import type { Category, Change, ChangeList } from '@vrelo/core';
 import * as z from 'zod';
+import { create } from 'zustand';
 import { validChanges } from '@/api/schemas';
-import { onlyShown, type SourceFilter } from './sourceFilter';
+import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { categoryList, type ListKey } from './listKey';
+import { onlyShown, type SourceFilter } from './sources';
 
 /** One would light the dot. A few more keep it lit when an editor removes the newest. */
 const KEPT_PER_SOURCE_AND_CATEGORY = 3;
 
-export const unseenNewsSchema = z.object({
+const unseenNewsSchema = z.object({
   /** The last change that was applied. Null on a first launch, when nothing counts as new yet. */
   latestChange: z.int().nullable(),
   /** What came to each category since the reader last looked at it, oldest first. */
   arrivals: validChanges,
 });
-export type UnseenNews = z.infer<typeof unseenNewsSchema>;
+type UnseenNews = z.infer<typeof unseenNewsSchema>;
+
+export const useUnseenNews = create<UnseenNews>(() => ({ latestChange: null, arrivals: [] }));
+
+export function restoreUnseenNews(): Promise<void> {
+  return keepOnDevice(useUnseenNews, deviceRecord('unseenNews', unseenNewsSchema));
+}
 
 function withChange(arrivals: Change[], change: Change): Change[] {
   const others = arrivals.filter(({ id }) => id !== change.id);
@@ -25,16 +34,17 @@ function withChange(arrivals: Change[], change: Change): Change[] {
   return [...others.filter((arrival) => arrival !== oldest), change];
 }
 
-export function withChangeList(unseen: UnseenNews, list: ChangeList): UnseenNews {
-  if (unseen.latestChange === list.latestChange) return unseen;
-  const applied = unseen.latestChange ?? list.latestChange;
-  const changes = list.changes.filter(({ number }) => number > applied);
-  return { latestChange: list.latestChange, arrivals: changes.reduce(withChange, unseen.arrivals) };
+export function noteArrivals({ changes, latestChange }: ChangeList): void {
+  const unseen = useUnseenNews.getState();
+  if (unseen.latestChange === latestChange) return;
+  const fresh = changes.filter(({ number }) => number > (unseen.latestChange ?? latestChange));
+  useUnseenNews.setState({ latestChange, arrivals: fresh.reduce(withChange, unseen.arrivals) });
 }
 
-export function withCategorySeen(unseen: UnseenNews, seen: Category | undefined): UnseenNews {
-  const arrivals = unseen.arrivals.filter(({ category }) => category !== seen);
-  return arrivals.length === unseen.arrivals.length ? unseen : { ...unseen, arrivals };
+export function markSeen(key: ListKey): void {
+  const before = useUnseenNews.getState().arrivals;
+  const arrivals = before.filter(({ category }) => categoryList(category) !== key);
+  if (arrivals.length < before.length) useUnseenNews.setState({ arrivals });
 }
 
 export function unseenCategoriesOf(unseen: UnseenNews, filter: SourceFilter | null): Set<Category> {

@@ -17,7 +17,7 @@ function changeEveryStore(app) {
   app.rememberQuery('nova');
   app.noteAddress('nova@example.com');
   app.usePushState.setState({ permission: 'denied' });
-  app.news.unseen.setState({ latestChange: 99 });
+  app.useUnseenNews.setState({ latestChange: 99 });
 }
 
 test.each(KEYS.filter((key) => key !== 'vrelo/account'))(

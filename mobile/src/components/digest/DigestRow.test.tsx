@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { READ_DEADLINE } from '@/api/deadline';
+import { queryClient, READ_DEADLINE } from '@/api/queryClient';
 import { fetchProfileSettings, saveProfileSettings } from '@/api/account';
-import { queryClient } from '@/api/queryClient';
 import { useAccount } from '@/store/account';
 import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';

@@ -1,7 +1,8 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clearNews } from '@/lists/news';
 import { showToast } from '@/store/toast';
-import { clearCache } from '@/store/news';
 import { SettingsRow } from './SettingsRow';
 
 export function ClearCacheRow() {
@@ -10,7 +11,8 @@ export function ClearCacheRow() {
 
   async function clear() {
     setIsClearing(true);
-    if (await clearCache()) showToast({ message: t('cache.cleared') });
+    await Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    if (await clearNews()) showToast({ message: t('cache.cleared') });
     else showToast({ message: t('cache.notCleared'), tone: 'failure' });
     setIsClearing(false);
   }

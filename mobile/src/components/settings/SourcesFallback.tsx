@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { RetryNotice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Loading';
-import { newsClient } from '@/store/news';
+import { retryNews, useIsOffline } from '@/lists/news';
 import { SettingsGroup } from './SettingsRow';
 
 const NAME_WIDTHS = ['w-2/5', 'w-1/4', 'w-1/2', 'w-1/3', 'w-3/5'];
@@ -11,10 +10,10 @@ const NAME_WIDTHS = ['w-2/5', 'w-1/4', 'w-1/2', 'w-1/3', 'w-3/5'];
 /** Shown until the device has a list of sources: its skeleton, or why it has not come. */
 export function SourcesFallback() {
   const { t } = useTranslation('settings');
-  const isOffline = useStore(newsClient.isOffline);
+  const isOffline = useIsOffline();
 
   if (isOffline) {
-    return <RetryNotice title={t('sources.unavailable')} onRetry={() => newsClient.recover()} />;
+    return <RetryNotice title={t('sources.unavailable')} onRetry={retryNews} />;
   }
   return (
     <Skeleton className="px-4">

@@ -1,12 +1,13 @@
 import type { Topic } from '@vrelo/core';
-import { useEffect, useMemo, type Ref } from 'react';
+import { useEffect, useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankRows } from '@/components/feed/ListSkeleton';
 import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
 import { Skeleton } from '@/components/ui/Loading';
+import { useNewsList } from '@/hooks/lists';
 import { topicList } from '@/lists/listKey';
-import { newsClient } from '@/store/news';
+import { closeList } from '@/lists/listQuery';
 import { TopicHeader } from './TopicHeader';
 
 interface TopicTimelineProps {
@@ -22,14 +23,13 @@ export function TopicTimeline({ topic, onRowsChange, ref }: TopicTimelineProps) 
   const header = useMemo(() => <TopicHeader topic={topic} />, [topic]);
   const emptyNotice = useMemo(() => ({ icon: 'layers', title: t('empty') }) as const, [t]);
 
-  useEffect(() => () => newsClient.close(listKey), [listKey]);
-  useEffect(
-    () =>
-      newsClient.list(listKey).store.subscribe(({ rows }, before) => {
-        if (rows !== before.rows) onRowsChange();
-      }),
-    [listKey, onRowsChange],
-  );
+  useEffect(() => () => closeList(listKey), [listKey]);
+  const count = useNewsList(listKey, false).articles.length;
+  const countBefore = useRef(count);
+  useEffect(() => {
+    if (count !== countBefore.current) onRowsChange();
+    countBefore.current = count;
+  }, [count, onRowsChange]);
 
   return (
     <NewsList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />

@@ -1,11 +1,21 @@
 import '@/store/test/device';
+import { QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, vi } from 'vitest';
-import { createStore } from 'zustand/vanilla';
 import { NOW } from '../../../../core/test/builders';
-import { summaryOf } from '../listState';
-import { NewsClient } from '../NewsClient';
-import { onlyShown } from '../sourceFilter';
-import { unseenCategoriesOf } from '../unseenNews';
+
+const backend = vi.hoisted(() => ({ server: null }));
+
+vi.mock('@/api/articles', () => ({
+  fetchPage: (scope, after) => backend.server.fetchPage(scope, after),
+  fetchArticles: (ids) => backend.server.fetchArticles(ids),
+}));
+vi.mock('@/api/publicDocuments', () => ({
+  fetchFrontPage: () => backend.server.fetchFrontPage(),
+  fetchChangeList: () => backend.server.fetchChangeList(),
+}));
+vi.mock('@react-native-community/netinfo', () => ({}));
+// A mocked module is loaded only once, which keeps hundreds of launches quick.
+vi.mock('@vrelo/core', (importOriginal) => importOriginal());
 
 beforeEach(() => vi.useFakeTimers({ now: NOW }));
 afterEach(() => vi.useRealTimers());
@@ -13,40 +23,65 @@ afterEach(() => vi.useRealTimers());
 /** By default long enough for a run of ordinary requests, and shorter than the deadline. */
 export const pass = (time = 2000) => vi.advanceTimersByTimeAsync(time);
 
+async function importAfresh() {
+  vi.resetModules();
+  return {
+    ...(await import('@/api/queryClient')),
+    ...(await import('@/store/network')),
+    ...(await import('@/store/preferences')),
+    ...(await import('../frontPage')),
+    ...(await import('../listQuery')),
+    ...(await import('../listState')),
+    ...(await import('../news')),
+    ...(await import('../sources')),
+    ...(await import('../unseenNews')),
+  };
+}
+
 /** Starts the app on one list, and returns before the network has answered. */
 export async function start(server, { key = 'latest', hidden = [] } = {}) {
   vi.clearAllTimers();
-  const preferences = createStore(() => ({ hiddenSourceIds: hidden }));
-  const client = new NewsClient(server, preferences);
-  await client.restore();
-  let leave = client.visit(key);
-  const front = client.frontPage.store.getState;
-  const setHidden = (hiddenSourceIds) => preferences.setState({ hiddenSourceIds });
+  backend.server = server;
+  const news = await importAfresh();
+  const setHidden = (hiddenSourceIds) => news.setPreferences({ hiddenSourceIds });
+  const setConnected = (isConnected) => news.useNetwork.setState({ isConnected });
+  const visit = () => {
+    news.markSeen(key);
+    return new QueryObserver(news.queryClient, news.listQuery(key)).subscribe(() => {});
+  };
   const andWait = (action) => (argument) => {
     void action(argument);
     return pass();
   };
+  const go = (nextKey) => {
+    leave();
+    key = nextKey;
+    leave = visit();
+  };
+
+  setHidden(hidden);
+  await news.restoreNews();
+  let leave = visit();
   return {
-    client,
-    front,
-    stopWatching: client.watch(),
+    news,
+    front: news.usePicks.getState,
+    stopWatching: news.watchNews(),
     view(listKey = key) {
-      const { state } = client.list(listKey);
-      const { filter } = front();
-      const summary = summaryOf(state, { filter, isOffline: client.isOffline.getState() });
-      return { ...summary, articles: onlyShown(state.rows, filter) };
+      const list = news.stateOf(listKey);
+      const hasFailed = news.hasFailed(news.listQuery(listKey));
+      const summary = news.summaryOf(list, { hasFailed, isOffline: news.useIsOffline.getState() });
+      return { ...summary, articles: news.shownRowsOf(list) };
     },
-    dots: () => [...unseenCategoriesOf(client.unseen.getState(), front().filter)],
-    open: andWait((nextKey) => {
-      leave();
-      key = nextKey;
-      leave = client.visit(key);
-    }),
+    onUpdate: (listener) => news.queryClient.getQueryCache().subscribe(listener),
+    dots: () => [...news.unseenCategoriesOf(news.useUnseenNews.getState(), news.getFilter())],
+    go,
+    open: andWait(go),
+    setConnected,
     setHidden,
     hide: andWait(setHidden),
-    loadMore: andWait(() => client.list(key).loadMore()),
-    refresh: andWait(() => client.refresh(key)),
-    showNew: andWait(() => client.showNew(key)),
+    loadMore: andWait(() => news.loadMore(key)),
+    refresh: andWait(() => news.refreshList(key)),
+    showNew: andWait(() => news.showNewStories(key)),
   };
 }
 

@@ -56,8 +56,10 @@ export class Newsroom {
     return { requests, reads };
   }
 
-  fetchPage = (key, after) => {
-    const rest = this.listOf(key).filter((article) => !after || newestFirst(article, after) > 0);
+  fetchPage = (scope, after) => {
+    const rest = this.listOf('latest')
+      .filter((article) => !scope || article[scope.field] === scope.value)
+      .filter((article) => !after || newestFirst(article, after) > 0);
     const articles = rest.slice(0, PAGE_SIZE);
     const next = articles.length === PAGE_SIZE ? { ...articles.at(-1) } : null;
     return this.answer(after ? 'nextPage' : 'firstPage', { articles, next }, articles.length);

@@ -13,22 +13,22 @@ export function installFirstRelease() {
 }
 
 /** What a launched app holds, under the name of the record that it comes from. */
-export function contentsOf({ news, saved, ...app }) {
+export function contentsOf({ saved, ...app }) {
   const entry = (collection, id) => saved[collection].store.getState().entries.get(id);
   return {
     account: app.useAccount.getState().account,
-    frontPage: news.frontPage.store.getState().page,
+    frontPage: app.getFrontPage(),
     'library/followed/mostovi': entry('follows', 'mostovi'),
     'library/saved/kros': entry('saves', 'kros'),
     'library/saved/most': entry('saves', 'most'),
     'library/saved/sajam': entry('saves', 'sajam'),
-    'lists/category/bih': news.list('category/bih').state.rows,
-    'lists/latest': news.list('latest').state.rows,
+    'lists/category/bih': app.savedRowsOf('category/bih'),
+    'lists/latest': app.savedRowsOf('latest'),
     preferences: app.usePreferences.getState(),
     pushes: app.usePushState.getState(),
     readMarks: app.useReadMarks.getState(),
     recentQueries: app.useRecentQueries.getState(),
     signInDraft: app.useSignInDraft.getState(),
-    unseenNews: news.unseen.getState(),
+    unseenNews: app.useUnseenNews.getState(),
   };
 }

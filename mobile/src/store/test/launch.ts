@@ -11,7 +11,10 @@ const api = vi.hoisted(() => ({
 export const accountApi = api;
 
 vi.mock('@/api/account', () => api);
+vi.mock('@/api/articles', () => ({}));
+vi.mock('@/api/publicDocuments', () => ({}));
 vi.mock('@/api/topics', () => ({}));
+vi.mock('@react-native-community/netinfo', () => ({}));
 vi.mock('../device', () => ({}));
 vi.mock('../toast', () => ({ showToast: vi.fn(), hideToast: vi.fn() }));
 vi.mock('@/api/saved', () => ({ savedServer: {} }));
@@ -25,7 +28,7 @@ afterEach(() => {
 });
 
 /** Every store's exports, as a newly started app finds them once it has read the device. */
-export async function launch(newsServer = {}) {
+export async function launch() {
   vi.resetModules();
   const app = {
     ...(await import('../account')),
@@ -37,17 +40,19 @@ export async function launch(newsServer = {}) {
     ...(await import('../recentQueries')),
     ...(await import('../signInDraft')),
     ...(await import('@/push/pushState')),
-    ...(await import('@/lists/NewsClient')),
+    ...(await import('@/lists/frontPage')),
+    ...(await import('@/lists/news')),
+    ...(await import('@/lists/savedCopies')),
+    ...(await import('@/lists/unseenNews')),
   };
-  const news = new app.NewsClient(newsServer, app.usePreferences);
   await Promise.all([
     app.restorePreferences(),
     app.restoreReadMarks(),
     app.restorePushState(),
     app.restoreRecentQueries(),
     app.restoreSession(),
-    news.restore(),
+    app.restoreNews(),
   ]);
   await app.saved.restore();
-  return { ...app, news };
+  return app;
 }

@@ -1,17 +1,22 @@
 import '@/store/test/device';
 import { MINUTE, newestFirst, PATHS } from '@vrelo/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { NewsClient } from '@/lists/NewsClient';
-import { usePreferences } from '@/store/preferences';
+import { fetchArticle, fetchPage } from '@/api/articles';
+import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
+import { queryClient } from '@/api/queryClient';
+import { fetchSuccessors } from '@/api/topics';
 import { editArticle, removeArticle } from '../../../backend/src/news/editArticles';
 import { db } from '../../../backend/src/db/firestore';
 import { createTopic, mergeTopics } from '../../../backend/src/news/editTopics';
 import { billedReadsOf, isFirestoreRead } from '../../../dev/stack/billedReads';
 import { idsOf, publish, series } from '../../../e2e/support/newsroom';
-import { fetchArticle, fetchArticles, fetchPage } from './articles';
-import { fetchChangeList, fetchFrontPage } from './publicDocuments';
-import { fetchSuccessors } from './topics';
+import { usePicks } from './frontPage';
+import { scopeOf } from './listKey';
+import { loadList, loadMore, stateOf } from './listQuery';
+import { shownRowsOf } from './listState';
+import { checkForNews, showNewStories } from './news';
 
+vi.mock('@react-native-community/netinfo', () => ({}));
 vi.mock('@/config/firebase', async () => {
   const { initializeApp } = await import('firebase/app');
   const { initializeFirestore } = await import('firebase/firestore/lite');
@@ -33,7 +38,6 @@ beforeEach(() => {
 });
 afterEach(() => {
   vi.unstubAllGlobals();
-  vi.useRealTimers();
 });
 
 async function readsOf(action) {
@@ -43,8 +47,8 @@ async function readsOf(action) {
 }
 
 async function readAllPages(key) {
-  const pages = [await fetchPage(key, null)];
-  while (pages.at(-1).next) pages.push(await fetchPage(key, pages.at(-1).next));
+  const pages = [await fetchPage(scopeOf(key), null)];
+  while (pages.at(-1).next) pages.push(await fetchPage(scopeOf(key), pages.at(-1).next));
   return pages.flatMap(({ articles }) => articles);
 }
 
@@ -74,7 +78,7 @@ test('a bad document, even at the end of a page, loses no other', async () => {
 test('a backend that has never ingested is empty, not unreachable', async () => {
   expect(await fetchFrontPage()).toMatchObject({ sources: [], candidates: [] });
   expect(await fetchChangeList()).toMatchObject({ latestChange: 0, changes: [] });
-  expect(await fetchPage('latest', null)).toEqual({ articles: [], next: null });
+  expect(await fetchPage(null, null)).toEqual({ articles: [], next: null });
 });
 
 test('an article is found by its id, and a wrong link finds none', async () => {
@@ -85,37 +89,25 @@ test('an article is found by its id, and a wrong link finds none', async () => {
 
 test('the lists follow the real writer, at the promised cost', async () => {
   const ids = idsOf(await publish(series('Vijest', 70)));
-  const server = { fetchPage, fetchArticles, fetchFrontPage, fetchChangeList };
-  const client = new NewsClient(server, usePreferences);
-  const list = client.list('category/bih');
-  const settle = () => new Promise((resolve) => setTimeout(resolve, 300));
-  const checkUntil = async (isHeard) => {
-    vi.setSystemTime(Date.now() + MINUTE);
-    client.watch()();
-    await vi.waitUntil(isHeard, { timeout: 30_000 });
-    await settle();
+  const key = 'category/bih';
+  const check = () => {
+    checkForNews();
+    return vi.waitUntil(() => queryClient.isFetching() === 0, { timeout: 30_000 });
   };
-  const front = client.frontPage.store.getState;
-  await client.restore();
 
-  const launch = () => {
-    client.visit(list.key);
-    return checkUntil(
-      () => front().page && list.state.rows.length > 0 && client.unseen.getState().latestChange,
-    );
-  };
-  expect(await readsOf(launch)).toBe(22);
-  expect(await readsOf(() => list.loadMore())).toBe(20);
-  expect(await readsOf(() => list.load())).toBe(0);
+  expect(await readsOf(() => Promise.all([loadList(key), check()]))).toBe(22);
+  expect(await readsOf(() => loadMore(key))).toBe(20);
+  expect(await readsOf(() => loadList(key))).toBe(0);
 
   const [fresh] = await publish([{ title: 'Otvoren novi most' }]);
-  expect(await readsOf(() => checkUntil(() => list.state.pending.has(fresh.id)))).toBe(1);
-  expect(await readsOf(() => list.showNew())).toBe(1);
+  expect(await readsOf(check)).toBe(1);
+  expect(await readsOf(() => showNewStories(key))).toBe(1);
 
   await removeArticle(ids[0], Date.now());
   await editArticle(ids[5], { isBreaking: true }, Date.now());
-  expect(await readsOf(() => checkUntil(() => front().breaking?.id === ids[5]))).toBe(2);
-  expect(idsOf(list.state.rows)).toEqual([fresh.id, ...ids.slice(1, 40)]);
+  expect(await readsOf(check)).toBe(2);
+  expect(usePicks.getState().breaking.id).toBe(ids[5]);
+  expect(idsOf(shownRowsOf(stateOf(key)))).toEqual([fresh.id, ...ids.slice(1, 40)]);
 });
 
 test('looking for merged topics costs one read for 30 follows, and finds the last successor', async () => {

@@ -1,0 +1,117 @@
+import { queryOptions } from '@tanstack/react-query';
+import { pickBreaking, pickTopStories, type Article, type FrontPage } from '@vrelo/core';
+import { create } from 'zustand';
+import { fetchFrontPage } from '@/api/publicDocuments';
+import {
+  hasFailed,
+  onNewData,
+  queryClient,
+  READ_ON_DEMAND,
+  readInTime,
+  tryQuery,
+} from '@/api/queryClient';
+import { validFrontPage } from '@/api/schemas';
+import { deviceRecord } from '@/store/deviceRecord';
+import { getLog } from './changeLog';
+import { readingOf, useReadings } from './listQuery';
+import { getFilter, onlyShown, setSources, useSources } from './sources';
+
+/** The page is large and changes with most ingestions, so unasked it is read only when urgent. */
+export const frontPageQuery = queryOptions({
+  ...READ_ON_DEMAND,
+  queryKey: ['frontPage'],
+  initialData: null,
+  queryFn: readInTime(async (): Promise<FrontPage | null> => {
+    const page = await fetchFrontPage();
+    savePage(page);
+    return page;
+  }),
+});
+
+const savedPage = deviceRecord('frontPage', validFrontPage);
+
+interface Picks {
+  breaking: Article | null;
+  topStories: Article[];
+  /** New top stories first wait for a new page, and then for the reader to be at Home's top. */
+  waitsFor: 'page' | 'top' | null;
+}
+
+/** What Home shows of the front page. It holds still while newer pages arrive. */
+export const usePicks = create<Picks>(() => ({ breaking: null, topStories: [], waitsFor: null }));
+
+export const getFrontPage = () => queryClient.getQueryData(frontPageQuery.queryKey);
+
+const isRemoved = ({ id }: Article) => getLog().changes.get(id)?.kind === 'removed';
+
+export const candidatesOf = (page = getFrontPage()) =>
+  page?.candidates.filter((article) => !isRemoved(article)) ?? [];
+
+export async function restoreFrontPage(): Promise<void> {
+  queryClient.setQueryData(frontPageQuery.queryKey, (await savedPage.read()).data);
+}
+
+function savePage(page: FrontPage): void {
+  void savedPage.write({ ...page, candidates: candidatesOf(page) });
+}
+
+/** The sources stay: without them, the rows that are saved next could not be shown offline. */
+export async function clearSavedPage(): Promise<boolean> {
+  const page = getFrontPage();
+  return !page || savedPage.write({ ...page, candidates: [] });
+}
+
+/** The next check downloads the page, and may change the top stories. */
+export const expireFrontPage = () => usePicks.setState({ waitsFor: 'page' });
+
+export async function readFrontPageIfDue(): Promise<void> {
+  const isUrgent = (getLog().changeList?.frontPageUrgentAt ?? 0) > (getFrontPage()?.builtAt ?? 0);
+  if (isUrgent || usePicks.getState().waitsFor === 'page') await tryQuery(frontPageQuery);
+}
+
+/** At the reader's request. A page that has not changed is only ranked afresh. */
+export async function renewFrontPage(): Promise<void> {
+  if (getLog().changeList?.frontPageBuiltAt === getFrontPage()?.builtAt) showPicks();
+  else expireFrontPage();
+  await readFrontPageIfDue();
+}
+
+export function applyChangesToFrontPage(): void {
+  const { breaking, topStories } = usePicks.getState();
+  const page = getFrontPage();
+  if (page?.candidates.some(isRemoved)) savePage(page);
+  // A removed article must not stay on show, even at the price of a jump.
+  if (topStories.concat(breaking ?? []).some(isRemoved)) showPicks();
+  if (!hasFailed(frontPageQuery)) void readFrontPageIfDue();
+}
+
+function pick(): Omit<Picks, 'waitsFor'> {
+  const candidates = onlyShown(candidatesOf(), getFilter());
+  return {
+    breaking: pickBreaking(candidates, Date.now())[0] ?? null,
+    topStories: pickTopStories(candidates, Date.now()),
+  };
+}
+
+const showPicks = () => usePicks.setState(pick());
+
+/** Only at the top: whatever came or went further up would shift the rows being read. */
+export function showDuePicks(): void {
+  if (!readingOf('latest').isAtTop) return;
+  if (usePicks.getState().waitsFor === 'top') usePicks.setState({ ...pick(), waitsFor: null });
+  else usePicks.setState({ breaking: pick().breaking });
+}
+
+onNewData(frontPageQuery, () => {
+  setSources(getFrontPage()?.sources ?? null);
+  if (usePicks.getState().waitsFor === 'page') usePicks.setState({ waitsFor: 'top' });
+  showDuePicks();
+});
+
+useReadings.subscribe(({ latest }, before) => {
+  if (latest?.isAtTop !== before.latest?.isAtTop) showDuePicks();
+});
+
+useSources.subscribe(({ filter }, before) => {
+  if (filter !== before.filter) showPicks();
+});
