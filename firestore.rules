@@ -96,6 +96,8 @@ service cloud.firestore {
 
     match /public/{id} {
       allow get: if id in ['frontPage', 'changeList'];
+      // The app's poll, which brings the change list only if its revision differs.
+      allow list: if isShortList() && request.query.limit == 1;
     }
 
     match /users/{uid} {

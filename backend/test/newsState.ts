@@ -1,49 +1,84 @@
-import { pickBreaking, pickTopStories, TOP_STORY_WINDOW } from '@vrelo/core';
-import { sortBy, uniq } from 'es-toolkit';
+import {
+  articleSchema,
+  CATEGORIES,
+  oldestFirst,
+  pickBreaking,
+  pickMostReported,
+  pickTopStories,
+  storyIdOf,
+  TOP_STORY_WINDOW,
+  topicSummaryOf,
+  unpackPublic,
+} from '@vrelo/core';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { expect } from 'vitest';
-import { readManifest } from '../src/news/shards/manifest';
-import { shardCache } from '../src/news/shards/ShardCache';
-import { rowOf } from '../src/news/shards/row';
 import { db } from '../src/db/firestore';
+import { versionOf } from '../src/db/packed';
 import { refs } from '../src/db/refs';
+import { readManifest } from '../src/news/shards/manifest';
+import { rowOf } from '../src/news/shards/row';
+import { shardCache } from '../src/news/shards/ShardCache';
+import { topicTitleOf } from '../src/topics/topicTitle';
 
-export const dataOf = async (ref) => (await ref.get()).data();
 export const allOf = async (query) => (await query.get()).docs.map((doc) => doc.data());
+
+/** The front page and the change list come unpacked. */
+export async function dataOf(ref) {
+  const data = (await ref.get()).data();
+  return ref.parent.id === 'public' && data ? unpackPublic(data) : data;
+}
+
 export const storedArticle = ({ id }) => dataOf(refs.articles.doc(id));
 export const storedTopic = (id) => dataOf(refs.topics.doc(id));
 
+const sourcesOf = (articles) => uniq(articles.map(({ sourceId }) => sourceId));
+
 /** Works out from the articles alone what everything else should hold, and compares. */
 export async function expectConsistentNews(now) {
-  const articles = await allOf(refs.articles);
+  const [articles, topics] = await Promise.all([allOf(refs.articles), allOf(refs.topics)]);
+  const events = groupBy(articles.toSorted(oldestFirst), ({ eventId }) => eventId);
+  Object.values(events).forEach(expectEventToBeWhole);
+  expectTopicsToMatch(articles, topics, now);
   await Promise.all([
-    expectTopicsToMatch(articles),
-    expectShardsToMatch(articles, now),
-    expectPagesToMatch(articles, now),
+    expectShardsToMatch(articles, topics),
+    expectPagesToMatch({ articles, events, topics }, now),
   ]);
   return articles;
 }
 
-async function expectTopicsToMatch(articles) {
-  const topics = await allOf(refs.topics);
-  for (const topic of topics) {
-    const members = articles.filter(({ topicId }) => topicId === topic.id);
-    expect(topic.articleCount).toBe(members.length);
-    expect(topic.sourceIds).toEqual(uniq(members.map(({ sourceId }) => sourceId)).sort());
-    if (topic.mergedInto) expect(members).toEqual([]);
-    else expect(topic.lastArticleAt).toBe(Math.max(...members.map((it) => it.publishedAt)));
+function expectEventToBeWhole(reports) {
+  const [{ topicId, category, publishedAt }] = reports;
+  for (const [index, report] of reports.entries()) {
+    const eventSourceIds = sourcesOf(reports.slice(0, index + 1));
+    expect(report).toMatchObject({ topicId, category, eventSourceIds });
+    expect(report.eventStartedAt).toBe(index > 0 ? publishedAt : undefined);
   }
-  for (const { topicId, sourceCount, importance, isBreaking, isTop } of articles) {
-    const topic = topics.find(({ id }) => id === topicId);
-    expect(sourceCount).toBe(topicId ? topic.sourceIds.length : 1);
+}
+
+function expectTopicsToMatch(articles, topics, now) {
+  const byTopic = groupBy(articles.toSorted(oldestFirst), ({ topicId }) => topicId ?? '');
+  const unmerged = topics.filter(({ mergedInto }) => !mergedInto);
+  expect(unmerged.map(({ id }) => id)).toEqual(Object.keys(byTopic).filter(Boolean).sort());
+  for (const topic of unmerged) {
+    const members = byTopic[topic.id];
+    expect(topic).toEqual({ ...topic, ...topicSummaryOf(members) });
+    const isRanked = now - topic.lastArticleAt < TOP_STORY_WINDOW;
+    if (isRanked) expect(members.at(-1).sourceCount).toBe(topic.sourceIds.length);
+    if (topic.namedAt !== undefined) continue;
+    expect(members.map(({ title }) => topicTitleOf(title))).toContain(topic.title);
+  }
+  for (const { sourceCount } of byTopic[''] ?? []) expect(sourceCount).toBe(1);
+  for (const { sourceCount, importance, isBreaking, isTop } of articles) {
     const freshness = importance - 40 * isBreaking - 30 * isTop - Math.min(20, 5 * sourceCount);
     expect(freshness).toSatisfy((points) => points >= 0 && points <= 10);
   }
 }
 
-async function expectShardsToMatch(articles, now) {
-  const { shards } = await readManifest(db);
-  const { docs } = await refs.shards.select('version').get();
-  expect(docs.map((doc) => [doc.id, doc.get('version')]).sort()).toEqual(
+async function expectShardsToMatch(articles, topics) {
+  const { shards, ...manifest } = await readManifest(db);
+  expect(manifest).toMatchObject({ articleCount: articles.length, topicCount: topics.length });
+  const { docs } = await refs.shards.get();
+  expect(docs.map((doc) => [doc.id, versionOf(doc.data())]).sort()).toEqual(
     shards.map(({ id, version }) => [id, version]).sort(),
   );
   const bounds = shards.flatMap(({ oldest, newest }) => [oldest, newest]);
@@ -51,23 +86,33 @@ async function expectShardsToMatch(articles, now) {
 
   shardCache.clear();
   const rows = (await Promise.all(shards.map((shard) => shardCache.rowsOf(shard)))).flat();
-  const comparable = ({ isKeptApart, ...row }) =>
-    now - row.publishedAt < TOP_STORY_WINDOW ? row : { ...row, sourceCount: null };
-  expect(sortBy(rows, ['id']).map(comparable)).toEqual(
-    sortBy(articles, ['id']).map((article) => comparable(rowOf(article))),
-  );
+  expect(sortBy(rows, ['id'])).toEqual(sortBy(articles, ['id']).map((article) => rowOf(article)));
 }
 
-async function expectPagesToMatch(articles, now) {
+async function expectPagesToMatch({ articles, events, topics }, now) {
   const [page, list] = await Promise.all([dataOf(refs.frontPage), dataOf(refs.changeList)]);
   const enabled = (await allOf(refs.sources)).filter((source) => source.enabled);
-  const shown = articles.filter(({ sourceId }) => enabled.some(({ id }) => id === sourceId));
+  const isEnabled = ({ sourceId }) => enabled.some(({ id }) => id === sourceId);
+  const shown = articles.filter(isEnabled).sort(oldestFirst);
+  const lastTimes = new Map(shown.map((article) => [storyIdOf(article), article.publishedAt]));
+  const today = shown
+    .filter(({ publishedAt }) => now - publishedAt < TOP_STORY_WINDOW)
+    .map((article) => ({
+      ...articleSchema.parse(article),
+      eventSourceIds: sourcesOf(events[article.eventId].filter(isEnabled)),
+      sourceCount: topics.find(({ id }) => id === article.topicId)?.sourceIds.length ?? 1,
+      storyLastAt: lastTimes.get(storyIdOf(article)),
+    }));
+  const picksAmong = (all) => [
+    pickBreaking(all, now).map(({ id }) => id),
+    pickTopStories(all, now).map(storyIdOf),
+    ...CATEGORIES.map((category) => pickMostReported(all, category, now).map(storyIdOf)),
+  ];
   expect(page.sources).toEqual(enabled);
-  expect(page.candidates).toEqual(
-    page.candidates.map((it) => shown.find(({ id }) => id === it.id)),
+  expect(page.candidates).toMatchObject(
+    page.candidates.map((it) => today.find(({ id }) => id === it.id)),
   );
-  expect(pickTopStories(page.candidates, now)).toEqual(pickTopStories(shown, now));
-  expect(pickBreaking(page.candidates, now)).toEqual(pickBreaking(shown, now));
+  expect(picksAmong(page.candidates)).toEqual(picksAmong(today));
 
   expect(list).toMatchObject({ latestChange: page.latestChange, frontPageBuiltAt: page.builtAt });
   const numbers = list.changes.map(({ number }) => number).reverse();

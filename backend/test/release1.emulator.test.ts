@@ -15,7 +15,8 @@ import { runPushSweep } from '../src/push/sweep';
 import { aSender, register, stored } from '../src/push/test/sends';
 import { searchNews } from '../src/search/searchNews';
 import { readSources } from '../src/sources/storedSources';
-import { dataOf, storedTopic } from './newsState';
+import { runUpkeep } from '../src/upkeep/runUpkeep';
+import { dataOf, expectConsistentNews, storedTopic } from './newsState';
 import { aDraft } from './drafts';
 // What release 1.0 stored. Databases like it exist, so mend the code and never this file.
 import frozen from './release1.json' with { type: 'json' };
@@ -34,8 +35,6 @@ const [BRIDGE, REGATTA, REMOVED, SNOW] = [
 
 /** What the app and the console parse each of the documents that they read with. */
 const CLIENT_SCHEMAS = {
-  'public/frontPage': core.frontPageSchema,
-  'public/changeList': core.changeListSchema,
   'sources/una': core.sourceSchema,
   [`articles/${SNOW}`]: core.articleSchema,
   [`topics/${TOPIC_ID}`]: core.topicSchema,
@@ -51,6 +50,16 @@ function thaw(field, value) {
 }
 
 async function expectNewsToCarryOn() {
+  await runUpkeep(NOW);
+  const articles = Object.entries(frozen).filter(([path]) => path.startsWith('articles/'));
+  expect(await expectConsistentNews(NOW)).toMatchObject(
+    articles.map(([, { importance, ...article }]) => article),
+  );
+  expect(await storedTopic(TOPIC_ID)).toMatchObject({
+    ...frozen[`topics/${TOPIC_ID}`],
+    eventCount: 1,
+  });
+
   const search = (query) => searchNews({ query }, NOW);
   expect((await search('snijeg vozači')).hits).toMatchObject([{ article: { id: SNOW } }]);
   expect((await search('obilaznica')).topics).toMatchObject([{ topic: { id: TOPIC_ID } }]);

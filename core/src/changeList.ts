@@ -18,6 +18,8 @@ export type Change = z.infer<typeof changeSchema>;
 
 /** The one document that the app polls for news. */
 export const changeListSchema = z.object({
+  /** Differs after any change. The stored document repeats it, so that a query can compare it. */
+  revision: z.int().default(0),
   latestChange: z.int().min(0),
   /** The front page's `builtAt`, so that the app rereads it only when it differs. */
   frontPageBuiltAt: z.int(),

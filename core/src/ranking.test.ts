@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { anArticle, NOW } from '../test/builders';
-import { importanceOf, pickBreaking, pickTopStories, rankByImportance } from './ranking';
+import { anArticle, anEvent, NOW } from '../test/builders';
+import {
+  candidatesAsShown,
+  importanceOf,
+  pickBreaking,
+  pickMostReported,
+  pickTopStories,
+  rankByImportance,
+} from './ranking';
 import { HOUR } from './time';
 
 test.each([
@@ -45,4 +52,50 @@ test('top stories cover the ten most important articles and repeat no story', ()
       expect(stories).toEqual(expect.arrayContaining(topTen.map(storyOf)));
     }),
   );
+});
+
+const SOURCES = ['una', 'vrbas', 'drina', 'neretva', 'miljacka', 'sana'];
+const idsOf = (articles) => articles.map(({ id }) => id);
+
+/** The newest report of an event from that many sources. */
+const reportedBy = (sourceCount, fields) =>
+  anEvent(SOURCES.slice(0, sourceCount), { sourceCount, ...fields }).at(-1);
+
+test('of equally important stories, the more widely covered comes first', () => {
+  const wide = reportedBy(6, { publishedAt: NOW - HOUR + 1 });
+  const narrow = reportedBy(4);
+  expect(pickTopStories([narrow, wide], NOW)).toEqual([wide, narrow]);
+});
+
+test("a topic's card is the flagged article, else a typical report of its widest event", () => {
+  const topic = { topicId: 'storm', sourceCount: 5 };
+  const newest = reportedBy(5, { ...topic, publishedAt: NOW - 9 * HOUR, cardRank: 1 });
+  const typical = { ...newest, id: 'typical', publishedAt: NOW - 10 * HOUR, cardRank: 0 };
+  const sequel = reportedBy(1, topic);
+  const other = reportedBy(4, { publishedAt: NOW - HOUR });
+
+  expect(pickTopStories([newest, typical, sequel, other], NOW)).toEqual([typical, other]);
+  expect(idsOf(pickTopStories([newest, typical, { ...sequel, isTop: true }], NOW))).toEqual([
+    sequel.id,
+  ]);
+});
+
+test("a category's block has its three most widely reported stories, each topic once", () => {
+  const sport = (count, fields) => reportedBy(count, { category: 'sport', ...fields });
+  const block = [sport(5, { topicId: 'derby' }), sport(3), sport(2)];
+  const rest = [
+    sport(4, { topicId: 'derby' }),
+    sport(2, { publishedAt: NOW - HOUR }),
+    sport(6, { publishedAt: NOW - 24 * HOUR }),
+    reportedBy(6),
+  ];
+  expect(pickMostReported([...rest, ...block], 'sport', NOW)).toEqual(block);
+});
+
+test('there is no block where little stands out among the sources that a reader shows', () => {
+  const news = [reportedBy(3), reportedBy(2), reportedBy(1)];
+  const without = (hidden) => candidatesAsShown(news, (id) => id !== hidden);
+  expect(pickMostReported(without('sana'), 'bih', NOW)).toHaveLength(2);
+  expect(pickMostReported(without('drina'), 'bih', NOW)).toEqual([]);
+  expect(pickMostReported([reportedBy(6), reportedBy(1)], 'bih', NOW)).toEqual([]);
 });

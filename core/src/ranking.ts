@@ -1,37 +1,114 @@
-import { newestFirst, type Article } from './article';
+import { newestFirst } from './article';
+import type { Category } from './categories';
+import type { Candidate } from './frontPage';
 import { BREAKING_WINDOW, TOP_STORY_COUNT, TOP_STORY_WINDOW } from './limits';
 import { HOUR } from './time';
 
-export type Rankable = Pick<
-  Article,
-  'id' | 'topicId' | 'isBreaking' | 'isTop' | 'sourceCount' | 'publishedAt'
->;
+const MOST_REPORTED_COUNT = 3;
+/** A category's block needs two stories, and the first from this many sources. */
+const SOURCES_TO_STAND_OUT = 3;
 
-export function importanceOf(article: Omit<Rankable, 'id' | 'topicId'>, now: number): number {
+type Scored = Pick<Candidate, 'isBreaking' | 'isTop' | 'sourceCount' | 'publishedAt'>;
+
+export type Rankable = Scored &
+  Pick<
+    Candidate,
+    | 'id'
+    | 'category'
+    | 'eventId'
+    | 'eventSourceIds'
+    | 'topicId'
+    | 'breakingAt'
+    | 'storyLastAt'
+    | 'cardRank'
+  >;
+
+export function importanceOf(article: Scored, now: number): number {
   const wholeHours = Math.max(0, Math.floor((now - article.publishedAt) / HOUR));
   return (
-    (article.isBreaking ? 40 : 0) +
-    (article.isTop ? 30 : 0) +
-    Math.min(20, 5 * article.sourceCount) +
-    Math.max(0, 10 - wholeHours)
+    flagPointsOf(article) + Math.min(20, 5 * article.sourceCount) + Math.max(0, 10 - wholeHours)
   );
 }
 
-/** The last 24 hours, most important first. */
-export function rankByImportance<T extends Rankable>(articles: readonly T[], now: number): T[] {
-  return articles
-    .filter((article) => now - article.publishedAt < TOP_STORY_WINDOW)
-    .sort((a, b) => importanceOf(b, now) - importanceOf(a, now) || newestFirst(a, b));
+const flagPointsOf = ({ isBreaking, isTop }: Scored) => (isBreaking ? 40 : 0) + (isTop ? 30 : 0);
+
+/** A story is a topic, or an event that has none. */
+export const storyIdOf = ({ topicId, eventId }: Pick<Rankable, 'topicId' | 'eventId'>) =>
+  topicId ?? `event/${eventId}`;
+
+const coverageOf = ({ eventSourceIds }: Rankable) => eventSourceIds.length;
+
+const ofToday = <T extends Rankable>(articles: readonly T[], now: number) =>
+  articles.filter(({ publishedAt }) => now - publishedAt < TOP_STORY_WINDOW);
+
+const latestFlaggedFirst = (a: Rankable, b: Rankable) =>
+  (b.breakingAt ?? b.publishedAt) - (a.breakingAt ?? a.publishedAt) || newestFirst(a, b);
+
+/** A typical report of the most widely reported event comes first. */
+const widestFirst = (a: Rankable, b: Rankable) =>
+  coverageOf(b) - coverageOf(a) || (a.cardRank ?? 0) - (b.cardRank ?? 0) || newestFirst(a, b);
+
+function flaggedThenWidestFirst(a: Rankable, b: Rankable): number {
+  const among = flagPointsOf(a) > 0 ? latestFlaggedFirst : widestFirst;
+  return flagPointsOf(b) - flagPointsOf(a) || among(a, b);
 }
 
-/** The most important stories, each topic told once by its best article. */
-export function pickTopStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
-  const bestByStory = new Map<string, T>();
-  for (const article of rankByImportance(articles, now)) {
-    const story = article.topicId ?? `article/${article.id}`;
-    if (!bestByStory.has(story)) bestByStory.set(story, article);
+function firstOfEachStory<T extends Rankable>(articles: readonly T[]): T[] {
+  const firsts = new Map<string, T>();
+  for (const article of articles) {
+    if (!firsts.has(storyIdOf(article))) firsts.set(storyIdOf(article), article);
   }
-  return [...bestByStory.values()].slice(0, TOP_STORY_COUNT);
+  return [...firsts.values()];
+}
+
+const widerStoryFirst = (a: Rankable, b: Rankable) =>
+  coverageOf(b) - coverageOf(a) || b.sourceCount - a.sourceCount || newerStoryFirst(a, b);
+
+/** The same whichever report is a story's card. */
+function newerStoryFirst(a: Rankable, b: Rankable): number {
+  const placeOf = (card: Rankable) => ({
+    publishedAt: card.storyLastAt ?? card.publishedAt,
+    id: storyIdOf(card),
+  });
+  return newestFirst(placeOf(a), placeOf(b));
+}
+
+/** The candidates as a reader sees them: without the articles and the coverage of other sources. */
+export function candidatesAsShown<T extends Pick<Candidate, 'sourceId' | 'eventSourceIds'>>(
+  candidates: readonly T[],
+  isShown: (sourceId: string) => boolean,
+): T[] {
+  return candidates
+    .filter(({ sourceId }) => isShown(sourceId))
+    .map((article) => ({ ...article, eventSourceIds: article.eventSourceIds.filter(isShown) }));
+}
+
+/** The last 24 hours' articles, most important first. */
+export function rankByImportance<T extends Rankable>(articles: readonly T[], now: number): T[] {
+  return ofToday(articles, now).sort(
+    (a, b) => importanceOf(b, now) - importanceOf(a, now) || widestFirst(a, b),
+  );
+}
+
+/**
+ * The last 24 hours' stories, each as important as its most important article. A story's card is
+ * the article that an editor flagged, or else a typical report of its most widely reported event.
+ */
+export function rankStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
+  const today = ofToday(articles, now);
+  const scores = new Map<string, number>();
+  const scoreOf = (article: T) => scores.get(storyIdOf(article)) ?? 0;
+  for (const article of today) {
+    // The front page has no room for a story's newest article, only for its time.
+    const { sourceCount, storyLastAt = article.publishedAt } = article;
+    const newest = { isBreaking: false, isTop: false, sourceCount, publishedAt: storyLastAt };
+    const score = Math.max(scoreOf(article), importanceOf(article, now), importanceOf(newest, now));
+    scores.set(storyIdOf(article), score);
+  }
+  return firstOfEachStory(today.sort(flaggedThenWidestFirst))
+    .map((card) => ({ card, score: scoreOf(card) }))
+    .sort((a, b) => b.score - a.score || widerStoryFirst(a.card, b.card))
+    .map(({ card }) => card);
 }
 
 /** Breaking articles that are young enough for the banner, newest first. */
@@ -41,27 +118,20 @@ export function pickBreaking<T extends Rankable>(articles: readonly T[], now: nu
     .sort(newestFirst);
 }
 
-/** The candidates as a reader sees them: without the articles and the counts of other sources. */
-export function candidatesAsShown<T extends Pick<Article, 'sourceId' | 'eventSourceIds'>>(
-  candidates: readonly T[],
-  isShown: (sourceId: string) => boolean,
-): T[] {
-  return candidates
-    .filter(({ sourceId }) => isShown(sourceId))
-    .map((article) => ({ ...article, eventSourceIds: article.eventSourceIds.filter(isShown) }));
+export function pickTopStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
+  return rankStories(articles, now).slice(0, TOP_STORY_COUNT);
 }
 
-/** A category's three most widely reported stories of 24 hours, or none if little stands out. */
-export function pickMostReported<T extends Article>(
+/** A category's most widely reported stories of 24 hours, or none where little stands out. */
+export function pickMostReported<T extends Rankable>(
   articles: readonly T[],
-  category: Article['category'],
+  category: Category,
   now: number,
 ): T[] {
-  const storyOf = ({ topicId, eventId }: Article) => topicId ?? eventId;
-  const cards = articles
-    .filter((it) => it.category === category && now - it.publishedAt < TOP_STORY_WINDOW)
-    .filter(({ eventSourceIds }) => eventSourceIds.length >= 3)
-    .sort((a, b) => b.eventSourceIds.length - a.eventSourceIds.length || newestFirst(a, b))
-    .filter((card, index, all) => all.findIndex((it) => storyOf(it) === storyOf(card)) === index);
-  return cards.length < 2 ? [] : cards.slice(0, 3);
+  const shared = ofToday(articles, now).filter(
+    (it) => it.category === category && coverageOf(it) > 1,
+  );
+  const cards = firstOfEachStory(shared.sort(widestFirst)).sort(widerStoryFirst);
+  const standsOut = cards.length > 1 && cards.some((it) => coverageOf(it) >= SOURCES_TO_STAND_OUT);
+  return standsOut ? cards.slice(0, MOST_REPORTED_COUNT) : [];
 }

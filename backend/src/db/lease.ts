@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { refs } from './refs';
 import { inTransaction } from './transaction';
 
-const leaseSchema = z.object({ holder: z.string(), expiresAt: instantSchema }).optional();
+const leaseSchema = z.object({ holder: z.string(), expiresAt: instantSchema });
 
 interface LeaseTerms {
   name: string;
@@ -18,7 +18,7 @@ interface LeaseTerms {
 export async function underLease<T>(terms: LeaseTerms, job: () => Promise<T>): Promise<T | null> {
   const ref = refs.leases.doc(terms.name);
   const holder = randomUUID();
-  const read = async (tx: Transaction) => leaseSchema.parse((await tx.get(ref)).data());
+  const read = async (tx: Transaction) => leaseSchema.safeParse((await tx.get(ref)).data()).data;
 
   const isOurs = await inTransaction(async (tx) => {
     const lease = await read(tx);

@@ -16,6 +16,7 @@ export const refs = {
   tombstones: db.collection('tombstones'),
   sourceMemories: db.collection('sourceMemories'),
   manifest: db.doc('server/manifest'),
+  doubts: db.doc('server/doubts'),
   badDocuments: db.collection('badDocuments'),
   leases: db.collection('leases'),
 };

@@ -1,9 +1,9 @@
-import { DAY, frontPageSchema, HOUR, MINUTE, pickTopStories } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, pickTopStories } from '@vrelo/core';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { beforeEach, expect, it } from 'vitest';
 import { SOURCE_IDS } from '../../test/drafts';
 import { startSmtpServer } from '../../test/smtpServer';
-import { refs } from '../db/refs';
+import { readFrontPage } from '../news/readNews';
 import { setSourceEnabled } from '../sources/storedSources';
 import { sendDueDigests } from './sendDueDigests';
 import { addReaders, aSubscriber, publishBefore, SEVEN, storedDigests } from './test/readers';
@@ -29,7 +29,7 @@ const covered = (story, count) =>
 it("carries Home's top 10, each with its source and link, as HTML and as text", async () => {
   const singles = Array.from({ length: 12 }, (_, index) => ({ publishedAt: SEVEN - index * HOUR }));
   await publishBefore(SEVEN, [...singles, ...covered('budget', 4)]);
-  const { candidates } = frontPageSchema.parse((await refs.frontPage.get()).data());
+  const { candidates } = await readFrontPage();
   const onHome = pickTopStories(candidates, SEVEN);
   expect(onHome.map(({ sourceCount }) => sourceCount)).toEqual([4, 1, 1, 1, 1, 1, 1, 1, 1, 1]);
 

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@vrelo/core';
 import { flushDueTopics } from '../push/topicPushes';
 import { scheduled } from '../triggers/triggers';
+import { continueRebuild } from '../upkeep/rebuild';
 import { INGEST_INTERVAL } from './health';
 import { INGEST_TIMEOUT, ingestFeeds } from './ingestFeeds';
 
@@ -12,5 +13,6 @@ export const ingest = scheduled(
   },
   async (now) => {
     if (await ingestFeeds(now)) await flushDueTopics(Date.now());
+    await continueRebuild(now, { deadline: now + INGEST_TIMEOUT - MINUTE });
   },
 );

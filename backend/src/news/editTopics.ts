@@ -1,11 +1,10 @@
-import type { Article } from '@vrelo/core';
-import { uniq } from 'es-toolkit';
 import { batchesOf } from './batches';
+import { newEventId } from './editArticles';
+import type { Row } from './shards/row';
 import { MissingError } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
 
-type Newcomer = Pick<Article, 'id' | 'publishedAt' | 'topicId'>;
-
+/** Here and in `addToTopic`, each article brings its whole event. */
 export function createTopic(
   { id, title }: { id: string; title: string },
   articleIds: readonly string[],
@@ -14,26 +13,28 @@ export function createTopic(
   return gather(id, { now, isNews: true }, async (edit) => {
     const [begun] = await edit.topics.find([id]);
     if (!begun) edit.topics.create(id, title);
-    return chosenOutside(edit, id, articleIds);
+    return reportsWith(edit, articleIds);
   });
 }
 
 export function addToTopic(id: string, articleIds: readonly string[], now: number): Promise<void> {
-  return gather(id, { now, isNews: true }, (edit) => chosenOutside(edit, id, articleIds));
+  return gather(id, { now, isNews: true }, (edit) => reportsWith(edit, articleIds));
 }
 
-/** Leaves alone an article that another editor has moved in the meantime. */
+/** The article leaves its event too. One that another editor has moved meanwhile is left alone. */
 export async function takeOutOfTopic(id: string, articleId: string, now: number): Promise<void> {
-  await writeNews(now, async ({ articles }) => {
+  await writeNews(now, async ({ articles, topics }) => {
     const [article] = await articles.find([articleId]);
-    if (article?.topicId === id) await articles.update(articleId, { topicId: null });
+    if (article?.topicId !== id) return;
+    await articles.update(articleId, { topicId: null, eventId: newEventId(), isKeptApart: true });
+    for (const topic of await topics.find([id])) await topics.update(topic.id, { wasSplit: true });
   });
 }
 
 export async function renameTopic(id: string, title: string, now: number): Promise<void> {
   await writeNews(now, async (edit) => {
     await requireUnmerged(edit, id);
-    await edit.topics.update(id, { title });
+    await edit.topics.update(id, { title, namedAt: now });
   });
 }
 
@@ -52,38 +53,26 @@ export async function mergeTopics(id: string, intoId: string, now: number): Prom
 async function gather(
   topicId: string,
   { now, isNews }: { now: number; isNews: boolean },
-  findNewcomers: (edit: NewsEdit) => Promise<Newcomer[]>,
+  findArticles: (edit: NewsEdit) => Promise<Row[]>,
 ): Promise<void> {
   const hasMore = await writeNews(now, async (edit) => {
-    const [batch = [], nextBatch] = batchesOf(await findNewcomers(edit));
+    const outside = (await findArticles(edit)).filter((row) => row.topicId !== topicId);
     await requireUnmerged(edit, topicId);
-    const inheritedIds = await moveInto(edit, topicId, batch);
-    for (const { id } of batch) if (isNews && !inheritedIds.includes(id)) edit.tellFollowers(id);
-    return nextBatch !== undefined;
+    const [batch = []] = batchesOf(outside);
+    const eventIds = new Set(batch.map(({ eventId }) => eventId));
+    const moving = outside.filter(({ eventId }) => eventIds.has(eventId));
+    await edit.articles.updateAll(moving, { topicId, isKeptApart: undefined });
+    if (isNews) for (const { id } of moving) edit.tellFollowers(id);
+    return moving.length < outside.length;
   });
-  if (hasMore) await gather(topicId, { now, isNews }, findNewcomers);
+  if (hasMore) await gather(topicId, { now, isNews }, findArticles);
 }
 
-/**
- * A topic that this empties is merged, so that its follows carry over. Gives the ids of the articles
- * from such topics, which are no news to those followers.
- */
-async function moveInto({ articles, topics }: NewsEdit, topicId: string, batch: Newcomer[]) {
-  for (const { id } of await articles.find(batch.map((newcomer) => newcomer.id))) {
-    await articles.update(id, { topicId });
-  }
-  const left = await topics.find(uniq(batch.flatMap((newcomer) => newcomer.topicId ?? [])));
-  const emptied = left.filter(({ articleCount }) => articleCount === 0);
-  for (const { id } of emptied)
-    await topics.update(id, { mergedInto: topicId, status: 'archived' });
-  return batch.filter((it) => emptied.some(({ id }) => id === it.topicId)).map(({ id }) => id);
-}
-
-async function chosenOutside({ articles }: NewsEdit, topicId: string, ids: readonly string[]) {
-  const found = await articles.find(uniq(ids));
-  const missingId = ids.find((id) => !found.some((article) => article.id === id));
-  if (missingId) throw new MissingError('article', missingId);
-  return found.filter((article) => article.topicId !== topicId);
+/** The articles with the other reports of their events. Those that are gone are passed over. */
+async function reportsWith({ articles, events }: NewsEdit, ids: readonly string[]): Promise<Row[]> {
+  const found = await articles.find(ids);
+  if (found.length === 0) throw new MissingError('article', ids.join());
+  return [...(await events.reportsOf(found.map(({ eventId }) => eventId))).values()].flat();
 }
 
 async function requireUnmerged({ topics }: NewsEdit, id: string): Promise<void> {

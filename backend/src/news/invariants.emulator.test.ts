@@ -11,7 +11,7 @@ import { runUpkeep } from '../upkeep/runUpkeep';
 import { editArticle, removeArticle } from './editArticles';
 import { storeDrafts } from './storeDrafts';
 
-/** Each acts on the archive, and notes in `world` which articles should exist, and since when. */
+/** Each acts on the news, and notes in `world` which articles should exist, and since when. */
 const ACTIONS = {
   async store(world, { sightings }) {
     const drafts = sightings.map(({ number, story, age }) =>
@@ -36,7 +36,10 @@ const ACTIONS = {
   group: (world, { a, b }) =>
     a && createTopic({ id: `t${++world.topicCount}`, title: 'Tema' }, [a.id, b.id], world.now),
   move: ({ now }, { a, b }) =>
-    a && (b.topicId ? addToTopic(b.topicId, [a.id], now) : takeOutOfTopic(a.topicId, a.id, now)),
+    a &&
+    (b.topicId
+      ? addToTopic(b.topicId, [a.id], now)
+      : a.topicId && takeOutOfTopic(a.topicId, a.id, now)),
   merge: ({ now }, { a, b }) =>
     a?.topicId && b.topicId && a.topicId !== b.topicId && mergeTopics(a.topicId, b.topicId, now),
 };
@@ -60,7 +63,7 @@ const step = fc.record({
   }),
 });
 
-test('the archive stays consistent under any order of news, edits and upkeep', async () => {
+test('the news stays consistent under any order of news, edits and upkeep', async () => {
   const steps = fc.noBias(fc.array(step, { minLength: 14, maxLength: 14 }));
   const property = fc.asyncProperty(steps, async ([first, ...rest]) => {
     await clearStack();

@@ -6,14 +6,15 @@ import {
   type FrontPage,
   type Topic,
 } from '@vrelo/core';
-import { difference } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 import { parseDocuments } from '../db/badDocuments';
 import { db } from '../db/firestore';
 import { readAll, type Reader } from '../db/readAll';
 import { refs } from '../db/refs';
-import { readManifest } from './shards/manifest';
+import { readManifest, type Manifest } from './shards/manifest';
 import type { Row } from './shards/row';
 import { shardCache } from './shards/ShardCache';
+import { parsePublic } from './writer/PublicDocuments';
 
 /** In the order given, less any that is gone or bad. */
 export async function readArticles(
@@ -32,16 +33,22 @@ export async function readTopics(ids: readonly string[]): Promise<Topic[]> {
 
 /** Blank while it is missing or damaged, which the next write mends. */
 export async function readFrontPage(): Promise<FrontPage> {
-  const page = frontPageSchema.safeParse((await refs.frontPage.get()).data()).data;
+  const page = parsePublic((await refs.frontPage.get()).data(), frontPageSchema);
   return page ?? { builtAt: 0, latestChange: 0, sources: [], candidates: [] };
 }
 
 /** What one reader can search now, at the price of one read. Shards are newest first. */
 export async function openNews(hiddenSourceIds?: readonly string[] | null, cache = shardCache) {
-  const { shards, enabledSourceIds, topicNames } = await readManifest(db);
+  const { shards = [], enabledSourceIds = [], topicChoices = {} } = (await readManifest(db)) ?? {};
   cache.keepNewest(shards);
   const shownSourceIds = new Set(difference(enabledSourceIds, hiddenSourceIds ?? []));
-  return { shards: shards.toReversed(), shownSourceIds, topicNames };
+  return { shards: shards.toReversed(), shownSourceIds, topicNames: namesOf(topicChoices) };
+}
+
+/** By topic id, the stems of each title that an editor gave. The latest is last. */
+function namesOf(choices: Manifest['topicChoices']): Record<string, string> {
+  const ordered = sortBy(Object.entries(choices), [([, { namedAt = 0 }]) => namedAt, ([id]) => id]);
+  return Object.fromEntries(ordered.flatMap(([id, { name }]) => (name ? [[id, name]] : [])));
 }
 
 /** Newest first, those of disabled sources included. */

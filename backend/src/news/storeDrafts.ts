@@ -1,8 +1,11 @@
 import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
-import { linkToTopics } from './linkToTopics';
-import { isExpired } from './stored';
+import { keepDoubts } from './doubts';
+import { mergeTopics } from './editTopics';
+import type { Row } from './shards/row';
+import { LINK_WINDOW, linkArticles } from './standIn';
+import { isExpired, MissingError } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
 
 interface StoreReceipt {
@@ -25,12 +28,17 @@ export async function storeDrafts(
   for (const batch of batches) {
     const result = await writeNews(now, async (edit) => {
       const added = await edit.articles.add(batch);
-      await linkToTopics(edit, added);
+      const links = added.length > 0 ? await link(edit, added) : null;
       for (const [id, last] of lastBatchBySource) if (last === batch) edit.finishFirstImport(id);
-      return { added, revisions: await revisionsAmong(edit, batch) };
+      return { added, links, revisions: await revisionsAmong(edit, batch) };
     });
     receipt.addedCount += result.added.length;
     revisions.push(...result.revisions);
+    if (!result.links) continue;
+    // A long topic can take several writes to move.
+    for (const [id, intoId] of result.links.merges)
+      await mergeTopics(id, intoId, now).catch(unlessGone);
+    await keepDoubts(result.links.doubts);
   }
 
   // Batched again by their stored times, which decide the shards and can be far from the feed's.
@@ -42,6 +50,37 @@ export async function storeDrafts(
     });
   }
   return receipt;
+}
+
+/** An editor may have merged or emptied either topic since the linker saw it. */
+function unlessGone(error: unknown): void {
+  if (!(error instanceof MissingError)) throw error;
+}
+
+/** Gives new articles their events, and events their topics. Merges are left to the caller. */
+async function link(edit: NewsEdit, added: readonly Row[]) {
+  const { articles, events, topics, rows } = edit;
+  const near = await rows.within(
+    added.map(({ publishedAt }) => ({
+      from: publishedAt - LINK_WINDOW,
+      to: publishedAt + LINK_WINDOW,
+    })),
+  );
+  const addedIds = new Set(added.map(({ id }) => id));
+  const stored = near.filter(({ id }) => !addedIds.has(id));
+  const links = linkArticles(stored, added);
+
+  for (const [id, eventId] of links.eventIds) await articles.update(id, { eventId });
+  for (const id of await topics.documents.absentAmong(links.newTopicIds)) topics.create(id);
+  const reports = await events.reportsOf([...links.topicIds.keys()]);
+  const joining = [...reports.values()].flat().filter(({ topicId }) => topicId === null);
+  for (const { id, eventId } of await articles.find(joining.map((it) => it.id))) {
+    // An event whose topic is about to merge stays whole until then.
+    const current = reports.get(eventId)?.find(({ topicId }) => topicId !== null)?.topicId;
+    await articles.update(id, { topicId: current ?? links.topicIds.get(eventId) });
+    edit.tellFollowers(id);
+  }
+  return links;
 }
 
 /** The drafts that differ from their stored articles, each with the content to store. */

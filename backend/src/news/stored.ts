@@ -1,4 +1,49 @@
-import { ARTICLE_RETENTION } from '@vrelo/core';
+import {
+  ARTICLE_RETENTION,
+  articleSchema,
+  idSchema,
+  instantSchema,
+  topicSchema,
+} from '@vrelo/core';
+import * as z from 'zod';
+
+/** The manifest's revision at the document's last write, or 0 if release 1.0 wrote it. */
+const revision = z.int().min(0).default(0);
+
+/** An article with the fields that only the server uses. Readers download them, so most are absent. */
+export const storedArticleSchema = articleSchema.extend({
+  revision,
+  /** The categoriser's scores, joined by commas. */
+  categoryScores: z.string().optional(),
+  /** The time of its event's first report, unless it is that report. */
+  eventStartedAt: instantSchema.optional(),
+  /** An editor chose its event's category. */
+  hasChosenCategory: z.boolean().optional(),
+  /** An editor took it out of its topic, so the linker gives it no other. */
+  isKeptApart: z.boolean().optional(),
+});
+export type StoredArticle = z.infer<typeof storedArticleSchema>;
+
+export const topicChoicesSchema = z.object({
+  /** When an editor gave it its title. */
+  namedAt: instantSchema.optional(),
+  /** An editor took an article out of it. */
+  wasSplit: z.boolean().optional(),
+  /** The topics and events that an editor declined to put into it. */
+  dismissedIds: z.array(idSchema).optional(),
+});
+
+export const storedTopicSchema = topicSchema.extend({
+  revision,
+  /** The article whose headline is the title. */
+  titleArticleId: idSchema.optional(),
+  ...topicChoicesSchema.shape,
+});
+export type StoredTopic = z.infer<typeof storedTopicSchema>;
+
+export function isExpired({ publishedAt }: { publishedAt: number }, now: number): boolean {
+  return now - publishedAt >= ARTICLE_RETENTION;
+}
 
 /** An edit named something that is not stored, or no longer is. Nothing was written. */
 export class MissingError extends Error {
@@ -10,8 +55,4 @@ export class MissingError extends Error {
   ) {
     super(`There is no ${kind} "${id}"`);
   }
-}
-
-export function isExpired({ publishedAt }: { publishedAt: number }, now: number): boolean {
-  return now - publishedAt >= ARTICLE_RETENTION;
 }

@@ -4,13 +4,12 @@ import { NOW } from '../../../core/test/builders';
 import { nobody } from '../../test/callers';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
-import { readManifest } from '../news/shards/manifest';
+import { openNews } from '../news/readNews';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
-import { db } from '../db/firestore';
 import { createTopic, mergeTopics, renameTopic } from '../news/editTopics';
 import { searchNews, warmShardCache } from './searchNews';
-import { ShardCache } from '../news/shards/ShardCache';
+import { shardCache, ShardCache } from '../news/shards/ShardCache';
 
 async function store(...articles) {
   const drafts = articles.flat().map((fields) => aDraft(fields));
@@ -116,7 +115,7 @@ describe('topics', () => {
 
     await mergeTopics('zima', 'ceste', NOW);
     expect(await findTopics('snijeg')).toEqual([]);
-    expect(Object.keys((await readManifest(db)).topicNames)).toEqual(['ceste']);
+    expect(Object.keys((await openNews()).topicNames)).toEqual(['ceste']);
   });
 
   test('fit in 25 reads with a full page, even when new articles changed a shard', async () => {
@@ -127,9 +126,11 @@ describe('topics', () => {
     );
     await warmShardCache();
     await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
+    // As in an instance that did not write them.
+    shardCache.clear();
     const { result, reads } = await countOperations(() => searchNews({ query: 'budzet' }, NOW));
     expect([result.topics.length, result.hits.length, reads]).toEqual([2, 20, 24]);
-    expect((await readManifest(db)).topicNames).toEqual({});
+    expect((await openNews()).topicNames).toEqual({});
   });
 });
 
@@ -137,13 +138,14 @@ test('a query stays within 25 reads however many shards changed, and its pages m
   const overThirtyDays = () =>
     many(30, (age) => ({ title: `Izbori ${age}`, publishedAt: NOW - age * DAY }));
   const earlier = await store(overThirtyDays());
-  await warmShardCache();
+  const cache = new ShardCache(200);
+  await warmShardCache(cache);
   const later = await store(overThirtyDays());
 
   const found = [];
   for (let after; after !== null;) {
     const request = { query: 'izbori', after };
-    const { result, reads } = await countOperations(() => searchNews(request, NOW));
+    const { result, reads } = await countOperations(() => searchNews(request, NOW, cache));
     expect(reads).toBeLessThanOrEqual(25);
     found.push(...foundIds(result));
     after = result.next;

@@ -1,36 +1,70 @@
-import { TOPIC_ARCHIVE_AGE } from '@vrelo/core';
-import { chunk } from 'es-toolkit';
+import { ARTICLE_RETENTION, MINUTE, TOPIC_ARCHIVE_AGE } from '@vrelo/core';
+import { inPages } from '../db/inPages';
 import { refs } from '../db/refs';
-import { BATCH_SIZE } from '../news/batches';
-import { isExpired } from '../news/stored';
+import type { StoredTopic } from '../news/stored';
 import { writeNews, type NewsEdit } from '../news/writeNews';
+import { checkNews, continueRebuild } from './rebuild';
+
+/** Leaves the rest of the function's nine minutes to its other work. */
+const REBUILD_TIME = 6 * MINUTE;
 
 export async function runUpkeep(now: number): Promise<void> {
+  const deadline = Date.now() + REBUILD_TIME;
+  await checkNews(now);
+  await continueRebuild(now, { deadline });
   await expireArticles(now);
+  await expireTopics(now);
   await archiveQuietTopics(now);
 }
 
-export async function expireArticles(now: number): Promise<void> {
-  const count = await writeNews(now, (edit) => expireOldest(edit, now));
-  if (count > 0) await expireArticles(now);
+const idsOf = (documents: readonly { id: string }[]) => documents.map(({ id }) => id);
+
+async function expireArticles(now: number): Promise<void> {
+  const expired = refs.articles.where('publishedAt', '<=', now - ARTICLE_RETENTION);
+  for await (const page of inPages(expired.select('publishedAt'))) {
+    await writeNews(now, async (edit) => {
+      edit.isUnannounced = true;
+      const absentIds = await edit.articles.documents.absentAmong(idsOf(page));
+      for (const { id } of page) if (!absentIds.includes(id)) await edit.articles.remove(id);
+    });
+  }
 }
 
-/** Opens only the oldest shard, so that a backlog of any size takes little memory. */
-async function expireOldest({ articles, rows }: NewsEdit, now: number): Promise<number> {
-  await rows.openOldest();
-  const expired = rows.filter((row) => isExpired(row, now)).slice(0, BATCH_SIZE);
-  for (const row of expired) await articles.expire(row);
-  return expired.length;
+/** A merged topic carries follows and links, so it stays for as long as it leads anywhere. */
+async function expireTopics(now: number): Promise<void> {
+  const expired = refs.topics.where('lastArticleAt', '<=', now - ARTICLE_RETENTION);
+  for await (const page of inPages(expired.select('lastArticleAt'))) {
+    await writeNews(now, async (edit) => {
+      const { topics } = edit;
+      for (const { id, mergedInto } of await topics.find(idsOf(page))) {
+        const successor = mergedInto && (await successorOf(edit, mergedInto));
+        if (successor) await topics.update(id, { lastArticleAt: successor.lastArticleAt });
+        else if (mergedInto) topics.documents.delete(id);
+        else topics.recheck(id);
+      }
+    });
+  }
 }
 
-export async function archiveQuietTopics(now: number): Promise<void> {
+async function successorOf(
+  { topics }: NewsEdit,
+  firstId: string,
+): Promise<StoredTopic | undefined> {
+  const chain = new Set([firstId]);
+  for (const id of chain) {
+    const [topic] = await topics.find([id]);
+    if (!topic?.mergedInto) return topic;
+    chain.add(topic.mergedInto);
+  }
+  return undefined;
+}
+
+async function archiveQuietTopics(now: number): Promise<void> {
   const cutOff = now - TOPIC_ARCHIVE_AGE;
   const quiet = refs.topics.where('status', '==', 'active').where('lastArticleAt', '<=', cutOff);
-  const quietIds = (await quiet.select().get()).docs.map(({ id }) => id);
-
-  for (const ids of chunk(quietIds, BATCH_SIZE)) {
+  for await (const page of inPages(quiet.select('lastArticleAt'))) {
     await writeNews(now, async ({ topics }) => {
-      for (const { id, lastArticleAt } of await topics.find(ids)) {
+      for (const { id, lastArticleAt } of await topics.find(idsOf(page))) {
         // An article may have arrived since the query.
         if (lastArticleAt <= cutOff) await topics.update(id, { status: 'archived' });
       }

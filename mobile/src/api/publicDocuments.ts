@@ -1,4 +1,4 @@
-import { PATHS, type ChangeList, type FrontPage } from '@vrelo/core';
+import { PATHS, unpackPublic, type ChangeList, type FrontPage } from '@vrelo/core';
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { publicFirestore } from './backend';
 import { validChangeList, validFrontPage } from './schemas';
@@ -11,6 +11,7 @@ const frontPageOrBlank = validFrontPage.default({
   candidates: [],
 });
 const changeListOrBlank = validChangeList.default({
+  revision: 0,
   latestChange: 0,
   frontPageBuiltAt: 0,
   frontPageUrgentAt: 0,
@@ -18,7 +19,8 @@ const changeListOrBlank = validChangeList.default({
 });
 
 async function readDocument(path: string): Promise<unknown> {
-  return (await getDoc(doc(publicFirestore, path))).data();
+  const stored = (await getDoc(doc(publicFirestore, path))).data();
+  return stored && unpackPublic(stored);
 }
 
 export async function fetchFrontPage(): Promise<FrontPage> {

@@ -1,5 +1,5 @@
 import '@/store/test/device';
-import { MINUTE, newestFirst, PATHS } from '@vrelo/core';
+import { MINUTE, newestFirst, packPublic, PATHS } from '@vrelo/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
@@ -71,7 +71,7 @@ test('a bad document, even at the end of a page, loses no other', async () => {
   expect(idsOf(await readAllPages('latest'))).toEqual(ids.toSpliced(19, 1));
 
   const page = await fetchFrontPage();
-  await db.doc(PATHS.frontPage).update({ sources: [{ id: 7 }, ...page.sources] });
+  await db.doc(PATHS.frontPage).set(packPublic({ ...page, sources: [{ id: 7 }, ...page.sources] }));
   expect(await fetchFrontPage()).toEqual(page);
 });
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { unpack, versionOf } from '../../db/packed';
 import { refs } from '../../db/refs';
 import type { Shard } from './manifest';
-import { rowSchema, type Row } from './row';
+import { rowSchema, SHARD_FORMAT, type Row } from './row';
 
 interface ShardContent {
   /** Not the manifest's if the shard was written since, or is missing or damaged. */
@@ -16,7 +16,7 @@ const rowsSchema = z.array(rowSchema);
 
 async function readShard(id: string): Promise<ShardContent> {
   const snapshot = await refs.shards.doc(id).get();
-  const [, rows] = attempt(() => unpack(snapshot, rowsSchema));
+  const [, rows] = attempt(() => unpack(snapshot, rowsSchema, SHARD_FORMAT));
   return rows ? { version: versionOf(snapshot.data()), rows } : { version: '', rows: [] };
 }
 
@@ -64,6 +64,10 @@ export class ShardCache {
   /** Safe before the commit: a version that never reaches the manifest is never asked for. */
   put({ id, version }: Shard, rows: readonly Row[]): void {
     this.held.set(id, { version, content: Promise.resolve({ version, rows }) });
+  }
+
+  delete(shardId: string): void {
+    this.held.delete(shardId);
   }
 
   clear(): void {

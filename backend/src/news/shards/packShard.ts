@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { newestFirst } from '@vrelo/core';
-import { fingerprintOf } from '../../db/fingerprint';
-import { pack, type Packed } from '../../db/packed';
+import { pack, versionOf, type Packed } from '../../db/packed';
 import type { Shard } from './manifest';
-import type { Row } from './row';
+import { SHARD_FORMAT, type Row } from './row';
 
 /** A quarter of Firestore's limit, because every new article rewrites its whole shard. */
 export const SHARD_MAX_BYTES = 256 * 1024;
 
-/** News arrives at the new end, so a split leaves most of the room there. */
-const NEWER_SHARE = 0.2;
+/** A split fills one part this far, which leaves it room for late arrivals. */
+const FULL_SHARE = 0.9;
 
 interface PackedShard {
-  entry: Shard;
+  shard: Shard;
   rows: readonly Row[];
   packed: Packed;
 }
@@ -21,17 +20,28 @@ export const dayOf = (time: number) => new Date(time).toISOString().slice(0, 10)
 
 export const newShardId = (time: number) => `${dayOf(time)}_${randomUUID().slice(0, 8)}`;
 
-/** Gives no shard for no rows, and several when the rows have outgrown one. */
-export function packShard(id: string, unsorted: Iterable<Row>): PackedShard[] {
+/**
+ * Gives no shard for no rows, and several when the rows have outgrown one. The room is left where
+ * more rows will come: at the new end, or during a rebuild at the old.
+ */
+export function packShard(
+  id: string,
+  unsorted: Iterable<Row>,
+  roomAt: 'new' | 'old',
+): PackedShard[] {
   const rows = [...unsorted].sort(newestFirst);
   const newest = rows.at(0)?.publishedAt;
   const oldest = rows.at(-1)?.publishedAt;
   if (newest === undefined || oldest === undefined) return [];
 
-  const packed = pack(rows);
+  const packed = pack(rows, SHARD_FORMAT);
   if (packed.gzip.length <= SHARD_MAX_BYTES) {
-    return [{ entry: { id, version: fingerprintOf(packed.gzip), oldest, newest }, rows, packed }];
+    return [{ shard: { id, version: versionOf(packed), oldest, newest }, rows, packed }];
   }
-  const cut = Math.ceil(rows.length * NEWER_SHARE);
-  return [...packShard(id, rows.slice(cut)), ...packShard(newShardId(newest), rows.slice(0, cut))];
+  const fitting = Math.floor((rows.length * FULL_SHARE * SHARD_MAX_BYTES) / packed.gzip.length);
+  const cut = roomAt === 'new' ? rows.length - fitting : fitting;
+  return [
+    ...packShard(id, rows.slice(cut), roomAt),
+    ...packShard(newShardId(newest), rows.slice(0, cut), roomAt),
+  ];
 }

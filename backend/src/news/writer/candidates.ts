@@ -1,68 +1,121 @@
 import {
+  candidateSchema,
+  CATEGORIES,
+  DIGEST_MIN_ARTICLES,
   HOUR,
-  importanceOf,
   newestFirst,
+  oldestFirst,
   pickBreaking,
+  pickMostReported,
   rankByImportance,
+  rankStories,
+  storyIdOf,
   TOP_STORY_COUNT,
   TOP_STORY_WINDOW,
+  type Candidate,
   type Rankable,
 } from '@vrelo/core';
-import { groupBy, range, sum, uniq } from 'es-toolkit';
+import { chunk, groupBy, memoize, uniqBy } from 'es-toolkit';
+import type { Row } from '../shards/row';
+import { mostTypical } from '../standIn';
+import type { Articles } from './Articles';
+import { bytesOf } from './PublicDocuments';
 
-/** Top stories are exact for a reader who hides any this many sources. */
-export const HIDDEN_SOURCES_COVERED = 3;
-/** They stay exact this long on a phone that keeps the page. A whole day would double its size. */
-export const PAGE_LIFE = 6 * HOUR;
+/** A story has cards from this many sources at most, for readers who hide some. */
+const CARDS_PER_STORY = 4;
+const RUNNERS_UP = 20;
+/** A phone ranks the page again as it ages. */
+const LATER = [HOUR, 3 * HOUR, 6 * HOUR];
+const ARTICLES_PER_READ = 4;
 
-type Contender = Rankable & { sourceId: string };
+type Contender = Row & Rankable;
 
-/** The few articles that can be breaking or a top story for some reader, newest first. */
-export function pickCandidates<T extends Contender>(articles: readonly T[], now: number): T[] {
-  const kept: T[] = [];
-  const crowdedOut = new Set<string>();
-  for (const article of rankByImportance(articles, now)) {
-    // What crowds an article out does the same to its source's older ones of equal standing.
-    const peers = `${article.sourceId} ${standingOf(article)}`;
-    if (crowdedOut.has(peers)) continue;
-    const ahead = kept.filter((rival) => staysAhead(rival, article, now));
-    const ownStory = ahead.filter((rival) => storyOf(rival) === storyOf(article));
-    if (storiesLeftAfterHiding(ahead, article.sourceId) >= TOP_STORY_COUNT) crowdedOut.add(peers);
-    else if (storiesLeftAfterHiding(ownStory, article.sourceId) === 0) kept.push(article);
-  }
-  return uniq([...kept, ...pickBreaking(articles, now)]).sort(newestFirst);
-}
-
-const storyOf = ({ topicId, id }: Contender) => topicId ?? `article/${id}`;
-
-/** Importance once freshness has run out. */
-const standingOf = (article: Contender) => importanceOf(article, Infinity);
-
-/** A rival can fall behind only as it turns another hour old, when it loses a point or its place. */
-function staysAhead(rival: Contender, article: Contender, now: number): boolean {
-  const isNewer = newestFirst(rival, article) < 0;
-  if (isNewer && standingOf(rival) >= standingOf(article)) return true;
-  const end = Math.min(now + PAGE_LIFE, article.publishedAt + TOP_STORY_WINDOW - 1);
-  if (end - rival.publishedAt >= TOP_STORY_WINDOW) return false;
-  return range(rival.publishedAt, end + 1, HOUR)
-    .filter((time) => time > now)
-    .map((time) => importanceOf(rival, time) - importanceOf(article, time))
-    .every((lead) => lead > 0 || (lead === 0 && isNewer));
+/** The day's rows from enabled sources, each with the facts of its whole event and story. */
+export function contendersAmong(rows: readonly Row[], sourceIds: readonly string[]): Contender[] {
+  const today = rows.toSorted(oldestFirst);
+  const shown = today.filter(({ sourceId }) => sourceIds.includes(sourceId));
+  const sourcesByEvent = new Map(today.map((row) => [row.eventId, row.eventSourceIds]));
+  const sourceCounts = new Map(today.map((row) => [storyIdOf(row), row.sourceCount]));
+  const lastTimes = new Map(shown.map((row) => [storyIdOf(row), row.publishedAt]));
+  return shown.map((row) => ({
+    ...row,
+    eventSourceIds: sourcesByEvent.get(row.eventId)?.filter((id) => sourceIds.includes(id)) ?? [],
+    sourceCount: sourceCounts.get(storyIdOf(row)) ?? 1,
+    storyLastAt: lastTimes.get(storyIdOf(row)),
+  }));
 }
 
 /**
- * The fewest of these stories that a reader of `shownSourceId` can be left with. A story goes only
- * when all its sources are hidden, so each source answers for an equal share of it.
+ * What the front page should hold, the most needed first: all that a reader of every source sees
+ * now, then other sources' cards for the same stories, then the stories next in line.
  */
-function storiesLeftAfterHiding(articles: readonly Contender[], shownSourceId: string): number {
-  const stories = Object.values(groupBy(articles, storyOf));
-  const shares = new Map<string, number>();
-  for (const story of stories) {
-    const sourceIds = uniq(story.map(({ sourceId }) => sourceId));
-    if (sourceIds.length > HIDDEN_SOURCES_COVERED || sourceIds.includes(shownSourceId)) continue;
-    for (const id of sourceIds) shares.set(id, (shares.get(id) ?? 0) + 1 / sourceIds.length);
+export function pickCandidates(contenders: readonly Contender[], now: number): Contender[] {
+  const byEvent = groupBy(contenders, ({ eventId }) => eventId);
+  const typicalOf = memoize((eventId: string) => typicalReports(byEvent[eventId] ?? []));
+  const cardsOf = (card: Contender) =>
+    card.isBreaking || card.isTop
+      ? uniqBy([card, ...typicalOf(card.eventId)], ({ sourceId }) => sourceId)
+      : typicalOf(card.eventId);
+  const choice = (place: number, stories: readonly Contender[]) =>
+    stories.flatMap((card) => cardsOf(card)[place] ?? []);
+
+  const ranked = rankStories(contenders, now);
+  const top = ranked.slice(0, TOP_STORY_COUNT);
+  const next = ranked.slice(TOP_STORY_COUNT, TOP_STORY_COUNT + RUNNERS_UP);
+  const later = LATER.flatMap((delay) =>
+    rankStories(contenders, now + delay)
+      .slice(0, TOP_STORY_COUNT)
+      .map(
+        (card) =>
+          cardsOf(card).find((it) => now + delay - it.publishedAt < TOP_STORY_WINDOW) ?? card,
+      ),
+  );
+  const mostReported = CATEGORIES.flatMap((it) => pickMostReported(contenders, it, now));
+  const picked = [
+    ...pickBreaking(contenders, now),
+    ...choice(0, [...top, ...mostReported]),
+    ...choice(1, [...top, ...mostReported]),
+    ...choice(0, next.slice(0, 2)),
+    ...later,
+    ...choice(2, [...top, ...mostReported]),
+    ...choice(3, top),
+    ...choice(0, next),
+    // The digest fills a quiet day with further articles of the same stories.
+    ...rankByImportance(contenders, now).slice(0, DIGEST_MIN_ARTICLES),
+  ];
+  return uniqBy(picked, ({ id }) => id).map((card) => {
+    const place = typicalOf(card.eventId).indexOf(card);
+    return { ...card, cardRank: place < 0 ? CARDS_PER_STORY : place };
+  });
+}
+
+/** The most typical report, then the most typical of the other sources, and so on. */
+function typicalReports(reports: readonly Contender[], count = CARDS_PER_STORY): Contender[] {
+  const first = count > 0 ? mostTypical(reports) : undefined;
+  if (!first) return [];
+  const others = reports.filter(({ sourceId }) => sourceId !== first.sourceId);
+  return [first, ...typicalReports(others, count - 1)];
+}
+
+/** As many as fit in `room` bytes, newest first. Those on the `stored` page are not read again. */
+export async function readCandidates(
+  picked: readonly Contender[],
+  { articles, stored, room }: { articles: Articles; stored: readonly Candidate[]; room: number },
+): Promise<Candidate[]> {
+  const copies = new Map(stored.map((candidate) => [candidate.id, candidate]));
+  const { documents } = articles;
+  const candidates = [];
+  for (const some of chunk(picked, ARTICLES_PER_READ)) {
+    if (room <= 0) break;
+    await articles.find(some.map(({ id }) => id).filter((id) => !copies.has(id)));
+    for (const contender of some) {
+      const { id } = contender;
+      const article = documents.isKnown(id) ? documents.get(id) : copies.get(id);
+      if (!article) continue;
+      const candidate = candidateSchema.parse({ ...article, ...contender });
+      room -= bytesOf(candidate);
+      if (room >= 0) candidates.push(candidate);
+    }
   }
-  const largest = [...shares.values()].sort((a, b) => b - a).slice(0, HIDDEN_SOURCES_COVERED);
-  const roundingError = 1e-9;
-  return stories.length - Math.floor(sum(largest) + roundingError);
+  return candidates.sort(newestFirst);
 }

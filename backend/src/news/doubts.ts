@@ -1,0 +1,98 @@
+import { attempt, orderBy, union, uniqBy } from 'es-toolkit';
+import * as z from 'zod';
+import { db } from '../db/firestore';
+import { pack, unpack } from '../db/packed';
+import { refs } from '../db/refs';
+import { addToTopic, mergeTopics } from './editTopics';
+import { readRowsSince } from './readNews';
+import { readManifest, type Manifest } from './shards/manifest';
+import { LINK_WINDOW, type Doubt } from './standIn';
+import { MissingError } from './stored';
+import { writeNews } from './writeNews';
+
+const DOUBTS_KEPT = 300;
+const DISMISSALS_PER_TOPIC = 200;
+
+const doubtsSchema = z.array(
+  z.object({
+    kind: z.enum(['merge', 'join']),
+    id: z.string(),
+    topicId: z.string(),
+    likelihood: z.number(),
+  }),
+);
+
+/** `id` is a topic to merge into `topicId`, or an event to join it. */
+type Pair = Pick<Doubt, 'id' | 'topicId'>;
+
+/** A merge is the same question whichever way it is put. */
+const keyOf = ({ id, topicId }: Pair) => [id, topicId].sort().join();
+
+/** What the linker must not undo. */
+export function editorChoicesOf({ topicChoices }: Manifest) {
+  const choices = Object.entries(topicChoices);
+  const edited = choices.filter(([, { namedAt, wasSplit }]) => namedAt !== undefined || wasSplit);
+  return {
+    topicIds: new Set(edited.map(([id]) => id)),
+    dismissed: choices.flatMap(([topicId, { dismissedIds = [] }]) =>
+      dismissedIds.map((id) => ({ id, topicId })),
+    ),
+  };
+}
+
+/** The latest first. They are only suggestions, so a damaged document starts again empty. */
+async function readDoubts(): Promise<Doubt[]> {
+  const snapshot = await refs.doubts.get();
+  return attempt(() => unpack(snapshot, doubtsSchema))[1] ?? [];
+}
+
+export async function keepDoubts(raised: readonly Doubt[]): Promise<void> {
+  if (raised.length === 0) return;
+  const doubts = uniqBy([...raised, ...(await readDoubts())], keyOf);
+  await refs.doubts.set(pack(doubts.slice(0, DOUBTS_KEPT)));
+}
+
+/** What the linker was unsure of and nobody has decided since, the likeliest first. */
+export async function listDoubts(): Promise<Doubt[]> {
+  const [doubts, manifest] = await Promise.all([readDoubts(), readManifest(db)]);
+  const newest = manifest?.shards.at(-1)?.newest;
+  if (!manifest || newest === undefined) return [];
+  const rows = await readRowsSince(newest - LINK_WINDOW);
+  const topicIds = new Set(rows.map(({ topicId }) => topicId));
+  const loose = rows.filter(({ topicId, isKeptApart }) => topicId === null && !isKeptApart);
+  const looseIds = new Set(loose.map(({ eventId }) => eventId));
+  const dismissed = new Set(editorChoicesOf(manifest).dismissed.map(keyOf));
+  const isOpen = (doubt: Doubt) =>
+    topicIds.has(doubt.topicId) &&
+    (doubt.kind === 'merge' ? topicIds : looseIds).has(doubt.id) &&
+    !dismissed.has(keyOf(doubt));
+  return orderBy(doubts.filter(isOpen), ['likelihood'], ['desc']);
+}
+
+export async function acceptDoubt(doubt: Omit<Doubt, 'likelihood'>, now: number): Promise<void> {
+  const { kind, id, topicId } = doubt;
+  if (kind === 'join') {
+    const { docs } = await refs.articles.where('eventId', '==', id).select().limit(1).get();
+    return addToTopic(
+      topicId,
+      docs.map((report) => report.id),
+      now,
+    );
+  }
+  // An editor's title outlasts the merge.
+  const choices = (await readManifest(db))?.topicChoices ?? {};
+  const isNamed = (it: string) => choices[it]?.namedAt !== undefined;
+  return isNamed(id) && !isNamed(topicId)
+    ? mergeTopics(topicId, id, now)
+    : mergeTopics(id, topicId, now);
+}
+
+/** For good: the linker neither does it nor asks again. */
+export async function dismissDoubt({ id, topicId }: Pair, now: number): Promise<void> {
+  await writeNews(now, async ({ topics }) => {
+    const [topic] = await topics.find([topicId]);
+    if (topic?.mergedInto !== null) throw new MissingError('topic', topicId);
+    const dismissedIds = union(topic.dismissedIds ?? [], [id]).slice(-DISMISSALS_PER_TOPIC);
+    await topics.update(topicId, { dismissedIds });
+  });
+}
