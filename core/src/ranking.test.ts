@@ -5,9 +5,11 @@ import {
   candidatesAsShown,
   importanceOf,
   pickBreaking,
+  pickHome,
   pickMostReported,
   pickTopStories,
   rankByImportance,
+  scoreStories,
 } from './ranking';
 import { HOUR } from './time';
 
@@ -28,6 +30,24 @@ test('the banner takes breaking articles under six hours old', () => {
   const young = anArticle({ isBreaking: true, publishedAt: NOW - 6 * HOUR + 1 });
   const old = anArticle({ isBreaking: true, publishedAt: NOW - 6 * HOUR });
   expect(pickBreaking([old, young, anArticle()], NOW)).toEqual([young]);
+});
+
+test('the banner shows the story last flagged or pushed, which is then not the first card', () => {
+  const newer = anArticle({ isBreaking: true, breakingAt: NOW - 1 });
+  const pushed = anArticle({ isBreaking: true, breakingAt: NOW, publishedAt: NOW - 2 * HOUR });
+  const plain = anArticle();
+
+  expect(pickHome([newer, pushed], NOW)).toEqual({ breaking: pushed, topStories: [newer, pushed] });
+  expect(pickHome([newer, plain], NOW)).toEqual({ breaking: newer, topStories: [plain, newer] });
+  expect(pickHome([newer], NOW)).toEqual({ breaking: newer, topStories: [] });
+  expect(pickHome([plain], NOW)).toEqual({ breaking: null, topStories: [plain] });
+});
+
+test("a story has its most important article's points, whichever is its card", () => {
+  const card = { ...anArticle({ sourceCount: 3, publishedAt: NOW - 9 * HOUR }), storyLastAt: NOW };
+  expect(scoreStories([card], NOW)).toEqual([
+    { card, points: { breaking: 0, top: 0, sources: 15, freshness: 10 } },
+  ]);
 });
 
 test('top stories cover the ten most important articles and repeat no story', () => {

@@ -23,14 +23,24 @@ export type Rankable = Scored &
     | 'cardRank'
   >;
 
-export function importanceOf(article: Scored, now: number): number {
-  const wholeHours = Math.max(0, Math.floor((now - article.publishedAt) / HOUR));
-  return (
-    flagPointsOf(article) + Math.min(20, 5 * article.sourceCount) + Math.max(0, 10 - wholeHours)
-  );
+/** The four parts of an article's importance. */
+export function pointsOf({ isBreaking, isTop, sourceCount, publishedAt }: Scored, now: number) {
+  const wholeHours = Math.max(0, Math.floor((now - publishedAt) / HOUR));
+  return {
+    breaking: isBreaking ? 40 : 0,
+    top: isTop ? 30 : 0,
+    sources: Math.min(20, 5 * sourceCount),
+    freshness: Math.max(0, 10 - wholeHours),
+  };
 }
+export type Points = ReturnType<typeof pointsOf>;
 
-const flagPointsOf = ({ isBreaking, isTop }: Scored) => (isBreaking ? 40 : 0) + (isTop ? 30 : 0);
+const sumOf = ({ breaking, top, sources, freshness }: Points) =>
+  breaking + top + sources + freshness;
+
+export const importanceOf = (article: Scored, now: number) => sumOf(pointsOf(article, now));
+
+const flagRankOf = ({ isBreaking, isTop }: Scored) => 2 * Number(isBreaking) + Number(isTop);
 
 /** A story is a topic, or an event that has none. */
 export const storyIdOf = ({ topicId, eventId }: Pick<Rankable, 'topicId' | 'eventId'>) =>
@@ -49,8 +59,8 @@ const widestFirst = (a: Rankable, b: Rankable) =>
   coverageOf(b) - coverageOf(a) || (a.cardRank ?? 0) - (b.cardRank ?? 0) || newestFirst(a, b);
 
 function flaggedThenWidestFirst(a: Rankable, b: Rankable): number {
-  const among = flagPointsOf(a) > 0 ? latestFlaggedFirst : widestFirst;
-  return flagPointsOf(b) - flagPointsOf(a) || among(a, b);
+  const among = flagRankOf(a) > 0 ? latestFlaggedFirst : widestFirst;
+  return flagRankOf(b) - flagRankOf(a) || among(a, b);
 }
 
 function firstOfEachStory<T extends Rankable>(articles: readonly T[]): T[] {
@@ -91,35 +101,52 @@ export function rankByImportance<T extends Rankable>(articles: readonly T[], now
 }
 
 /**
- * The last 24 hours' stories, each as important as its most important article. A story's card is
- * the article that an editor flagged, or else a typical report of its most widely reported event.
+ * The last 24 hours' stories in order, each with the points of its most important article. Its card
+ * is the article that an editor flagged, or else a typical report of its most widely reported event.
  */
-export function rankStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
-  const today = ofToday(articles, now);
-  const scores = new Map<string, number>();
-  const scoreOf = (article: T) => scores.get(storyIdOf(article)) ?? 0;
+export function scoreStories<T extends Rankable>(articles: readonly T[], now: number) {
+  const today = ofToday(articles, now).sort(flaggedThenWidestFirst);
+  const stories = new Map<string, { card: T; points: Points }>();
   for (const article of today) {
     // The front page has no room for a story's newest article, only for its time.
     const { sourceCount, storyLastAt = article.publishedAt } = article;
     const newest = { isBreaking: false, isTop: false, sourceCount, publishedAt: storyLastAt };
-    const score = Math.max(scoreOf(article), importanceOf(article, now), importanceOf(newest, now));
-    scores.set(storyIdOf(article), score);
+    const id = storyIdOf(article);
+    for (const points of [pointsOf(article, now), pointsOf(newest, now)]) {
+      const story = stories.get(id);
+      if (!story) stories.set(id, { card: article, points });
+      else if (sumOf(points) > sumOf(story.points)) story.points = points;
+    }
   }
-  return firstOfEachStory(today.sort(flaggedThenWidestFirst))
-    .map((card) => ({ card, score: scoreOf(card) }))
-    .sort((a, b) => b.score - a.score || widerStoryFirst(a.card, b.card))
-    .map(({ card }) => card);
+  return [...stories.values()].sort(
+    (a, b) => sumOf(b.points) - sumOf(a.points) || widerStoryFirst(a.card, b.card),
+  );
 }
 
-/** Breaking articles that are young enough for the banner, newest first. */
+export function rankStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
+  return scoreStories(articles, now).map(({ card }) => card);
+}
+
+/** Breaking articles that are young enough for the banner, the last flagged or pushed first. */
 export function pickBreaking<T extends Rankable>(articles: readonly T[], now: number): T[] {
   return articles
     .filter((article) => article.isBreaking && now - article.publishedAt < BREAKING_WINDOW)
-    .sort(newestFirst);
+    .sort(latestFlaggedFirst);
 }
 
 export function pickTopStories<T extends Rankable>(articles: readonly T[], now: number): T[] {
   return rankStories(articles, now).slice(0, TOP_STORY_COUNT);
+}
+
+/** What Home shows. The banner's story gives up the first card, which would only repeat it. */
+export function pickHome<T extends Rankable>(articles: readonly T[], now: number) {
+  const [breaking = null] = pickBreaking(articles, now);
+  const topStories = pickTopStories(articles, now);
+  const [first, second, ...rest] = topStories;
+  if (!breaking || !first || storyIdOf(first) !== storyIdOf(breaking)) {
+    return { breaking, topStories };
+  }
+  return { breaking, topStories: second ? [second, first, ...rest] : [] };
 }
 
 /** A category's most widely reported stories of 24 hours, or none where little stands out. */

@@ -1,8 +1,7 @@
 import {
   DIGEST_MIN_ARTICLES,
+  pickTopStories,
   rankByImportance,
-  rankStories,
-  TOP_STORY_COUNT,
   type Article,
   type Rankable,
   type Source,
@@ -29,7 +28,7 @@ export async function readEdition(now: number): Promise<Edition> {
 
 /** The top stories, filled up with more of their articles where they are too few. */
 function pickDigestArticles<T extends Rankable>(articles: readonly T[], now: number): T[] {
-  const stories = rankStories(articles, now).slice(0, TOP_STORY_COUNT);
+  const stories = pickTopStories(articles, now);
   const count = Math.max(stories.length, DIGEST_MIN_ARTICLES);
   return union(stories, rankByImportance(articles, now)).slice(0, count);
 }

@@ -52,8 +52,9 @@ function namesOf(choices: Manifest['topicChoices']): Record<string, string> {
 }
 
 /** Newest first, those of disabled sources included. */
-export async function readRowsSince(start: number): Promise<Row[]> {
-  const recent = (await openNews()).shards.filter(({ newest }) => newest >= start);
-  const rows = await Promise.all(recent.map((shard) => shardCache.rowsOf(shard)));
-  return rows.flat().filter(({ publishedAt }) => publishedAt >= start);
+export async function readRowsSince(start: number, end = Infinity): Promise<Row[]> {
+  const { shards } = await openNews();
+  const near = shards.filter(({ oldest, newest }) => newest >= start && oldest <= end);
+  const rows = await Promise.all(near.map((shard) => shardCache.rowsOf(shard)));
+  return rows.flat().filter(({ publishedAt }) => publishedAt >= start && publishedAt <= end);
 }
