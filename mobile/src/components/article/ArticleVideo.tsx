@@ -25,7 +25,7 @@ interface ArticleVideoProps {
   isInView: boolean;
 }
 
-/** Lies over the article's picture, which is all that remains of a video that cannot be played. */
+/** Lies over the article's picture. After any failure, the play button allows another try. */
 export function ArticleVideo({ url, isInView }: ArticleVideoProps) {
   const { t } = useTranslation('article');
   const isFocused = useIsFocused();
@@ -33,26 +33,23 @@ export function ArticleVideo({ url, isInView }: ArticleVideoProps) {
   const isConnected = useNetwork((network) => network.isConnected);
   const { startedBy, start } = useVideoLoading(isOnScreen);
   const positionRef = useRef(0);
-  const [failure, setFailure] = useState<VideoFailure | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
-  function onFailure(kind: VideoFailure) {
-    setFailure(kind);
-    if (kind === 'unplayable' && startedBy === 'tap') {
-      showToast({ message: t('videoFailed'), tone: 'failure' });
-    }
+  function onFailure() {
+    setHasFailed(true);
+    if (startedBy === 'tap') showToast({ message: t('videoFailed'), tone: 'failure' });
   }
 
   function onPress() {
-    setFailure(null);
+    setHasFailed(false);
     if (isConnected) start();
     else showToast({ message: t('videoOffline') });
   }
 
   // The network has changed since, and may have been the cause.
-  if (failure && !startedBy) setFailure(null);
+  if (hasFailed && !startedBy) setHasFailed(false);
 
-  if (failure === 'unplayable') return null;
-  if (startedBy && !failure)
+  if (startedBy && !hasFailed)
     return <VideoSurface {...{ url, isOnScreen, positionRef, onFailure }} />;
   return (
     <Touchable aria-label={t('playVideo')} className="absolute inset-0" onPress={onPress}>
@@ -65,18 +62,16 @@ export function ArticleVideo({ url, isInView }: ArticleVideoProps) {
   );
 }
 
-export type VideoFailure = 'unplayable' | 'brokeOff';
-
 interface VideoSurfaceProps {
   url: string;
   isOnScreen: boolean;
   /** In seconds. It outlives the player, so that a tap after losing Wi-Fi carries on from there. */
   positionRef: RefObject<number>;
-  onFailure: (failure: VideoFailure) => void;
+  onFailure: () => void;
 }
 
 /** Loads for as long as it is mounted, and stays out of sight until the file has proved playable. */
-export function VideoSurface({ url, isOnScreen, positionRef, onFailure }: VideoSurfaceProps) {
+function VideoSurface({ url, isOnScreen, positionRef, onFailure }: VideoSurfaceProps) {
   const player = useVideoPlayer(url, (created) => {
     created.muted = true;
     // On iOS the default stops the reader's music, even for a muted video.
@@ -88,7 +83,7 @@ export function VideoSurface({ url, isOnScreen, positionRef, onFailure }: VideoS
   const isWatched = isOnScreen || isFullScreen;
 
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onFailure(isPlayable ? 'brokeOff' : 'unplayable');
+    if (status === 'error') onFailure();
     if (status !== 'readyToPlay' || isPlayable) return;
     setIsPlayable(true);
     if (positionRef.current > 0) player.seekBy(positionRef.current);
@@ -142,7 +137,7 @@ const styles = StyleSheet.create({
 });
 
 /** The ring keeps the disc visible on any picture. */
-export function VideoDisc({ children }: PropsWithChildren) {
+function VideoDisc({ children }: PropsWithChildren) {
   return (
     <View className="absolute inset-0 items-center justify-center">
       <View className="size-16 items-center justify-center rounded-full border-2 border-on-accent bg-accent">
