@@ -4,29 +4,39 @@ import { formatAge, formatDay, formatTimeOfDay } from './dates';
 import { DAY, HOUR, MINUTE } from './time';
 
 describe('formatAge', () => {
+  const now = new Date(2027, 0, 7, 8, 0).getTime();
+  const inBothLanguages = (age) =>
+    ['bs', 'en'].map((language) => formatAge(now - age, now, language));
+
   it.each([
-    [MINUTE, 'prije 1 minutu', '1 minute ago'],
-    [4 * MINUTE, 'prije 4 minute', '4 minutes ago'],
-    [12 * MINUTE, 'prije 12 minuta', '12 minutes ago'],
-    [22 * MINUTE, 'prije 22 minute', '22 minutes ago'],
-    [HOUR - 1, 'prije 59 minuta', '59 minutes ago'],
+    [MINUTE, 'prije 1 min', '1 minute ago'],
+    [4 * MINUTE, 'prije 4 min', '4 minutes ago'],
+    [12 * MINUTE, 'prije 12 min', '12 minutes ago'],
+    [22 * MINUTE, 'prije 22 min', '22 minutes ago'],
+    [HOUR - 1, 'prije 59 min', '59 minutes ago'],
+    [2 * HOUR - 1, 'prije sat', '1 hour ago'],
     [11 * HOUR, 'prije 11 sati', '11 hours ago'],
     [21 * HOUR, 'prije 21 sat', '21 hours ago'],
     [DAY - 1, 'prije 23 sata', '23 hours ago'],
+    [DAY, 'jučer', 'yesterday'],
+    [32 * HOUR, 'jučer', 'yesterday'],
+    [32 * HOUR + 1, 'prije 2 dana', '2 days ago'],
     [2 * DAY, 'prije 2 dana', '2 days ago'],
     [21 * DAY, 'prije 21 dan', '21 days ago'],
     [65 * DAY, 'prije 2 mjeseca', '2 months ago'],
   ])('words %d ms as "%s"', (age, bosnian, english) => {
-    expect([formatAge(age, 'bs'), formatAge(age, 'en')]).toEqual([bosnian, english]);
+    expect(inBothLanguages(age)).toEqual([bosnian, english]);
   });
 
   it('counts whole elapsed hours, in both languages', () => {
     fc.assert(
       fc.property(
-        fc.integer({ min: HOUR, max: DAY - 1 }),
+        fc.integer({ min: 2 * HOUR, max: DAY - 1 }),
         fc.constantFrom('bs', 'en'),
         (age, language) => {
-          expect(Number(/\d+/.exec(formatAge(age, language))[0])).toBe(Math.floor(age / HOUR));
+          expect(Number(/\d+/.exec(formatAge(now - age, now, language))[0])).toBe(
+            Math.floor(age / HOUR),
+          );
         },
       ),
     );

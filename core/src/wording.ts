@@ -38,10 +38,9 @@ export const CATEGORY_NAMES = inBothLanguages({
   },
 });
 
-const READ_BOSNIAN = new Set(['bs', 'hr', 'sr']);
-
+/** Readers abroad have German or Swedish phones, so only an English device gets English. */
 export function languageForDevice(languageCode: string | null): Language {
-  return languageCode !== null && READ_BOSNIAN.has(languageCode) ? 'bs' : 'en';
+  return languageCode === 'en' ? 'en' : 'bs';
 }
 
 /** Regroups subjects' strings as i18next takes them: by language, then by subject. */

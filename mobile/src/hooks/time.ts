@@ -1,4 +1,5 @@
-import { HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
+import { startOfDay } from 'date-fns/startOfDay';
 import {
   startTransition,
   useDeferredValue,
@@ -47,15 +48,17 @@ export function useNow(select = (time: number) => time): number {
   return useSyncExternalStore(subscribe, () => select(now));
 }
 
-/** Drops what the wording would not show, so that most ticks render nothing. */
-function roundDown(age: number): number {
-  return age - (age % (age < HOUR ? MINUTE : HOUR));
+/** The last moment at which the wording of an age could change, so that most ticks render nothing. */
+function lastChangeOfAge(time: number, now: number): number {
+  const age = now - time;
+  if (age >= DAY) return Math.max(startOfDay(now).getTime(), time + DAY);
+  return now - (age % (age < HOUR ? MINUTE : HOUR));
 }
 
 export function useRelativeTime(time: number): string {
   const { t, i18n } = useTranslation('news');
-  const age = useNow((now) => roundDown(now - time));
-  return age < MINUTE ? t('justNow') : formatAge(age, i18n.language);
+  const now = useNow((now) => lastChangeOfAge(time, now));
+  return now - time < MINUTE ? t('justNow') : formatAge(time, now, i18n.language);
 }
 
 /** Checks four times a second, so that no second is skipped. Only a change renders. */

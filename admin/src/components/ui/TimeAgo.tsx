@@ -10,14 +10,14 @@ interface TimeAgoProps {
 /** How long ago, with the day and the time as its tooltip. */
 export function TimeAgo({ time }: TimeAgoProps) {
   const { t, i18n } = useTranslation();
-  const age = useNow(MINUTE) - time;
+  const now = useNow(MINUTE);
   return (
     <time
       dateTime={new Date(time).toISOString()}
       title={`${formatDay(time, i18n.language)}, ${formatTimeOfDay(time)}`}
       className="whitespace-nowrap"
     >
-      {age < MINUTE ? t('justNow') : formatAge(age, i18n.language)}
+      {now - time < MINUTE ? t('justNow') : formatAge(time, now, i18n.language)}
     </time>
   );
 }
