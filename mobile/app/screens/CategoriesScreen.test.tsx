@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { CATEGORIES } from '@vrelo/core';
-import { impactAsync } from 'expo-haptics';
+import { tapLightly } from '@/platform/haptics';
 import { Linking, Platform } from 'react-native';
 import { fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
@@ -9,7 +9,7 @@ import { App } from '../App';
 
 jest.mock('@/api/articles');
 jest.mock('@/api/publicDocuments');
-jest.mock('expo-haptics');
+jest.mock('@/platform/haptics');
 jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
 jest.useFakeTimers({ now: NOW });
 
@@ -32,7 +32,7 @@ function scrollPager(x, width = 320) {
 }
 
 beforeEach(() => {
-  impactAsync.mockClear();
+  tapLightly.mockClear();
   fetchFrontPage.mockResolvedValue({ builtAt: NOW, sources: [aSource()], candidates: [] });
   fetchChangeList.mockResolvedValue({ latestChange: 0, changes: [] });
   fetchPage.mockImplementation(async (scope) => {
@@ -49,7 +49,7 @@ it('opens vrelo://category/sport, and another link while running', async () => {
   await act(async () => onLink({ url: 'vrelo://category/crime' }));
 
   expect(chip('Crime')).toBeSelected();
-  expect(impactAsync).not.toHaveBeenCalled();
+  expect(tapLightly).not.toHaveBeenCalled();
 });
 
 it('answers a chip with a light haptic, and hides the page left behind from a screen reader', async () => {
@@ -57,7 +57,7 @@ it('answers a chip with a light haptic, and hides the page left behind from a sc
 
   await userEvent.press(chip('Economy'));
 
-  expect(impactAsync.mock.calls).toEqual([['light']]);
+  expect(tapLightly).toHaveBeenCalledTimes(1);
   expect(await screen.findByText('Story in economy')).toBeOnTheScreen();
   expect(screen.queryByText('Story in sport')).toBeNull();
   expect(screen.getByText('Story in sport', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -72,7 +72,7 @@ it('follows a swipe once it is past halfway', async () => {
   await scrollPager(170);
   await scrollPager(320);
   expect(chip('BiH')).toBeSelected();
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(tapLightly).toHaveBeenCalledTimes(1);
 });
 
 it('does not take a change of width for a swipe', async () => {

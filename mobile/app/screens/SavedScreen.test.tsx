@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { SECOND } from '@vrelo/core';
-import { impactAsync } from 'expo-haptics';
+import { tapLightly } from '@/platform/haptics';
 import { AccessibilityInfo } from 'react-native';
 import { fetchTopic } from '@/api/topics';
 import { ArticleActions } from '@/components/article/ArticleActions';
@@ -12,7 +12,7 @@ import { renderScreen } from '../../test/renderScreen';
 import { SavedScreen } from './SavedScreen';
 
 jest.mock('@/api/topics');
-jest.mock('expo-haptics');
+jest.mock('@/platform/haptics');
 jest.useFakeTimers({ now: NOW });
 
 const aSave = (title) => ({ article: anArticle({ id: title, title }), source: aSource() });
@@ -42,7 +42,7 @@ async function showSaved(...ids) {
 beforeEach(async () => {
   for (const collection of [saved.saves, saved.follows])
     for (const id of collection.store.getState().entries.keys()) await collection.remove(id);
-  impactAsync.mockClear();
+  tapLightly.mockClear();
 });
 
 it('saves with a haptic, and says so when the phone refuses', async () => {
@@ -50,11 +50,11 @@ it('saves with a haptic, and says so when the phone refuses', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
   await userEvent.press(button('Save'));
   expect(screen.getByTestId('toast')).toHaveTextContent(/Free up some space/);
-  expect(impactAsync).not.toHaveBeenCalled();
+  expect(tapLightly).not.toHaveBeenCalled();
 
   await userEvent.press(button('Save'));
   expect(button('Remove from saved')).toBeOnTheScreen();
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(tapLightly).toHaveBeenCalledTimes(1);
 });
 
 it('leads from the empty state to the news', async () => {

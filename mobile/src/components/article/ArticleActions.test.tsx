@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
+import { tapLightly } from '@/platform/haptics';
 import { Platform, Share } from 'react-native';
 import { showToast } from '@/store/toast';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { ArticleActions } from './ArticleActions';
 
-jest.mock('expo-haptics');
+jest.mock('@/platform/haptics');
 jest.mock('@/store/toast');
 jest.useFakeTimers();
 
@@ -22,7 +22,7 @@ beforeEach(() => {
 it('saves with a haptic', async () => {
   await press('Save');
   expect(await screen.findByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(tapLightly).toHaveBeenCalledTimes(1);
 });
 
 it("offers the headline and the portal's link to the system's sheet", async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '@vrelo/core';
-import { impactAsync } from 'expo-haptics';
+import { tapLightly } from '@/platform/haptics';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
 import { useTextScale } from '@/platform/textScale';
@@ -13,7 +13,7 @@ import { NewsCard } from './NewsCard';
 const mockSources = { miljacka: aSource() };
 jest.mock('@/hooks/sources', () => ({ useSource: (id) => mockSources[id] }));
 jest.mock('@/platform/textScale');
-jest.mock('expo-haptics');
+jest.mock('@/platform/haptics');
 
 const FIRST_PICTURE = 'https://miljacka.example/1.jpg';
 const SECOND_PICTURE = 'https://miljacka.example/2.jpg';
@@ -67,13 +67,13 @@ it("saves by its bookmark or a screen reader's action, with a haptic, and stays 
 
   await userEvent.press(screen.getByLabelText('Save', { includeHiddenElements: true }));
   await waitFor(() => expect(actions()[0].label).toBe('Remove from saved'));
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(tapLightly).toHaveBeenCalledTimes(1);
 
   fireEvent(screen.getByRole('button'), 'accessibilityAction', {
     nativeEvent: { actionName: 'save' },
   });
   await waitFor(() => expect(actions()[0].label).toBe('Save'));
-  expect(impactAsync).toHaveBeenCalledTimes(2);
+  expect(tapLightly).toHaveBeenCalledTimes(2);
   expect(navigation.getCurrentRoute().name).toBe('Subject');
 });
 

@@ -3,6 +3,9 @@ import type { ComponentProps } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+/** A scroll takes the touch within this time, and so dims no card. A quicker tap still shows. */
+const PRESS_DELAY_MS = 100;
+
 interface TouchableProps extends ComponentProps<typeof Pressable> {
   /**
    * What a phone's screen reader says for content of several parts. A browser reads the visible
@@ -17,6 +20,7 @@ export function Touchable({ className, spokenAs, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      unstable_pressDelay={PRESS_DELAY_MS}
       aria-label={Platform.OS === 'web' ? undefined : spokenAs}
       className={clsx(
         'active:opacity-80',
