@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { fetchArticle, fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
@@ -15,7 +16,7 @@ import * as firstLaunch from './FirstLaunch';
 jest.mock('@/api/articles');
 jest.mock('@/api/publicDocuments');
 jest.mock('@/api/topics');
-jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://' }));
+jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://', getLinkingURL: jest.fn() }));
 jest.useFakeTimers({ now: NOW });
 
 const story = anArticle({ title: 'Otvorena nova staza', category: 'sport' });
@@ -25,7 +26,9 @@ const press = async (name) => userEvent.press(await screen.findByRole('button', 
 const heading = (name) => screen.findByRole('heading', { name });
 
 function openApp(link = null) {
-  Linking.getInitialURL.mockResolvedValue(link);
+  // A slow start, in which React Native's own answer never comes in time.
+  Linking.getInitialURL.mockReturnValue(new Promise(() => {}));
+  getLinkingURL.mockReturnValue(link);
   render(<App />);
 }
 
@@ -56,6 +59,7 @@ it('leads from a card to its article, and on to the portal', async () => {
 
   await press('Read full story at Miljacka');
   expect(await screen.findByTestId('web-page')).toHaveProp('source', { uri: story.url });
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toEqual([]);
 
   await press('Close');
   expect(await heading(story.title)).toBeOnTheScreen();
@@ -97,6 +101,22 @@ it.each([
   await press('Back');
 
   expect(await heading('Latest')).toBeOnTheScreen();
+});
+
+it('opens an article that is lower in the stack on top, once, and moves no screen', async () => {
+  fetchArticle.mockImplementation(async (id) => ({ ...story, id, title: id }));
+  openApp('vrelo://article/prva');
+  await heading('prva');
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  for (const id of ['druga', 'prva', 'prva']) {
+    act(() => onLink({ url: `vrelo://article/${id}` }));
+    await heading(id);
+  }
+
+  for (const title of ['druga', 'prva', 'Latest']) {
+    await press('Back');
+    expect(await heading(title)).toBeOnTheScreen();
+  }
 });
 
 it('offers to retry an article that could not be loaded', async () => {

@@ -17,6 +17,7 @@ import { SignInScreen } from './screens/SignInScreen';
 import { SourceListScreen } from './screens/SourceListScreen';
 import { TopicScreen } from './screens/TopicScreen';
 import { start } from './startup';
+import { openOnTop } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -63,11 +64,17 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation, presentation }}
         screenLayout={guardScreen}
+        UNSTABLE_router={openOnTop}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Article" component={ArticleScreen} getId={({ params }) => params.id} />
-        <Stack.Screen name="Topic" component={TopicScreen} getId={({ params }) => params.id} />
-        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would close a portal's gallery. */}
+        <Stack.Screen
+          name="Browser"
+          component={BrowserScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="SourceList" component={SourceListScreen} />
         <Stack.Group
           screenOptions={{ presentation: presentation ?? 'modal' }}

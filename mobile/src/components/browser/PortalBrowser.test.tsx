@@ -53,16 +53,50 @@ it('shows the host, and progress until the page has loaded', () => {
   expect(page().props.source).toEqual({ uri: ARTICLE.url });
 });
 
-it('loads only http(s), and leaves no link to the library to open elsewhere', () => {
+it('loads only web pages, and leaves no link to the library to open elsewhere', () => {
   const mayLoad = (url, isTopFrame = true) =>
     page().props.onShouldStartLoadWithRequest({ url, isTopFrame });
-  const web = [NEXT_PAGE.url, 'HTTP://neretva.example/'];
+  const web = [NEXT_PAGE.url];
   expect([...web, ...OTHER_SCHEMES].filter((url) => mayLoad(url))).toEqual(web);
   expect(OTHER_SCHEMES.filter((url) => mayLoad(url, false))).toEqual(['about:blank']);
   expect(page().props.originWhitelist).toEqual(['*']);
+  expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
-it("opens a new window's page in place, if it is http(s)", () => {
+it("opens a plain http link, but no such frame, in the phone's browser", () => {
+  const url = 'http://neretva.example/';
+  Linking.openURL.mockResolvedValue();
+  const { onShouldStartLoadWithRequest: mayLoad } = page().props;
+
+  expect(mayLoad({ url, isTopFrame: false })).toBe(false);
+  expect(Linking.openURL).not.toHaveBeenCalled();
+
+  expect(mayLoad({ url })).toBe(false);
+  send('openWindow', { targetUrl: url });
+  expect(Linking.openURL.mock.calls).toEqual([[url], [url]]);
+  expect(commands.injectJavaScript).not.toHaveBeenCalled();
+});
+
+it.each(['intent://otvori', 'http://neretva.example/'])(
+  'returns to the page when Android tries %s after all',
+  (url) => {
+    const preventDefault = jest.fn();
+    moveTo({ url, canGoBack: true });
+
+    fireEvent(page(), 'error', { nativeEvent: { url, canGoBack: true }, preventDefault });
+
+    expect(commands.goBack).toHaveBeenCalledTimes(1);
+    expect(preventDefault).toHaveBeenCalled();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    expect(screen.getByText('miljacka.example')).toBeOnTheScreen();
+  },
+);
+
+it("scrolls a flick as far as iOS's own views do", () => {
+  expect(page()).toHaveProp('decelerationRate', 0.998);
+});
+
+it("opens a new window's page in place, if it is a web page", () => {
   const quoted = `https://neretva.example/?q="most'\\`;
   for (const targetUrl of [...OTHER_SCHEMES, quoted]) send('openWindow', { targetUrl });
 
@@ -111,7 +145,7 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])(
   'offers to retry after "%s"',
   async (event) => {
     moveTo(NEXT_PAGE);
-    send(event);
+    send(event, NEXT_PAGE);
     expect(screen.getByText("Couldn't load the page.")).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar')).toBeNull();
 

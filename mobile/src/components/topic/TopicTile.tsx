@@ -38,7 +38,7 @@ export function TopicTile({ id, title, caption, highlights, children }: TopicTil
       <Touchable
         testID="topic-tile"
         className={clsx('gap-1 py-3 pl-4 pr-2', hasLargeText ? 'w-full' : 'flex-1')}
-        onPress={() => navigation.navigate('Topic', { id }, { pop: true })}
+        onPress={() => navigation.navigate('Topic', { id })}
       >
         <View className="flex-row items-center gap-1.5">
           <Icon name="layers" size={14} tone="accent" />
