@@ -1,29 +1,47 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNetwork } from '@/store/network';
+import { useIsOffline } from '@/lists/news';
 
-interface RemoteImageProps extends Pick<ImageProps, 'contentFit' | 'transition' | 'onLoad'> {
+interface RemoteImageProps extends Pick<
+  ImageProps,
+  'contentFit' | 'transition' | 'enforceEarlyResizing' | 'onLoad'
+> {
   url: string | null;
   /** Shown when there is no image, or it cannot be loaded. */
   fallback?: ReactNode;
 }
 
 /** Fills its parent. Safe in a recycled row: neither a picture nor a failure outlives its url. */
-export function RemoteImage({ url, fallback, ...props }: RemoteImageProps) {
-  const isConnected = useNetwork((network) => network.isConnected);
-  const [failure, setFailure] = useState<{ url: string; isConnected: boolean }>();
-  // What failed without a connection is worth another try with one.
-  const hasFailed = failure?.url === url && failure.isConnected === isConnected;
-  if (url === null || hasFailed) return fallback;
+export function RemoteImage({ url, fallback, onLoad, ...props }: RemoteImageProps) {
+  const [attempt, setAttempt] = useState(0);
+  const [failure, setFailure] = useState<{ url: string; attempt: number }>();
+  const loadedUrl = useRef<string>(null);
+
+  // What failed or hung while the server was out of reach is worth another try once it is back.
+  useEffect(
+    () =>
+      useIsOffline.subscribe((isOffline) => {
+        if (!isOffline && loadedUrl.current !== url) setAttempt((count) => count + 1);
+      }),
+    [url],
+  );
+
+  if (url === null || (failure?.url === url && failure.attempt === attempt)) return fallback;
   return (
     <Image
+      key={attempt}
       source={url}
       recyclingKey={url}
       accessibilityLabel=""
       cachePolicy="memory-disk"
+      enforceEarlyResizing
       style={StyleSheet.absoluteFill}
-      onError={() => setFailure({ url, isConnected })}
+      onLoad={(event) => {
+        loadedUrl.current = url;
+        onLoad?.(event);
+      }}
+      onError={() => setFailure({ url, attempt })}
       {...props}
     />
   );
