@@ -36,7 +36,6 @@ module.exports = {
       ...mapValues(defaultTheme.spacing, (_, step) => px(step * tokens.GRID)),
       px: px(1),
       touch: px(tokens.TOUCH_TARGET),
-      thumbnail: px(88),
     },
     extend: {
       fontFamily: tokens.FONTS,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatAge, formatDay, formatTimeOfDay } from './dates';
+import { formatAge, formatClockTime, formatDay, formatSince, formatTimeOfDay } from './dates';
 import { DAY, HOUR, MINUTE } from './time';
 
 describe('formatAge', () => {
@@ -52,6 +52,18 @@ describe('calendar dates', () => {
 
   it('puts the day first in English', () => {
     expect(formatDay(morning, 'en')).toBe('Thursday, 5\u00A0August');
+  });
+
+  it.each([
+    [0, '07:05', '07:05', null, null],
+    [1, 'jučer 07:05', 'yesterday 07:05', 'od jučer', 'since yesterday'],
+    [2, '3.\u00A08. 07:05', '3\u00A0Aug 07:05', 'od utorka', 'since Tuesday'],
+    [7, '29.\u00A07. 07:05', '29\u00A0Jul 07:05', 'od 29.\u00A07.', 'since 29\u00A0Jul'],
+  ])('names the day of a time %d days ago', (days, ...expected) => {
+    const wordings = [formatClockTime, formatSince].flatMap((word) =>
+      ['bs', 'en'].map((language) => word(morning - days * DAY, morning, language)),
+    );
+    expect(wordings).toEqual(expected);
   });
 
   it('tells the time by the 24-hour clock', () => {

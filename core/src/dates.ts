@@ -40,11 +40,47 @@ export function formatTimeOfDay(time: number): string {
   return format(time, 'HH:mm');
 }
 
+const yesterdayIn = (language: string) => (language === 'bs' ? 'jučer' : 'yesterday');
+
+function formatShortDay(time: number, language: string): string {
+  return language === 'bs' ? format(time, 'd.\u00A0M.') : format(time, 'd\u00A0MMM');
+}
+
+/** "11:20" today, and before that "jučer 11:20" or "5 Jan 11:20". */
+export function formatClockTime(time: number, now: number, language: string): string {
+  const days = differenceInCalendarDays(now, time);
+  if (days < 1) return formatTimeOfDay(time);
+  return `${days === 1 ? yesterdayIn(language) : formatShortDay(time, language)} ${formatTimeOfDay(time)}`;
+}
+
+/** date-fns has no genitives. */
+const SINCE_WEEKDAY = [
+  'nedjelje',
+  'ponedjeljka',
+  'utorka',
+  'srijede',
+  'četvrtka',
+  'petka',
+  'subote',
+];
+
+/** "od utorka" or "since Tuesday", with a date from a week back. Null for today. */
+export function formatSince(time: number, now: number, language: string): string | null {
+  const days = differenceInCalendarDays(now, time);
+  if (days < 1) return null;
+  const weekday = language === 'bs' ? SINCE_WEEKDAY[new Date(time).getDay()] : format(time, 'EEEE');
+  const recentDay = days === 1 ? yesterdayIn(language) : weekday;
+  return [
+    language === 'bs' ? 'od' : 'since',
+    days < 7 ? recentDay : formatShortDay(time, language),
+  ].join(' ');
+}
+
 /** "prije 21 sat" or "21 hours ago" within a day, and calendar days after that. */
 export function formatAge(time: number, now: number, language: string): string {
   const age =
     now - time < DAY ? now - time : Math.max(1, differenceInCalendarDays(now, time)) * DAY;
-  if (age === DAY) return language === 'bs' ? 'jučer' : 'yesterday';
+  if (age === DAY) return yesterdayIn(language);
   return formatDistanceStrict(0, age, {
     addSuffix: true,
     roundingMethod: 'floor',

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './alphabet';
 export * from './article';
 export * from './badDocument';
 export * from './callable';

@@ -9,7 +9,7 @@ import * as masthead from '@/components/home/Masthead';
 import { showToast } from '@/store/toast';
 import { useDevice } from '@/store/device';
 import { setPreferences } from '@/store/preferences';
-import { anArticle, aSource, NOW } from '../../core/test/builders';
+import { anArticle, aSource, aTopic, NOW } from '../../core/test/builders';
 import { App } from './App';
 import * as firstLaunch from './FirstLaunch';
 
@@ -20,7 +20,7 @@ jest.mock('expo-linking', () => ({ createURL: () => 'vrelo://', getLinkingURL: j
 jest.useFakeTimers({ now: NOW });
 
 const story = anArticle({ title: 'Otvorena nova staza', category: 'sport' });
-const topic = { id: 'staze', title: 'Nove staze', status: 'active', sourceIds: [] };
+const topic = aTopic([story], { id: 'staze', title: 'Nove staze' });
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const heading = (name) => screen.findByRole('heading', { name });

@@ -15,6 +15,7 @@ import { restorePreferences, usePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
 import { restoreRecentQueries } from '@/store/recentQueries';
 import { showToast } from '@/store/toast';
+import { restoreTopicVisits } from '@/store/topicVisits';
 import { stopAll, watch, type Stop } from '@/store/watch';
 
 /** First, behind the splash screen: reads what the first screen needs. It never fails. */
@@ -24,6 +25,7 @@ async function prepare(): Promise<void> {
   await Promise.all([
     restorePreferences(),
     restoreReadMarks(),
+    restoreTopicVisits(),
     restorePushState(),
     restoreRecentQueries(),
     restoreNews(),

@@ -12,7 +12,9 @@ const Blank = () => null;
 export function renderScreen(element, { language = 'en', params = undefined } = {}) {
   void i18n.changeLanguage(language);
   const navigation = createNavigationContainerRef();
-  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const client = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, retry: false } },
+  });
 
   function Providers({ children }) {
     return (

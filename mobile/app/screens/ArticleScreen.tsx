@@ -7,6 +7,7 @@ import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/hooks/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { useArticle } from '@/hooks/article';
+import { useNewsText } from '@/hooks/theme';
 import { markRead } from '@/store/readMarks';
 
 type ArticleScreenProps = NativeStackScreenProps<RootRoutes, 'Article'>;
@@ -17,8 +18,11 @@ export function ArticleScreen({ route, navigation }: ArticleScreenProps) {
   useEffect(() => {
     if (!article) return;
     markRead(article.id);
-    navigation.setOptions({ title: article.title });
-  }, [article, navigation]);
+    markRead(article.eventId);
+  }, [article]);
+
+  const title = useNewsText(article?.title);
+  useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
   return (
     <Screen>

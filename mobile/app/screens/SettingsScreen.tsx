@@ -8,7 +8,12 @@ import { DigestRow } from '@/components/digest/DigestRow';
 import { PushRows } from '@/components/push/PushRows';
 import { AboutRow } from '@/components/settings/AboutRow';
 import { ClearCacheRow } from '@/components/settings/ClearCacheRow';
-import { LanguageRow, MediaRows, SourcesRow } from '@/components/settings/PreferenceRows';
+import {
+  AlphabetRow,
+  LanguageRow,
+  MediaRows,
+  SourcesRow,
+} from '@/components/settings/PreferenceRows';
 import { SettingsGroup } from '@/components/settings/SettingsRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
@@ -32,6 +37,7 @@ export function SettingsScreen() {
         <SettingsGroup title={t('groups.reading')}>
           <SourcesRow />
           <LanguageRow />
+          <AlphabetRow />
         </SettingsGroup>
         <SettingsGroup title={t('groups.app')}>
           <ClearCacheRow />

@@ -9,6 +9,7 @@ import type { RootRoutes } from '@/hooks/navigation';
 import { TopicSkeleton, TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { useFollowCarryOver } from '@/hooks/saved';
+import { useNewsText } from '@/hooks/theme';
 import { useTopic } from '@/hooks/topic';
 import { retryNews } from '@/lists/news';
 
@@ -16,17 +17,17 @@ type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 
 export function TopicScreen({ route, navigation }: TopicScreenProps) {
   const { t } = useTranslation('topic');
-  const { status, topic, reread } = useTopic(route.params.id);
+  const { status, topic, retry: retryTopic } = useTopic(route.params.id);
   const listRef = useRef<NewsListHandle>(null);
   useFollowCarryOver(route.params.id, topic);
 
-  const title = topic?.title;
+  const title = useNewsText(topic?.title);
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
   function retry() {
     // A first launch without a connection has no sources either.
     retryNews();
-    reread();
+    retryTopic();
   }
 
   return (
@@ -35,7 +36,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
         {topic && <RefreshButton onPress={() => listRef.current?.refresh()} />}
       </BackBar>
       {status === 'ready' ? (
-        <TopicTimeline key={topic.id} ref={listRef} topic={topic} onRowsChange={reread} />
+        <TopicTimeline key={topic.id} ref={listRef} topic={topic} />
       ) : (
         <ScreenFallback
           subject="topic"

@@ -23,7 +23,7 @@ import { validArticles, validItemsOf } from './schemas';
 
 /** The articles that have this value in this field. */
 export interface Scope {
-  field: 'category' | 'topicId';
+  field: 'category' | 'topicId' | 'eventId';
   value: string;
 }
 

@@ -9,7 +9,6 @@ import { useSources } from '@/lists/sources';
 import { isLoadable } from '@/platform/isLoadable';
 import { saved } from '@/saved/saved';
 import { usePreferences } from '@/store/preferences';
-import { useReadMarks } from '@/store/readMarks';
 import { openOutside, useRootNavigation } from './navigation';
 import { useSave } from './saved';
 import { useSource } from './sources';
@@ -52,7 +51,7 @@ export function useOpenArticle(article: Article): () => void {
   const navigation = useRootNavigation();
   return () => {
     offerArticle(article);
-    navigation.navigate('Article', { id: article.id }, { pop: true });
+    navigation.navigate('Article', { id: article.id });
   };
 }
 
@@ -62,10 +61,6 @@ export function useOpenOriginal({ id, url }: Article): () => void {
   // Portals refuse to be framed, and a browser allows a new tab only from the press itself.
   if (Platform.OS === 'web' || !isLoadable(url)) return () => openOutside(url);
   return () => navigation.navigate('Browser', { articleId: id });
-}
-
-export function useIsRead(articleId: string): boolean {
-  return useReadMarks(({ articleIds }) => articleIds.includes(articleId));
 }
 
 interface RelatedStories {

@@ -1,7 +1,9 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { toLatin } from '@vrelo/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePreferences } from '@/store/preferences';
 import { COLUMN_WIDTH, PALETTES, type Palette } from '@/theme/tokens';
 import { useTextScale } from '@/platform/textScale';
 
@@ -51,4 +53,9 @@ const LARGE_TEXT_SCALE = 1.5;
 
 export function useHasLargeText(): boolean {
   return useTextScale() >= LARGE_TEXT_SCALE;
+}
+
+/** News text in the reader's alphabet, for what `Text` does not draw: labels, titles and shares. */
+export function useNewsText(text = ''): string {
+  return usePreferences(({ isLatinOnly }) => isLatinOnly) ? toLatin(text) : text;
 }

@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { formatAge } from '@/i18n/dates';
+import { formatAge, formatClockTime } from '@/i18n/dates';
 
 const TICK = 20 * SECOND;
 
@@ -59,6 +59,13 @@ export function useRelativeTime(time: number): string {
   const { t, i18n } = useTranslation('news');
   const now = useNow((now) => lastChangeOfAge(time, now));
   return now - time < MINUTE ? t('justNow') : formatAge(time, now, i18n.language);
+}
+
+/** The start of the reader's present day. */
+export const useToday = () => useNow((now) => startOfDay(now).getTime());
+
+export function useClockTime(time: number): string {
+  return formatClockTime(time, useToday(), useTranslation().i18n.language);
 }
 
 /** Checks four times a second, so that no second is skipped. Only a change renders. */

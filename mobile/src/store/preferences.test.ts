@@ -24,6 +24,7 @@ describe('preferences', () => {
     device.records.set('vrelo/preferences', JSON.stringify({ version: 1, data }));
     expect((await launch()).usePreferences.getState()).toEqual({
       language: 'en',
+      isLatinOnly: false,
       autoplay: 'wifi',
       dataSaver: false,
       hiddenSourceIds: ['una'],

@@ -11,6 +11,8 @@ export const AUTOPLAY_MODES = ['always', 'wifi', 'never'] as const;
 const preferencesSchema = z.object({
   /** Null follows the device. */
   language: languageSchema.nullable().catch(null),
+  /** Cyrillic news is shown in Latin. */
+  isLatinOnly: z.boolean().catch(false),
   autoplay: z.enum(AUTOPLAY_MODES).catch('wifi'),
   dataSaver: z.boolean().catch(false),
   hiddenSourceIds: validItemsOf(idSchema).catch([]),

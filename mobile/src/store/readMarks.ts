@@ -8,7 +8,7 @@ const MAX_READ_MARKS = 1000;
 
 const readMarksSchema = z.object({ articleIds: validItemsOf(idSchema) });
 
-/** The articles that the reader opened, oldest first. */
+/** The articles that the reader opened and the first reports of their events, oldest first. */
 export const useReadMarks = create<z.infer<typeof readMarksSchema>>(() => ({ articleIds: [] }));
 
 export function restoreReadMarks(): Promise<void> {

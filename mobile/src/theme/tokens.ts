@@ -14,6 +14,7 @@ export const TYPE_SCALE = {
   section: [20, 26],
   lead: [19, 25],
   headline: [16, 22],
+  compact: [15, 20],
   body: [16, 24],
   detail: [14, 21],
   caption: [12, 16],
@@ -36,11 +37,14 @@ export const TAB_LABEL = {
   lineHeight: 16,
 } as const;
 
+/** Syne's own zero looks like the letter o. */
+export const LINING_FIGURES = { fontVariant: ['lining-nums' as const] };
+
 export const GRID = 4;
 export const GUTTER = 16;
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 640;
 export const TAB_BAR_HEIGHT = 56;
-export const RADII = { picture: 12, control: 16, card: 20 };
+export const RADII = { thumbnail: 10, picture: 12, control: 16, card: 20 };
 export const TINT_OPACITY = 0.13;
 export const PICTURE_FADE_MS = 200;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { IconButton } from '@/components/ui/Button';
 import { useSaveToggle } from '@/hooks/saved';
+import { useNewsText } from '@/hooks/theme';
 import { shareLink } from '@/platform/shareLink';
 import { showToast } from '@/store/toast';
 
@@ -31,10 +32,11 @@ interface ShareButtonProps {
 
 export function ShareButton({ title, url }: ShareButtonProps) {
   const { t } = useTranslation('article');
+  const headline = useNewsText(title);
 
   async function share() {
     try {
-      if ((await shareLink(title, url)) === 'copied') showToast({ message: t('linkCopied') });
+      if ((await shareLink(headline, url)) === 'copied') showToast({ message: t('linkCopied') });
     } catch {
       showToast({ message: t('shareFailed'), tone: 'failure' });
     }

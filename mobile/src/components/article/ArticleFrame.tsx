@@ -7,53 +7,73 @@ import { SaveButton } from '@/components/saved/SaveButton';
 import { CARD_SURFACE } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenArticle } from '@/hooks/article';
 import { useSaveToggle } from '@/hooks/saved';
-
-const BOOKMARK_PLACES = {
-  top: 'absolute right-1 top-[3px]',
-  bottom: 'absolute bottom-[3px] right-1',
-};
+import { useHasLargeText } from '@/hooks/theme';
+import { Byline } from './Byline';
+import { badgeWidthOf, CoverageBadge } from './CoverageBadge';
 
 interface ArticleFrameProps {
   article: Article;
   source: Source;
+  /** The other portals that report its event. */
+  others: readonly Source[];
+  time: string;
   isRead: boolean;
-  /** What a phone's screen reader says after the headline and the source. */
-  details: readonly (string | false | undefined)[];
-  bookmarkAt: keyof typeof BOOKMARK_PLACES;
+  /** What a phone's screen reader says between the source and the time. */
+  details?: readonly (string | false | undefined)[];
+  /** Set where the other reports unfold in place. */
+  isUnfolded?: boolean;
+  onPress: () => void;
+  onPressOthers: () => void;
   children: ReactNode;
 }
 
-/** A card that opens its article, with a bookmark over one corner. */
-export function ArticleFrame({
-  article,
-  source,
-  isRead,
-  details,
-  bookmarkAt,
-  children,
-}: ArticleFrameProps) {
+/** A card that ends in its byline. Buttons cannot nest, so "+3" and the bookmark lie over its corner. */
+export function ArticleFrame(props: ArticleFrameProps) {
+  const { article, source, others, time, isRead, details = [], isUnfolded, onPressOthers } = props;
   const { t } = useTranslation(['news', 'saved']);
-  const open = useOpenArticle(article);
   const { isSaved, toggle } = useSaveToggle(article, source);
-  const spoken = [article.title, source.name, ...details, isRead && t('alreadyRead')];
+  const hasOthers = others.length > 0;
+  const isBadgeBelow = useHasLargeText() && hasOthers;
+  const spoken = [
+    article.title,
+    hasOthers ? `${source.name} ${t('andOthers', { others: others.length })}` : source.name,
+    ...details,
+    time,
+    isRead && t('alreadyRead'),
+  ];
+  const actions = [
+    { name: 'save', label: t(isSaved ? 'saved:unsave' : 'saved:save') },
+    ...(hasOthers ? [{ name: 'reports', label: t('reports.title') }] : []),
+  ];
 
   return (
     <View className="grow">
       <Touchable
         testID="article-card"
         spokenAs={spoken.filter(Boolean).join(', ')}
-        accessibilityActions={[{ name: 'save', label: t(isSaved ? 'saved:unsave' : 'saved:save') }]}
+        accessibilityActions={actions}
         className={clsx('grow', CARD_SURFACE)}
-        onAccessibilityAction={toggle}
-        onPress={open}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'save' ? toggle() : onPressOthers()
+        }
+        onPress={props.onPress}
       >
-        {children}
+        {props.children}
+        <View
+          className={clsx(
+            'flex-row pl-3.5 pt-1',
+            isBadgeBelow ? 'pb-touch pr-3.5' : 'pb-[9px] pr-10',
+          )}
+        >
+          <Byline source={source} time={time} showsCity={isUnfolded} />
+          {hasOthers && !isBadgeBelow && <View style={{ width: badgeWidthOf(others) }} />}
+        </View>
         {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
       </Touchable>
-      {/* A phone's screen reader saves by the card's action. A browser has no such actions. */}
-      <View aria-hidden={Platform.OS !== 'web'} className={BOOKMARK_PLACES[bookmarkAt]}>
+      {/* A phone's screen reader uses the card's actions. A browser has no such actions. */}
+      <View aria-hidden={Platform.OS !== 'web'} className="absolute bottom-0 right-0 flex-row">
+        {hasOthers && <CoverageBadge {...{ others, isUnfolded }} onPress={onPressOthers} />}
         <SaveButton isSaved={isSaved} onPress={toggle} />
       </View>
     </View>

@@ -18,6 +18,7 @@ import { ArticleVideo } from './ArticleVideo';
 import { CategoryLink } from './CategoryLabel';
 import { Headline } from './Headline';
 import { RelatedStories } from './RelatedStories';
+import { ReportsLink } from './ReportsSheet';
 
 const PICTURE_ASPECT = 16 / 9;
 
@@ -51,7 +52,7 @@ interface ArticleBodyProps {
   isPictureInView: boolean;
 }
 
-export function ArticleBody({ article, source, isPictureInView }: ArticleBodyProps) {
+function ArticleBody({ article, source, isPictureInView }: ArticleBodyProps) {
   const { title, summary, category, videoUrl, topicId } = article;
   const { t } = useTranslation('article');
   const pictureUrl = usePictureUrl(article, 'wide');
@@ -77,7 +78,8 @@ export function ArticleBody({ article, source, isPictureInView }: ArticleBodyPro
           icon="open-outline"
           onPress={openOriginal}
         />
-        {topicId !== null && <TopicLink topicId={topicId} />}
+        <ReportsLink article={article} />
+        {topicId !== null && <TopicLink topicId={topicId} offersFollow />}
       </View>
     </View>
   );

@@ -7,10 +7,11 @@ import { CATEGORY_ICONS } from '@/theme/categoryIcons';
 import { PICTURE_FADE_MS } from '@/theme/tokens';
 
 export const PICTURE_SHAPES = {
-  thumbnail: 'size-[72px] min-[360px]:size-thumbnail',
-  band: 'h-24 w-full',
-  cover: 'aspect-cover w-full',
-  hero: 'aspect-video w-full',
+  placeholder: { frame: 'size-7 rounded-[8px]', iconSize: 16 },
+  thumbnail: { frame: 'h-[57px] w-[76px] rounded-thumbnail', iconSize: 24 },
+  band: { frame: 'h-24 w-full', iconSize: 44 },
+  hero: { frame: 'aspect-video w-full', iconSize: 44 },
+  fill: { frame: 'absolute inset-0', iconSize: 44 },
 };
 
 interface ArticlePictureProps {
@@ -19,31 +20,26 @@ interface ArticlePictureProps {
   shape: keyof typeof PICTURE_SHAPES;
 }
 
-/** The shape is its least size: in a card that is stretched, a wide picture takes the spare room. */
+/** The picture, or the category's icon on its tint when there is none or it cannot be loaded. */
 export function ArticlePicture({ url, category, shape }: ArticlePictureProps) {
+  const { frame, iconSize } = PICTURE_SHAPES[shape];
+  const icon = <Icon name={CATEGORY_ICONS[category]} size={iconSize} tone={category} />;
   return (
     <View
       aria-hidden
-      className={clsx(
-        'overflow-hidden',
-        `bg-${category}/tint`,
-        shape === 'thumbnail' ? 'self-start rounded-picture' : 'grow',
-      )}
+      className={clsx('items-center justify-center overflow-hidden', `bg-${category}/tint`, frame)}
     >
-      <View className={PICTURE_SHAPES[shape]} />
-      <RemoteImage
-        url={url}
-        transition={PICTURE_FADE_MS}
-        fallback={
-          <View className="absolute inset-0 items-center justify-center">
-            <Icon
-              name={CATEGORY_ICONS[category]}
-              size={shape === 'thumbnail' ? 32 : 44}
-              tone={category}
-            />
-          </View>
-        }
-      />
+      {url === null ? (
+        icon
+      ) : (
+        // iOS shrinks a picture to fit its frame, not to cover it, which would blur a tall hero.
+        <RemoteImage
+          url={url}
+          transition={PICTURE_FADE_MS}
+          enforceEarlyResizing={shape !== 'hero'}
+          fallback={icon}
+        />
+      )}
     </View>
   );
 }

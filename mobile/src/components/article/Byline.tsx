@@ -1,20 +1,22 @@
 import type { Source } from '@vrelo/core';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SourceCountBadge } from '@/components/source/SourceCountBadge';
 import { SourceLogo } from '@/components/source/SourceLogo';
 import { Text } from '@/components/ui/Text';
 
 interface BylineProps {
   source: Source;
   time: string;
-  sourceCount?: number;
+  showsCity?: boolean;
+  /** A tag after the time. */
+  children?: ReactNode;
 }
 
-export function Byline({ source, time, sourceCount = 1 }: BylineProps) {
-  // Each part leads with a 12-point gap. The row hangs out by as much, which clips the dot from
-  // a time that has wrapped. The margin on the right is the place of the bookmark.
+export function Byline({ source, time, children }: BylineProps) {
+  // Each part starts with a 12-point gap, and the row is shifted left by as much. So a part that
+  // wraps to a new line loses its dot.
   return (
-    <View className="mr-6 overflow-hidden">
+    <View className="shrink overflow-hidden">
       <View className="-ml-3 flex-row flex-wrap items-center">
         <View className="min-h-6 max-w-full flex-row items-center gap-1.5 pl-3">
           <SourceLogo source={source} size={18} />
@@ -28,11 +30,7 @@ export function Byline({ source, time, sourceCount = 1 }: BylineProps) {
             {time}
           </Text>
         </View>
-        {sourceCount > 1 && (
-          <View className="pl-3">
-            <SourceCountBadge count={sourceCount} />
-          </View>
-        )}
+        {children && <View className="max-w-full pl-3">{children}</View>}
       </View>
     </View>
   );

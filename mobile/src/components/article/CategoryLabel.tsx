@@ -12,7 +12,7 @@ interface CategoryLabelProps {
 export function CategoryLabel({ category }: CategoryLabelProps) {
   const { t } = useTranslation('news');
   return (
-    <Text variant="overline" tone={category}>
+    <Text variant="overline" tone={category} className="max-w-full">
       {t(`category.${category}`)}
     </Text>
   );

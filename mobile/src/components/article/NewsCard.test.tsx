@@ -4,43 +4,67 @@ import { tapLightly } from '@/platform/haptics';
 import { Image } from 'expo-image';
 import { Icon } from '@/components/ui/Icon';
 import { useTextScale } from '@/platform/textScale';
+import { setSources } from '@/lists/sources';
+import { setPreferences } from '@/store/preferences';
 import { useNetwork } from '@/store/network';
 import { markRead } from '@/store/readMarks';
 import { anArticle, aSource } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { NewsCard } from './NewsCard';
 
-const mockSources = { miljacka: aSource() };
-jest.mock('@/hooks/sources', () => ({ useSource: (id) => mockSources[id] }));
 jest.mock('@/platform/textScale');
 jest.mock('@/platform/haptics');
 
+const SOURCES = ['miljacka', 'una', 'vrbas', 'neretva'].map((id) => aSource({ id }));
 const FIRST_PICTURE = 'https://miljacka.example/1.jpg';
 const SECOND_PICTURE = 'https://miljacka.example/2.jpg';
 
 const card = (fields) => <NewsCard article={anArticle({ publishedAt: Date.now(), ...fields })} />;
 const image = (url) =>
   screen.UNSAFE_queryAllByType(Image).find(({ props }) => props.source === url);
+const badge = () => screen.queryByText(/^\+/, { includeHiddenElements: true });
 const icons = () => screen.UNSAFE_queryAllByType(Icon).map(({ props }) => props.name);
 
 beforeEach(() => {
   jest.useFakeTimers();
   useTextScale.mockReturnValue(1);
+  setPreferences({ hiddenSourceIds: [], isLatinOnly: false });
+  setSources(SOURCES);
 });
 
 it('is one stop for a screen reader, headline first', () => {
   const publishedAt = Date.now() - 21 * HOUR;
-  renderScreen(card({ title: 'Otvoren most', sourceCount: 4, publishedAt }), { language: 'bs' });
+  const eventSourceIds = SOURCES.map(({ id }) => id);
+  renderScreen(card({ title: 'Otvoren most', eventSourceIds, publishedAt }), { language: 'bs' });
 
   expect(screen.getByRole('button')).toHaveAccessibleName(
-    'Otvoren most, Miljacka, BiH, prije 21 sat, 4 izvora',
+    'Otvoren most, Miljacka i još 3, BiH, prije 21 sat',
   );
-  expect(screen.getByText('4 izvora')).toBeOnTheScreen();
+  expect(badge()).toHaveTextContent('+3');
 });
 
-it('has no badge for a single source', () => {
-  renderScreen(card({ sourceCount: 1 }));
-  expect(screen.getByRole('button')).not.toHaveTextContent(/source/);
+it('counts neither hidden nor disabled sources, and has no badge for a single one', () => {
+  const eventSourceIds = ['ugasen', 'una', 'vrbas', 'miljacka'];
+  renderScreen(card({ eventId: 'prvi', eventSourceIds }));
+  expect(badge()).toHaveTextContent('+2');
+
+  act(() => setPreferences({ hiddenSourceIds: ['una', 'vrbas'] }));
+
+  expect(badge()).toBeNull();
+});
+
+it("leads to a portal's own earlier report", () => {
+  renderScreen(card({ eventId: 'prvi', eventSourceIds: ['miljacka'] }));
+  expect(badge()).toHaveTextContent('+1');
+});
+
+it("names its category, except under that category's chip", () => {
+  const article = anArticle({ category: 'sport' });
+  renderScreen(<NewsCard article={article} />);
+  expect(screen.getByText('SPORT')).toBeOnTheScreen();
+
+  screen.rerender(<NewsCard article={article} showsCategory={false} />);
+  expect(screen.queryByText('SPORT')).toBeNull();
 });
 
 it('opens its article', async () => {
@@ -92,6 +116,17 @@ it('marks matches without changing the text', () => {
   expect(screen.getByText(excerpt.text)).toBeOnTheScreen();
 });
 
+it('shows and speaks Cyrillic in Latin for a reader who asks, with its matches in place', () => {
+  setPreferences({ isLatinOnly: true });
+  const article = anArticle({ title: 'Љубиње добило џамију' });
+  renderScreen(<NewsCard article={article} highlights={[{ start: 14, end: 20 }]} />);
+
+  expect(screen.getByTestId('article-title')).toHaveTextContent('Ljubinje dobilo džamiju');
+  expect(screen.getByTestId('article-title').props.className).toContain('font-sans-bold');
+  expect(screen.getByTestId('highlight')).toHaveTextContent('džamiju');
+  expect(screen.getByRole('button')).toHaveAccessibleName(/^Ljubinje dobilo/);
+});
+
 it('asks for no logo over plain http, which phones refuse', () => {
   const source = aSource({ id: 'stari', logoUrl: 'http://stari.example/logo.png' });
   renderScreen(<NewsCard article={anArticle({ sourceId: source.id })} source={source} />);
@@ -99,8 +134,8 @@ it('asks for no logo over plain http, which phones refuse', () => {
   expect(screen.getByText('S', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it('dims once read, and says so', () => {
-  renderScreen(card({ id: 'procitan' }));
+it('dims once any report of its event is read, and says so', () => {
+  renderScreen(card({ eventId: 'procitan' }));
   expect(screen.getByTestId('article-title').props.className).toContain('text-ink');
 
   act(() => markRead('procitan'));
@@ -148,12 +183,24 @@ it('tries a picture again when the connection returns', () => {
   expect(image(FIRST_PICTURE)).toBeDefined();
 });
 
+it('asks again for a picture that hung, but not for one that came', () => {
+  useNetwork.setState({ isConnected: false });
+  renderScreen(card({ imageUrl: FIRST_PICTURE }));
+  const instances = () => [FIRST_PICTURE, SOURCES[0].logoUrl].map((url) => image(url).instance);
+  const before = instances();
+  fireEvent(image(SOURCES[0].logoUrl), 'load');
+
+  act(() => useNetwork.setState({ isConnected: true }));
+
+  expect(instances().map((it, index) => it === before[index])).toEqual([false, true]);
+});
+
 it("shows the source's initial until its logo has loaded", () => {
   const initial = () => screen.queryByText('M', { includeHiddenElements: true });
   renderScreen(card());
   expect(initial()).not.toBeNull();
 
-  fireEvent(image(mockSources.miljacka.logoUrl), 'load');
+  fireEvent(image(SOURCES[0].logoUrl), 'load');
 
   expect(initial()).toBeNull();
 });

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useIsRead } from '@/hooks/article';
+import { useOpenArticle } from '@/hooks/article';
+import { useIsRead, useOtherSources } from '@/hooks/events';
 import { usePictureUrl } from '@/hooks/media';
 import { useSource } from '@/hooks/sources';
 import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
@@ -13,18 +14,21 @@ import { useRelativeTime } from '@/hooks/time';
 import { COLUMN_WIDTH } from '@/theme/tokens';
 import { ArticleFrame } from './ArticleFrame';
 import { ArticlePicture, PICTURE_SHAPES } from './ArticlePicture';
-import { Byline } from './Byline';
 import { CategoryLabel } from './CategoryLabel';
 import { highlighted } from './highlighted';
+import { useShowReports } from './ReportsSheet';
 
-const HEADLINE_LINES = { thumbnail: 5, cover: 3, band: 5 };
+const HEADLINE_LINES = { row: 4, lead: 3 };
 
-export interface NewsCardProps {
+interface NewsCardProps {
   article: Article;
+  /** A lead has its picture across the top. */
   variant?: 'row' | 'lead';
+  /** False under the category's own chip. */
+  showsCategory?: boolean;
   /** Keeps the picture's place without downloading it, while the card is far out of sight. */
   isPictureHeld?: boolean;
-  /** A stored copy, which stands in once the source is disabled. */
+  /** A stored copy, used once the source is disabled. */
   source?: Source;
   /** Matches in the title. */
   highlights?: readonly Highlight[];
@@ -34,91 +38,99 @@ export interface NewsCardProps {
 export const NewsCard = memo(function NewsCard({
   article,
   variant = 'row',
+  showsCategory = true,
   isPictureHeld = false,
   source: storedSource,
   highlights,
   excerpt,
 }: NewsCardProps) {
-  const { id, title, summary, category, imageUrl, sourceCount } = article;
+  const { title, summary, category } = article;
   const { t } = useTranslation('news');
   const source = useSource(article.sourceId) ?? storedSource;
-  const isRead = useIsRead(id);
-  const age = useRelativeTime(article.publishedAt);
+  const others = useOtherSources(article);
+  const isRead = useIsRead(article);
+  const time = useRelativeTime(article.publishedAt);
+  const open = useOpenArticle(article);
+  const showReports = useShowReports();
   const hasLargeText = useHasLargeText();
   const isRoomy = useColumnWidth() === COLUMN_WIDTH;
-  const isWide = variant === 'lead' || hasLargeText;
-  const pictureUrl = usePictureUrl(article, isWide ? 'wide' : 'thumbnail');
+  const isLead = variant === 'lead';
+  const pictureUrl = usePictureUrl(article, isLead ? 'wide' : 'thumbnail');
   if (!source) return null;
 
-  const wideShape = imageUrl === null ? 'band' : 'cover';
-  const shape = isWide ? wideShape : 'thumbnail';
+  const rowShape = pictureUrl === null ? 'placeholder' : 'thumbnail';
   const picture = (
-    <ArticlePicture url={isPictureHeld ? null : pictureUrl} category={category} shape={shape} />
+    <ArticlePicture
+      url={isPictureHeld ? null : pictureUrl}
+      category={category}
+      shape={isLead ? 'fill' : rowShape}
+    />
   );
-  const details = [
-    t(`category.${category}`),
-    age,
-    sourceCount > 1 && t('sources', { count: sourceCount }),
-    excerpt?.text,
-  ];
+  const label = showsCategory && <CategoryLabel category={category} />;
+  // Large text needs the whole width, so the picture moves above the headline.
+  const isStacked = hasLargeText && !isLead;
   // On a tablet a headline takes one line, and would leave its thumbnail beside a gap.
-  const showsSummary = isRoomy && !isWide && !excerpt && summary !== '';
+  const showsSummary = isRoomy && !isLead && !hasLargeText && !excerpt && summary !== '';
   // A match must not be cut off.
   const isUncut = hasLargeText || Boolean(highlights?.length);
 
   return (
-    <ArticleFrame {...{ article, source, isRead, details }} bookmarkAt="bottom">
-      {isWide && picture}
-      <View className="gap-2 px-4 pb-3 pt-4">
-        <View className="flex-row gap-3">
-          <View className="flex-1 gap-1">
-            <CategoryLabel category={category} />
-            <Text
-              testID="article-title"
-              variant={variant === 'lead' && !hasLargeText ? 'lead' : 'headline'}
-              tone={isRead ? 'muted' : 'ink'}
-              numberOfLines={isUncut ? undefined : HEADLINE_LINES[shape]}
-            >
-              {highlighted(title, highlights)}
-            </Text>
-            {showsSummary && (
-              <Text variant="detail" tone="muted" numberOfLines={2}>
-                {summary}
-              </Text>
-            )}
-          </View>
-          {!isWide && picture}
+    <ArticleFrame
+      {...{ article, source, others, time, isRead }}
+      details={[showsCategory && t(`category.${category}`), excerpt?.text]}
+      onPress={open}
+      onPressOthers={() => showReports(article)}
+    >
+      {isLead && (
+        <View className="grow">
+          <View className={pictureUrl === null ? 'h-20' : 'aspect-cover w-full'} />
+          {picture}
         </View>
-        {excerpt && (
-          <Text variant="detail" tone="muted">
-            {highlighted(excerpt.text, excerpt.highlights)}
+      )}
+      <View className="flex-row gap-3 px-3.5 pt-2.5">
+        <View className="flex-1 gap-0.5">
+          {isStacked ? (
+            <View className="flex-row flex-wrap items-center gap-x-2 py-1">
+              {picture}
+              {label}
+            </View>
+          ) : (
+            label
+          )}
+          <Text
+            testID="article-title"
+            variant={isLead && !hasLargeText ? 'lead' : 'headline'}
+            tone={isRead ? 'muted' : 'ink'}
+            numberOfLines={isUncut ? undefined : HEADLINE_LINES[variant]}
+          >
+            {highlighted(title, highlights)}
           </Text>
-        )}
-        <Byline source={source} time={age} sourceCount={sourceCount} />
+          {showsSummary && (
+            <Text variant="detail" tone="muted" numberOfLines={2}>
+              {summary}
+            </Text>
+          )}
+        </View>
+        {!isLead && !isStacked && picture}
       </View>
+      {excerpt && (
+        <Text variant="detail" tone="muted" className="px-3.5 pt-1">
+          {highlighted(excerpt.text, excerpt.highlights)}
+        </Text>
+      )}
     </ArticleFrame>
   );
 });
 
-type NewsCardSkeletonProps = Pick<NewsCardProps, 'variant'>;
-
-export function NewsCardSkeleton({ variant = 'row' }: NewsCardSkeletonProps) {
+export function NewsCardSkeleton() {
   return (
-    <Card testID="article-skeleton">
-      {variant === 'lead' && <View className={clsx('bg-line', PICTURE_SHAPES.cover)} />}
-      <View className="gap-3 p-4">
-        <View className="flex-row gap-3">
-          <View className="flex-1 gap-2.5">
-            <View className="h-3 w-16 rounded-full bg-line" />
-            <View className="h-4 w-11/12 rounded-full bg-line" />
-            <View className="h-4 w-2/3 rounded-full bg-line" />
-          </View>
-          {variant === 'row' && (
-            <View className={clsx('rounded-picture bg-line', PICTURE_SHAPES.thumbnail)} />
-          )}
-        </View>
-        <View className="h-4 w-2/5 rounded-full bg-line" />
+    <Card testID="article-skeleton" className="flex-row gap-3 px-3.5 py-3">
+      <View className="flex-1 gap-2.5">
+        <View className="h-4 w-11/12 rounded-full bg-line" />
+        <View className="h-4 w-2/3 rounded-full bg-line" />
+        <View className="mt-4 h-3.5 w-2/5 rounded-full bg-line" />
       </View>
+      <View className={clsx('bg-line', PICTURE_SHAPES.thumbnail.frame)} />
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import type { Article } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Titles';
 import { Skeleton } from '@/components/ui/Loading';
-import { Text } from '@/components/ui/Text';
+import { InlineRetry } from '@/components/ui/Notice';
 import { useRelatedStories } from '@/hooks/article';
 import { NewsCard, NewsCardSkeleton } from './NewsCard';
 
@@ -13,7 +12,7 @@ interface RelatedStoriesProps {
 }
 
 export function RelatedStories({ article }: RelatedStoriesProps) {
-  const { t } = useTranslation(['article', 'common']);
+  const { t } = useTranslation('article');
   const { stories, status, retry } = useRelatedStories(article);
   // Most articles without a topic have nothing related, so nothing is promised for them.
   const isAwaited = status !== 'ready' && article.topicId !== null;
@@ -22,7 +21,7 @@ export function RelatedStories({ article }: RelatedStoriesProps) {
   return (
     <View testID="related-stories" className="pt-6">
       <SectionTitle title={t('related')} />
-      <View className="gap-3 px-4">
+      <View className="gap-2 px-4">
         {stories.map((story) => (
           <NewsCard key={story.id} article={story} />
         ))}
@@ -32,12 +31,7 @@ export function RelatedStories({ article }: RelatedStoriesProps) {
           </Skeleton>
         )}
         {status === 'unavailable' && (
-          <View className="items-center rounded-card bg-subtle px-4 pb-1 pt-4">
-            <Text variant="detail" tone="muted" className="max-w-full text-center">
-              {t('relatedUnavailable')}
-            </Text>
-            <Button kind="plain" label={t('common:retry')} onPress={retry} />
-          </View>
+          <InlineRetry message={t('relatedUnavailable')} onRetry={retry} />
         )}
       </View>
     </View>

@@ -54,7 +54,10 @@ export function WebPage({ startUrl, onChange, ref }: WebPageProps) {
 
   const onError: WebViewProps['onError'] = (event) => {
     const { url, canGoBack } = event.nativeEvent;
-    if (loadsHere(url) || !canGoBack) return fail();
+    if (loadsHere(url) || !canGoBack) {
+      fail();
+      return;
+    }
     // Android loads a refused link anyway if the refusal takes over 250 ms. No retry could work.
     event.preventDefault();
     ref.current?.goBack();

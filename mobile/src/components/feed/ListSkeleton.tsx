@@ -4,7 +4,7 @@ import { NewsCardSkeleton } from '@/components/article/NewsCard';
 import { TimelineEventSkeleton } from '@/components/topic/TimelineEvent';
 import { Skeleton } from '@/components/ui/Loading';
 
-const CARDS_TO_FILL_A_SCREEN = 4;
+const CARDS_TO_FILL_A_SCREEN = 6;
 
 export interface ListSkeletonProps {
   withLead?: boolean;
@@ -20,15 +20,11 @@ export function ListSkeleton(props: ListSkeletonProps) {
 }
 
 /** The skeleton's shapes, standing still. */
-export function BlankRows({ withLead, asTimeline }: ListSkeletonProps) {
+export function BlankRows({ asTimeline }: ListSkeletonProps) {
   return (
-    <View className={clsx('px-4', !asTimeline && 'gap-3 pb-3')}>
+    <View className={clsx(!asTimeline && 'gap-2 px-4 pb-2')}>
       {Array.from({ length: CARDS_TO_FILL_A_SCREEN }, (_, place) =>
-        asTimeline ? (
-          <TimelineEventSkeleton key={place} />
-        ) : (
-          <NewsCardSkeleton key={place} variant={withLead && place === 0 ? 'lead' : 'row'} />
-        ),
+        asTimeline ? <TimelineEventSkeleton key={place} /> : <NewsCardSkeleton key={place} />,
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { NewsList } from './NewsList';
 jest.mock('@/hooks/lists');
 jest.mock('@/hooks/sources', () => ({
   useSource: () => require('../../../../core/test/builders').aSource(),
+  useShownSources: () => [],
 }));
 jest.useFakeTimers();
 

@@ -13,8 +13,6 @@ import { Entrance } from './Entrance';
 import { OrderedCell } from './OrderedCell';
 import { dayOf, listRowsOf, type ListRow } from './listRows';
 
-/** After the header and the first day's name. */
-const FIRST_EVENT_ROW = 2;
 const GROW = { flexGrow: 1 };
 
 const keyOf = (row: ListRow) => row.key;
@@ -66,9 +64,9 @@ export const NewsScroller = memo(function NewsScroller({
           {row.kind === 'day' ? (
             <DayDivider day={row.day} today={today} />
           ) : row.kind === 'event' ? (
-            <TimelineEvent article={row.article} isNewest={index === FIRST_EVENT_ROW} />
+            <TimelineEvent article={row.article} />
           ) : (
-            <View className="px-4 pb-3">
+            <View className="px-4 pb-2">
               <NewsCard article={row.article} variant={row.kind} />
             </View>
           )}

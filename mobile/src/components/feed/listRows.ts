@@ -15,7 +15,7 @@ const TOP_ROW: ListRow = { kind: 'top', key: 'top' };
 export const dayOf = (time: number) => startOfDay(time).getTime();
 
 interface RowOptions {
-  /** The start of the reader's present day, whose stories need no divider except in a timeline. */
+  /** The start of the reader's present day, whose stories need no divider. A timeline draws its own. */
   today: number;
   withLead: boolean;
   asTimeline?: boolean;
@@ -24,7 +24,7 @@ interface RowOptions {
 export function listRowsOf(articles: readonly Article[], options: RowOptions) {
   const { today, withLead, asTimeline } = options;
   const rows: ListRow[] = [TOP_ROW];
-  let day = asTimeline ? Infinity : today;
+  let day = asTimeline ? -Infinity : today;
   const kind = asTimeline ? 'event' : 'row';
   for (const [index, article] of articles.entries()) {
     if (article.publishedAt < day) {

@@ -1,4 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 import { ScreenTitle } from '@/components/ui/Titles';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
-import { useNow } from '@/hooks/time';
+import { useToday } from '@/hooks/time';
 import { formatDay } from '@/i18n/dates';
 import logo from '../../../assets/logo.png';
 
@@ -18,7 +17,7 @@ interface MastheadProps {
 
 export function Masthead({ children }: MastheadProps) {
   const { t, i18n } = useTranslation();
-  const today = useNow((now) => startOfDay(now).getTime());
+  const today = useToday();
   // The masthead never scrolls away, so it must not take a second row from the news.
   const hasRoomForDate = !useHasLargeText();
   return (

@@ -7,7 +7,10 @@ import { renderScreen } from '../../../test/renderScreen';
 import { TopStories } from './TopStories';
 
 const mockSource = aSource();
-jest.mock('@/hooks/sources', () => ({ useSource: jest.fn(() => mockSource) }));
+jest.mock('@/hooks/sources', () => ({
+  useSource: jest.fn(() => mockSource),
+  useShownSources: () => [],
+}));
 
 const pictures = () =>
   screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.source !== mockSource.logoUrl);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { ReportsSheetHost } from '@/components/article/ReportsSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { DetailScreen } from './BackBar';
@@ -39,7 +40,9 @@ export function CrashedApp(props: FallbackProps) {
 export function guardScreen({ children }: { children: ReactElement }) {
   return (
     <FocusScope>
-      <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={CrashedScreen}>
+        <ReportsSheetHost>{children}</ReportsSheetHost>
+      </ErrorBoundary>
     </FocusScope>
   );
 }

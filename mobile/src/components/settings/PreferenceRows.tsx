@@ -50,6 +50,20 @@ export function SourcesRow() {
   );
 }
 
+export function AlphabetRow() {
+  const { t } = useTranslation('settings');
+  return (
+    <SwitchRow
+      icon="text"
+      tone="bih"
+      label={t('latin.label')}
+      detail={t('latin.detail')}
+      isOn={usePreferences((preferences) => preferences.isLatinOnly)}
+      onChange={(isOn) => setPreferences({ isLatinOnly: isOn })}
+    />
+  );
+}
+
 /** Each in its own words, so that a reader finds theirs from inside the other. */
 const LANGUAGES = [
   { value: 'bs', label: 'Bosanski' },

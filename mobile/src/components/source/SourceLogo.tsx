@@ -42,3 +42,16 @@ export function SourceLogo({ source, size }: SourceLogoProps) {
     </View>
   );
 }
+
+interface SourceLogosProps {
+  sources: readonly Source[];
+  size: number;
+  limit: number;
+}
+
+/** The first few logos, for a row that sets their gaps. */
+export function SourceLogos({ sources, size, limit }: SourceLogosProps) {
+  return sources
+    .slice(0, limit)
+    .map((source) => <SourceLogo key={source.id} source={source} size={size} />);
+}

@@ -9,7 +9,14 @@ jest.mock('@/hooks/sources', () => ({ useShownSources: () => mockSources }));
 
 it("counts all of a big story's sources, and shows one row of their logos", async () => {
   const sourceIds = mockSources.map(({ id }) => id);
-  const topic = { id: 'samit', title: 'Samit', status: 'active', articleCount: 36, sourceIds };
+  const topic = {
+    id: 'samit',
+    title: 'Samit',
+    articleCount: 36,
+    sourceIds,
+    createdAt: Date.now(),
+    events: [],
+  };
   renderScreen(<TopicHeader topic={topic} />);
 
   expect(await screen.findByText('36 articles · 26 sources')).toBeVisible();

@@ -2,15 +2,15 @@ import type { Topic } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Headline } from '@/components/article/Headline';
-import { SourceLogo } from '@/components/source/SourceLogo';
+import { SourceLogos } from '@/components/source/SourceLogo';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useNewsList } from '@/hooks/lists';
 import { useShownSources } from '@/hooks/sources';
-import { topicList } from '@/lists/listKey';
+import { useToday } from '@/hooks/time';
+import { formatSince } from '@/i18n/dates';
 import { FollowButton } from './FollowButton';
 
-/** A big story has dozens of sources, whose logos would push its timeline off the screen. */
+/** A big topic has dozens of sources, whose logos would push its timeline off the screen. */
 const MOST_LOGOS = 6;
 
 interface TopicHeaderProps {
@@ -18,18 +18,17 @@ interface TopicHeaderProps {
 }
 
 export function TopicHeader({ topic }: TopicHeaderProps) {
-  const { t } = useTranslation(['topic', 'news']);
+  const { t, i18n } = useTranslation(['topic', 'news']);
   const sources = useShownSources(topic.sourceIds);
-  const { articles, more } = useNewsList(topicList(topic.id), false);
-  // The topic's own count includes hidden sources' articles, so with those only the rows can tell.
-  const isCountKnown = more === 'end' || sources.length === topic.sourceIds.length;
+  const startedAt = Math.min(topic.createdAt, ...topic.events.map(({ firstAt }) => firstAt));
   const counts = [
-    isCountKnown && t('articles', { count: more === 'end' ? articles.length : topic.articleCount }),
+    t('articles', { count: topic.articleCount }),
     t('news:sources', { count: sources.length }),
+    formatSince(startedAt, useToday(), i18n.language),
   ];
 
   return (
-    <View className="gap-3 px-4 pb-3">
+    <View className="gap-3 px-4 pb-2">
       <Headline text={topic.title} />
       {sources.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-2">
@@ -39,9 +38,7 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
             aria-label={sources.map(({ name }) => name).join(', ')}
             className="flex-row gap-1"
           >
-            {sources.slice(0, MOST_LOGOS).map((source) => (
-              <SourceLogo key={source.id} source={source} size={24} />
-            ))}
+            <SourceLogos sources={sources} size={24} limit={MOST_LOGOS} />
           </View>
           <Text variant="detail" tone="muted" className="max-w-full">
             {counts.filter(Boolean).join(' · ')}
@@ -54,7 +51,7 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
   );
 }
 
-export function ArchivedNotice() {
+function ArchivedNotice() {
   const { t } = useTranslation('topic');
   return (
     <View className="flex-row items-center gap-3 rounded-control bg-subtle px-4 py-3">

@@ -7,13 +7,13 @@ import { highlighted } from '@/components/article/highlighted';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Tag } from '@/components/ui/Titles';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRootNavigation } from '@/hooks/navigation';
 import { useFollowCarryOver } from '@/hooks/saved';
-import { useShownSources } from '@/hooks/sources';
 import { useHasLargeText } from '@/hooks/theme';
 import { useRelativeTime } from '@/hooks/time';
-import { useTopic } from '@/hooks/topic';
+import { useShownTopic, useTopic } from '@/hooks/topic';
 import { FollowButton } from './FollowButton';
 
 const TITLE_LINES = 3;
@@ -22,6 +22,8 @@ interface TopicTileProps {
   id: string;
   title: string;
   caption: ReactNode;
+  /** Events since the reader's last visit. */
+  newCount?: number;
   /** Matches in the title. */
   highlights?: readonly Highlight[];
   /** A control beside the title, or under large text. */
@@ -29,7 +31,15 @@ interface TopicTileProps {
 }
 
 /** A card that opens its topic. */
-export function TopicTile({ id, title, caption, highlights, children }: TopicTileProps) {
+export function TopicTile({
+  id,
+  title,
+  caption,
+  newCount = 0,
+  highlights,
+  children,
+}: TopicTileProps) {
+  const { t } = useTranslation('topic');
   const navigation = useRootNavigation();
   const hasLargeText = useHasLargeText();
   const isUncut = hasLargeText || highlights !== undefined;
@@ -50,6 +60,11 @@ export function TopicTile({ id, title, caption, highlights, children }: TopicTil
         <Text variant="headline" numberOfLines={isUncut ? undefined : TITLE_LINES}>
           {highlighted(title, highlights)}
         </Text>
+        {newCount > 0 && (
+          <View className="flex-row">
+            <Tag label={t('newEvents', { count: newCount })} />
+          </View>
+        )}
       </Touchable>
       {children && <View className="py-3 pr-3">{children}</View>}
     </Card>
@@ -63,32 +78,35 @@ interface TopicProgressProps {
 /** Text such as "7 articles · 2 hours ago". */
 export function TopicProgress({ topic }: TopicProgressProps) {
   const { t } = useTranslation('topic');
+  const { articleCount } = useShownTopic(topic);
   const age = useRelativeTime(topic.lastArticleAt);
   const state = topic.status === 'archived' ? t('archivedLabel') : age;
-  return `${t('articles', { count: topic.articleCount })} · ${state}`;
+  return `${t('articles', { count: articleCount })} · ${state}`;
 }
 
 interface TopicLinkProps {
   topicId: string;
+  offersFollow?: boolean;
 }
 
-/** Article's way into its topic. It holds its place, and leads on, before the title has come. */
-export function TopicLink({ topicId }: TopicLinkProps) {
+/** An article's link to its topic. It can be tapped before the title has loaded. */
+export function TopicLink({ topicId, offersFollow = false }: TopicLinkProps) {
   const { t } = useTranslation(['topic', 'news']);
-
   const { topic, status } = useTopic(topicId);
-  const count = useShownSources(topic?.sourceIds ?? []).length;
   useFollowCarryOver(topicId, topic);
   if (status === 'missing') return null;
+  if (!topic) return <TopicTile id={topicId} title={t('untitled')} caption={t('title')} />;
 
-  const kind = t(topic?.status === 'archived' ? 'archivedLabel' : 'title');
+  const { id, title, eventCount, sourceIds } = topic;
+  const caption = [
+    t(topic.status === 'archived' ? 'archivedLabel' : 'title'),
+    eventCount > 1
+      ? t('events', { count: eventCount })
+      : sourceIds.length > 0 && t('news:sources', { count: sourceIds.length }),
+  ];
   return (
-    <TopicTile
-      id={topic?.id ?? topicId}
-      title={topic?.title ?? t('untitled')}
-      caption={count > 0 ? `${kind} · ${t('news:sources', { count })}` : kind}
-    >
-      {topic && <FollowButton topic={topic} shape="pill" />}
+    <TopicTile id={id} title={title} caption={caption.filter(Boolean).join(' · ')}>
+      {offersFollow && <FollowButton topic={topic} shape="pill" />}
     </TopicTile>
   );
 }

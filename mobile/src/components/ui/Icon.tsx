@@ -20,7 +20,7 @@ export function Icon({ name, size = 20, tone = 'ink' }: IconProps) {
 const SIZES = {
   small: { disc: 'size-8', glyph: 16 },
   medium: { disc: 'size-touch', glyph: 20 },
-  large: { disc: 'size-thumbnail', glyph: 40 },
+  large: { disc: 'size-[88px]', glyph: 40 },
 };
 
 interface IconDiscProps {

@@ -75,3 +75,21 @@ export function InlineError({ message }: InlineErrorProps) {
     </View>
   );
 }
+
+interface InlineRetryProps {
+  message: string;
+  onRetry: () => void;
+}
+
+/** Replaces one part of a screen that could not be loaded. */
+export function InlineRetry({ message, onRetry }: InlineRetryProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center rounded-control bg-subtle px-4 pb-1 pt-4">
+      <Text variant="detail" tone="muted" className="max-w-full text-center">
+        {message}
+      </Text>
+      <Button kind="plain" label={t('retry')} onPress={onRetry} />
+    </View>
+  );
+}

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { use, useEffect, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasLargeText } from '@/hooks/theme';
@@ -11,24 +11,33 @@ import { Button, IconButton } from './Button';
 import { InlineError } from './Notice';
 import { Text, TextScroller } from './Text';
 
-export interface OverlayProps {
+interface OverlayProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Another screen does not close it: its owner hides it until the reader is back. */
+  returnsWithScreen?: boolean;
   /** Places the content on the screen. */
   className: string;
   children: ReactNode;
 }
 
 /** Content over the dimmed screen. Back, Escape or a tap beside it closes it. */
-export function Overlay({ isOpen, title, onClose, className, children }: OverlayProps) {
+export function Overlay({
+  isOpen,
+  title,
+  onClose,
+  returnsWithScreen,
+  className,
+  children,
+}: OverlayProps) {
   const { top, left, right } = useSafeAreaInsets();
   const screen = use(NavigationContext);
 
   // A link or a tapped push opens another screen, which a modal would go on covering.
   useEffect(
-    () => (isOpen ? screen?.addListener('blur', onClose) : undefined),
-    [screen, isOpen, onClose],
+    () => (isOpen && !returnsWithScreen ? screen?.addListener('blur', onClose) : undefined),
+    [screen, isOpen, returnsWithScreen, onClose],
   );
 
   return (
@@ -70,6 +79,9 @@ type SheetProps = Omit<OverlayProps, 'className'>;
 export function Sheet({ children, ...props }: SheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  // A hidden modal drops its content, and with it the reader's place.
+  const offset = useRef(0);
   return (
     <Overlay className="justify-end" {...props}>
       <View className="mt-12 w-full max-w-column shrink rounded-t-card bg-card">
@@ -79,7 +91,14 @@ export function Sheet({ children, ...props }: SheetProps) {
           </Text>
           <IconButton icon="close" label={t('close')} onPress={props.onClose} />
         </View>
-        <TextScroller className="grow-0" contentContainerStyle={{ paddingBottom: bottom + GUTTER }}>
+        <TextScroller
+          ref={scroller}
+          className="grow-0"
+          contentContainerStyle={{ paddingBottom: bottom + GUTTER }}
+          scrollEventThrottle={100}
+          onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+          onLayout={() => scroller.current?.scrollTo({ y: offset.current, animated: false })}
+        >
           {children}
         </TextScroller>
       </View>

@@ -1,8 +1,10 @@
+import { toLatin } from '@vrelo/core';
 import { clsx } from 'clsx';
 import {
   Children,
+  cloneElement,
   isValidElement,
-  type ComponentProps,
+  type ComponentPropsWithRef,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -13,6 +15,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { useHasLargeText } from '@/hooks/theme';
+import { usePreferences } from '@/store/preferences';
 import type { ColourRole } from '@/theme/tokens';
 
 /** DM Sans and Syne have no Cyrillic, which takes the system's sans at the same weight. */
@@ -31,6 +34,7 @@ const VARIANTS = {
   compactTitle: { size: 'text-headline tracking-[-0.5px]', face: 'display' },
   lead: { size: 'text-lead', face: 'bold' },
   headline: { size: 'text-headline', face: 'bold' },
+  compactHeadline: { size: 'text-compact', face: 'bold' },
   body: { size: 'text-body', face: 'regular' },
   detail: { size: 'text-detail', face: 'regular' },
   caption: { size: 'text-caption', face: 'regular' },
@@ -49,13 +53,18 @@ export function hasCyrillic(content: unknown): boolean {
   return isValidElement<PropsWithChildren>(content) && hasCyrillic(content.props.children);
 }
 
-/** "BiH" is never upper-cased, so a style cannot do this. */
-function inCapitals(content: ReactNode): ReactNode {
-  return Children.map(content, (part) =>
-    typeof part === 'string' ? part.toUpperCase().replace(/\bBIH\b/g, 'BiH') : part,
-  );
+function mapStrings(content: ReactNode, change: (text: string) => string): ReactNode {
+  return Children.map(content, (part) => {
+    if (typeof part === 'string') return change(part);
+    if (!isValidElement<PropsWithChildren>(part)) return part;
+    return cloneElement(part, undefined, mapStrings(part.props.children, change));
+  });
 }
 
+/** "BiH" is never upper-cased, so a style cannot do this. */
+const inCapitals = (text: string) => text.toUpperCase().replace(/\bBIH\b/g, 'BiH');
+
+/** All text passes through here, so this is where Cyrillic becomes Latin for a reader who asks. */
 export function Text({
   variant = 'body',
   weight,
@@ -65,7 +74,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { size, face } = VARIANTS[variant];
-  const font = FACES[weight ?? face][hasCyrillic(children) ? 'cyrillic' : 'latin'];
+  const isCyrillic = hasCyrillic(children);
+  const needsLatin = usePreferences(({ isLatinOnly }) => isLatinOnly && isCyrillic);
+  const content = needsLatin ? mapStrings(children, toLatin) : children;
+  const font = FACES[weight ?? face][isCyrillic && hasCyrillic(content) ? 'cyrillic' : 'latin'];
   // Without `min-w-0`, a browser lets a long word run out of its row.
   return (
     <NativeText
@@ -74,13 +86,13 @@ export function Text({
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
     >
-      {variant === 'overline' ? inCapitals(children) : children}
+      {variant === 'overline' ? mapStrings(content, inCapitals) : content}
     </NativeText>
   );
 }
 
 /** For text that may hold no control. When it is large, a keyboard needs a stop to scroll it by. */
-export function TextScroller(props: ComponentProps<typeof ScrollView>) {
+export function TextScroller(props: ComponentPropsWithRef<typeof ScrollView>) {
   const isTabStop = useHasLargeText() && Platform.OS === 'web';
   return <ScrollView tabIndex={isTabStop ? 0 : undefined} {...props} />;
 }

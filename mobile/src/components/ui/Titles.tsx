@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '@/hooks/theme';
+import type { ColourRole } from '@/theme/tokens';
 import { Text } from './Text';
 
 interface ScreenTitleProps {
@@ -41,20 +42,32 @@ export function SectionTitle({ title }: SectionTitleProps) {
 
 interface GroupLabelProps {
   label: string;
+  tone?: ColourRole;
   className?: string;
 }
 
 /** The small heading over a group of cards or rows. */
-export function GroupLabel({ label, className }: GroupLabelProps) {
+export function GroupLabel({ label, tone = 'muted', className }: GroupLabelProps) {
   return (
     <Text
       role="heading"
       aria-level={2}
       variant="overline"
-      tone="muted"
+      tone={tone}
       className={clsx('px-1', className)}
     >
       {label}
     </Text>
+  );
+}
+
+/** A few words that stand out beside a caption. */
+export function Tag({ label }: { label: string }) {
+  return (
+    <View className="max-w-full rounded-full bg-accent-tint px-2 py-0.5">
+      <Text variant="caption" weight="bold" tone="accent">
+        {label}
+      </Text>
+    </View>
   );
 }

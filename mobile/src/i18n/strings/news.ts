@@ -7,6 +7,13 @@ export const news = inBothLanguages({
     sources_one: '{{count}} source',
     sources_other: '{{count}} sources',
     justNow: 'just now',
+    mostReported: 'Most reported',
+    andOthers: 'and {{others}} more',
+    reports: {
+      title: 'How portals report it',
+      first: 'First to report',
+      unavailable: "Couldn't load the other reports. Check your connection.",
+    },
   },
   bs: {
     category: CATEGORY_NAMES.bs,
@@ -15,5 +22,12 @@ export const news = inBothLanguages({
     sources_few: '{{count}} izvora',
     sources_other: '{{count}} izvora',
     justNow: 'upravo sada',
+    mostReported: 'Najviše se piše',
+    andOthers: 'i još {{others}}',
+    reports: {
+      title: 'Kako javljaju portali',
+      first: 'Prvi objavio',
+      unavailable: 'Članci ostalih portala nisu učitani. Provjerite internetsku vezu.',
+    },
   },
 });

@@ -34,6 +34,7 @@ export const settings = inBothLanguages({
       comeBack: 'They will appear here as soon as the editors add them.',
     },
     language: 'Language',
+    latin: { label: 'Latin alphabet only', detail: 'Show Cyrillic news in Latin' },
     cache: {
       label: 'Clear cache',
       detail: 'Saved articles and settings stay',
@@ -87,6 +88,7 @@ export const settings = inBothLanguages({
       comeBack: 'Pojavit će se ovdje čim ih urednici dodaju.',
     },
     language: 'Jezik',
+    latin: { label: 'Sve na latinici', detail: 'I vijesti objavljene na ćirilici' },
     cache: {
       label: 'Očisti keš memoriju',
       detail: 'Sačuvani članci i postavke ostaju',

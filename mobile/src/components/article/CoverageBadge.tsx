@@ -1,0 +1,45 @@
+import type { Source } from '@vrelo/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SourceLogos } from '@/components/source/SourceLogo';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+const MOST_LOGOS = 3;
+const LOGO_SIZE = 16;
+
+/** The most room that the badge takes beside a byline, at any text size that leaves it there. */
+export const badgeWidthOf = (others: readonly Source[]) =>
+  Math.min(others.length, MOST_LOGOS) * (LOGO_SIZE + 2) + 28 + 10 * String(others.length).length;
+
+interface CoverageBadgeProps {
+  others: readonly Source[];
+  /** Set where the reports unfold in place. */
+  isUnfolded?: boolean;
+  onPress: () => void;
+}
+
+/** The logos of the other portals that report an event, and "+3". */
+export function CoverageBadge({ others, isUnfolded, onPress }: CoverageBadgeProps) {
+  const { t } = useTranslation('news');
+  return (
+    <Touchable
+      aria-label={`+${others.length}: ${t('reports.title')}`}
+      aria-expanded={isUnfolded}
+      className="min-h-touch min-w-touch justify-center"
+      onPress={onPress}
+    >
+      <View className="min-h-6 flex-row items-center gap-0.5 rounded-full bg-accent-tint pl-1.5 pr-2">
+        {isUnfolded ? (
+          <Icon name="chevron-up" size={LOGO_SIZE} tone="accent" />
+        ) : (
+          <SourceLogos sources={others} size={LOGO_SIZE} limit={MOST_LOGOS} />
+        )}
+        <Text variant="caption" weight="bold" tone="accent" className="pl-0.5">
+          {`+${others.length}`}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
