@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { chunk, isEqual, pick } from 'es-toolkit';
 import pMap from 'p-map';
 import { db } from '../db/firestore';
 import { versionOf } from '../db/packed';
@@ -15,6 +15,8 @@ import { shardCache } from '../news/shards/ShardCache';
 import { writeNews } from '../news/writeNews';
 
 const SHARDS_READ_AT_ONCE = 4;
+/** A commit holds 10 MiB, and a deleted document counts with its size. */
+const SHARDS_PER_WRITE = 16;
 /** The cache would otherwise come to hold every shard that a rebuild writes. */
 const STEPS_PER_CACHE = 20;
 
@@ -68,9 +70,12 @@ export async function checkNews(now: number): Promise<void> {
   await startRebuild(async (manifest) => {
     return !isEqual(await countDocuments(), pick(manifest, ['articleCount', 'topicCount']));
   });
-  const suspectIds = await suspectShardIds();
+  for (const ids of chunk(await suspectShardIds(), SHARDS_PER_WRITE)) {
+    await writeNews(now, async ({ rows }) => {
+      for (const id of ids) await rows.check(id);
+    });
+  }
   await writeNews(now, async (edit) => {
-    for (const id of suspectIds) await edit.rows.check(id);
     // The front page then lists them as they are stored.
     await edit.sources.all();
     const mended = await recheckArticles(edit, edit.manifest.badArticleIds);
