@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import { CATEGORIES, DAY, HOUR, MINUTE, pickMostReported } from '@vrelo/core';
 import { beforeEach, expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { dataOf, expectConsistentNews, storedArticle, storedTopic } from '../../test/newsState';
@@ -112,4 +112,19 @@ test('a topic too long for one write is merged in several', async () => {
   expect(await storedTopic('elections')).toMatchObject({ articleCount: 41 });
   expect(await storedTopic('campaign')).toMatchObject({ mergedInto: 'elections' });
   await expectConsistentNews(NOW);
+});
+
+test("every category's block is on the front page, however long its articles are", async () => {
+  const long = { summary: 'ђ'.repeat(500), imageUrl: `https://una.example/${'a'.repeat(900)}` };
+  const reportsOf = (category, story) =>
+    ['una', 'vrbas', 'drina'].map((sourceId) => aDraft({ story, sourceId, category, ...long }));
+  const drafts = CATEGORIES.flatMap((it) =>
+    [1, 2, 3].flatMap((story) => reportsOf(it, it + story)),
+  );
+  await storeDrafts(drafts, NOW);
+
+  const { candidates } = await dataOf(refs.frontPage);
+  const blocks = CATEGORIES.map((category) => pickMostReported(candidates, category, NOW));
+  expect(blocks.map(({ length }) => length)).toEqual(CATEGORIES.map(() => 3));
+  expect(candidates).toHaveLength(24);
 });

@@ -15,7 +15,7 @@ import {
   type Candidate,
   type Rankable,
 } from '@vrelo/core';
-import { chunk, groupBy, memoize, uniqBy } from 'es-toolkit';
+import { chunk, groupBy, memoize, partition, uniq, uniqBy } from 'es-toolkit';
 import type { Row } from '../shards/row';
 import { mostTypical } from '../standIn';
 import type { Articles } from './Articles';
@@ -26,9 +26,10 @@ const CARDS_PER_STORY = 4;
 const RUNNERS_UP = 20;
 /** A phone ranks the page again as it ages. */
 const LATER = [HOUR, 3 * HOUR, 6 * HOUR];
-const ARTICLES_PER_READ = 4;
+const SPARES_PER_READ = 4;
 
 type Contender = Row & Rankable;
+type Picked = Contender & { isSpare: boolean };
 
 /** The day's rows from enabled sources, each with the facts of its whole event and story. */
 export function contendersAmong(rows: readonly Row[], sourceIds: readonly string[]): Contender[] {
@@ -46,10 +47,10 @@ export function contendersAmong(rows: readonly Row[], sourceIds: readonly string
 }
 
 /**
- * What the front page should hold, the most needed first: all that a reader of every source sees
- * now, then other sources' cards for the same stories, then the stories next in line.
+ * What the front page should hold: all that a reader of every source sees, and then the spares, the
+ * most useful first. These are other sources' cards for the same stories, and the stories next in line.
  */
-export function pickCandidates(contenders: readonly Contender[], now: number): Contender[] {
+export function pickCandidates(contenders: readonly Contender[], now: number): Picked[] {
   const byEvent = groupBy(contenders, ({ eventId }) => eventId);
   const typicalOf = memoize((eventId: string) => typicalReports(byEvent[eventId] ?? []));
   const cardsOf = (card: Contender) =>
@@ -71,9 +72,8 @@ export function pickCandidates(contenders: readonly Contender[], now: number): C
       ),
   );
   const mostReported = CATEGORIES.flatMap((it) => pickMostReported(contenders, it, now));
-  const picked = [
-    ...pickBreaking(contenders, now),
-    ...choice(0, [...top, ...mostReported]),
+  const needed = [...pickBreaking(contenders, now), ...choice(0, [...top, ...mostReported])];
+  const spares = [
     ...choice(1, [...top, ...mostReported]),
     ...choice(0, next.slice(0, 2)),
     ...later,
@@ -83,9 +83,10 @@ export function pickCandidates(contenders: readonly Contender[], now: number): C
     // The digest fills a quiet day with further articles of the same stories.
     ...rankByImportance(contenders, now).slice(0, DIGEST_MIN_ARTICLES),
   ];
-  return uniqBy(picked, ({ id }) => id).map((card) => {
+  return uniq([...needed, ...spares]).map((card) => {
     const place = typicalOf(card.eventId).indexOf(card);
-    return { ...card, cardRank: place < 0 ? CARDS_PER_STORY : place };
+    const cardRank = place < 0 ? CARDS_PER_STORY : place;
+    return { ...card, cardRank, isSpare: !needed.includes(card) };
   });
 }
 
@@ -97,16 +98,16 @@ function typicalReports(reports: readonly Contender[], count = CARDS_PER_STORY):
   return [first, ...typicalReports(others, count - 1)];
 }
 
-/** As many as fit in `room` bytes, newest first. Those on the `stored` page are not read again. */
+/** Newest first, with the spares that fit in `room` bytes. Those on the `stored` page are not read. */
 export async function readCandidates(
-  picked: readonly Contender[],
+  picked: readonly Picked[],
   { articles, stored, room }: { articles: Articles; stored: readonly Candidate[]; room: number },
 ): Promise<Candidate[]> {
   const copies = new Map(stored.map((candidate) => [candidate.id, candidate]));
   const { documents } = articles;
   const candidates = [];
-  for (const some of chunk(picked, ARTICLES_PER_READ)) {
-    if (room <= 0) break;
+  const [spares, needed] = partition(picked, ({ isSpare }) => isSpare);
+  for (const some of [needed, ...chunk(spares, SPARES_PER_READ)]) {
     await articles.find(some.map(({ id }) => id).filter((id) => !copies.has(id)));
     for (const contender of some) {
       const { id } = contender;
@@ -114,8 +115,9 @@ export async function readCandidates(
       if (!article) continue;
       const candidate = candidateSchema.parse({ ...article, ...contender });
       room -= bytesOf(candidate);
-      if (room >= 0) candidates.push(candidate);
+      if (room >= 0 || !contender.isSpare) candidates.push(candidate);
     }
+    if (room <= 0) break;
   }
   return candidates.sort(newestFirst);
 }
