@@ -21,14 +21,17 @@ export function addToTopic(id: string, articleIds: readonly string[], now: numbe
   return gather(id, { now, isNews: true }, (edit) => reportsWith(edit, articleIds));
 }
 
-/** The article leaves its event too. One that another editor has moved meanwhile is left alone. */
+/** The article leaves its event too. */
 export async function takeOutOfTopic(id: string, articleId: string, now: number): Promise<void> {
-  await writeNews(now, async ({ articles, topics }) => {
-    const [article] = await articles.find([articleId]);
-    if (article?.topicId !== id) return;
-    await articles.update(articleId, { topicId: null, eventId: newEventId(), isKeptApart: true });
-    for (const topic of await topics.find([id])) await topics.update(topic.id, { wasSplit: true });
-  });
+  await writeNews(now, async (edit) =>
+    takeOut(edit, id, await edit.articles.find([articleId]), newEventId()),
+  );
+}
+
+export async function takeEventOutOfTopic(id: string, eventId: string, now: number): Promise<void> {
+  await writeNews(now, async (edit) =>
+    takeOut(edit, id, await edit.events.reports(eventId), eventId),
+  );
 }
 
 export async function renameTopic(id: string, title: string, now: number): Promise<void> {
@@ -66,6 +69,19 @@ async function gather(
     return moving.length < outside.length;
   });
   if (hasMore) await gather(topicId, { now, isNews }, findArticles);
+}
+
+/** The reports stay out for good, as one event. Any that another editor has moved is left alone. */
+async function takeOut(
+  { articles, topics }: NewsEdit,
+  id: string,
+  reports: readonly Pick<Row, 'id' | 'topicId'>[],
+  eventId: string,
+): Promise<void> {
+  const members = reports.filter(({ topicId }) => topicId === id);
+  if (members.length === 0) return;
+  await articles.updateAll(members, { topicId: null, eventId, isKeptApart: true });
+  for (const topic of await topics.find([id])) await topics.update(topic.id, { wasSplit: true });
 }
 
 /** The articles with the other reports of their events. Those that are gone are passed over. */
