@@ -2,13 +2,15 @@ import * as z from 'zod';
 import { categorySchema } from './categories';
 import { idSchema, webUrlSchema } from './fields';
 
-/** Of a source, and of each of its sections. */
+/** Of a source, its city and each of its sections. */
 export const SOURCE_NAME_MAX_LENGTH = 60;
 export const FEEDS_PER_SOURCE = 12;
 
 export const sourceSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(SOURCE_NAME_MAX_LENGTH),
+  /** Where the newsroom is. */
+  city: z.string().min(1).max(SOURCE_NAME_MAX_LENGTH).nullable().default(null),
   logoUrl: webUrlSchema,
   homeUrl: webUrlSchema,
   enabled: z.boolean(),
@@ -33,4 +35,6 @@ export const sourceSetupSchema = z.object({
 export type SourceSetup = z.infer<typeof sourceSetupSchema>;
 
 /** A portal as an operator lists it. Its logo is found when its feed is first read. */
-export type CatalogueEntry = Pick<Source, 'id' | 'name' | 'homeUrl'> & SourceSetup;
+export type CatalogueEntry = Pick<Source, 'id' | 'name' | 'homeUrl'> &
+  Partial<Pick<Source, 'city'>> &
+  SourceSetup;

@@ -59,6 +59,7 @@ export function aSource({ id = 'miljacka', ...fields } = {}) {
   return {
     id,
     name: id.charAt(0).toUpperCase() + id.slice(1),
+    city: null,
     logoUrl: `https://${id}.example/favicon.ico`,
     homeUrl: `https://${id}.example/`,
     enabled: true,

@@ -15,7 +15,7 @@ export async function startNewsSupply(
     case 'samples':
       return startSamplePortals(server);
     case 'replay':
-      return startReplayPortals({ ...server, file: news.file });
+      return startReplayPortals({ ...server, ...news });
     case 'live':
       return { catalogue: CATALOGUE, close: () => Promise.resolve() };
   }

@@ -3,7 +3,8 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { LOOPBACK } from '../stack/project';
 
-export type NewsSupply = { kind: 'samples' } | { kind: 'live' } | { kind: 'replay'; file: string };
+export type NewsSupply =
+  { kind: 'samples' } | { kind: 'live' } | { kind: 'replay'; file: string; days: number };
 
 export interface StartOptions {
   news: NewsSupply;
@@ -14,12 +15,17 @@ export interface StartOptions {
   port: number;
 }
 
-const USAGE = 'Usage: npm start -- [--live | --replay FILE] [--lan] [--port 8080]';
+const MOST_DAYS = 30;
+const USAGE = 'Usage: npm start -- [--live | --replay FILE [--days 1]] [--lan] [--port 8080]';
 
 export function readStartOptions(args: string[]): StartOptions {
-  const { live, replay, lan, port } = parseFlags(args);
+  const { live, replay, days, lan, port } = parseFlags(args);
   if (live && replay !== undefined)
     throw new Error(`Choose --live or --replay, not both. ${USAGE}`);
+  const pastDays = Number(days ?? 1);
+  if (!(pastDays > 0 && pastDays <= MOST_DAYS) || (days !== undefined && replay === undefined)) {
+    throw new Error(`--days goes with --replay, and takes a number up to ${MOST_DAYS}. ${USAGE}`);
+  }
   if (!/^\d+$/.test(port) || Number(port) < 1024 || Number(port) > 65_000) {
     throw new Error(`--port takes a number from 1024 to 65000. ${USAGE}`);
   }
@@ -28,7 +34,7 @@ export function readStartOptions(args: string[]): StartOptions {
     news:
       replay === undefined
         ? { kind: live ? 'live' : 'samples' }
-        : { kind: 'replay', file: resolve(process.env.INIT_CWD ?? '', replay) },
+        : { kind: 'replay', file: resolve(process.env.INIT_CWD ?? '', replay), days: pastDays },
     host: lan ? lanAddress() : LOOPBACK,
     bindHost: lan ? '0.0.0.0' : LOOPBACK,
     port: Number(port),
@@ -42,6 +48,7 @@ function parseFlags(args: string[]) {
       options: {
         live: { type: 'boolean' },
         replay: { type: 'string' },
+        days: { type: 'string' },
         lan: { type: 'boolean' },
         port: { type: 'string', default: '8080' },
       },

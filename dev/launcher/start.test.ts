@@ -20,12 +20,15 @@ test('everything binds to loopback unless --lan is given', () => {
   });
 });
 
-test.each([[['--live', '--replay', 'file']], [['--port', 'high']], [['--unknown']]])(
-  '%j is refused with the usage',
-  (args) => {
-    expect(() => readStartOptions(args)).toThrow(/Usage: npm start/);
-  },
-);
+test.each([
+  [['--live', '--replay', 'file']],
+  [['--replay', 'file', '--days', 'tri']],
+  [['--days', '3']],
+  [['--port', 'high']],
+  [['--unknown']],
+])('%j is refused with the usage', (args) => {
+  expect(() => readStartOptions(args)).toThrow(/Usage: npm start/);
+});
 
 test('a busy port gets one line', async () => {
   const server = createServer().listen(0, '127.0.0.1');

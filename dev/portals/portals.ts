@@ -6,6 +6,7 @@ export type PortalId = (typeof PORTAL_IDS)[number];
 
 interface Portal {
   name: string;
+  city: string;
   motto: string;
   colour: string;
   script: 'latin' | 'cyrillic';
@@ -28,6 +29,7 @@ const SECTIONS = {
 export const PORTALS: Record<PortalId, Portal> = {
   miljacka: {
     name: 'Miljacka',
+    city: 'Sarajevo',
     motto: 'Vijesti koje teku kroz grad',
     colour: '#0E7490',
     script: 'latin',
@@ -36,6 +38,7 @@ export const PORTALS: Record<PortalId, Portal> = {
   },
   neretva: {
     name: 'Neretva',
+    city: 'Mostar',
     motto: 'Hercegovina iz prve ruke',
     colour: '#15803D',
     script: 'latin',
@@ -44,6 +47,7 @@ export const PORTALS: Record<PortalId, Portal> = {
   },
   vrbas: {
     name: 'Vrbas info',
+    city: 'Banja Luka',
     motto: 'Brzo, tačno, s obje obale',
     colour: '#4338CA',
     script: 'latin',
@@ -52,6 +56,7 @@ export const PORTALS: Record<PortalId, Portal> = {
   },
   una: {
     name: 'Una press',
+    city: 'Bihać',
     motto: 'Glas Krajine',
     colour: '#C2410C',
     script: 'latin',
@@ -60,6 +65,7 @@ export const PORTALS: Record<PortalId, Portal> = {
   },
   drina: {
     name: 'Дрина данас',
+    city: 'Zvornik',
     motto: 'Вијести с извора',
     colour: '#9F1239',
     script: 'cyrillic',
@@ -68,6 +74,7 @@ export const PORTALS: Record<PortalId, Portal> = {
   },
   spreca: {
     name: 'Spreča 24',
+    city: 'Tuzla',
     motto: 'Cijeli dan uz vas',
     colour: '#A21CAF',
     script: 'latin',

@@ -21,6 +21,7 @@ export function startSamplePortals(options: PortalsOptions): Promise<RunningPort
   const catalogue = PORTAL_IDS.map((id) => ({
     id,
     name: PORTALS[id].name,
+    city: PORTALS[id].city,
     homeUrl: `${options.origin}/${id}`,
     feeds: [{ url: `${options.origin}/${id}/feed`, section: null }],
     sectionMap: {},

@@ -1,4 +1,5 @@
 import { CATEGORIES, DAY, HOUR, MINUTE, PAGE_SIZE } from '@vrelo/core';
+import { groupBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { articleAtPath, articlesAt } from './schedule';
@@ -23,6 +24,14 @@ test('a first run has some 200 finished articles from the last three days', () =
     expect(countOf('sport')).toBeGreaterThan(2 * PAGE_SIZE);
     expect(articles.filter(({ title, summary }) => /[{|}]/.test(title + summary))).toEqual([]);
     expect(now - articles.find(({ videoPath }) => videoPath).publishedAt).toBeLessThan(2 * HOUR);
+  });
+});
+
+test('a first run has a story that has developed over two nights', () => {
+  atAnyTime((now) => {
+    const stories = Object.values(groupBy(firstRun(now), ({ story }) => story));
+    const daysOf = (articles) => new Set(articles.map((it) => Math.floor(it.publishedAt / DAY)));
+    expect(Math.max(...stories.map((articles) => daysOf(articles).size))).toBe(3);
   });
 });
 

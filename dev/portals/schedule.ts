@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND, type Category } from '@vrelo/core';
 import { slugOf } from './alphabets';
-import { fillBlanks, runningOrder, type Story } from './stories';
+import { fillBlanks, readSerials, runningOrder, type Story } from './stories';
 import { cycle } from './dice';
 import { inScriptOf, PORTALS, type PortalId } from './portals';
 
@@ -17,7 +17,9 @@ export interface SampleArticle {
   videoPath: string | null;
   publishedAt: number;
   /** The same for all reports of one event. */
-  event: number;
+  event: string;
+  /** The same for all events of one story. */
+  story: number;
 }
 
 /**
@@ -32,7 +34,7 @@ interface Rota {
 const FEATURE_SPAN = 3 * DAY;
 const VIDEO_SPAN = 6 * HOUR;
 const BRIEF_SPAN = HOUR;
-/** How long each portal takes to follow the one before it on a shared story. */
+/** How long each portal takes to follow the one before it on a shared event. */
 const FOLLOW_UP = 26 * MINUTE;
 
 const featureStories = runningOrder('features');
@@ -42,16 +44,20 @@ const features: Rota = {
 };
 const briefs: Rota = { stories: runningOrder('briefs'), slotLength: 2 * MINUTE };
 const videos: Rota = { stories: runningOrder('videos'), slotLength: 2 * HOUR };
-const ROTAS = [features, briefs, videos];
+const serials: Rota = { stories: readSerials(), slotLength: DAY };
+const ROTAS = [features, briefs, videos, serials];
 
 /**
  * What the portals list at `now`, newest first. Briefs keep the news moving while the server runs;
- * those from before it started are left out, or they would bury the features.
+ * those from before it started are left out, or they would crowd out the features.
  */
 export function articlesAt(now: number, startedAt: number): SampleArticle[] {
   const briefsSince = Math.max(startedAt - briefs.slotLength, now - BRIEF_SPAN);
   return [
     ...articlesBetween(features, now - FEATURE_SPAN, now),
+    ...articlesBetween(serials, now - FEATURE_SPAN - DAY, now).filter(
+      ({ publishedAt }) => publishedAt > now - FEATURE_SPAN,
+    ),
     ...articlesBetween(videos, now - VIDEO_SPAN, now),
     ...articlesBetween(briefs, briefsSince, now),
   ].sort((a, b) => b.publishedAt - a.publishedAt);
@@ -73,17 +79,26 @@ function articlesBetween(rota: Rota, since: number, until: number): SampleArticl
 }
 
 function articlesInSlot(rota: Rota, slot: number): SampleArticle[] {
-  const { category, scene, reports } = cycle(rota.stories, slot);
-  const event = slot * 10 + ROTAS.indexOf(rota);
+  const { category, events } = cycle(rota.stories, slot);
+  const story = slot * 10 + ROTAS.indexOf(rota);
   const round = Math.floor(slot / rota.stories.length);
   // Neighbouring stories get different places, and each round moves every story to the next one.
   const turn = round + (slot % rota.stories.length) * 7;
 
-  return reports.map((report, index) => {
+  const reports = events.flatMap(({ afterHours, scene, reports }) =>
+    reports.map((report, place) => ({
+      ...report,
+      scene,
+      event: `${story}+${afterHours}`,
+      delay: afterHours * HOUR + place * FOLLOW_UP,
+    })),
+  );
+
+  return reports.map(({ scene, event, delay, ...report }, index) => {
     const { sections, sectionsIn } = PORTALS[report.portal];
     const title = fillBlanks(cycle(report.titles, round), turn);
     const folder = sectionsIn === 'url' ? `${slugOf(sections[category])}/` : '';
-    const number = event * 10 + index;
+    const number = story * 10 + (index % 10);
     return {
       portal: report.portal,
       category,
@@ -93,8 +108,9 @@ function articlesInSlot(rota: Rota, slot: number): SampleArticle[] {
       path: `/${report.portal}/${folder}${slugOf(title)}-${number}`,
       imagePath: scene && `/media/${scene}/${number}.jpg`,
       videoPath: rota === videos ? VIDEO_PATH : null,
-      publishedAt: slot * rota.slotLength + index * FOLLOW_UP,
+      publishedAt: slot * rota.slotLength + delay,
       event,
+      story,
     };
   });
 }

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '@vrelo/core';
+import { CATEGORIES, categorySchema } from '@vrelo/core';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
 import { cycle } from './dice';
@@ -13,31 +13,38 @@ const reportSchema = z.object({
   summary: z.string(),
 });
 
-const storySchema = z.object({
+const eventSchema = z.object({
   scene: z.custom<SceneName>(isSceneName).nullable(),
   /** One event, as each portal that covers it words it. Always in the Latin script. */
   reports: z.array(reportSchema),
 });
 
 const newsFileSchema = z.object({
-  features: z.array(storySchema),
-  briefs: z.array(storySchema),
-  videos: z.array(storySchema).default([]),
+  features: z.array(eventSchema),
+  briefs: z.array(eventSchema),
+  videos: z.array(eventSchema).default([]),
 });
 
-type StoryKind = keyof z.infer<typeof newsFileSchema>;
-export type Story = z.infer<typeof storySchema> & { category: Category };
+const serialSchema = z.object({
+  category: categorySchema,
+  events: z.array(eventSchema.extend({ afterHours: z.number() })),
+});
+/** One matter as it develops. Most have a single event. */
+export type Story = z.infer<typeof serialSchema>;
 
-function readNewsFile(category: Category) {
-  const file = new URL(`news/${category}.json`, import.meta.url);
-  return newsFileSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+function readNews<T>(name: string, schema: z.ZodType<T>): T {
+  const file = new URL(`news/${name}.json`, import.meta.url);
+  return schema.parse(JSON.parse(readFileSync(file, 'utf8')));
 }
 
+/** The stories that develop over three days. */
+export const readSerials = (): Story[] => readNews('serials', z.array(serialSchema));
+
 /** Every story of a kind, with each category spread evenly from first to last. */
-export function runningOrder(kind: StoryKind): Story[] {
+export function runningOrder(kind: keyof z.infer<typeof newsFileSchema>): Story[] {
   return CATEGORIES.flatMap((category, rank) =>
-    readNewsFile(category)[kind].map((story, index, all) => ({
-      story: { ...story, category },
+    readNews(category, newsFileSchema)[kind].map((event, index, all) => ({
+      story: { category, events: [{ ...event, afterHours: 0 }] },
       place: (index + rank / CATEGORIES.length) / all.length,
     })),
   )

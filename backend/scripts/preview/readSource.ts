@@ -3,9 +3,9 @@ import { resolve } from 'node:path';
 import { normaliseFeed, type CleanFeed, type FeedContext } from '../../src/feeds/readFeed';
 import type { FeedDocument, FeedItem } from '../../src/feeds/parse/feedModel';
 import { parseFeed } from '../../src/feeds/parse/parseFeed';
-import { isWithinSite, siteOf } from '../../src/feeds/url/webUrl';
+import { siteOf } from '../../src/feeds/url/webUrl';
 import { readWithinLimit } from '../../src/http/readWithinLimit';
-import { CATALOGUE } from '../../src/sources/catalogue';
+import { catalogueEntryOn } from '../../src/sources/catalogue';
 
 const ID_MAX_LENGTH = 64;
 const FILE_CHUNK_BYTES = 1024 * 1024;
@@ -37,7 +37,7 @@ async function load(address: string): Promise<FeedDocument> {
 }
 
 function sourceOf(site: string, address: string): Omit<FeedContext, 'now'> {
-  const listed = CATALOGUE.find(({ homeUrl }) => isWithinSite(site, siteOf(new URL(homeUrl))));
+  const listed = catalogueEntryOn(site);
   const id = site.replace(/^[\W_]+|[^\w.-]/g, '').slice(0, ID_MAX_LENGTH) || 'unknown';
   return {
     source: listed ?? { id, sectionMap: {} },

@@ -23,7 +23,7 @@ async function addSource(details: SourceDetails, now: number): Promise<string> {
     await refuseClash(edit, others, details);
     const { name, homeUrl, logoUrl, feeds } = details;
     edit.sources.put(
-      { id, name, homeUrl, logoUrl: logoUrl ?? portalIconOf(homeUrl), enabled: true },
+      { id, name, city: null, homeUrl, logoUrl: logoUrl ?? portalIconOf(homeUrl), enabled: true },
       { feeds, sectionMap: {}, hasChosenLogo: logoUrl !== null },
     );
   });

@@ -1,4 +1,5 @@
 import type { CatalogueEntry } from '@vrelo/core';
+import { isWithinSite, siteOf } from '../feeds/url/webUrl';
 
 interface Portal extends Pick<CatalogueEntry, 'id' | 'name' | 'homeUrl'> {
   /** The path of the feed that has all the news. */
@@ -72,7 +73,11 @@ const MOSTAR: Portal[] = [
 ];
 
 /** The real portals. Their addresses come from public feed lists, and none has been tried live. */
-export const CATALOGUE: CatalogueEntry[] = [...SARAJEVO, ...BANJA_LUKA, ...MOSTAR].map(entryOf);
+export const CATALOGUE: CatalogueEntry[] = Object.entries({
+  Sarajevo: SARAJEVO,
+  'Banja Luka': BANJA_LUKA,
+  Mostar: MOSTAR,
+}).flatMap(([city, portals]) => portals.map((portal) => ({ ...entryOf(portal), city })));
 
 function entryOf({ feed, sectionFeeds = {}, sectionMap = {}, ...source }: Portal): CatalogueEntry {
   const paths = [[null, feed] as const, ...Object.entries(sectionFeeds)];
@@ -81,4 +86,9 @@ function entryOf({ feed, sectionFeeds = {}, sectionMap = {}, ...source }: Portal
     section,
   }));
   return { ...source, feeds, sectionMap };
+}
+
+/** The catalogue's portal on a site such as `sport.avaz.ba`. */
+export function catalogueEntryOn(site: string): CatalogueEntry | undefined {
+  return CATALOGUE.find(({ homeUrl }) => isWithinSite(site, siteOf(new URL(homeUrl))));
 }

@@ -43,7 +43,7 @@ export async function setSourceEnabled(id: string, enabled: boolean, now: number
   await writeNews(now, ({ sources }) => sources.update(id, { enabled }));
 }
 
-/** Adds the sources that are missing, leaves the rest as editors have them, and counts the added. */
+/** Adds and counts the missing sources. The rest only gain a city, if they have none. */
 export function loadCatalogue(entries: readonly CatalogueEntry[], now: number): Promise<number> {
   return writeNews(now, async (edit) => {
     const { sources } = edit;
@@ -52,8 +52,15 @@ export function loadCatalogue(entries: readonly CatalogueEntry[], now: number): 
     const missing = entries.filter(
       (entry) => !stored.some(({ id }) => id === entry.id) && !clashOf(entry),
     );
-    for (const { id, name, homeUrl, ...setup } of missing) {
-      sources.put({ id, name, homeUrl, logoUrl: portalIconOf(homeUrl), enabled: true }, setup);
+    for (const { id, name, city = null, homeUrl, ...setup } of missing) {
+      sources.put(
+        { id, name, city, homeUrl, logoUrl: portalIconOf(homeUrl), enabled: true },
+        setup,
+      );
+    }
+    for (const source of stored) {
+      const city = entries.find(({ id }) => id === source.id)?.city;
+      if (city && source.city === null) sources.put({ ...source, city });
     }
     return missing.length;
   });

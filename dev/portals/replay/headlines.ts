@@ -1,4 +1,4 @@
-import { DAY, idSchema } from '@vrelo/core';
+import { idSchema } from '@vrelo/core';
 import { escapeUTF8 as escape } from 'entities';
 import * as z from 'zod';
 import { readJsonLines } from '../../../backend/scripts/jsonLines';
@@ -23,11 +23,15 @@ export async function readHeadlines(file: string): Promise<Headline[]> {
   return headlines.sort((a, b) => a.publishedAt - b.publishedAt);
 }
 
-/** Moves headlines, given oldest first, so that their first day, or all of a shorter span, ends at `now`. */
-export function moveToPresent(headlines: readonly Headline[], now: number): Headline[] {
+/** Moves headlines, given oldest first, so that their first `span`, or all of them, ends at `now`. */
+export function moveToPresent(
+  headlines: readonly Headline[],
+  span: number,
+  now: number,
+): Headline[] {
   const first = headlines[0]?.publishedAt ?? now;
   const last = headlines.at(-1)?.publishedAt ?? now;
-  const shift = now - Math.min(first + DAY, last);
+  const shift = now - Math.min(first + span, last);
   return headlines.map((headline) => ({ ...headline, publishedAt: headline.publishedAt + shift }));
 }
 

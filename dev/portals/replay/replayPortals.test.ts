@@ -19,12 +19,12 @@ const row = (portal, hour, fields = {}) =>
     ...fields,
   });
 
-async function replay(name, content) {
+async function replay(name, content, days) {
   const folder = await mkdtemp(join(tmpdir(), 'vrelo-replay-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const file = join(folder, name);
   if (content !== null) await writeFile(file, content);
-  return openPortals(startReplayPortals, NOW, { file });
+  return openPortals(startReplayPortals, NOW, { file, days });
 }
 
 test('a day of headlines lies in the past, and the rest arrive in real time', async () => {
@@ -44,6 +44,15 @@ test('a day of headlines lies in the past, and the rest arrive in real time', as
     title: 'Vijest iz 26. sata',
     publishedAt: NOW + 2 * HOUR,
   });
+});
+
+test('several days can lie in the past', async () => {
+  const rows = [0, 50, 80].map((hour) => row('jutro.example', hour));
+  const { drafts } = await replay('news.jsonl', rows.join('\n'), 3);
+  expect(await drafts()).toMatchObject([
+    { publishedAt: NOW - 22 * HOUR },
+    { publishedAt: NOW - 72 * HOUR },
+  ]);
 });
 
 test('text stays text, and the logo is served locally', async () => {

@@ -1,18 +1,19 @@
 import { DAY, HOUR } from '@vrelo/core';
 import express from 'express';
+import { siteOf } from '../../../backend/src/feeds/url/webUrl';
+import { catalogueEntryOn } from '../../../backend/src/sources/catalogue';
 import { logoPng } from '../pictures/render';
 import { servePortals, type PortalsOptions, type RunningPortals } from '../serve';
 import { groupByPortal, headlinesXml, moveToPresent, readHeadlines } from './headlines';
 
-/** Over a day, so that the first ingestion still finds the file's oldest headlines. */
-const FEED_SPAN = DAY + HOUR;
-
-/** Serves a headlines file as one feed per portal: a day of it at once, the rest in real time. */
+/** Serves a headlines file as one feed per portal: `days` of it at once, the rest in real time. */
 export async function startReplayPortals(
-  options: PortalsOptions & { file: string },
+  options: PortalsOptions & { file: string; days?: number },
 ): Promise<RunningPortals> {
-  const { file, origin, clock = Date.now } = options;
-  const portals = groupByPortal(moveToPresent(await readHeadlines(file), clock()));
+  const { file, days = 1, origin, clock = Date.now } = options;
+  const portals = groupByPortal(moveToPresent(await readHeadlines(file), days * DAY, clock()));
+  // The extra hour lets the first ingestion still find the oldest headlines.
+  const feedSpan = days * DAY + HOUR;
   const site = express();
 
   portals.forEach(({ id, homeUrl, headlines }, index) => {
@@ -28,7 +29,7 @@ export async function startReplayPortals(
     site.get(`/${id}/feed`, (_, response) => {
       const now = clock();
       const listed = headlines.filter(
-        ({ publishedAt }) => publishedAt <= now && publishedAt > now - FEED_SPAN,
+        ({ publishedAt }) => publishedAt <= now && publishedAt > now - feedSpan,
       );
       response.type('xml').send(headlinesXml(channel, listed));
     });
@@ -37,6 +38,7 @@ export async function startReplayPortals(
   const catalogue = portals.map(({ id, homeUrl }) => ({
     id,
     name: id,
+    city: catalogueEntryOn(siteOf(new URL(homeUrl)))?.city ?? null,
     homeUrl,
     feeds: [{ url: `${origin}/${id}/feed`, section: null }],
     sectionMap: {},
