@@ -12,10 +12,13 @@ process.on('exit', () => rmSync(outdir, { recursive: true }));
 const installedClient = {
   name: 'installed-client',
   setup({ onResolve }) {
-    onResolve({ filter: /^(got|request-filtering-agent)$/ }, ({ path }) => ({
-      path: import.meta.resolve(path),
-      external: true,
-    }));
+    onResolve(
+      { filter: /^(got|request-filtering-agent|firebase-functions\/params)$/ },
+      ({ path }) => ({
+        path: import.meta.resolve(path),
+        external: true,
+      }),
+    );
   },
 };
 

@@ -35,3 +35,14 @@ export function setting(name: keyof typeof SETTINGS): string {
   if (success) return data;
   throw new Error(`The setting ${name} is ${value ? 'not valid' : 'missing'}: give ${expected}.`);
 }
+
+const CONTACT_ADDRESS = defineString('CONTACT_ADDRESS', {
+  description: 'An e-mail address or a page at which portals can reach the operator',
+  default: '',
+});
+
+/** Goes with every request to a portal. Without one, it is the address that e-mails come from. */
+export function contactAddress(): string | undefined {
+  const written = CONTACT_ADDRESS.value().trim() || SETTINGS.MAIL_FROM.param.value();
+  return /[\w.+-]+@[\w.-]+|https?:\/\/[!-'*-~]+/.exec(written)?.[0];
+}

@@ -10,12 +10,14 @@ export const feedFaultSchema = z.enum([
   'timeout',
   'tooManyRedirects',
   'httpStatus',
+  'challenge',
   'tooLarge',
   'cutOff',
   'empty',
   'htmlPage',
   'notFeed',
   'tooDeep',
+  'wrongEncoding',
 ]);
 export type FeedFault = z.infer<typeof feedFaultSchema>;
 

@@ -20,6 +20,7 @@ export * from './publicDocument';
 export * from './push';
 export * from './ranking';
 export * from './search';
+export * from './sites';
 export * from './source';
 export * from './time';
 export * from './topic';

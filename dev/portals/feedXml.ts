@@ -9,6 +9,7 @@ export interface FeedChannel {
 export interface FeedEntry {
   title: string;
   url: string;
+  guid?: string;
   publishedAt: number;
   /** HTML, as in a real feed: escape plain text first. */
   description: string;
@@ -34,12 +35,13 @@ export function rssXml(channel: FeedChannel, entries: readonly FeedEntry[]): str
   ].join('\n');
 }
 
-function rssItem({ title, url, publishedAt, description, tags = [], extras = [] }: FeedEntry) {
+function rssItem(entry: FeedEntry) {
+  const { title, url, guid = url, publishedAt, description, tags = [], extras = [] } = entry;
   return [
     '<item>',
     element('title', title),
     element('link', url),
-    element('guid', url),
+    element('guid', guid),
     element('pubDate', new Date(publishedAt).toUTCString()),
     element('description', description),
     ...tags.map((tag) => element('category', tag)),
@@ -77,4 +79,23 @@ function atomEntry({ title, url, publishedAt, description, tags = [], extras = [
     ...extras,
     '</entry>',
   ].join('');
+}
+
+/** A news sitemap, which has no place for descriptions. */
+export function sitemapXml(channel: FeedChannel, entries: readonly FeedEntry[]): string {
+  const publication = element('news:name', channel.title) + element('news:language', 'bs');
+  const urlOf = ({ url, title, publishedAt }: FeedEntry) =>
+    [
+      `<url>${element('loc', url)}<news:news><news:publication>${publication}</news:publication>`,
+      element('news:publication_date', isoTime(publishedAt)),
+      element('news:title', title),
+      '</news:news></url>',
+    ].join('');
+  return [
+    PROLOG,
+    '<urlset xmlns="http://www.sitemaps.org/schemas/sitemap/0.9"',
+    'xmlns:news="http://www.google.com/schemas/sitemap-news/0.9">',
+    ...entries.map(urlOf),
+    '</urlset>',
+  ].join('\n');
 }

@@ -33,7 +33,9 @@ export function articlePage(article: SampleArticle, others: SampleArticle[]): st
       <p>${escape(article.summary)}</p>
     </article>
     <h2>${inScriptOf(article.portal, 'Pročitajte još')}</h2>${others.map(teaser).join('')}`;
-  return portalPage(article.portal, article.title, content);
+  const sharing = `<meta property="og:description" content="${escape(article.summary)}">
+    ${article.imagePath ? `<meta property="og:image" content="${article.imagePath}">` : ''}`;
+  return portalPage(article.portal, article.title, content, sharing);
 }
 
 function leadMedia({ imagePath, videoPath }: SampleArticle): string {
@@ -47,20 +49,20 @@ function teaser({ path, imagePath, title, section, publishedAt }: SampleArticle)
     ${imagePath ? `<img src="${imagePath}" alt="" loading="lazy">` : ''}</a>`;
 }
 
-function portalPage(id: PortalId, title: string, content: string): string {
+function portalPage(id: PortalId, title: string, content: string, head = ''): string {
   const { name, motto, colour } = PORTALS[id];
   return page(
     `${title} | ${name}`,
-    `<link rel="icon" href="/${id}/logo.png"><style>:root { --brand: ${colour} }</style>
-    <header><a href="/${id}">${name}</a><span>${motto}</span></header>
+    `<header><a href="/${id}">${name}</a><span>${motto}</span></header>
     <main>${content}</main>
     <footer>${inScriptOf(id, DISCLAIMER)}</footer>`,
+    `<link rel="icon" href="/${id}/logo.png"><style>:root { --brand: ${colour} }</style>${head}`,
   );
 }
 
-function page(title: string, content: string): string {
-  return `<!doctype html><html lang="bs"><meta charset="utf-8">
+function page(title: string, body: string, head = ''): string {
+  return `<!doctype html><html lang="bs"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${escape(title)}</title><link rel="stylesheet" href="/media/portal.css">
-    ${content}</html>`;
+    <title>${escape(title)}</title><link rel="stylesheet" href="/media/portal.css">${head}</head>
+    <body>${body}</body></html>`;
 }

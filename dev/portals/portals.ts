@@ -1,7 +1,15 @@
 import type { Category } from '@vrelo/core';
 import { toCyrillic } from './alphabets';
 
-export const PORTAL_IDS = ['miljacka', 'neretva', 'vrbas', 'una', 'drina', 'spreca'] as const;
+export const PORTAL_IDS = [
+  'miljacka',
+  'neretva',
+  'vrbas',
+  'una',
+  'drina',
+  'spreca',
+  'sana',
+] as const;
 export type PortalId = (typeof PORTAL_IDS)[number];
 
 interface Portal {
@@ -81,6 +89,15 @@ export const PORTALS: Record<PortalId, Portal> = {
     sectionsIn: 'url',
     // Like most real portals, it has no politics section.
     sections: { ...SECTIONS, politics: 'Vijesti', bih: 'Vijesti' },
+  },
+  sana: {
+    name: 'Sana portal',
+    city: 'Prijedor',
+    motto: 'Mirno i pouzdano',
+    colour: '#854D0E',
+    script: 'latin',
+    sectionsIn: 'url',
+    sections: SECTIONS,
   },
 };
 

@@ -1,5 +1,5 @@
 import { escapeUTF8 as escape } from 'entities';
-import { atomXml, rssXml, type FeedEntry } from './feedXml';
+import { atomXml, rssXml, sitemapXml, type FeedEntry } from './feedXml';
 import { PORTALS, type PortalId } from './portals';
 import type { SampleArticle } from './schedule';
 
@@ -8,7 +8,7 @@ interface MediaFile {
   type: 'image/jpeg' | 'video/mp4';
 }
 
-/** How a portal's publishing system dresses a plain entry. */
+/** What a portal's publishing system adds to a plain entry. */
 type Habit = (entry: FeedEntry, media: MediaFile[]) => Partial<FeedEntry>;
 
 const inlineMedia = (media: MediaFile[]) =>
@@ -34,20 +34,26 @@ const mediaInDescription: Habit = ({ description }, media) => ({
   description: `${inlineMedia(media)}<br />${description}`,
 });
 
+/** Without a plugin, WordPress leaves an article's picture out of its feed. */
 const wordPress: Habit = ({ title, url, description }, media) => ({
   description:
-    `${inlineMedia(media)}<p>${description}</p>\n<p>The post <a href="${url}">${escape(title)}</a>` +
+    inlineMedia(media.filter(({ type }) => type === 'video/mp4')) +
+    `<p>${description}</p>\n<p>The post <a href="${url}">${escape(title)}</a>` +
     ` appeared first on <a href="/una">${PORTALS.una.name}</a>.</p>`,
 });
 
-const SYSTEMS: Record<PortalId, { format: typeof rssXml; habit: Habit }> = {
+const SYSTEMS: Record<PortalId, { format: typeof rssXml; habit?: Habit }> = {
   miljacka: { format: rssXml, habit: mediaContent },
   neretva: { format: atomXml, habit: enclosureLinks },
   vrbas: { format: rssXml, habit: enclosures },
   una: { format: rssXml, habit: wordPress },
   drina: { format: rssXml, habit: enclosures },
   spreca: { format: rssXml, habit: mediaInDescription },
+  sana: { format: sitemapXml },
 };
+
+export const feedPathOf = (id: PortalId) =>
+  SYSTEMS[id].format === sitemapXml ? '/news-sitemap.xml' : '/feed';
 
 export function sampleFeedXml(id: PortalId, articles: SampleArticle[], origin: string): string {
   const { name, sectionsIn } = PORTALS[id];
@@ -61,7 +67,7 @@ export function sampleFeedXml(id: PortalId, articles: SampleArticle[], origin: s
       description: escape(article.summary),
       tags: sectionsIn === 'tags' ? [article.section] : [],
     };
-    return { ...entry, ...habit(entry, mediaOf(article, origin)) };
+    return { ...entry, ...habit?.(entry, mediaOf(article, origin)) };
   });
   return format({ title: name, homeUrl, logoUrl: `${homeUrl}/logo.png` }, entries);
 }

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@vrelo/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { findPortalIcon } from '../../backend/src/feeds/logo';
 import { linkStories } from '../../backend/src/topics/linkStories';
 import { articleTermsOf } from '../../backend/src/topics/articleTerms';
 import { startSamplePortals } from './samplePortals';
@@ -11,7 +12,7 @@ const START = Date.UTC(2027, 0, 7, 12);
 const sampleOf = (draft) => articleAtPath(new URL(draft.url).pathname);
 
 test('ingestion reads every portal back to exactly what it published', async () => {
-  const { origin, readings, wait } = await openPortals(startSamplePortals, START);
+  const { origin, catalogue, readings, wait } = await openPortals(startSamplePortals, START);
   const published = articlesAt(wait(HOUR), START);
   const feeds = await readings();
   const drafts = feeds.flatMap((feed) => feed.drafts);
@@ -27,7 +28,8 @@ test('ingestion reads every portal back to exactly what it published', async () 
       videoUrl: videoPath && origin + videoPath,
     });
   }
-  for (const { logoUrl } of feeds) {
+  for (const [index, { homeUrl }] of catalogue.entries()) {
+    const logoUrl = feeds[index].logoUrl ?? (await findPortalIcon(homeUrl));
     expect((await fetch(logoUrl)).headers.get('content-type')).toBe('image/png');
   }
 });

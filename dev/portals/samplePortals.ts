@@ -4,7 +4,7 @@ import { articlePage, directoryPage, portalHomePage } from './pages';
 import { logoPng, pictureJpeg } from './pictures/render';
 import { isSceneName } from './pictures/scenes';
 import { PORTAL_IDS, PORTALS, type PortalId } from './portals';
-import { sampleFeedXml } from './sampleFeeds';
+import { feedPathOf, sampleFeedXml } from './sampleFeeds';
 import { articleAtPath, articlesAt } from './schedule';
 import { servePortals, type PortalsOptions, type RunningPortals } from './serve';
 
@@ -23,7 +23,7 @@ export function startSamplePortals(options: PortalsOptions): Promise<RunningPort
     name: PORTALS[id].name,
     city: PORTALS[id].city,
     homeUrl: `${options.origin}/${id}`,
-    feeds: [{ url: `${options.origin}/${id}/feed`, section: null }],
+    feeds: [{ url: `${options.origin}/${id}${feedPathOf(id)}`, section: null }],
     sectionMap: {},
   }));
   return servePortals(site, catalogue, options);
@@ -46,7 +46,9 @@ function portalRoutes(id: PortalId, { origin, clock = Date.now }: PortalsOptions
 
   return Router()
     .get('/', (_, response) => response.send(portalHomePage(id, listed())))
-    .get('/feed', (_, response) => response.type('xml').send(sampleFeedXml(id, listed(), origin)))
+    .get(feedPathOf(id), (_, response) =>
+      response.type('xml').send(sampleFeedXml(id, listed(), origin)),
+    )
     .get('/logo.png', async (_, response) => response.type('png').send(await logoPng(PORTALS[id])))
     .get('/*path', (request, response, next) => {
       const article = articleAtPath(request.baseUrl + request.path);

@@ -18,6 +18,7 @@ export function functionSettings(stack: StackAddress): Record<string, string> {
   return {
     METADATA_SERVER_DETECTION: 'none',
     VRELO_PORTALS_ORIGIN: portalsOrigin(stack),
+    CONTACT_ADDRESS: process.env.CONTACT_ADDRESS ?? '',
     MAIL_FROM: 'Vrelo <vijesti@vrelo.test>',
     FUNCTIONS_URL: functionsUrl(stack),
   };

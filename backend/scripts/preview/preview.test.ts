@@ -4,14 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it, vi } from 'vitest';
 import { item, NOW, rss, siteOfSource } from '../../src/feeds/test/feeds';
-import { serve, serveExempt } from '../../src/http/test/servers';
+import { serve, serveExempt, serveSite } from '../../src/http/test/servers';
 import { readSource } from './readSource';
 
 const folder = mkdtempSync(join(tmpdir(), 'vrelo-preview-test-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const TITLE = 'Odron kod Jablanice zatvorio magistralni put prema Mostaru';
-const story = (link) => item({ title: TITLE, link, rest: '<pubDate>7.1.2020. 14:05</pubDate>' });
+const story = (link, time = '14:05') =>
+  item({ title: TITLE, link, rest: `<pubDate>7.1.2020. ${time}</pubDate>` });
 
 function file(name, content) {
   writeFileSync(join(folder, name), content);
@@ -60,7 +61,9 @@ it('prints articles as JSON, each once, linked across sources', async () => {
 });
 
 it('counts two files of one host as one source, however old their articles are', async () => {
-  const files = ['a', 'b'].map((name) => file(name, rss(story(`https://portal.example/${name}`))));
+  const files = ['a', 'b'].map((name, index) =>
+    file(name, rss(story(`https://portal.example/${name}`, `14:0${index}`))),
+  );
   const alone = { sourceId: 'portal.example', importance: 5 };
   expect((await preview('--json', ...files)).articles()).toMatchObject([alone, alone]);
 });
@@ -107,4 +110,15 @@ it('names a fetched feed after the host of most of its links', async () => {
   ];
   const origin = await serveExempt((_, response) => response.end(rss(...links.map(story))));
   expect((await readSource(origin, NOW)).context.source.id).toBe('avaz');
+});
+
+it("reads the pages of a url's incomplete articles, and none of a file's", async () => {
+  const pages = { '/most': '<meta property="og:description" content="Otvoren je.">' };
+  const { origin, asked } = await serveSite(pages);
+  pages['/rss'] = rss(item({ link: `${origin}/most` }));
+  await readSource(join(folder, file('saved.xml', pages['/rss'])), NOW);
+  expect(asked).toEqual([]);
+  expect((await readSource(`${origin}/rss`, NOW)).feed.items).toMatchObject([
+    { summary: 'Otvoren je.' },
+  ]);
 });

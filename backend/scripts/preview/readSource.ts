@@ -1,14 +1,16 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
+import { siteOf } from '@vrelo/core';
 import { normaliseFeed, type CleanFeed, type FeedContext } from '../../src/feeds/readFeed';
 import type { FeedDocument, FeedItem } from '../../src/feeds/parse/feedModel';
 import { parseFeed } from '../../src/feeds/parse/parseFeed';
-import { siteOf } from '../../src/feeds/url/webUrl';
-import { readWithinLimit } from '../../src/http/readWithinLimit';
+import { readWithinLimit } from '../../src/http/body';
 import { catalogueEntryOn } from '../../src/sources/catalogue';
 
 const ID_MAX_LENGTH = 64;
 const FILE_CHUNK_BYTES = 1024 * 1024;
+
+const isUrl = (address: string) => /^https?:/i.test(address);
 
 export interface SourceFeed {
   address: string;
@@ -17,13 +19,19 @@ export interface SourceFeed {
 }
 
 export async function readSource(address: string, now: number): Promise<SourceFeed> {
-  const parsed = parseFeed(await load(address));
+  const document = await load(address);
+  const parsed = parseFeed(document);
   const context = { ...sourceOf(commonestSiteOf(parsed.items), address), now };
-  return { address, context, feed: normaliseFeed(parsed, context.source.id, now) };
+  const feed = normaliseFeed(parsed, context.source.id, now);
+  if (isUrl(address)) {
+    const { completeItems } = await import('../../src/feeds/pages/articlePages');
+    await completeItems(feed.items, document.url, now);
+  }
+  return { address, context, feed };
 }
 
 async function load(address: string): Promise<FeedDocument> {
-  if (/^https?:/i.test(address)) {
+  if (isUrl(address)) {
     // Loading the HTTP client takes longer than reading most files.
     const { download } = await import('../../src/http/download');
     return download(address);

@@ -1,11 +1,14 @@
 import type { CatalogueEntry } from '@vrelo/core';
+import { once } from 'es-toolkit';
 import { categorise } from '../categories/categorise';
+import { aliasesOf, misusedGuidsIn } from './aliases';
 import { mergeRepeats, type ArticleDraft } from './draft';
 import { itemContentOf } from './itemContent';
 import type { FeedDocument, FeedItem, ParsedFeed } from './parse/feedModel';
 import { parseFeed } from './parse/parseFeed';
 import { cleanTitle } from './text/cleanText';
-import { publicationTimesOf } from './time/publicationTimes';
+import { cutAtFeedLimit } from './text/cuts';
+import { publicationTimeOf, statedTimesOf } from './time/publicationTimes';
 import { articleIdOf } from './url/articleId';
 import { storedLinkOf } from './url/webUrl';
 
@@ -33,9 +36,10 @@ function draftOf(
   item: CleanItem,
   { source: { sectionMap }, feedSection }: FeedContext,
 ): ArticleDraft {
-  const { id, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt, tags } = item;
+  const { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt, tags } =
+    item;
   const category = categorise({ title, summary, url, tags, feedSection, sectionMap });
-  return { id, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt };
+  return { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt };
 }
 
 const MAX_TAGS = 30;
@@ -45,32 +49,39 @@ export interface CleanItem extends Omit<ArticleDraft, 'category'> {
   tags: string[];
 }
 
-export interface CleanFeed {
+export interface CleanFeed extends Omit<ParsedFeed, 'items'> {
   /** In the feed's order, each article once. One with no usable date is published `now`. */
   items: CleanItem[];
   /** Items without a title or a web link. */
   skipped: number;
-  logoUrl: string | null;
 }
 
-export function normaliseFeed(
-  { items, logoUrl }: ParsedFeed,
-  sourceId: string,
-  now: number,
-): CleanFeed {
-  const times = publicationTimesOf(items, now);
-  const usable = items
-    .map((item, index) => cleanItem(item, sourceId, times[index] ?? now))
-    .filter((item) => item !== null);
-  return { items: mergeRepeats(usable), skipped: items.length - usable.length, logoUrl };
-}
+export function normaliseFeed(feed: ParsedFeed, sourceId: string, now: number): CleanFeed {
+  const times = statedTimesOf(feed.items);
+  const usable = feed.items.flatMap((item, index) => {
+    const { url: link, guid } = item;
+    const title = cleanTitle(item.titleHtml);
+    return link && title ? [{ item, link, guid, title, stated: times[index] ?? null }] : [];
+  });
+  const misusedGuids = once(() => misusedGuidsIn(usable));
+  const cutDescriptions = cutAtFeedLimit(feed.items.map(({ bodies }) => bodies[0]?.html ?? ''));
 
-function cleanItem(item: FeedItem, sourceId: string, publishedAt: number): CleanItem | null {
-  const title = cleanTitle(item.titleHtml);
-  if (!item.url || !title) return null;
-  const id = articleIdOf(item.url);
-  const url = storedLinkOf(item.url);
-  const { summary, imageUrl, videoUrl } = itemContentOf(item, title, url);
-  const tags = item.tags.slice(0, MAX_TAGS).map(cleanTitle).filter(Boolean);
-  return { id, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt, tags };
+  const items = usable.map(({ item, link, title, stated }): CleanItem => {
+    const url = storedLinkOf(link);
+    const { summary, imageUrl, videoUrl } = itemContentOf(item, { title, url, cutDescriptions });
+    const guid = item.guid === link.href || misusedGuids().has(item.guid) ? '' : item.guid;
+    return {
+      id: articleIdOf(link),
+      aliases: aliasesOf({ sourceId, link, title, summary, guid, stated }),
+      url,
+      sourceId,
+      title,
+      summary,
+      imageUrl,
+      videoUrl,
+      publishedAt: publicationTimeOf(stated, now),
+      tags: item.tags.slice(0, MAX_TAGS).map(cleanTitle).filter(Boolean),
+    };
+  });
+  return { ...feed, items: mergeRepeats(items), skipped: feed.items.length - usable.length };
 }

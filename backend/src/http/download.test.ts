@@ -1,4 +1,6 @@
-import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
+import { once } from 'node:events';
+import { brotliCompressSync, deflateRawSync, deflateSync, gzipSync } from 'node:zlib';
+import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { download } from './download';
 import { drip, redirectTo, serve, serveExempt } from './test/servers';
@@ -54,16 +56,53 @@ describe('a portal that answers', () => {
     );
     expect(String((await download(origin)).bytes)).toBe('vijesti');
   });
+
+  it('may leave the header off its deflate stream, whatever the stream starts with', async () => {
+    let text;
+    const origin = await serveExempt((_, response) =>
+      response.writeHead(200, { 'content-encoding': 'deflate' }).end(deflateRawSync(text)),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.lorem({ maxCount: 300, size: 'max' }), async (words) => {
+        text = words;
+        expect(String((await download(origin)).bytes)).toBe(text);
+      }),
+      { numRuns: 30 },
+    );
+  });
+
+  it.each(['', 'content-length: 4\r\n', 'content-encoding: gzip\r\ncontent-length: 4\r\n'])(
+    'may send a body with its 304, after the headers %j',
+    async (headers) => {
+      const origin = await serveExempt(({ socket }) =>
+        socket.end(`HTTP/1.1 304 Not Modified\r\n${headers}\r\nfeed`),
+      );
+      expect(await download(origin, { etag: '"v1"' })).toMatchObject({ notModified: true });
+    },
+  );
+
+  it.each([
+    ['https://vrelo.example/o-nama', 'https://vrelo.example/o-nama'],
+    [' Đorđe <desk@vrelo.example>\n', 'desk@vrelo.example'],
+    ['', 'vijesti@vrelo.example'],
+  ])('is told, of the contact address %j, %s', async (setting, told) => {
+    const origin = await serveExempt(({ headers }, response) =>
+      response.end(headers['user-agent']),
+    );
+    vi.stubEnv('MAIL_FROM', 'Vrelo <vijesti@vrelo.example>').stubEnv('CONTACT_ADDRESS', setting);
+    expect(String((await download(origin)).bytes)).toContain(`; ${told})`);
+  });
 });
 
 describe('a portal that misbehaves', () => {
   it('is hung up on once its answer is of no use', async () => {
-    const closed = vi.fn();
-    const origin = await serveExempt((_, response) =>
-      response.on('close', closed).writeHead(500).write('…'),
-    );
+    let closed;
+    const origin = await serveExempt((_, response) => {
+      closed = once(response, 'close');
+      response.writeHead(500).write('…');
+    });
     expect(await faultOf(origin)).toBe('httpStatus');
-    await vi.waitFor(() => expect(closed).toHaveBeenCalled(), 5000);
+    await closed;
   });
 
   it('has its status named', async () => {
@@ -72,6 +111,17 @@ describe('a portal that misbehaves', () => {
       fault: 'httpStatus',
       detail: 'HTTP 403',
     });
+  });
+
+  it.each([
+    [403, { 'cf-mitigated': 'challenge' }, '', 'challenge'],
+    [503, { server: 'cloudflare' }, '<title>Just a moment...</title>', 'challenge'],
+    [403, { server: 'cloudflare' }, '<title>Zabranjeno</title>', 'httpStatus'],
+  ])('answers %i %j %s, which is the fault %s', async (status, headers, page, fault) => {
+    const origin = await serveExempt((_, response) =>
+      response.writeHead(status, headers).end(page),
+    );
+    expect(await faultOf(origin)).toBe(fault);
   });
 
   it.each([

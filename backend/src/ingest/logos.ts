@@ -1,6 +1,6 @@
+import { siteOf } from '@vrelo/core';
 import type { NewsEdit } from '../news/writeNews';
 import { findPortalIcon } from '../feeds/logo';
-import { siteOf } from '../feeds/url/webUrl';
 import type { SourceWithSetup } from '../sources/storedSources';
 import type { SourceMemory } from './sourceMemory';
 

@@ -1,5 +1,4 @@
-import type { CatalogueEntry } from '@vrelo/core';
-import { isWithinSite, siteOf } from '../feeds/url/webUrl';
+import { isWithinSite, siteOf, type CatalogueEntry } from '@vrelo/core';
 
 interface Portal extends Pick<CatalogueEntry, 'id' | 'name' | 'homeUrl'> {
   /** The path of the feed that has all the news. */
@@ -84,6 +83,7 @@ function entryOf({ feed, sectionFeeds = {}, sectionMap = {}, ...source }: Portal
   const feeds = paths.map(([section, path]) => ({
     url: new URL(path, source.homeUrl).href,
     section,
+    encoding: null,
   }));
   return { ...source, feeds, sectionMap };
 }

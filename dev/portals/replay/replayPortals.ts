@@ -1,6 +1,5 @@
-import { DAY, HOUR } from '@vrelo/core';
+import { DAY, HOUR, siteOf } from '@vrelo/core';
 import express from 'express';
-import { siteOf } from '../../../backend/src/feeds/url/webUrl';
 import { catalogueEntryOn } from '../../../backend/src/sources/catalogue';
 import { logoPng } from '../pictures/render';
 import { servePortals, type PortalsOptions, type RunningPortals } from '../serve';

@@ -1,5 +1,6 @@
+import { isWithinSite } from '@vrelo/core';
 import type { MediaFile } from '../parse/feedModel';
-import { isWithinSite, resolveWebUrl } from '../url/webUrl';
+import { resolveWebUrl } from '../url/webUrl';
 
 const IMAGE_FILE = /\.(?:jpe?g|png|webp|gif|avif)$/i;
 const VIDEO_FILE = /\.(?:mp4|m4v|mov|webm|m3u8)$/i;
@@ -16,41 +17,70 @@ export const PLAYER_SITES = [
   'facebook.com',
 ];
 
-/** Counters, spacers, emoji and avatars, which rarely state their size. */
+/** Counters, spacers, emoji, avatars and share buttons, which rarely state their size. */
 const NO_PICTURE_HOST =
-  /(?:^|\.)(?:feedburner\.com|feedproxy\.google\.com|doubleclick\.net|google-analytics\.com|gemius\.pl|gravatar\.com|s\.w\.org|(?:pixel|stats)\.(?:wp|wordpress)\.com)$/;
+  /(?:^|\.)(?:feedburner\.com|feedproxy\.google\.com|doubleclick\.net|google-analytics\.com|gemius\.pl|gravatar\.com|addtoany\.com|(?:add|share)this\.com|s\.w\.org|(?:pixel|stats)\.(?:wp|wordpress)\.com)$/;
 const NO_PICTURE_PATH =
   /\/(?:[-_]?(?:1x1|pixel|spacer|blank|transparent|beacon|track(?:er|ing)?|stats?|counter|matomo|piwik))+(?:\.(?:gif|png|php))?$/i;
 const ONE_PIXEL_QUERY = /[?&]w(?:idth)?=1&h(?:eight)?=1(?:&|$)/;
 /** A player on any host, or the folder that a template prints when an article has no picture. */
 const NO_FILE_PATH = /\/(?:embed|player)\/|^\/(?:[a-z_]+\/)*$/;
-const ICON_SIZE = 16;
-const PHONE_WIDTH = 600;
+/** Where sites keep their buttons, and what they call them. */
+const ICON_FOLDER = /\/(?:plugins|icons?|ikon(?:ic)?e|buttons?)\/.*\.(?:png|gif|webp)$/i;
+const NETWORK = '(?:facebook|fb|twitter|x|viber|whatsapp|telegram|linkedin|pinterest|e?mail|share)';
+const ICON_WORD = String.raw`(?:${NETWORK}|social|icon|button|btn|logo|\d\d(?:x\d\d)?)`;
+/** An uploaded picture, even of Facebook's logo, has a date or a number in its folder. */
+const ICON_NAME = new RegExp(
+  String.raw`^\D*/(?:${ICON_WORD}[-_]?){0,2}${NETWORK}(?:[-_]?${ICON_WORD}){0,3}\.\w+$`,
+  'i',
+);
+const ICON_SIZE = 64;
 
-/** Of an item's attachments, the first picture that fills a phone's width, else the widest. */
-export function bestImage(files: readonly MediaFile[], base: string): string | null {
-  const usefulWidth = ({ width }: MediaFile) => Math.min(width ?? PHONE_WIDTH, PHONE_WIDTH);
-  const widestFirst = files.toSorted((a, b) => usefulWidth(b) - usefulWidth(a));
-  return firstImage(widestFirst, base);
+/** As in "a-150x84.jpg", "/555x333/a.jpg", "a.width-300.jpg" and "a.jpg?w=300". */
+const WIDTH_IN_ADDRESS =
+  /[-_/](\d{2,4})x\d{2,4}[./]|(?:\.width-|[?&](?:w|width|resize|fit)=)(\d{2,4})(?!\d)/;
+/** A phone's width in pixels. */
+const SHARP_WIDTH = 720;
+/** A picture that states no width is taken to be wider than a thumbnail. */
+const THUMBNAIL_WIDTH = 400;
+
+export interface Picture {
+  url: string;
+  width: number | null;
 }
 
-export function firstImage(files: readonly MediaFile[], base: string): string | null {
-  return firstUrl(files, base, isPicture);
+/** Whether there is no reason to look for a larger picture. */
+export const isSharp = (picture: Picture | null): boolean =>
+  picture !== null && (picture.width ?? SHARP_WIDTH) >= SHARP_WIDTH;
+
+/** The first picture that fills a phone's width, else the widest, `found` included. */
+export function bestPicture(
+  files: readonly MediaFile[],
+  base: string,
+  found: Picture | null = null,
+): Picture | null {
+  let best = found;
+  for (const file of files) {
+    if (isSharp(best)) break;
+    const url = resolveWebUrl(file.address, base);
+    if (!url) continue;
+    const [, inName, inQuery] = WIDTH_IN_ADDRESS.exec(url.pathname + url.search) ?? [];
+    // A tag may give the size at which a page draws the file, so the address counts for more.
+    const width = Number(inName ?? inQuery);
+    const sized = width > ICON_SIZE || inName ? { ...file, width, height: null } : file;
+    const isWider = (sized.width ?? THUMBNAIL_WIDTH) > (best?.width ?? 0);
+    if (isWider && isPicture(sized, url)) best = { url: url.href, width: sized.width };
+  }
+  return best;
 }
+
+export const isVideoFile = ({ pathname }: URL): boolean => VIDEO_FILE.test(pathname);
 
 /** The first file that a phone can play. A page with a player is not one. */
 export function firstVideo(files: readonly MediaFile[], base: string): string | null {
-  return firstUrl(files, base, isPlayable);
-}
-
-function firstUrl(
-  files: readonly MediaFile[],
-  base: string,
-  fits: (file: MediaFile, url: URL) => boolean,
-): string | null {
   for (const file of files) {
     const url = resolveWebUrl(file.address, base);
-    if (url && fits(file, url)) return url.href;
+    if (url && isPlayable(file, url)) return url.href;
   }
   return null;
 }
@@ -61,12 +91,13 @@ function isPicture({ type, width, height }: MediaFile, url: URL): boolean {
   if (ONE_PIXEL_QUERY.test(search)) return false;
   if (Math.min(width ?? Infinity, height ?? Infinity) <= ICON_SIZE) return false;
   if (NO_PICTURE_HOST.test(hostname) || NO_PICTURE_PATH.test(pathname)) return false;
+  if (ICON_FOLDER.test(pathname) || ICON_NAME.test(pathname)) return false;
   if (IMAGE_FILE.test(pathname)) return true;
-  return IMAGE_TYPE.test(type) && !VIDEO_FILE.test(pathname) && mayBeMedia(url);
+  return IMAGE_TYPE.test(type) && !isVideoFile(url) && mayBeMedia(url);
 }
 
 function isPlayable({ type }: MediaFile, url: URL): boolean {
-  if (VIDEO_FILE.test(url.pathname)) return !AUDIO_TYPE.test(type);
+  if (isVideoFile(url)) return !AUDIO_TYPE.test(type);
   return VIDEO_TYPE.test(type) && !IMAGE_FILE.test(url.pathname) && mayBeMedia(url);
 }
 

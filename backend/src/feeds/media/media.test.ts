@@ -71,3 +71,52 @@ it.each([
 ])('finds in %s the image %s and the video %s', (rest, image, video) => {
   expect(draftOf({ rest })).toMatchObject({ imageUrl: absolute(image), videoUrl: absolute(video) });
 });
+
+it.each([
+  '<img src="s.jpg" width="150" srcset="s.jpg 150w, a.jpg 1200w, m.jpg 768w, xl.jpg 2560w">',
+  '<img srcset="s.jpg 300w,a.jpg 640w">',
+  '<img src="s.jpg" srcset="s.jpg, a.jpg 2x">',
+  '<img src="data:,x" srcset="data:,x" data-lazy-srcset="w_300,h_200/s.jpg 300w, a.jpg 900w">',
+  '<img src="s.jpg" width="300" data-large-file="a.jpg">',
+  '<picture><source srcset="s.jpg 320w"><source srcset="a.jpg 960w"><img src="s.jpg"></picture>',
+  '<img src="s-150x150.jpg"><img src="a.jpg" width="900">',
+  '<img src="data:,x"><noscript><img src="a.jpg"></noscript>',
+])('takes the best size in %s', (html) => {
+  expect(draftOf({ rest: body(html) }).imageUrl).toBe(absolute('a.jpg'));
+});
+
+it.each([
+  ['<media:thumbnail url="s.jpg" width="150"/>', '<img src="a.jpg" width="1200">', 'a.jpg'],
+  ['<enclosure url="s-150x150.jpg"/>', '<img src="a.jpg">', 'a.jpg'],
+  ['<enclosure url="s.jpg?w=150"/>', '<img src="a.jpg">', 'a.jpg'],
+  ['<enclosure url="s-150x150.jpg"/>', '<img src="a.jpg" width="100">', 's-150x150.jpg'],
+  ['<enclosure url="640x360/m.jpg"/>', '<img src="oglas.jpg">', '640x360/m.jpg'],
+  ['', '<img src="640x360/m.jpg" width="80" height="48">', '640x360/m.jpg'],
+])('of the attachment %s and the content %s, takes %s', (attachment, html, image) => {
+  expect(draftOf({ rest: attachment + body(html) }).imageUrl).toBe(absolute(image));
+});
+
+it.each([
+  '<a href="https://mreza.example/sharer.php?u=a"><img src="f.jpg"></a>',
+  '<a href="viber://forward?text=a"><span><img src="v.jpg" width="128"></span></a>',
+  '<div class="td-post-sharing"><img src="f.jpg"></div>',
+  '<img class="essb-share-image" src="f.jpg">',
+  '<img src="/wp-content/plugins/dugmad/96x96/f.png">',
+  '<img src="/img/facebook.png"><img src="/img/icon-twitter-32.png">',
+  '<img src="f.jpg" width="48" height="48">',
+])('takes no share icon from %s', (html) => {
+  expect(draftOf({ rest: body(html) }).imageUrl).toBeNull();
+  const picture = 'uploads/2027/facebook.png';
+  expect(draftOf({ rest: body(`${html}<img src="${picture}">`) }).imageUrl).toBe(absolute(picture));
+});
+
+it.each([
+  [{ link: '/prilog.mp4' }, 'prilog.mp4'],
+  [{ rest: '<video>/prilog.mp4</video>' }, 'prilog.mp4'],
+  [{ rest: '<video src="/uzivo.m3u8"/>' }, 'uzivo.m3u8'],
+  [{ rest: '<video><source src="/prilog" type="video/mp4"/></video>' }, 'prilog'],
+  [{ rest: '<video><url>/prilog.webm</url></video>' }, 'prilog.webm'],
+  [{ link: '/video/prilog', rest: '<video>/video/prilog</video><video>1</video>' }, null],
+])('finds in the item %j the video %s', (fields, video) => {
+  expect(draftOf(fields)).toMatchObject({ imageUrl: null, videoUrl: absolute(video) });
+});

@@ -4,16 +4,22 @@ export interface FeedDocument {
   /** Anything but an http(s) url, such as a file's path, gives relative links no base. */
   url: string;
   contentType: string | null;
+  /** An editor's choice, for a feed that declares the wrong one. */
+  encoding?: string | null;
 }
 
-/** Every version of RSS and Atom is read into this one model. */
+/** News sitemaps and every version of RSS and Atom are read into this one model. */
 export interface ParsedFeed {
   items: FeedItem[];
   logoUrl: string | null;
+  /** It is WordPress's, which keeps older items under `?paged=2`. */
+  isPaged: boolean;
 }
 
 export interface FeedItem {
   url: URL | null;
+  /** Empty if there is none. */
+  guid: string;
   titleHtml: string;
   /** The description, then the full content. */
   bodies: ItemBody[];

@@ -1,4 +1,5 @@
-import { resolveWebUrl, siteOf } from '../url/webUrl';
+import { siteOf } from '@vrelo/core';
+import { resolveWebUrl } from '../url/webUrl';
 import { childNamed, childrenNamed, contentOf, type XmlElement } from './xmlTree';
 
 /** Words would pass for a relative link. */

@@ -30,7 +30,33 @@ describe('formats', () => {
   });
 
   it('reads a feed without items', () => {
-    expect(read(rss())).toEqual({ drafts: [], skipped: 0, logoUrl: null });
+    expect(read(rss())).toEqual({ drafts: [], skipped: 0, logoUrl: null, isPaged: false });
+  });
+
+  it('reads a news sitemap, whatever its prefixes', () => {
+    const sitemap = (urls) => `<urlset xmlns="http://www.sitemaps.org/schemas/sitemap/0.9"
+      xmlns:news="http://www.google.com/schemas/sitemap-news/0.9"
+      xmlns:i="http://www.google.com/schemas/sitemap-image/1.1">${urls}</urlset>`;
+    const urls = `<url><loc>https://portal.example/o-nama</loc></url>
+      <url><loc>${LINK}</loc><lastmod>2027-01-08</lastmod>
+        <news:news><news:publication><news:name>Portal</news:name></news:publication>
+          <news:publication_date>2027-01-07T14:05:00+01:00</news:publication_date>
+          <news:title>Most &amp; derbi</news:title><news:keywords>Sport, most</news:keywords></news:news>
+        <i:image><i:loc>${LINK}.jpg</i:loc></i:image></url>`;
+    expect(read(sitemap(urls))).toMatchObject({
+      skipped: 0,
+      drafts: [
+        {
+          url: LINK,
+          title: 'Most & derbi',
+          summary: '',
+          category: 'sport',
+          imageUrl: `${LINK}.jpg`,
+          publishedAt: Date.parse('2027-01-07T13:05:00Z'),
+        },
+      ],
+    });
+    expect(read(sitemap('')).drafts).toEqual([]);
   });
 });
 
@@ -58,6 +84,38 @@ describe('encodings', () => {
     ['UTF-16', Buffer.from(`\uFEFF${rss(item({ title: 'Šač' }))}`, 'utf16le'), null, 'Šač'],
   ])('follows %s', (_, bytes, contentType, title) => {
     expect(titlesOf(bytes, { contentType })).toEqual([title]);
+  });
+
+  const inUtf8 = (text) => Buffer.from(text).toString('latin1');
+  it.each([
+    ['UTF-8', 'ISO-8859-1', inUtf8('Novo vijeće'), 'Novo vijeće'],
+    ['UTF-8', 'windows-1250', inUtf8('Novi budžet'), 'Novi budžet'],
+    ['UTF-8', 'ISO-8859-2', inUtf8('Počeo sajam'), 'Počeo sajam'],
+    ['UTF-8', 'windows-1251', inUtf8('Нова влада'), 'Нова влада'],
+    ['UTF-8', 'windows-1250', inUtf8('Нова влада'), 'Нова влада'],
+    ['UTF-8', 'us-ascii', inUtf8('Нова влада'), 'Нова влада'],
+    ['windows-1250', 'UTF-8', 'Novo vije\xE6e', 'Novo vijeće'],
+    ['windows-1250', 'ISO-8859-1', 'Po\xE8eo sajam', 'Počeo sajam'],
+    ['windows-1250', 'windows-1251', 'Novo vije\xE6e', 'Novo vijeće'],
+    ['ISO-8859-2', 'windows-1250', 'Nova \xB9kola', 'Nova škola'],
+    ['windows-1251', 'utf-8', '\xC2\xEB\xE0\xE4\xE0', 'Влада'],
+    ['windows-1251', 'windows-1250', '\xC2\xEB\xE0\xE4\xE0', 'Влада'],
+  ])('refuses %s declared as %s, until told the encoding', (encoding, detail, written, title) => {
+    const bytes = encoded(declaring(detail), written);
+    expect(() => read(bytes)).toThrow(expect.objectContaining({ fault: 'wrongEncoding', detail }));
+    expect(titlesOf(bytes, { contentType: `text/xml; charset=${detail}`, encoding })).toEqual([
+      title,
+    ]);
+  });
+
+  it.each([
+    [['Un très bel été']],
+    [['SÃO PAULO: Čišćenje češće']],
+    [['Рјешење за Ђаке']],
+    [['Novo vijeÄ‡e', 'Novi budžet', 'Počeo sajam']],
+  ])('sees no wrong encoding in %j', (titles) => {
+    const items = titles.map((title, index) => item({ title, link: `/${index}` }));
+    expect(titlesOf(rss(...items))).toEqual(titles);
   });
 });
 

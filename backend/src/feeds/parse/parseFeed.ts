@@ -1,8 +1,9 @@
 import { resolveWebUrl } from '../url/webUrl';
 import { addressOf, attachmentsOf } from './attachments';
-import { decodeDocument } from './decode';
+import { checkEncoding, decodeFeed } from './decode';
 import type { FeedDocument, FeedItem, ParsedFeed } from './feedModel';
 import { feedBaseOf, itemUrlOf, xmlBaseOf } from './links';
+import { parseSitemap } from './sitemap';
 import {
   childNamed,
   childrenNamed,
@@ -37,8 +38,15 @@ const TAGS = ['category', 'dc:subject'];
 const LOGOS = ['image', 'logo', 'icon', 'webfeeds:icon', 'itunes:image'];
 
 /** Throws a `FeedError` when the document is not a whole feed. */
-export function parseFeed({ bytes, url, contentType }: FeedDocument): ParsedFeed {
-  const root = parseFeedXml(decodeDocument(bytes, contentType));
+export function parseFeed(document: FeedDocument): ParsedFeed {
+  const root = parseFeedXml(decodeFeed(document));
+  const parse = root.name === 'urlset' ? parseSitemap : parseChannel;
+  const feed = parse(root, document.url);
+  checkEncoding(feed.items, document);
+  return feed;
+}
+
+function parseChannel(root: XmlElement, url: string): ParsedFeed {
   const channel = childNamed(root, 'channel') ?? root;
   // RSS 1.0 keeps its image beside the channel.
   const holders = [...new Set([channel, root])];
@@ -50,9 +58,14 @@ export function parseFeed({ bytes, url, contentType }: FeedDocument): ParsedFeed
   const logos = holders
     .flatMap((holder) => childrenNamed(holder, ...LOGOS))
     .map((logo) => resolveWebUrl(addressOf(logo), base ?? feedBase));
+  const items = itemsIn(root).map((item) => parseItem(item, base, feedBase));
   return {
-    items: itemsIn(root).map((item) => parseItem(item, base, feedBase)),
+    items,
     logoUrl: logos.find((logo) => logo !== null)?.href ?? null,
+    // Many portals hide their generator, but not the form of its guids.
+    isPaged:
+      /wordpress/i.test(contentOf(childNamed(channel, 'generator'))) ||
+      /\/\?p=\d/.test(items[0]?.guid ?? ''),
   };
 }
 
@@ -72,6 +85,7 @@ function parseItem(item: XmlElement, outerBase: string | null, feedBase: string 
   if (mediaGroup) bodies.push(...childrenNamed(mediaGroup, 'media:description').slice(0, 1));
   return {
     url: itemUrlOf(item, base ?? feedBase),
+    guid: contentOf(childNamed(item, 'guid') ?? childNamed(item, 'id')),
     titleHtml: titleHtmlOf(item),
     bodies: bodies.map((body) => ({
       html: contentOf(body),

@@ -1,13 +1,14 @@
+import { decodeXML } from 'entities/decode';
 import { Parser, type Handler } from 'htmlparser2';
-import { FeedError } from '../../http/FeedError';
+import { FeedError, isChallengePage } from '../../http/FeedError';
 
 const MAX_DEPTH = 500;
 const MAX_ELEMENTS = 400_000;
 const MAX_ITEMS = 50_000;
 
-const FEED_ROOTS = new Set(['rss', 'feed', 'rdf:rdf']);
+const FEED_ROOTS = new Set(['rss', 'feed', 'rdf:rdf', 'urlset']);
 const HTML_START = /<(?:!doctype\s+html|html|head|body)[\s>]/i;
-const FEED_START = /<(?:\w+:)?(?:rss|feed|rdf)[\s>]/i;
+const FEED_START = /<(?:\w+:)?(?:rss|feed|rdf|urlset)[\s>]/i;
 const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g;
 const CDATA_OR_STRAY_BRACKET =
   /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(?!!--|![A-Z]|\?[a-z]|\/?[a-z_][\w:.-]*(?:[\s/][^<>]*)?>)/gi;
@@ -29,7 +30,7 @@ export function parseFeedXml(text: string): XmlElement {
   if (text.trim() === '') throw new FeedError('empty');
   const feedStart = text.search(FEED_START);
   if (HTML_START.test(feedStart < 0 ? text : text.slice(0, feedStart))) {
-    throw new FeedError('htmlPage');
+    throw new FeedError(isChallengePage(text) ? 'challenge' : 'htmlPage');
   }
   if (feedStart >= 0 && !text.includes('>', feedStart)) throw new FeedError('cutOff');
   return new TreeBuilder(withStrayBracketsEscaped(text)).build();
@@ -54,11 +55,14 @@ class TreeBuilder implements Partial<Handler> {
     xmlMode: true,
     lowerCaseTags: true,
     lowerCaseAttributeNames: true,
+    // The parser then skips over text at several times the speed, and little of it has an entity.
+    decodeEntities: false,
   });
   private root: XmlElement | null = null;
   private elementCount = 0;
   private itemCount = 0;
   private lastItemStart = -1;
+  private isInCdata = false;
 
   constructor(private readonly xml: string) {}
 
@@ -87,6 +91,7 @@ class TreeBuilder implements Partial<Handler> {
       if (++this.itemCount > MAX_ITEMS) throw new FeedError('tooLarge', `> ${MAX_ITEMS} <${name}>`);
       this.lastItemStart = this.parser.startIndex;
     }
+    for (const key in attributes) attributes[key] = decodeXML(attributes[key] ?? '');
     const element = { name, attributes, children: [], content: '' };
     this.root ??= element;
     this.open.at(-1)?.element.children.push(element);
@@ -95,7 +100,15 @@ class TreeBuilder implements Partial<Handler> {
 
   ontext(text: string): void {
     const element = this.open.at(-1)?.element;
-    if (element?.children.length === 0) element.content += text;
+    if (element?.children.length === 0) element.content += this.isInCdata ? text : decodeXML(text);
+  }
+
+  oncdatastart(): void {
+    this.isInCdata = true;
+  }
+
+  oncdataend(): void {
+    this.isInCdata = false;
   }
 
   onclosetag(): void {
@@ -117,11 +130,10 @@ export function childNamed(parent: XmlElement | undefined, name: string): XmlEle
 
 /** The children that have one of `names`, in the order of `names`. */
 export function childrenNamed(parent: XmlElement, ...names: string[]): XmlElement[] {
-  const found: XmlElement[] = [];
-  for (const name of names) {
-    for (const child of parent.children) if (child.name === name) found.push(child);
-  }
-  return found;
+  const found = parent.children.filter(({ name }) => names.includes(name));
+  return found.length < 2
+    ? found
+    : found.sort((a, b) => names.indexOf(a.name) - names.indexOf(b.name));
 }
 
 /** An element's content, the same whether it was escaped, in CDATA or written out as XHTML. */
@@ -138,6 +150,10 @@ const KNOWN_NAMESPACES: [uri: RegExp, prefix: string][] = [
   [/purl\.org\/dc\/elements/i, 'dc:'],
   [/purl\.org\/dc\/terms/i, 'dcterms:'],
   [/22-rdf-syntax-ns/i, 'rdf:'],
+  [/sitemaps\.org\/schemas\/sitemap\//i, ''],
+  [/sitemap-news/i, 'news:'],
+  [/sitemap-image/i, 'image:'],
+  [/sitemap-video/i, 'video:'],
 ];
 
 const DECLARATION = 'xmlns:';

@@ -1,7 +1,7 @@
+import { siteOf } from '@vrelo/core';
 import { escapeUTF8 } from 'entities';
 import { CATALOGUE } from '../../sources/catalogue';
 import { readFeed } from '../readFeed';
-import { siteOf } from '../url/webUrl';
 
 export const NOW = Date.parse('2027-08-01T12:00:00Z');
 
@@ -13,9 +13,12 @@ export const item = ({ title = 'Naslov', link = 'https://portal.example/a', rest
 
 export const rss = (...parts) => `<rss version="2.0"><channel>${parts.join('\n')}</channel></rss>`;
 
-export function read(content, { url = 'https://portal.example/rss', contentType = null } = {}) {
+export function read(
+  content,
+  { url = 'https://portal.example/rss', contentType = null, encoding } = {},
+) {
   const context = { source: { id: 'portal', sectionMap: {} }, feedSection: null, now: NOW };
-  return readFeed({ bytes: Buffer.from(content), url, contentType }, context);
+  return readFeed({ bytes: Buffer.from(content), url, contentType, encoding }, context);
 }
 
 export const draftOf = (fields) => read(rss(item(fields))).drafts[0];

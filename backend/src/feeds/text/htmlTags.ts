@@ -7,7 +7,7 @@ export const BLOCK_TAGS = tags(
 
 export const INLINE_TAGS = tags('a b i u s em strong span font small sub sup mark wbr');
 
-/** Their text is code, a caption or a fallback: no part of the story. */
+/** Their text is code, a caption or a fallback: no part of the article. */
 export const SILENT_TAGS = tags(
   'script style noscript iframe object svg template head figcaption video audio button form',
 );

@@ -7,13 +7,14 @@ const MEDIA_LABEL = / \((?:foto|video|фото|видео)[^)]*\)$/;
 const ONLY_MARKS = /^[\s.…|–—-]*$/;
 const AFTER_TITLE = /^(?:[.!?…:]+\s|\s?[|–—]\s?|\s-\s|\n|$)[\s|–—-]*/;
 const NEW_SENTENCE = /^\s["'„“‘»]?\p{Lu}/u;
-/** What is left of "<b>Title</b>Story". */
+/** What is left of "<b>Title</b>Text". */
 const RUN_ON_SENTENCE = /^\p{Lu}\p{Ll}/u;
 /** A shorter title may well be how a sentence begins: "Uhapšen ministar" + " Marko Marković…". */
 const UNMISTAKABLE_WORDS = 4;
 const BEFORE_TITLE = / [|-](?: |(?=\.{3}$|…$))|[.!?…]"?\s(?![|-])|\n/g;
 const PORTAL_NAME = /^[\s.…]*(?:[|-].{0,40})?$/;
 const UNMISTAKABLE_START = 20;
+const ONLY_LETTERS = /^[a-zA-ZÀ-џ]{3}$/;
 
 /** Lower case, with one kind of quote and dash. Every character keeps its position. */
 export function comparable(text: string): string {
@@ -24,6 +25,7 @@ export function comparable(text: string): string {
 
 /** Removes the title from either end of a summary, unless it is part of a sentence there. */
 export function withoutRepeatedTitle(summary: string, title: string): string {
+  if (!mayRepeat(summary, title)) return summary;
   const text = comparable(summary);
   const headline = comparable(title);
   if (headline.startsWith(text.replace(/\s?[.…]{1,4}$/, ''))) return '';
@@ -34,6 +36,14 @@ export function withoutRepeatedTitle(summary: string, title: string): string {
   if (end === null) return summary.slice(start);
   // Some portals join the two as "Summary. ... - Title".
   return summary.slice(start, end).replace(/(?<=[.!?…"'”“]) \.{3}$/, '');
+}
+
+/** Rules out most summaries without changing their case, which is slow beyond ASCII. */
+function mayRepeat(summary: string, title: string): boolean {
+  const letters = title.slice(1, 4);
+  if (summary.length < UNMISTAKABLE_START || !ONLY_LETTERS.test(letters)) return true;
+  const signs = [letters, letters.toLowerCase(), letters.toUpperCase()];
+  return signs.some((sign) => summary.includes(sign)) || / [|–—-]/.test(summary);
 }
 
 function endOfLeadingTitle(summary: string, text: string, headline: string): number {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { cdata, draftOf, escaped, read } from '../test/feeds';
+import { cdata, draftOf, escaped, item, read, rss } from '../test/feeds';
 
 const TITLE = 'Novi most spojio "dvije obale" grada';
 const STORY = 'Radovi su trajali tri godine.';
@@ -89,6 +89,21 @@ describe('a summary', () => {
     `${STORY} <a href="/a">Настави са читањем</a>`,
     `[vc_row][embed]https://video.example/x[/embed][gallery]${STORY}[/vc_row]`,
     `https://video.example/x ${STORY}`,
+    `<p>${STORY}</p><div class="sharedaddy sd-sharing-enabled"><h3>Javite dalje</h3></div>`,
+    `<ul class="social-icons"><li>Sviđa mi se</li></ul>${STORY}`,
+    `${STORY} <a href="https://mreza.example/intent/tweet?url=a">Cvrkutni</a>`,
+    `<p>${STORY}</p><h4>Podijeli ovo:</h4><ul><li>Facebook</li><li>X</li><li>Viber</li></ul>`,
+    `${STORY} Podijelite na Facebooku | Tweet`,
+    `<div class="post has-share tag-sharing author-amra">${STORY}</div>`,
+    `<span class="field field--name-uid">desk</span><span class="field--name-created">Čet</span>${STORY}`,
+    `<header><span class="byline">Amra H.</span><time class="entry-date">jučer</time></header>${STORY}`,
+    `<span>${TITLE}</span>\n<span>urednik</span>\n<span>Čet, 07/01/2027 - 13:00</span><p>${STORY}</p>`,
+    `<p>Piše: Amra Hodžić</p><p>7. januara 2027.</p><p>${STORY}</p>`,
+    `<p>07.01.2027. u 13:00 | Amra Hodžić</p><h2>${TITLE}</h2>${STORY}`,
+    `Autor: A. H. | Objavljeno: 7.1.2027. 13:00 | ${STORY}`,
+    `Piše: Amra Hodžić, 07.01.2027. ${STORY}`,
+    `Пише: Редакција · 7. 1. 2027. у 13:00 ${STORY}`,
+    `Submitted by desk on Thu, 01/07/2027 - 13:00 ${STORY}`,
   ])('is only the story in: %s', (html) => expect(summaryOf(html)).toBe(STORY));
 
   it.each([
@@ -99,6 +114,13 @@ describe('a summary', () => {
     ['Mostovi su zatvoreni.', 'Most'],
     ['Vijest o mostu se prvi put pojavila na mrežama.', TITLE],
     ['Građani traže više.', TITLE],
+    ['7. januara 2027. Vlada je odobrila radove.', TITLE],
+    ['7.1.2027. u 13:00 počinje otvaranje.', TITLE],
+    ['Autor mosta nije došao - bolestan je.', TITLE],
+    ['Facebook i Viber ne rade. Twitter radi.', TITLE],
+    ['Snimak je objavio na mreži Facebook', TITLE],
+    ['Čekali su, čekali...', TITLE],
+    ['Na otvaranju se svirao R&B', TITLE],
     ['Nastavite čitati knjige, poručio je pisac.', TITLE],
   ])('keeps the sentence: %s', (text, title) => expect(summaryOf(text, title)).toBe(text));
 
@@ -122,5 +144,55 @@ describe('a summary', () => {
     const rest = `<description>${cdata(html)}</description><content:encoded>${STORY}</content:encoded>`;
     expect(draftOf({ title: TITLE, rest }).summary).toBe(STORY);
     expect(summaryOf(html)).toBe('');
+  });
+});
+
+describe('a description that its feed cut', () => {
+  const LONG =
+    'Gradnja mosta počela je prije tri godine, a izvođači su više puta tražili produženje roka zbog visokog vodostaja, poskupljenja čelika i neriješenih imovinskih odnosa na lijevoj obali rijeke, saopćeno je iz općine';
+  const summariesOf = (...descriptions) => {
+    const items = descriptions.map((html, index) =>
+      item({ link: `/${index}`, rest: `<description>${cdata(html)}</description>` }),
+    );
+    return read(rss(...items)).drafts.map(({ summary }) => summary);
+  };
+  const expectWholeWords = (summary, text) => {
+    expect(summary).toMatch(/\p{L}…$/u);
+    expect(text).toMatch(new RegExp(`^${summary.slice(0, -1)}[ ,]`));
+  };
+
+  it.each([
+    ['at 150 characters', LONG.slice(0, 150)],
+    ['at 200 bytes', Buffer.from(LONG).toString('utf8', 0, 200)],
+    ['before three dots', `<p>${LONG.slice(0, 111)}...</p><a href="/a">Opširnije</a>`],
+    ['within an entity', `${LONG.slice(0, 58)}&sca`],
+    ['within a numbered entity', `${LONG.slice(0, 16)}&#26...`],
+    ['within a letter', `${Buffer.from(LONG).toString('utf8', 0, 17)} [...]`],
+  ])('%s ends at a whole word', (_, html) => expectWholeWords(summariesOf(html)[0], LONG));
+
+  it('ends at a whole word, at whatever length the feed cuts all of them', () => {
+    const texts = ['Danas', 'Podsjetimo', 'Kako saznajemo'].map((start) => `${start}: ${LONG}`);
+    fc.assert(
+      fc.property(fc.integer({ min: 80, max: 210 }), (limit) => {
+        const summaries = summariesOf(...texts.map((text) => text.slice(0, limit)), STORY);
+        texts.forEach((text, index) => expectWholeWords(summaries[index], text));
+        expect(summaries[3]).toBe(STORY);
+      }),
+    );
+  });
+
+  it('is told from those of a portal that writes no final full stop', () => {
+    const texts = [LONG.slice(0, 150), LONG.slice(0, 112), LONG];
+    expect(summariesOf(...texts)).toEqual(texts);
+  });
+
+  it('gives way to the full content, unless that is cut alike', () => {
+    const cut = LONG.slice(0, 150);
+    const withContent = (html) =>
+      draftOf({
+        rest: `<description>${cut}</description><content:encoded>${cdata(html)}</content:encoded>`,
+      }).summary;
+    expect(withContent(`<p>${LONG}.</p>`)).toBe(`${LONG}.`);
+    expectWholeWords(withContent(`<img src="a.jpg"> <p>${cut}</p>`), LONG);
   });
 });

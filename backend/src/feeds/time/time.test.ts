@@ -90,3 +90,7 @@ it('distrusts a feed that stamps everything midnight, but not one midnight among
   const mixed = ['2027-07-30T22:00:00Z', '2027-07-30T21:40:00Z'];
   expect(timesOf(...mixed)).toEqual(mixed.map(Date.parse));
 });
+
+it('keeps the day of old news in a feed without clocks, so that it does not pass for new', () => {
+  expect(timesOf('1.8.2027.', '20.7.2027.')).toEqual([NOW, Date.parse('2027-07-19T22:00:00Z')]);
+});

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
+import { siteOf } from '@vrelo/core';
 import { articleNumberOf } from './articleNumber';
-import { ownParametersOf, siteOf } from './webUrl';
+import { ownParametersOf } from './webUrl';
 
 const ID_LENGTH = 20;
 /** Avaz serves the same articles on both hosts. Other portals' subdomains number their own. */

@@ -1,5 +1,5 @@
+import { isWithinSite } from '@vrelo/core';
 import { cachePerWord } from '../../text/caches';
-import { isWithinSite } from './webUrl';
 
 const OWN_SEGMENT = /^(?:a-)?([1-9]\d{4,})(?:\.[a-z]+)?$/;
 const AFTER_SLUG = /-([1-9]\d{5,})(?<!000)(?:\.[a-z]+)?$/;

@@ -1,4 +1,4 @@
-import { URL_MAX_LENGTH } from '@vrelo/core';
+import { siteOf, URL_MAX_LENGTH } from '@vrelo/core';
 import { decodeXML } from 'entities/decode';
 
 /** Short prefixes such as `at_` count only with a known rest: `at_id` may well name the article. */
@@ -19,9 +19,6 @@ export const isTracker = (pair: string): boolean => TRACKERS.some((tracker) => t
 const NO_ADDRESS = /^(?:null|undefined|false|none|n\/a|-|)$|^[#<]/i;
 /** A template put the portal's origin before an address that already had one. */
 const SPARE_ORIGIN = /^https?:\/\/[\w.-]+?\/?(?=https?:\/\/)/;
-
-/** Editions of one site: for phones, and in either alphabet. A final dot is the same host too. */
-const HOST_VARIATION = /^(?:(?:www\d?|m|mobile|amp|lat|cir)\.)+(?=.+\..)|\.$/g;
 
 /** An absolute http(s) url that can be stored and opened, or null. */
 export function resolveWebUrl(written: string | undefined, base: string | null): URL | null {
@@ -61,13 +58,4 @@ export function ownParametersOf({ search }: URL): string[] {
   if (search === '') return [];
   const pairs = search.slice(1).split('&');
   return pairs.filter((pair) => pair !== '' && !isTracker(pair));
-}
-
-/** The host without `www.` and its like. */
-export function siteOf(url: URL): string {
-  return url.hostname.replace(HOST_VARIATION, '');
-}
-
-export function isWithinSite(host: string, site: string): boolean {
-  return host === site || host.endsWith(`.${site}`);
 }

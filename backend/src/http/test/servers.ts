@@ -26,3 +26,18 @@ export function drip(_, response) {
   const timer = setInterval(() => response.write(' '), 20);
   response.on('close', () => clearInterval(timer));
 }
+
+/** An exempt site of `pages` by path, each a body or a handler. `asked` lists the paths requested. */
+export async function serveSite(pages) {
+  const asked = [];
+  const origin = await serveExempt((request, response) => {
+    asked.push(request.url);
+    const page = pages[request.url];
+    if (typeof page === 'function') page(request, response);
+    else response.writeHead(page === undefined ? 404 : 200).end(page);
+  });
+  return { origin, asked };
+}
+
+export const answering = (status, headers) => (_, response) =>
+  response.writeHead(status, headers).end();
