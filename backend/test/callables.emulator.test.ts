@@ -11,8 +11,9 @@ import { anEditor, aPasswordAccount, aReader, nobody } from './callers';
 
 const after = { publishedAt: 1, id: 'a' };
 const url = `${portalsOrigin(currentStack())}/una`;
-const feed = { url, section: 'sport' };
-const details = { name: 'Una', homeUrl: url, logoUrl: url, feeds: [feed] };
+const feed = { url, section: 'sport', encoding: 'UTF-8' };
+const sections = [{ section: 'globus', category: 'world' }];
+const details = { name: 'Una', city: 'Bihać', homeUrl: url, logoUrl: url, feeds: [feed], sections };
 
 /** Well-formed requests of every callable, with every field that it takes. */
 const FOR_EDITORS = {
@@ -32,10 +33,11 @@ const FOR_EDITORS = {
   ],
   changeSource: [
     { action: 'add', details },
-    { action: 'edit', id: 'una', details },
+    { action: 'edit', id: 'una', details, base: details },
     { action: 'disable', id: 'una' },
   ],
-  testFeed: [{ ...feed, sourceId: 'una' }],
+  testFeed: [{ ...feed, sourceId: 'una', homeUrl: url }],
+  findFeeds: [{ homeUrl: url }],
   pushReach: [null],
   previewPush: [{ articleId: 'a' }],
   sendPush: [{ articleId: 'a', text: 'Vijest' }],

@@ -28,7 +28,7 @@ export function mockPortals() {
   const requests = [];
   const server = createServer(async (request, response) => {
     const path = request.url.slice(1);
-    const body = await pages.get(path)?.();
+    const body = await pages.get(path)?.(response);
     const etag = `"${hash('md5', body ?? '')}"`;
     const status = body === undefined ? 503 : request.headers['if-none-match'] === etag ? 304 : 200;
     requests.push({ path, status });
@@ -44,8 +44,9 @@ export function mockPortals() {
 
   return {
     urlOf,
+    askedPaths: () => requests.map(({ path }) => path),
     statusesOf: (path) => requests.filter((it) => it.path === path).map(({ status }) => status),
-    /** `answer` gives the body, or nothing for a server error. */
+    /** `answer` gives the body, or nothing for a server error. It may set the response's headers. */
     serve: (path, answer) => pages.set(path, answer),
     list: (path, items, channel) => pages.set(path, () => feedOf(items, channel)),
     addSource(id, paths = [id]) {

@@ -22,7 +22,13 @@ export const rawText = (maxLength: number) =>
 export const countSchema = z.int().min(0);
 
 /** The messages of the editors' form schemas. The console words them in the editor's language. */
-export const fieldFaultSchema = z.enum(['required', 'tooLong', 'notAddress', 'repeatedFeed']);
+export const fieldFaultSchema = z.enum([
+  'required',
+  'tooLong',
+  'notAddress',
+  'repeatedFeed',
+  'repeatedSection',
+]);
 
 /** One line of text as an editor types or pastes it. */
 export const typedLine = (maxLength: number) =>

@@ -17,10 +17,14 @@ export const sourceSchema = z.object({
 });
 export type Source = z.infer<typeof sourceSchema>;
 
-const feedAddressSchema = z.object({
+export const FEED_ENCODINGS = ['UTF-8', 'windows-1250', 'ISO-8859-2', 'windows-1251'] as const;
+
+export const feedAddressSchema = z.object({
   url: webUrlSchema,
   /** The portal's own name for the section, when the feed holds only that one. */
   section: z.string().max(SOURCE_NAME_MAX_LENGTH).nullable(),
+  /** An editor's choice, for a feed that declares the wrong one. */
+  encoding: z.enum(FEED_ENCODINGS).nullable().default(null),
 });
 export type FeedAddress = z.infer<typeof feedAddressSchema>;
 
@@ -35,6 +39,5 @@ export const sourceSetupSchema = z.object({
 export type SourceSetup = z.infer<typeof sourceSetupSchema>;
 
 /** A portal as an operator lists it. Its logo is found when its feed is first read. */
-export type CatalogueEntry = Pick<Source, 'id' | 'name' | 'homeUrl'> &
-  Partial<Pick<Source, 'city'>> &
-  SourceSetup;
+export type CatalogueEntry = Omit<z.input<typeof sourceSchema>, 'logoUrl' | 'enabled'> &
+  z.input<typeof sourceSetupSchema>;

@@ -1,4 +1,5 @@
 import {
+  detailsOf,
   ingestionReportSchema,
   PATHS,
   SOURCE_LIMIT,
@@ -7,6 +8,7 @@ import {
   type FeedAddress,
   type FeedHealth,
   type Source,
+  type SourceDetails,
 } from '@vrelo/core';
 import { collection, getDocs, limit, query } from 'firebase/firestore/lite';
 import { firestore } from '../config/firebase';
@@ -14,7 +16,7 @@ import { inTime, readDocument, validRows } from './documents';
 
 /** A source, how it is read, and how that went in the last run. */
 export interface SourceProfile extends Source {
-  hasChosenLogo: boolean;
+  details: SourceDetails;
   feeds: (FeedAddress & { health: FeedHealth | undefined })[];
 }
 
@@ -30,14 +32,15 @@ export async function readSourceProfiles(): Promise<SourceProfile[]> {
   const sources = await readAllSources();
   const [setups, report] = await Promise.all([
     inTime(getDocs(collection(firestore, PATHS.sourceSetups))),
-    readDocument(PATHS.lastIngestion, ingestionReportSchema),
+    readDocument(PATHS.lastIngestion, ingestionReportSchema.nullable().catch(null)),
   ]);
   return sources.map((source) => {
-    const setup = sourceSetupSchema.parse(setups.docs.find(({ id }) => id === source.id)?.data());
-    const feeds = setup.feeds.map((feed) => ({
+    const setup = setups.docs.find(({ id }) => id === source.id)?.data();
+    const details = detailsOf(source, sourceSetupSchema.safeParse(setup).data);
+    const feeds = details.feeds.map((feed) => ({
       ...feed,
       health: report?.feeds.find(({ sourceId, url }) => sourceId === source.id && url === feed.url),
     }));
-    return { ...source, hasChosenLogo: setup.hasChosenLogo ?? false, feeds };
+    return { ...source, details, feeds };
   });
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import {
   changeSourceContract,
+  findFeedsContract,
   MINUTE,
   sourceFormSchema,
   testFeedContract,
@@ -25,20 +26,25 @@ export function useSourceProfiles() {
   });
 }
 
-export const BLANK_FEED = { url: '', section: '' };
+export const BLANK_FEED = { url: '', section: '', encoding: '' };
 
 export type SourceForm = ReturnType<typeof useSourceForm>;
 
 export function useSourceForm(source: SourceProfile | null) {
+  const feeds = source?.feeds.map(({ url, section, encoding }) => ({
+    url,
+    section: section ?? '',
+    encoding: encoding ?? '',
+  }));
   return useForm({
     resolver: zodResolver(sourceFormSchema),
     defaultValues: {
       name: source?.name ?? '',
+      city: source?.city ?? '',
       homeUrl: source?.homeUrl ?? '',
-      logoUrl: source?.hasChosenLogo ? source.logoUrl : '',
-      feeds: source?.feeds.map(({ url, section }) => ({ url, section: section ?? '' })) ?? [
-        BLANK_FEED,
-      ],
+      logoUrl: source?.details.logoUrl ?? '',
+      feeds: feeds?.length ? feeds : [BLANK_FEED],
+      sections: source?.details.sections ?? [],
     },
   });
 }
@@ -52,12 +58,26 @@ export function useSourceChange({ name, inDialog }: { name: string; inDialog: bo
   });
 }
 
+/** A portal is asked once for each press, and at no other time. */
+const ONCE = { staleTime: 'static', gcTime: 0 } as const;
+
 export function useFeedTrial(feed: FeedToTest) {
   return useQuery({
     queryKey: ['feedTrial', feed],
-    queryFn: () => callFunction(testFeedContract, feed),
-    // The portal is asked once for each press, and at no other time.
-    staleTime: 'static',
-    gcTime: 0,
+    async queryFn({ client }) {
+      const trial = await callFunction(testFeedContract, feed);
+      // A saved feed that works again is no longer failing.
+      void client.invalidateQueries({ queryKey: ['sources', 'profiles'] });
+      return trial;
+    },
+    ...ONCE,
+  });
+}
+
+export function useFoundFeeds(homeUrl: string) {
+  return useQuery({
+    queryKey: ['foundFeeds', homeUrl],
+    queryFn: () => callFunction(findFeedsContract, { homeUrl }),
+    ...ONCE,
   });
 }

@@ -34,7 +34,13 @@ export function SourcesPage() {
           }
         </Loaded>
       </Card>
-      {form && <SourceDialog source={form === 'new' ? null : form} onClose={() => setForm(null)} />}
+      {form && (
+        <SourceDialog
+          source={form === 'new' ? null : form}
+          allSources={query.data ?? []}
+          onClose={() => setForm(null)}
+        />
+      )}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { db } from './firestore';
+import { unpack } from './packed';
 import { refs } from './refs';
 
 const LISTED = 50;
@@ -39,6 +40,19 @@ export async function parseDocument<T>(
   const problems = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   await noteBadDocument(snapshot, problems.join('; '));
   return undefined;
+}
+
+/** As `parseDocument`, for a packed one. */
+export async function unpackDocument<T>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<T>,
+): Promise<T | undefined> {
+  try {
+    return snapshot.exists ? unpack(snapshot, schema) : undefined;
+  } catch {
+    await noteBadDocument(snapshot, 'Damaged, or of another format');
+    return undefined;
+  }
 }
 
 /** The good ones among the documents, in their order. The others are noted. */

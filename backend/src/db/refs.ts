@@ -18,5 +18,6 @@ export const refs = {
   manifest: db.doc('server/manifest'),
   doubts: db.doc('server/doubts'),
   badDocuments: db.collection('badDocuments'),
+  pageQueue: db.doc('server/pageQueue'),
   leases: db.collection('leases'),
 };

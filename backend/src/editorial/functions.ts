@@ -2,6 +2,7 @@ import {
   changeArticleContract,
   changeSourceContract,
   changeTopicContract,
+  findFeedsContract,
   listArticlesContract,
   listTopicsContract,
   previewPushContract,
@@ -9,6 +10,7 @@ import {
   readOverviewContract,
   testFeedContract,
 } from '@vrelo/core';
+import { findFeeds } from '../feeds/pages/findFeeds';
 import { MissingError } from '../news/stored';
 import { previewEditorPush, readReach } from '../push/editorPushes';
 import { editorRouter, route } from '../triggers/callables';
@@ -42,6 +44,7 @@ export const editorial = editorRouter(SIZING, [
   route(changeSourceContract, (change, { now }) =>
     applySourceChange(change, now).catch(refuseIfGone),
   ),
+  route(findFeedsContract, ({ homeUrl }, { now }) => findFeeds(homeUrl, now)),
   route(testFeedContract, (feed, { now }) => tryFeed(feed, now)),
   route(pushReachContract, () => readReach()),
   route(previewPushContract, ({ articleId }, { now }) => previewEditorPush(articleId, now)),

@@ -4,6 +4,7 @@ import { scheduled } from '../triggers/triggers';
 import { continueRebuild } from '../upkeep/rebuild';
 import { INGEST_INTERVAL } from './health';
 import { INGEST_TIMEOUT, ingestFeeds } from './ingestFeeds';
+import { completeFromPages } from './pageQueue';
 
 export const ingest = scheduled(
   {
@@ -12,7 +13,10 @@ export const ingest = scheduled(
     timeoutSeconds: INGEST_TIMEOUT / SECOND,
   },
   async (now) => {
-    if (await ingestFeeds(now)) await flushDueTopics(Date.now());
+    if (await ingestFeeds(now)) {
+      // Side by side, so that no push waits for a page.
+      await Promise.all([flushDueTopics(Date.now()), completeFromPages(Date.now())]);
+    }
     await continueRebuild(now, { deadline: now + INGEST_TIMEOUT - MINUTE });
   },
 );

@@ -1,15 +1,20 @@
-import { ingestionReportSchema, SECOND, type IngestionReport } from '@vrelo/core';
+import { SECOND, type IngestionReport, type Source } from '@vrelo/core';
 import { isEqual } from 'es-toolkit';
 import pMap from 'p-map';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
-import { parseDocument } from '../db/badDocuments';
 import { underLease } from '../db/lease';
-import { refs } from '../db/refs';
-import { readSources } from '../sources/storedSources';
+import { mergeRepeats } from '../feeds/draft';
+import { wantsPage } from '../feeds/pages/articlePages';
+import { correctCredit } from '../sources/credit';
+import { readSources, type SourceWithSetup } from '../sources/storedSources';
 import { INGEST_INTERVAL } from './health';
 import { adoptLogo } from './logos';
+import { queuePages } from './pageQueue';
+import type { FeedPoll } from './pollFeed';
 import { pollSource, type SourcePoll } from './pollSource';
+import { recognise, updateTombstones } from './recognise';
+import { readHealth, saveReport } from './report';
 import { readMemories, saveMemory } from './sourceMemory';
 
 /** Also the lease's length, so a run that was killed never holds up the next. */
@@ -20,9 +25,10 @@ const PORTALS_AT_ONCE = 16;
 export function ingestFeeds(now: number): Promise<IngestionReport | null> {
   return underLease({ name: 'ingest', now, duration: INGEST_TIMEOUT }, async () => {
     const start = performance.now();
-    const polls = await pollSources(now);
-    const drafts = polls.flatMap((poll) => poll.drafts);
-    const counts = await storeDrafts(drafts, now);
+    const sources = await readSources();
+    const polls = await pollSources(sources, now);
+    const feeds = polls.flatMap((poll) => poll.feeds);
+    const counts = await storeNews(feeds, sources, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
     await writeNews(now, async (edit) => {
       for (const { source, after } of polls) await adoptLogo(edit, source, after);
@@ -33,20 +39,42 @@ export function ingestFeeds(now: number): Promise<IngestionReport | null> {
     await Promise.all(changed.map(({ source, after }) => saveMemory(source.id, after)));
 
     const duration = Math.round(performance.now() - start);
-    const report = { startedAt: now, duration, ...counts, feeds: polls.flatMap((it) => it.health) };
-    await refs.lastIngestion.set(report);
+    const report = { startedAt: now, duration, ...counts, feeds: feeds.map((it) => it.health) };
+    await saveReport(report);
     return report;
   });
 }
 
-async function pollSources(now: number): Promise<SourcePoll[]> {
-  const [sources, lastRun] = await Promise.all([readSources(), refs.lastIngestion.get()]);
-  const enabled = sources.filter((source) => source.enabled);
-  const health = (await parseDocument(lastRun, ingestionReportSchema))?.feeds ?? [];
-  const memories = await readMemories(enabled.map(({ id }) => id));
+async function pollSources(allSources: SourceWithSetup[], now: number): Promise<SourcePoll[]> {
+  const enabled = allSources.filter((source) => source.enabled);
+  const [health, memories] = await Promise.all([
+    readHealth(),
+    readMemories(enabled.map(({ id }) => id)),
+  ]);
   return pMap(
     enabled,
-    (source) => pollSource(source, { memory: memories.get(source.id), health }, now),
+    (source) => pollSource(source, { allSources, memory: memories.get(source.id), health }, now),
     { concurrency: PORTALS_AT_ONCE },
+  );
+}
+
+async function storeNews(feeds: readonly FeedPoll[], sources: readonly Source[], now: number) {
+  const recognised = await recognise(mergeRepeats(feeds.flatMap(({ drafts }) => drafts)));
+  await updateTombstones(recognised);
+  const creditedToOthers = recognised.flatMap(({ draft, record: { sourceId, url } = {} }) =>
+    url && sourceId && sourceId !== draft.sourceId ? [{ ...draft, sourceId, url }] : [],
+  );
+  await correctCredit(creditedToOthers, sources, now);
+
+  // Queued first, since after a run that dies in between they would no longer be new.
+  const feedUrls = new Map(feeds.flatMap(({ drafts, url }) => drafts.map(({ id }) => [id, url])));
+  const fresh = recognised.flatMap(({ draft, record }) => (record ? [] : draft));
+  await queuePages(
+    fresh.filter((draft) => wantsPage(draft, feedUrls.get(draft.id))),
+    now,
+  );
+  return storeDrafts(
+    recognised.map(({ draft }) => draft),
+    now,
   );
 }

@@ -1,41 +1,49 @@
-import type { FeedAddress, FeedHealth } from '@vrelo/core';
+import { otherOwnerOf, type FeedAddress, type FeedHealth, type Source } from '@vrelo/core';
 import * as logger from 'firebase-functions/logger';
-import type { ArticleDraft } from '../feeds/draft';
+import { mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { readFeed } from '../feeds/readFeed';
-import { download } from '../http/download';
-import { FeedError } from '../http/FeedError';
+import { download, type Download } from '../http/download';
+import { FeedError, ignoreFault } from '../http/FeedError';
 import type { SourceWithSetup } from '../sources/storedSources';
-import { listableAmong, takeShare, type FeedMemory } from './sourceMemory';
 import { afterFailure, afterSuccess, isDue } from './health';
+import { listableAmong, NEWS_PER_RUN, takeShare, type FeedMemory } from './sourceMemory';
+
+const LAST_OLDER_PAGE = 5;
 
 interface FeedToPoll {
   source: SourceWithSetup;
+  allSources: readonly Source[];
   feed: FeedAddress;
   health: FeedHealth;
   /** Of all the source's feeds. */
   memories: readonly FeedMemory[];
 }
 
-interface FeedPoll {
+export interface FeedPoll {
   drafts: ArticleDraft[];
+  /** The address after redirects. */
+  url: string;
   health: FeedHealth;
   memory: FeedMemory | undefined;
 }
 
 /** Never rejects: whatever goes wrong becomes the feed's health. */
 export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPoll> {
-  const { source, feed, health, memories } = target;
+  const { source, allSources, feed, health, memories } = target;
   const memory = memories.find(({ url }) => url === feed.url);
-  if (!isDue(health, now)) return { drafts: [], health, memory };
+  const unchanged = { drafts: [], url: feed.url, health, memory };
+  if (!isDue(health, now)) return unchanged;
 
   try {
-    // "Not modified" would leave a feed that the last report lacks without its counts.
-    const answer = await download(feed.url, health.lastSuccessAt === null ? {} : memory);
-    if (answer.notModified) return { drafts: [], health: afterSuccess(health, now), memory };
+    // "Not modified" is no answer for a feed that lacks its counts, or has a new encoding.
+    const isCurrent = health.lastSuccessAt !== null && memory?.encoding === feed.encoding;
+    const answer = await download(feed.url, isCurrent ? memory : {});
+    if (answer.notModified) return { ...unchanged, health: afterSuccess(health, now) };
 
-    const context = { source, feedSection: feed.section, now };
-    const { drafts, skipped, logoUrl } = readFeed(answer, context);
-    const listable = listableAmong(drafts, source.feeds.length);
+    const { drafts: firstPage, skipped, logoUrl, isPaged } = read(answer, target, now);
+    const drafts = isPaged && memory ? await readOn(firstPage, memory, target, now) : firstPage;
+    const own = drafts.filter(({ url }) => !otherOwnerOf(url, source.homeUrl, allSources));
+    const listable = listableAmong(own, source.feeds.length);
     const { news, waitingCount, listing } = takeShare(
       listable,
       { own: memory, all: memories },
@@ -45,6 +53,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     const { etag = null, lastModified = null } = waitingCount === 0 ? answer : {};
     return {
       drafts: news,
+      url: answer.url,
       health: {
         ...afterSuccess(health, now),
         itemCount: listable.length,
@@ -52,11 +61,41 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
         waitingCount,
         newestItemAt: listable[0]?.publishedAt ?? null,
       },
-      memory: { url: feed.url, etag, lastModified, logoUrl, listing },
+      memory: { url: feed.url, encoding: feed.encoding, etag, lastModified, logoUrl, listing },
     };
   } catch (error) {
-    return { drafts: [], health: afterFailure(health, asFeedError(error, feed), now), memory };
+    return { ...unchanged, health: afterFailure(health, asFeedError(error, feed), now) };
   }
+}
+
+function read(answer: Download, { source, feed }: FeedToPoll, now: number) {
+  const context = { source, feedSection: feed.section, now };
+  return readFeed({ ...answer, encoding: feed.encoding }, context);
+}
+
+/** Adds the items that left a WordPress feed since its last answer, from its older pages. */
+async function readOn(
+  firstPage: ArticleDraft[],
+  { listing }: FeedMemory,
+  target: FeedToPoll,
+  now: number,
+): Promise<ArticleDraft[]> {
+  const lastSeen = target.health.newestItemAt ?? Infinity;
+  const isNew = ({ id, publishedAt }: ArticleDraft) => !(id in listing) && publishedAt >= lastSeen;
+  const url = new URL(target.feed.url);
+  let [drafts, page] = [firstPage, firstPage];
+  for (let number = 2; number <= LAST_OLDER_PAGE; number++) {
+    // The next run would not come back for items that this one cannot take.
+    const hasRoom = drafts.length + firstPage.length <= NEWS_PER_RUN;
+    if (!hasRoom || page.length === 0 || !page.every(isNew)) break;
+    url.searchParams.set('paged', String(number));
+    const older = await download(url.href)
+      .then((answer) => read(answer, target, now).drafts)
+      .catch(ignoreFault);
+    const merged = mergeRepeats([...drafts, ...(older ?? [])]);
+    [drafts, page] = [merged, merged.slice(drafts.length)];
+  }
+  return drafts;
 }
 
 function asFeedError(error: unknown, { url }: FeedAddress): FeedError {

@@ -1,8 +1,8 @@
 import { newestFirst } from '@vrelo/core';
 import * as z from 'zod';
-import { noteBadDocument } from '../db/badDocuments';
+import { unpackDocument } from '../db/badDocuments';
 import { db } from '../db/firestore';
-import { pack, unpack } from '../db/packed';
+import { pack } from '../db/packed';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import type { ArticleDraft } from '../feeds/draft';
@@ -11,6 +11,7 @@ import { isExpired } from '../news/stored';
 
 const feedMemorySchema = z.object({
   url: z.string(),
+  encoding: z.string().nullable().default(null),
   etag: z.string().nullable(),
   lastModified: z.string().nullable(),
   logoUrl: z.string().nullable(),
@@ -34,11 +35,8 @@ export async function readMemories(ids: readonly string[]): Promise<Map<string, 
   const targets = ids.map((id) => refs.sourceMemories.doc(id));
   const memories = new Map<string, SourceMemory>();
   for (const snapshot of await readAll(db, targets)) {
-    try {
-      memories.set(snapshot.id, unpack(snapshot, sourceMemorySchema));
-    } catch {
-      await noteBadDocument(snapshot, 'Damaged, or of another format');
-    }
+    const memory = await unpackDocument(snapshot, sourceMemorySchema);
+    if (memory) memories.set(snapshot.id, memory);
   }
   return memories;
 }
@@ -84,7 +82,8 @@ export function takeShare(
     .filter((draft) => !isExpired(draft, now))
     .map((draft) => ({
       draft,
-      hash: contentHashOf(draft),
+      // Some feeds date all items anew in each answer, which changes only their aliases.
+      hash: contentHashOf({ ...draft, aliases: [] }),
       known: memories.own?.listing[draft.id],
     }));
   const changed = listed.filter(({ draft, hash, known }) =>

@@ -6,6 +6,7 @@ import { db } from '../db/firestore';
 import { unpack } from '../db/packed';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
+import { aliasesOfStored } from '../feeds/aliases';
 import { LINK_WINDOW, linkArticles } from './standIn';
 import type { StoredArticle } from './stored';
 import type { NewsEdit } from './writer/NewsEdit';
@@ -52,8 +53,12 @@ export async function upgradeArticles(
   met: readonly StoredArticle[],
 ): Promise<void> {
   const { articles, manifest } = edit;
-  for (const { id, publishedAt } of met.filter(({ revision }) => revision === 0)) {
-    await articles.update(id, { revision: manifest.revision + 1 });
+  for (const article of met.filter(({ revision }) => revision === 0)) {
+    const { id, publishedAt } = article;
+    await articles.update(id, {
+      revision: manifest.revision + 1,
+      aliases: aliasesOfStored(article),
+    });
     const { from = publishedAt, to = publishedAt } = manifest.unlinked ?? {};
     manifest.unlinked = { from: Math.min(from, publishedAt), to: Math.max(to, publishedAt) };
   }

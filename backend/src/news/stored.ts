@@ -13,6 +13,8 @@ const revision = z.int().min(0).default(0);
 /** An article with the fields that only the server uses. Readers download them, so most are absent. */
 export const storedArticleSchema = articleSchema.extend({
   revision,
+  /** Hashes by which ingestion still knows it after its link has changed. */
+  aliases: z.array(z.string()).optional(),
   /** The categoriser's scores, joined by commas. */
   categoryScores: z.string().optional(),
   /** The time of its event's first report, unless it is that report. */

@@ -1,4 +1,5 @@
 import {
+  siteOf,
   sourceSchema,
   sourceSetupSchema,
   type CatalogueEntry,
@@ -10,7 +11,6 @@ import type { CollectionReference, QuerySnapshot } from 'firebase-admin/firestor
 import { noteBadDocument, parseDocument } from '../db/badDocuments';
 import { refs } from '../db/refs';
 import { portalIconOf } from '../feeds/logo';
-import { siteOf } from '../feeds/url/webUrl';
 import { writeNews, type NewsEdit } from '../news/writeNews';
 import { foldText } from '../text/fold';
 
@@ -55,7 +55,7 @@ export function loadCatalogue(entries: readonly CatalogueEntry[], now: number): 
     for (const { id, name, city = null, homeUrl, ...setup } of missing) {
       sources.put(
         { id, name, city, homeUrl, logoUrl: portalIconOf(homeUrl), enabled: true },
-        setup,
+        sourceSetupSchema.parse(setup),
       );
     }
     for (const source of stored) {

@@ -39,7 +39,14 @@ export function FeedStatus({ health }: FeedStatusProps) {
       </StatusLine>
     );
   }
-  if (itemCount === 0) return <StatusLine state="idle">{t('health.idleHint')}</StatusLine>;
+  const skipped = skippedCount > 0 && t('health.skipped', { count: skippedCount });
+  if (itemCount === 0) {
+    return (
+      <StatusLine state="idle">
+        {t('health.idleHint')} {skipped}
+      </StatusLine>
+    );
+  }
   if (newestItemAt !== null && checkedAt - newestItemAt > STALE_AGE) {
     return (
       <StatusLine state="stale">
@@ -51,7 +58,8 @@ export function FeedStatus({ health }: FeedStatusProps) {
     <StatusLine state="working">
       {t('common:articleCount', { count: itemCount })} · {t('health.checked')}{' '}
       <TimeAgo time={checkedAt} />
-      {skippedCount > 0 && ` · ${t('health.skipped', { count: skippedCount })}`}
+      {health.waitingCount > 0 && ` · ${t('health.backlog', { number: health.waitingCount })}`}
+      {skipped && ` · ${skipped}`}
     </StatusLine>
   );
 }
@@ -85,10 +93,11 @@ interface FeedFaultTextProps {
 
 export function FeedFaultText({ fault, detail }: FeedFaultTextProps) {
   const { t } = useTranslation('sources');
+  const permanent = fault === 'httpStatus' ? PERMANENT_FAULTS[detail ?? ''] : undefined;
   return (
     <>
-      {t(`faults.${PERMANENT_FAULTS[detail ?? ''] ?? fault}`)}
-      {detail && ` (${detail})`}
+      {t(`faults.${permanent ?? fault}`, { detail: detail ?? '' })}
+      {detail && fault !== 'wrongEncoding' && ` (${detail})`}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { FeedToTest, FeedTrial, TrialItem } from '@vrelo/core';
+import { isSameSite, siteOf, type FeedToTest, type FeedTrial, type TrialItem } from '@vrelo/core';
 import { Play, RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useFeedTrial } from '../../hooks/sources';
@@ -12,13 +12,16 @@ import { OutsideLink } from '../ui/Links';
 import { Loaded } from '../ui/Loaded';
 import { TimeAgo } from '../ui/TimeAgo';
 import { FeedFaultText } from './FeedStatus';
+import { FoundFeeds } from './FoundFeeds';
 
 interface FeedTrialDialogProps {
   feed: FeedToTest;
+  /** Takes a feed that was found in place of a page's address. */
+  onChoose: (url: string) => void;
   onClose: () => void;
 }
 
-export function FeedTrialDialog({ feed, onClose }: FeedTrialDialogProps) {
+export function FeedTrialDialog({ feed, onChoose, onClose }: FeedTrialDialogProps) {
   const { t } = useTranslation('sources');
   const query = useFeedTrial(feed);
   return (
@@ -35,27 +38,36 @@ export function FeedTrialDialog({ feed, onClose }: FeedTrialDialogProps) {
         </Button>
       </div>
       <Loaded query={query} skeletonRows={4}>
-        {(trial) => <TrialFindings trial={trial} />}
+        {(trial) =>
+          trial.outcome === 'read' ? (
+            <TrialFindings trial={trial} homeUrl={feed.homeUrl ?? feed.url} />
+          ) : (
+            <div className="space-y-4">
+              <Callout tone={trial.fault === 'htmlPage' ? 'accent' : 'bad'}>
+                <FeedFaultText fault={trial.fault} detail={trial.detail} />
+              </Callout>
+              {(trial.fault === 'htmlPage' || feed.url === feed.homeUrl) && (
+                <FoundFeeds homeUrl={feed.url} onChoose={onChoose} />
+              )}
+            </div>
+          )
+        }
       </Loaded>
     </Dialog>
   );
 }
 
 interface TrialFindingsProps {
-  trial: FeedTrial;
+  trial: Extract<FeedTrial, { outcome: 'read' }>;
+  homeUrl: string;
 }
 
-function TrialFindings({ trial }: TrialFindingsProps) {
+function TrialFindings({ trial, homeUrl }: TrialFindingsProps) {
   const { t } = useTranslation(['sources', 'common']);
-  if (trial.outcome === 'failed') {
-    return (
-      <Callout tone="bad">
-        <FeedFaultText fault={trial.fault} detail={trial.detail} />
-      </Callout>
-    );
-  }
-
-  const { items, itemCount, skippedCount } = trial;
+  const { items, itemCount, skippedCount, needsPages } = trial;
+  const foreign = items.filter(
+    ({ url, fate }) => fate === 'otherSource' || !isSameSite(url, homeUrl),
+  );
   const skipped = skippedCount > 0 && `${t('health.skipped', { count: skippedCount })}.`;
   if (itemCount === 0)
     return (
@@ -64,22 +76,33 @@ function TrialFindings({ trial }: TrialFindingsProps) {
       </Callout>
     );
   return (
-    <>
+    <div className="space-y-4">
+      {foreign[0] && foreign.length > items.length / 2 && (
+        <Callout tone="caution">
+          {t('trial.foreign', { site: siteOf(new URL(foreign[0].url)) })}
+        </Callout>
+      )}
       <Callout tone="good">
         {t('trial.works', { articles: t('common:articleCount', { count: itemCount }) })}{' '}
         {itemCount > items.length && t('trial.newestOnly', { shown: items.length })} {skipped}{' '}
-        {t('trial.nothingStored')}
+        {needsPages && t('trial.needsPages')} {t('trial.nothingStored')}
       </Callout>
-      <ul className="mt-4 divide-y rounded-lg border">
+      <ul className="divide-y rounded-lg border">
         {items.map((item) => (
           <TrialItemLine key={item.id} item={item} />
         ))}
       </ul>
-    </>
+    </div>
   );
 }
 
-const FATE_TONES = { new: 'good', stored: 'muted', removed: 'bad', tooOld: 'caution' } as const;
+const FATE_TONES = {
+  new: 'good',
+  stored: 'muted',
+  removed: 'bad',
+  tooOld: 'caution',
+  otherSource: 'caution',
+} as const;
 
 interface TrialItemLineProps {
   item: TrialItem;

@@ -14,7 +14,8 @@ export function SourceBrowser({ sources, onEdit }: SourceTableProps) {
   const byView = {
     all: sources,
     failing: sources.filter(
-      ({ enabled, feeds }) => enabled && feeds.some(({ health }) => health?.failure),
+      ({ enabled, feeds }) =>
+        enabled && (feeds.length === 0 || feeds.some(({ health }) => health?.failure)),
     ),
     disabled: sources.filter(({ enabled }) => !enabled),
   };

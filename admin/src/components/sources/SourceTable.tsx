@@ -41,6 +41,7 @@ function columnsOf(
             <OutsideLink url={source.homeUrl} className="text-xs text-muted">
               {shortAddress(source.homeUrl)}
             </OutsideLink>
+            <p className="text-xs text-muted [overflow-wrap:anywhere]">{source.city}</p>
           </div>
         </div>
       ),

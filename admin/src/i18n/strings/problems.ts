@@ -11,6 +11,8 @@ export const refusals = inBothLanguages({
       articleGone: 'The article has been removed in the meantime.',
       topicGone: 'The topic has been merged or deleted in the meantime.',
       sourceGone: 'This source no longer exists.',
+      sourceChanged:
+        'Another editor has just changed the same detail, so nothing was saved. Open the source again to see their change.',
       nameInUse: 'Another source already has this name.',
       feedInUse: 'Another source already reads one of these feeds.',
       tooManySources: 'There can be at most {{limit}} sources. Edit a disabled one instead.',
@@ -30,6 +32,8 @@ export const refusals = inBothLanguages({
       articleGone: 'Članak je u međuvremenu uklonjen.',
       topicGone: 'Tema je u međuvremenu spojena s drugom ili obrisana.',
       sourceGone: 'Ovaj izvor više ne postoji.',
+      sourceChanged:
+        'Drugi urednik je upravo izmijenio isti podatak, pa ništa nije sačuvano. Otvorite izvor ponovo da vidite tu izmjenu.',
       nameInUse: 'Drugi izvor već ima ovaj naziv.',
       feedInUse: 'Drugi izvor već čita jedan od ovih feedova.',
       tooManySources: 'Može biti najviše {{limit}} izvora. Uredite neki od isključenih.',
@@ -49,11 +53,13 @@ export const fieldFaults = inBothLanguages({
     tooLong: 'This is too long. Shorten it.',
     notAddress: 'Enter one web address, such as www.portal.ba.',
     repeatedFeed: 'This feed is already listed above.',
+    repeatedSection: 'This section is already listed above.',
   },
   bs: {
     required: 'Popunite ovo polje.',
     tooLong: 'Unos je predug. Skratite ga.',
     notAddress: 'Unesite jednu web adresu, npr. www.portal.ba.',
     repeatedFeed: 'Ovaj feed je već naveden iznad.',
+    repeatedSection: 'Ova rubrika je već navedena iznad.',
   },
 });
