@@ -1,4 +1,4 @@
-import type { Article } from '@vrelo/core';
+import { siteOf, type Article } from '@vrelo/core';
 import { intersection } from 'es-toolkit';
 import { fingerprintOf } from '../db/fingerprint';
 import type { StatedTime } from './time/publicationTimes';
@@ -31,15 +31,16 @@ export function aliasesOf(item: Identifiable): string[] {
   if (stated?.hasClock === false && summary) {
     aliases.push(aliasOf(sourceId, title, stated.time, summary));
   }
-  return item.guid ? [...guidAliasOf(item), ...aliases] : aliases;
+  return item.guid ? [...guidAliasesOf(item), ...aliases] : aliases;
 }
 
-function guidAliasOf({ sourceId, guid, stated }: Identifiable): string[] {
+function guidAliasesOf({ sourceId, link, guid, stated }: Identifiable): string[] {
   // Any other guid may be a section's name, or come round again.
   if (!SERIAL.test(guid)) return stated ? [aliasOf(sourceId, guid, stated.time)] : [];
-  // A guid is often the article's first link, and so gives the id that it was stored under.
-  const url = resolveWebUrl(guid, null);
-  return [url && !url.hash ? articleIdOf(url) : aliasOf(sourceId, guid)];
+  // A guid that was the article's first link gives the id that it was stored under.
+  const url = guid.includes('?p=') ? null : resolveWebUrl(guid, null);
+  const wasLink = url && !url.hash && siteOf(url) === siteOf(link);
+  return [aliasOf(sourceId, guid), ...(wasLink ? [articleIdOf(url)] : [])];
 }
 
 /** For an article of release 1.0, whose time is the stated one unless it is when it was first seen. */
@@ -54,24 +55,28 @@ export function aliasesOfStored({
   return marks.map((mark) => aliasOf(sourceId, title, mark));
 }
 
+type Listed = Pick<Identifiable, 'guid' | 'title' | 'stated'>;
+
 /** The guids that only count a feed's items, or that different articles of it share. */
-export function misusedGuidsIn(
-  items: readonly Pick<Identifiable, 'guid' | 'title'>[],
-): Set<string> {
+export function misusedGuidsIn(items: readonly Listed[]): Set<string> {
   const misused = new Set<string>();
-  const titlesByGuid = new Map<string, string[]>();
-  for (const { guid, title } of items) {
-    const [first, second] = titlesByGuid.get(guid) ?? [];
+  const sharers = new Map<string, Listed[]>();
+  for (const item of items) {
+    const { guid, title } = item;
+    const [first, second] = sharers.get(guid) ?? [];
     if (Number(guid) <= items.length) misused.add(guid);
-    else if (first === undefined) titlesByGuid.set(guid, [title]);
-    else if (title === first || title === second) continue;
-    else if (second === undefined && areAlike(first, title)) titlesByGuid.set(guid, [first, title]);
+    else if (!first) sharers.set(guid, [item]);
+    else if (title === first.title || title === second?.title) continue;
+    else if (!second && isCorrection(first, item)) sharers.set(guid, [first, item]);
     else misused.add(guid);
   }
   return misused;
 }
 
-function areAlike(one: string, other: string): boolean {
-  const [a, b] = [one.toLowerCase().split(' '), other.toLowerCase().split(' ')];
+/** A corrected post keeps its time, or most words of its title. */
+function isCorrection(one: Listed, other: Listed): boolean {
+  const { stated, guid } = one;
+  if (stated?.hasClock && stated.time === other.stated?.time && SERIAL.test(guid)) return true;
+  const [a, b] = [one.title.toLowerCase().split(' '), other.title.toLowerCase().split(' ')];
   return intersection(a, b).length >= ALIKE_SHARE * Math.min(a.length, b.length);
 }

@@ -2,6 +2,7 @@ import type { ArticleDraft } from './draft';
 import { bestPicture, firstVideo, isSharp, isVideoFile } from './media/chooseMedia';
 import type { FeedItem } from './parse/feedModel';
 import { cleanSummary } from './text/cleanText';
+import { goesOnIn } from './text/cuts';
 import { readHtml } from './text/readHtml';
 
 type ItemContent = Pick<ArticleDraft, 'summary' | 'imageUrl' | 'videoUrl'>;
@@ -14,6 +15,7 @@ interface ItemFacts extends Pick<ArticleDraft, 'title' | 'url'> {
 /** Looks for each part in the attachments, then the description, then the full content. */
 export function itemContentOf(item: FeedItem, facts: ItemFacts): ItemContent {
   const { title, url, cutDescriptions } = facts;
+  const fullHtml = item.bodies.at(-1)?.html ?? '';
   let summary = '';
   let cutText = '';
   let picture = bestPicture(item.attachments, item.base ?? url);
@@ -27,7 +29,7 @@ export function itemContentOf(item: FeedItem, facts: ItemFacts): ItemContent {
     if (summary && !cutText && !mayHaveMedia) continue;
     const { text, media } = readHtml(html);
     if (!summary || (cutText && text !== cutText && text.includes(cutText))) {
-      const isCut = cutDescriptions.has(html);
+      const isCut = cutDescriptions.has(html) || (html !== fullHtml && goesOnIn(text, fullHtml));
       summary = cleanSummary(text, title, isCut || (cutText !== '' && text.endsWith(cutText)));
       cutText = isCut ? text : '';
     }

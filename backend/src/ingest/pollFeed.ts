@@ -80,7 +80,7 @@ async function readOn(
   target: FeedToPoll,
   now: number,
 ): Promise<ArticleDraft[]> {
-  const lastSeen = target.health.newestItemAt ?? Infinity;
+  const lastSeen = target.health.newestItemAt ?? 0;
   const isNew = ({ id, publishedAt }: ArticleDraft) => !(id in listing) && publishedAt >= lastSeen;
   const url = new URL(target.feed.url);
   let [drafts, page] = [firstPage, firstPage];

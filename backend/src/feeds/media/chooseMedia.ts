@@ -19,30 +19,35 @@ export const PLAYER_SITES = [
 
 /** Counters, spacers, emoji, avatars and share buttons, which rarely state their size. */
 const NO_PICTURE_HOST =
-  /(?:^|\.)(?:feedburner\.com|feedproxy\.google\.com|doubleclick\.net|google-analytics\.com|gemius\.pl|gravatar\.com|addtoany\.com|(?:add|share)this\.com|s\.w\.org|(?:pixel|stats)\.(?:wp|wordpress)\.com)$/;
+  /(?:^|\.)(?:feedburner\.com|feedproxy\.google\.com|doubleclick\.net|google-analytics\.com|gemius\.pl|gravatar\.com|addtoany\.com|(?:add|share)this\.com|assets\.pinterest\.com|s\.w\.org|(?:pixel|stats)\.(?:wp|wordpress)\.com)$/;
 const NO_PICTURE_PATH =
-  /\/(?:[-_]?(?:1x1|pixel|spacer|blank|transparent|beacon|track(?:er|ing)?|stats?|counter|matomo|piwik))+(?:\.(?:gif|png|php))?$/i;
+  /\/(?:[-_]?(?:1x1|pixel|spacer|blank|transparent|lazy(?:load)?|loading|spinner|placeholder|beacon|track(?:er|ing)?|stats?|counter|matomo|piwik))+(?:\.(?:gif|png|php))?$/i;
 const ONE_PIXEL_QUERY = /[?&]w(?:idth)?=1&h(?:eight)?=1(?:&|$)/;
 /** A player on any host, or the folder that a template prints when an article has no picture. */
 const NO_FILE_PATH = /\/(?:embed|player)\/|^\/(?:[a-z_]+\/)*$/;
 /** Where sites keep their buttons, and what they call them. */
-const ICON_FOLDER = /\/(?:plugins|icons?|ikon(?:ic)?e|buttons?)\/.*\.(?:png|gif|webp)$/i;
-const NETWORK = '(?:facebook|fb|twitter|x|viber|whatsapp|telegram|linkedin|pinterest|e?mail|share)';
+const ICON_FOLDER = /\/(?:plugins|themes|icons?|ikon(?:ic)?e|buttons?)\/.*\.(?:png|gif|webp)$/i;
+const NETWORK =
+  '(?:facebook|fb|twitter|x|viber|whatsapp|telegram|linkedin|pinterest|instagram|youtube|rss|e?mail|print|share)';
 const ICON_WORD = String.raw`(?:${NETWORK}|social|icon|button|btn|logo|\d\d(?:x\d\d)?)`;
-/** An uploaded picture, even of Facebook's logo, has a date or a number in its folder. */
+/** An uploaded picture, even of Facebook's logo, has a number in its folder and no "icon" in its name. */
 const ICON_NAME = new RegExp(
-  String.raw`^\D*/(?:${ICON_WORD}[-_]?){0,2}${NETWORK}(?:[-_]?${ICON_WORD}){0,3}\.\w+$`,
+  String.raw`(?:^\D*/|/(?=[^/]{0,30}(?:icon|button|btn)))(?:${ICON_WORD}[-_]?){0,2}${NETWORK}(?:[-_]?${ICON_WORD}){0,3}\.\w+$`,
   'i',
 );
 const ICON_SIZE = 64;
+/** Anything this many times as wide as it is high is an advertisement. */
+const BANNER_SHAPE = 3.8;
 
 /** As in "a-150x84.jpg", "/555x333/a.jpg", "a.width-300.jpg" and "a.jpg?w=300". */
-const WIDTH_IN_ADDRESS =
-  /[-_/](\d{2,4})x\d{2,4}[./]|(?:\.width-|[?&](?:w|width|resize|fit)=)(\d{2,4})(?!\d)/;
+const SIZE_IN_ADDRESS =
+  /[-_/](\d{2,4})x(\d{2,4})[./]|(?:\.width-|[?&](?:w|width|resize|fit)=)(\d{3,4})(?!\d)/;
+const THUMBNAIL_PATH = /[-_/](?:thumb(?:nail)?s?|small)[./_]/i;
 /** A phone's width in pixels. */
 const SHARP_WIDTH = 720;
-/** A picture that states no width is taken to be wider than a thumbnail. */
-const THUMBNAIL_WIDTH = 400;
+/** What a picture that states no width is taken for, and one that its address calls a thumbnail. */
+const USUAL_WIDTH = 400;
+const THUMBNAIL_WIDTH = 320;
 
 export interface Picture {
   url: string;
@@ -64,14 +69,18 @@ export function bestPicture(
     if (isSharp(best)) break;
     const url = resolveWebUrl(file.address, base);
     if (!url) continue;
-    const [, inName, inQuery] = WIDTH_IN_ADDRESS.exec(url.pathname + url.search) ?? [];
-    // A tag may give the size at which a page draws the file, so the address counts for more.
-    const width = Number(inName ?? inQuery);
-    const sized = width > ICON_SIZE || inName ? { ...file, width, height: null } : file;
-    const isWider = (sized.width ?? THUMBNAIL_WIDTH) > (best?.width ?? 0);
+    const sized = withSizeIn(url, file);
+    const isWider = (sized.width ?? USUAL_WIDTH) > (best?.width ?? 0);
     if (isWider && isPicture(sized, url)) best = { url: url.href, width: sized.width };
   }
   return best;
+}
+
+/** A tag may give the size at which a page draws the file, so the address counts for more. */
+function withSizeIn({ pathname, search }: URL, file: MediaFile): MediaFile {
+  const [, width, height, loneWidth = width] = SIZE_IN_ADDRESS.exec(pathname + search) ?? [];
+  if (loneWidth) return { ...file, width: Number(loneWidth), height: Number(height) || null };
+  return !file.width && THUMBNAIL_PATH.test(pathname) ? { ...file, width: THUMBNAIL_WIDTH } : file;
 }
 
 export const isVideoFile = ({ pathname }: URL): boolean => VIDEO_FILE.test(pathname);
@@ -90,6 +99,7 @@ function isPicture({ type, width, height }: MediaFile, url: URL): boolean {
   const { hostname, pathname, search } = url;
   if (ONE_PIXEL_QUERY.test(search)) return false;
   if (Math.min(width ?? Infinity, height ?? Infinity) <= ICON_SIZE) return false;
+  if (width && height && width / height >= BANNER_SHAPE) return false;
   if (NO_PICTURE_HOST.test(hostname) || NO_PICTURE_PATH.test(pathname)) return false;
   if (ICON_FOLDER.test(pathname) || ICON_NAME.test(pathname)) return false;
   if (IMAGE_FILE.test(pathname)) return true;

@@ -81,6 +81,10 @@ it.each([
   '<picture><source srcset="s.jpg 320w"><source srcset="a.jpg 960w"><img src="s.jpg"></picture>',
   '<img src="s-150x150.jpg"><img src="a.jpg" width="900">',
   '<img src="data:,x"><noscript><img src="a.jpg"></noscript>',
+  '<img src="loading.gif" data-echo="a.jpg">',
+  '<img src="s-150x84.jpg" data-orig-file="a.jpg">',
+  '<a href="a.jpg"><img src="s-150x84.jpg"></a>',
+  '<img src="thumbs/s.jpg"><img src="oglas-970x250.jpg"><img src="a.jpg">',
 ])('takes the best size in %s', (html) => {
   expect(draftOf({ rest: body(html) }).imageUrl).toBe(absolute('a.jpg'));
 });
@@ -104,6 +108,7 @@ it.each([
   '<img src="/wp-content/plugins/dugmad/96x96/f.png">',
   '<img src="/img/facebook.png"><img src="/img/icon-twitter-32.png">',
   '<img src="f.jpg" width="48" height="48">',
+  '<img src="2027/viber-icon.png"><img src="2027/f.png" alt="Podijeli na Facebooku">',
 ])('takes no share icon from %s', (html) => {
   expect(draftOf({ rest: body(html) }).imageUrl).toBeNull();
   const picture = 'uploads/2027/facebook.png';
@@ -116,6 +121,7 @@ it.each([
   [{ rest: '<video src="/uzivo.m3u8"/>' }, 'uzivo.m3u8'],
   [{ rest: '<video><source src="/prilog" type="video/mp4"/></video>' }, 'prilog'],
   [{ rest: '<video><url>/prilog.webm</url></video>' }, 'prilog.webm'],
+  [{ rest: body('<video><source data-src="/prilog.mp4"></video>') }, 'prilog.mp4'],
   [{ link: '/video/prilog', rest: '<video>/video/prilog</video><video>1</video>' }, null],
 ])('finds in the item %j the video %s', (fields, video) => {
   expect(draftOf(fields)).toMatchObject({ imageUrl: null, videoUrl: absolute(video) });

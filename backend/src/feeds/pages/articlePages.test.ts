@@ -14,7 +14,7 @@ const PAGE = pageWith('Otvoren je.', '/most.jpg');
 
 async function visit(pages, paths = ['/a']) {
   const { origin, asked } = await serveSite(pages);
-  const articles = paths.map((id) => ({ id, url: origin + id, title: TITLE }));
+  const articles = paths.map((id) => ({ id, url: origin + id, title: id === '/a' ? TITLE : id }));
   const { contents, resumeAt } = await visitPages(articles, NOW);
   return { origin, asked, resumeAt, contents: Object.fromEntries(contents) };
 }
@@ -39,6 +39,11 @@ it.each([
 ])('a page that %s gives nothing, and the next is read', async (_, page) => {
   const { contents } = await visit({ '/': PAGE, '/a': page, '/b': PAGE }, ['/a', '/b']);
   expect(contents).toMatchObject({ '/a': NOTHING, '/b': { summary: 'Otvoren je.' } });
+});
+
+it("takes a description that different articles share for the portal's motto", async () => {
+  const { contents } = await visit({ '/a': PAGE, '/b': PAGE }, ['/a', '/b']);
+  expect(Object.values(contents)).toMatchObject([{ summary: '' }, { summary: '' }]);
 });
 
 it.each(['*', 'vrelo'])(

@@ -12,7 +12,7 @@ import { readRobots } from './robots';
 
 export const PAGES_PER_PORTAL = 40;
 /** For all of a run's pages. */
-export const PAGES_DEADLINE = 30 * SECOND;
+const PAGES_DEADLINE = 30 * SECOND;
 const PAGE_DEADLINE = 8 * SECOND;
 
 /** What a portal gives every article that has no picture. */
@@ -61,27 +61,24 @@ export async function visitPages(pages: readonly ArticlePage[], now: number): Pr
   const elapsed = () => Math.round(performance.now() - start);
   const robotsOf = memoize((origin: string) => readRobots(origin, PAGE_DEADLINE));
   const mayFollow = async (url: URL) => (await robotsOf(url.origin)).allows(url.href);
-  const contents = new Map<string, PageContent>();
+  const visited: VisitedPage[] = [];
   let pause = 0;
   try {
     for (const page of pages.slice(0, PAGES_PER_PORTAL)) {
       if (elapsed() + pause > PAGES_DEADLINE) break;
       const robots = await robotsOf(new URL(page.url).origin);
-      if (!robots.allows(page.url)) {
-        contents.set(page.id, NOTHING);
-        continue;
+      let head = null;
+      if (robots.allows(page.url)) {
+        await delay(pause);
+        pause = robots.crawlDelay;
+        head = await readHead(page.url, { deadline: PAGE_DEADLINE, mayFollow }).catch(unlessBusy);
       }
-      await delay(pause);
-      pause = robots.crawlDelay;
-      const head = await readHead(page.url, { deadline: PAGE_DEADLINE, mayFollow }).catch(
-        unlessBusy,
-      );
-      contents.set(page.id, head ? contentOf(head, page) : NOTHING);
+      visited.push({ ...page, ...openGraphOf(head) });
     }
-    return { contents, resumeAt: pause && now + elapsed() + Math.ceil(pause) };
+    return { contents: contentsOf(visited), resumeAt: pause && now + elapsed() + Math.ceil(pause) };
   } catch (error) {
     if (!(error instanceof FeedError)) throw error;
-    return { contents, resumeAt: error.retryAt(now) };
+    return { contents: contentsOf(visited), resumeAt: error.retryAt(now) };
   }
 }
 
@@ -90,18 +87,31 @@ function unlessBusy(error: unknown): null {
   throw error;
 }
 
-function contentOf({ url, metas }: PageHead, { title }: ArticlePage): PageContent {
+type VisitedPage = ArticlePage & ReturnType<typeof openGraphOf>;
+
+function openGraphOf(head: PageHead | null) {
   // Many portals answer for a withdrawn article with their home page.
-  if (url === new URL('/', url).href) return NOTHING;
+  if (!head || head.url === new URL('/', head.url).href) return { description: '', imageUrl: null };
   const valuesOf = (wanted: string) =>
-    metas.flatMap(({ name, property = name, content }) => (property === wanted && content) || []);
+    head.metas.flatMap(({ name, property = name, content }) =>
+      content && property?.toLowerCase() === wanted ? content : [],
+    );
   const pictures = valuesOf('og:image')
     .filter((address) => !STAND_IN_PICTURE.test(address.slice(-100)))
     .map((address) => ({ address, type: 'image', width: null, height: null }));
-  const [description = ''] = valuesOf('og:description').filter((text) => !isGarbled(text));
-  const isCut = cutAtFeedLimit([description]).size > 0;
   return {
-    summary: cleanSummary(readHtml(description).text, title, isCut),
-    imageUrl: bestPicture(pictures, url)?.url ?? null,
+    description: valuesOf('og:description').find((text) => !isGarbled(text)) ?? '',
+    imageUrl: bestPicture(pictures, head.url)?.url ?? null,
   };
+}
+
+function contentsOf(pages: readonly VisitedPage[]): Map<string, PageContent> {
+  const cut = cutAtFeedLimit(pages.map(({ description }) => description));
+  const contents = pages.map(({ id, title, description, imageUrl }) => {
+    // A portal's motto stands in for the description of every article that has none.
+    const isMotto = pages.some((it) => it.description === description && it.title !== title);
+    const text = isMotto ? '' : readHtml(description).text;
+    return [id, { summary: cleanSummary(text, title, cut.has(description)), imageUrl }] as const;
+  });
+  return new Map(contents);
 }

@@ -12,7 +12,10 @@ export function attachmentsOf(item: XmlElement): MediaFile[] {
   const pictures = [...holders, ...contents].flatMap((holder) =>
     childrenNamed(holder, 'image', 'media:thumbnail', 'thumbnail', 'itunes:image'),
   );
-  const videos = childrenNamed(item, 'video').flatMap((video) => [video, ...video.children]);
+  const videos = childrenNamed(item, 'video', 'videourl').flatMap((video) => [
+    video,
+    ...video.children,
+  ]);
   return [
     ...[...contents, ...enclosures].map((element) => attachmentOf(element, '')),
     ...videos.map((element) => attachmentOf(element, 'video')),

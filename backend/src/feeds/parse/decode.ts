@@ -35,18 +35,20 @@ export function decodePage({ bytes, contentType }: FeedDocument): string {
 
 const ITEMS_CHECKED = 50;
 const LENGTH_CHECKED = 300;
+/** So many may have been garbled before they reached the feed. */
+const PASTED_SHARE = 1 / 3;
 const NOT_ASCII = /[^\p{ASCII}]/u;
 
 /** What our letters become in a wrong encoding. */
 const GARBLED = [
   // A code page read as UTF-8: "vije�e".
-  /\uFFFD ?[\p{L}\uFFFD]/u,
+  /\uFFFD ?[\p{L}\uFFFD":,]/u,
   // UTF-8 read as a Latin code page: "vijeÄ‡e", "budĹľet", "Ð²Ð¸".
   /[ÃÄÅĹÐÑŃ][\x80-\xBF†‡‘ŒŤŚˇľ˝Ąž]|Đ[°±µ¸˛˝ľ]|â[€\x80]/u,
   // UTF-8 read as windows-1251: "vijeД‡e", "Р°".
   /Д[†‡‘ЌЊ]|Е[ЎѕЅ]|Р[°µёѕЅ]|вЂ/u,
-  // One Latin code page read as another: "vijeæe", "budľet", but not "très élevé".
-  /^(?!.*[àâçéêìòùøåęłáí]).*(?:\p{L}[æðèÆÐÈąľ¹¾]\p{L}|\p{L}iæ|(?<!\S)[ÆÐÈèą¹ľ¾©®]\p{Ll}{2})/su,
+  // One Latin code page read as another: "vijeæe", "budľet", but not "très élevé" or "Ðaci".
+  /^(?!.*[àâçéêìòùøåęłáí]).*(?:\p{L}(?:[æðÆąľ¹¾]|[èÈ]\p{L})|(?<!\p{L})[ÆÈèæą¹ľ¾©®]\p{Ll})/su,
   // windows-1251 read as a Latin code page, and the reverse: "âèjåžå", "vijeжe".
   /(?:(?![čćđšžČĆĐŠŽ]{2})[\xC0-\u017F]){5}|[a-z][ижрљћ][a-z]/u,
 ];
@@ -54,14 +56,14 @@ const GARBLED = [
 export const isGarbled = (text: string): boolean =>
   GARBLED.some((pattern) => pattern.test(text.slice(0, LENGTH_CHECKED)));
 
-/** Refuses a feed in which most headlines with a letter beyond ASCII came out garbled. */
+/** Refuses a feed in which many headlines with a letter beyond ASCII came out garbled. */
 export function checkEncoding(items: readonly FeedItem[], document: FeedDocument): void {
   const samples = items.slice(0, ITEMS_CHECKED).flatMap(({ titleHtml, bodies }) => {
     const texts = [titleHtml, bodies[0]?.html ?? ''].map((text) => text.slice(0, LENGTH_CHECKED));
     return texts.find((text) => NOT_ASCII.test(text)) ?? [];
   });
   const garbled = samples.filter(isGarbled);
-  if (garbled.length <= samples.length / 2) return;
+  if (garbled.length <= samples.length * PASTED_SHARE) return;
   const { bytes, contentType, encoding } = document;
   throw new FeedError(
     'wrongEncoding',

@@ -110,6 +110,7 @@ describe('encodings', () => {
 
   it.each([
     [['Un très bel été']],
+    [['\u00D0aci u klupama']],
     [['SÃO PAULO: Čišćenje češće']],
     [['Рјешење за Ђаке']],
     [['Novo vijeÄ‡e', 'Novi budžet', 'Počeo sajam']],

@@ -1,6 +1,6 @@
 import { comparable } from './repeatedTitle';
 
-const anyOf = (...patterns: RegExp[]) => patterns.map(({ source }) => source).join('|');
+export const anyOf = (...patterns: RegExp[]) => patterns.map(({ source }) => source).join('|');
 
 /** "The post TITLE appeared first on PORTAL", as WordPress and its translators word it. */
 const APPEARED_FIRST = anyOf(
@@ -28,6 +28,11 @@ const READ_MORE = new RegExp(
   'gi',
 );
 const READ_MORE_REACH = 70;
+/** After an unfinished sentence, only its capital tells the link from the text. */
+const RUN_ON_READ_MORE = new RegExp(
+  ` (?!Source)(?:${READ_MORE_WORDS})(?: ?(?:\\.{3}|[…»›>→]))?$`,
+  'g',
+);
 /** The title follows it. A lower-case word would make it a sentence of the article. */
 const CONTINUE_READING =
   /(?:Continue reading|Nastavi(?:te)? (?:čitati|sa? čitanjem)|Настави(?:те)? са читањем)(?!,? [a-zčćđšžа-џ]).{0,320}$/s;
@@ -45,17 +50,6 @@ const INSERTS = new RegExp(
   'g',
 );
 
-const SHARE_WORD = anyOf(
-  /(?:Pod|D)(?:ij)?eli(?:te)?(?: (?:ovo|ovaj|ovu|članak|v(?:ij)?est|objavu|na|putem|sa? prijateljima))*/,
-  /Под(?:иј)?ели(?:те)?(?: (?:ово|чланак|на))*|Share(?: (?:this|on))?|Tweet|Pin it/,
-  /Facebooku?|Twitteru?|X|Vibera?|WhatsApp|Telegram|LinkedIn|Pinterest|Messenger|E-?mail|Print/,
-);
-/** The labels of share buttons, on lines of their own or after the last sentence. */
-const SHARE_BUTTONS = new RegExp(
-  String.raw`(?<=^|[.!?…\]"”“] )(?:(?:${SHARE_WORD})[ :|·•!]{0,3}){1,12}$\n?`,
-  'gim',
-);
-
 /** A description scraped from the top of the page: the ticker, the menu and the counters. */
 const PAGE_HEADER = /^BREAKING .{0,250} Naslovnica | \d+ komentara \d+ prikaza/;
 const EMPTY_FIELD = /^(?:null|undefined)$/i;
@@ -64,9 +58,7 @@ const EXCERPT_MARK = /\s?[[(](?:…|\.{3})[\])]$/;
 /** Removes what the portal's software added to a summary. */
 export function withoutBoilerplate(text: string, title: string): string {
   if (PAGE_HEADER.test(text) || EMPTY_FIELD.test(text)) return '';
-  const isOneParagraph = !text.includes('\n') && /[.!?…]/.test(text.slice(-1));
-  const unshared = isOneParagraph ? text : text.replace(SHARE_BUTTONS, '').trim();
-  const body = withoutFooter(withoutFooterLines(unshared, title), title)
+  const body = withoutFooter(withoutFooterLines(text, title), title)
     .replace(INSERTS, '')
     .replace(CONTINUE_READING, '');
   // WordPress cuts between words, which the space before the ellipsis tells `breaksOff`.
@@ -77,34 +69,9 @@ export function withoutBoilerplate(text: string, title: string): string {
     );
 }
 
-const CREDIT = anyOf(
-  /(?:Piš[eu]|PIŠE|Autor(?:i|ica|ka)?|AUTOR|Objavi(?:o|la)|Izvor|Foto|FOTO|Datum|Пише|Аутор(?:ка)?|Извор):/,
-  /(?:Objavljeno|Ažurirano|Објављено|Ажурирано)(?::|(?= \d))|(?:Submitted|Posted) (?:by|on)|By(?= )/,
-);
-const DAY = anyOf(
-  /(?:[a-zA-ZÀ-џ]{3,11}, )?(?:\d\d?[./] ?(?:\d\d?[./] ?|[a-zA-ZÀ-џ]{3,10},? )\d{4}|\d{4}-\d\d-\d\d)\.?/,
-);
-const CLOCK = anyOf(/[ ,|–-]{1,3}(?:[uу] )?\d\d?:\d\d(?::\d\d)?(?: ?h)?/);
-const NAME = anyOf(/[a-zA-ZÀ-џ][a-zA-ZÀ-џ.]{0,20}(?:[ -][A-ZČĆĐŠŽЂ-Я][a-zA-ZÀ-џ.]{0,20}){0,3}/);
-const BREAK = anyOf(/\n| ?[|•·] ?| [–—-] /);
-/** One part of a header. A date that opens a sentence has no credit, clock or break beside it. */
-const BYLINE_PART = new RegExp(
-  `^(?:${[
-    `(?:${CREDIT}).{0,50}?${DAY}(?:${CLOCK})?(?:${BREAK}| )`,
-    `(?:${CREDIT}) .{1,50}?(?:${BREAK})`,
-    `(?:${NAME}(?:${BREAK}|, ))?${DAY}(?:(?:${CLOCK})?(?:${BREAK})(?:${NAME}\\n)?|${CLOCK} )`,
-  ].join('|')})(?![a-zčćđšžа-џ]|\\d\\d?:\\d|${DAY} [a-zčćđšžа-џ]{2})`,
-);
-
-/** Removes the author and the date from above a text. */
-export function withoutByline(text: string): string {
-  const rest = text.trimStart().replace(BYLINE_PART, '');
-  return rest === text ? text : withoutByline(rest);
-}
-
 function withoutReadMore(text: string): string {
-  READ_MORE.lastIndex = Math.max(0, text.length - READ_MORE_REACH);
-  return text.slice(0, READ_MORE.exec(text)?.index);
+  READ_MORE.lastIndex = RUN_ON_READ_MORE.lastIndex = Math.max(0, text.length - READ_MORE_REACH);
+  return text.slice(0, (READ_MORE.exec(text) ?? RUN_ON_READ_MORE.exec(text))?.index);
 }
 
 /** A footer with a paragraph to itself is known by the title in it, whatever its verb or its place. */

@@ -1,5 +1,6 @@
 import { SUMMARY_MAX_LENGTH, TITLE_MAX_LENGTH } from '@vrelo/core';
-import { withoutBoilerplate, withoutByline } from './boilerplate';
+import { withoutBoilerplate } from './boilerplate';
+import { withoutByline, withoutShareLabels } from './clutter';
 import { breaksOff, endAtWholeWord } from './cuts';
 import { readHtml } from './readHtml';
 import { withoutRepeatedTitle } from './repeatedTitle';
@@ -15,7 +16,7 @@ export function cleanTitle(html: string): string {
 
 /** The summary in the text that `readHtml` gave. Empty when it adds nothing to the title. */
 export function cleanSummary(text: string, title: string, isAtFeedLimit = false): string {
-  const untitled = withoutRepeatedTitle(withoutBoilerplate(text, title), title);
+  const untitled = withoutRepeatedTitle(withoutBoilerplate(withoutShareLabels(text), title), title);
   const body = withoutByline(untitled);
   // The title can stand on either side of the byline.
   const summary = asOneLine(body === untitled ? body : withoutRepeatedTitle(body, title));

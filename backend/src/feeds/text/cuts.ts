@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 
-const ELLIPSIS = /\s?(?:\.{3,4}|…)$/;
+const ELLIPSIS = /\s?(?:\.{3,4}|(?<!\d)\.\.|…)$/;
 const SENTENCE_END = /[.!?…)\]]["'”“’»«]{0,2}$/;
 /** A shorter text was not cut: its author ended it so. */
 const SHORTEST_CUT = 50;
@@ -17,12 +17,22 @@ function endsInHalfALetter(text: string): boolean {
 
 /** Whether a summary's last word may be only the start of one. */
 export function breaksOff(summary: string, isAtFeedLimit: boolean): boolean {
-  if (summary.endsWith('.') && !summary.endsWith('...')) return false;
+  if (summary.endsWith('.') && !summary.endsWith('..')) return false;
   const [ellipsis = ''] = ELLIPSIS.exec(summary.slice(-5)) ?? [];
   const text = summary.slice(0, summary.length - ellipsis.length);
   if (endsInHalfALetter(text)) return true;
   if (text === '' || SENTENCE_END.test(text.slice(-3))) return false;
-  return isAtFeedLimit || (text.length >= SHORTEST_CUT && /^\S/.test(ellipsis));
+  // A space before "…" is WordPress's, which cuts between words.
+  return isAtFeedLimit || (text.length >= SHORTEST_CUT && ellipsis !== '' && ellipsis !== ' …');
+}
+
+const TAIL_LENGTH = 16;
+
+/** Whether the full content goes on with the word or the sentence in which a description stops. */
+export function goesOnIn(description: string, html: string): boolean {
+  const tail = description.slice(-TAIL_LENGTH);
+  const at = description.length >= SHORTEST_CUT && /\p{L}$/u.test(tail) ? html.indexOf(tail) : -1;
+  return at >= 0 && /^,? ?\p{Ll}/u.test(html.slice(at + TAIL_LENGTH));
 }
 
 /** Ends a text that breaks off at its last whole word, with an ellipsis. */
@@ -35,7 +45,10 @@ export function endAtWholeWord(text: string): string {
 }
 
 const SHORTEST_LIMIT = 80;
+const CLOSE_LENGTH = 0.8;
 const LONGEST_HTML = 3000;
+/** The last link is "read more". */
+const TAG_OR_LAST_LINK = /<a\s[^<>]*>[^<>]{1,30}<\/a>(?=(?:\s|<\/\w+>){0,9}$)|<[^<>]*>/g;
 const CUT_MARK = /\s?\[?(?:\.{3}|…|&hellip;|&#8230;)\]?$/;
 const USUAL_LIMITS = new Set([80, 100, 120, 140, 150, 160, 180, 200, 250, 255, 300, 350, 400, 500]);
 /** Templates count characters, before or after decoding entities, or bytes. */
@@ -54,10 +67,7 @@ export function cutAtFeedLimit(descriptions: readonly string[]): Set<string> {
     (html) => html.length <= LONGEST_HTML && !html.endsWith('.'),
   );
   const unfinished = [...new Set(suspects)].flatMap((html) => {
-    const text = html
-      .replace(/<[^<>]*>/g, '')
-      .trim()
-      .replace(CUT_MARK, '');
+    const text = html.replace(TAG_OR_LAST_LINK, '').trim().replace(CUT_MARK, '');
     return text.length < SHORTEST_CUT || SENTENCE_END.test(text.slice(-3)) ? [] : [{ html, text }];
   });
   const cut = MEASURES.flatMap((measure) => {
@@ -67,7 +77,11 @@ export function cutAtFeedLimit(descriptions: readonly string[]): Set<string> {
       (_, index) => lengths[index] === limit || lengths[index] === limit - 1,
     );
   });
-  return new Set(cut.map(({ html }) => html));
+  // A template that cuts before it strips the markup leaves lengths that are only close.
+  const longest = unfinished.reduce((most, { text }) => Math.max(most, text.length), 0);
+  const close = unfinished.filter(({ text }) => text.length >= CLOSE_LENGTH * longest);
+  const areCut = longest >= SHORTEST_LIMIT && close.length >= Math.max(5, 0.75 * unfinished.length);
+  return new Set([...cut, ...(areCut ? close : [])].map(({ html }) => html));
 }
 
 /** Zero if there is none. A text that was cut at a space is one shorter than the limit. */

@@ -1,8 +1,9 @@
 import { SUMMARY_MAX_LENGTH } from '@vrelo/core';
 import { decodeHTMLAttribute, decodeHTMLStrict, replaceCodePoint } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { embeddedMediaOf, type Attributes } from '../media/embeddedMedia';
+import { embeddedMediaOf, type Attributes, type HtmlElement } from '../media/embeddedMedia';
 import type { MediaFile } from '../parse/feedModel';
+import { isClutter, isCredit } from './clutter';
 import { BLOCK_TAGS, escapeLiteralBrackets, SILENT_TAGS } from './htmlTags';
 
 const MAX_HTML_LENGTH = 500_000;
@@ -12,11 +13,8 @@ const MAX_DEPTH = 100;
 const MAX_TEXT_LENGTH = 4 * SUMMARY_MAX_LENGTH;
 
 const SILENT_CLASS = /caption-text|__caption|twitter-tweet|instagram-media|more-link|read-?more/;
-/** Blocks of share buttons, and the author and date that Drupal and WordPress print above a text. */
-const FURNITURE_CLASS =
-  /(?:^|\s)(?!has-|no-|tag-|category-)(?:[a-z\d]{1,20}[-_]{1,2}){0,3}(?:shar(?:e|ing|iff|edaddy|ethis)(?![a-z]|[-_](?:enabled|content|quote))|addt(?:oany|his)|social[-_](?:icon|button|link)|byline|posted-on|submitted|author[-_](?:box|info|bio)|(?:entry|post|article|node)[-_]{1,2}(?:meta|date|author)|field--name-(?:uid|created|title)(?!\S))/i;
-const SHARE_LINK =
-  /\/(?:sharer|share(?:article|\.php|\/url)?\/?\?|share-offsite|intent\/|pin\/create|add_to\/)|^(?:whatsapp|viber):|^mailto:\?|wa\.me\/\?|whatsapp\.com\/send/i;
+/** Four words, or the end of a sentence. */
+const PROSE = /(?:\p{L}\S{0,30}\s{1,30}){3}\S|\p{L}[.!?](?:\s|$)/u;
 const ESCAPED_MARKUP =
   /&lt;(?:\/(?:p|div|a|b|i|em|strong|span|h\d)&gt;|br ?\/?&gt;|img [^&]{0,200}src=)|^&lt;p&gt;/i;
 const QUOTED_CODE = /<(?:code|pre)[\s>]/i;
@@ -47,49 +45,58 @@ export function readHtml(written: string): HtmlContent {
   return { text: tidy(inner.text), media: [...media, ...inner.media] };
 }
 
+/** Of a silent element only the pictures count, and of clutter nothing. Children inherit the role. */
+type Role = 'text' | 'credit' | 'silent' | 'clutter';
+
 function walk(html: string): HtmlContent {
   if (!html.includes('<')) return { text: html, media: [] };
   const media: MediaFile[] = [];
-  const open: string[] = [];
-  // The depths from which text is left out, and pictures too.
-  let silentFrom = Infinity;
-  let furnitureFrom = Infinity;
+  const open: (HtmlElement & { role: Role })[] = [];
   let text = '';
+  let paragraph = { text: '', prose: '', isSuspect: false };
+
+  // What stands beside share buttons or a date, such as "Podijeli:", goes with them.
+  function endParagraph() {
+    text += `${!paragraph.isSuspect || PROSE.test(paragraph.prose) ? paragraph.text : ''}\n`;
+    paragraph = { text: '', prose: '', isSuspect: false };
+  }
+
   const parser = new Parser(
     {
       onopentag(name, attributes) {
-        if (open.push(name) > MAX_DEPTH) parser.pause();
-        if (open.length > furnitureFrom) return;
-        if (isFurniture(attributes)) furnitureFrom = open.length;
-        else media.push(...embeddedMediaOf(name, attributes, open.at(-2)));
-        if (open.length === furnitureFrom || isSilent(name, attributes)) {
-          silentFrom = Math.min(silentFrom, open.length);
-          text += ' ';
-        }
-        if (BLOCK_TAGS.has(name)) text += '\n';
+        const parent = open.at(-1);
+        const element = { name, attributes, role: roleOf(name, attributes, parent?.role) };
+        if (open.push(element) > MAX_DEPTH) parser.pause();
+        if (BLOCK_TAGS.has(name)) endParagraph();
+        const { role } = element;
+        if (role !== 'clutter') media.push(...embeddedMediaOf(element, parent));
+        if (role === 'clutter' || role === 'silent') paragraph.text += ' ';
+        if (role === 'clutter' || role === 'credit') paragraph.isSuspect = true;
       },
       ontext(words) {
-        if (open.length < silentFrom) text += words;
+        const role = open.at(-1)?.role ?? 'text';
+        if (role === 'text') paragraph.prose += words;
+        if (role === 'text' || role === 'credit') paragraph.text += words;
       },
       onclosetag(name) {
-        if (open.length === silentFrom) silentFrom = Infinity;
-        if (open.length === furnitureFrom) furnitureFrom = Infinity;
         open.pop();
-        if (BLOCK_TAGS.has(name)) text += '\n';
+        if (BLOCK_TAGS.has(name)) endParagraph();
       },
     },
     { decodeEntities: false, recognizeSelfClosing: true },
   );
   parser.end(escapeLiteralBrackets(html));
+  endParagraph();
   return { text, media };
 }
 
-function isFurniture({ class: names = '', href = '' }: Attributes): boolean {
-  return FURNITURE_CLASS.test(names) || SHARE_LINK.test(href);
-}
-
-function isSilent(tag: string, { class: names = '', style = '' }: Attributes): boolean {
-  return SILENT_TAGS.has(tag) || SILENT_CLASS.test(names) || /display:\s*none/i.test(style);
+function roleOf(tag: string, attributes: Attributes, inherited: Role = 'text'): Role {
+  if (inherited === 'clutter' || isClutter(attributes)) return 'clutter';
+  const { class: names = '', style = '' } = attributes;
+  if (SILENT_TAGS.has(tag) || SILENT_CLASS.test(names) || /display:\s*none/i.test(style)) {
+    return 'silent';
+  }
+  return inherited === 'text' && isCredit(tag, attributes) ? 'credit' : inherited;
 }
 
 function tidy(text: string): string {

@@ -22,6 +22,7 @@ describe('plain text', () => {
     ['<img data-caption="&quot;&lt;p&gt;Foto&lt;/p&gt;" src="a.jpg">Tekst', 'Tekst'],
     ['Kod <code>&lt;b&gt;a&lt;/b&gt;</code>', 'Kod <b>a</b>'],
     ['<div style="display: none">Skriveno</div>Tekst <a href=', 'Tekst'],
+    ['<time>U 13:00</time> počinje sjednica.', 'U 13:00 počinje sjednica.'],
     ['<figure><figcaption>Foto: arhiva</figcaption></figure>Tekst', 'Tekst'],
     [' Ћири\u00ADлица\u200B \t c\u030C\u202E ', 'Ћирилица č'],
     ['Oznaka &lt;script&gt;x()&lt;/script&gt; ostaje', 'Oznaka <script>x()</script> ostaje'],
@@ -104,6 +105,12 @@ describe('a summary', () => {
     `Piše: Amra Hodžić, 07.01.2027. ${STORY}`,
     `Пише: Редакција · 7. 1. 2027. у 13:00 ${STORY}`,
     `Submitted by desk on Thu, 01/07/2027 - 13:00 ${STORY}`,
+    `<p>${STORY}</p><p>Javite: <a href="viber://a">Viberom</a>, <a href="mailto:?a">poštom</a></p>`,
+    `<aside class="mashsb-box">12</aside>${STORY}<div id="socialShareBar">Pošalji</div>`,
+    `FacebookTwitterViber${STORY}`,
+    `<span class="autor">Amra Hodžić</span> <time>prije dva sata</time><p>${STORY}</p>`,
+    `<span>${TITLE}</span><span>desk_1</span><span>Čet, 07/01/2027 - 13:00</span><p>${STORY}</p>`,
+    `By Amra Hodžić | January 7, 2027 | ${STORY}`,
   ])('is only the story in: %s', (html) => expect(summaryOf(html)).toBe(STORY));
 
   it.each([
@@ -116,6 +123,7 @@ describe('a summary', () => {
     ['Građani traže više.', TITLE],
     ['7. januara 2027. Vlada je odobrila radove.', TITLE],
     ['7.1.2027. u 13:00 počinje otvaranje.', TITLE],
+    ['Izvor: Voda nije za piće - Stanovnici čekaju.', TITLE],
     ['Autor mosta nije došao - bolestan je.', TITLE],
     ['Facebook i Viber ne rade. Twitter radi.', TITLE],
     ['Snimak je objavio na mreži Facebook', TITLE],
@@ -165,6 +173,8 @@ describe('a description that its feed cut', () => {
     ['at 150 characters', LONG.slice(0, 150)],
     ['at 200 bytes', Buffer.from(LONG).toString('utf8', 0, 200)],
     ['before three dots', `<p>${LONG.slice(0, 111)}...</p><a href="/a">Opširnije</a>`],
+    ['before a space and dots', `${LONG.slice(0, 111)} ...`],
+    ['before a link', `${LONG.slice(0, 150)} <a href="/a">Pročitaj više</a>`],
     ['within an entity', `${LONG.slice(0, 58)}&sca`],
     ['within a numbered entity', `${LONG.slice(0, 16)}&#26...`],
     ['within a letter', `${Buffer.from(LONG).toString('utf8', 0, 17)} [...]`],
@@ -181,6 +191,11 @@ describe('a description that its feed cut', () => {
     );
   });
 
+  it('ends at a whole word where markup counted towards the limit', () => {
+    const cuts = [183, 187, 194, 203, 206].map((length) => LONG.slice(0, length));
+    for (const summary of summariesOf(...cuts)) expectWholeWords(summary, LONG);
+  });
+
   it('is told from those of a portal that writes no final full stop', () => {
     const texts = [LONG.slice(0, 150), LONG.slice(0, 112), LONG];
     expect(summariesOf(...texts)).toEqual(texts);
@@ -188,11 +203,12 @@ describe('a description that its feed cut', () => {
 
   it('gives way to the full content, unless that is cut alike', () => {
     const cut = LONG.slice(0, 150);
-    const withContent = (html) =>
+    const withContent = (html, description = cut) =>
       draftOf({
-        rest: `<description>${cut}</description><content:encoded>${cdata(html)}</content:encoded>`,
+        rest: `<description>${description}</description><content:encoded>${cdata(html)}</content:encoded>`,
       }).summary;
     expect(withContent(`<p>${LONG}.</p>`)).toBe(`${LONG}.`);
+    expect(withContent(`<p>${LONG}.</p>`, LONG.slice(0, 111))).toBe(`${LONG}.`);
     expectWholeWords(withContent(`<img src="a.jpg"> <p>${cut}</p>`), LONG);
   });
 });
