@@ -20,6 +20,7 @@ export function aDraft({ story = `single ${serial}`, ...fields } = {}) {
   const id = hash('md5', String(++serial)).slice(0, 20);
   return {
     id,
+    aliases: [],
     url: `https://miljacka.example/vijesti/${id}`,
     sourceId: 'miljacka',
     title: wordsFor(story, 8),

@@ -71,9 +71,9 @@ async function expectNewsToCarryOn() {
     digests: { subscribers: 1, sent: 1 },
   });
 
-  const { title, summary } = await dataOf(db.doc(`articles/${BRIDGE}`));
+  const { url, title, summary } = await dataOf(db.doc(`articles/${BRIDGE}`));
   const report = (fields) => aDraft({ sourceId: 'una', title, summary, ...fields });
-  const drafts = [report({ id: BRIDGE }), report({ id: REMOVED }), report()];
+  const drafts = [report({ id: BRIDGE, url }), report({ id: REMOVED }), report()];
   expect(await storeDrafts(drafts, NOW)).toEqual({ addedCount: 1, revisedCount: 0 });
   expect(await storedTopic(TOPIC_ID)).toMatchObject({ articleCount: 3 });
 }

@@ -24,7 +24,11 @@ it.each(
       { guid: POST },
       { guid: POST, title: `${TITLE} (FOTO)`, date: '7.1.2027. 15:00' },
     ],
-    "a post's number and a time": [{ guid: POST }, { guid: POST, title: 'Obale su spojene' }],
+    "a post's number and a summary": [TITLE, 'Obale su spojene'].map((title) => ({
+      guid: POST,
+      title,
+      text: 'Otvoren je.',
+    })),
     'a link, which one has as its guid': [
       { link: '/novi-most-spojio-obale' },
       { guid: 'https://portal.example/novi-most-spojio-obale', title: 'Otvoren most', date: '' },
@@ -49,7 +53,7 @@ it.each(
     'only a title': [{}, { date: '8.1.2027. 12:00' }],
     'a title and no time': [{ date: '' }, { date: '' }],
     'a title and a day': ['Prvi.', 'Drugi.'].map((text) => ({ date: '7.1.2027.', text })),
-    'nothing but a guid': [{ guid: POST }, { guid: POST, title: 'Snijeg', date: '8.1.2027. 9:00' }],
+    'a guid and a time, but little else': [{ guid: POST }, { guid: POST, title: 'Snijeg' }],
     'a time and the home page for a guid': [{ guid: HOME }, { guid: HOME, title: 'Snijeg' }],
     'a guid with many': ['A', 'B', 'C'].map((town) => ({ guid: POST, title: `${TITLE} ${town}` })),
     'a place in the feed for a guid': [{ guid: '1' }, { guid: '1', title: `${TITLE} 2` }],

@@ -55,7 +55,7 @@ export function aliasesOfStored({
   return marks.map((mark) => aliasOf(sourceId, title, mark));
 }
 
-type Listed = Pick<Identifiable, 'guid' | 'title' | 'stated'>;
+type Listed = Record<'guid' | 'title' | 'description', string>;
 
 /** The guids that only count a feed's items, or that different articles of it share. */
 export function misusedGuidsIn(items: readonly Listed[]): Set<string> {
@@ -73,10 +73,10 @@ export function misusedGuidsIn(items: readonly Listed[]): Set<string> {
   return misused;
 }
 
-/** A corrected post keeps its time, or most words of its title. */
+/** A corrected post keeps its description, or most words of its title. */
 function isCorrection(one: Listed, other: Listed): boolean {
-  const { stated, guid } = one;
-  if (stated?.hasClock && stated.time === other.stated?.time && SERIAL.test(guid)) return true;
+  const { description, guid } = one;
+  if (description && description === other.description && SERIAL.test(guid)) return true;
   const [a, b] = [one.title.toLowerCase().split(' '), other.title.toLowerCase().split(' ')];
   return intersection(a, b).length >= ALIKE_SHARE * Math.min(a.length, b.length);
 }

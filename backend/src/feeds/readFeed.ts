@@ -1,10 +1,9 @@
 import type { CatalogueEntry } from '@vrelo/core';
-import { once } from 'es-toolkit';
 import { categorise } from '../categories/categorise';
 import { aliasesOf, misusedGuidsIn } from './aliases';
 import { mergeRepeats, type ArticleDraft } from './draft';
 import { itemContentOf } from './itemContent';
-import type { FeedDocument, FeedItem, ParsedFeed } from './parse/feedModel';
+import type { FeedDocument, ParsedFeed } from './parse/feedModel';
 import { parseFeed } from './parse/parseFeed';
 import { cleanTitle } from './text/cleanText';
 import { cutAtFeedLimit } from './text/cuts';
@@ -59,17 +58,19 @@ export interface CleanFeed extends Omit<ParsedFeed, 'items'> {
 export function normaliseFeed(feed: ParsedFeed, sourceId: string, now: number): CleanFeed {
   const times = statedTimesOf(feed.items);
   const usable = feed.items.flatMap((item, index) => {
-    const { url: link, guid } = item;
+    const { url: link, guid, bodies } = item;
     const title = cleanTitle(item.titleHtml);
-    return link && title ? [{ item, link, guid, title, stated: times[index] ?? null }] : [];
+    const description = bodies[0]?.html ?? '';
+    const stated = times[index] ?? null;
+    return link && title ? [{ item, link, guid, title, description, stated }] : [];
   });
-  const misusedGuids = once(() => misusedGuidsIn(usable));
-  const cutDescriptions = cutAtFeedLimit(feed.items.map(({ bodies }) => bodies[0]?.html ?? ''));
+  const misusedGuids = misusedGuidsIn(usable);
+  const cutDescriptions = cutAtFeedLimit(usable.map(({ description }) => description));
 
   const items = usable.map(({ item, link, title, stated }): CleanItem => {
     const url = storedLinkOf(link);
     const { summary, imageUrl, videoUrl } = itemContentOf(item, { title, url, cutDescriptions });
-    const guid = item.guid === link.href || misusedGuids().has(item.guid) ? '' : item.guid;
+    const guid = item.guid === link.href || misusedGuids.has(item.guid) ? '' : item.guid;
     return {
       id: articleIdOf(link),
       aliases: aliasesOf({ sourceId, link, title, summary, guid, stated }),
