@@ -25,3 +25,6 @@ export function wordSpansOf(text: string): WordSpan[] {
     return { word, start, end };
   });
 }
+
+/** Reads a word list whose groups are parted by commas. */
+export const wordGroupsOf = (list: string): string[][] => list.split(',').map(wordsOf);

@@ -1,0 +1,104 @@
+import { escapeRegExp, uniq } from 'es-toolkit';
+import { cachePerWord } from './caches';
+import { isCommonWord } from './commonWords';
+import { respellingsOf, transcribed } from './foreignNames';
+import { spellingOf, stemOf, stemsOf, type StemSet } from './stem';
+import * as lists from './variantLists';
+import { wordGroupsOf } from './words';
+
+const DISTINCT_STEMS = new Set(stemsOf(lists.DISTINCT_WORDS));
+/** Stjepanović and Stepanović are two families. */
+const SURNAME = /[eo]vic$/;
+const PLACE_ADJECTIVE = /(?<=..[^aeiou])sk$|(?<=...c)k$/;
+
+const USUAL_BEGINNINGS = new Map(
+  wordGroupsOf(lists.BEGINNINGS).flatMap(([usual = '', ...others]) =>
+    others.map((other) => [other, usual]),
+  ),
+);
+const OTHER_BEGINNING = new RegExp(`^(?:${[...USUAL_BEGINNINGS.keys()].join('|')})`);
+
+/** Mostar for mostarski, but not polje for Poljska. */
+function placeOf(stem: string): string {
+  if (!PLACE_ADJECTIVE.test(stem)) return stem;
+  const place = stemOf(stem.replace(PLACE_ADJECTIVE, ''));
+  return isCommonWord(place) ? stem : place;
+}
+
+/** mlijeko, mleko */
+const asEkavian = (stem: string) => stem.replace(/(?<=[^aeiou])i?je(?=.)/g, 'e');
+
+function keyByRule(stem: string): string {
+  if (DISTINCT_STEMS.has(stem) || SURNAME.test(stem)) return stem;
+  const usual = transcribed(placeOf(stem))
+    .replace(OTHER_BEGINNING, (other) => USUAL_BEGINNINGS.get(other) ?? other)
+    .replace(/(?<=...ij)um$/, ''); // kriterijum, kriterij
+  if (!isCommonWord(stem)) return asEkavian(usual);
+  return asEkavian(usual)
+    .replace(/(?<=...)il$/, 'el') // doživio, doživjela, doživeo
+    .replace(/(?<=.{5})(?:ov(?=t$)|(?:ov|is)(?=(?:l|nj?)$))/, 'ir'); // organizovan, organiziran
+}
+
+const GROUPS = [lists.SYNONYMS, lists.PLACES, lists.NAMES]
+  .flatMap(wordGroupsOf)
+  .map((words) => words.map(stemOf).map(keyByRule));
+const GROUP_BY_KEY = new Map(GROUPS.flatMap((keys) => keys.map((key) => [key, keys])));
+
+/**
+ * What the stems of one word share across the country's spellings: ekavian and ijekavian, the three
+ * languages' words, a foreign name and its likeliest transcription, a place and its adjective.
+ * Nothing stores keys, so the rules and lists here can change without a rebuild.
+ */
+export const wordKeyOf = cachePerWord((stem) => {
+  const key = keyByRule(stem);
+  return GROUP_BY_KEY.get(key)?.[0] ?? key;
+});
+
+/** Apart from `BEGINNINGS` and transcription, no rule changes this many first letters of a stem. */
+const STEADY_LENGTH = 3;
+
+/** A pattern that every stem with this key by rule matches, and few others. */
+function loosePatternOf(key: string): string {
+  const others = [...USUAL_BEGINNINGS].filter(([, usual]) => key.startsWith(asEkavian(usual)));
+  const own = escapeRegExp(key.slice(0, STEADY_LENGTH)).replaceAll('e', '(?:i?j)?e');
+  return `(?:${[own, ...others.map(([other]) => other)].join('|')})[^ ]*`;
+}
+
+const OTHER_READINGS = wordGroupsOf(lists.AMBIGUOUS_FORMS).flatMap(([word = '', ...forms]) =>
+  forms.map((form) => ({ spelling: spellingOf(form), stem: stemOf(word) })),
+);
+
+/** The stems that a typed word may stand for: "svetu" is a form of both svijet and sveti. */
+function readingsOf(word: string): string[] {
+  const [spelling, stem] = [spellingOf(word), stemOf(word)];
+  const listed = OTHER_READINGS.filter((it) => it.spelling === spelling).map((it) => it.stem);
+  // studio, studiju; Icardi, Icardija
+  const takesJ = /...i[ao]$/.test(spelling) || (/...i$/.test(spelling) && !isCommonWord(stem));
+  return [stem, ...listed, ...(takesJ ? [stemOf(spelling.replace(/i[ao]?$/, 'ija'))] : [])];
+}
+
+/** Every stem under which a typed word may be stored. */
+export function variantsOf(word: string): StemSet[] {
+  const stems = readingsOf(word);
+  const keys = stems.map(wordKeyOf);
+  const loose = keys.flatMap((key) => GROUP_BY_KEY.get(key) ?? key).map(loosePatternOf);
+  const pattern = uniq([...stems.map(escapeRegExp), ...loose]).join('|');
+  const hasKey = (stem: string) => keys.includes(wordKeyOf(stem));
+  const respellings = uniq([...stems, ...keys]).flatMap(respellingsOf);
+  return [{ pattern, accepts: hasKey }, ...respellings];
+}
+
+/** Each name as its stems joined by spaces. */
+const NAME_GROUPS = lists.LONG_NAMES.split(',').map((names) =>
+  names.split('=').map((name) => stemsOf(name).join(' ')),
+);
+const JOINED_NAMES = new Map(
+  NAME_GROUPS.flatMap((names) =>
+    names.filter((name) => name.includes(' ')).map((name) => [name, names[0]?.replace(' ', '')]),
+  ),
+);
+const LONG_NAME = new RegExp(`\\b(?:${[...JOINED_NAMES.keys()].join('|')})\\b`, 'g');
+
+/** Makes one stem of each long name, such as "Banja Luka", in stems that are joined by spaces. */
+export const joinLongNames = (stems: string): string =>
+  stems.replace(LONG_NAME, (name) => JOINED_NAMES.get(name) ?? name);
