@@ -55,6 +55,7 @@ const MATRIX = {
   'devices/one': {},
   'topicQueues/one': {},
   'shards/one': {},
+  'wordIndexes/one': {},
   'server/manifest': {},
   'tombstones/one': {},
   'sourceMemories/one': {},

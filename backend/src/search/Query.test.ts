@@ -38,6 +38,12 @@ describe('a query', () => {
     ['javnost', 'Ministar pred javnošću', 'javnošću'],
     ['studio', 'Gosti u studiju', 'studiju'],
     ['"rat"', 'Ratko o ratu', 'ratu'],
+    ['Nemačka', 'Njemačka i njemački izvoz u Немачкој', 'Njemačka njemački Немачкој'],
+    ['prvak sveta', 'Novi šampion svijeta', 'šampion svijeta'],
+    ['banjalučki', 'Snijeg u Banjoj Luci', 'Banjoj Luci'],
+    ['Banja Luka', 'Banjalučki maraton', 'Banjalučki'],
+    ['Savet ministara', 'Sjednica Vijeća ministara', 'Vijeća ministara'],
+    ['Novi Sad', 'Novosadska luka', 'Novosadska'],
   ])('%s finds "%s"', (typed, title, words) => {
     expect(found(typed, title)).toBe(words);
   });
@@ -48,6 +54,8 @@ describe('a query', () => {
     ['bor', 'Izbori u Tuzli'],
     ['„rat“', 'Ratko u gostima'],
     ['luka', 'Snijeg u Banjaluci'],
+    ['savjet', 'Sjednica Vijeća ministara'],
+    ['Prijed', 'Predsjednik u gostima'],
     ['10.000', 'Nagrada od 100.000 KM'],
     ['5.6', 'Stiglo 526 prijava'],
     ['?!', 'Zar opet?!'],

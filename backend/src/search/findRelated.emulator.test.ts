@@ -51,3 +51,25 @@ test('gives the five newest of a large topic, however many are hidden', async ()
   expect(await relatedIds(ids[1])).toEqual([ids[0], ...ids.slice(2, 6)]);
   expect(await relatedIds(ids[29], [SOURCE_IDS[0]])).toEqual(ids.slice(24, 29));
 });
+
+test("puts the topic's other developments, however old, before rewordings", async () => {
+  const event = (story, age) =>
+    SOURCE_IDS.slice(0, 3).map((sourceId, index) =>
+      aDraft({ story, sourceId, publishedAt: NOW - age - index * MINUTE }),
+    );
+  const [verdict, trial, arrest] = [
+    event('verdict', 0),
+    event('trial', DAY),
+    event('arrest', 9 * DAY),
+  ];
+  const drafts = [...verdict, ...trial, ...arrest];
+  await storeDrafts(drafts, NOW);
+  await createTopic(
+    { id: 'slucaj', title: 'Slučaj' },
+    drafts.map(({ id }) => id),
+    NOW,
+  );
+
+  const expected = [trial[0], arrest[0], verdict[1], verdict[2], trial[1]];
+  expect(await relatedIds(verdict[0].id)).toEqual(expected.map(({ id }) => id));
+});

@@ -5,29 +5,29 @@ import { expect, test } from 'vitest';
 import { scanShards } from './scanShards';
 
 /** Shards cut without regard to ids, so that neighbours share instants in any order. */
-async function readAllPages(rows, shardSize, capacity) {
-  const entries = rows.map((row, index) => ({ ...row, id: `a${index}` }));
-  const byTime = entries.toSorted((a, b) => b.publishedAt - a.publishedAt);
+async function readAllPages(unnamed, shardSize, capacity) {
+  const rows = unnamed.map((row, index) => ({ ...row, id: `a${index}` }));
+  const byTime = rows.toSorted((a, b) => b.publishedAt - a.publishedAt);
   const shards = chunk(byTime, shardSize).map((own, place) => ({
     place,
     newest: own[0].publishedAt,
     oldest: own.at(-1).publishedAt,
-    entries: own.toSorted(newestFirst),
+    rows: own.toSorted(newestFirst),
   }));
   const hasRoomFor = ({ place }) => place < capacity;
   const pages = [];
   for (let after = null; after || pages.length === 0;) {
     let reads = 0;
-    const rowsOf = async (shard) => {
+    const read = async (shard) => {
       if (!hasRoomFor(shard)) reads++;
-      return shard.entries;
+      return shard;
     };
-    const cache = { hasRoomFor, rowsOf, holdsOutdated: () => false };
+    const cache = { hasRoomFor, read, holdsOutdated: () => false };
     const scan = await scanShards(cache, shards, after, (it) => it.isWanted);
-    pages.push({ entries: scan.page, reads: reads + scan.page.length });
+    pages.push({ rows: scan.page, reads: reads + scan.page.length });
     after = scan.next;
   }
-  return { pages, wanted: entries.filter((it) => it.isWanted).sort(newestFirst) };
+  return { pages, wanted: rows.filter((it) => it.isWanted).sort(newestFirst) };
 }
 
 const rowsUpTo = (max) =>
@@ -39,17 +39,17 @@ const shardSizes = fc.integer({ min: 1, max: 60 });
 
 test('pages skip and repeat nothing, however times tie and whatever the cache holds', () =>
   fc.assert(
-    fc.asyncProperty(fc.nat(60).chain(rowsUpTo), shardSizes, fc.nat(10), async (...archive) => {
-      const { pages, wanted } = await readAllPages(...archive);
-      expect(pages.flatMap(({ entries }) => entries)).toEqual(wanted);
+    fc.asyncProperty(fc.nat(60).chain(rowsUpTo), shardSizes, fc.nat(10), async (...news) => {
+      const { pages, wanted } = await readAllPages(...news);
+      expect(pages.flatMap(({ rows }) => rows)).toEqual(wanted);
     }),
   ));
 
-test('every page but the last is full while the cache holds the archive', () =>
+test('every page but the last is full while the cache holds every shard', () =>
   fc.assert(
     fc.asyncProperty(rowsUpTo(20), shardSizes, async (rows, shardSize) => {
       const { pages } = await readAllPages(rows, shardSize, Infinity);
-      expect(pages.slice(0, -1).filter(({ entries }) => entries.length !== PAGE_SIZE)).toEqual([]);
+      expect(pages.slice(0, -1).filter(({ rows }) => rows.length !== PAGE_SIZE)).toEqual([]);
     }),
   ));
 

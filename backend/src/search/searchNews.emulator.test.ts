@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, newestFirst, searchContract } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, newestFirst, newMatchesContract, searchContract } from '@vrelo/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { nobody } from '../../test/callers';
@@ -8,7 +8,9 @@ import { openNews } from '../news/readNews';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { createTopic, mergeTopics, renameTopic } from '../news/editTopics';
-import { searchNews, warmShardCache } from './searchNews';
+import { refs } from '../db/refs';
+import { partCache, updateWordIndex } from './storedIndex';
+import { searchNews, warmSearch } from './searchNews';
 import { shardCache, ShardCache } from '../news/shards/ShardCache';
 
 async function store(...articles) {
@@ -26,7 +28,10 @@ const find = async (query, filters) => foundIds(await searchNews({ query, filter
 const findTopics = async (query, filters) =>
   (await searchNews({ query, filters }, NOW)).topics.map(({ topic }) => topic.title);
 
-beforeEach(() => addSources());
+beforeEach(async () => {
+  partCache.clear();
+  await addSources();
+});
 
 test('pages stay full without hidden and disabled sources, while news arrives', async () => {
   const sourceIds = ['miljacka', 'neretva', 'una'];
@@ -84,21 +89,154 @@ test('follows a rewording and a removal at once', async () => {
   expect(await find('vatrogasci')).toEqual([reworded.id]);
 });
 
+test('a bad stored article is left out, and harms no other', async () => {
+  const [bad, good] = await store({ title: 'Požar u luci' }, { title: 'Požar na brdu' });
+  await refs.articles.doc(bad.id).update({ category: 'Sport' });
+  expect(await find('požar')).toEqual([good.id]);
+});
+
+test('the last word is a prefix only where it is no stored word', async () => {
+  const [town] = await store({ title: 'Snijeg u Mostaru' });
+  expect(await find('most')).toEqual([town.id]);
+  expect(await searchNews({ query: 'most' }, NOW)).toMatchObject({ isPrefix: true });
+  expect(await find('"most"')).toEqual([]);
+
+  const [bridge] = await store({ title: 'Radovi na mostu', publishedAt: NOW - 40 * DAY });
+  expect(await find('most')).toEqual([bridge.id]);
+  expect(await find('most', { period: 'day' })).toEqual([]);
+});
+
+test('a slip is answered by the nearest query, whose later pages follow on', async () => {
+  const drafts = await store(many(25, (index) => ({ title: `Izetbegović ${index}` })));
+  const first = await searchNews({ query: 'šta kaže Izetbegvić' }, NOW);
+  const second = await searchNews({ query: first.nearestQuery, after: first.next }, NOW);
+  expect(first.nearestQuery).toBe('Izetbegović');
+  expect(first.hits[0].highlights).toEqual([{ start: 0, end: 11 }]);
+  expect([first, second].flatMap(foundIds)).toEqual(idsOf(drafts.sort(newestFirst)));
+});
+
+test('a match that filters or hidden sources leave out brings no nearest query', async () => {
+  await store({ title: 'Sajam meda', sourceId: 'una' }, { title: 'Sajam lova', category: 'sport' });
+  const answer = (query, filters) => searchNews({ query, filters }, NOW);
+  const hiddenSourceIds = ['una'];
+  expect(await answer('sajam meda', { category: 'sport' })).toMatchObject({ hits: [] });
+  expect(await answer('sajam meda', { hiddenSourceIds })).toMatchObject({
+    hits: [],
+    isHidden: true,
+  });
+  expect(await answer('xqzw', { hiddenSourceIds })).toMatchObject({ hits: [], isHidden: false });
+});
+
+test('a source alone lists its articles', async () => {
+  const [newer, , older] = await store(
+    { sourceId: 'una' },
+    {},
+    { sourceId: 'una', publishedAt: NOW - 9 * DAY },
+  );
+  expect(await find(null, { sourceId: 'una' })).toEqual([newer.id, older.id]);
+});
+
+test("a hit has its whole event's shown sources, those of another day's reports too", async () => {
+  const midnight = NOW - (NOW % DAY) - DAY;
+  const [first] = await store(
+    { story: 'flood', summary: 'Voda u podrumima.', publishedAt: midnight - MINUTE },
+    ['una', 'vrbas'].map((sourceId) => ({
+      story: 'flood',
+      sourceId,
+      publishedAt: midnight + MINUTE,
+    })),
+  );
+  await updateWordIndex();
+  const { hits } = await searchNews(
+    { query: 'podrum', filters: { hiddenSourceIds: ['una'] } },
+    NOW,
+  );
+  expect(hits).toMatchObject([
+    { article: { id: first.id, eventSourceIds: ['miljacka', 'vrbas'] } },
+  ]);
+});
+
+describe('a pinned search', () => {
+  test('gets whole words only, and no topics', async () => {
+    await store(reports('Vodopad u Jajcu zaledio poslije hladne noći', ['una', 'vrbas']));
+    const pinned = (query) => searchNews({ query, exact: true }, NOW);
+    expect(await pinned('vodopad')).toMatchObject({ topics: [], hits: [{}, {}] });
+    expect([foundIds(await pinned('vodop')), foundIds(await pinned('vodpoad'))]).toEqual([[], []]);
+  });
+
+  test('learns of new matches with the others in one call', async () => {
+    const now = Date.now();
+    const fresh = aDraft({ title: 'Tuzlanski sajam', publishedAt: now - MINUTE });
+    await storeDrafts([fresh, aDraft({ title: 'Magla u Tuzli', publishedAt: now - HOUR })], now);
+    const request = { queries: ['Tuzla', 'tuz'], since: now - HOUR };
+    const { id, sourceId, publishedAt } = fresh;
+    expect(await nobody.call(newMatchesContract, request)).toEqual([
+      [{ id, eventId: id, sourceId, publishedAt }],
+      [],
+    ]);
+  });
+});
+
+describe('the word index', () => {
+  const stored = db.collection('wordIndexes');
+  let rare;
+
+  async function searchCold(query) {
+    partCache.clear();
+    const { result, reads } = await countOperations(() =>
+      searchNews({ query }, NOW, new ShardCache(200)),
+    );
+    return { ids: foundIds(result), reads };
+  }
+
+  beforeEach(async () => {
+    [rare] = await store(
+      { title: 'Vodopad zaledio', publishedAt: NOW - 12 * DAY },
+      many(15, (day) => ({ publishedAt: NOW - day * DAY })),
+    );
+    await updateWordIndex();
+  });
+
+  test('spares a new instance every shard without a match', async () => {
+    const manifestAndWeeks = 1 + 3;
+    expect(await searchCold('xqzw')).toEqual({ ids: [], reads: manifestAndWeeks });
+    expect(await searchCold('vodpoad')).toEqual({ ids: [rare.id], reads: manifestAndWeeks + 2 });
+  });
+
+  test('hides nothing while it is behind or damaged, and then only that is rewritten', async () => {
+    const [late] = await store({ title: 'Vodopad se otopio', publishedAt: NOW - 5 * DAY });
+    expect((await searchCold('vodopad')).ids).toEqual([late.id, rare.id]);
+    expect((await countOperations(updateWordIndex)).writes).toHaveLength(1);
+
+    for (const part of await stored.listDocuments()) await part.update({ gzip: Buffer.from('?') });
+    await stored.doc('1_0').set({});
+    expect((await searchCold('vodopad')).ids).toEqual([late.id, rare.id]);
+    await updateWordIndex();
+    expect((await searchCold('xqzw')).reads).toBe(1 + 3);
+    expect(await stored.listDocuments()).toHaveLength(3);
+  });
+});
+
 describe('topics', () => {
   const BUDGET = 'Skupština usvojila budžet poslije duge rasprave';
   const BRIDGE = 'Novi most preko rijeke probio planirani budžet';
 
-  test('come largest first, with highlights, and obey the filters', async () => {
+  test('come newest first, with highlights, and obey the filters', async () => {
     await store(
       reports(BRIDGE, ['vrbas', 'drina'], { category: 'economy' }),
       reports(BUDGET, ['miljacka', 'neretva', 'una'], { publishedAt: NOW - 2 * DAY }),
     );
     const { topics } = await searchNews({ query: 'budzetu' }, NOW);
     expect(topics).toMatchObject([
-      { topic: { title: BUDGET, articleCount: 3 }, highlights: [{ start: 19, end: 25 }] },
       { topic: { title: BRIDGE } },
+      { topic: { title: BUDGET, articleCount: 3 }, highlights: [{ start: 19, end: 25 }] },
     ]);
     expect(await findTopics('budzet', { category: 'economy' })).toEqual([BRIDGE]);
+    const withoutUna = await searchNews(
+      { query: 'rasprava', filters: { hiddenSourceIds: ['una'] } },
+      NOW,
+    );
+    expect(withoutUna.topics).toMatchObject([{ topic: { articleCount: 2 } }]);
     expect(await findTopics('budzet', { period: 'day' })).toEqual([BRIDGE]);
     expect(await findTopics('budzet', { hiddenSourceIds: ['vrbas', 'drina'] })).toEqual([BUDGET]);
   });
@@ -124,7 +262,7 @@ describe('topics', () => {
       reports(BRIDGE, ['vrbas', 'drina']),
       reports('Klubovi traže veći budžet za omladinske škole', ['una', 'drina']),
     );
-    await warmShardCache();
+    await warmSearch();
     await store(many(30, (index) => ({ title: `Budžet ${index}`, publishedAt: NOW - MINUTE })));
     // As in an instance that did not write them.
     shardCache.clear();
@@ -139,7 +277,7 @@ test('a query stays within 25 reads however many shards changed, and its pages m
     many(30, (age) => ({ title: `Izbori ${age}`, publishedAt: NOW - age * DAY }));
   const earlier = await store(overThirtyDays());
   const cache = new ShardCache(200);
-  await warmShardCache(cache);
+  await warmSearch(cache);
   const later = await store(overThirtyDays());
 
   const found = [];
@@ -157,10 +295,8 @@ test('a scan of more shards than the cache holds leaves the newest on it', async
   await store(many(12, (day) => ({ publishedAt: NOW - day * DAY })));
   const cache = new ShardCache(8);
   const scan = () => searchNews({ query: 'nepostojeće' }, NOW, cache);
-  const warming = await countOperations(() =>
-    Promise.all([warmShardCache(cache), warmShardCache(cache)]),
-  );
-  expect(warming.reads).toBe(1 + 1 + 8);
+  const warming = await countOperations(() => Promise.all([warmSearch(cache), warmSearch(cache)]));
+  expect(warming.reads).toBe(1 + 1 + 8 + partCache.size);
   expect((await countOperations(scan)).reads).toBe(1 + 4);
   expect((await countOperations(scan)).reads).toBe(1 + 4);
 });
@@ -179,6 +315,7 @@ test('the callable answers anyone, and checks the query and the filters', async 
   for (const [request, field] of [
     [{ query: ' i ' }, 'query'],
     [{ query: 'a'.repeat(101) }, 'query'],
+    [{ filters: { category: 'sport' } }, 'query'],
     [{ query: 'izbori', filters: { category: 'weather' } }, 'category'],
     [{ query: 'izbori', filters: { period: 'year' } }, 'period'],
     [{ query: 'izbori', filters: { source: 'una' } }, 'source'],

@@ -10,9 +10,9 @@ const TRANSCRIPTIONS = `
   eau o, ea i e ea, ee i, ei ej aj i, ey$ - ej, ey ej i aj, eu eu oj, ew$ - j, ew ju u ev,
   e(?=s$|[^aeiou]{2}|[^aeiou][aeiou]) e - i, e e i,
   ai ej aj e ai, ay ej aj, ae ae e -, au au o, aw o av, a a ej e o,
-  igh aj, ie i ije ij aj, ia ija ij j, io io jo, ir ir er, i i aj ij,
-  oo u o, oa oa ou o, oe e o, oh(?![aeiou]) o, oi oi oj oa, ou u o au ju, ow ov ou au o, o o ou,
-  ue ue i u, ur ur er, u u ju a, y$ - ij j, y(?=[aeiou]) j, y i j aj,
+  igh aj, ie i ije ij aj, ia ija ij j, ih(?=a) ih ij, io io jo, ir ir er, i i aj ij,
+  oo u o, oa oa ou o, oe e o, oh(?![aeiou]) o, oi oi oj oa, ou u o au ju, ow$ ov - ou, ow ov ou au o, o o ou e,
+  ue ue i u, ur ur er, u u ju a i, y$ - ij j, y(?=[aeiou]) j, y i j aj,
   cch k, cci c, cc k, chr kr hr, ch c k h s, ck k, cs c, cz c, ci(?=[aou]) c sij, c(?=[eiy]) s c, c$ c s, c k c,
   dg dz, dt t, gh g -, gli lj, gn gn nj, gi(?=[aou]) d dz, geo geo dzo, gu(?=[aei]) g gv, g(?=[eiy]|$) g dz d h,
   j j dz h z, kh h k, lh lj, ll l lj j, lz lc lz, nh nh nj, pf f, ph f, qu kv k, q k,
@@ -28,9 +28,9 @@ const RULES_BY_LETTER = groupBy(
   ({ pattern }) => pattern.source.charAt(1),
 );
 
-/** Letters and clusters that the region's own names lack. A last "nn" may be a stem's: Adnan. */
+/** Letters and clusters that the region's own names lack. Adnan's stem ends in "nn". */
 const FOREIGN_SPELLING =
-  /[qwxy]|(?!nn$)([a-z])\1|[cgkpst]h|h[ln]|ck.|c[lt]|cr[aou]|c[aou][^aeiou]{2}|sco|dt|pf|^ts|[lt]z$|[aio]e|[eiu]a|[aeo]u|[ae]i|mp$/;
+  /[qwxy]|(?!(?<=^.{0,3})nn$)([a-z])\1|[cgkpst]h|h[ln]|ck.|c[lt]|cr[aou]|c[aou][^aeiou]{2}|sco|dt|pf|^ts|[elt]z$|^c[ao].{4}|[aio]e|[eiu]a|[aeo]u|[ae]i|mp$/;
 /** Sounds that mostly come from transcription: Džejms, Blejk. */
 const TRANSCRIBED_SPELLING = /^dz|dzer|[ae]j[^aeiou]/;
 const LOCAL_SURNAME = /..ic$/;
@@ -76,9 +76,10 @@ function canSoundLike(spelling: string, sound: string, doubt: number): boolean {
   if (spelling === '') return sound === '' || (sound === 'ij' && doubt > 3); // Icardi, Ikardija
   if (sound.length <= 2 && endsAlike(likeliestSoundOf(spelling), sound)) return true;
   const { sounds, rest } = firstSoundsOf(spelling);
+  const isOneLetter = rest.length === spelling.length - 1;
   return sounds.some((first, rank) => {
     if (!sound.startsWith(first)) return false;
-    const spent = rank === 0 ? 0 : 1 + Number(/^[aeiou]$/.test(first));
+    const spent = rank === 0 ? 0 : 1 + Number(isOneLetter && /^[aeiou]$/.test(first));
     return canSoundLike(rest, sound.slice(first.length), doubt - spent);
   });
 }

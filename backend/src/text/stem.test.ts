@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { foldText } from './fold';
-import { prefixPatternsOf } from './prefix';
+import { prefixPatternsOf } from './typing';
 import { stemOf } from './stem';
 
 const FAMILIES = [
@@ -30,6 +30,21 @@ const FAMILIES = [
   'poginuo poginula poginuli',
   'posao posla poslovi',
   'turizam turizma',
+  'vrijeme vremena vremenom vreme',
+  'ime imena imenom',
+  'dijete djeteta djeca djecu deca',
+  'građanin građanina građani građanima',
+  'Una Uni Unu Unom',
+  'dolazak dolaska dolasci',
+  'zaključak zaključka zaključci zaključaka',
+  'napredak napretka',
+  'pisac pisca pisci',
+  'zemlja zemalja',
+  'žrtva žrtava',
+  'podrška podršci',
+  'javnost javnošću',
+  'City Cityja',
+  'Zelenski Zelenskij Zelenskog Zelensky',
   'MUP MUP-a MUP-om МУП-у',
   '19.000 19000',
   '5,6 5.6',
@@ -53,6 +68,12 @@ describe('stemOf', () => {
     'policija polica politika',
     'Iran Irak',
     'SAD sada',
+    'dijete dijeta',
+    'voz vozi',
+    'Šipovo SIPA',
+    'Češka češće',
+    'pušač puška',
+    'Eva evo',
     '5,6 56',
   ])('keeps apart %s', (words) => {
     expect(stemsOf(words).size).toBe(words.split(' ').length);

@@ -8,11 +8,12 @@ const ENDING = /(?:[aeio]m|[oe][gv]|oj|ih)$/;
 /** Bases that the rules would cut down to an unrelated word: Kosovo to kosa, vijek to vijeće. */
 const WHOLE_BASES: ReadonlySet<string> = new Set(
   wordsOf(`
-    ali bacac bekam besim celik cesc cijev cirih decak dizac doboj drzac eko evo grahov harem ide idu
-    islam karat kisik knezev kolik kosac kosov kovceg kresev lijek majam manjak marak maram medvedev
-    mlijek naslov nisam novak obrat oci peskov petev pjesak postoj predlog prijedlog prijem pusac
-    reklam rijek sedam sefik sipov sirov srebrenik tenisac trnov uslov uvijek veljac vijek vozac
-    zalih zastoj zidov zverev
+    ali bacac bekam besim brijeg celik cesc cijev cirih crijev decak dizac doboj drzac eko evo
+    gnjev grahov harem ide idu islam karat kisik knezev kolik kosac kosov kovceg kresev lijek
+    lijev majam manjak marak maram medvedev mlijek naslov nisam novak obrat oci ogrev ogrjev
+    peskov petev pjesak postoj predlog prijedlog prijem pusac reklam rijek sedam sefik sipov sirov
+    snijeg srebrenik srijem tenisac trnov usjev uslov uvijek veljac vijek vozac zahtev zahtjev
+    zalih zastoj zenev zidov zverev
   `),
 );
 
@@ -40,10 +41,10 @@ const IRREGULAR_WORDS = `
   dugme dugmeta dugmetu, drvo drveta drvetu drvetom drvece drveca, tla tlo tlu tlom, dno dnu,
   covjek ljudi ljude ljudima, brat braca brace braci bracu bracom, oci ociju ocima,
   deca dijete dete deteta detetu detetom, uha usi usiju usima uvo, srbi srbin srbina srbinu srbinom,
-  turci turcin turcina turcinu, kcerka kci kcer kceri, sadasnji sada,
+  turci turcin turcina turcinu, kcerka kci kcer kceri, sadasnji sada, nebo nebesa,
   dijela dio deo delovi delova delove delovima, smrt smrcu, krv krvlju, ljubav ljubavlju,
   vlast vlascu, bolest bolescu, vijest vijescu, vogosca vogoscu,
-  voziti vozi voze vozim, gasiti gasi gase,
+  voziti vozi voze vozim, gasiti gasi gase, odsto posto,
 
   radija radiom, video videa videu videom, tokija tokio, scenarija scenario, derbija derbi,
   taksija taksi, zirija ziri, hobija hobi, mesija mesi, messija messi,

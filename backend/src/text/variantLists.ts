@@ -31,7 +31,7 @@ export const SYNONYMS = `
   preduzeće poduzeće, preduzetnik poduzetnik, preduzetništvo poduzetništvo, firma tvrtka,
   penzija mirovina, penzioner umirovljenik, penzioni penzijski mirovinski, berza burza,
   prodavnica prodavaonica, nezaposlenost neuposlenost, zaposlenik uposlenik, ugalj ugljen,
-  hiljada tisuća, milion milijun, posto odsto, procenat postotak, euro evro,
+  hiljada tisuća, milion milijun, procenat postotak, euro evro,
 
   saobraćaj promet, saobraćajni prometni, saobraćajnica prometnica, voz vlak, avion zrakoplov,
   autoput autocesta, raskrsnica raskrižje križanje, trotoar pločnik nogostup,
@@ -45,7 +45,7 @@ export const SYNONYMS = `
   nauka znanost, naučnik znanstvenik, naučni znanstveni, historija povijest, historijski povijesni,
   geografija zemljopis, biblioteka knjižnica, obdanište vrtić, vaspitanje odgoj,
   vaspitač odgajatelj odgojitelj, muzika glazba, muzički glazbeni, muzičar glazbenik,
-  kompozitor skladatelj, pozorište kazalište teatar, pozorišni kazališni, bioskop kino,
+  kompozitor skladatelj, pozorište kazalište teatar, pozorišni kazališni,
   reditelj redatelj režiser, računar računalo kompjuter, tastatura tipkovnica,
   porodica obitelj, porodični obiteljski, kćerka ćerka, sedmica tjedan, vijek stoljeće,
   decenija desetljeće, jučer juče, sretan srećan, tačka točka, tačno točno, vanredni izvanredni,
@@ -54,6 +54,21 @@ export const SYNONYMS = `
   hljeb kruh, kafa kahva kava, paradajz rajčica, mrkva šargarepa, grah pasulj, riža pirinač,
   krompir krumpir, narandža naranča pomorandža, supa juha, sirće ocat,
   duhan duvan, kuhar kuvar, kašika žlica, pantalone hlače, ishrana prehrana,
+
+  opozicija oporba, opozicioni oporbeni, direktor ravnatelj, direktorica direktorka ravnateljica,
+  potpredsjednik dopredsjednik, udruženje udruga, konkurs natječaj, podrška potpora, obaveza obveza,
+  obavezan obvezan, glasanje glasovanje, glasati glasovati, zakletva prisega,
+  ofanziva ofenziva, kontraofanziva protuofenziva protuofanziva kontraofenziva,
+  potjernica tjeralica, zloupotreba zlouporaba, upotreba uporaba, advokatica odvjetnica,
+  sutkinja sudinica, prvostepeni prvostupanjski, drugostepeni drugostupanjski, saučešće sućut,
+  godišnjica obljetnica, akcionar dioničar, nabavka nabava, kupovina kupnja, snabdijevanje opskrba,
+  vodosnabdijevanje vodoopskrba, pijaca tržnica, zanatlija obrtnik, kvartal tromjesečje,
+  ljekarka liječnica, abortus pobačaj, porodilište rodilište, odjeljenje odjel,
+  naučnica znanstvenica, stepen stupanj, padavine oborine, talas val, period razdoblje,
+  grupa skupina, lični osobni, direktan izravan, sedmični tjedni, nosilac nositelj,
+  takmičiti natjecati, ukus okus, tanjir tanjur,
+  dušek madrac, peškir ručnik, opšti opći, spasavanje spašavanje, porijeklo podrijetlo,
+  uprkos unatoč usprkos, ko tko,
 
   januar siječanj, februar veljača, mart ožujak, april travanj, maj svibanj, juni lipanj,
   juli srpanj, august avgust, septembar rujan, oktobar listopad, novembar studeni,
@@ -64,7 +79,7 @@ export const SYNONYMS = `
 export const BEGINNINGS = `
   evrop europ, evroz euroz, evrob eurob, evrol eurol, evrov eurov, evroat euroat, opstin opcin,
   saopst saopc priopc, uopst uopc, histor istor, hemij kemij, hemik kemik, hirur kirur, haos kaos,
-  haot kaot, hronic kronic, hriscan krscan, hriscn krscn, holest kolest, finans financ,
+  haot kaot, hronic kronic, hriscan krscan, hriscn krscn, holester kolester, finans financ,
   sarad surad, saglas suglas, savrem suvrem, saosjec suosjec, sagovor sugovor, vjerovat vjerojat,
   nevjerovat nevjerojat, demokratij demokracij, diplomatij diplomacij, birokratij birokracij,
   aktuel aktual, okean ocean, sajber cyber kiber, preduzi poduzi
@@ -73,19 +88,23 @@ export const BEGINNINGS = `
 /** Places with two names, or with an adjective that no rule traces back to them. */
 export const PLACES = `
   Tuzla tuzlanski, Brčko brčanski, Goražde goraždanski, Foča fočanski, Ilidža ilidžanski,
-  Livno livanjski, Duvno duvanjski, Bugojno bugojanski, Bileća bilećki bilećanski,
+  Livno livanjski, Bugojno bugojanski, Bileća bilećki bilećanski,
   Vogošća vogošćanski, Breza brezanski, Sapna sapanjski, Pale paljanski, Modriča modričanski,
   Visoko visočki, Vitez viteški, Vareš vareški, Kupres kupreški, Laktaši laktaški,
   Kladuša kladuški, Orašje oraški, Čajniče čajnički, Stolac stolački, Sokolac sokolački,
   Gacko gatački, Odžak odžački, Olovo olovski, Ključ ključki, Grude grudski, Kiseljak kiseljački,
   Međugorje međugorski, Janja janjarski, Kozara kozarski, Una unski, Neretva neretvanski,
   Hercegovina hercegovački, Krajina krajiški, Posavina posavski, Semberija semberski,
-  Podrinje podrinjski, BiH bh bosanskohercegovački,
+  Podrinje podrinjski, Banjaluka banjolučki, Ilijaš ilijaški, Posušje posuški, Šipovo šipovački,
+  Kalinovik kalinovački, Ugljevik ugljevički,
+  BiH bh bosanskohercegovački,
 
   Zagreb zagrebački, Rijeka riječki, Osijek osječki, Pula pulski, Čačak čačanski, Beč bečki,
   Pariz pariški, Hag Haag haški haaški, Moskva moskovski, Bruxelles Brisel, Atina Atena,
-  München Minhen, Peking Beijing, Kijev Kyiv, Harkov Harkiv Kharkiv, Lavov Lviv,
-  Zaporožje Zaporižja zaporoški, Jerusalim Jerusalem Jeruzalem, Lisabon Lisbon,
+  München Minhen, Peking Beijing, Kijev Kyiv, Harkov Harkiv Kharkiv,
+  Zaporožje Zaporižja zaporoški, Jerusalim Jerusalem Jeruzalem, Lisabon Lisbon, Zürich Cirih,
+  Dubrovnik dubrovački, Šibenik šibenski, Skoplje Skopje skopski, Budimpešta budimpeštanski,
+  Marseille Marsej, Venecija venecijanski, Istra istarski,
 
   Srbija srbijanski, Rusija ruski, Ukrajina ukrajinski, Kina kineski, Britanija britanski,
   Italija italijanski talijanski, Španija Španjolska španski, Slovenija slovenački slovenski,
@@ -105,7 +124,7 @@ export const NAMES = `
   Google Gugl, Facebook Fejsbuk, YouTube Jutjub, iPhone ajfon, Apple Epl, Reuters Rojters,
   Renault Reno, Peugeot Pežo, Volkswagen Folksvagen, covid kovid, Kate Kejt, Harry Hari, Andrew Endru,
   Michael Majkl, Kane Kejn, Beckham Bekam, Miami Majami, Newcastle Njukasl, Leicester Lester,
-  Inzko Incko
+  Inzko Incko, Müller Miler, Rooney Runi, Beyoncé Bijonse, Huawei Huavej
 `;
 
 /** Words that the rules would unite with another: svijet with sveti, Hrvatska with Hrvat. */

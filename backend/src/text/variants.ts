@@ -8,7 +8,7 @@ import { wordGroupsOf } from './words';
 
 const DISTINCT_STEMS = new Set(stemsOf(lists.DISTINCT_WORDS));
 /** Stjepanović and Stepanović are two families. */
-const SURNAME = /[eo]vic$/;
+const SURNAME = /...[eo]vic$/;
 const PLACE_ADJECTIVE = /(?<=..[^aeiou])sk$|(?<=...c)k$/;
 
 const USUAL_BEGINNINGS = new Map(
@@ -36,13 +36,16 @@ function keyByRule(stem: string): string {
   if (!isCommonWord(stem)) return asEkavian(usual);
   return asEkavian(usual)
     .replace(/(?<=...)il$/, 'el') // doživio, doživjela, doživeo
-    .replace(/(?<=.{5})(?:ov(?=t$)|(?:ov|is)(?=(?:l|nj?)$))/, 'ir'); // organizovan, organiziran
+    .replace(/(?<=telj)c$/, 'ic') // voditeljka, voditeljica
+    .replace(/(?<=.{4})(?:uj$|ov(?=t$)|(?:ov|is)(?=(?:l|nj?)$))/, 'ir'); // organizovan, organiziran
 }
 
 const GROUPS = [lists.SYNONYMS, lists.PLACES, lists.NAMES]
   .flatMap(wordGroupsOf)
-  .map((words) => words.map(stemOf).map(keyByRule));
-const GROUP_BY_KEY = new Map(GROUPS.flatMap((keys) => keys.map((key) => [key, keys])));
+  .map((words) => words.map(stemOf));
+const GROUP_BY_KEY = new Map(
+  GROUPS.flatMap((stems) => stems.map((stem) => [keyByRule(stem), stems])),
+);
 
 /**
  * What the stems of one word share across the country's spellings: ekavian and ijekavian, the three
@@ -51,7 +54,8 @@ const GROUP_BY_KEY = new Map(GROUPS.flatMap((keys) => keys.map((key) => [key, ke
  */
 export const wordKeyOf = cachePerWord((stem) => {
   const key = keyByRule(stem);
-  return GROUP_BY_KEY.get(key)?.[0] ?? key;
+  const [first] = GROUP_BY_KEY.get(key) ?? [];
+  return first === undefined ? key : keyByRule(first);
 });
 
 /** Apart from `BEGINNINGS` and transcription, no rule changes this many first letters of a stem. */
@@ -69,7 +73,7 @@ const OTHER_READINGS = wordGroupsOf(lists.AMBIGUOUS_FORMS).flatMap(([word = '', 
 );
 
 /** The stems that a typed word may stand for: "svetu" is a form of both svijet and sveti. */
-function readingsOf(word: string): string[] {
+export function readingsOf(word: string): string[] {
   const [spelling, stem] = [spellingOf(word), stemOf(word)];
   const listed = OTHER_READINGS.filter((it) => it.spelling === spelling).map((it) => it.stem);
   // studio, studiju; Icardi, Icardija
@@ -77,12 +81,12 @@ function readingsOf(word: string): string[] {
   return [stem, ...listed, ...(takesJ ? [stemOf(spelling.replace(/i[ao]?$/, 'ija'))] : [])];
 }
 
-/** Every stem under which a typed word may be stored. */
-export function variantsOf(word: string): StemSet[] {
-  const stems = readingsOf(word);
+/** Every stem that is the same word as one of `stems`. */
+export function variantsOf(stems: readonly string[]): StemSet[] {
   const keys = stems.map(wordKeyOf);
-  const loose = keys.flatMap((key) => GROUP_BY_KEY.get(key) ?? key).map(loosePatternOf);
-  const pattern = uniq([...stems.map(escapeRegExp), ...loose]).join('|');
+  const known = [...stems, ...keys.flatMap((key) => GROUP_BY_KEY.get(key) ?? [])];
+  const loose = known.map(keyByRule).map(loosePatternOf);
+  const pattern = uniq([...known.map(escapeRegExp), ...loose]).join('|');
   const hasKey = (stem: string) => keys.includes(wordKeyOf(stem));
   const respellings = uniq([...stems, ...keys]).flatMap(respellingsOf);
   return [{ pattern, accepts: hasKey }, ...respellings];
@@ -102,3 +106,15 @@ const LONG_NAME = new RegExp(`\\b(?:${[...JOINED_NAMES.keys()].join('|')})\\b`, 
 /** Makes one stem of each long name, such as "Banja Luka", in stems that are joined by spaces. */
 export const joinLongNames = (stems: string): string =>
   stems.replace(LONG_NAME, (name) => JOINED_NAMES.get(name) ?? name);
+
+/** The other names for the one that the stem at `place` is part of: "Banja Luka" for Banjaluka. */
+export function otherNamesAt(stems: readonly string[], place: number): string[] {
+  const keys = stems.map(wordKeyOf);
+  const coversPlace = (name: string) => {
+    const parts = name.split(' ').map(wordKeyOf);
+    return parts.some((_, own) => parts.every((part, at) => keys[place - own + at] === part));
+  };
+  return NAME_GROUPS.filter((names) => names.some(coversPlace))
+    .flat()
+    .filter((name) => !coversPlace(name));
+}

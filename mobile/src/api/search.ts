@@ -1,7 +1,10 @@
 import {
+  newMatchesContract,
   relatedContract,
   searchContract,
   type Article,
+  type Match,
+  type NewMatchesRequest,
   type RelatedRequest,
   type SearchPage,
   type SearchRequest,
@@ -10,6 +13,10 @@ import { callFunction } from './backend';
 
 export function fetchSearchPage(request: SearchRequest): Promise<SearchPage> {
   return callFunction(searchContract, request);
+}
+
+export function fetchNewMatches(request: NewMatchesRequest): Promise<Match[][]> {
+  return callFunction(newMatchesContract, request);
 }
 
 export function warmSearch(): Promise<unknown> {
