@@ -12,7 +12,7 @@ const TRANSCRIPTIONS = `
   ai ej aj e ai, ay ej aj, ae ae e -, au au o, aw o av, a a ej e o,
   igh aj, ie i ije ij aj, ia ija ij j, ih(?=a) ih ij, io io jo, ir ir er, i i aj ij,
   oo u o, oa oa ou o, oe e o, oh(?![aeiou]) o, oi oi oj oa, ou u o au ju, ow$ ov - ou, ow ov ou au o, o o ou e,
-  ue ue i u, ur ur er, u u ju a i, y$ - ij j, y(?=[aeiou]) j, y i j aj,
+  ue ue i u, ur ur er, u u ju a i, y$ - ij j, y(?=[aeiou]) j ij, y i j aj,
   cch k, cci c, cc k, chr kr hr, ch c k h s, ck k, cs c, cz c, ci(?=[aou]) c sij, c(?=[eiy]) s c, c$ c s, c k c,
   dg dz, dt t, gh g -, gli lj, gn gn nj, gi(?=[aou]) d dz, geo geo dzo, gu(?=[aei]) g gv, g(?=[eiy]|$) g dz d h,
   j j dz h z, kh h k, lh lj, ll l lj j, lz lc lz, nh nh nj, pf f, ph f, qu kv k, q k,
@@ -97,11 +97,13 @@ function isTranscription(original: string, sound: string): boolean {
 }
 
 /** The stems that may be the same foreign name, in the original or transcribed. */
-export function respellingsOf(stem: string): StemSet[] {
+export function respellingsOf(stem: string, isExcluded: (other: string) => boolean): StemSet[] {
   if (!mayBeForeign(stem)) return [];
   // No rule changes these letters, so they narrow the search to a few stems.
   const kept = stem.match(/([blmnr])\1*/g)?.map((run) => `${run.charAt(0)}+`) ?? [];
   const accepts = (other: string) =>
-    (isTranscription(stem, other) || isTranscription(other, stem)) && mayBeForeign(other);
+    (isTranscription(stem, other) || isTranscription(other, stem)) &&
+    mayBeForeign(other) &&
+    !isExcluded(other);
   return [{ pattern: ['', ...kept, ''].join('[^blmnr ]*'), accepts }];
 }

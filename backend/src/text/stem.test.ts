@@ -74,6 +74,9 @@ describe('stemOf', () => {
     'Češka češće',
     'pušač puška',
     'Eva evo',
+    'kolega kolo',
+    'Dinamo Dino',
+    'kino Kina',
     '5,6 56',
   ])('keeps apart %s', (words) => {
     expect(stemsOf(words).size).toBe(words.split(' ').length);

@@ -8,12 +8,12 @@ const ENDING = /(?:[aeio]m|[oe][gv]|oj|ih)$/;
 /** Bases that the rules would cut down to an unrelated word: Kosovo to kosa, vijek to vijeće. */
 const WHOLE_BASES: ReadonlySet<string> = new Set(
   wordsOf(`
-    ali bacac bekam besim brijeg celik cesc cijev cirih crijev decak dizac doboj drzac eko evo
-    gnjev grahov harem ide idu islam karat kisik knezev kolik kosac kosov kovceg kresev lijek
-    lijev majam manjak marak maram medvedev mlijek naslov nisam novak obrat oci ogrev ogrjev
-    peskov petev pjesak postoj predlog prijedlog prijem pusac reklam rijek sedam sefik sipov sirov
-    snijeg srebrenik srijem tenisac trnov usjev uslov uvijek veljac vijek vozac zahtev zahtjev
-    zalih zastoj zenev zidov zverev
+    ali bacac bekam besim brijeg celik cesc cijev cirih crijev decak dinam dizac doboj drzac eko
+    evo fatih fatim gnjev grahov harem ide idu islam karat kisik knezev koleg kolik kosac kosev
+    kosov kostim kovceg kresev lijek lijev majam manjak marak maram medvedev mlijek naslov nisam
+    novak obrat oci ogrev ogrjev peskov petev pjesak postoj predlog prijedlog prijem problem
+    pusac radoj reklam rezim rijek sedam sefik sipov sirov snijeg srebrenik srijem tenisac trnov
+    usjev uslov uvijek veljac vijek vozac zahtev zahtjev zalih zastoj zenev zidov zverev
   `),
 );
 
@@ -44,13 +44,14 @@ const IRREGULAR_WORDS = `
   turci turcin turcina turcinu, kcerka kci kcer kceri, sadasnji sada, nebo nebesa,
   dijela dio deo delovi delova delove delovima, smrt smrcu, krv krvlju, ljubav ljubavlju,
   vlast vlascu, bolest bolescu, vijest vijescu, vogosca vogoscu,
-  voziti vozi voze vozim, gasiti gasi gase, odsto posto,
+  voziti vozi voze vozim, gasiti gasi gase, odsto posto, bioskop kino kinima,
 
   radija radiom, video videa videu videom, tokija tokio, scenarija scenario, derbija derbi,
   taksija taksi, zirija ziri, hobija hobi, mesija mesi, messija messi,
 
   svijet svet svetovi svetova svjetovi svjetova, ljeto leto, rijec rec, cijeli ceo cio,
-  tijelo telo tela telu telom, tijesto testo, musk mask, truss tras
+  tijelo telo tela telu telom, tijesto testo, poslije posle, prije pre, dvije dve, obje obe,
+  musk mask, truss tras
 `;
 
 export const IRREGULAR_FORMS: ReadonlyMap<string, string> = new Map(

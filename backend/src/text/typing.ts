@@ -29,7 +29,7 @@ export function prefixPatternsOf(unfinishedWord: string): string[] {
 /** A shorter word is one slip away from too many others. */
 const MAY_HAVE_A_SLIP = /^[a-z]{4,30}$/;
 const SHORTEST_WITH_TWO_SLIPS = 8;
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 /** Every spelling with one letter added, left out or mistyped, or with two neighbours swapped. */
 function oneSlipFrom(spelling: string): string[] {

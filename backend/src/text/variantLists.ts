@@ -6,8 +6,7 @@ export const SYNONYMS = `
   fudbal nogomet, fudbalski nogometni, fudbaler nogometaš, fudbalerka nogometašica,
   selektor izbornik, golman vratar, sportista sportaš, sportistkinja sportašica, teniser tenisač,
   teniserka tenisačica, takmičenje natjecanje, takmičar natjecatelj, šampion prvak, penal jedanaesterac,
-  bokser boksač, gledalac gledatelj, slušalac slušatelj, čitalac čitatelj,
-  posjetilac posjetitelj, pratilac pratitelj, obožavalac obožavatelj, spasilac spasitelj,
+  bokser boksač,
 
   kanton županija, kantonalni županijski, poslanik zastupnik, poslanički zastupnički,
   ambasada veleposlanstvo, ambasador veleposlanik, sekretar tajnik, sekretarijat tajništvo,
@@ -20,7 +19,7 @@ export const SYNONYMS = `
   učestvovao sudjelovao, učestvovati sudjelovati, ministrica ministarka, nezavisnost neovisnost,
   nezavisni neovisni, uticaj utjecaj, podsticaj poticaj, region regija, nivo razina, sistem sustav,
 
-  tužilaštvo tužiteljstvo, tužilac tužitelj, advokat odvjetnik, sudija sudac, krivični kazneni,
+  tužilaštvo tužiteljstvo, advokat odvjetnik advokatica, sudija sudac, krivični kazneni,
   uhapšen uhićen, uhapsio uhitio, hapšenje uhićenje, ubistvo ubojstvo, ubica ubojica,
   samoubistvo samoubojstvo, počinilac počinitelj, povrijeđen ozlijeđen, povreda ozljeda,
   nesreća nezgoda udes, preminuo umro umrla, sahrana sprovod pogreb, zemljotres potres,
@@ -29,17 +28,17 @@ export const SYNONYMS = `
   gas plin, gasni plinski, gasovod plinovod, budžet proračun, budžetski proračunski,
   privreda gospodarstvo, privredni gospodarski, privrednik gospodarstvenik, fabrika tvornica,
   preduzeće poduzeće, preduzetnik poduzetnik, preduzetništvo poduzetništvo, firma tvrtka,
-  penzija mirovina, penzioner umirovljenik, penzioni penzijski mirovinski, berza burza,
+  penzija mirovina, penzioner umirovljenik, penzioni mirovinski, berza burza,
   prodavnica prodavaonica, nezaposlenost neuposlenost, zaposlenik uposlenik, ugalj ugljen,
-  hiljada tisuća, milion milijun, procenat postotak, euro evro,
+  hiljada tisuća, milion milijun, procenat postotak, euro evro, plata plaća,
 
   saobraćaj promet, saobraćajni prometni, saobraćajnica prometnica, voz vlak, avion zrakoplov,
   autoput autocesta, raskrsnica raskrižje križanje, trotoar pločnik nogostup,
   parking parkiralište, pasoš putovnica, ostrvo otok, vazduh zrak, vazdušni zračni,
-  vazduhoplovstvo zrakoplovstvo, deponija odlagalište, komšija susjed,
+  protivvazdušni protivzračni, vazduhoplovstvo zrakoplovstvo, deponija odlagalište, komšija susjed,
   komšiluk susjedstvo, komšinica susjetka,
 
-  ljekar liječnik, ljekarski liječnički, apoteka ljekarna, vakcina cjepivo,
+  ljekar liječnik ljekarka, ljekarski liječnički, apoteka ljekarna, vakcina cjepivo,
   vakcinacija cijepljenje, stomak trbuh, kičma kralježnica, kiseonik kisik,
   vodonik vodik, ugljenik ugljik, univerzitet sveučilište, univerzitetski sveučilišni,
   nauka znanost, naučnik znanstvenik, naučni znanstveni, historija povijest, historijski povijesni,
@@ -47,7 +46,7 @@ export const SYNONYMS = `
   vaspitač odgajatelj odgojitelj, muzika glazba, muzički glazbeni, muzičar glazbenik,
   kompozitor skladatelj, pozorište kazalište teatar, pozorišni kazališni,
   reditelj redatelj režiser, računar računalo kompjuter, tastatura tipkovnica,
-  porodica obitelj, porodični obiteljski, kćerka ćerka, sedmica tjedan, vijek stoljeće,
+  porodica obitelj, porodični obiteljski, kćerka ćerka, sedmica tjedan sedmični, vijek stoljeće,
   decenija desetljeće, jučer juče, sretan srećan, tačka točka, tačno točno, vanredni izvanredni,
   Uskrs Vaskrs, uskršnji vaskršnji uskrsni, Jevrej Židov, jevrejski židovski, sveštenik svećenik,
 
@@ -55,20 +54,20 @@ export const SYNONYMS = `
   krompir krumpir, narandža naranča pomorandža, supa juha, sirće ocat,
   duhan duvan, kuhar kuvar, kašika žlica, pantalone hlače, ishrana prehrana,
 
-  opozicija oporba, opozicioni oporbeni, direktor ravnatelj, direktorica direktorka ravnateljica,
+  opozicija oporba, opozicioni oporbeni, direktor ravnatelj, direktorica ravnateljica,
   potpredsjednik dopredsjednik, udruženje udruga, konkurs natječaj, podrška potpora, obaveza obveza,
   obavezan obvezan, glasanje glasovanje, glasati glasovati, zakletva prisega,
   ofanziva ofenziva, kontraofanziva protuofenziva protuofanziva kontraofenziva,
-  potjernica tjeralica, zloupotreba zlouporaba, upotreba uporaba, advokatica odvjetnica,
+  potjernica tjeralica, zloupotreba zlouporaba, upotreba uporaba,
   sutkinja sudinica, prvostepeni prvostupanjski, drugostepeni drugostupanjski, saučešće sućut,
   godišnjica obljetnica, akcionar dioničar, nabavka nabava, kupovina kupnja, snabdijevanje opskrba,
   vodosnabdijevanje vodoopskrba, pijaca tržnica, zanatlija obrtnik, kvartal tromjesečje,
-  ljekarka liječnica, abortus pobačaj, porodilište rodilište, odjeljenje odjel,
+  abortus pobačaj, porodilište rodilište, odjeljenje odjel,
   naučnica znanstvenica, stepen stupanj, padavine oborine, talas val, period razdoblje,
-  grupa skupina, lični osobni, direktan izravan, sedmični tjedni, nosilac nositelj,
+  grupa skupina, lični osobni, direktan izravan,
   takmičiti natjecati, ukus okus, tanjir tanjur,
   dušek madrac, peškir ručnik, opšti opći, spasavanje spašavanje, porijeklo podrijetlo,
-  uprkos unatoč usprkos, ko tko,
+  uprkos unatoč usprkos, ko tko, htio hteo,
 
   januar siječanj, februar veljača, mart ožujak, april travanj, maj svibanj, juni lipanj,
   juli srpanj, august avgust, septembar rujan, oktobar listopad, novembar studeni,
@@ -82,7 +81,8 @@ export const BEGINNINGS = `
   haot kaot, hronic kronic, hriscan krscan, hriscn krscn, holester kolester, finans financ,
   sarad surad, saglas suglas, savrem suvrem, saosjec suosjec, sagovor sugovor, vjerovat vjerojat,
   nevjerovat nevjerojat, demokratij demokracij, diplomatij diplomacij, birokratij birokracij,
-  aktuel aktual, okean ocean, sajber cyber kiber, preduzi poduzi
+  aktuel aktual, okean ocean, sajber cyber kiber, preduzi poduzi, protiv protu, van izvan, kuh kuv,
+  gluh gluv, grij grej, zagrij zagrej, smij smej, nasmij nasmej, obiljez obelez
 `;
 
 /** Places with two names, or with an adjective that no rule traces back to them. */
@@ -100,7 +100,7 @@ export const PLACES = `
   BiH bh bosanskohercegovački,
 
   Zagreb zagrebački, Rijeka riječki, Osijek osječki, Pula pulski, Čačak čačanski, Beč bečki,
-  Pariz pariški, Hag Haag haški haaški, Moskva moskovski, Bruxelles Brisel, Atina Atena,
+  Pariz pariški, Prag praški, Hag Haag haški haaški, Moskva moskovski, Bruxelles Brisel, Atina Atena,
   München Minhen, Peking Beijing, Kijev Kyiv, Harkov Harkiv Kharkiv,
   Zaporožje Zaporižja zaporoški, Jerusalim Jerusalem Jeruzalem, Lisabon Lisbon, Zürich Cirih,
   Dubrovnik dubrovački, Šibenik šibenski, Skoplje Skopje skopski, Budimpešta budimpeštanski,
@@ -117,14 +117,15 @@ export const PLACES = `
 
 /** Names that linking meets daily, and whose transcription is not the likeliest one. */
 export const NAMES = `
-  Trump Tramp, Biden Bajden, Macron Makron, Merz Merc, Vance Vens, Charles Čarls, William Vilijam,
+  Schmidt Šmit, Trump Tramp, Biden Bajden, Macron Makron, Merz Merc, Vance Vens, Charles Čarls,
   Johnson Džonson, Leyen Lajen, Borrell Borelj Borel, Murphy Marfi, Guterres Gutereš, Elon Ilon,
   Joe Džo, Messi Mesi, Volodimir Volodymyr, Jinping Đinping, Christian Kristijan, Várhelyi Varheji,
   Alcaraz Alkaras Alkaraz, Chelsea Čelsi, Barcelona Barselona, United Junajted, Lakers Lejkers,
   Google Gugl, Facebook Fejsbuk, YouTube Jutjub, iPhone ajfon, Apple Epl, Reuters Rojters,
   Renault Reno, Peugeot Pežo, Volkswagen Folksvagen, covid kovid, Kate Kejt, Harry Hari, Andrew Endru,
   Michael Majkl, Kane Kejn, Beckham Bekam, Miami Majami, Newcastle Njukasl, Leicester Lester,
-  Inzko Incko, Müller Miler, Rooney Runi, Beyoncé Bijonse, Huawei Huavej
+  Inzko Incko, Müller Miler, Rooney Runi, Beyoncé Bijonse, Huawei Huavej, William Vilijam,
+  Wales Vels, Swiatek Švjontek
 `;
 
 /** Words that the rules would unite with another: svijet with sveti, Hrvatska with Hrvat. */
@@ -133,13 +134,13 @@ export const DISTINCT_WORDS = `
   njegov njemu njen nijem bježi sjela sijelo sjesti sjeti smijete smjeti smjesa miješa miješati
   cijepa pijete grijete savijete rjeđe prijeđe priječi vješto pješke kažnjen željen opijelo tijesan
   istječe Osijek Pjer siječanj povijest donijeće borio vidio popio vanjski gospodarski pješak
-  Hrvatska Srpska
+  Hrvatska Srpska Džeko Krišto Lavrov Denis Smith
 `;
 
 /** A word, then typed forms that are its ekavian or changed ones, but also another word's. */
 export const AMBIGUOUS_FORMS = `
   svijet sveta svetu svetom, vijeće veće veća veću većem, dio dela delu delom, riječ reči,
-  cijeli celi cela celog celom celoj, rijeka rijeci reci, snovi san
+  cijeli celi cela celog celom celoj, rijeka rijeci reci, snovi san, studija studio
 `;
 
 /** Names of several words, each with the others that portals use for the same thing. */

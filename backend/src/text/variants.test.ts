@@ -21,12 +21,15 @@ describe.each([
   [
     'ekavian and ijekavian',
     `Nemačka Njemačka, severni sjeverni, mleko mlijeka, svet svijetu, leto ljeta, reč riječi,
-    predlog prijedlozi, doživeo doživio doživjela, bezbednost bezbjednosti`,
+    predlog prijedlozi, doživeo doživio doživjela, bezbednost bezbjednosti, grejanje grijanja,
+    posle poslije, dve dvije`,
   ],
   [
     "the three languages' words",
     `fudbal nogometu, gasovod plinovoda, lekar liječnici, opštinski općinskom, saradnja suradnju,
-    organizovan organizirana, kriterijum kriteriji`,
+    organizovan organizirana, kriterijum kriteriji, kontrolisati kontrolirati,
+    kritikovao kritizirala, izvršilac izvršitelja, studentkinja studentice, autorka autorica,
+    koalicioni koalicijskog, protivzakonit protuzakonito, hemijski kemijska`,
   ],
   [
     'a place and its adjective',
@@ -62,7 +65,8 @@ test('different words stay apart', () => {
   const list = `svijet sveti, vijeće već, ljeto let, cijeli čelo, riječ rečeno, tijesto test,
     njegov nego, prijem prema, medvjed Medvedev, Poljska polje, Danska dan, Hrvatska Hrvat,
     Una UNESCO, Damir Demir, Marić Murić, Čović Ković, Adnan Adna, Musk maska, Kalesija Kallas,
-    Stjepanović Stepanović, Austrija Australija`;
+    Stjepanović Stepanović, Austrija Australija, Schmidt Smith, Charles Carlos, Džeko Jack,
+    posjeta Passat, ranio ranije, Adil Adel, potpis potpiri`;
   expect(pairsIn(list).filter((pair) => finds(...pair))).toEqual([]);
 });
 

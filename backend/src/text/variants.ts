@@ -18,6 +18,9 @@ const USUAL_BEGINNINGS = new Map(
 );
 const OTHER_BEGINNING = new RegExp(`^(?:${[...USUAL_BEGINNINGS.keys()].join('|')})`);
 
+const withUsualBeginning = (stem: string) =>
+  stem.replace(OTHER_BEGINNING, (other) => USUAL_BEGINNINGS.get(other) ?? other);
+
 /** Mostar for mostarski, but not polje for Poljska. */
 function placeOf(stem: string): string {
   if (!PLACE_ADJECTIVE.test(stem)) return stem;
@@ -28,16 +31,22 @@ function placeOf(stem: string): string {
 /** mlijeko, mleko */
 const asEkavian = (stem: string) => stem.replace(/(?<=[^aeiou])i?je(?=.)/g, 'e');
 
+/** Suffixes that the three languages choose differently, as stems have them, and what stands for each. */
+const SUFFIXES = [
+  [/(?<=...ij)um$/, ''], // kriterijum, kriterij
+  [/(?<=...[ai])oc$/, 'telj'], // gledalac, gledatelj
+  [/(?<=telj|..[st]or)c$|(?<=..[ans]t)kinj$/, 'ic'], // autorka, studentkinja; autorica, studentica
+  [/(?<=...[csz])ion$/, 'ijsk'], // koalicioni, koalicijski
+  [/(?<=.{4})(?:uj$|ov(?=(?:[lt]|nj?)$)|(?<!p)is(?=(?:[lt]|nj?)?$))/, 'ir'], // organizovan, organiziran
+  [/(?<=...i)[kz](?=ir)/, 'c'], // kritikovati, kritizirati
+] as const;
+
 function keyByRule(stem: string): string {
   if (DISTINCT_STEMS.has(stem) || SURNAME.test(stem)) return stem;
-  const usual = transcribed(placeOf(stem))
-    .replace(OTHER_BEGINNING, (other) => USUAL_BEGINNINGS.get(other) ?? other)
-    .replace(/(?<=...ij)um$/, ''); // kriterijum, kriterij
-  if (!isCommonWord(stem)) return asEkavian(usual);
-  return asEkavian(usual)
-    .replace(/(?<=...)il$/, 'el') // doživio, doživjela, doživeo
-    .replace(/(?<=telj)c$/, 'ic') // voditeljka, voditeljica
-    .replace(/(?<=.{4})(?:uj$|ov(?=t$)|(?:ov|is)(?=(?:l|nj?)$))/, 'ir'); // organizovan, organiziran
+  const usual = transcribed(placeOf(withUsualBeginning(stem)));
+  const key = SUFFIXES.reduce((it, [suffix, same]) => it.replace(suffix, same), asEkavian(usual));
+  // doživio, doživjela, doživeo; but Adil is not Adel
+  return key.replace(isCommonWord(stem) ? /(?<=...)il$/ : /(?<=.{5})il$/, 'el');
 }
 
 const GROUPS = [lists.SYNONYMS, lists.PLACES, lists.NAMES]
@@ -76,10 +85,13 @@ const OTHER_READINGS = wordGroupsOf(lists.AMBIGUOUS_FORMS).flatMap(([word = '', 
 export function readingsOf(word: string): string[] {
   const [spelling, stem] = [spellingOf(word), stemOf(word)];
   const listed = OTHER_READINGS.filter((it) => it.spelling === spelling).map((it) => it.stem);
-  // studio, studiju; Icardi, Icardija
-  const takesJ = /...i[ao]$/.test(spelling) || (/...i$/.test(spelling) && !isCommonWord(stem));
+  // Austria, Austrije; Icardi, Icardija
+  const takesJ = /...ia$/.test(spelling) || (/...io?$/.test(spelling) && !isCommonWord(stem));
   return [stem, ...listed, ...(takesJ ? [stemOf(spelling.replace(/i[ao]?$/, 'ija'))] : [])];
 }
+
+/** The lists give all the spellings of their names, so none is guessed: Charles is not Carlos. */
+const isListed = (stem: string) => DISTINCT_STEMS.has(stem) || GROUP_BY_KEY.has(wordKeyOf(stem));
 
 /** Every stem that is the same word as one of `stems`. */
 export function variantsOf(stems: readonly string[]): StemSet[] {
@@ -88,7 +100,10 @@ export function variantsOf(stems: readonly string[]): StemSet[] {
   const loose = known.map(keyByRule).map(loosePatternOf);
   const pattern = uniq([...known.map(escapeRegExp), ...loose]).join('|');
   const hasKey = (stem: string) => keys.includes(wordKeyOf(stem));
-  const respellings = uniq([...stems, ...keys]).flatMap(respellingsOf);
+  const names = stems.filter((stem) => !isCommonWord(stem) && !isListed(stem));
+  const respellings = uniq([...names, ...names.map(wordKeyOf)]).flatMap((name) =>
+    respellingsOf(name, isListed),
+  );
   return [{ pattern, accepts: hasKey }, ...respellings];
 }
 
