@@ -12,6 +12,7 @@ export const refs = {
 
   // No rule opens the rest to any client.
   shards: db.collection('shards'),
+  wordIndexes: db.collection('wordIndexes'),
   topicQueues: db.collection('topicQueues'),
   tombstones: db.collection('tombstones'),
   sourceMemories: db.collection('sourceMemories'),

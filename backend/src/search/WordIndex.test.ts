@@ -5,6 +5,10 @@ import { anArticle } from '../../../core/test/builders';
 import { articleTermsOf } from '../topics/articleTerms';
 import { nearestQueryOf, wordingOf } from './nearestQuery';
 import { Query, textLineOf } from './Query';
+import { fingerprintOf } from '../db/fingerprint';
+import { SHARD_FORMAT } from '../news/shards/row';
+import commonWords from '../text/commonWords.model.json';
+import { IRREGULAR_FORMS, stemOf } from '../text/stem';
 import { IndexPart, indexRows, WordIndex } from './WordIndex';
 
 const aRow = (title) => ({
@@ -72,4 +76,11 @@ describe('the nearest query', () => {
   test.each(['xqzw', 'šta se desilo u Xqzw', 'lav', '2027'])('to "%s" does not exist', (typed) => {
     expect(nearestTo(typed)).toBeNull();
   });
+});
+
+test('stems change only with SHARD_FORMAT, whose rise rebuilds the stored ones', () => {
+  const endings = ['', 'a', 'e', 'i', 'o', 'u', 'om', 'ima', 'ovi', 'ega', 'ama', 'anin', 'ak'];
+  const words = commonWords.split(' ').flatMap((base) => endings.map((ending) => base + ending));
+  const stems = [...words, ...IRREGULAR_FORMS.keys()].map(stemOf).join(' ');
+  expect({ [SHARD_FORMAT]: fingerprintOf(stems) }).toEqual({ 2: 'Jb1zQbgvQ8' });
 });

@@ -2,15 +2,13 @@ import { DAY, HOUR } from '@vrelo/core';
 import { attempt, chunk, groupBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import pMap from 'p-map';
-import { db } from '../db/firestore';
 import { pack, unpack, type Packed } from '../db/packed';
+import { refs } from '../db/refs';
 import { openNews } from '../news/readNews';
 import type { Shard } from '../news/shards/manifest';
 import type { Row } from '../news/shards/row';
 import { ShardCache } from '../news/shards/ShardCache';
 import { IndexPart, indexPartSchema, indexRows, WordIndex } from './WordIndex';
-
-const wordIndexes = db.collection('wordIndexes');
 
 const WEEK = 7 * DAY;
 const SHARDS_PER_PART = 16;
@@ -32,7 +30,7 @@ const NO_PART = new IndexPart(indexRows([]));
 
 /** One that is missing, damaged or of another format covers no shard. */
 async function readPart(id: string): Promise<IndexPart> {
-  const snapshot = await wordIndexes.doc(id).get();
+  const snapshot = await refs.wordIndexes.doc(id).get();
   const [, part] = attempt(() => new IndexPart(unpack(snapshot, indexPartSchema)));
   return part ?? NO_PART;
 }
@@ -75,9 +73,9 @@ export async function updateWordIndex(): Promise<void> {
     if (shards.every((shard) => part.rangeOf(shard))) continue;
     const read = async (shard: Shard) => ({ ...shard, ...(await uncached.read(shard)) });
     const contents = await pMap(shards, read, { concurrency: SHARDS_READ_AT_ONCE });
-    await wordIndexes.doc(id).set(packPart(contents));
+    await refs.wordIndexes.doc(id).set(packPart(contents));
   }
-  for (const stored of await wordIndexes.listDocuments()) {
+  for (const stored of await refs.wordIndexes.listDocuments()) {
     if (!plan.has(stored.id)) await stored.delete();
   }
 }

@@ -3,6 +3,7 @@ import { inPages } from '../db/inPages';
 import { refs } from '../db/refs';
 import type { StoredTopic } from '../news/stored';
 import { writeNews, type NewsEdit } from '../news/writeNews';
+import { updateWordIndex } from '../search/storedIndex';
 import { checkNews, continueRebuild } from './rebuild';
 
 /** Leaves the rest of the function's nine minutes to its other work. */
@@ -15,6 +16,7 @@ export async function runUpkeep(now: number): Promise<void> {
   await expireArticles(now);
   await expireTopics(now);
   await archiveQuietTopics(now);
+  await updateWordIndex();
 }
 
 const idsOf = (documents: readonly { id: string }[]) => documents.map(({ id }) => id);
