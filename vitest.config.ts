@@ -7,6 +7,7 @@ export default defineConfig({
   ssr: { resolve: { conditions: ['local', 'node'] } },
   test: {
     setupFiles: ['dev/test/seedProperties.ts'],
+    silent: 'passed-only',
     projects: [
       {
         extends: true,

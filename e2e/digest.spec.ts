@@ -50,6 +50,10 @@ test('acceptance check 9: the digest arrives at 07:00, and its link turns it off
   await expect(inbox.getByRole('link', { name: 'Read full story at Miljacka' })).toHaveCount(10);
   await expectAccessible(inbox);
   await inbox.getByRole('link', { name: 'Unsubscribe' }).click();
+  // A mail scanner goes this far, and runs the page's scripts.
+  await inbox.waitForLoadState('networkidle');
+  expect((await profile.get()).get('digestEnabled')).toBe(true);
+  await inbox.getByRole('button', { name: 'Unsubscribe' }).click();
   await expect(inbox.getByRole('heading', { name: 'The daily digest is off' })).toBeVisible();
   await expectAccessible(inbox);
 

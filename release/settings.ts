@@ -7,7 +7,14 @@ const SETTING_NAMES = [
 ];
 
 /** The Firebase CLI deploys these with the functions. Secrets go to Secret Manager instead. */
-const FUNCTION_SETTING_NAMES = ['MAIL_FROM', 'FUNCTIONS_URL', 'CONTACT_ADDRESS'];
+const FUNCTION_SETTING_NAMES = [
+  'MAIL_FROM',
+  'FUNCTIONS_URL',
+  'CONTACT_ADDRESS',
+  'MAIL_RATE',
+  'MAIL_CONNECTIONS',
+  'DAILY_CODE_LIMIT',
+];
 
 /** Keeps Metro from swapping dev/ in, whatever the shell has set, and Expo off the network. */
 export const RELEASE_BUILD = { VRELO_LOCAL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -21,7 +28,7 @@ export function requireSettings(environment: Environment): void {
 }
 
 export function functionsDotenv(environment: Environment): string {
-  return FUNCTION_SETTING_NAMES.map(
-    (name) => `${name}=${JSON.stringify(environment[name] ?? '')}\n`,
-  ).join('');
+  return FUNCTION_SETTING_NAMES.filter((name) => environment[name])
+    .map((name) => `${name}=${JSON.stringify(environment[name])}\n`)
+    .join('');
 }

@@ -26,3 +26,21 @@ test("the functions' url may end in a slash", () => {
   vi.stubEnv('FUNCTIONS_URL', 'https://example.com/');
   expect(setting('FUNCTIONS_URL')).toBe('https://example.com');
 });
+
+test.each(['taj/na', 'taj#na', 'taj?na', '123/tajna', '123#tajna', '123?tajna'])(
+  'the password %s gets the advice to percent-encode it',
+  (password) => {
+    const urlWith = (text) => `smtps://vrelo:${text}@smtp.example.com/?pool=true`;
+    vi.stubEnv('SMTP_URL', urlWith(password));
+    expect(() => setting('SMTP_URL')).toThrow('percent-encode');
+
+    vi.stubEnv('SMTP_URL', urlWith(encodeURIComponent(password)));
+    expect(decodeURIComponent(new URL(setting('SMTP_URL')).password)).toBe(password);
+  },
+);
+
+test('an optional setting has a default, and is named when wrong', () => {
+  expect(setting('MAIL_RATE')).toBe(12);
+  vi.stubEnv('MAIL_RATE', 'brzo');
+  expect(() => setting('MAIL_RATE')).toThrow('The setting MAIL_RATE is not valid');
+});

@@ -1,11 +1,18 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
+/** Not a param, since the Firebase CLI stops to ask for one even if it has a default. */
+const optional = (name: string, fallback: string) => ({
+  value: () => process.env[name] || fallback,
+});
+
 const SETTINGS = {
   SMTP_URL: {
     param: defineSecret('SMTP_URL'),
-    schema: z.url({ protocol: /^smtps?$/, hostname: /./ }),
-    expected: 'a url such as smtps://user:password@smtp.example.com',
+    // A bare /, # or ? ends the host, so the url would name another server than was meant.
+    schema: z.url({ protocol: /^smtps?$/, hostname: /./ }).regex(/^\w+:\/\/[^/#?]+([/?][^@#]*)?$/),
+    expected:
+      'a url such as smtps://user:password@smtp.example.com, and percent-encode any /, # or ? in the password (%2F, %23, %3F)',
   },
   SIGNING_KEY: {
     param: defineSecret('SIGNING_KEY'),
@@ -22,24 +29,37 @@ const SETTINGS = {
     schema: z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/$/, '')),
     expected: 'a url such as https://europe-west3-PROJECT.cloudfunctions.net',
   },
+  MAIL_RATE: {
+    param: optional('MAIL_RATE', '12'),
+    schema: z.coerce.number().positive(),
+    expected: 'the number of digests to send in a second, such as 12 or 0.5',
+  },
+  MAIL_CONNECTIONS: {
+    param: optional('MAIL_CONNECTIONS', '8'),
+    schema: z.coerce.number().int().min(1).max(100),
+    expected: 'a whole number from 1 to 100',
+  },
+  DAILY_CODE_LIMIT: {
+    param: optional('DAILY_CODE_LIMIT', '2000'),
+    schema: z.coerce.number().int().min(0),
+    expected: 'a whole number, such as 2000',
+  },
 };
+type Settings = typeof SETTINGS;
 
 /** A function can read only the secrets that it lists. */
 export const SECRETS = { mail: SETTINGS.SMTP_URL.param, signing: SETTINGS.SIGNING_KEY.param };
 
 /** Params have values only while a function runs. An error names the setting, never its value. */
-export function setting(name: keyof typeof SETTINGS): string {
+export function setting<Name extends keyof Settings>(name: Name) {
   const { param, schema, expected } = SETTINGS[name];
   const value = param.value().trim();
   const { success, data } = schema.safeParse(value);
-  if (success) return data;
+  if (success) return data as z.output<Settings[Name]['schema']>;
   throw new Error(`The setting ${name} is ${value ? 'not valid' : 'missing'}: give ${expected}.`);
 }
 
-const CONTACT_ADDRESS = defineString('CONTACT_ADDRESS', {
-  description: 'An e-mail address or a page at which portals can reach the operator',
-  default: '',
-});
+const CONTACT_ADDRESS = optional('CONTACT_ADDRESS', '');
 
 /** Goes with every request to a portal. Without one, it is the address that e-mails come from. */
 export function contactAddress(): string | undefined {

@@ -3,15 +3,20 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished, vi } from 'vitest';
 
+/** From a reply such as "550 No mailbox". */
+const errorFor = (reply) =>
+  reply ? Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) }) : null;
+
 /**
- * A real SMTP server that this process's mail goes to until the test ends. It refuses the addresses
- * in `refused`, and answers a message only once `beforeAnswer` has settled.
+ * A real SMTP server that this process's mail goes to until the test ends. It refuses a recipient
+ * with the reply that `refusalFor` gives, and answers a message only once `beforeAnswer` has settled.
  */
-export async function startSmtpServer() {
+export async function startSmtpServer({ needsLogin = false } = {}) {
   const smtp = {
     received: [],
-    refused: new Set(),
-    refusalCode: 550,
+    refusalFor: () => null,
+    loginRefusal: null,
+    loginCount: 0,
     beforeAnswer: async () => {},
     start,
     stop,
@@ -20,18 +25,17 @@ export async function startSmtpServer() {
 
   async function start() {
     server = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
+      disabledCommands: needsLogin ? [] : ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 100,
-      onRcptTo({ address }, _session, answer) {
-        const refusal = Object.assign(new Error(`No mailbox ${address}`), {
-          responseCode: smtp.refusalCode,
-        });
-        answer(smtp.refused.has(address) ? refusal : null);
+      onAuth({ username }, _session, answer) {
+        smtp.loginCount++;
+        answer(errorFor(smtp.loginRefusal), { user: username });
       },
-      async onData(stream, { envelope }, answer) {
+      onRcptTo: ({ address }, _session, answer) => answer(errorFor(smtp.refusalFor(address))),
+      async onData(stream, { envelope, hostNameAppearsAs: greeting }, answer) {
         const recipients = envelope.rcptTo.map(({ address }) => address);
-        smtp.received.push({ ...(await simpleParser(stream)), recipients });
+        smtp.received.push({ ...(await simpleParser(stream)), recipients, greeting });
         await smtp.beforeAnswer();
         answer();
       },
@@ -40,7 +44,11 @@ export async function startSmtpServer() {
     server.on('error', () => {});
     const socket = server.listen(0, '127.0.0.1');
     await once(socket, 'listening');
-    vi.stubEnv('SMTP_URL', `smtp://127.0.0.1:${socket.address().port}`);
+    const host = `127.0.0.1:${socket.address().port}`;
+    vi.stubEnv(
+      'SMTP_URL',
+      needsLogin ? `smtp://vrelo:tajna@${host}?tls.rejectUnauthorized=false` : `smtp://${host}`,
+    );
   }
 
   function stop() {
@@ -53,4 +61,10 @@ export async function startSmtpServer() {
     await stop();
   });
   return smtp;
+}
+
+/** Makes the server take each message and never answer, and the client give up early. */
+export function fallSilentAfterData(smtp) {
+  smtp.beforeAnswer = () => new Promise(() => {});
+  vi.stubEnv('SMTP_URL', `${process.env.SMTP_URL}?socketTimeout=2000`);
 }

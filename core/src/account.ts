@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { refusalOf, type Callable } from './callable';
+import { rawText } from './fields';
 import { HOME_TIME_ZONE, MINUTE } from './time';
 
 export const CODE_LENGTH = 6;
@@ -11,11 +12,10 @@ export const languageSchema = z.enum(['bs', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 
 /** Exactly one bare address, so it can name no second recipient and start no header. */
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = rawText(254).trim().toLowerCase().max(254).pipe(z.email());
 
 /** People copy a code with the spaces or the dash that made it readable. */
-export const codeSchema = z
-  .string()
+export const codeSchema = rawText(CODE_LENGTH)
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d*$/)
   .length(CODE_LENGTH);
@@ -93,6 +93,8 @@ export const verifyCode = {
   /** The language and the time zone are only a new profile's first values. */
   request: requestCode.request.extend({
     code: codeSchema,
+    /** A random secret of the client's. With it, a call whose answer was lost can be repeated. */
+    attemptId: z.uuid().nullish(),
     timezone: timeZoneSchema.catch(HOME_TIME_ZONE).default(HOME_TIME_ZONE),
   }),
   response: z.object({ token: z.string() }),

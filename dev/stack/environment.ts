@@ -20,6 +20,7 @@ export function functionSettings(stack: StackAddress): Record<string, string> {
     VRELO_PORTALS_ORIGIN: portalsOrigin(stack),
     CONTACT_ADDRESS: process.env.CONTACT_ADDRESS ?? '',
     MAIL_FROM: 'Vrelo <vijesti@vrelo.test>',
+    MAIL_RATE: '10000',
     FUNCTIONS_URL: functionsUrl(stack),
   };
 }

@@ -5,54 +5,69 @@ import * as z from 'zod';
 import { keptUntil } from '../db/keptUntil';
 import { inTransaction } from '../db/transaction';
 import { keyedHash } from '../keyedHash';
+import { requireGuessAllowances, type SignInCall } from './codeLimits';
 import { codeRef } from './refs';
 
-const TRIES_PER_CODE = 5;
+const TRIES_PER_CALLER = 5;
+
+const codeSchema = z.object({
+  hash: z.hash('sha256'),
+  expiresAt: instantSchema,
+  /** By the caller's hash, so that a stranger's guesses do not end the code for its owner. */
+  wrongTries: z.record(z.string(), z.int()).default({}),
+  /** The hash of the attempt that used the code. Only that attempt may be repeated. */
+  usedBy: z.string().nullable().default(null),
+});
+type Code = z.infer<typeof codeSchema>;
 
 const codeStateSchema = z
-  .object({
-    pausedUntil: instantSchema.default(0),
-    code: z.object({ hash: z.string(), expiresAt: instantSchema, triesLeft: z.int() }).optional(),
-  })
-  .prefault({});
+  .object({ pausedUntil: instantSchema.default(0), code: codeSchema.nullable().default(null) })
+  .catch({ pausedUntil: 0, code: null });
+export type CodeState = z.infer<typeof codeStateSchema>;
 
 const hashOf = (email: string, digits: string) => keyedHash('code', email, digits);
 
-export function randomCode(): string {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+export function newCode(email: string, now: number): { digits: string; code: Code } {
+  const digits = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const hash = hashOf(email, digits);
+  return { digits, code: { hash, expiresAt: now + CODE_LIFETIME, wrongTries: {}, usedBy: null } };
 }
 
-export async function readCodeState(tx: Transaction, email: string) {
+export async function readCodeState(tx: Transaction, email: string): Promise<CodeState> {
   return codeStateSchema.parse((await tx.get(codeRef(email))).data());
 }
 
-/** Makes `digits` the address's only good code. */
-export async function storeCode(email: string, digits: string, now: number): Promise<void> {
-  const code = {
-    hash: hashOf(email, digits),
-    expiresAt: now + CODE_LIFETIME,
-    triesLeft: TRIES_PER_CODE,
-  };
-  await codeRef(email).set({ code, ...keptUntil(now + DAY) }, { merge: true });
+export function writeCodeState(tx: Transaction, { email, now }: SignInCall, state: CodeState) {
+  tx.set(codeRef(email), { ...state, ...keptUntil(now + DAY) });
 }
 
-/** Uses up the code, or one of its tries. No verdict leaves before that is committed. */
-export function tryCode(email: string, digits: string, now: number) {
+/** Uses up the code, or one of the caller's tries. No verdict leaves before that is committed. */
+export function tryCode(call: SignInCall, digits: string, attemptId?: string | null) {
+  const { email, caller, now } = call;
+  const callerHash = keyedHash('guesser', email, caller);
+  const attemptHash = attemptId ? keyedHash('attempt', attemptId) : null;
+
   return inTransaction<SignInRefusal | 'accepted'>(async (tx) => {
-    const { code } = await readCodeState(tx, email);
+    const { code, pausedUntil } = await readCodeState(tx, email);
     if (!code || code.expiresAt <= now) return 'expiredCode';
-    if (code.triesLeft === 0) return 'tooManyTries';
+    if (code.usedBy !== null && code.usedBy !== attemptHash) return 'expiredCode';
+    const tries = (code.wrongTries[callerHash] ?? 0) + 1;
+    if (tries > TRIES_PER_CALLER) return 'tooManyTries';
+    const allowances = await requireGuessAllowances(tx, call);
 
     if (timingSafeEqual(Buffer.from(code.hash), Buffer.from(hashOf(email, digits)))) {
-      tx.delete(codeRef(email));
+      const used = attemptHash ? { ...code, usedBy: attemptHash } : null;
+      writeCodeState(tx, call, { pausedUntil: 0, code: used });
       return 'accepted';
     }
-    if (code.triesLeft > 1) {
-      tx.update(codeRef(email), { 'code.triesLeft': code.triesLeft - 1 });
-      return 'wrongCode';
-    }
-    // The pause protects a code that is on its way. This one has ended.
-    tx.update(codeRef(email), { 'code.triesLeft': 0, pausedUntil: 0 });
-    return 'tooManyTries';
+
+    const isLastTry = tries === TRIES_PER_CALLER;
+    for (const allowance of allowances) allowance.spend();
+    writeCodeState(tx, call, {
+      // Someone with no tries left may ask for a new code at once.
+      pausedUntil: isLastTry ? 0 : pausedUntil,
+      code: { ...code, wrongTries: { ...code.wrongTries, [callerHash]: tries } },
+    });
+    return isLastTry ? 'tooManyTries' : 'wrongCode';
   });
 }

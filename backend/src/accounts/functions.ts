@@ -21,8 +21,10 @@ export const requestCode = publicCallable(
     sendCode({ email, caller: callerOf(rawRequest), now }, language),
 );
 
-export const verifyCode = publicCallable(contracts.verifyCode, SIZING, (request, { now }) =>
-  redeemCode(request, now),
+export const verifyCode = publicCallable(
+  contracts.verifyCode,
+  SIZING,
+  (request, { now, rawRequest }) => redeemCode(request, callerOf(rawRequest), now),
 );
 
 export const deleteAccount = readerCallable(

@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
-import { beforeEach, expect, it } from 'vitest';
-import { startSmtpServer } from '../../test/smtpServer';
+import * as logger from 'firebase-functions/logger';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { fallSilentAfterData, startSmtpServer } from '../../test/smtpServer';
 import { profileRef } from '../accounts/refs';
-import { CONNECTIONS } from './deliverDigests';
+import { setting } from '../config';
+import { SERVER_FAULTS_IN_A_ROW } from './deliverDigests';
 import { digestCounts } from './records';
 import { deleteDigestRecords } from '../accounts/eraseAccount';
 import { sendDueDigests } from './sendDueDigests';
@@ -18,6 +20,9 @@ import {
   storedDigests,
 } from './test/readers';
 
+vi.mock('firebase-functions/logger');
+
+const CONNECTIONS = setting('MAIL_CONNECTIONS');
 const NEXT_RUN = SEVEN + 15 * MINUTE;
 
 let smtp;
@@ -26,6 +31,7 @@ beforeEach(async () => {
   await publishBefore(SEVEN);
 });
 
+const refuseAmra = (reply) => (smtp.refusalFor = (address) => address.startsWith('amra') && reply);
 const addressees = () => smtp.received.flatMap(({ recipients }) => recipients);
 
 it('loses nobody when killed halfway, and repeats only those in flight, under the same id', async () => {
@@ -73,19 +79,22 @@ it('records that the mail server is down, and sends when it is back', async () =
 
 it("lets one refused recipient stop no one else's, and tries that one again", async () => {
   await addReaders([aSubscriber('amra'), ...manySubscribers('reader', 20)]);
-  smtp.refused.add('amra@citaoci.example');
+  refuseAmra('450 4.2.0 Greylisted');
   await sendDueDigests(SEVEN);
   expect(await digestCounts(SEVEN)).toEqual({ subscribers: 21, queued: 0, sent: 20, failed: 1 });
-  expect((await storedDigests())[0]).toMatchObject({ userId: 'amra', failure: 'EENVELOPE 550' });
+  expect((await storedDigests())[0]).toMatchObject({
+    userId: 'amra',
+    failure: 'EENVELOPE 450 4.2.0',
+  });
 
-  smtp.refused.clear();
+  refuseAmra(null);
   await sendDueDigests(NEXT_RUN);
   expect(addressees().slice(20)).toEqual(['amra@citaoci.example']);
 });
 
 it("tries ever more rarely, gives up at the reader's midnight, and starts afresh next day", async () => {
   await addReaders([aSubscriber('amra')]);
-  smtp.refused.add('amra@citaoci.example');
+  refuseAmra('450 4.2.0 Greylisted');
   const attempts = [];
   for (let quarter = 0; quarter <= 6; quarter++) {
     await sendDueDigests(SEVEN + quarter * 15 * MINUTE);
@@ -93,7 +102,7 @@ it("tries ever more rarely, gives up at the reader's midnight, and starts afresh
   }
   expect(attempts).toEqual([1, 2, 2, 3, 3, 3, 4]);
 
-  smtp.refused.clear();
+  refuseAmra(null);
   await sendDueDigests(SEVEN + 17 * HOUR);
   await publishBefore(SEVEN + DAY);
   await sendDueDigests(SEVEN + DAY);
@@ -122,4 +131,58 @@ it('keeps no record of a reader who is forgotten while their e-mail is in flight
   smtp.beforeAnswer = () => deleteDigestRecords('amra');
   await sendDueDigests(SEVEN);
   expect(await storedDigests()).toMatchObject([{ userId: 'boris', status: 'sent' }]);
+});
+
+it('gives up at once on a mailbox that does not exist, and logs a summary', async () => {
+  await addReaders([aSubscriber('amra'), aSubscriber('boris')]);
+  refuseAmra('550 5.1.1 User unknown');
+  await sendDueDigests(SEVEN);
+  expect((await storedDigests())[0]).toMatchObject({ status: 'failed', nextTryAt: null });
+  expect(logger.info).toHaveBeenLastCalledWith('Digests were sent', { sent: 1, mailbox: 1 });
+});
+
+it.each(['454 4.7.0 Maximum sending rate exceeded', '421 4.7.0 Try again later'])(
+  'pauses on "%s", and sends all in the same run without blaming a reader',
+  async (reply) => {
+    await addReaders(manySubscribers('reader', 30));
+    let asked = 0;
+    smtp.refusalFor = () => ++asked > 14 && asked <= 20 && reply;
+    await sendDueDigests(SEVEN);
+    expect(addressees()).toHaveLength(30);
+    expect(await storedDigests()).toMatchObject(Array(30).fill({ status: 'sent', attempts: 1 }));
+  },
+);
+
+it('stops at a failed login, blames no reader, and sends all once it is mended', async () => {
+  smtp = await startSmtpServer({ needsLogin: true });
+  smtp.loginRefusal = '535 5.7.8 Bad credentials';
+  await addReaders(manySubscribers('reader', 30));
+  await sendDueDigests(SEVEN);
+  expect(smtp.loginCount).toBeLessThanOrEqual(CONNECTIONS);
+  expect(await storedDigests()).toMatchObject(Array(30).fill({ status: 'queued', attempts: 0 }));
+  expect(logger.error.mock.lastCall[0]).toContain('EAUTH 535');
+
+  smtp.loginRefusal = null;
+  await sendDueDigests(NEXT_RUN);
+  expect(addressees()).toHaveLength(30);
+});
+
+it("stops when the server refuses the sender, and lengthens nobody's wait", async () => {
+  await addReaders(manySubscribers('reader', 30));
+  smtp.refusalFor = vi.fn(() => '553 5.7.1 Sender address rejected');
+  await sendDueDigests(SEVEN);
+  expect(smtp.refusalFor.mock.calls.length).toBeLessThan(SERVER_FAULTS_IN_A_ROW + CONNECTIONS);
+  for (const quarter of [1, 2, 3]) await sendDueDigests(SEVEN + quarter * 15 * MINUTE);
+
+  smtp.refusalFor = () => null;
+  await sendDueDigests(SEVEN + HOUR);
+  expect(addressees()).toHaveLength(30);
+});
+
+it('does not repeat an e-mail that the server took but never confirmed', async () => {
+  await addReaders([aSubscriber('amra')]);
+  fallSilentAfterData(smtp);
+  await sendDueDigests(SEVEN);
+  await sendDueDigests(NEXT_RUN);
+  expect(addressees()).toEqual(['amra@citaoci.example']);
 });

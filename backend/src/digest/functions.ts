@@ -5,7 +5,7 @@ import { answerUnsubscribe } from './unsubscribe';
 import { sendDueDigests } from './sendDueDigests';
 
 /** Well inside the timeout, which would cut off e-mails in flight and have them sent again. */
-const SENDING_TIME = 8 * MINUTE;
+const SENDING_TIME = 7 * MINUTE;
 
 export const sendDigests = scheduled(
   {

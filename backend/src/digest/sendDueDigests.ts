@@ -9,7 +9,10 @@ import { queueDigests } from './queueDigests';
 const LEASE = 10 * MINUTE;
 
 /** Safe to run twice, late, or after a run that died. `signal` ends it between two e-mails. */
-export async function sendDueDigests(now: number, signal?: AbortSignal): Promise<void> {
+export async function sendDueDigests(
+  now: number,
+  signal = new AbortController().signal,
+): Promise<void> {
   // Most runs find nobody due, and then read no news.
   const edition = once(() => readEdition(now));
   await underLease({ name: 'digests', now, duration: LEASE }, async () => {

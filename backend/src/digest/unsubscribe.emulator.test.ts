@@ -53,19 +53,15 @@ it.each([
   expect(answer).not.toContain('<script');
 });
 
-it('allows the page only its own script, and neither caching nor framing', async () => {
+it('allows the page no script, and neither caching nor framing', async () => {
   const page = await fetch(linkOf('amra'));
-  const [, nonce] = (await page.text()).match(/<script nonce="(.+?)"/);
+  expect(await page.text()).not.toContain('<script');
+  expect(page.headers.get('content-security-policy')).not.toContain('script-src');
   expect(page.headers.get('content-security-policy').split('; ')).toEqual(
-    expect.arrayContaining([
-      "default-src 'none'",
-      `script-src 'nonce-${nonce}'`,
-      "frame-ancestors 'none'",
-    ]),
+    expect.arrayContaining(["default-src 'none'", "frame-ancestors 'none'"]),
   );
   expect(page.headers.get('cache-control')).toBe('no-store');
   expect(page.headers.get('referrer-policy')).toBe('no-referrer');
-  expect(await (await fetch(linkOf('amra'))).text()).not.toContain(nonce);
 });
 
 it('keeps working: twice, and after subscribing again', async () => {
@@ -98,7 +94,7 @@ it('refuses a link that is cut short or altered', async () => {
   expect([await isSubscribed('amra'), await isSubscribed('boris')]).toEqual([true, true]);
 });
 
-it('admits a failed write, and offers a button that does not press itself', async () => {
+it('admits a failed write, and offers the button again', async () => {
   vi.spyOn(DocumentReference.prototype, 'update').mockRejectedValueOnce(new Error('unavailable'));
   const query = Object.fromEntries(new URL(linkOf('boris')).searchParams);
   const response = { status: vi.fn(() => response), set: () => response, send: vi.fn() };

@@ -1,7 +1,7 @@
 import { idSchema, languageSchema, type Profile } from '@vrelo/core';
 import type { HttpsFunction, Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
 import { setting } from '../config';
@@ -28,37 +28,34 @@ export function readerOfLink(query: unknown): string | null {
 
 const STATUS: Record<Stage, number> = { asking: 200, done: 200, invalid: 404, failed: 503 };
 
-const policyFor = (nonce: string) =>
-  [
-    "default-src 'none'",
-    `script-src 'nonce-${nonce}'`,
-    // The frame is the e-mails' own, whose styles must be inline.
-    "style-src 'unsafe-inline'",
-    'img-src data:',
-    "form-action 'self'",
-    "base-uri 'none'",
-    "frame-ancestors 'none'",
-  ].join('; ');
+const POLICY = [
+  "default-src 'none'",
+  // The frame is the e-mails' own, whose styles must be inline.
+  "style-src 'unsafe-inline'",
+  'img-src data:',
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
 
 export async function answerUnsubscribe(
   ...[request, response]: Parameters<HttpsFunction>
 ): Promise<void> {
   const stage = await actOn(request);
   const language = languageSchema.catch('bs').parse(request.query.lang);
-  const nonce = randomUUID();
   response
     .status(STATUS[stage])
     .set({
-      'Content-Security-Policy': policyFor(nonce),
+      'Content-Security-Policy': POLICY,
       'Cache-Control': 'no-store',
       'Referrer-Policy': 'no-referrer',
       'X-Content-Type-Options': 'nosniff',
       'X-Robots-Tag': 'noindex',
     })
-    .send(unsubscribePage(stage, language, nonce));
+    .send(unsubscribePage(stage, language));
 }
 
-/** Mail scanners fetch every link, so only a POST acts: the page's own, or RFC 8058's one click. */
+/** Mail scanners open every link and run its scripts, so only the button or RFC 8058's POST acts. */
 async function actOn({ method, query }: Request): Promise<Stage> {
   const uid = readerOfLink(query);
   if (uid === null) return 'invalid';

@@ -49,20 +49,16 @@ const WORDING: Record<Language, Wording> = {
   },
 };
 
-/** `nonce` is the one that the page's content security policy allows a script. */
-export function unsubscribePage(stage: Stage, language: Language, nonce: string): string {
+export function unsubscribePage(stage: Stage, language: Language): string {
   const { title, text, button } = WORDING[language][stage];
   const form = (label: string) =>
     html`<form method="post" style="margin:20px 0 0">
       <button class="button" style="${STYLES.button}">${label}</button>
     </form>`;
-  const submission = html`<script nonce="${nonce}">
-    document.forms[0].submit();
-  </script>`;
   const body = html`<div class="card" style="${STYLES.card}">
     <h1 class="heading" style="${STYLES.heading}">${title}</h1>
     <p class="text" style="${STYLES.text}">${text}</p>
-    ${button === undefined ? '' : form(button)} ${stage === 'asking' ? submission : ''}
+    ${button === undefined ? '' : form(button)}
   </div>`;
   return brandedPage({ language, title: `${title} · Vrelo`, body });
 }

@@ -5,31 +5,53 @@ import { db } from '../db/firestore';
 import { keptUntil } from '../db/keptUntil';
 import { keyedHash } from '../keyedHash';
 
-/** A caller gets many, because mobile networks put crowds behind one address. */
 const ALLOWANCES = {
-  codesToAddress: { hourly: 5, daily: 10 },
+  // One caller may spend only half of what an address has, and so cannot lock its owner out.
+  codesToInbox: { hourly: 10, daily: 20 },
+  codesToInboxByCaller: { hourly: 5, daily: 10 },
+  guessesAtAddress: { hourly: 25, daily: 50 },
+  guessesAtAddressByCaller: { hourly: 15, daily: 25 },
+  // These are large because mobile networks put crowds behind one address.
   codesForCaller: { hourly: 120, daily: 500 },
   devicesForCaller: { hourly: 500, daily: 2000 },
 };
 type Kind = keyof typeof ALLOWANCES;
 
-const usesSchema = z.array(instantSchema).default([]);
+const usesSchema = z.array(instantSchema).catch([]);
 
+export const allowances = db.collection('allowances');
 export const allowanceRef = (kind: Kind, subject: string) =>
-  db.collection('allowances').doc(keyedHash(kind, subject));
+  allowances.doc(keyedHash(kind, subject));
+
+export interface Allowance {
+  isSpent: boolean;
+  /** When a spent allowance has room again. */
+  freeAt: number;
+  spend: () => unknown;
+  /** Gives back what was spent at the same `now`. */
+  refund: () => unknown;
+}
 
 /** What `subject` has left of an allowance, and the means to change that in the same transaction. */
-export async function readAllowance(tx: Transaction, kind: Kind, subject: string, now: number) {
+export async function readAllowance(
+  tx: Transaction,
+  kind: Kind,
+  subject: string,
+  now: number,
+): Promise<Allowance> {
   const ref = allowanceRef(kind, subject);
   const stored = usesSchema.parse((await tx.get(ref)).get('usedAt'));
-  const within = (span: number) => stored.filter((time) => time > now - span);
-  const uses = within(DAY);
+  const uses = stored.filter((time) => time > now - DAY).sort((a, b) => a - b);
   const store = (usedAt: number[]) => tx.set(ref, { usedAt, ...keptUntil(now + DAY) });
   const { hourly, daily } = ALLOWANCES[kind];
+  const freeAt = Math.max(
+    (uses.at(-hourly) ?? -Infinity) + HOUR,
+    (uses.at(-daily) ?? -Infinity) + DAY,
+  );
   return {
-    isSpent: within(HOUR).length >= hourly || uses.length >= daily,
+    isSpent: freeAt > now,
+    freeAt,
     spend: () => store([...uses, now]),
-    /** Gives back what was spent at the same `now`. */
     refund: () => store(uses.filter((_, index) => index !== uses.indexOf(now))),
   };
 }
