@@ -95,6 +95,8 @@ export const verifyCode = {
     code: codeSchema,
     /** A random secret of the client's. With it, a call whose answer was lost can be repeated. */
     attemptId: z.uuid().nullish(),
+    /** The reader turned the digest on before signing in. */
+    wantsDigest: z.boolean().nullish(),
     timezone: timeZoneSchema.catch(HOME_TIME_ZONE).default(HOME_TIME_ZONE),
   }),
   response: z.object({ token: z.string() }),

@@ -162,3 +162,9 @@ test('a stranger who registered the address with a password gains nothing', asyn
   expect(await outcomeOf(stranger.call(deleteAccount))).toBe('signedOut');
   expect(JSON.stringify(await everythingStored())).not.toContain(stranger.uid);
 });
+
+test('a wish for the digest is granted with the sign-in, and a later sign-in leaves it on', async () => {
+  const { uid } = await signInByMail(email, { wantsDigest: true });
+  await signInByMail(email, { wantsDigest: false });
+  expect((await profileRef(uid).get()).get('digestEnabled')).toBe(true);
+});

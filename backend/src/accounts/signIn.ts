@@ -52,7 +52,7 @@ function refusalFor(error: unknown) {
 
 /** Trades a good code for a custom token. Auth never learns the address, so none can be claimed. */
 export async function redeemCode(
-  { email, code, attemptId, ...locale }: z.output<typeof verifyCode.request>,
+  { email, code, attemptId, wantsDigest, ...locale }: z.output<typeof verifyCode.request>,
   caller: string,
   now: number,
 ) {
@@ -60,6 +60,9 @@ export async function redeemCode(
   if (verdict !== 'accepted') throw new Refusal(verdict);
 
   const uid = await ensureAccount(email, now, locale);
-  await profileRef(uid).update({ emailVerified: true });
+  await profileRef(uid).update({
+    emailVerified: true,
+    ...(wantsDigest && { digestEnabled: true }),
+  });
   return { token: await getAuth().createCustomToken(uid) };
 }
