@@ -5,16 +5,15 @@ import { join } from 'node:path';
 import { CATEGORIES } from '@vrelo/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { featuresOf } from '../../src/categories/features';
-import { likeliestCategory } from '../../src/categories/model';
-import { inventedSamples, pickedSamples } from './extraSamples';
-import { foldsBy } from './holdOut';
-import { marksOf } from './marks';
-import { selfTrain } from './selfTrain';
+import { categoryScoresOf, likeliestCategory } from '../../src/categories/model';
+import { inventedSamples, pickedSamples } from './samples';
+import { foldsBy, accuracyOf } from './evaluation';
+import { selfTrain } from './training';
 
 function sample(title, fields = {}) {
   const url = `https://portal.example/${title}`;
-  const story = { title, summary: '', url, tags: [], feedSection: null, sectionMap: {} };
-  return { portal: 'a', day: '2027-01-01', url, title, features: featuresOf(story), ...fields };
+  const article = { title, summary: '', url, tags: [], feedSection: null, sectionMap: {} };
+  return { portal: 'a', day: '2027-01-01', url, title, features: featuresOf(article), ...fields };
 }
 
 describe('selfTrain', () => {
@@ -25,13 +24,17 @@ describe('selfTrain', () => {
   };
 
   it('learns words that only unlabelled rows hold', () => {
-    const weights = selfTrain(data);
-    expect(likeliestCategory(sample('kopačke').features, weights)).toBe('sport');
-    expect(likeliestCategory(sample('štednja').features, weights)).toBe('economy');
+    const model = selfTrain(data);
+    const categoryOf = (title) =>
+      likeliestCategory(categoryScoresOf(sample(title).features, model));
+    expect(categoryOf('kopačke')).toBe('sport');
+    expect(categoryOf('štednja')).toBe('economy');
   });
 
   it('gives the same weights for the same data', () => {
-    expect(Buffer.from(selfTrain(data)).equals(Buffer.from(selfTrain(data)))).toBe(true);
+    expect(Buffer.from(selfTrain(data).weights).equals(Buffer.from(selfTrain(data).weights))).toBe(
+      true,
+    );
   });
 });
 
@@ -44,7 +47,7 @@ describe('foldsBy', () => {
     sample('Vijest s istog portala', { portal: 'a' }),
     sample('Zatvoren stari most', { portal: 'z' }),
   ];
-  const folds = foldsBy('portal', { labelled, extra: others, unlabelled: others });
+  const folds = foldsBy(({ portal }) => portal, { labelled, extra: others, unlabelled: others });
 
   it('tests each labelled row once, and no other', () => {
     expect(folds.flatMap(({ test }) => test)).toEqual(labelled);
@@ -61,7 +64,7 @@ describe('foldsBy', () => {
 });
 
 it('marks an answer right when it is either label', () => {
-  const { right, macroF1, confusion } = marksOf([
+  const { right, macroF1, confusion } = accuracyOf([
     { category: 'sport', given: 'sport' },
     { category: 'politics', alsoRight: 'bih', given: 'bih' },
     { category: 'crime', given: 'crime' },

@@ -3,10 +3,10 @@ import { CATEGORIES } from '@vrelo/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toCyrillic } from '../../../dev/portals/alphabets';
-import { categorise } from './categorise';
+import { categorise, eventCategoryOf } from './categorise';
 import { featuresOf } from './features';
 
-const story = (title, fields = {}) => ({
+const article = (title, fields = {}) => ({
   title,
   summary: '',
   url: 'https://novi-portal.example/clanak/1',
@@ -15,6 +15,7 @@ const story = (title, fields = {}) => ({
   sectionMap: {},
   ...fields,
 });
+const categoryOf = (filed) => categorise(filed).category;
 const under = (section) => ({ url: `https://novi-portal.example/${section}/naslov/1` });
 
 const HEADLINES = [
@@ -38,23 +39,23 @@ const HEADLINES = [
 
 describe('categorise', () => {
   it.each(HEADLINES)('finds %s in the title alone: %s', (category, title) => {
-    expect(categorise(story(title))).toBe(category);
+    expect(categoryOf(article(title))).toBe(category);
   });
 
   it('reads the summary when the title gives nothing away', () => {
     const summary = 'Trener je nakon utakmice pohvalio golmana i navijače.';
-    expect(categorise(story('Ovo niko nije očekivao', { summary }))).toBe('sport');
+    expect(categoryOf(article('Ovo niko nije očekivao', { summary }))).toBe('sport');
   });
 
   it.each(HEADLINES.filter(([category]) => ['politics', 'crime', 'economy'].includes(category)))(
     'lifts %s out of a BiH section: %s',
     (category, title) => {
-      expect(categorise(story(title, under('vijesti/bih')))).toBe(category);
+      expect(categoryOf(article(title, under('vijesti/bih')))).toBe(category);
     },
   );
 
   it('tells a crime at home from the same crime abroad', () => {
-    const at = (place) => categorise(story(`Muškarac uhapšen nakon pucnjave u ${place}`));
+    const at = (place) => categoryOf(article(`Muškarac uhapšen nakon pucnjave u ${place}`));
     expect(['Tuzli', 'Čapljini', 'Beogradu', 'Parizu'].map(at)).toEqual([
       'crime',
       'crime',
@@ -63,9 +64,31 @@ describe('categorise', () => {
     ]);
   });
 
+  it.each([
+    ['crime', ['Kotor Varoši', 'Milićima', 'Kostajnici', 'Busovači']],
+    ['world', ['Ivanjici', 'Velikoj Gorici', 'Pljevljima', 'Ptuju', 'Ogulinu', 'Schwabachu']],
+  ])('finds %s in a stabbing in one of these small towns: %s', (category, towns) => {
+    const at = (town) => categoryOf(article(`Mladić izboden u ${town}, policija traži napadača`));
+    expect(towns.map(at)).toEqual(towns.map(() => category));
+  });
+
+  it('tells a wildfire at home from one across the border', () => {
+    const near = (town) => categoryOf(article(`Gori šuma kod ${town}, vatrogasci brane kuće`));
+    expect(['Stoca', 'Trogira', 'Ulcinja'].map(near)).toEqual(['crime', 'world', 'world']);
+  });
+
+  it("gives an event the category of its reports' evidence together", () => {
+    const reports = [
+      'Tužilaštvo traži pritvor za osumnjičenog za pucnjavu',
+      'Francuska policija u Parizu uhapsila osumnjičenog za pucnjavu, javlja AFP',
+    ].map((title) => categorise(article(title)));
+    expect(reports.map(({ category }) => category)).toEqual(['crime', 'world']);
+    expect(eventCategoryOf(reports.map(({ categoryScores }) => categoryScores))).toBe('world');
+  });
+
   it('takes foreign politics out of a politics section', () => {
     const title = 'Njemački kancelar i francuski predsjednik razgovarali o Ukrajini';
-    expect(categorise(story(title, { tags: ['Politika'] }))).toBe('world');
+    expect(categoryOf(article(title, { tags: ['Politika'] }))).toBe('world');
   });
 
   it.each([
@@ -79,14 +102,14 @@ describe('categorise', () => {
     ['Biznis', 'economy'],
     ['Lifestyle', 'other'],
   ])('follows the section %s when the text is vague', (tag, category) => {
-    expect(categorise(story('Poznato šta slijedi u utorak', { tags: [tag] }))).toBe(category);
+    expect(categoryOf(article('Poznato šta slijedi u utorak', { tags: [tag] }))).toBe(category);
   });
 
   it('answers "other" when there is nothing to go by', () => {
-    expect(categorise(story('…'))).toBe('other');
+    expect(categoryOf(article('…'))).toBe('other');
   });
 
-  it('sees the same story in Latin, in Cyrillic, in capitals and without diacritics', () => {
+  it('sees the same article in Latin, in Cyrillic, in capitals and without diacritics', () => {
     const word = fc.constantFrom(
       ...HEADLINES.flatMap(([, title]) => title.split(' ')),
       'SAD-a',
@@ -101,13 +124,13 @@ describe('categorise', () => {
     );
     fc.assert(
       fc.property(text, text, tag, respelling, (title, summary, section, respell) => {
-        const latin = story(title, { summary, tags: [section] });
-        const other = story(respell(title), {
+        const latin = article(title, { summary, tags: [section] });
+        const other = article(respell(title), {
           summary: respell(summary),
           tags: [respell(section)],
         });
         expect(featuresOf(other)).toEqual(featuresOf(latin));
-        expect(categorise(other)).toBe(categorise(latin));
+        expect(categoryOf(other)).toBe(categoryOf(latin));
       }),
     );
   });
@@ -116,10 +139,10 @@ describe('categorise', () => {
     const text = fc.string({ unit: 'binary' });
     fc.assert(
       fc.property(text, text, (title, between) => {
-        const first = categorise(story(title));
-        categorise(story(between));
+        const first = categoryOf(article(title));
+        categoryOf(article(between));
         expect(CATEGORIES).toContain(first);
-        expect(categorise(story(title))).toBe(first);
+        expect(categoryOf(article(title))).toBe(first);
       }),
     );
   });

@@ -13,7 +13,7 @@ export interface Filing {
 }
 
 /** What a section suggests. Unlike `bih`, `local` seldom holds politics; `magazine` is soft news. */
-type SectionKind = Category | 'local' | 'magazine';
+type SectionKind = Category | 'local' | 'magazine' | 'opinion';
 
 const NAMES_BY_KIND: [SectionKind, string][] = [
   [
@@ -54,6 +54,10 @@ const NAMES_BY_KIND: [SectionKind, string][] = [
      zenica hercegovina obrazovanje vrijeme`,
   ],
   ['magazine', 'magazin magazine zivot'],
+  [
+    'opinion',
+    'kolumne kolumna kolumnisti komentar komentari misljenja stav stavovi blog analize intervju intervjui',
+  ],
 ];
 
 const KIND_BY_NAME = new Map(

@@ -37,7 +37,7 @@ function draftOf(
 ): ArticleDraft {
   const { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt, tags } =
     item;
-  const category = categorise({ title, summary, url, tags, feedSection, sectionMap });
+  const { category } = categorise({ title, summary, url, tags, feedSection, sectionMap });
   return { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt };
 }
 

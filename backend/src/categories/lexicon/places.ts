@@ -1,4 +1,4 @@
-/** Names that place a story, spelt as `lexicon.ts` describes. */
+/** Names that place an article, spelt as `lexicon.ts` describes. */
 export const PLACE_WORDS = {
   homeTown: `
     banovic* banjaluk* banjaluc* banjoj bascarsij* bihac* bijeljin* bilec* bjelasnic* blagaj
@@ -33,7 +33,10 @@ export const PLACE_WORDS = {
     sisak sisk rijeck* pul istr istarsk* dalmacij* dalmatin* slavonij* slavonsk* makarsk* uskok*
     sabor crnogor* podgoric* cetinj* budv* tivat tivt ulcinj* sloven* ljubljan* maribor* makedon*
     skoplj* skopj* alban* tiran vucic* brnabic* dacic* vulin* macut* seselj* kurti* plenkovic*
-    milanovic* jandrokovic* tomasevic* anusic* spajic* milatovic* abazovic* djukanovic* sns kfor*`,
+    milanovic* jandrokovic* tomasevic* anusic* spajic* milatovic* abazovic* djukanovic* sns kfor*
+    sumadij* banat* sremsk* backoj novosad* zlatibor* kopaonik* medjimur* zagorj* baranj*
+    kvarner* hvar korcul* peljes* krk murter* biokov* velebit* kotorsk* sutomor* durmitor*
+    triglav* ohrid* hak hgss dorh dhmz dinara`,
   abroad: `
     afganistan* avganistan* afri* alzir* ameri* argentin* armenij* jermenij* australi* austrij*
     azerbejdzan* azij* banglades* belgij* bjelorus* bolivij* brazil* britan* bugarsk* cesk* cile
@@ -50,7 +53,16 @@ export const PLACE_WORDS = {
     istanbul* jerusalim* jeruzalem* kabul* kair kalifornij* kijev* kremlj* krim kursk* lugansk*
     london* minhen* munchen* moskv* moskovsk* njujor* york odes pariz* peking* pjongjang* prag
     rafah* rim seul* teheran* teksas* texas* tokij* tokio varsav* vatikan* vasington* washington*
-    zaporoz*`,
+    zaporoz* alp alpama sicilij* sardinij* toskan* napulj* milano* venecij tirol* salzburg*
+    stajersk* korusk* saksonij* vestfalij* hamburg* frankfurt* stuttgart* stutgart* keln* cirih*
+    zenev* katalonij* andaluzij* majork* majorc* kanarsk* lisabon* marsej* krit rodos* krf
+    halkidik* solun* peloponez* antalij* izmir* sibir* belgorod* himalaj* karpat* pacifik*
+    atlantik* karib* havaj* aljask* aljasc* arizon* ohaj* micigen* michigan* minesot* minnesot*
+    pensilvanij* virdzinij* kolorad* sidnej* sydney* hormus* hormuz* ormus* ormuz* rijad*`,
+  foreignMedia: `
+    reuters* rojters* afp cnn bbc bild kronen* guardian* gardijan* tass dpa ansa hina hine tanjug*
+    blic kurir telegraf* index jutarnji tamosnj* serif karabinjer* provincij* pokrajin* guverner*
+    gubernator* prefektur*`,
   worldPolitics: `
     trump* tramp* biden* bajden* vance* vens rubio rubij* witkoff* vitkof* hegseth* harris* obam
     putin* lavrov* peskov* zaharov* zelensk* netanyahu* netanjahu* hamnei* khamenei* erdogan*

@@ -14,7 +14,9 @@ export const SUBJECT_WORDS = {
     demirovic* kolasin* alajbegovic* nurkic* djokovic* alcaraz* alkaras* alkaraz* sinner* siner
     jokic* doncic* messi* mesi ronald* mbapp* mbape* haaland* yamal* mourinh* murinj* guardiol*
     verstappen* ferstapen* dzumhur* pudar muzaferij* muharemovic* alonso alons norris* leclerc*
-    ancelott* ancelot* sabalenk* wembanyam* pogacar* nokaut* igokea igokee spust`,
+    ancelott* ancelot* sabalenk* wembanyam* pogacar* nokaut* igokea igokee spust
+    kapiten* plejmejker* playoff* plejof* doigravanj* medalj* sampion* juniork* kadetkinj*
+    sahist* kajak* veslac* hrvac* gimnast* kuglas* kikboks* reli superkup* asistencij* predsezon*`,
   entertainment: `
     pjevac* pevac* glumac glumc* glumic* reditelj* redatelj* reziser* muzicar* muzick* glazb*
     reper* kantautor* kompozitor* skladatelj* bend album* singl spot pjesm* koncert* turnej*
@@ -24,7 +26,10 @@ export const SUBJECT_WORDS = {
     influenser* voditeljic* voditeljk* oskar* oscar* grammy* gremi* emmy* eurosong* evrovizij*
     eurovizij* holivud* hollywood* netflix* netfliks* hbo sff merlin* colic* bren ceca cece
     severin* karleus* prijovic* halid* beslic* thompson* rozg* kardashian* swift* beyonce* shakir*
-    lopez duet* senidah* jozinovic* oasis* sevdalink*`,
+    lopez duet* senidah* jozinovic* oasis* sevdalink* sevdah* muzej* kustos* vajar* skulptur*
+    likovn* dramaturg* monodram* scenarist* dokumentarac dokumentarc* kinematograf* projekcij*
+    trejler* komicar* mjuzikl* gitarist* bubnjar* frontmen* pijanist* violinist* dirigent* sopran*
+    jazz dzez* rock* roker* folklor* bijenal* strip supertalent* masterchef* zadrugar*`,
   celebrity: `
     udala udaje ozenio vjenca* razvod* razvel* razveo zaruk zaruci* zarucni* vjerenic* vjeridb*
     raskinu* izabranic* izabranik* ljubavni* romans pozira* bikini* badic* dekolte* oblin zgodn*
@@ -40,7 +45,10 @@ export const SUBJECT_WORDS = {
     gas gasovod* plinovod* elektroprivred* termoelektran* hidroelektran* vjetroelektran* solarn*
     rudnik* poljoprivred* podsticaj* poticaj* subvencij* nekretnin* milijard* mmf* ecb* ebrd*
     opec* aviokompanij* ryanair* wizz* zeljezar* koksar* potrosack* nocenj* sepa cbam eurozon*
-    evrozon* lidl* nvidi* dolar*`,
+    evrozon* lidl* nvidi* dolar* energent* kilovat* megavat* rafinerij* ugalj uglj rudar*
+    otkup* farmer* stocar* mljekar* ratar* vocar* zetv* sjetv* prinos hotelijer* ugostitelj*
+    prevoznic* prijevoznic* biznis* startup* poslovanj* dokapitaliz* likvidnost* zaduz* lizing*
+    stednj* depozit* osiguravaj* eurostat* koncesij* marz regres otpremnin*`,
   crime: `
     uhaps* uhic* uhit* hapsen* priveden* pritvor* osumnjic* optuzen* optuznic* osudjen* presud
     tuzilastv* tuziteljstv* policij* policaj* mup* pretres* zaplijen* oduzet* drog kokain*
@@ -49,13 +57,17 @@ export const SUBJECT_WORDS = {
     pedofil* zlostavlj* pljack* opljack* razbojni* krad kradj* ukra ukrao ukrali ukraden* lopov*
     provaln* provalio prevarant* krijumcar* sverc* nesrec* nezgod* udes* sudar* slijetanj* sletio
     pogin* povrijed* ozlijed* stradao stradala utopi* uvidjaj* obdukcij* pozar* vatrogas*
-    potjernic* bjegun* pjesakinj* ranio nozem`,
+    potjernic* bjegun* pjesakinj* ranio nozem tuzilac tuzioc* tuzitelj* sudjenj* robij*
+    oslobadjajuc* pravosnazn* pravomocn* utaj* pronevjer* iznud* otmic* tuca tuci potukl* oskrnav*
+    samoubist* samouboj* bezivotn* ocevid* povredjen* podleg* motociklist* alkoholizir*
+    vatr buktinj* kanader* izgorj* izgorel* ronioc* spasioc*`,
   government: `
     izbor izborn* izborima predizborn* birac* glasac* kandidat* kandidatur* strank* stranack*
     koalicij* opozicij* opozicion* oporb* parlament* skupstin* poslanik* poslanic* zastupni*
     delegat predsjednistv* mandat* referendum* ustav ustavn* amandman* kvorum* veto smjen ostavk*
     sankcij* ambasador* veleposlani* diplomat* politick* politicar* suverenitet* secesij*
-    otcjepljenj*`,
+    otcjepljenj* kampanj* biralist* preglasav* legitimn* rezim vladajuc* partij* rezolucij*
+    deklaracij* nacionalist* unitar* separatis* patriot* lider`,
   war: `
     raket* dron* bespilotn* projektil* granatir* bombard* ofanziv* ofenziv* invazij* primirj*
     front vojsk* vojsci vojn* trup nuklearn* tenk* taoc* talac* mobilizacij* terorist* militant*
@@ -76,4 +88,11 @@ export const SUBJECT_WORDS = {
     samsung* xiaomi* huawei* apple* google* gugl* whatsapp* viber* chatgpt* openai* ai aplikacij*
     pametn* laptop* procesor* softver* robot* playstation* suv bmw* audij mercedes* toyot*
     volkswagen* porsche* renault* hyundai* hibrid* windows* gpt`,
+  curiosity: `
+    bizarn* neobicn* urnebes* nasmija* tiktok* reddit* mozgalic* iluzij* kviz ginis* guinness*
+    misterij* misterioz* prorocanstv* vanzemalj* nlo macak mack* stene stenc* zooloski* majmun*
+    zivotinj* mladenk* mladozenj* svekrv* ispovijest* sujevjer* hadis* mudrost* psiholo*`,
+  promotion: `
+    popust popustim* rasprodaj* snizenj* nagradn* iskoristite posjetite prijavite osvojite uzivajte
+    kolekcij* asortiman* promo webshop* mtel`,
 };

@@ -1,17 +1,23 @@
 import { CATEGORIES } from '@vrelo/core';
 import { FEATURE_COUNT } from '../../src/categories/featureIds';
 import type { FeatureGroup, Features } from '../../src/categories/features';
-import { scoresOf } from '../../src/categories/model';
-import type { Label } from './sample';
+import {
+  categoryScoresOf,
+  likeliestCategory,
+  probabilitiesOf,
+  totalsOf,
+  type Model,
+} from '../../src/categories/model';
+import type { Label, TrainingData } from './samples';
 
-export interface Lesson extends Label {
+interface Example extends Label {
   readonly features: Features;
   /** How far the label is believed, from 0 to 1. */
   readonly trust: number;
 }
 
 const EPOCHS = 10;
-/** Their average depends far less on the order of the lessons than the last one does. */
+/** Their average depends far less on the order of the examples than the last one does. */
 const AVERAGED_EPOCHS = 8;
 const LEARNING_RATE = 0.2;
 const FIRST_STEP_DAMPING = 0.01;
@@ -27,11 +33,11 @@ function repeatableRandom(): () => number {
   return () => (state = (state * 48271) % modulus) / modulus;
 }
 
-function shuffled(lessons: readonly Lesson[], random: () => number): Lesson[] {
-  return lessons
-    .map((lesson) => ({ lesson, place: random() }))
+function shuffled(examples: readonly Example[], random: () => number): Example[] {
+  return examples
+    .map((example) => ({ example, place: random() }))
     .sort((a, b) => a.place - b.place)
-    .map(({ lesson }) => lesson);
+    .map(({ example }) => example);
 }
 
 /** Hides features at random, so that the model cannot lean on a section or on one month's names. */
@@ -44,20 +50,17 @@ function withDropout({ sections, text }: Features, random: () => number): Featur
   return random() < SECTION_DROPOUT ? thinned : [sections, ...thinned];
 }
 
-/** By how much each category's probability exceeds what the lesson asks for. */
-function errorsOf(scores: readonly number[], { category, alsoRight, trust }: Lesson): number[] {
-  const best = Math.max(...scores);
-  const odds = scores.map((score) => Math.exp(score - best));
-  const total = odds.reduce((sum, value) => sum + value);
-  return odds.map((value, column) => {
+/** By how much each category's probability exceeds what the example asks for. */
+function errorsOf(totals: readonly number[], { category, alsoRight, trust }: Example): number[] {
+  return probabilitiesOf(totals).map((probability, column) => {
     const first = CATEGORIES[column] === category ? 1 - ALSO_RIGHT_SHARE : 0;
     const second = CATEGORIES[column] === (alsoRight ?? category) ? ALSO_RIGHT_SHARE : 0;
-    return trust * (value / total - first - second);
+    return trust * (probability - first - second);
   });
 }
 
 /** Multinomial logistic regression, by AdaGrad with one step size for each feature. */
-export function fitWeights(lessons: readonly Lesson[]): Float32Array {
+function fitWeights(examples: readonly Example[]): Float32Array {
   const random = repeatableRandom();
   const weights = new Float32Array(FEATURE_COUNT * CATEGORIES.length);
   const squaredGradients = new Float32Array(FEATURE_COUNT).fill(FIRST_STEP_DAMPING);
@@ -77,9 +80,9 @@ export function fitWeights(lessons: readonly Lesson[]): Float32Array {
 
   const average = new Float32Array(weights.length);
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
-    for (const lesson of shuffled(lessons, random)) {
-      const groups = withDropout(lesson.features, random);
-      const errors = errorsOf(scoresOf(groups, weights), lesson);
+    for (const example of shuffled(examples, random)) {
+      const groups = withDropout(example.features, random);
+      const errors = errorsOf(totalsOf(groups, weights), example);
       for (const group of groups) descend(group, errors);
     }
     if (epoch < EPOCHS - AVERAGED_EPOCHS) continue;
@@ -88,4 +91,30 @@ export function fitWeights(lessons: readonly Lesson[]): Float32Array {
     });
   }
   return average;
+}
+
+const TRUST_IN_GUESSES = 0.3;
+
+function asBytes(weights: Float32Array): Model {
+  const largest = weights.reduce((max, weight) => Math.max(max, Math.abs(weight)), 0);
+  const scale = largest / 127;
+  return { weights: Int8Array.from(weights, (weight) => Math.round(weight / scale)), scale };
+}
+
+/**
+ * A first model guesses the categories of the unlabelled rows, helped by their sections. The final
+ * one learns from labels and guesses together, and so meets many times as many words.
+ */
+export function selfTrain({ labelled, extra, unlabelled }: TrainingData): Model {
+  const known = [...labelled, ...extra].map((sample) => ({ ...sample, trust: 1 }));
+  const knownUrls = new Set(known.map(({ url }) => url));
+  const teacher = { weights: fitWeights(known), scale: 1 };
+  const guessed = unlabelled
+    .filter(({ url }) => !knownUrls.has(url))
+    .map(({ features }) => ({
+      features,
+      category: likeliestCategory(categoryScoresOf(features, teacher)),
+      trust: TRUST_IN_GUESSES,
+    }));
+  return asBytes(fitWeights([...known, ...guessed]));
 }
