@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -15,14 +16,47 @@ const browserOnlyGlobals = Object.keys(globals.browser).filter(
   (name) => !phoneGlobals.includes(name),
 );
 
-/** Imports point one way: `files` may import nothing that matches `forbidden`, and never dev/. */
-const layer = (files, ...forbidden) => ({
+/** From the top down. A folder or file may import only those after it, so none import each other. */
+const LAYERS = {
+  'mobile/src': 'components hooks push saved lists store api platform config i18n theme',
+  'admin/src': 'main routes pages components hooks store api config i18n index',
+  'backend/src': `index editorial upkeep ingest digest push search images saved accounts sources news
+    topics feeds categories text http mail limits triggers db localDay keyedHash config`,
+};
+
+/** Of the other parts, shipped code may import only core. */
+const forbidImports = (files, ...patterns) => ({
   files,
   ignores: [...tests, ...toolConfigs],
   rules: {
-    'no-restricted-imports': ['error', { patterns: ['**/dev/**', '@vrelo/dev', ...forbidden] }],
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [{ regex: '^(@vrelo/|(\\.\\./)+)(dev|backend|mobile|admin)(/|$)' }, ...patterns],
+      },
+    ],
   },
 });
+
+const noFirebase = { regex: '^firebase', message: 'Only the api layer talks to Firebase.' };
+
+function layerRules([root, order]) {
+  const layers = order.split(/\s+/);
+  const names = readdirSync(new URL(root, import.meta.url)).map((name) => name.split('.')[0]);
+  const unplaced = names.find((name) => name && !layers.includes(name));
+  if (unplaced) throw new Error(`Give ${root}/${unplaced} its place in LAYERS.`);
+
+  return layers.map((name, index) =>
+    forbidImports(
+      [`${root}/${name}/**/*.{ts,tsx}`, `${root}/${name}.{ts,tsx}`],
+      {
+        regex: `^(@/|(\\.\\./)+)(${['app', ...layers.slice(0, index)].join('|')})(/|$)`,
+        message: `It is above ${name} in LAYERS.`,
+      },
+      ...(['pages', 'components', 'hooks'].includes(name) ? [noFirebase] : []),
+    ),
+  );
+}
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.local/', '**/test-results/']),
@@ -69,11 +103,7 @@ export default defineConfig(
       ],
     },
   },
-  layer(['core/**'], '**/backend/**', '**/mobile/**', 'firebase*'),
-  layer(['backend/**'], '**/mobile/**'),
-  layer(['admin/**'], '**/backend/**', '**/mobile/**'),
-  layer(['admin/src/{pages,components,hooks}/**'], '**/backend/**', '**/mobile/**', 'firebase/*'),
-  layer(['mobile/**'], '**/backend/**'),
-  layer(['mobile/app/**', 'mobile/src/{components,hooks}/**'], '**/backend/**', 'firebase/*'),
-  layer(['mobile/src/{api,store}/**'], '**/backend/**', '@/components/*', '@/hooks/*'),
+  forbidImports(['{core,mobile/app}/**/*.{ts,tsx}'], noFirebase),
+  forbidImports(['backend/scripts/**/*.{js,ts}', 'mobile/*.ts']),
+  Object.entries(LAYERS).flatMap(layerRules),
 );
