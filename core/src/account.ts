@@ -94,7 +94,7 @@ export const verifyCode = {
   request: requestCode.request.extend({
     code: codeSchema,
     /** A random secret of the client's. With it, a call whose answer was lost can be repeated. */
-    attemptId: z.uuid().nullish(),
+    attemptId: z.string().min(32).max(64).nullish(),
     /** The reader turned the digest on before signing in. */
     wantsDigest: z.boolean().nullish(),
     timezone: timeZoneSchema.catch(HOME_TIME_ZONE).default(HOME_TIME_ZONE),
