@@ -12,7 +12,7 @@ interface BylineProps {
   children?: ReactNode;
 }
 
-export function Byline({ source, time, children }: BylineProps) {
+export function Byline({ source, time, showsCity = false, children }: BylineProps) {
   // Each part starts with a 12-point gap, and the row is shifted left by as much. So a part that
   // wraps to a new line loses its dot.
   return (
@@ -27,7 +27,7 @@ export function Byline({ source, time, children }: BylineProps) {
         <View className="max-w-full flex-row items-center">
           <View className="mx-[5px] size-0.5 rounded-full bg-muted" />
           <Text variant="caption" tone="muted" className="shrink">
-            {time}
+            {showsCity && source.city ? `${source.city} · ${time}` : time}
           </Text>
         </View>
         {children && <View className="max-w-full pl-3">{children}</View>}

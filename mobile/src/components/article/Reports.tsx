@@ -65,7 +65,7 @@ function Report({ article, isFirst }: { article: Article; isFirst: boolean }) {
   const open = useOpenArticle(article);
   if (!source) return null;
 
-  const spoken = [title, source.name, time, isFirst && t('reports.first'), summary];
+  const spoken = [title, source.name, source.city, time, isFirst && t('reports.first'), summary];
   return (
     <Touchable
       testID="report"
