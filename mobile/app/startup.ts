@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { RootRoutes } from '@/hooks/navigation';
 import { i18n } from '@/i18n/i18n';
 import { checkForNews, restoreNews, watchNews } from '@/lists/news';
+import { limitPictureCaches } from '@/platform/caches';
 import { declareLanguage } from '@/platform/declareLanguage';
 import { restorePushState } from '@/push/pushState';
 import { watchPushes } from '@/push/watchPushes';
@@ -20,6 +21,7 @@ import { stopAll, watch, type Stop } from '@/store/watch';
 
 /** First, behind the splash screen: reads what the first screen needs. It never fails. */
 async function prepare(): Promise<void> {
+  limitPictureCaches();
   watchDevice();
   watchNetwork();
   await Promise.all([

@@ -16,6 +16,7 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Sarajevo' }]),
 }));
+jest.mock('@/platform/caches');
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList's own jestSetup fails in 2.0.2. These are the fixed boxes that it means to give.

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clearNews } from '@/lists/news';
+import { clearDownloads } from '@/platform/caches';
 import { showToast } from '@/store/toast';
 import { SettingsRow } from './SettingsRow';
 
@@ -11,8 +11,8 @@ export function ClearCacheRow() {
 
   async function clear() {
     setIsClearing(true);
-    await Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]);
-    if (await clearNews()) showToast({ message: t('cache.cleared') });
+    const [isCleared] = await Promise.all([clearNews(), clearDownloads()]).catch(() => [false]);
+    if (isCleared) showToast({ message: t('cache.cleared') });
     else showToast({ message: t('cache.notCleared'), tone: 'failure' });
     setIsClearing(false);
   }
