@@ -33,6 +33,8 @@ export const deviceSettingsSchema = z.object({
   pushTopics: z.boolean(),
   topicIds: deviceListSchema,
   hiddenSourceIds: deviceListSchema,
+  /** The signed-in account, whose follows the device takes while the app is closed. */
+  userId: z.string().max(128).nullable().default(null),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 

@@ -8,6 +8,7 @@ import { TopicPushHint } from '@/components/push/TopicPushHint';
 import { usePushState } from '@/push/pushState';
 import { watchPushes } from '@/push/watchPushes';
 import { saved } from '@/saved/saved';
+import { useAccount } from '@/store/account';
 import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
@@ -64,6 +65,7 @@ beforeEach(() => {
     onOpen: () => jest.fn(),
   };
   uploadDevice.mockReset();
+  useAccount.setState({ account: null, isKnown: true });
   useDevice.setState({ timezone: 'Europe/Sarajevo' });
   usePushState.setState(usePushState.getInitialState());
   setPreferences({ language: null, hiddenSourceIds: [] });

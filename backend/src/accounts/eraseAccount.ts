@@ -4,12 +4,14 @@ import pMap from 'p-map';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { inTransaction } from '../db/transaction';
+import { forgetAccountOnDevices } from '../push/deviceFollows';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 
 /** Every step can be repeated, and none needs what an earlier one removed. */
 export async function eraseAccount(uid: string, now: number): Promise<void> {
   // The profile goes first: without it the rules refuse the tokens that are still about.
   await db.batch().delete(profileRef(uid)).set(deletions.doc(uid), { triedAt: now }).commit();
+  await forgetAccountOnDevices(uid);
   await db.recursiveDelete(profileRef(uid));
   await deleteDigestRecords(uid);
   await releaseAddress(uid);

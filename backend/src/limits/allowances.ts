@@ -14,6 +14,7 @@ const ALLOWANCES = {
   // These are large because mobile networks put crowds behind one address.
   codesForCaller: { hourly: 120, daily: 500 },
   devicesForCaller: { hourly: 500, daily: 2000 },
+  changesToDevice: { hourly: 100, daily: 300 },
 };
 type Kind = keyof typeof ALLOWANCES;
 

@@ -1,6 +1,6 @@
 import { deviceSettingsSchema, instantSchema, type DeviceSettings } from '@vrelo/core';
 import * as z from 'zod';
-import { ledgerSchema, type Ledger } from './ledger';
+import { ledgerSchema } from './ledger';
 
 /** All that is kept of a device without a token, so that a new token starts no new allowance. */
 export const dormantDeviceSchema = z.object({ ledger: ledgerSchema, seenAt: instantSchema });
@@ -12,15 +12,17 @@ export const deviceSchema = z.object({
   follows: z.array(z.object({ topicId: z.string(), since: instantSchema })),
 });
 export type Device = z.infer<typeof deviceSchema>;
+export type DeviceFollow = Device['follows'][number];
 
-interface History {
-  ledger: Ledger;
-  follows: Device['follows'];
-}
+export const followFields = (follows: DeviceFollow[]) => ({
+  follows,
+  topicIds: follows.map(({ topicId }) => topicId),
+});
 
-export function deviceOf(settings: DeviceSettings, history: History, now: number): Device {
-  const topicIds = settings.pushTopics ? settings.topicIds : [];
-  const sinceById = new Map(history.follows.map(({ topicId, since }) => [topicId, since]));
-  const follows = topicIds.map((topicId) => ({ topicId, since: sinceById.get(topicId) ?? now }));
-  return { ...settings, topicIds, follows, ledger: history.ledger, seenAt: now };
+export function deviceOf(
+  settings: DeviceSettings,
+  { ledger, follows }: Pick<Device, 'ledger' | 'follows'>,
+  now: number,
+): Device {
+  return { ...settings, ...followFields(settings.pushTopics ? follows : []), ledger, seenAt: now };
 }

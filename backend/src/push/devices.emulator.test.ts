@@ -4,7 +4,7 @@ import { NOW } from '../../../core/test/builders';
 import { nobody } from '../../test/callers';
 import { addSources } from '../../test/drafts';
 import { allowanceRef } from '../limits/allowances';
-import { UNSEEN_LIMIT } from './deviceRecords';
+import { saveDevice, UNSEEN_LIMIT } from './deviceRecords';
 import { sendEditorPush } from './editorPushes';
 import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
@@ -45,7 +45,7 @@ it('lets an anonymous installation keep one record, which only its secret change
   ]);
 });
 
-it('takes 500 new devices an hour from one address, and any change to those it has', async () => {
+it('takes 500 new devices an hour from one address, and changes to those it has', async () => {
   const caller = '192.0.2.1';
   await allowanceRef('devicesForCaller', caller).set({ usedAt: Array(499).fill(NOW) });
   const secret = await register({ token: 'last' }, { caller });
@@ -58,6 +58,39 @@ it('takes 500 new devices an hour from one address, and any change to those it h
   await register({ token: 'later' }, { caller, now: NOW + HOUR });
 
   expect(await storedTokens()).toEqual(['elsewhere', 'later', 'reinstalled']);
+});
+
+it('takes 100 changes an hour to one record, and always its withdrawal', async () => {
+  const secret = await register({ token: 'first' });
+  const [record] = (await pushRefs.devices.get()).docs;
+  for (const subject of [record.id, 'one'])
+    await allowanceRef('changesToDevice', subject).set({ usedAt: Array(99).fill(NOW) });
+  await register({ token: 'last' }, { secret });
+  await expect(register({ token: 'refused' }, { secret })).rejects.toThrow('tooManyRequests');
+
+  await register(null, { secret });
+  await register(null, { secret, now: NOW + 1 });
+  expect(await stored('devices')).toMatchObject([{ seenAt: NOW }]);
+  expect(await storedTokens()).toEqual([]);
+
+  await register({ token: 'last' }, { secret, now: NOW + HOUR });
+  // A new secret for the same token is no way round the limit.
+  await register({ token: 'last' }, { caller: 'one' });
+  await expect(register({ token: 'last' }, { caller: 'one' })).rejects.toThrow('tooManyRequests');
+});
+
+it('registers nothing in a build with no transport', async () => {
+  const registration = { secret: aSecret(), settings: someSettings(), caller: 'one', uid: null };
+  await expect(saveDevice(registration, NOW, null)).rejects.toThrow('noChannel');
+  expect(await stored('devices')).toEqual([]);
+});
+
+it('replaces a damaged record', async () => {
+  const secret = await register({ token: 'first' });
+  const [record] = (await pushRefs.devices.get()).docs;
+  await record.ref.update({ ledger: 7, follows: 'none' });
+  await register({ token: 'first' }, { secret });
+  expect(await pushAnArticle()).toMatchObject({ recipients: 1 });
 });
 
 it('gives a token one record, even when two installations register it at once', async () => {

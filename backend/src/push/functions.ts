@@ -23,8 +23,8 @@ export const registerDevice = publicCallable(
     maxInstances: 5,
     secrets: [SECRETS.signing],
   },
-  async (request, { now, rawRequest }) => {
-    await saveDevice({ ...request, caller: callerOf(rawRequest) }, now);
+  async (request, { uid, now, rawRequest }) => {
+    await saveDevice({ ...request, uid, caller: callerOf(rawRequest) }, now);
     return null;
   },
 );

@@ -7,5 +7,6 @@ export const pushRefs = {
 
   // No rule opens these to any client.
   devices: db.collection('devices'),
+  mirroredFollows: db.doc('server/mirroredFollows'),
   topicQueues: refs.topicQueues,
 };

@@ -11,6 +11,7 @@ import { readTopics } from '../news/readNews';
 import { NEWS_AGE, queuedSchema, type Queued } from '../news/writer/queueForFollowers';
 import { blankRecord, deliver, leaveToSweep } from './deliver';
 import type { Device } from './device';
+import { mirrorFollows } from './deviceFollows';
 import type { PushSender } from './pushSender';
 import { readStories } from './readStories';
 import { pushRefs } from './refs';
@@ -22,6 +23,7 @@ const IDS_PER_QUERY = 30;
 type PendingNews = Omit<TopicNews, 'stories'> & { arrivals: Queued[] };
 
 export async function flushDueTopics(now: number, sender = pushSender): Promise<void> {
+  if (sender) await mirrorFollows();
   for (const id of await dueTopicIds(now)) await flushTopic(id, now, sender).catch(leaveToSweep);
 }
 

@@ -38,9 +38,14 @@ function callablesFor<Uid>(admit: (request: CallableRequest<unknown>) => Uid | P
 }
 
 /** Vrelo signs people in with custom tokens only, so no other provider's account counts. */
-function admitReader({ auth }: CallableRequest<unknown>): string {
-  if (auth?.token.firebase.sign_in_provider !== 'custom') throw new Refusal('signedOut');
-  return auth.uid;
+function readerOf({ auth }: CallableRequest<unknown>): string | null {
+  return auth?.token.firebase.sign_in_provider === 'custom' ? auth.uid : null;
+}
+
+function admitReader(request: CallableRequest<unknown>): string {
+  const uid = readerOf(request);
+  if (uid === null) throw new Refusal('signedOut');
+  return uid;
 }
 
 /** The role is read at every call: a custom claim would outlive its revocation by an hour. */
@@ -51,7 +56,7 @@ async function admitEditor(request: CallableRequest<unknown>): Promise<string> {
   return uid;
 }
 
-export const publicCallable = callablesFor(() => null);
+export const publicCallable = callablesFor(readerOf);
 export const readerCallable = callablesFor(admitReader);
 export const editorCallable = callablesFor(admitEditor);
 

@@ -5,6 +5,7 @@ import { getRandomValues } from 'expo-crypto';
 import { uploadDevice } from '@/api/devices';
 import { keptIn } from '@/saved/entry';
 import { saved } from '@/saved/saved';
+import { useAccount } from '@/store/account';
 import { readerLanguage, useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { usePreferences } from '@/store/preferences';
@@ -19,7 +20,7 @@ const retryDelay = (attempts: number) => Math.min(15 * SECOND * 2 ** attempts, 1
 /** Keeps the server's record of this installation in step with the reader's choices. */
 export function keepRegistered(): Stop {
   return watch(
-    [usePushState, usePreferences, saved.follows.store, useDevice, useNetwork],
+    [usePushState, usePreferences, saved.follows.store, useAccount, useDevice, useNetwork],
     () => [
       JSON.stringify(wantedSettings()),
       useNetwork.getState().isConnected,
@@ -42,8 +43,9 @@ const asDeviceList = (ids: string[]) => ids.slice(0, DEVICE_LIST_LIMIT).sort();
 function wantedSettings(): DeviceSettings | null | undefined {
   const { pushToken: token, pushBreaking, pushTopics } = usePushState.getState();
   const follows = saved.follows.store.getState();
+  const { account, isKnown } = useAccount.getState();
   if (token === null) return null;
-  if (!follows.isRestored) return undefined;
+  if (!follows.isRestored || !isKnown) return undefined;
   return {
     token,
     timezone: useDevice.getState().timezone,
@@ -52,6 +54,7 @@ function wantedSettings(): DeviceSettings | null | undefined {
     pushTopics,
     topicIds: pushTopics ? asDeviceList(keptIn(follows.entries).map(({ id }) => id)) : [],
     hiddenSourceIds: asDeviceList(usePreferences.getState().hiddenSourceIds),
+    userId: account?.uid ?? null,
   };
 }
 

@@ -12,11 +12,13 @@ export function someSettings(fields: Partial<DeviceSettings> = {}): DeviceSettin
     pushTopics: true,
     topicIds: [],
     hiddenSourceIds: [],
+    userId: null,
     ...fields,
   };
 }
 
 export function aDevice(fields: Partial<DeviceSettings> = {}, registeredAt = 0): Device {
-  const history = { ledger: ledgerOf([], registeredAt), follows: [] };
+  const follows = (fields.topicIds ?? []).map((topicId) => ({ topicId, since: registeredAt }));
+  const history = { ledger: ledgerOf([], registeredAt), follows };
   return deviceOf(someSettings(fields), history, registeredAt);
 }

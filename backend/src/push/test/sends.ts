@@ -12,7 +12,12 @@ export async function register(
   settings,
   { secret = aSecret(), now = NOW, caller = randomUUID() } = {},
 ) {
-  await saveDevice({ secret, settings: settings && someSettings(settings), caller }, now);
+  const uid = settings?.userId ?? null;
+  await saveDevice(
+    { secret, settings: settings && someSettings(settings), caller, uid },
+    now,
+    aSender(),
+  );
   return secret;
 }
 
