@@ -75,6 +75,21 @@ it('removes a swiped row, with undo', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
+it('takes a double tap for one removal, and undoes all that just went', async () => {
+  await showSaved('Prva', 'Druga', 'Treca');
+  const tapFirst = () =>
+    userEvent.press(screen.getAllByRole('button', { name: 'Remove from saved' })[0]);
+  await tapFirst();
+  await tapFirst();
+  expect(titles()).toHaveLength(2);
+
+  await act(() => jest.advanceTimersByTimeAsync(SECOND));
+  await tapFirst();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/2 removed/);
+  await userEvent.press(button('Undo'));
+  expect(titles()).toEqual(['Druga', 'Prva', 'Treca']);
+});
+
 it("removes by a screen reader's action, and announces it for a while", async () => {
   await showSaved('Prva');
   await act(async () => fireEvent(button(/^Prva, Miljacka/), 'accessibilityAction'));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/feed/ListSkeleton';
 import { OfflineStrip } from '@/components/feed/OfflineStrip';
 import { SavedList } from '@/components/saved/SavedList';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ScreenTitle } from '@/components/ui/Titles';
@@ -31,7 +32,13 @@ export function SavedScreen() {
         )}
       </ScreenTitle>
       <UnsyncedStrip />
-      {saves && follows ? <SavedList saves={saves} follows={follows} /> : <ListSkeleton />}
+      {saves && follows ? (
+        <DoubleTapGuard rowCount={saves.length + follows.length} className="flex-1">
+          <SavedList saves={saves} follows={follows} />
+        </DoubleTapGuard>
+      ) : (
+        <ListSkeleton />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { i18n } from '@/i18n/i18n';
 
 export interface Toast {
   message: string;
   tone?: 'failure';
   action?: { label: string; onPress: () => void };
+  /** What its Undo takes back, latest first. */
+  undos?: (() => void)[];
 }
 
 export const useShownToast = create<Toast | null>(() => null);
@@ -16,3 +19,13 @@ export function showToast(toast: Toast): void {
 }
 
 export const hideToast = () => useShownToast.setState(null, true);
+
+/** Reports a removal. Those made while the toast shows share its Undo. */
+export function offerUndo(message: string, undo: () => void): void {
+  const undos = [undo, ...(useShownToast.getState()?.undos ?? [])];
+  showToast({
+    message: undos.length > 1 ? i18n.t('removed', { total: undos.length }) : message,
+    action: { label: i18n.t('undo'), onPress: () => undos.forEach((takeBack) => takeBack()) },
+    undos,
+  });
+}

@@ -9,6 +9,8 @@ export const common = inBothLanguages({
     retry: 'Retry',
     refresh: 'Refresh',
     loading: 'Loading',
+    removed: '{{total}} removed',
+    undo: 'Undo',
     tabs: {
       Home: 'Home',
       Categories: 'Categories',
@@ -27,6 +29,8 @@ export const common = inBothLanguages({
     retry: 'Pokušaj ponovo',
     refresh: 'Osvježi',
     loading: 'Učitavanje',
+    removed: 'Uklonjeno: {{total}}',
+    undo: 'Poništi',
     tabs: {
       Home: 'Početna',
       Categories: 'Kategorije',
