@@ -71,7 +71,9 @@ test('a reader signs in past every mistake, stays signed in offline, and signs o
     .not.toMatch(new RegExp(`${EMAIL}|${profile.id}`));
 });
 
-test('a silent Auth server holds up no news, and a failing one costs no save', async ({ page }) => {
+test('a silent Auth server holds up no news, and a failing one signs nobody out', async ({
+  page,
+}) => {
   await signIn(page, EMAIL);
   await publish([{ title: 'Otvoren novi most', category: 'politics' }]);
   await page.route(/googleapis/, () => {});
@@ -86,11 +88,14 @@ test('a silent Auth server holds up no news, and a failing one costs no save', a
     route.fulfill({ status: 503, json: { error: { message: 'UNAVAILABLE' } } }),
   );
   await page.reload();
-  await expect(invitation(page)).toBeVisible();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await signIn(page, EMAIL);
+  await expect(page.getByText('1 change is waiting to sync')).toBeVisible();
   await openTab(page, 'Saved');
+  await expect(page.getByText('Not synced yet')).toBeVisible();
   await expectSaved(page, ['Otvoren novi most']);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.goto('/settings');
+  await expect(page.getByText('Everything is synced · just now')).toBeVisible();
 });
 
 test('deleting the account asks first, survives a failure, and signs out the other devices', async ({

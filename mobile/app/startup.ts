@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { create } from 'zustand';
+import { interceptRequests } from '@/api/interceptRequests';
 import type { RootRoutes } from '@/hooks/navigation';
 import { i18n } from '@/i18n/i18n';
 import { checkForNews, restoreNews, watchNews } from '@/lists/news';
@@ -11,7 +12,7 @@ import { watchSaved } from '@/saved/saved';
 import { watchSession } from '@/saved/session';
 import { readerLanguage, useDevice, watchDevice } from '@/store/device';
 import { unstoredChoices } from '@/store/deviceRecord';
-import { watchNetwork } from '@/store/network';
+import { noteServerAnswer, watchNetwork } from '@/store/network';
 import { restorePreferences, usePreferences } from '@/store/preferences';
 import { restoreReadMarks } from '@/store/readMarks';
 import { restoreRecentQueries } from '@/store/recentQueries';
@@ -24,6 +25,7 @@ async function prepare(): Promise<void> {
   limitPictureCaches();
   watchDevice();
   watchNetwork();
+  interceptRequests(noteServerAnswer);
   await Promise.all([
     restorePreferences(),
     restoreReadMarks(),

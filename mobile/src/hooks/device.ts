@@ -9,7 +9,7 @@ export function useIsInForeground(): boolean {
 /** Data saver is on, and the network may be paid for by the megabyte. */
 export function useIsSavingData(): boolean {
   const dataSaver = usePreferences((preferences) => preferences.dataSaver);
-  return useNetwork(({ isCellular }) => dataSaver && isCellular);
+  return useNetwork(({ isMetered }) => dataSaver && isMetered !== false);
 }
 
 export function useReaderLanguage() {

@@ -31,9 +31,9 @@ export function usePictureUrl(article: Article, size: PictureSize): string | nul
 /** Whether a video may use the network: after a tap, or once it is on screen with autoplay allowed. */
 export function useVideoLoading(isOnScreen: boolean) {
   const autoplay = usePreferences((preferences) => preferences.autoplay);
-  const { isConnected, isCellular } = useNetwork();
+  const { isConnected, isMetered } = useNetwork();
   const mayAutoplay =
-    isConnected && (autoplay === 'always' || (autoplay === 'wifi' && !isCellular));
+    isConnected && (autoplay === 'always' || (autoplay === 'wifi' && isMetered === false));
   const [startedBy, setStartedBy] = useState<'autoplay' | 'tap' | null>(null);
 
   const [couldAutoplay, setCouldAutoplay] = useState(mayAutoplay);

@@ -18,7 +18,7 @@ const player = () => [...players][0];
 const playButton = () => screen.queryByRole('button', { name: 'Play video' });
 const report = (status) => act(() => player().emit('statusChange', { status }));
 const setNetwork = (type) =>
-  act(() => useNetwork.setState({ isConnected: type !== 'none', isCellular: type !== 'wifi' }));
+  act(() => useNetwork.setState({ isConnected: type !== 'none', isMetered: type !== 'wifi' }));
 
 function open(autoplay, network) {
   useIsInForeground.mockReturnValue(true);
