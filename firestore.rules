@@ -103,13 +103,16 @@ service cloud.firestore {
     match /users/{uid} {
       function changesOnlySettings() {
         let profile = request.resource.data;
+        let changedAt = profile.get('changedAt', 0);
         return profile.diff(resource.data).affectedKeys()
-            .hasOnly(['digestEnabled', 'digestHour', 'timezone', 'language'])
+            .hasOnly(['digestEnabled', 'digestHour', 'timezone', 'language', 'changedAt'])
           && profile.digestEnabled is bool
           && (!profile.digestEnabled || profile.emailVerified)
           && profile.digestHour is int && profile.digestHour >= 6 && profile.digestHour <= 10
           && profile.timezone.matches('[A-Za-z][A-Za-z0-9_+/-]{0,63}')
-          && profile.language in ['bs', 'en'];
+          && profile.language in ['bs', 'en']
+          && changedAt is int && changedAt < 1000000000000000
+          && changedAt >= resource.data.get('changedAt', 0);
       }
 
       // Finding no profile here is how a device learns that its account was deleted.

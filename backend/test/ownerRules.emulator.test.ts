@@ -59,9 +59,20 @@ test('an owner writes no role, plan, address or value out of range', async () =>
     ...[5, 11, 7.5, '7', null, deleteField()].map((digestHour) => ({ digestHour })),
     { digestEnabled: 'yes' },
     { language: 'de' },
+    ...[-1, 1.5, 1e15, '7', null].map((changedAt) => ({ changedAt })),
     ...['', 1, 'A'.repeat(65), 'Europe/Sarajevo\n<b>'].map((timezone) => ({ timezone })),
   ]);
   expect((await db.doc(profile.path).get()).data()).toEqual(aProfile('amra'));
+});
+
+test('a change of settings that arrives late cannot undo a later one', async () => {
+  await updateDoc(profile, { digestHour: 9, changedAt: 2 });
+  await expectEach(false, updateDoc, profile, [
+    { digestHour: 8, changedAt: 1 },
+    { changedAt: deleteField() },
+  ]);
+  // Release 1.0 sends no stamp.
+  await expectEach(true, updateDoc, profile, [{ digestHour: 6 }, { digestHour: 7, changedAt: 3 }]);
 });
 
 test('an unverified address can neither verify itself nor take the digest', async () => {

@@ -29,6 +29,8 @@ export const profileSettingsSchema = z.object({
   digestHour: z.literal(DIGEST_HOURS),
   timezone: timeZoneSchema,
   language: languageSchema,
+  /** Orders the owner's changes, so that a slow one cannot undo a later. */
+  changedAt: z.int().optional(),
 });
 export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
 

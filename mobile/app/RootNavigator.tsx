@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DigestLocaleKeeper } from '@/components/digest/DigestLocaleKeeper';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { RootRoutes } from '@/hooks/navigation';
 import { ToastHost } from '@/components/ui/Toast';
@@ -84,7 +83,6 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>
       </Stack.Navigator>
-      <DigestLocaleKeeper />
       <ToastHost />
     </NavigationContainer>
   );

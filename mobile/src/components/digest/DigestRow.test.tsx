@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { queryClient, READ_DEADLINE } from '@/api/queryClient';
 import { fetchProfileSettings, saveProfileSettings } from '@/api/account';
+import { LanguageRow } from '@/components/settings/PreferenceRows';
 import { useAccount } from '@/store/account';
 import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { setPreferences } from '@/store/preferences';
 import { renderScreen } from '../../../test/renderScreen';
-import { DigestLocaleKeeper } from './DigestLocaleKeeper';
 import { DigestRow } from './DigestRow';
 
 jest.mock('@/api/account');
@@ -21,6 +21,7 @@ const hour = (name) => screen.getByRole('radio', { name });
 
 const saveAfter = (time) => async (_, change) => {
   await new Promise((resolve) => setTimeout(resolve, time));
+  if (change.changedAt < onServer.changedAt) throw new Error('permission-denied');
   onServer = { ...onServer, ...change };
 };
 
@@ -28,7 +29,7 @@ async function open() {
   const { navigation } = renderScreen(
     <QueryClientProvider client={queryClient}>
       <DigestRow />
-      <DigestLocaleKeeper />
+      <LanguageRow />
     </QueryClientProvider>,
   );
   await pass();
@@ -73,6 +74,30 @@ it('shows a change at once, and lets the last of several stand', async () => {
   expect(onServer.digestHour).toBe(10);
 });
 
+it.each([0, 2 * READ_DEADLINE])(
+  'lets no overdue change undo a later one that takes %i ms',
+  async (time) => {
+    await open();
+    saveProfileSettings
+      .mockImplementationOnce(saveAfter(5 * READ_DEADLINE))
+      .mockImplementationOnce(saveAfter(time));
+    fireEvent.press(hour('08:00'));
+    fireEvent.press(hour('09:00'));
+    await pass(6 * READ_DEADLINE);
+    expect(onServer.digestHour).toBe(9);
+    expect(hour('09:00')).toBeChecked();
+    expect(screen.queryByRole('alert')).toBeNull();
+  },
+);
+
+it('follows a change made by a phone whose clock is years ahead', async () => {
+  onServer.changedAt = 2 * Date.now();
+  await open();
+  fireEvent.press(hour('09:00'));
+  await pass();
+  expect(onServer.digestHour).toBe(9);
+});
+
 it('takes back a change that fails, and says so until one succeeds', async () => {
   await open();
   saveProfileSettings.mockRejectedValueOnce(new Error('offline'));
@@ -115,20 +140,26 @@ it('offers a retry instead of guessing a setting that it could not read', async 
   expect(toggle()).toBeChecked();
 });
 
-it('follows the device into another time zone, and writes nothing otherwise', async () => {
+it("keeps the digest's zone and language on another device, and offers that device's", async () => {
+  onServer.language = 'bs';
+  useDevice.setState({ timezone: 'America/New_York' });
   await open();
   await leaveAndReturn();
   expect(saveProfileSettings).not.toHaveBeenCalled();
-  act(() => useDevice.setState({ timezone: 'America/New_York' }));
-  await leaveAndReturn();
+  expect(screen.getByText('Time zone: Europe/Sarajevo')).toBeOnTheScreen();
+
+  for (const name of ['Use America/New York', 'Send it in English'])
+    fireEvent.press(screen.getByRole('button', { name }));
+  await pass();
   expect(screen.getByText('Time zone: America/New York')).toBeOnTheScreen();
-  expect(onServer.timezone).toBe('America/New_York');
+  expect(screen.queryByRole('button')).toBeNull();
+  expect(onServer).toMatchObject({ timezone: 'America/New_York', language: 'en' });
 });
 
 it('sends a language that was chosen offline on reconnecting', async () => {
   await open();
   act(() => useNetwork.setState({ isConnected: false }));
-  act(() => setPreferences({ language: 'bs' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Bosanski' }));
   await pass();
   expect(onServer.language).toBe('en');
   act(() => useNetwork.setState({ isConnected: true }));

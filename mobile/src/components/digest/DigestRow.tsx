@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { DIGEST_HOURS, type ProfileSettings } from '@vrelo/core';
-import { useEffect } from 'react';
+import { DIGEST_HOURS } from '@vrelo/core';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Touchable } from '@/components/ui/Touchable';
+import { useReaderLanguage } from '@/hooks/device';
+import { useDigestSettings } from '@/hooks/digest';
 import { useRootNavigation } from '@/hooks/navigation';
 import { Segments } from '@/components/settings/Segments';
 import { SettingsRow, SwitchRow } from '@/components/settings/SettingsRow';
@@ -9,13 +12,14 @@ import { IconButton } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
-import { usePendingChanges, useSettingsChange, useStoredSettings } from '@/hooks/account';
 import { useAccount } from '@/store/account';
 import { useDevice } from '@/store/device';
 import { checkAccount } from '@/saved/session';
 
 const LOOK = { icon: 'mail', tone: 'politics' } as const;
 const HOURS = DIGEST_HOURS.map((value) => ({ value, label: `${value}:00`.padStart(5, '0') }));
+
+const readable = (zone: string) => zone.replaceAll('_', ' ');
 
 export function DigestRow() {
   const { t } = useTranslation('settings');
@@ -39,47 +43,77 @@ interface SubscriptionProps {
 
 function Subscription({ uid }: SubscriptionProps) {
   const { t } = useTranslation(['settings', 'common']);
-  const zone = useDevice((device) => device.timezone).replaceAll('_', ' ');
-  // Never fresh: an e-mail's link or another device may have turned the digest off.
-  const stored = useStoredSettings(uid, { isWanted: useIsFocused(), staleTime: 0 });
-  const pending = usePendingChanges(uid);
-  const { mutate, isError } = useSettingsChange(uid);
+  const { settings, isUnavailable, retry, change, isUnsaved } = useDigestSettings(
+    uid,
+    useIsFocused(),
+  );
+  const timezone = useDevice((device) => device.timezone);
+  const language = useReaderLanguage();
   const row = { ...LOOK, label: t('digest.label') };
 
   // An account that another device has deleted fails in the same way.
-  const hasFailed = isError || stored.isError;
+  const hasFailed = isUnsaved || isUnavailable;
   useEffect(() => {
     if (hasFailed) void checkAccount();
   }, [hasFailed]);
 
-  if (!stored.data) {
-    if (!stored.isError) return <SettingsRow {...row} trailing={<Spinner />} />;
-    const retry = () => void stored.refetch();
+  if (!settings) {
+    if (!isUnavailable) return <SettingsRow {...row} trailing={<Spinner />} />;
     const button = <IconButton icon="refresh" label={t('common:retry')} onPress={retry} />;
     return <SettingsRow {...row} detail={t('digest.unavailable')} trailing={button} />;
   }
 
-  const shown = pending.reduce<ProfileSettings>((all, it) => ({ ...all, ...it }), stored.data);
   return (
     <SwitchRow
       {...row}
-      isOn={shown.digestEnabled}
-      onChange={(digestEnabled) => mutate({ digestEnabled })}
+      isOn={settings.digestEnabled}
+      onChange={(digestEnabled) => change({ digestEnabled })}
     >
-      {shown.digestEnabled && (
+      {settings.digestEnabled && (
         <>
           <Segments
             label={t('digest.hour')}
             options={HOURS}
-            chosen={shown.digestHour}
-            onChoose={(digestHour) => mutate({ digestHour })}
+            chosen={settings.digestHour}
+            onChoose={(digestHour) => change({ digestHour })}
           />
-          <Text variant="caption" tone="muted">
-            {t('digest.timeZone', { zone })}
-          </Text>
+          <Fact text={t('digest.timeZone', { zone: readable(settings.timezone) })}>
+            {settings.timezone !== timezone && (
+              <Offer
+                label={t('digest.useZone', { zone: readable(timezone) })}
+                onPress={() => change({ timezone })}
+              />
+            )}
+          </Fact>
+          {settings.language !== language && (
+            <Fact text={t('digest.inOtherLanguage')}>
+              <Offer label={t('digest.useLanguage')} onPress={() => change({ language })} />
+            </Fact>
+          )}
         </>
       )}
-      {isError && <InlineError message={t('digest.notSaved')} />}
+      {isUnsaved && <InlineError message={t('digest.notSaved')} />}
     </SwitchRow>
+  );
+}
+
+function Fact({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="caption" tone="muted" className="max-w-full">
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function Offer({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Touchable className="min-h-touch max-w-full justify-center" onPress={onPress}>
+      <Text variant="detail" weight="bold" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
   );
 }

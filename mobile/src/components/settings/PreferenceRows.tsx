@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useReaderLanguage } from '@/hooks/device';
+import { useLanguageChoice } from '@/hooks/digest';
 import { useRootNavigation } from '@/hooks/navigation';
 import { useSourceChoices } from '@/hooks/sources';
 import { AUTOPLAY_MODES, setPreferences, usePreferences } from '@/store/preferences';
@@ -78,7 +79,7 @@ export function LanguageRow() {
         label={t('language')}
         options={LANGUAGES}
         chosen={useReaderLanguage()}
-        onChoose={(language) => setPreferences({ language })}
+        onChoose={useLanguageChoice()}
       />
     </SettingsRow>
   );
