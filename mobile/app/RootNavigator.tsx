@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
+import { PushBannerHost } from '@/components/push/PushBanner';
 import type { RootRoutes } from '@/hooks/navigation';
 import { ToastHost } from '@/components/ui/Toast';
 import { useNavigationTheme } from '@/hooks/theme';
@@ -83,6 +84,7 @@ export function RootNavigator({ onReady }: RootNavigatorProps) {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <PushBannerHost />
       <ToastHost />
     </NavigationContainer>
   );

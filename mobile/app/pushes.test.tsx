@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { uploadDevice } from '@/api/devices';
 import { PushRows } from '@/components/push/PushRows';
 import { TopicPushHint } from '@/components/push/TopicPushHint';
-import { usePushState } from '@/push/pushState';
+import { usePushState, useRegistration } from '@/push/pushState';
 import { watchPushes } from '@/push/watchPushes';
 import { saved } from '@/saved/saved';
 import { useAccount } from '@/store/account';
@@ -43,6 +43,7 @@ function Root() {
   return (
     <FirstLaunch>
       <PushRows />
+      <PushBannerHost />
     </FirstLaunch>
   );
 }
@@ -58,6 +59,12 @@ async function leaveAndReturn() {
     await settle(() => useDevice.setState({ isInForeground }));
 }
 
+function forgetInMemory() {
+  for (const store of [usePushState, useRegistration]) store.setState(store.getInitialState());
+}
+
+const receive = (push) => settle(() => mockChannel.onReceive.mock.lastCall[0](push));
+
 beforeEach(() => {
   mockChannel = {
     register: jest.fn(async () => 'token'),
@@ -67,7 +74,8 @@ beforeEach(() => {
   uploadDevice.mockReset();
   useAccount.setState({ account: null, isKnown: true });
   useDevice.setState({ timezone: 'Europe/Sarajevo' });
-  usePushState.setState(usePushState.getInitialState());
+  forgetInMemory();
+  handlers.onOpen.mockClear();
   setPreferences({ language: null, hiddenSourceIds: [] });
 });
 
@@ -128,7 +136,7 @@ it('does not take a token that could not be fetched for a refusal', async () => 
 
 it('shows no explainer and says so plainly in a build with no channel', async () => {
   mockChannel = null;
-  await launch();
+  await launch({ pushToken: 'of an earlier build' });
   expect(screen.getByText('Notifications are unavailable')).toBeOnTheScreen();
   expect([screen.queryByRole('switch'), screen.queryByRole('button'), uploads()]).toEqual([
     null,
@@ -169,6 +177,46 @@ it('corrects a call whose answer was lost, until it succeeds', async () => {
   await settle(undefined, 30 * MINUTE);
 
   expect(uploads().map(({ pushBreaking }) => pushBreaking)).toEqual([true, false, true, true]);
+});
+
+it('tells the server who signs in and out', async () => {
+  await launch({ permission: 'allowed' });
+  for (const account of [{ uid: 'amra' }, null])
+    await settle(() => useAccount.setState({ account }));
+  expect(uploads().map(({ userId }) => userId)).toEqual([null, 'amra', null]);
+});
+
+it('does not keep calling a server that has no transport', async () => {
+  uploadDevice.mockRejectedValue({ details: { reason: 'noChannel' } });
+  await launch({ permission: 'allowed', pushToken: 'token' });
+  uploadDevice.mockClear();
+  await settle(undefined, 30 * MINUTE);
+  expect(uploads()).toEqual([]);
+});
+
+it('shows each push that arrives while the app is open, until it is opened or dismissed', async () => {
+  const [snow, bridge] = ['Snijeg', 'Most'].map((body) => ({
+    articleId: body,
+    title: 'Una',
+    body,
+  }));
+  await launch({ permission: 'allowed' });
+  for (const push of [snow, bridge]) await receive(push);
+  expect(screen.getByTestId('notification')).toHaveTextContent('UnaMostand 1 more');
+
+  await press('Dismiss notification');
+  await press(/Snijeg/);
+
+  expect(handlers.onOpen.mock.calls).toEqual([[snow]]);
+  expect(screen.queryByTestId('notification')).toBeNull();
+});
+
+it('silences the record of an earlier installation when it still sends after "Not now"', async () => {
+  await launch();
+  await press('Not now');
+  await receive({ articleId: 'a1', title: 'Una', body: 'Most' });
+  await press('Dismiss notification');
+  expect(uploads()).toMatchObject([{ token: 'token', pushBreaking: false, pushTopics: false }]);
 });
 
 it('hands over the tap that launched the app', async () => {

@@ -3,13 +3,13 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { PushBanner } from '@/components/push/PushBanner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FONT_FILES } from '@/theme/fontFiles';
-import { unlock } from './notifications';
-import { PushBanner } from './PushBanner';
+import { dismiss, tap, unlock } from './notifications';
 import { useSystemWords } from './useSystemWords';
 
 interface LockScreenProps {
@@ -36,7 +36,12 @@ export function LockScreen({ pushes }: LockScreenProps) {
           </Text>
         </View>
         {pushes.map((push) => (
-          <PushBanner key={push.articleId} push={push} />
+          <PushBanner
+            key={push.articleId}
+            push={push}
+            onOpen={() => tap(push)}
+            onDismiss={() => dismiss(push)}
+          />
         ))}
         <Button kind="plain" label={words.openApp} onPress={unlock} />
       </ScrollView>

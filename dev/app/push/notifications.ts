@@ -50,11 +50,11 @@ export async function watchPostbox(): Promise<void> {
   const token = await allowedToken();
   const arrived =
     token === null ? [] : await callFunction(collectLocalPushesContract, { token }).catch(() => []);
-  for (const push of arrived) {
-    useTray.setState(({ pushes }) => ({ pushes: [push, ...pushes] }));
-    for (const handler of receiveHandlers) handler(push);
-  }
-  if (useTray.getState().phase === 'starting')
-    useTray.setState({ phase: arrived.length > 0 ? 'locked' : 'running' });
+  const { phase, pushes } = useTray.getState();
+  if (phase === 'running') {
+    for (const push of arrived) for (const handler of receiveHandlers) handler(push);
+  } else if (arrived.length > 0) {
+    useTray.setState({ phase: 'locked', pushes: [...arrived.reverse(), ...pushes] });
+  } else if (phase === 'starting') unlock();
   setTimeout(() => void watchPostbox(), POLL_INTERVAL);
 }

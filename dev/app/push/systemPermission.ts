@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { randomSecret } from '@/push/registration';
+import { randomSecret } from '@/platform/randomSecret';
 import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
 
 const permissionSchema = z.object({ isAllowed: z.boolean().nullable(), token: z.string() });

@@ -11,6 +11,9 @@ const pushStateSchema = z.object({
   pushToken: z.string().nullable().catch(null),
   pushBreaking: z.boolean().catch(true),
   pushTopics: z.boolean().catch(true),
+});
+
+const registrationSchema = z.object({
   /** The key to this installation's record on the server. Null while it has none. */
   secret: deviceSecretSchema.nullable().catch(null),
   /** What that record holds, as JSON. Null when that is uncertain. */
@@ -22,8 +25,17 @@ export type PushToggle = (typeof PUSH_TOGGLES)[number];
 
 export const usePushState = create(() => pushStateSchema.parse({}));
 
-export function restorePushState(): Promise<void> {
-  return keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
+/** Stored apart from the choices, so that damage to those leaves the server's record in reach. */
+export const useRegistration = create(() => registrationSchema.parse({}));
+
+export async function restorePushState(): Promise<void> {
+  await keepOnDevice(useRegistration, deviceRecord('pushRegistration', registrationSchema));
+  if (useRegistration.getState().secret === null) {
+    // Release 1.0 kept both in one record.
+    const { data } = await deviceRecord('pushes', registrationSchema).read();
+    if (data?.secret) useRegistration.setState(data);
+  }
+  await keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
     PUSH_TOGGLES.some((toggle) => state[toggle] !== before[toggle]),
   );
 }
@@ -35,7 +47,7 @@ export async function askForPushes(): Promise<void> {
     const pushToken = await pushChannel.register();
     usePushState.setState({ pushToken, permission: pushToken === null ? 'denied' : 'allowed' });
   } catch {
-    // A token needs a connection, and its lack is no refusal. The next check fetches one.
+    // Fetching a token fails offline, which is no refusal. The next check fetches one.
     usePushState.setState({ permission: 'allowed' });
   }
 }

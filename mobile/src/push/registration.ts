@@ -1,8 +1,16 @@
-import { DAY, DEVICE_LIST_LIMIT, MINUTE, SECOND, type DeviceSettings } from '@vrelo/core';
+import {
+  DAY,
+  DEVICE_LIST_LIMIT,
+  MINUTE,
+  refusalOf,
+  SECOND,
+  type DeviceSettings,
+} from '@vrelo/core';
 import { noop, retry } from 'es-toolkit/function';
 import { limitAsync } from 'es-toolkit/promise';
-import { getRandomValues } from 'expo-crypto';
 import { uploadDevice } from '@/api/devices';
+import { pushChannel } from '@/config/pushChannel';
+import { randomSecret } from '@/platform/randomSecret';
 import { keptIn } from '@/saved/entry';
 import { saved } from '@/saved/saved';
 import { useAccount } from '@/store/account';
@@ -10,12 +18,13 @@ import { readerLanguage, useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { usePreferences } from '@/store/preferences';
 import { watch, type Stop } from '@/store/watch';
-import { usePushState } from './pushState';
+import { usePushState, useRegistration } from './pushState';
 
 /** The server drops a device that stays silent for months. */
 const RENEWAL_AGE = 7 * DAY;
 
 const retryDelay = (attempts: number) => Math.min(15 * SECOND * 2 ** attempts, 15 * MINUTE);
+const shouldRetry = (error: unknown) => refusalOf(error) !== 'noChannel';
 
 /** Keeps the server's record of this installation in step with the reader's choices. */
 export function keepRegistered(): Stop {
@@ -29,8 +38,8 @@ export function keepRegistered(): Stop {
     () => {
       if (!useNetwork.getState().isConnected) return;
       const retries = new AbortController();
-      // It rejects only when a later change has taken over.
-      retry(updateRecord, { delay: retryDelay, signal: retries.signal }).catch(noop);
+      // It rejects when a later change has taken over, or the server cannot send pushes.
+      retry(updateRecord, { delay: retryDelay, shouldRetry, signal: retries.signal }).catch(noop);
       return () => retries.abort();
     },
   );
@@ -44,7 +53,7 @@ function wantedSettings(): DeviceSettings | null | undefined {
   const { pushToken: token, pushBreaking, pushTopics } = usePushState.getState();
   const follows = saved.follows.store.getState();
   const { account, isKnown } = useAccount.getState();
-  if (token === null) return null;
+  if (token === null || !pushChannel) return null;
   if (!follows.isRestored || !isKnown) return undefined;
   return {
     token,
@@ -59,7 +68,7 @@ function wantedSettings(): DeviceSettings | null | undefined {
 }
 
 function isUpToDate(settings: DeviceSettings | null): boolean {
-  const { secret, registered } = usePushState.getState();
+  const { secret, registered } = useRegistration.getState();
   if (secret === null) return settings === null;
   if (registered?.settings !== JSON.stringify(settings)) return false;
   return settings === null || Math.abs(Date.now() - registered.at) < RENEWAL_AGE;
@@ -69,14 +78,9 @@ function isUpToDate(settings: DeviceSettings | null): boolean {
 const updateRecord = limitAsync(async () => {
   const settings = wantedSettings();
   if (settings === undefined || isUpToDate(settings)) return;
-  const secret = usePushState.getState().secret ?? randomSecret();
+  const secret = useRegistration.getState().secret ?? randomSecret();
   // A call that fails may still have arrived.
-  usePushState.setState({ secret, registered: null });
+  useRegistration.setState({ secret, registered: null });
   await uploadDevice(secret, settings);
-  usePushState.setState({ registered: { settings: JSON.stringify(settings), at: Date.now() } });
+  useRegistration.setState({ registered: { settings: JSON.stringify(settings), at: Date.now() } });
 }, 1);
-
-export function randomSecret(): string {
-  const bytes = getRandomValues(new Uint8Array(32));
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}

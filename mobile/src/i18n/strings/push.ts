@@ -11,6 +11,7 @@ export const push = inBothLanguages({
     },
     pushBreaking: 'Breaking and important news',
     pushTopics: 'Followed topics',
+    banner: { dismiss: 'Dismiss notification', others: 'and {{total}} more' },
     topicsOff: { detail: 'Notifications for topics are off.', action: 'Turn on' },
     denied: {
       label: 'Enable in system settings',
@@ -32,6 +33,7 @@ export const push = inBothLanguages({
     },
     pushBreaking: 'Udarne i važne vijesti',
     pushTopics: 'Teme koje pratim',
+    banner: { dismiss: 'Odbaci obavještenje', others: 'i još {{total}}' },
     topicsOff: { detail: 'Obavještenja o temama su isključena.', action: 'Uključi' },
     denied: {
       label: 'Uključite u postavkama sistema',

@@ -25,7 +25,7 @@ export function contentsOf({ saved, ...app }) {
     'lists/category/bih': app.savedRowsOf('category/bih'),
     'lists/latest': app.savedRowsOf('latest'),
     preferences: app.usePreferences.getState(),
-    pushes: app.usePushState.getState(),
+    pushes: { ...app.usePushState.getState(), ...app.useRegistration.getState() },
     readMarks: app.useReadMarks.getState(),
     recentQueries: app.useRecentQueries.getState(),
     signInDraft: app.useSignInDraft.getState(),
