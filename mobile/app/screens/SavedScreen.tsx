@@ -1,26 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { SAVE_LIMIT } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '@/components/feed/ListSkeleton';
 import { OfflineStrip } from '@/components/feed/OfflineStrip';
 import { SavedList } from '@/components/saved/SavedList';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ScreenTitle } from '@/components/ui/Titles';
-import { useKept, useSyncStatus } from '@/hooks/saved';
+import { syncNow, useSaved, useSyncStatus } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';
-import { saved } from '@/saved/saved';
-
-const sync = () => void saved.sync();
 
 export function SavedScreen() {
   const { t } = useTranslation(['saved', 'common']);
-  const saves = useKept(saved.saves);
-  const follows = useKept(saved.follows);
+  const { saves, follows, status } = useSaved();
   const hasLargeText = useHasLargeText();
-  const kept = saves?.length ?? 0;
-  useFocusEffect(sync);
+  const kept = saves.length;
+  useFocusEffect(syncNow);
 
   return (
     <Screen>
@@ -31,14 +26,10 @@ export function SavedScreen() {
           </Text>
         )}
       </ScreenTitle>
-      <UnsyncedStrip />
-      {saves && follows ? (
-        <DoubleTapGuard rowCount={saves.length + follows.length} className="flex-1">
-          <SavedList saves={saves} follows={follows} />
-        </DoubleTapGuard>
-      ) : (
-        <ListSkeleton />
-      )}
+      {status === 'ready' && <UnsyncedStrip />}
+      <DoubleTapGuard rowCount={saves.length + follows.length} className="flex-1">
+        <SavedList saves={saves} follows={follows} status={status} />
+      </DoubleTapGuard>
     </Screen>
   );
 }
@@ -47,5 +38,5 @@ export function SavedScreen() {
 function UnsyncedStrip() {
   const { t } = useTranslation('saved');
   const { problem } = useSyncStatus();
-  return problem && <OfflineStrip message={t(`unsynced.${problem}`)} onRetry={sync} />;
+  return problem && <OfflineStrip message={t(`unsynced.${problem}`)} onRetry={syncNow} />;
 }

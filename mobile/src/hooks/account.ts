@@ -35,7 +35,7 @@ export function useCodeCheck(email: string) {
   });
 }
 
-/** Signs out once everything has synced. If something cannot, it waits for `confirm`. */
+/** Signs out once everything has synced. If that fails, as it does offline, it waits for `confirm`. */
 export function useSignOut() {
   const flush = useMutation({
     networkMode: 'always',

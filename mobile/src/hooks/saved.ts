@@ -1,19 +1,29 @@
 import { openSave, type Article, type OpenedSave, type Source, type Topic } from '@vrelo/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { isKept, keptIn, outboxIn, type Entries, type KeptEntry } from '@/saved/entry';
+import { isKept, keptIn, outboxIn, type Entries } from '@/saved/entry';
 import type { Collection } from '@/saved/Collection';
 import { follow, save, unfollow, unsave } from '@/saved/actions';
 import { saved } from '@/saved/saved';
 import type { SyncProgress } from '@/saved/sync';
 
-/** What a collection holds, newest first. Undefined until it has been read from the device. */
-export function useKept<Content>(
-  collection: Collection<Content>,
-): KeptEntry<Content>[] | undefined {
-  const { entries, isRestored } = useStore(collection.store);
+function useKept<Content>(collection: Collection<Content>) {
+  const { entries, ...state } = useStore(collection.store);
   useEffect(() => void collection.restore(), [collection]);
-  return useMemo(() => (isRestored ? keptIn(entries) : undefined), [entries, isRestored]);
+  return { ...state, kept: useMemo(() => keptIn(entries), [entries]) };
+}
+
+/** Newest first. Until an account has been read, no saves does not mean that it has none. */
+export function useSaved() {
+  const [saves, follows] = [useKept(saved.saves), useKept(saved.follows)];
+  const { account, isKnown } = useAccount();
+  const { problem, isRunning } = useStore(saved.progress);
+  const isUnread = saves.kept.length === 0 && (!isKnown || (account !== null && !saves.hasPulled));
+  const lists = { saves: saves.kept, follows: follows.kept };
+
+  if (!saves.isRestored || !follows.isRestored) return { ...lists, status: 'loading' } as const;
+  if (!isUnread) return { ...lists, status: 'ready' } as const;
+  return { ...lists, status: problem && !isRunning ? 'unavailable' : 'loading' } as const;
 }
 
 export function useSave(id: string): OpenedSave | undefined {
@@ -55,3 +65,5 @@ export function useSyncStatus(): SyncProgress & { waitingCount: number } {
     useStore(saved.saves.store, outboxSize) + useStore(saved.follows.store, outboxSize);
   return { ...useStore(saved.progress), waitingCount };
 }
+
+export const syncNow = () => void saved.sync();

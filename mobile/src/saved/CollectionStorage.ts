@@ -15,6 +15,13 @@ const lastPullSchema = clockReadingSchema.extend({
 });
 type LastPull = z.infer<typeof lastPullSchema>;
 
+interface CollectionState<Content> {
+  entries: Entries<Content>;
+  isRestored: boolean;
+  /** The owner's account has been read at least once. */
+  hasPulled: boolean;
+}
+
 export type EraseScope = 'everything' | 'synced';
 
 /** A removal is kept only while an account has yet to hear of it. */
@@ -26,9 +33,10 @@ const isFinishedRemoval = ({ content, owner, isSynced }: Entry<unknown>) =>
  * of that only the owner's and the anonymous entries. Any other account's are hidden.
  */
 export class CollectionStorage<Content> {
-  readonly store = createStore<{ entries: Entries<Content>; isRestored: boolean }>(() => ({
+  readonly store = createStore<CollectionState<Content>>(() => ({
     entries: new Map(),
     isRestored: false,
+    hasPulled: false,
   }));
   owner: string | null = null;
 
@@ -92,7 +100,7 @@ export class CollectionStorage<Content> {
   showFor(owner: string | null): void {
     this.owner = owner;
     const entries = new Map([...this.stored].filter(([, entry]) => !this.isHidden(entry)));
-    this.store.setState({ entries, isRestored: true });
+    this.store.setState({ entries, isRestored: true, hasPulled: this.storedPull?.owner === owner });
   }
 
   /** False if the device refused any of them. */
@@ -102,6 +110,7 @@ export class CollectionStorage<Content> {
 
   async writeLastPull(owner: string, clock: ClockReading): Promise<void> {
     this.storedPull = { ...clock, owner, lostIds: this.idsThatAre('damaged') };
+    this.store.setState({ hasPulled: true });
     await this.lastPullRecord.write(this.storedPull);
   }
 

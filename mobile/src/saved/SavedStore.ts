@@ -25,7 +25,11 @@ const RETRY_DELAY = MINUTE;
 export class SavedStore {
   readonly saves: Collection<Save>;
   readonly follows: Collection<Follow>;
-  readonly progress = createStore<SyncProgress>(() => ({ isRunning: false, problem: null }));
+  readonly progress = createStore<SyncProgress>(() => ({
+    isRunning: false,
+    problem: null,
+    syncedAt: null,
+  }));
   readonly actionCount = createStore(() => 0);
   private accountSync: AccountSync | null = null;
 
@@ -89,15 +93,11 @@ export class SavedStore {
     );
   }
 
-  /** True when the account has every change that was made on this device. */
+  /** True when the server was reached, and has every change that was made on this device. */
   async flush(): Promise<boolean> {
-    const isEmpty = () =>
-      [this.saves, this.follows].every(
-        ({ store }) => outboxIn<unknown>(store.getState().entries).length === 0,
-      );
-    await this.restore();
-    if (!isEmpty()) await this.sync();
-    return isEmpty();
+    const isSent = ({ store }: Collection<Save> | Collection<Follow>) =>
+      outboxIn<unknown>(store.getState().entries).length === 0;
+    return (await this.sync()) && isSent(this.saves) && isSent(this.follows);
   }
 
   /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */

@@ -40,6 +40,6 @@ function keepCurrent(): Stop {
   return saved.keepSynced();
 }
 
-/** For sign-out: tries to upload what waits, and is false if anything would be lost. */
+/** For sign-out: tries to upload what waits, and is false if it could not. */
 export const flushSaved = (): Promise<boolean> =>
   withTimeout(() => saved.flush(), FLUSH_DEADLINE).catch(() => false);

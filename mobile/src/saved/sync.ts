@@ -131,6 +131,8 @@ export interface SyncProgress {
   isRunning: boolean;
   /** Of the last sync. */
   problem: 'failed' | 'refused' | null;
+  /** When a sync last succeeded since the launch. */
+  syncedAt: number | null;
 }
 
 interface AccountSyncOptions {
@@ -171,7 +173,7 @@ export class AccountSync {
     const hasFailed = runs.some(({ status }) => status === 'rejected');
     const isRefused = runs.some((run) => run.status === 'fulfilled' && !run.value);
     const problem = hasFailed ? 'failed' : isRefused ? 'refused' : null;
-    this.report({ isRunning: false, problem });
+    this.report({ isRunning: false, problem, ...(!problem && { syncedAt: this.options.now() }) });
     return problem === null;
   }
 

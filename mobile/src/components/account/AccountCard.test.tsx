@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE } from '@vrelo/core';
 import { useEffect } from 'react';
 import { closeSession, deleteOnServer, isProfileGone, watchUser } from '@/api/account';
 import { watchSession } from '@/saved/session';
@@ -7,6 +8,7 @@ import { useSyncStatus } from '@/hooks/saved';
 import { accountRecord, useAccount } from '@/store/account';
 import { flushSaved } from '@/saved/saved';
 import { useNetwork } from '@/store/network';
+import { NOW } from '../../../../core/test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountRow } from './DeleteAccountRow';
@@ -50,7 +52,7 @@ async function press(name) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: NOW });
   jest.clearAllMocks();
   isProfileGone.mockResolvedValue(false);
   useSyncStatus.mockReturnValue({ waitingCount: 0 });
@@ -69,14 +71,16 @@ test('an anonymous reader is invited to sign in, and Auth is never started', asy
 });
 
 test.each([
-  [{}, 0, 'Sve je sinhronizovano'],
+  [{ syncedAt: NOW - 2 * MINUTE }, 0, 'Sve je sinhronizovano · prije 2 min'],
+  [{ problem: 'refused' }, 1, 'Server je odbio neke izmjene'],
   [{ isRunning: true }, 1, 'Sinhronizacija…'],
   [{ problem: 'failed' }, 0, 'Sinhronizacija čeka vezu'],
   [{ problem: 'failed' }, 3, '3 izmjene čekaju sinhronizaciju'],
 ])('the card shows the address and %j with %i changes', async (status, waitingCount, text) => {
   useSyncStatus.mockReturnValue({ ...status, waitingCount });
   await launch({ language: 'bs' });
-  expect(screen.getByText('amra\u200B@example.com')).toBeVisible();
+  for (const half of ['amra', '@example.com'])
+    expect(screen.getByText(half)).toHaveProp('numberOfLines', 1);
   expect(screen.getByText(text)).toBeVisible();
 });
 
@@ -90,7 +94,11 @@ test('signing out asks nothing when everything has synced', async () => {
   expect(showToast).not.toHaveBeenCalled();
 });
 
-test('signing out warns of changes that would be lost', async () => {
+test.each([
+  [1, "Some changes haven't synced"],
+  [0, "Vrelo can't be reached"],
+])('signing out offline with %i waiting asks first', async (waitingCount, question) => {
+  useSyncStatus.mockReturnValue({ waitingCount });
   flushSaved.mockResolvedValue(false);
   await launch();
   await press('Sign out');
@@ -98,7 +106,7 @@ test('signing out warns of changes that would be lost', async () => {
   expect(closeSession).not.toHaveBeenCalled();
 
   await press('Sign out');
-  expect(screen.getByText("Some changes haven't synced")).toBeOnTheScreen();
+  expect(screen.getByText(question)).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(invitation()).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { DIGEST_HOURS } from '@vrelo/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { useReaderLanguage } from '@/hooks/device';
 import { useDigestSettings } from '@/hooks/digest';

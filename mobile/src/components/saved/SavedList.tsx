@@ -3,11 +3,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Follow, Save } from '@vrelo/core';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '@/components/feed/ListSkeleton';
 import { OrderedCell } from '@/components/feed/OrderedCell';
 import { Button } from '@/components/ui/Button';
 import { GroupLabel } from '@/components/ui/Titles';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, RetryNotice } from '@/components/ui/Notice';
 import { useRootNavigation } from '@/hooks/navigation';
+import { syncNow, type useSaved } from '@/hooks/saved';
 import type { KeptEntry } from '@/saved/entry';
 import { GRID } from '@/theme/tokens';
 import { FollowedTopicRow } from './FollowedTopicRow';
@@ -45,12 +47,9 @@ function rowsOf(
 
 const ROOM_FOR_A_TOAST = 15 * GRID;
 
-interface SavedListProps {
-  saves: KeptEntry<Save>[];
-  follows: KeptEntry<Follow>[];
-}
+type SavedListProps = ReturnType<typeof useSaved>;
 
-export const SavedList = memo(function SavedList({ saves, follows }: SavedListProps) {
+export const SavedList = memo(function SavedList({ saves, follows, status }: SavedListProps) {
   const { t } = useTranslation('saved');
   const [isUnfolded, setIsUnfolded] = useState(false);
   const ref = useRef<FlashListRef<SavedRow>>(null);
@@ -88,15 +87,24 @@ export const SavedList = memo(function SavedList({ saves, follows }: SavedListPr
       // Otherwise a new save would be put above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingTop: GRID, paddingBottom: ROOM_FOR_A_TOAST }}
-      ListFooterComponent={saves.length === 0 ? <NothingSaved /> : null}
+      ListFooterComponent={saves.length === 0 ? <NoSaves status={status} /> : null}
       ListFooterComponentStyle={{ flexGrow: 1 }}
     />
   );
 });
 
-function NothingSaved() {
+function NoSaves({ status }: Pick<SavedListProps, 'status'>) {
   const { t } = useTranslation('saved');
   const navigation = useRootNavigation();
+  if (status === 'loading') return <ListSkeleton />;
+  if (status === 'unavailable')
+    return (
+      <RetryNotice
+        title={t('unavailable.title')}
+        detail={t('unavailable.detail')}
+        onRetry={syncNow}
+      />
+    );
   return (
     <Notice
       icon="bookmark"

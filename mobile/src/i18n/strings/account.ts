@@ -29,7 +29,8 @@ export const account = inBothLanguages({
     },
     problem: SIGN_IN_PROBLEMS.en,
     sync: {
-      synced: 'Everything is synced',
+      synced: 'Everything is synced · {{ago}}',
+      refused: 'The server refused some changes',
       syncing: 'Syncing…',
       offline: 'Will sync when connected',
       waiting_one: '{{count}} change is waiting to sync',
@@ -37,9 +38,16 @@ export const account = inBothLanguages({
     },
     signOut: {
       action: 'Sign out',
-      title: "Some changes haven't synced",
-      warning:
-        'If you sign out now, your latest changes to saved articles and followed topics will be lost. To keep them, connect to the internet first.',
+      unsynced: {
+        title: "Some changes haven't synced",
+        warning:
+          'If you sign out now, your latest changes to saved articles and followed topics will be lost. To keep them, connect to the internet first.',
+      },
+      offline: {
+        title: "Vrelo can't be reached",
+        warning:
+          "Signing out takes your saved articles off this device, and you can't get them back until you're connected.",
+      },
       confirm: 'Sign out anyway',
       elsewhere: "You've been signed out.",
     },
@@ -82,7 +90,8 @@ export const account = inBothLanguages({
     },
     problem: SIGN_IN_PROBLEMS.bs,
     sync: {
-      synced: 'Sve je sinhronizovano',
+      synced: 'Sve je sinhronizovano · {{ago}}',
+      refused: 'Server je odbio neke izmjene',
       syncing: 'Sinhronizacija…',
       offline: 'Sinhronizacija čeka vezu',
       waiting_one: '{{count}} izmjena čeka sinhronizaciju',
@@ -91,9 +100,16 @@ export const account = inBothLanguages({
     },
     signOut: {
       action: 'Odjava',
-      title: 'Neke izmjene nisu sinhronizovane',
-      warning:
-        'Ako se sada odjavite, izgubit ćete posljednje izmjene sačuvanih članaka i praćenih tema. Da biste ih zadržali, prvo se povežite na internet.',
+      unsynced: {
+        title: 'Neke izmjene nisu sinhronizovane',
+        warning:
+          'Ako se sada odjavite, izgubit ćete posljednje izmjene sačuvanih članaka i praćenih tema. Da biste ih zadržali, prvo se povežite na internet.',
+      },
+      offline: {
+        title: 'Vrelo nije dostupno',
+        warning:
+          'Odjavom se sačuvani članci uklanjaju s ovog uređaja, a bez veze ih ne možete vratiti.',
+      },
       confirm: 'Ipak se odjavi',
       elsewhere: 'Odjavljeni ste.',
     },

@@ -18,6 +18,10 @@ export const saved = inBothLanguages({
       title: 'Save articles to read them later.',
       detail: 'Tap the bookmark on a story. Its summary will open without a connection too.',
     },
+    unavailable: {
+      title: "Couldn't load your saved articles.",
+      detail: 'They are safe in your account. Check your connection.',
+    },
     browse: 'Browse the news',
     unfollow: 'Unfollow {{title}}',
     unsynced: {
@@ -41,6 +45,10 @@ export const saved = inBothLanguages({
     empty: {
       title: 'Sačuvajte članke za kasnije.',
       detail: 'Dodirnite oznaku na vijesti. Njen sažetak možete otvoriti i bez interneta.',
+    },
+    unavailable: {
+      title: 'Sačuvani članci nisu učitani.',
+      detail: 'Čuvaju se na vašem računu. Provjerite internetsku vezu.',
     },
     browse: 'Pregledaj vijesti',
     unfollow: 'Prestani pratiti: {{title}}',
