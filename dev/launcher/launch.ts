@@ -2,7 +2,7 @@ import { MINUTE } from '@vrelo/core';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildLocalConsole } from '../stack/consoleBuild';
-import { requireJava, startEmulators } from '../stack/emulators';
+import { requireJava, restoreSessions, startEmulators } from '../stack/emulators';
 import { enterStack, functionsUrl, type StackAddress } from '../stack/environment';
 import { startMetro } from '../stack/expo';
 import { startGateway } from '../stack/gateway';
@@ -50,6 +50,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
     keep(startMetro(stack, appLog)),
   ]);
   await Promise.all(programs.map((program) => program.ready));
+  await restoreSessions(ports);
   await keep(startGateway(ports, { bindHost, app: loopbackOrigin(ports.metro) }));
 
   console.log(`3/4 Reading the feeds of ${catalogue.length} portals`);

@@ -6,7 +6,7 @@ import which from 'which';
 import { bundleFunctions } from '../../release/bundleFunctions';
 import { functionSecrets, functionSettings, jobRunnerUrl, type StackAddress } from './environment';
 import type { Ports } from './ports';
-import { LOOPBACK, PROJECT_ID, ROOT } from './project';
+import { LOOPBACK, loopbackOrigin, PROJECT_ID, ROOT } from './project';
 import { startProgram, type Program } from './service';
 
 interface EmulatorOptions {
@@ -98,4 +98,20 @@ function firebaseConfig(ports: Ports) {
       ui: { enabled: false },
     },
   };
+}
+
+/** The Auth emulator revokes the sessions of every account that it imports. This undoes that. */
+export async function restoreSessions({ auth }: Ports): Promise<void> {
+  const accounts = `${loopbackOrigin(auth)}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts`;
+  async function call(method: string, request: object): Promise<unknown> {
+    const response = await fetch(`${accounts}:${method}`, {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+      body: JSON.stringify(request),
+    });
+    if (!response.ok) throw new Error(`The Auth emulator refused: ${await response.text()}`);
+    return response.json();
+  }
+  const { userInfo = [] } = (await call('query', {})) as { userInfo?: { localId: string }[] };
+  for (const { localId } of userInfo) await call('update', { localId, validSince: '1' });
 }
