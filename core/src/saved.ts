@@ -55,6 +55,22 @@ export function saveOf(article: Article, source: Source): Save {
   return saveSchema.parse({ article, source });
 }
 
+const CORRECTABLE = [
+  'url',
+  'title',
+  'summary',
+  'imageUrl',
+  'videoUrl',
+  'category',
+  'topicId',
+] as const;
+
+/** Null unless the article now differs in something that the save shows. */
+export function correctedSave(save: Save, article: Article): Save | null {
+  if (CORRECTABLE.every((field) => save.article[field] === article[field])) return null;
+  return saveSchema.parse({ ...save, article: { ...article, sourceId: save.source.id } });
+}
+
 /** The fields that a save lacks take the defaults of their schemas. */
 export function openSave({ article, source }: Save): OpenedSave {
   return { article: articleSchema.parse(article), source: sourceSchema.parse(source) };

@@ -6,6 +6,7 @@ import type { Collection } from '@/saved/Collection';
 import { follow, save, unfollow, unsave } from '@/saved/actions';
 import { saved } from '@/saved/saved';
 import type { SyncProgress } from '@/saved/sync';
+import { useAccount } from '@/store/account';
 
 function useKept<Content>(collection: Collection<Content>) {
   const { entries, ...state } = useStore(collection.store);

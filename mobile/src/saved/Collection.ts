@@ -81,6 +81,21 @@ export class Collection<Content> {
     });
   }
 
+  /**
+   * Replaces content without counting as the reader's action: it is dated just after the action
+   * that it corrects, so it loses to any later one. `correct` gives null to keep the content.
+   */
+  correct(id: string, correct: (content: Content) => Content | null): Promise<void> {
+    return this.enqueue(async (storage) => {
+      const entry = storage.entries.get(id);
+      const content = isKept(entry) && correct(entry.content);
+      if (!content) return;
+      const actedAt = entry.guess ? entry.actedAt : entry.actedAt + 1;
+      if (await storage.write([{ ...entry, content, actedAt, isSynced: false }]))
+        this.options.onAction();
+    });
+  }
+
   /** This alone does not start the reading of the device, so it is free to call at launch. */
   async setAccount(uid: string | null): Promise<void> {
     this.account = uid;

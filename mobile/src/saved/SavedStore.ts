@@ -1,9 +1,11 @@
 import {
+  correctedSave,
   followSchema,
   MINUTE,
   SAVE_LIMIT,
   saveSchema,
   SECOND,
+  type Article,
   type Follow,
   type Save,
   type Topic,
@@ -98,6 +100,13 @@ export class SavedStore {
     const isSent = ({ store }: Collection<Save> | Collection<Follow>) =>
       outboxIn<unknown>(store.getState().entries).length === 0;
     return (await this.sync()) && isSent(this.saves) && isSent(this.follows);
+  }
+
+  /** Brings the saves of these articles up to date with what the server has just sent. */
+  async correctSaves(articles: Article[]): Promise<void> {
+    const { entries } = this.saves.store.getState();
+    for (const article of articles.filter(({ id }) => entries.has(id)))
+      await this.saves.correct(article.id, (save) => correctedSave(save, article));
   }
 
   /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */

@@ -1,6 +1,7 @@
 import { HOUR, SECOND } from '@vrelo/core';
 import { noop } from 'es-toolkit/function';
-import { withTimeout } from 'es-toolkit/promise';
+import { delay, withTimeout } from 'es-toolkit/promise';
+import { fetchedArticles } from '@/api/articles';
 import { queryClient } from '@/api/queryClient';
 import { savedServer } from '@/api/saved';
 import { fetchSuccessors } from '@/api/topics';
@@ -17,15 +18,18 @@ const FLUSH_DEADLINE = 15 * SECOND;
 /** `library` is the folder in which release 1.0 stored these records. */
 export const saved = new SavedStore(savedServer, 'library', () => Date.now());
 
-/** Reads the saves and follows soon after the launch, and from then on keeps them synced. */
+/** Reads the saves and follows soon after the launch, and from then on keeps them current. */
 export function watchSaved(): Stop {
-  const timer = setTimeout(() => void saved.restore(), LAUNCH_PAUSE);
+  const restored = delay(LAUNCH_PAUSE).then(() => saved.restore());
+  const stopCorrecting = fetchedArticles.subscribe(
+    (articles) => void restored.then(() => saved.correctSaves(articles)),
+  );
   const stopSyncing = watch(
     [saved.saves.store, useAccount],
     () => ({ ...useAccount.getState(), isRestored: saved.saves.store.getState().isRestored }),
     ({ isKnown, isRestored }) => (isKnown && isRestored ? whileOnline(keepCurrent) : undefined),
   );
-  return stopAll(() => clearTimeout(timer), stopSyncing);
+  return stopAll(stopCorrecting, stopSyncing);
 }
 
 function keepCurrent(): Stop {

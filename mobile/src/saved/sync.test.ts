@@ -2,7 +2,7 @@ import { device } from '@/store/test/device';
 import { DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { pass } from './test/accounts';
-import { numbered } from './test/Phone';
+import { aSave, numbered } from './test/Phone';
 import { during, expectBothToShow, inOrder, phone, server, tablet } from './test/twoDevices';
 
 const YEAR = 365 * DAY;
@@ -202,6 +202,52 @@ describe('a sync', () => {
     await phone.save('d');
     stop();
     await vi.advanceTimersByTimeAsync(0);
+    expect(phone.outbox).toEqual([]);
+  });
+});
+
+describe("a portal's correction", () => {
+  const contentOn = ({ store }) => store.saves.store.getState().entries.get('a').content;
+  const seeAgain = (fields) =>
+    phone.store.correctSaves([
+      { ...contentOn(phone).article, ...fields },
+      aSave('unsaved').article,
+    ]);
+
+  beforeEach(() =>
+    inOrder(
+      () => phone.save('a'),
+      () => phone.save('b'),
+    ),
+  );
+
+  test.each([false, true])(
+    'reaches every device in its place (already synced: %s)',
+    async (isSynced) => {
+      if (isSynced) await expectBothToShow(['b', 'a']);
+      await seeAgain({ title: 'Ispravka' });
+      await phone.restart();
+      await expectBothToShow(['b', 'a']);
+      expect([phone, tablet].map((it) => contentOn(it).article.title)).toEqual([
+        'Ispravka',
+        'Ispravka',
+      ]);
+    },
+  );
+
+  test('brings back no save that another device removed earlier', async () => {
+    await expectBothToShow(['b', 'a']);
+    await inOrder(
+      () => tablet.remove('a'),
+      () => seeAgain({ title: 'Ispravka' }),
+      () => phone.sync(),
+    );
+    await expectBothToShow(['b']);
+  });
+
+  test('is not seen in a mere change of rank', async () => {
+    await expectBothToShow(['b', 'a']);
+    await seeAgain({ importance: 99, sourceCount: 7 });
     expect(phone.outbox).toEqual([]);
   });
 });
