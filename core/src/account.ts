@@ -57,6 +57,13 @@ export function signInProblemOf(error: unknown): SignInProblem {
   return signInRefusalSchema.safeParse(refusalOf(error)).data ?? 'unreachable';
 }
 
+const waitSchema = z.object({ details: z.object({ retryAt: z.number() }) });
+
+/** When a call that was refused as one too many may be repeated, by the server's clock. */
+export function retryTimeOf(error: unknown): number | undefined {
+  return waitSchema.safeParse(error).data?.details.retryAt;
+}
+
 /** The app and the console say the same. */
 export const SIGN_IN_PROBLEMS: Record<Language, Record<SignInProblem, string>> = {
   en: {

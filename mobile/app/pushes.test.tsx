@@ -22,9 +22,6 @@ jest.mock('@/config/pushChannel', () => ({
   },
 }));
 jest.mock('@/api/devices');
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
-}));
 jest.useFakeTimers();
 
 const handlers = { onReceive: jest.fn(), onOpen: jest.fn() };

@@ -17,6 +17,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Sarajevo' }]),
 }));
 jest.mock('@/platform/caches');
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList's own jestSetup fails in 2.0.2. These are the fixed boxes that it means to give.

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CODE_LIFETIME, MINUTE, SECOND } from '@vrelo/core';
+import { Platform } from 'react-native';
 import { mailCode, openSession } from '@/api/account';
 import { useAccount } from '@/store/account';
-import { noteAddress, noteCodeSent } from '@/store/signInDraft';
+import { beginSignIn, clearSignInDraft, noteCodeSent } from '@/store/signInDraft';
+import { NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -15,7 +17,8 @@ jest.mock('@/api/account', () => ({
 }));
 
 const EMAIL = 'amra@example.com';
-const refusal = (reason) => Object.assign(new Error(reason), { details: { reason } });
+const refusal = (reason, more) =>
+  Object.assign(new Error(reason), { details: { reason, ...more } });
 const addressField = () => screen.getByLabelText('E-mail address');
 const codeField = () => screen.getByLabelText('Six-digit code');
 const pass = (time) => act(() => jest.advanceTimersByTimeAsync(time));
@@ -36,12 +39,12 @@ function renderCodeStep(options) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: NOW });
   jest.clearAllMocks();
   mailCode.mockResolvedValue({ resendIn: MINUTE });
   openSession.mockResolvedValue('uid1');
   useAccount.setState({ account: null, isKnown: true });
-  noteAddress('');
+  clearSignInDraft();
 });
 
 test('an address and a pasted code sign in and close the screen', async () => {
@@ -52,6 +55,7 @@ test('an address and a pasted code sign in and close the screen', async () => {
   expect(mailCode).toHaveBeenCalledWith(EMAIL, 'en');
 
   expect(codeField().props).toMatchObject({ inputMode: 'numeric', autoComplete: 'one-time-code' });
+  expect(codeField()).toHaveProp('caretHidden', Platform.OS === 'ios');
   await type(codeField(), '123 456');
   await waitFor(() => expect(mockNavigation.goBack).toHaveBeenCalledTimes(1));
   expect(openSession.mock.calls).toMatchObject([
@@ -77,6 +81,8 @@ test('two addresses, or half a code, never reach the server', async () => {
 
 test.each([
   [refusal('tooManyRequests'), /Too many codes/],
+  [refusal('tooManyRequests', { retryAt: NOW + 41.5 * MINUTE }), /Try again in 42 minutes/],
+  [refusal('tooManyRequests', { retryAt: NOW + 500 * MINUTE }), /Try again in 9 hours/],
   [refusal('addressRejected'), /Check it for typos/],
   [refusal('mailFailed'), /couldn't send/],
   [new Error('deadline-exceeded'), /can't be reached/],
@@ -101,6 +107,19 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(screen.queryByRole('button', { name: 'Pošalji novi kod' }) !== null).toBe(offersAnother);
   expect(useAccount.getState().account).toBeNull();
+});
+
+test.each([
+  ['comes back to the awaited code', 0, true],
+  ['gave up, and signs in later for another reason', CODE_LIFETIME, false],
+])('a reader who came for the digest and %s', async (_, time, wantsDigest) => {
+  beginSignIn({ wantsDigest: true });
+  noteCodeSent(EMAIL, MINUTE);
+  await pass(time);
+  beginSignIn({ wantsDigest: false });
+  renderCodeStep();
+  await type(codeField(), '123456');
+  expect(openSession.mock.calls).toMatchObject([[{ wantsDigest }]]);
 });
 
 test('a code that is being checked is neither changed nor sent twice', async () => {

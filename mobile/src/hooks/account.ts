@@ -1,20 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
-import { languageSchema, signInProblemOf, type SignInProblem } from '@vrelo/core';
+import { signInProblemOf, type SignInProblem } from '@vrelo/core';
 import { getCalendars } from 'expo-localization';
 import { mailCode } from '@/api/account';
 import { i18n } from '@/i18n/i18n';
+import { randomSecret } from '@/platform/randomSecret';
 import { flushSaved } from '@/saved/saved';
 import { signIn, signOut } from '@/saved/session';
-import { noteCodeEnded, noteCodeSent } from '@/store/signInDraft';
+import { readerLanguage, useDevice } from '@/store/device';
+import { beginSignIn, noteCodeEnded, noteCodeSent, useSignInDraft } from '@/store/signInDraft';
+import { showToast } from '@/store/toast';
+import { useRootNavigation } from './navigation';
 
 const ENDED: SignInProblem[] = ['expiredCode', 'tooManyTries'];
 
-const language = () => languageSchema.parse(i18n.language);
+export function useOpenSignIn(purpose: { wantsDigest: boolean }): () => void {
+  const navigation = useRootNavigation();
+  return () => {
+    beginSignIn(purpose);
+    navigation.navigate('SignIn');
+  };
+}
 
 export function useCodeRequest() {
   return useMutation({
     networkMode: 'always',
-    mutationFn: (email: string) => mailCode(email, language()),
+    mutationFn: (email: string) => mailCode(email, readerLanguage()),
     onSuccess: ({ resendIn }, email) => noteCodeSent(email, resendIn),
   });
 }
@@ -22,13 +32,13 @@ export function useCodeRequest() {
 export function useCodeCheck(email: string) {
   return useMutation({
     networkMode: 'always',
-    mutationFn: (code: string) =>
-      signIn({
-        email,
-        code,
-        language: language(),
-        timezone: getCalendars()[0].timeZone ?? undefined,
-      }),
+    mutationFn: async (code: string) => {
+      useSignInDraft.setState(({ attemptId }) => ({ attemptId: attemptId ?? randomSecret() }));
+      const { attemptId, wantsDigest } = useSignInDraft.getState();
+      const { timezone } = useDevice.getState();
+      await signIn({ email, code, attemptId, wantsDigest, language: readerLanguage(), timezone });
+      if (wantsDigest) showToast({ message: i18n.t('account:digestOn') });
+    },
     onError: (error) => {
       if (ENDED.includes(signInProblemOf(error))) noteCodeEnded();
     },

@@ -9,7 +9,7 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { accountRecord, setAccount, useAccount } from '@/store/account';
 import { whileOnline } from '@/store/device';
-import { noteAddress, restoreSignInDraft } from '@/store/signInDraft';
+import { clearSignInDraft, restoreSignInDraft } from '@/store/signInDraft';
 import { showToast } from '@/store/toast';
 import { stopAll, type Stop } from '@/store/watch';
 import { saved } from './saved';
@@ -43,7 +43,7 @@ export async function signIn(credentials: Credentials): Promise<void> {
   watchAuth(uid);
   void saved.setAccount(uid);
   await setAccount({ uid, email: credentials.email });
-  noteAddress('');
+  clearSignInDraft();
 }
 
 export async function signOut({ endedElsewhere = false } = {}): Promise<void> {

@@ -7,8 +7,7 @@ import { Icon, IconDisc } from '@/components/ui/Icon';
 import { ConfirmDialog } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSignOut } from '@/hooks/account';
-import { useRootNavigation } from '@/hooks/navigation';
+import { useOpenSignIn, useSignOut } from '@/hooks/account';
 import { useSyncStatus } from '@/hooks/saved';
 import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
 import { useRelativeTime } from '@/hooks/time';
@@ -18,7 +17,7 @@ import { useNetwork } from '@/store/network';
 
 export function AccountCard() {
   const { t } = useTranslation('account');
-  const navigation = useRootNavigation();
+  const openSignIn = useOpenSignIn({ wantsDigest: false });
   const { account, isKnown } = useAccount();
   if (!isKnown) return null;
   return (
@@ -26,10 +25,7 @@ export function AccountCard() {
       {account ? (
         <SignedInRow email={account.email} />
       ) : (
-        <Touchable
-          className="flex-row items-center gap-2 p-4"
-          onPress={() => navigation.navigate('SignIn')}
-        >
+        <Touchable className="flex-row items-center gap-2 p-4" onPress={openSignIn}>
           <Identity>
             <Text variant="headline">{t('invitation.title')}</Text>
             <Text variant="caption" tone="muted">

@@ -54,6 +54,7 @@ export function AddressStep({ typedEarlier }: AddressStepProps) {
       lead={t('address.lead')}
       field={input}
       problem={problem}
+      error={request.error}
     >
       <Button
         label={t(request.isPending ? 'address.busy' : 'address.submit')}

@@ -1,7 +1,7 @@
 import { CODE_LENGTH } from '@vrelo/core';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
 import { FieldFrame } from './SignInStep';
@@ -50,7 +50,8 @@ export function CodeField({ ref, code, isInvalid, onChange, onSubmit }: CodeFiel
         autoComplete="one-time-code"
         inputMode="numeric"
         submitBehavior="submit"
-        caretHidden
+        // Android offers Paste only where it shows a caret, which the opacity hides anyway.
+        caretHidden={Platform.OS !== 'android'}
         // iOS gives no touches, and so no Paste menu, to a view that is wholly transparent.
         className="absolute size-full text-body text-transparent opacity-[0.02] web:outline-none"
       />

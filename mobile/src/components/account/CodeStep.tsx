@@ -66,6 +66,7 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
       lead={t('code.lead', { email, minutes: CODE_LIFETIME / MINUTE })}
       field={input}
       problem={problem}
+      error={error}
     >
       {request.isSuccess && (
         <Text role="status" aria-live="polite" variant="detail" tone="muted">

@@ -1,4 +1,4 @@
-import type { SignInProblem } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, retryTimeOf, type SignInProblem } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/theme';
+import { useNow } from '@/hooks/time';
 
 /** On a shorter screen the picture would push the button under the keyboard. */
 const ROOMY_HEIGHT = 800;
@@ -17,11 +18,20 @@ interface SignInStepProps {
   lead: string;
   field: ReactNode;
   problem: SignInProblem | null;
+  /** What the server answered, which may say how long to wait. */
+  error: unknown;
   children: ReactNode;
 }
 
-export function SignInStep({ icon, title, lead, field, problem, children }: SignInStepProps) {
-  const { t } = useTranslation('account');
+export function SignInStep({
+  icon,
+  title,
+  lead,
+  field,
+  problem,
+  error,
+  children,
+}: SignInStepProps) {
   const hasLargeText = useHasLargeText();
   const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT && !hasLargeText;
   const scroller = useRef<ScrollView>(null);
@@ -54,10 +64,24 @@ export function SignInStep({ icon, title, lead, field, problem, children }: Sign
         <Text tone="muted">{lead}</Text>
       </View>
       {field}
-      {problem && <InlineError message={t(`problem.${problem}`)} />}
+      {problem && <Problem problem={problem} error={error} />}
       {children}
     </ScrollView>
   );
+}
+
+function Problem({ problem, error }: { problem: SignInProblem; error: unknown }) {
+  const { t } = useTranslation('account');
+  const now = useNow();
+  const retryAt = retryTimeOf(error) ?? 0;
+  const wait = retryAt - now;
+  // No allowance takes longer to come back, so any other wait means that the phone's clock is wrong.
+  if (wait <= 0 || wait > DAY + HOUR) return <InlineError message={t(`problem.${problem}`)} />;
+  const message =
+    wait < 2 * HOUR
+      ? t('waitMinutes', { count: Math.ceil(wait / MINUTE) })
+      : t('waitHours', { count: Math.ceil(Math.min(wait, DAY) / HOUR) });
+  return <InlineError message={message} />;
 }
 
 interface FieldFrameProps {

@@ -4,9 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
+import { useOpenSignIn } from '@/hooks/account';
 import { useReaderLanguage } from '@/hooks/device';
 import { useDigestSettings } from '@/hooks/digest';
-import { useRootNavigation } from '@/hooks/navigation';
 import { Segments } from '@/components/settings/Segments';
 import { SettingsRow, SwitchRow } from '@/components/settings/SettingsRow';
 import { IconButton } from '@/components/ui/Button';
@@ -24,7 +24,7 @@ const readable = (zone: string) => zone.replaceAll('_', ' ');
 
 export function DigestRow() {
   const { t } = useTranslation('settings');
-  const navigation = useRootNavigation();
+  const openSignIn = useOpenSignIn({ wantsDigest: true });
   const uid = useAccount(({ account }) => account?.uid);
   if (uid !== undefined) return <Subscription key={uid} uid={uid} />;
   return (
@@ -33,7 +33,7 @@ export function DigestRow() {
       label={t('digest.label')}
       detail={t('digest.signInFirst')}
       isOn={false}
-      onChange={() => navigation.navigate('SignIn')}
+      onChange={openSignIn}
     />
   );
 }
