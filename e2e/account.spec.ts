@@ -59,6 +59,9 @@ test('a reader signs in past every mistake, stays signed in offline, and signs o
   await cutOffBackend(page);
   await page.reload();
   await expect(page.getByText('Will sync when connected')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(page.getByText("Vrelo can't be reached")).toBeVisible();
+  await button(page, 'Cancel').click();
   await reachBackend(page);
   await page.reload();
   await expect(page.getByText('Everything is synced')).toBeVisible();
@@ -97,6 +100,47 @@ test('a silent Auth server holds up no news, and a failing one signs nobody out'
   await page.goto('/settings');
   await expect(page.getByText('Everything is synced · just now')).toBeVisible();
 });
+
+test('a reader who came for the digest gets it, although the network drops after the right code', async ({
+  page,
+}) => {
+  const digest = page.getByRole('switch', { name: 'Daily e-mail digest' });
+  await page.goto('/settings');
+  await digest.click();
+  await emailField(page).fill(EMAIL);
+  const code = await codeAfter(EMAIL, () => button(page, 'Send code').click());
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route(/verifyCode/, loseAnswer, { times: 1 });
+
+  await codeField(page).fill(code);
+  await expectAlert(page, "Vrelo can't be reached");
+  await button(page, 'Sign in').click();
+
+  await expectAlert(page, 'The daily digest is on.');
+  await expect(digest).toBeChecked();
+});
+
+for (const steps of [['Sign out'], ['Delete account', 'Delete for good']]) {
+  test(`"${steps[0]}" leaves nothing of what the reader read or searched for`, async ({ page }) => {
+    const [{ id }] = await publish([{ title: 'Otvoren novi most' }]);
+    const storedReadMarks = () => page.evaluate(() => localStorage.getItem('vrelo/readMarks'));
+    await signIn(page, EMAIL);
+    await openTab(page, 'Search');
+    await page.getByRole('searchbox').fill('mostovima');
+    await headline(page, 'Otvoren novi most').click();
+    await expect.poll(storedReadMarks).toContain(id);
+    await button(page, 'Back').click();
+
+    await openTab(page, 'Settings');
+    for (const name of steps) await button(page, name).click();
+    await expect(invitation(page)).toBeVisible();
+
+    await openTab(page, 'Search');
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('mostovima');
+    expect(await storedReadMarks()).not.toContain(id);
+  });
+}
 
 test('deleting the account asks first, survives a failure, and signs out the other devices', async ({
   page,

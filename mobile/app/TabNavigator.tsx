@@ -6,6 +6,7 @@ import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { TabRoutes } from '@/hooks/navigation';
 import { Icon } from '@/components/ui/Icon';
 import { useColours } from '@/hooks/theme';
+import { useAccount } from '@/store/account';
 import { COLUMN_WIDTH, TAB_BAR_HEIGHT, TAB_LABEL } from '@/theme/tokens';
 import { CategoriesScreen } from './screens/CategoriesScreen';
 import { HomeScreen } from './screens/HomeScreen';
@@ -28,6 +29,7 @@ export function TabNavigator() {
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const reader = useAccount(({ signOutCount }) => String(signOutCount));
 
   return (
     <Tabs.Navigator
@@ -60,7 +62,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Categories" component={CategoriesScreen} />
-      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} navigationKey={reader} />
       <Tabs.Screen name="Saved" component={SavedScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

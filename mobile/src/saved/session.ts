@@ -7,25 +7,35 @@ import {
   type Credentials,
 } from '@/api/account';
 import { i18n } from '@/i18n/i18n';
-import { accountRecord, setAccount, useAccount } from '@/store/account';
+import { accountRecord, clearAccount, setAccount, useAccount } from '@/store/account';
 import { whileOnline } from '@/store/device';
+import { useReadMarks } from '@/store/readMarks';
+import { forgetAllQueries } from '@/store/recentQueries';
 import { clearSignInDraft, restoreSignInDraft } from '@/store/signInDraft';
 import { showToast } from '@/store/toast';
 import { stopAll, type Stop } from '@/store/watch';
+import type { EraseScope } from './CollectionStorage';
 import { saved } from './saved';
 
 let stopWatching: (() => void) | undefined;
 
 const currentUid = () => useAccount.getState().account?.uid;
 
-/** Auth keeps its user offline, but drops them on any server error, so unsynced changes are kept. */
+/** Auth drops a user who was deleted, disabled or revoked. The last may return for unsynced changes. */
 function watchAuth(uid: string): void {
   stopWatching?.();
   stopWatching = watchUser((authUid) => {
-    if (authUid === uid) return;
-    stopWatching?.();
-    void saved.eraseAccount('synced').then(() => setAccount(null, { endedElsewhere: true }));
+    if (authUid !== uid) void forgetReader('synced', true);
   });
+}
+
+/** The account's record goes last, so that a kill halfway leaves the reader signed in. */
+async function forgetReader(scope: EraseScope, endedElsewhere: boolean): Promise<void> {
+  stopWatching?.();
+  forgetAllQueries();
+  useReadMarks.setState(useReadMarks.getInitialState());
+  await saved.eraseAccount(scope);
+  await clearAccount(endedElsewhere);
 }
 
 export async function restoreSession(): Promise<void> {
@@ -47,11 +57,8 @@ export async function signIn(credentials: Credentials): Promise<void> {
 }
 
 export async function signOut({ endedElsewhere = false } = {}): Promise<void> {
-  stopWatching?.();
-  // Saved goes first, so that a kill halfway leaves nothing behind a reader who is signed out.
-  const forget = saved.eraseAccount('everything').then(() => setAccount(null, { endedElsewhere }));
   // Auth may first wait out a silent network, so the device forgets the account without it.
-  await Promise.allSettled([forget, closeSession()]);
+  await Promise.allSettled([forgetReader('everything', endedElsewhere), closeSession()]);
 }
 
 /** Signs this device out if the account was deleted on another. */

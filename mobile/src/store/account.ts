@@ -11,22 +11,30 @@ interface AccountState {
   isKnown: boolean;
   /** The last session ended without the reader asking for it on this device. */
   endedElsewhere: boolean;
+  /** A key for screens that must forget a reader who has left. */
+  signOutCount: number;
 }
 
 export const useAccount = create<AccountState>(() => ({
   account: null,
   isKnown: false,
   endedElsewhere: false,
+  signOutCount: 0,
 }));
 
-/** Auth holds no address, and asks the network before it names its user. This does neither. */
+/** Kept beside Auth's user, which has no address and is known only after a network call. */
 export const accountRecord = deviceRecord('account', accountSchema);
 
-export async function setAccount(
-  account: Account | null,
-  { endedElsewhere = false } = {},
-): Promise<void> {
-  if (!account) await accountRecord.remove();
-  else if (!(await accountRecord.write(account))) reportUnstoredChoice();
-  useAccount.setState({ account, isKnown: true, endedElsewhere });
+export async function setAccount(account: Account): Promise<void> {
+  if (!(await accountRecord.write(account))) reportUnstoredChoice();
+  useAccount.setState({ account, isKnown: true, endedElsewhere: false });
+}
+
+export async function clearAccount(endedElsewhere: boolean): Promise<void> {
+  await accountRecord.remove();
+  useAccount.setState(({ signOutCount }) => ({
+    account: null,
+    endedElsewhere,
+    signOutCount: signOutCount + 1,
+  }));
 }
