@@ -127,3 +127,16 @@ test('a reader who said "Not now" later hears of a followed topic', async ({ pag
   await expect(heading(page, second.title)).toBeVisible();
   expect(calls).toHaveLength(2);
 });
+
+test('a damaged push record and "Not now" leave no token on the server', async ({ page }) => {
+  const tokens = async () => (await devices()).flatMap(({ token }) => token ?? []);
+  await page.goto('/');
+  await answerPrompt(page, 'Allow');
+  await expect.poll(tokens).toHaveLength(1);
+
+  await page.addInitScript(() => localStorage.setItem('vrelo/pushes', '{"vers'));
+  await page.reload();
+  await button(page, 'Not now').click();
+
+  await expect.poll(tokens).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { removeArticle } from '../backend/src/news/editArticles';
 import { createTopic, mergeTopics } from '../backend/src/news/editTopics';
+import { storeDrafts } from '../backend/src/news/storeDrafts';
 import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expectAccessible } from './support/axe';
 import { cutOffBackend, reachBackend } from './support/backend';
@@ -90,6 +91,44 @@ test('a long swipe removes a save, and undo puts it back in its place', async ({
   await page.mouse.up();
   await expectSaved(page, ['Vijest 3', 'Vijest 2']);
   await expectAccessible(page);
+});
+
+test('a double tap removes one save or follow, and Undo restores all that just went', async ({
+  page,
+}) => {
+  const articles = await publish(politics(3));
+  for (const [index, id] of ['nacrt', 'budzet'].entries()) {
+    await createTopic({ id, title: `Tema ${id}` }, [articles[index].id], Date.now());
+    await page.goto(`/topic/${id}`);
+    await page.getByRole('button', { name: 'Follow topic' }).click();
+    await expect(page.getByText('Following topic')).toBeVisible();
+  }
+  await storeSaves(page, 3);
+  await page.goto('/saved');
+  const tiles = page.getByTestId('topic-tile');
+
+  await bookmarkOf(page, 'Stara 3').dblclick({ delay: 40 });
+  await page.getByRole('button', { name: 'Unfollow Tema budzet' }).dblclick({ delay: 40 });
+  await expectSaved(page, ['Stara 2', 'Stara 1']);
+  await expect(tiles).toHaveCount(1);
+
+  await toast(page).getByRole('button', { name: 'Undo' }).click();
+  await expectSaved(page, ['Stara 3', 'Stara 2', 'Stara 1']);
+  await expect(tiles).toHaveCount(2);
+});
+
+test("a portal's correction reaches the save, offline too", async ({ page }) => {
+  const [draft] = await publish(politics(1));
+  await page.goto('/');
+  await saveStories(page, 'Vijest 1');
+  await storeDrafts([{ ...draft, title: 'Ispravka' }], Date.now());
+  await page.goto('/');
+  await openTab(page, 'Saved');
+  await expectSaved(page, ['Ispravka']);
+
+  await cutOffBackend(page);
+  await page.reload();
+  await expectSaved(page, ['Ispravka']);
 });
 
 test('Saved lists a followed topic, and its successor after a merge', async ({ page }) => {

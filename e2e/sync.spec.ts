@@ -3,6 +3,7 @@ import { findAccount } from '../backend/src/accounts/ensureAccount';
 import { profileRef } from '../backend/src/accounts/refs';
 import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { shownList } from './support/lists';
 import { publish, series } from './support/newsroom';
 import { bookmarkOf, expectSaved, saveStories } from './support/saved';
 import { openTab } from './support/screen';
@@ -85,4 +86,32 @@ test('acceptance check 10: three anonymous saves reach the account and a second 
     await expect(second.getByText('Save articles to read them later.')).toBeVisible();
     await expectNothingStored(second);
   });
+});
+
+test('Saved is loading, and never empty, until a first sync has finished', async ({ page }) => {
+  const pulls = /users\/[^/]+:runQuery/;
+  const held = [];
+  await page.route(pulls, (route) => held.push(route));
+  await signIn(page, EMAIL);
+  await openTab(page, 'Saved');
+  await expect(shownList(page).getByTestId('article-skeleton').first()).toBeVisible();
+
+  await page.route(pulls, (route) => route.abort());
+  for (const route of held) await route.abort();
+  await expect(page.getByText("Couldn't load your saved articles.")).toBeVisible();
+
+  await page.unroute(pulls);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Save articles to read them later.')).toBeVisible();
+});
+
+test("a server's answer ends an offline state that the system never took back", async ({
+  page,
+}) => {
+  await publish(series('Vijest', 1, { category: 'politics' }));
+  await signIn(page, EMAIL);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+  await saveStories(page, 'Vijest 1');
+  await expectInAccount(['Vijest 1']);
 });

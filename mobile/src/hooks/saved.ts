@@ -1,10 +1,17 @@
-import { openSave, type Article, type OpenedSave, type Source, type Topic } from '@vrelo/core';
+import {
+  MINUTE,
+  openSave,
+  type Article,
+  type OpenedSave,
+  type Source,
+  type Topic,
+} from '@vrelo/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isKept, keptIn, outboxIn, type Entries } from '@/saved/entry';
 import type { Collection } from '@/saved/Collection';
 import { follow, save, unfollow, unsave } from '@/saved/actions';
-import { saved } from '@/saved/saved';
+import { checkMergedFollows, saved } from '@/saved/saved';
 import type { SyncProgress } from '@/saved/sync';
 import { useAccount } from '@/store/account';
 
@@ -48,6 +55,8 @@ export function useSaveToggle(article: Article, source: Source | undefined) {
 
 export function useFollowToggle({ id, title }: Pick<Topic, 'id' | 'title'>) {
   const isFollowed = useStore(saved.follows.store, ({ entries }) => isKept(entries.get(id)));
+  // Topics merge by themselves, so one that the reader follows may have become this one.
+  useEffect(() => checkMergedFollows(MINUTE), [id]);
   return { isFollowed, toggle: () => void (isFollowed ? unfollow(id) : follow(id, title)) };
 }
 

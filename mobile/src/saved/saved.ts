@@ -33,15 +33,15 @@ export function watchSaved(): Stop {
 }
 
 function keepCurrent(): Stop {
-  queryClient
-    .query({
-      queryKey: ['mergedFollows', useAccount.getState().account?.uid],
-      queryFn: () => saved.followSuccessors(fetchSuccessors).then(() => null),
-      staleTime: HOUR,
-      gcTime: Infinity,
-    })
-    .catch(noop);
+  checkMergedFollows(HOUR);
   return saved.keepSynced();
+}
+
+/** Moves follows of merged topics to their successors, unless that was done within `staleTime`. */
+export function checkMergedFollows(staleTime: number): void {
+  const queryKey = ['mergedFollows', useAccount.getState().account?.uid];
+  const queryFn = () => saved.followSuccessors(fetchSuccessors).then(() => null);
+  queryClient.query({ queryKey, queryFn, staleTime, gcTime: Infinity }).catch(noop);
 }
 
 /** For sign-out: tries to upload what waits, and is false if it could not. */
