@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { uploadDevice } from '@/api/devices';
+import { PushBannerHost } from '@/components/push/PushBanner';
 import { PushRows } from '@/components/push/PushRows';
 import { TopicPushHint } from '@/components/push/TopicPushHint';
 import { usePushState, useRegistration } from '@/push/pushState';

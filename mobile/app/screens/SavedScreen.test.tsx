@@ -7,6 +7,7 @@ import { fetchTopic } from '@/api/topics';
 import { ArticleActions } from '@/components/article/ArticleActions';
 import { ToastHost } from '@/components/ui/Toast';
 import { saved } from '@/saved/saved';
+import { useAccount } from '@/store/account';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SavedScreen } from './SavedScreen';
@@ -43,6 +44,7 @@ beforeEach(async () => {
   for (const collection of [saved.saves, saved.follows])
     for (const id of collection.store.getState().entries.keys()) await collection.remove(id);
   tapLightly.mockClear();
+  useAccount.setState({ isKnown: true });
 });
 
 it('saves with a haptic, and says so when the phone refuses', async () => {
@@ -78,7 +80,7 @@ it('removes a swiped row, with undo', async () => {
 it('takes a double tap for one removal, and undoes all that just went', async () => {
   await showSaved('Prva', 'Druga', 'Treca');
   const tapFirst = () =>
-    userEvent.press(screen.getAllByRole('button', { name: 'Remove from saved' })[0]);
+    userEvent.press(screen.getAllByLabelText('Remove from saved', { hidden: true })[0]);
   await tapFirst();
   await tapFirst();
   expect(titles()).toHaveLength(2);

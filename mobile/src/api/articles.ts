@@ -18,8 +18,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import * as z from 'zod';
-import { createStore } from 'zustand';
 import { publicFirestore } from './backend';
+import { noteFetched } from './fetchedArticles';
 import { validArticles, validItemsOf } from './schemas';
 
 /** The articles that have this value in this field. */
@@ -38,14 +38,6 @@ const validCursors = validItemsOf(
   articleFields.pick({ publishedAt: true }).extend({ id: z.string() }),
 );
 
-/** The articles of the latest answer, for whoever keeps copies that may need correcting. */
-export const fetchedArticles = createStore<Article[]>(() => []);
-
-function announce(articles: Article[]): Article[] {
-  fetchedArticles.setState(articles, true);
-  return articles;
-}
-
 async function readDocuments(...constraints: QueryConstraint[]): Promise<unknown[]> {
   const articles = collection(publicFirestore, PATHS.articles);
   const { docs } = await getDocs(query(articles, ...constraints, limit(PAGE_SIZE)));
@@ -62,14 +54,14 @@ export async function fetchPage(scope: Scope | null, after: ArticleCursor | null
   // Invalid documents still fill the page and move the cursor, or they would end the list early.
   const isFull = documents.length === PAGE_SIZE;
   return {
-    articles: announce(validArticles.parse(documents)),
+    articles: noteFetched(validArticles.parse(documents)),
     next: (isFull ? validCursors.parse(documents).at(-1) : null) ?? null,
   };
 }
 
 /** Those that still exist, of at most a page of ids. */
 export async function fetchArticles(ids: string[]): Promise<Article[]> {
-  return announce(validArticles.parse(await readDocuments(where(documentId(), 'in', ids))));
+  return noteFetched(validArticles.parse(await readDocuments(where(documentId(), 'in', ids))));
 }
 
 /** The id may come from a link, and so be anything. */

@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@vrelo/core';
 import { noop } from 'es-toolkit/function';
 import { delay, withTimeout } from 'es-toolkit/promise';
-import { fetchedArticles } from '@/api/articles';
+import { fetchedArticles } from '@/api/fetchedArticles';
 import { queryClient } from '@/api/queryClient';
 import { savedServer } from '@/api/saved';
 import { fetchSuccessors } from '@/api/topics';
