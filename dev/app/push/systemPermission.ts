@@ -2,7 +2,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { randomSecret } from '@/platform/randomSecret';
-import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { deviceRecord, keepSettings } from '@/store/deviceRecord';
 
 const permissionSchema = z.object({ isAllowed: z.boolean().nullable(), token: z.string() });
 
@@ -14,7 +14,7 @@ export const useSystemPermission = create<z.infer<typeof permissionSchema>>(() =
 
 export const useSystemWindow = create<'prompt' | 'settings' | null>(() => null);
 
-const restored = keepOnDevice(useSystemPermission, deviceRecord('localSystem', permissionSchema));
+const restored = keepSettings(useSystemPermission, deviceRecord('localSystem', permissionSchema));
 
 export async function allowedToken(): Promise<string | null> {
   await restored;

@@ -2,7 +2,7 @@ import { deviceSecretSchema, instantSchema } from '@vrelo/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { pushChannel } from '@/config/pushChannel';
-import { deviceRecord, keepOnDevice } from '@/store/deviceRecord';
+import { deviceRecord, keepSettings } from '@/store/deviceRecord';
 
 /** Each field falls back by itself, so a damaged or newly added one resets no other. */
 const pushStateSchema = z.object({
@@ -29,13 +29,13 @@ export const usePushState = create(() => pushStateSchema.parse({}));
 export const useRegistration = create(() => registrationSchema.parse({}));
 
 export async function restorePushState(): Promise<void> {
-  await keepOnDevice(useRegistration, deviceRecord('pushRegistration', registrationSchema));
+  await keepSettings(useRegistration, deviceRecord('pushRegistration', registrationSchema));
   if (useRegistration.getState().secret === null) {
     // Release 1.0 kept both in one record.
     const { data } = await deviceRecord('pushes', registrationSchema).read();
     if (data?.secret) useRegistration.setState(data);
   }
-  await keepOnDevice(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
+  await keepSettings(usePushState, deviceRecord('pushes', pushStateSchema), (state, before) =>
     PUSH_TOGGLES.some((toggle) => state[toggle] !== before[toggle]),
   );
 }

@@ -2,6 +2,7 @@ import type { PushContent } from '@vrelo/core';
 import { create } from 'zustand';
 import { pushChannel, type PushHandler } from '@/config/pushChannel';
 import { useDevice } from '@/store/device';
+import { forgetAtSignOut } from '@/store/deviceRecord';
 import { useNetwork } from '@/store/network';
 import { stopAll, watch, type Stop } from '@/store/watch';
 import { askForPushes, recheckPermission, usePushState } from './pushState';
@@ -20,6 +21,7 @@ interface ReceivedPush {
 
 /** Those that arrived while the app was open, newest first, until they are opened or dismissed. */
 export const useReceivedPushes = create<ReceivedPush[]>(() => []);
+forgetAtSignOut(useReceivedPushes);
 
 /** Follows the system's permission, keeps the server's record in step, and hands pushes over. */
 export function watchPushes({ onReceive, onOpen }: PushHandlers): Stop {

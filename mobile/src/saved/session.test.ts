@@ -24,6 +24,26 @@ test("signing out erases the account's saves and follows before its own record",
   expect(deletions).toHaveBeenLastCalledWith('vrelo/account');
 });
 
+test.each([
+  ['signing out', () => app.signOut()],
+  ['a session that Auth ends', dropAuthUser],
+])("%s forgets what the reader did, and keeps the device's settings", async (_, leave) => {
+  const preferences = app.usePreferences.getState();
+  await leave();
+  expect(app.useRecentQueries.getState().queries).toEqual([]);
+  expect(app.useReadMarks.getState().articleIds).toEqual([]);
+  expect(app.usePreferences.getState()).toBe(preferences);
+
+  const outlasting = /^vrelo\/(preferences|pushes|pushRegistration|frontPage|lists\/|library\/)/;
+  expect([...device.records.keys()].filter((key) => !outlasting.test(key))).toEqual([]);
+});
+
+test('signing out also removes a record that could not be read at launch', async () => {
+  device.failsToRead = (key) => key === 'vrelo/recentQueries';
+  await (await launch()).signOut();
+  expect(device.records.has('vrelo/recentQueries')).toBe(false);
+});
+
 test('a session that Auth ends keeps only what has not synced', async () => {
   await dropAuthUser();
   expect(recordsOfAccount()).toEqual(['vrelo/library/saved/kros', 'vrelo/library/saved/sajam']);

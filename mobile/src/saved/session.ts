@@ -9,8 +9,7 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { accountRecord, clearAccount, setAccount, useAccount } from '@/store/account';
 import { whileOnline } from '@/store/device';
-import { useReadMarks } from '@/store/readMarks';
-import { forgetAllQueries } from '@/store/recentQueries';
+import { forgetPersonalData } from '@/store/deviceRecord';
 import { clearSignInDraft, restoreSignInDraft } from '@/store/signInDraft';
 import { showToast } from '@/store/toast';
 import { stopAll, type Stop } from '@/store/watch';
@@ -32,9 +31,7 @@ function watchAuth(uid: string): void {
 /** The account's record goes last, so that a kill halfway leaves the reader signed in. */
 async function forgetReader(scope: EraseScope, endedElsewhere: boolean): Promise<void> {
   stopWatching?.();
-  forgetAllQueries();
-  useReadMarks.setState(useReadMarks.getInitialState());
-  await saved.eraseAccount(scope);
+  await Promise.all([forgetPersonalData(), saved.eraseAccount(scope)]);
   await clearAccount(endedElsewhere);
 }
 

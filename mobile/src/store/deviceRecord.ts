@@ -71,7 +71,7 @@ export const reportUnstoredChoice = () => unstoredChoices.setState((count) => co
  * Fills the store from the record, and from then on saves each change. A change that is not saved
  * still acts, and is reported if `isChoice` says that the reader would miss it.
  */
-export async function keepOnDevice<T>(
+export async function keepSettings<T>(
   store: StoreApi<T>,
   record: DeviceRecord<T>,
   isChoice?: (state: T, before: T) => boolean,
@@ -86,3 +86,22 @@ export async function keepOnDevice<T>(
   }
   store.subscribe((state, before) => void save(state, before));
 }
+
+const personalData = new Map<object, () => Promise<unknown>>();
+
+/** Declares that a store, and its record if it has one, must not pass to the next reader. */
+export function forgetAtSignOut<T>(store: StoreApi<T>, record?: DeviceRecord<T>): void {
+  personalData.set(store, async () => {
+    store.setState(store.getInitialState(), true);
+    await record?.remove();
+  });
+}
+
+export const forgetPersonalData = () =>
+  Promise.all([...personalData.values()].map((forget) => forget()));
+
+/** As `keepSettings`, until the reader signs out. Use it for all but the device's settings. */
+export const keepOnDevice: typeof keepSettings = (store, record, isChoice) => {
+  forgetAtSignOut(store, record);
+  return keepSettings(store, record, isChoice);
+};

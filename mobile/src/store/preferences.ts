@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import { validItemsOf } from '@/api/schemas';
-import { deviceRecord, keepOnDevice } from './deviceRecord';
+import { deviceRecord, keepSettings } from './deviceRecord';
 
 export const AUTOPLAY_MODES = ['always', 'wifi', 'never'] as const;
 
@@ -30,7 +30,7 @@ const isChoice = (state: Preferences, before: Preferences) =>
   !shallow(state, { ...before, lastCategory: state.lastCategory });
 
 export function restorePreferences(): Promise<void> {
-  return keepOnDevice(usePreferences, deviceRecord('preferences', preferencesSchema), isChoice);
+  return keepSettings(usePreferences, deviceRecord('preferences', preferencesSchema), isChoice);
 }
 
 export function setPreferences(changed: Partial<Preferences>): void {

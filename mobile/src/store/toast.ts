@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '@/i18n/i18n';
+import { forgetAtSignOut } from './deviceRecord';
 
 export interface Toast {
   message: string;
@@ -11,6 +12,8 @@ export interface Toast {
 }
 
 export const useShownToast = create<Toast | null>(() => null);
+// Its Undo would bring back what the last reader removed.
+forgetAtSignOut(useShownToast);
 
 /** Says briefly what happened, in place of any earlier toast. A tap dismisses it. */
 export function showToast(toast: Toast): void {
