@@ -17,9 +17,8 @@ export function interceptRequests(onAnswer: (sentAt: number) => void): void {
     if (options?.method === 'POST') onAnswer(sentAt);
 
     const isFailedCheck = !response.ok && typeof url === 'string' && SESSION_CHECK.test(url);
-    if (!isFailedCheck) return response;
-    const body = await response.text();
-    if (!SESSION_ENDED.test(body)) throw new TypeError(`Auth answered ${response.status}`);
-    return new Response(body, { status: response.status });
+    if (isFailedCheck && !SESSION_ENDED.test(await response.clone().text()))
+      throw new TypeError(`Auth answered ${response.status}`);
+    return response;
   };
 }

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { signInProblemOf, type SignInProblem } from '@vrelo/core';
-import { getCalendars } from 'expo-localization';
 import { mailCode } from '@/api/account';
 import { i18n } from '@/i18n/i18n';
 import { randomSecret } from '@/platform/randomSecret';
