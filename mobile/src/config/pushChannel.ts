@@ -16,5 +16,5 @@ export interface PushChannel {
   onOpen(handler: PushHandler): Unsubscribe;
 }
 
-/** Vrelo ships with no push transport. docs/pushes.md shows how to put one here. */
+/** Vrelo ships with no push transport. docs/pushTransport.md shows how to put one here. */
 export const pushChannel: PushChannel | null = null;
