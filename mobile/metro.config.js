@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -27,6 +28,9 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 const config = getDefaultConfig(__dirname);
+// The web build has these compiled in, and Metro's cache would give it an earlier build's.
+const { version, extra } = getConfig(__dirname).exp;
+config.cacheVersion = JSON.stringify([version, extra]);
 // A module runs when it is first used, so the launch pays for no screen but the first.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

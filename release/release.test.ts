@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { MADE_UP_SETTINGS } from '../dev/stack/expo';
 import { bundleFunctions } from './bundleFunctions';
 import { refuseDevCode } from './devCode';
 import { requireSettings } from './settings';
@@ -18,14 +19,22 @@ async function functionsBundle(conditions) {
   return outDir;
 }
 
+const SETTINGS = { ...MADE_UP_SETTINGS, MAIL_FROM: 'm', FUNCTIONS_URL: 'u' };
+
 test('a missing or blank setting is named', () => {
-  const environment = {
-    FIREBASE_PROJECT_ID: 'p',
-    FIREBASE_APP_ID: 'a',
-    FUNCTIONS_URL: 'u',
-    MAIL_FROM: ' ',
-  };
+  const environment = { ...SETTINGS, FIREBASE_API_KEY: undefined, MAIL_FROM: ' ' };
   expect(() => requireSettings(environment)).toThrow('Set FIREBASE_API_KEY, MAIL_FROM in');
+});
+
+test.each([
+  ['PRIVACY_URL', 'vrelo.test/privatnost', 'starts with https://'],
+  ['ACCOUNT_DELETION_URL', 'http://vrelo.test', 'starts with https://'],
+  ['CONTACT_EMAIL', 'Vrelo <ured@vrelo.test>', 'a bare e-mail address'],
+  ['BUILD_NUMBER', '1.1', 'a whole number'],
+])('%s=%s is refused with the right form', (name, value, form) => {
+  expect(() => requireSettings({ ...SETTINGS, [name]: value })).toThrow(
+    new RegExp(`^${name} must be .*${form}`),
+  );
 });
 
 test('the released functions hold nothing from dev/', async () => {

@@ -17,6 +17,20 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Sarajevo' }]),
 }));
 jest.mock('@/platform/caches');
+jest.mock('expo-constants', () => ({
+  expoConfig: {
+    version: '4.5.6',
+    scheme: 'vrelo',
+    extra: {
+      publisher: {
+        name: 'Udruženje Vrelo',
+        email: 'ured@vrelo.test',
+        privacyUrl: 'https://vrelo.test/privacy',
+        accountDeletionUrl: 'https://vrelo.test/settings',
+      },
+    },
+  },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearDownloads } from '@/platform/caches';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { showToast } from '@/store/toast';
 import { useIsPrepared } from '../startup';
 import { useAccount } from '@/store/account';
@@ -11,7 +12,6 @@ import { renderScreen } from '../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 jest.mock('@/store/toast');
-jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
 
 beforeAll(() => waitFor(() => expect(useIsPrepared.getState()).toBe(true)));
 
@@ -58,6 +58,19 @@ it.each([
   await press('button', /Clear cache/);
   expect(showToast).toHaveBeenLastCalledWith(toast);
   expect(clearDownloads).toHaveBeenCalled();
+});
+
+it('names the publisher in About, and opens its privacy policy, contact and account deletion', async () => {
+  Linking.openURL.mockClear().mockResolvedValue();
+  await press('button', /About/);
+  expect(screen.getByText(/Published by Udruženje Vrelo/)).toBeOnTheScreen();
+  for (const name of [/Privacy policy/, /ured@vrelo\.test/, /Account deletion/])
+    await press('button', name);
+  expect(Linking.openURL.mock.calls.flat()).toEqual([
+    'https://vrelo.test/privacy',
+    'mailto:ured@vrelo.test',
+    'https://vrelo.test/settings',
+  ]);
 });
 
 it('shows the version, and closes About when another screen opens', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CODE_LIFETIME, MINUTE, SECOND } from '@vrelo/core';
 import { Platform } from 'react-native';
 import { mailCode, openSession } from '@/api/account';
+import { openOutside } from '@/hooks/navigation';
 import { useAccount } from '@/store/account';
 import { beginSignIn, clearSignInDraft, noteCodeSent } from '@/store/signInDraft';
 import { NOW } from '../../../core/test/builders';
@@ -9,7 +10,10 @@ import { renderScreen } from '../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
 const mockNavigation = { goBack: jest.fn() };
-jest.mock('@/hooks/navigation', () => ({ useRootNavigation: () => mockNavigation }));
+jest.mock('@/hooks/navigation', () => ({
+  useRootNavigation: () => mockNavigation,
+  openOutside: jest.fn(),
+}));
 jest.mock('@/api/account', () => ({
   mailCode: jest.fn(),
   openSession: jest.fn(),
@@ -45,6 +49,13 @@ beforeEach(() => {
   openSession.mockResolvedValue('uid1');
   useAccount.setState({ account: null, isKnown: true });
   clearSignInDraft();
+});
+
+test('the publisher and its privacy policy are at hand before an address is given', () => {
+  renderScreen(<SignInScreen />);
+  expect(screen.getByText('Published by Udruženje Vrelo')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
+  expect(openOutside).toHaveBeenCalledWith('https://vrelo.test/privacy');
 });
 
 test('an address and a pasted code sign in and close the screen', async () => {

@@ -2,9 +2,11 @@ import { emailSchema, signInProblemOf } from '@vrelo/core';
 import { useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { publisher, PUBLISHER_LINKS } from '@/config/publisher';
 import { useCodeRequest } from '@/hooks/account';
+import { openOutside } from '@/hooks/navigation';
 import { useColours } from '@/hooks/theme';
 import { noteAddress } from '@/store/signInDraft';
 import { FieldFrame, SignInStep } from './SignInStep';
@@ -64,7 +66,24 @@ export function AddressStep({ typedEarlier }: AddressStepProps) {
       <Text variant="detail" tone="muted" className="text-center">
         {t('address.privacy')}
       </Text>
+      <Publisher />
     </SignInStep>
+  );
+}
+
+function Publisher() {
+  const { t } = useTranslation('settings', { keyPrefix: 'publisher' });
+  return (
+    <View className="items-center">
+      <View className="flex-row flex-wrap justify-center gap-x-5 self-stretch">
+        {PUBLISHER_LINKS.map(({ id, url }) => (
+          <TextButton key={id} role="link" label={t(id)} onPress={() => openOutside(url)} />
+        ))}
+      </View>
+      <Text variant="caption" tone="muted" className="text-center">
+        {t('name', { name: publisher.name })}
+      </Text>
+    </View>
   );
 }
 

@@ -3,13 +3,12 @@ import { DIGEST_HOURS } from '@vrelo/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Touchable } from '@/components/ui/Touchable';
 import { useOpenSignIn } from '@/hooks/account';
 import { useReaderLanguage } from '@/hooks/device';
 import { useDigestSettings } from '@/hooks/digest';
 import { Segments } from '@/components/settings/Segments';
 import { SettingsRow, SwitchRow } from '@/components/settings/SettingsRow';
-import { IconButton } from '@/components/ui/Button';
+import { IconButton, TextButton } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
@@ -80,7 +79,7 @@ function Subscription({ uid }: SubscriptionProps) {
           />
           <Fact text={t('digest.timeZone', { zone: readable(settings.timezone) })}>
             {settings.timezone !== timezone && (
-              <Offer
+              <TextButton
                 label={t('digest.useZone', { zone: readable(timezone) })}
                 onPress={() => change({ timezone })}
               />
@@ -88,7 +87,7 @@ function Subscription({ uid }: SubscriptionProps) {
           </Fact>
           {settings.language !== language && (
             <Fact text={t('digest.inOtherLanguage')}>
-              <Offer label={t('digest.useLanguage')} onPress={() => change({ language })} />
+              <TextButton label={t('digest.useLanguage')} onPress={() => change({ language })} />
             </Fact>
           )}
         </>
@@ -106,15 +105,5 @@ function Fact({ text, children }: { text: string; children: ReactNode }) {
       </Text>
       {children}
     </View>
-  );
-}
-
-function Offer({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <Touchable className="min-h-touch max-w-full justify-center" onPress={onPress}>
-      <Text variant="detail" weight="bold" tone="accent">
-        {label}
-      </Text>
-    </Touchable>
   );
 }

@@ -51,6 +51,21 @@ export function Button(props: ButtonProps) {
   );
 }
 
+interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
+  role?: 'button' | 'link';
+}
+
+/** A small action that lines up with the text around it. */
+export function TextButton({ label, ...props }: TextButtonProps) {
+  return (
+    <Touchable className="min-h-touch min-w-touch max-w-full justify-center" {...props}>
+      <Text variant="detail" weight="bold" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const ICON_KINDS = {
   round: { ground: 'bg-subtle', tone: 'ink' },
   tinted: { ground: 'bg-accent-tint', tone: 'accent' },

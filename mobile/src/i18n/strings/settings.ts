@@ -51,6 +51,12 @@ export const settings = inBothLanguages({
       credit:
         'Headlines, summaries and pictures belong to the portal that is named beside each story. The full story always opens on its pages.',
     },
+    publisher: {
+      name: 'Published by {{name}}',
+      privacy: 'Privacy policy',
+      contact: 'Contact',
+      deletion: 'Account deletion',
+    },
   },
   bs: {
     groups: {
@@ -107,6 +113,12 @@ export const settings = inBothLanguages({
       purpose: 'Vrelo na jednom mjestu okuplja vijesti vodećih portala iz Bosne i Hercegovine.',
       credit:
         'Naslovi, sažeci i slike pripadaju portalu koji je naveden uz svaku vijest. Cijela vijest uvijek se otvara na njegovim stranicama.',
+    },
+    publisher: {
+      name: 'Izdavač: {{name}}',
+      privacy: 'Pravila privatnosti',
+      contact: 'Kontakt',
+      deletion: 'Brisanje računa',
     },
   },
 });
