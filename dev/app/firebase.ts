@@ -1,5 +1,4 @@
 import { FUNCTIONS_REGION } from '@vrelo/core';
-import Constants from 'expo-constants';
 import { initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
@@ -8,8 +7,10 @@ import { Platform } from 'react-native';
 /** The gateway serves the web app itself. A phone finds it on the computer that runs Metro. */
 function findGateway(): { host: string; port: number } {
   if (Platform.OS === 'web') return { host: location.hostname, port: Number(location.port) };
-  const metro = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  return { host: metro.hostname, port: Number(process.env.EXPO_PUBLIC_GATEWAY_PORT) };
+  return {
+    host: String(process.env.EXPO_PUBLIC_GATEWAY_HOST),
+    port: Number(process.env.EXPO_PUBLIC_GATEWAY_PORT),
+  };
 }
 
 const settings = { projectId: 'demo-vrelo', apiKey: 'local' };

@@ -1,2 +1,2 @@
-/** The sample portals have no certificate, and Expo Go asks for none. */
+/** The sample portals have no certificate, and neither Expo Go nor a debug build asks for one. */
 export const allowsPlainHttp = true;

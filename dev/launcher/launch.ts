@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { buildLocalConsole } from '../stack/consoleBuild';
 import { requireJava, restoreSessions, startEmulators } from '../stack/emulators';
 import { enterStack, functionsUrl, type StackAddress } from '../stack/environment';
-import { startMetro } from '../stack/expo';
+import { installOnPhone, startMetro } from '../stack/expo';
 import { startGateway } from '../stack/gateway';
 import { importBacklog, runJob, startTicker } from '../stack/jobs';
 import { startMailServer } from '../stack/mailServer';
@@ -64,6 +64,7 @@ export async function launch(options: StartOptions, keep: Keep): Promise<void> {
     buildWebBundle(loopbackOrigin(ports.metro), appLog),
   ]);
   await keep(startTicker(stack, news.kind === 'live' ? 5 * MINUTE : MINUTE));
+  if (options.phone) await installOnPhone(options.phone);
 
   printAddresses(stack, options, dir);
   await Promise.race(programs.map((program) => program.ended));

@@ -13,13 +13,16 @@ export interface StartOptions {
   bindHost: string;
   /** The app's port. The other public ports follow it. */
   port: number;
+  /** The phone on which to install a debug build. */
+  phone?: 'android' | 'ios';
 }
 
 const MOST_DAYS = 30;
-const USAGE = 'Usage: npm start -- [--live | --replay FILE [--days 1]] [--lan] [--port 8080]';
+const DEFAULT_PORT = '8080';
+const USAGE = `Usage: npm start -- [--live | --replay FILE [--days 1]] [--lan] [--phone android|ios | --port ${DEFAULT_PORT}]`;
 
 export function readStartOptions(args: string[]): StartOptions {
-  const { live, replay, days, lan, port } = parseFlags(args);
+  const { live, replay, days, lan, phone, port } = parseFlags(args);
   if (live && replay !== undefined)
     throw new Error(`Choose --live or --replay, not both. ${USAGE}`);
   const pastDays = Number(days ?? 1);
@@ -29,15 +32,21 @@ export function readStartOptions(args: string[]): StartOptions {
   if (!/^\d+$/.test(port) || Number(port) < 1024 || Number(port) > 65_000) {
     throw new Error(`--port takes a number from 1024 to 65000. ${USAGE}`);
   }
+  if (phone !== undefined && phone !== 'android' && phone !== 'ios')
+    throw new Error(`--phone takes android or ios. ${USAGE}`);
+  if (phone && port !== DEFAULT_PORT)
+    throw new Error(`A debug build looks only at the default port. ${USAGE}`);
+  const isOnLan = lan === true || phone !== undefined;
   return {
     // npm runs scripts in the project's root, and INIT_CWD is where the user typed the path.
     news:
       replay === undefined
         ? { kind: live ? 'live' : 'samples' }
         : { kind: 'replay', file: resolve(process.env.INIT_CWD ?? '', replay), days: pastDays },
-    host: lan ? lanAddress() : LOOPBACK,
-    bindHost: lan ? '0.0.0.0' : LOOPBACK,
+    host: isOnLan ? lanAddress() : LOOPBACK,
+    bindHost: isOnLan ? '0.0.0.0' : LOOPBACK,
     port: Number(port),
+    phone,
   };
 }
 
@@ -50,7 +59,8 @@ function parseFlags(args: string[]) {
         replay: { type: 'string' },
         days: { type: 'string' },
         lan: { type: 'boolean' },
-        port: { type: 'string', default: '8080' },
+        phone: { type: 'string' },
+        port: { type: 'string', default: DEFAULT_PORT },
       },
     }).values;
   } catch (error) {
@@ -62,6 +72,6 @@ function lanAddress(): string {
   const network = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!network) throw new Error('--lan needs a network, and this machine is on none.');
+  if (!network) throw new Error('A phone needs a network, and this machine is on none.');
   return network.address;
 }

@@ -25,6 +25,8 @@ test.each([
   [['--replay', 'file', '--days', 'tri']],
   [['--days', '3']],
   [['--port', 'high']],
+  [['--phone', 'nokia']],
+  [['--phone', 'ios', '--port', '9000']],
   [['--unknown']],
 ])('%j is refused with the usage', (args) => {
   expect(() => readStartOptions(args)).toThrow(/Usage: npm start/);
