@@ -69,7 +69,7 @@ describe('the native projects', () => {
       firebase: { apiKey: 'local', projectId: 'demo-vrelo', appId: 'local' },
       publisher: {
         name: 'Udruženje Vrelo',
-        email: SETTINGS.CONTACT_EMAIL,
+        email: SETTINGS.PUBLISHER_EMAIL,
         privacyUrl: SETTINGS.PRIVACY_URL,
         accountDeletionUrl: SETTINGS.ACCOUNT_DELETION_URL,
       },

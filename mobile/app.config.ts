@@ -93,7 +93,7 @@ const config: ExpoConfig = {
     },
     publisher: {
       name: settings.PUBLISHER_NAME,
-      email: settings.CONTACT_EMAIL,
+      email: settings.PUBLISHER_EMAIL,
       privacyUrl: settings.PRIVACY_URL,
       accountDeletionUrl: settings.ACCOUNT_DELETION_URL,
     },

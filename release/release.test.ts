@@ -29,7 +29,7 @@ test('a missing or blank setting is named', () => {
 test.each([
   ['PRIVACY_URL', 'vrelo.test/privatnost', 'starts with https://'],
   ['ACCOUNT_DELETION_URL', 'http://vrelo.test', 'starts with https://'],
-  ['CONTACT_EMAIL', 'Vrelo <ured@vrelo.test>', 'a bare e-mail address'],
+  ['PUBLISHER_EMAIL', 'Vrelo <ured@vrelo.test>', 'a bare e-mail address'],
   ['BUILD_NUMBER', '1.1', 'a whole number'],
 ])('%s=%s is refused with the right form', (name, value, form) => {
   expect(() => requireSettings({ ...SETTINGS, [name]: value })).toThrow(

@@ -4,7 +4,7 @@ export const APP_SETTING_NAMES = [
   'FIREBASE_API_KEY',
   'FIREBASE_APP_ID',
   'PUBLISHER_NAME',
-  'CONTACT_EMAIL',
+  'PUBLISHER_EMAIL',
   'PRIVACY_URL',
   'ACCOUNT_DELETION_URL',
   'BUILD_NUMBER',
@@ -15,7 +15,7 @@ const WEB_ADDRESS = {
   name: 'an address that starts with https://',
 };
 const FORMS: Partial<Record<string, typeof WEB_ADDRESS>> = {
-  CONTACT_EMAIL: { pattern: /^[\w.+-]+@[\w.-]+$/, name: 'a bare e-mail address' },
+  PUBLISHER_EMAIL: { pattern: /^[\w.+-]+@[\w.-]+$/, name: 'a bare e-mail address' },
   PRIVACY_URL: WEB_ADDRESS,
   ACCOUNT_DELETION_URL: WEB_ADDRESS,
   BUILD_NUMBER: { pattern: /^[1-9]\d{0,8}$/, name: 'a whole number from 1 to 999999999' },

@@ -12,7 +12,7 @@ export const MADE_UP_SETTINGS = {
   FIREBASE_API_KEY: 'local',
   FIREBASE_APP_ID: 'local',
   PUBLISHER_NAME: 'Vrelo',
-  CONTACT_EMAIL: 'redakcija@vrelo.test',
+  PUBLISHER_EMAIL: 'redakcija@vrelo.test',
   PRIVACY_URL: 'https://vrelo.test/privacy',
   ACCOUNT_DELETION_URL: 'https://vrelo.test/settings',
   BUILD_NUMBER: '1',
