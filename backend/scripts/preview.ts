@@ -21,14 +21,14 @@ async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void
     linker.add(source.feed.items);
   }
   // Linking needs no categories, so the two run side by side.
-  const topicIds = linker.finish();
+  const grouping = linker.finish();
   const readings = sources.map(({ address, context, feed }) => ({
     address,
     sourceId: context.source.id,
     ...categoriseFeed(feed, context),
   }));
   const drafts = readings.flatMap((reading) => reading.drafts);
-  const articles = articlesOf(drafts, await topicIds, now);
+  const articles = articlesOf(drafts, await grouping, now);
   Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }
 

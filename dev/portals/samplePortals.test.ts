@@ -2,8 +2,8 @@ import { DAY, HOUR } from '@vrelo/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { findPortalIcon } from '../../backend/src/feeds/logo';
-import { linkStories } from '../../backend/src/topics/linkStories';
 import { articleTermsOf } from '../../backend/src/topics/articleTerms';
+import { linkArticles } from '../../backend/src/topics/linkArticles';
 import { startSamplePortals } from './samplePortals';
 import { articleAtPath, articlesAt } from './schedule';
 import { openPortals } from './test/harness';
@@ -39,16 +39,14 @@ test.each([0, 3, 6])('on day %i the samples find their categories and topics', a
   portals.wait(HOUR);
   const entries = (await portals.drafts()).map((draft) => ({
     ...draft,
-    topicId: null,
     terms: articleTermsOf(draft.title, draft.summary),
     sample: sampleOf(draft),
   }));
-  const { topicIds } = linkStories([], entries);
+  const { eventIds, topicIds } = linkArticles([], entries);
+  const topicOf = ({ id }) => topicIds.get(eventIds.get(id));
   const pairs = entries.flatMap((a, index) => entries.slice(0, index).map((b) => [a, b]));
   const isOneEvent = ([a, b]) => a.sample.event === b.sample.event;
-  const linked = pairs.filter(
-    ([a, b]) => topicIds.has(a.id) && topicIds.get(a.id) === topicIds.get(b.id),
-  );
+  const linked = pairs.filter(([a, b]) => topicOf(a) && topicOf(a) === topicOf(b));
   const wellFiled = entries.filter(({ category, sample }) => category === sample.category);
 
   expect(wellFiled.length / entries.length).toBeGreaterThan(0.95);

@@ -1,12 +1,13 @@
 import { HOME_TIME_ZONE, importanceOf, type Article } from '@vrelo/core';
+import { groupBy, mapValues, uniqBy } from 'es-toolkit';
 import { mergeRepeats, type ArticleDraft } from '../../src/feeds/draft';
 import type { FeedReading } from '../../src/feeds/readFeed';
-import type { TopicIds } from './startLinker';
+import type { Grouping } from './startLinker';
 
 /** An article as it is printed: with ISO times, and without the count that only ranking needs. */
 export interface PreviewArticle extends Omit<
   Article,
-  'eventId' | 'eventSourceIds' | 'sourceCount' | 'publishedAt' | 'ingestedAt'
+  'eventSourceIds' | 'sourceCount' | 'publishedAt' | 'ingestedAt'
 > {
   publishedAt: string;
   ingestedAt: string;
@@ -15,21 +16,21 @@ export interface PreviewArticle extends Omit<
 /** The articles that one ingestion run would put into an empty database. */
 export function articlesOf(
   allDrafts: readonly ArticleDraft[],
-  topicIds: TopicIds,
+  { eventIds, topicIds }: Grouping,
   now: number,
 ): PreviewArticle[] {
   const drafts = mergeRepeats(allDrafts);
-  const sourcesByTopic = new Map<string | null, Set<string>>();
-  for (const { id, sourceId } of drafts) {
-    const topicId = topicIds.get(id);
-    if (!topicId) continue;
-    sourcesByTopic.set(topicId, (sourcesByTopic.get(topicId) ?? new Set<string>()).add(sourceId));
-  }
+  const eventIdOf = ({ id }: ArticleDraft) => eventIds.get(id) ?? id;
+  const storyIdOf = (draft: ArticleDraft) => topicIds.get(eventIdOf(draft)) ?? eventIdOf(draft);
+  const sourceCounts = mapValues(
+    groupBy(drafts, storyIdOf),
+    (story) => uniqBy(story, ({ sourceId }) => sourceId).length,
+  );
 
   const ingestedAt = new Date(now).toISOString();
   return drafts.map((draft) => {
-    const topicId = topicIds.get(draft.id) ?? null;
-    const sourceCount = sourcesByTopic.get(topicId)?.size ?? 1;
+    const eventId = eventIdOf(draft);
+    const sourceCount = sourceCounts[storyIdOf(draft)] ?? 1;
     const { id, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt } = draft;
     const importance = importanceOf(
       { isBreaking: false, isTop: false, sourceCount, publishedAt },
@@ -44,7 +45,8 @@ export function articlesOf(
       imageUrl,
       videoUrl,
       category,
-      topicId,
+      eventId,
+      topicId: topicIds.get(eventId) ?? null,
       isBreaking: false,
       isTop: false,
       importance,
@@ -97,12 +99,13 @@ function headingOf({ address, sourceId, drafts, skipped, logoUrl }: SourceReadin
 }
 
 function paragraphOf(article: PreviewArticle, clock: Intl.DateTimeFormat): string {
-  const { title, summary, url, imageUrl, videoUrl, topicId, publishedAt } = article;
+  const { id, title, summary, url, imageUrl, videoUrl, eventId, topicId, publishedAt } = article;
   const facts = [
     clock.format(new Date(publishedAt)) +
       (publishedAt === article.ingestedAt ? ' (first seen)' : ''),
     article.category,
     `importance ${article.importance}`,
+    eventId !== id && `repeats ${eventId}`,
     topicId && `topic ${topicId}`,
   ];
   const lines = [

@@ -50,6 +50,7 @@ it('prints articles as JSON, each once, linked across sources', async () => {
       imageUrl: null,
       videoUrl: null,
       category: expect.any(String),
+      eventId: first.eventId,
       topicId: first.topicId,
       isBreaking: false,
       isTop: false,

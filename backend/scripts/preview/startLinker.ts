@@ -1,20 +1,21 @@
 import { Worker } from 'node:worker_threads';
 import { mergeInto } from '../../src/feeds/draft';
 import type { CleanItem } from '../../src/feeds/readFeed';
+import type { Links } from '../../src/topics/linkArticles';
 
-export type TopicIds = ReadonlyMap<string, string>;
+export type Grouping = Pick<Links, 'eventIds' | 'topicIds'>;
 export type ArticleText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
 
 interface Linker {
   add(items: readonly CleanItem[]): void;
-  finish(): Promise<TopicIds>;
+  finish(): Promise<Grouping>;
 }
 
 /** Links articles on a second thread, which analyses one feed while this one reads the next. */
 export function startLinker(): Linker {
   // runPreview.js bundles linkWorker.ts under this name.
   const worker = new Worker(new URL('linkWorker.mjs', import.meta.url));
-  const topicIds = new Promise<TopicIds>((resolve) => worker.once('message', resolve));
+  const grouping = new Promise<Grouping>((resolve) => worker.once('message', resolve));
   const seen = new Map<string, CleanItem>();
 
   /** An article that a later feed repeats is sent again, as it will be printed. */
@@ -27,7 +28,7 @@ export function startLinker(): Linker {
     add: (items) => worker.postMessage(items.map(textOf)),
     finish() {
       worker.postMessage('end');
-      return topicIds;
+      return grouping;
     },
   };
 }

@@ -1,50 +1,44 @@
-import { MINUTE } from '@vrelo/core';
-import { linkStories } from '../../src/topics/linkStories';
-import { articleTermsOf } from '../../src/topics/articleTerms';
-import { isOneStory, verdictOf } from '../../src/topics/verdict';
-import { readCorpus, type Headline, type LabelledPair } from './corpus';
-import { examplesOf, type Example } from './examples';
-import { learnSameStory } from './learnSameStory';
+import { mapValues, minBy, partition, range, sumBy } from 'es-toolkit';
+import { headlinesOfPair, readCorpus, thinned, type Headline } from './corpus';
+import { learnNetworks } from './learn';
+import { repeatableRandom } from './random';
+import { linkAll, pairScoresOf, scoresOf, type Scores } from './scores';
+import { learnVocabulary } from './vocabulary';
 
-const FOLDS = 5;
+const THINNED_SHARE = 0.1;
+const THINNED_COPIES = 10;
 
-interface Outcome {
-  readonly label: Example['label'];
-  readonly isLinked: boolean;
-}
-
-function linkAlone({ a, b, label }: LabelledPair): Outcome {
-  const entryOf = ({ title, summary }: Headline, index: number) => ({
-    id: String(index),
-    sourceId: String(index),
-    publishedAt: index * 30 * MINUTE,
-    topicId: null,
-    terms: articleTermsOf(title, summary),
-  });
-  return { label, isLinked: linkStories([], [a, b].map(entryOf)).newTopics.length > 0 };
-}
-
-/** Folds hold whole days, since the pairs about one event would give each other away. */
-function crossValidate(examples: readonly Example[]): Outcome[] {
-  return Array.from({ length: FOLDS }).flatMap((_, fold) => {
-    const model = learnSameStory(examples.filter(({ day }) => day % FOLDS !== fold));
-    return examples
-      .filter(({ day }) => day % FOLDS === fold)
-      .map(({ a, b, label }) => ({ label, isLinked: isOneStory(verdictOf(a, b, model)) }));
+function totalOf(runs: readonly Scores[]): Record<string, string> {
+  return mapValues(runs[0] ?? {}, (_, name) => {
+    const count = sumBy(runs, (scores) => scores[name]?.[0] ?? 0);
+    const total = sumBy(runs, (scores) => scores[name]?.[1] ?? 0);
+    return `${((100 * count) / total).toFixed(1)}% of ${total}`;
   });
 }
 
-function sharesLinked(outcomes: readonly Outcome[]) {
-  const shareOf = (wanted: Outcome['label']) => {
-    const all = outcomes.filter(({ label }) => label === wanted);
-    const linked = all.filter(({ isLinked }) => isLinked).length;
-    return `${linked} of ${all.length} (${((100 * linked) / all.length).toFixed(1)}%)`;
+const { stream, blocks, pairs } = await readCorpus();
+const random = repeatableRandom();
+const middleOf = (block: readonly Headline[]) => block[block.length >> 1]?.publishedAt ?? 0;
+
+// Each block is linked by a model that has seen nothing of it, nor of the days around it.
+const results = blocks.map((block) => {
+  const isHeldOut = ({ publishedAt }: Headline) =>
+    minBy(blocks, (it) => Math.abs(middleOf(it) - publishedAt)) === block;
+  const [ownPairs, otherPairs] = partition(pairs, ({ a }) => isHeldOut(a));
+  const vocabulary = learnVocabulary(stream.filter((it) => !isHeldOut(it)));
+  const others = { blocks: blocks.filter((it) => it !== block), pairs: otherPairs };
+  const networks = learnNetworks(others, vocabulary);
+  const link = (headlines: readonly Headline[]) => linkAll(headlines, vocabulary, networks);
+  return {
+    name: `around ${new Date(middleOf(block)).toISOString().slice(0, 10)}`,
+    whole: scoresOf(link(block)),
+    sparse: range(THINNED_COPIES).map(() => scoresOf(link(thinned(block, THINNED_SHARE, random)))),
+    pairs: ownPairs.map((pair) => pairScoresOf(link(headlinesOfPair(pair)))),
   };
-  return { 'same linked': shareOf('same'), 'different linked': shareOf('different') };
-}
-
-const { stream, pairs } = await readCorpus();
-console.table({
-  'shipped model': sharesLinked(pairs.map(linkAlone)),
-  'cross-validated': sharesLinked(crossValidate(examplesOf(pairs, stream))),
 });
+
+console.table({
+  ...Object.fromEntries(results.map(({ name, whole }) => [name, totalOf([whole])])),
+  thinned: totalOf(results.flatMap(({ sparse }) => sparse)),
+});
+console.table({ pairs: totalOf(results.flatMap((result) => result.pairs)) });

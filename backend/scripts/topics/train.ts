@@ -1,18 +1,18 @@
 import { writeFileSync } from 'node:fs';
 import { readCorpus } from './corpus';
+import { learnNetworks } from './learn';
+import { learnVocabulary } from './vocabulary';
 
-function saveModel(name: string, model: unknown): void {
-  const json = `${JSON.stringify(model, null, 2)}\n`;
-  writeFileSync(new URL(`../../src/topics/${name}.model.json`, import.meta.url), json);
-  console.log(`${name}.model.json: ${Math.ceil(json.length / 1000)} KB`);
-}
-
-const { stream, pairs } = await readCorpus();
-
-// Each step runs on the model saved before it, so its code is loaded only then.
-const { learnKeyWeights } = await import('./learnKeyWeights');
-saveModel('keyWeights', learnKeyWeights(stream));
-
-const { examplesOf } = await import('./examples');
-const { learnSameStory } = await import('./learnSameStory');
-saveModel('sameStory', learnSameStory(examplesOf(pairs, stream)));
+const corpus = await readCorpus();
+const vocabulary = learnVocabulary(corpus.stream);
+const model = {
+  networks: learnNetworks(corpus, vocabulary),
+  vocabulary: Object.fromEntries(
+    [...vocabulary].map(([text, { rarity, routine }]) => [text, [rarity, routine]]),
+  ),
+};
+const json = JSON.stringify(model, (_, value: unknown) =>
+  typeof value === 'number' ? Number(value.toPrecision(4)) : value,
+);
+writeFileSync(new URL('../../src/topics/linking.model.json', import.meta.url), `${json}\n`);
+console.log(`linking.model.json: ${Math.ceil(json.length / 1000)} KB`);

@@ -3,10 +3,10 @@ import * as z from 'zod';
 import { db } from '../db/firestore';
 import { pack, unpack } from '../db/packed';
 import { refs } from '../db/refs';
+import { LINK_WINDOW, type Doubt } from '../topics/linkArticles';
 import { addToTopic, mergeTopics } from './editTopics';
 import { readRowsSince } from './readNews';
 import { readManifest, type Manifest } from './shards/manifest';
-import { LINK_WINDOW, type Doubt } from './standIn';
 import { MissingError } from './stored';
 import { writeNews } from './writeNews';
 

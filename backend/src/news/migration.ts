@@ -7,7 +7,7 @@ import { unpack } from '../db/packed';
 import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import { aliasesOfStored } from '../feeds/aliases';
-import { LINK_WINDOW, linkArticles } from './standIn';
+import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import type { StoredArticle } from './stored';
 import type { NewsEdit } from './writer/NewsEdit';
 

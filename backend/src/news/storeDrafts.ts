@@ -1,10 +1,10 @@
 import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
+import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
 import { keepDoubts } from './doubts';
 import { mergeTopics } from './editTopics';
 import type { Row } from './shards/row';
-import { LINK_WINDOW, linkArticles } from './standIn';
 import { isExpired, MissingError } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { stemOf } from '../text/stem';
 import { wordsOf } from '../text/words';
-import { RELATED_SIMILARITY, similarityTo } from './similarity';
 import { articleTermsOf } from './articleTerms';
 
 const stemsOf = (text) => wordsOf(text).map(stemOf).join(' ');
@@ -28,13 +27,4 @@ test.each([
   ['Policija upozorava: Vozite oprezno', ''],
 ])('finds the names in "%s"', (title, names) => {
   expect(articleTermsOf(title, '').names).toBe(stemsOf(names));
-});
-
-test('similarity tells related stories from those that share a common word', () => {
-  const terms = (title) => articleTermsOf(title, '');
-  const similarity = similarityTo(terms('Nova žičara na Vlašiću primila prve skijaše'));
-  expect(similarity(terms('Нова жичара на Влашићу примила прве скијаше'))).toBe(1);
-  expect(similarity(terms('Skijaši na Vlašiću čekaju snijeg'))).toBeGreaterThan(RELATED_SIMILARITY);
-  expect(similarity(terms('Nova pravila za uvoz mlijeka'))).toBeLessThan(RELATED_SIMILARITY);
-  expect(similarity(terms('…'))).toBe(0);
 });

@@ -1,10 +1,9 @@
 import * as z from 'zod';
 import { chunkMapper } from '../text/caches';
-import { stemOf } from '../text/stem';
+import { stemOf, stemsOf } from '../text/stem';
 import { wordsOf } from '../text/words';
 import { isCommonWord } from '../text/commonWords';
-import { splitKicker } from './kicker';
-import { ALSO_NAMES } from './wordLists';
+import { ALSO_NAMES } from './keyLists';
 
 /** What linking and search know of an article: the stems of its words in order, joined by spaces. */
 export const articleTermsSchema = z.object({
@@ -21,11 +20,23 @@ export type ArticleTerms = z.infer<typeof articleTermsSchema>;
 const CAPITALISED_MID_SENTENCE =
   /(?<=\p{Ll},?) (?:\p{Lu}[\p{Ll}\p{M}]+|["„“']\p{Lu}\p{Ll}+["“”'])/gu;
 
-const mayBeName = (stem: string) => !isCommonWord(stem) || ALSO_NAMES.has(stem);
+/** Up to eight shouted words, before a sentence that is not shouted. */
+const KICKER =
+  /^((?:["„“(]?(?:\p{Lu}+|BiH)["“”)]?[,!?]? ){0,7}["„“(]?(?:\p{Lu}{3,}|BiH)["“”)]?)(?:[:!?]| [/|–-])? (["„“]?\p{Lu} ?\p{Lu}*\p{Ll}.*)$/u;
+
+/** The two parts of "KONAČNO DOBRA VIJEST Otvoren tunel", or null for a title without a kicker. */
+export function splitKicker(title: string): { kicker: string; headline: string } | null {
+  const [, kicker, headline] = KICKER.exec(title) ?? [];
+  return kicker && headline ? { kicker, headline } : null;
+}
+
+const ALSO_NAME_STEMS = new Set(stemsOf(ALSO_NAMES));
+
+const mayBeName = (stem: string) => !isCommonWord(stem) || ALSO_NAME_STEMS.has(stem);
 
 const joinStems = (stems: readonly string[]) => stems.join(' ') || null;
 
-const stemsIn = chunkMapper((chunk) => joinStems(wordsOf(chunk).map(stemOf)));
+const stemsIn = chunkMapper((chunk) => joinStems(stemsOf(chunk)));
 
 const likelyNamesIn = chunkMapper((chunk) => {
   if (chunk === chunk.toLowerCase()) return null;

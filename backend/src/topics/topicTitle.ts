@@ -1,9 +1,10 @@
-import { stemOf } from '../text/stem';
+import { stemOf, stemsOf } from '../text/stem';
 import { wordsOf } from '../text/words';
-import { splitKicker } from './kicker';
-import { StoryProfile } from './StoryProfile';
-import { articleTermsOf } from './articleTerms';
-import { DECORATIONS } from './wordLists';
+import { articleTermsOf, splitKicker } from './articleTerms';
+import { LABELS } from './keyLists';
+import { textOf, titleKeysOf } from './keys';
+
+const LABEL_STEMS = new Set(stemsOf(LABELS));
 
 /** Where a label can stand. Outside brackets it is set off by a separator or by shouting. */
 const LABEL_PLACES = [
@@ -21,7 +22,7 @@ const FEWEST_WORDS_LEFT = 3;
 
 function isLabel(text: string): boolean {
   const words = wordsOf(text).filter((word) => word.length > 1);
-  return words.length > 0 && words.every((word) => DECORATIONS.has(stemOf(word)));
+  return words.length > 0 && words.every((word) => LABEL_STEMS.has(stemOf(word)));
 }
 
 const withoutLabelAt = (headline: string, place: RegExp) =>
@@ -32,15 +33,17 @@ const withoutLabelAt = (headline: string, place: RegExp) =>
     .replace(STRAY_SEPARATORS, '')
     .trim();
 
+const keysOf = (text: string) => titleKeysOf(articleTermsOf(text, ''));
+
 /** A kicker stays when it has a name, a number or a day that the rest of the headline lacks. */
 function withoutKicker(headline: string): string {
   const split = splitKicker(headline);
   if (!split) return headline;
   const { kicker, headline: rest } = split;
-  const { details } = new StoryProfile(articleTermsOf(kicker, ''));
-  const { codes } = new StoryProfile(articleTermsOf(rest, '')).title;
+  const details = keysOf(kicker).filter(({ kind }) => kind !== null);
+  const left = keysOf(rest).map(textOf);
   const standsAlone =
-    codes.length >= FEWEST_WORDS_LEFT && details.every(({ code }) => codes.includes(code));
+    left.length >= FEWEST_WORDS_LEFT && details.every(({ text }) => left.includes(text));
   return standsAlone ? rest : headline;
 }
 

@@ -1,8 +1,8 @@
 import { changeSchema, TOP_STORY_WINDOW, type ArticleCursor, type Source } from '@vrelo/core';
 import { compact, difference, isEqual, pick, sumBy, union } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import { LINK_WINDOW } from '../../topics/linkArticles';
 import { cursorAbove, writeManifest, type Manifest } from '../shards/manifest';
-import { LINK_WINDOW } from '../standIn';
 import { Articles, type ArticleChange } from './Articles';
 import { contendersAmong, pickCandidates, readCandidates } from './candidates';
 import { Events } from './Events';

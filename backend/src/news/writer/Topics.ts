@@ -9,6 +9,7 @@ import { compact, groupBy, isEmptyObject, orderBy, pick, union, uniq, uniqBy } f
 import type { Transaction } from 'firebase-admin/firestore';
 import { refs } from '../../db/refs';
 import { articleTermsOf } from '../../topics/articleTerms';
+import { mostTypical } from '../../topics/similarity';
 import { topicTitleOf } from '../../topics/topicTitle';
 import type { Manifest } from '../shards/manifest';
 import type { Row } from '../shards/row';
@@ -16,7 +17,6 @@ import { MissingError, storedTopicSchema, topicChoicesSchema, type StoredTopic }
 import type { ArticleChange, Articles } from './Articles';
 import { Documents } from './Documents';
 import { changesEvent } from './Events';
-import { mostTypical } from '../standIn';
 
 /** What is kept of a bad topic. The rest follows from its articles. */
 const salvageSchema = topicChoicesSchema.extend({ title: topicSchema.shape.title });

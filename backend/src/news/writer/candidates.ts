@@ -16,8 +16,8 @@ import {
   type Rankable,
 } from '@vrelo/core';
 import { chunk, groupBy, memoize, partition, uniq, uniqBy } from 'es-toolkit';
+import { mostTypical } from '../../topics/similarity';
 import type { Row } from '../shards/row';
-import { mostTypical } from '../standIn';
 import type { Articles } from './Articles';
 import { bytesOf } from './PublicDocuments';
 

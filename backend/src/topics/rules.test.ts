@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { areLinked, aStory } from './test/stories';
+import { areLinked, aRow, eventsOf, topicsOf } from './test/rows';
 
 const BRIDGE = 'Otvoren novi most preko Bosne u Zenici';
 const REPORT = 'Policija je obavila uviđaj, a saobraćaj se satima odvijao usporeno, jednom trakom.';
@@ -22,9 +22,9 @@ describe('near-identical titles', () => {
     ['Zemljotres u Banjoj Luci', 'Potres u Banjaluci'],
     ['Uhapšeno pet osoba u BiH', 'U Bosni i Hercegovini uhićeno 5 osoba'],
   ])('link whatever the summaries: %s | %s', (a, b) => {
-    expect(areLinked(aStory(a), aStory(b))).toBe(true);
+    expect(areLinked(aRow(a), aRow(b))).toBe(true);
     const unrelated = { summary: 'Pratite nas na društvenim mrežama i preuzmite aplikaciju.' };
-    expect(areLinked(aStory(a, { summary: REPORT }), aStory(b, unrelated))).toBe(true);
+    expect(areLinked(aRow(a, { summary: REPORT }), aRow(b, unrelated))).toBe(true);
   });
 
   test.each([
@@ -48,19 +48,19 @@ describe('near-identical titles', () => {
   ])('stay apart, even with one summary: %s (%s, %s)', (title, one, other) => {
     const [a, b] = [one, other].map((detail) => title.replace('%', detail));
     for (const summary of ['', REPORT, `${a}. ${b}.`]) {
-      expect(areLinked(aStory(a, { summary }), aStory(b, { summary }))).toBe(false);
+      expect(areLinked(aRow(a, { summary }), aRow(b, { summary }))).toBe(false);
     }
   });
 
   test('stay apart when the kickers tell the stories, under one vague headline', () => {
     const [a, b] = ['POSKUPLJUJE STRUJA', 'STIŽE OBILAN SNIJEG'].map((kicker) =>
-      aStory(`${kicker} Evo šta kažu građani`),
+      aRow(`${kicker} Evo šta kažu građani`),
     );
     expect(areLinked(a, b)).toBe(false);
   });
 
   test('need a word that says something', () => {
-    expect(areLinked(aStory('(VIDEO)'), aStory('(VIDEO)'))).toBe(false);
+    expect(areLinked(aRow('(VIDEO)'), aRow('(VIDEO)'))).toBe(false);
   });
 });
 
@@ -75,21 +75,39 @@ describe('reworded titles', () => {
   test('link when the summary confirms the story', () => {
     const summary =
       'Požar je izbio u lakirnici pogona u Gračanici, a gase ga i vatrogasci iz Lukavca.';
-    expect(areLinked(aStory(fire, { summary }), aStory(blaze, { summary: blazeReport }))).toBe(
-      true,
-    );
+    expect(areLinked(aRow(fire, { summary }), aRow(blaze, { summary: blazeReport }))).toBe(true);
   });
 
   test('stay apart when it tells another', () => {
     const summary = 'Gust dim nadvio se nad industrijskom zonom u Trebinju, javljaju mještani.';
-    expect(areLinked(aStory(fire, { summary }), aStory(blaze, { summary: blazeReport }))).toBe(
-      false,
-    );
+    expect(areLinked(aRow(fire, { summary }), aRow(blaze, { summary: blazeReport }))).toBe(false);
   });
 
   test('stay apart over different places, however alike the reports', () => {
-    const a = aStory('Sudar kamiona i autobusa kod Tuzle', { summary: REPORT });
-    const b = aStory('Kod Mostara kamion udario u autobus, duge kolone', { summary: REPORT });
+    const a = aRow('Sudar kamiona i autobusa kod Tuzle', { summary: REPORT });
+    const b = aRow('Kod Mostara kamion udario u autobus, duge kolone', { summary: REPORT });
     expect(areLinked(a, b)).toBe(false);
+  });
+});
+
+describe('what returns every day is a new event each day, in no common topic', () => {
+  const HOROSCOPE = 'Pročitajte šta vam zvijezde donose na polju ljubavi, posla i zdravlja.';
+  const FORECAST = 'Vjetar slab, južnog smjera. Dnevna temperatura od 8 do 14 stepeni.';
+
+  test.each([
+    ['Dnevni horoskop za sve znakove', HOROSCOPE, 'drina'],
+    ['Pretežno oblačno, ponegdje slaba kiša', FORECAST, 'drina'],
+    ['Ove ulice u Zenici danas ostaju bez vode', '', 'drina'],
+    ['Stanje na putevima: Oprez zbog poledice', REPORT, 'una'],
+  ])('%s', (title, summary, sourceId) => {
+    const rows = [
+      aRow(title, { summary, sourceId: 'una' }),
+      aRow(title, { summary, sourceId: 'vrbas', minute: 10 }),
+      aRow(title, { summary, sourceId, minute: 24 * 60 }),
+      aRow(title, { summary, sourceId: 'sana', minute: 24 * 60 + 10 }),
+    ];
+    const [first, , second] = rows.map(({ id }) => id);
+    expect(eventsOf(...rows)).toEqual([first, first, second, second]);
+    expect(new Set(topicsOf(...rows)).size).toBe(2);
   });
 });

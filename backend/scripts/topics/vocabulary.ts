@@ -1,0 +1,76 @@
+import { DAY } from '@vrelo/core';
+import { countBy, groupBy, median, round, uniq } from 'es-toolkit';
+import { stemsOf } from '../../src/text/stem';
+import { keysIn, textOf } from '../../src/topics/keys';
+import { UNKNOWN_KEY, type Vocabulary } from '../../src/topics/model';
+import { RecentNews, type Report, type Word } from '../../src/topics/RecentNews';
+import type { Headline } from './corpus';
+
+/** Articles this far apart hardly ever report one event. */
+const DISTANT = 4 * DAY;
+const LOOKALIKES_READ = 5;
+/** Keeps a key that was seen a few times from passing for routine. */
+const UNSEEN_USES = 10;
+const LEAST_ROUTINE = 0.02;
+/** The names that fill any year's news. All others come and go, so the last days weigh them. */
+const LASTING_NAMES = keysIn(
+  stemsOf('BiH RS FBiH KS Sarajevo Banjaluka Mostar Hercegovina Srbija Evropa EU Amerika SAD').join(
+    ' ',
+  ),
+).map(textOf);
+
+const isLasting = ({ text, sort }: Word) => sort !== 'name' || LASTING_NAMES.includes(text);
+
+const lastingKeysOf = (reports: readonly Report[]) =>
+  reports.flatMap(({ words }) => words.filter(isLasting).map(({ text }) => text));
+
+const countsOf = (texts: string[]) => new Map(Object.entries(countBy(texts, (text) => text)));
+
+/** For each key, the mean closeness that it helps to make with articles of distant days. */
+function learnRoutine(reports: readonly Report[], news: RecentNews): (text: string) => number {
+  const sums = new Map<string, { closeness: number; uses: number }>();
+  const waiting = reports.values();
+  let next = waiting.next().value;
+  for (const report of reports) {
+    for (; next && next.publishedAt < report.publishedAt - DISTANT; next = waiting.next().value) {
+      news.add(next);
+    }
+    const lookalikes = news
+      .neighboursOf({ ...report, publishedAt: report.publishedAt - DISTANT })
+      .slice(0, LOOKALIKES_READ);
+    if (next === reports[0]) continue;
+    report.words.forEach(({ text, sort }, index) => {
+      if (sort === 'number') return;
+      const sum = sums.get(text) ?? { closeness: 0, uses: UNSEEN_USES };
+      for (const { report: other, closeness } of lookalikes) {
+        if (other.words.some((word) => word === report.words[index])) sum.closeness += closeness;
+      }
+      sums.set(text, { ...sum, uses: sum.uses + 1 });
+    });
+  }
+  return (text) => {
+    const sum = sums.get(text);
+    return sum ? sum.closeness / sum.uses / LOOKALIKES_READ : 0;
+  };
+}
+
+/** A key's rarity is that of its median day, so a word that floods two days of news stays rare. */
+export function learnVocabulary(stream: readonly Headline[]): Vocabulary {
+  const news = new RecentNews(new Map());
+  const reports = stream.map((headline) => news.reportOf(headline));
+  const days = Object.values(groupBy(reports, (it) => Math.floor(it.publishedAt / DAY))).map(
+    (day) => ({ size: day.length, counts: countsOf(lastingKeysOf(day)) }),
+  );
+  const routineOf = learnRoutine(reports, news);
+  return new Map(
+    uniq(lastingKeysOf(reports))
+      .sort()
+      .flatMap((text) => {
+        const share = median(days.map(({ size, counts }) => (counts.get(text) ?? 0) / size));
+        const rarity = round(Math.min(UNKNOWN_KEY.rarity, -Math.log(share)), 1);
+        const routine = round(routineOf(text), 2);
+        const isUnknown = rarity === UNKNOWN_KEY.rarity && routine < LEAST_ROUTINE;
+        return isUnknown ? [] : [[text, { rarity, routine }]];
+      }),
+  );
+}
