@@ -1,4 +1,11 @@
-import { isSameSite, siteOf, type FeedToTest, type FeedTrial, type TrialItem } from '@vrelo/core';
+import {
+  isSameSite,
+  siteOf,
+  type FeedFault,
+  type FeedToTest,
+  type FeedTrial,
+  type TrialItem,
+} from '@vrelo/core';
 import { Play, RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useFeedTrial } from '../../hooks/sources';
@@ -14,9 +21,12 @@ import { TimeAgo } from '../ui/TimeAgo';
 import { FeedFaultText } from './FeedStatus';
 import { FoundFeeds } from './FoundFeeds';
 
+/** The faults after which another address of the portal may work. */
+const WRONG_ADDRESS: FeedFault[] = ['htmlPage', 'notFeed', 'empty', 'httpStatus', 'challenge'];
+
 interface FeedTrialDialogProps {
   feed: FeedToTest;
-  /** Takes a feed that was found in place of a page's address. */
+  /** Takes a feed that was found in place of an address that fails. */
   onChoose: (url: string) => void;
   onClose: () => void;
 }
@@ -24,6 +34,7 @@ interface FeedTrialDialogProps {
 export function FeedTrialDialog({ feed, onChoose, onClose }: FeedTrialDialogProps) {
   const { t } = useTranslation('sources');
   const query = useFeedTrial(feed);
+  const homeUrl = feed.homeUrl ?? feed.url;
   return (
     <Dialog title={t('trial.action')} isWide onClose={onClose}>
       <div className="flex flex-wrap items-center gap-x-4 gap-y-2">
@@ -40,14 +51,17 @@ export function FeedTrialDialog({ feed, onChoose, onClose }: FeedTrialDialogProp
       <Loaded query={query} skeletonRows={4}>
         {(trial) =>
           trial.outcome === 'read' ? (
-            <TrialFindings trial={trial} homeUrl={feed.homeUrl ?? feed.url} />
+            <TrialFindings trial={trial} homeUrl={homeUrl} />
           ) : (
             <div className="space-y-4">
               <Callout tone={trial.fault === 'htmlPage' ? 'accent' : 'bad'}>
                 <FeedFaultText fault={trial.fault} detail={trial.detail} />
               </Callout>
-              {(trial.fault === 'htmlPage' || feed.url === feed.homeUrl) && (
-                <FoundFeeds homeUrl={feed.url} onChoose={onChoose} />
+              {WRONG_ADDRESS.includes(trial.fault) && (
+                <FoundFeeds
+                  homeUrl={trial.fault === 'htmlPage' ? feed.url : homeUrl}
+                  onChoose={onChoose}
+                />
               )}
             </div>
           )

@@ -17,13 +17,13 @@ export const sources = inBothLanguages({
       all: 'No sources yet.',
       failing: 'No feed is failing.',
       disabled: 'No source is disabled.',
-      hint: 'Add a portal, and its news arrives within five minutes.',
+      hint: 'Add a portal, and the next run reads its news.',
     },
     done: {
-      add: '{{name}} is added. Its news arrives within five minutes.',
+      add: '{{name}} is added. The next run reads it, within about five minutes.',
       edit: '{{name}} is saved.',
       enable: '{{name}} is enabled.',
-      disable: '{{name}} is disabled. Readers no longer see its articles.',
+      disable: '{{name}} is disabled. Its articles leave the app as lists refresh.',
     },
     form: {
       name: 'Name',
@@ -140,13 +140,14 @@ export const sources = inBothLanguages({
       all: 'Još nema izvora.',
       failing: 'Nijedan feed nije u kvaru.',
       disabled: 'Nijedan izvor nije isključen.',
-      hint: 'Dodajte portal i njegove vijesti će stići u roku od pet minuta.',
+      hint: 'Dodajte portal i njegove vijesti stižu sa sljedećim preuzimanjem.',
     },
     done: {
-      add: 'Izvor {{name}} je dodan. Vijesti stižu u roku od pet minuta.',
+      add: 'Izvor {{name}} je dodan. Vijesti stižu sa sljedećim preuzimanjem, za oko pet minuta.',
       edit: 'Izvor {{name}} je sačuvan.',
       enable: 'Izvor {{name}} je uključen.',
-      disable: 'Izvor {{name}} je isključen. Čitaoci više ne vide njegove članke.',
+      disable:
+        'Izvor {{name}} je isključen. Njegovi članci nestaju iz aplikacije kako se liste osvježavaju.',
     },
     form: {
       name: 'Naziv',
