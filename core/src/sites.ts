@@ -17,7 +17,7 @@ export function isSameSite(one: string, other: string): boolean {
 }
 
 /** 2 for an address under the home page, 1 for one elsewhere on its site, else 0. */
-function closenessOf(url: string, homeUrl: string): number {
+export function closenessOf(url: string, homeUrl: string): number {
   if (!isSameSite(url, homeUrl)) return 0;
   const folderOf = (address: string) => new URL(address).pathname.replace(/\/?$/, '/');
   return folderOf(url).startsWith(folderOf(homeUrl)) ? 2 : 1;

@@ -224,6 +224,18 @@ describe("another portal's feed, pasted by mistake", () => {
     expect(await creditedIds()).toEqual([sourceId, sourceId]);
   });
 
+  test('takes its articles along to its own source, although their links are on neither site', async () => {
+    await ingestFeeds(NOW);
+    await editUna({ feeds: [feedAt('una')] });
+    const { sourceId } = await add({
+      name: 'Vrbas',
+      homeUrl: urlOf('vrbas/'),
+      feeds: [feedAt('pasted')],
+    });
+    await ingestFeeds(NOW);
+    expect(await creditedIds()).toEqual([sourceId, sourceId]);
+  });
+
   test('gives up those that their own source lists, and takes no more', async () => {
     await ingestFeeds(NOW);
     await loadCatalogue([{ ...vrbas, id: 'vrbas', feeds: [feedAt('vrbas')], sectionMap: {} }], NOW);

@@ -70,7 +70,8 @@ export function normaliseFeed(feed: ParsedFeed, sourceId: string, now: number): 
   const items = usable.map(({ item, link, title, stated }): CleanItem => {
     const url = storedLinkOf(link);
     const { summary, imageUrl, videoUrl } = itemContentOf(item, { title, url, cutDescriptions });
-    const guid = item.guid === link.href || misusedGuids.has(item.guid) ? '' : item.guid;
+    const guid =
+      [link.href, url].includes(item.guid) || misusedGuids.has(item.guid) ? '' : item.guid;
     return {
       id: articleIdOf(link),
       aliases: aliasesOf({ sourceId, link, title, summary, guid, stated }),

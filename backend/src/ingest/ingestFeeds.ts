@@ -1,4 +1,4 @@
-import { SECOND, type IngestionReport, type Source } from '@vrelo/core';
+import { closenessOf, SECOND, type IngestionReport, type Source } from '@vrelo/core';
 import { isEqual } from 'es-toolkit';
 import pMap from 'p-map';
 import { storeDrafts } from '../news/storeDrafts';
@@ -6,14 +6,13 @@ import { writeNews } from '../news/writeNews';
 import { underLease } from '../db/lease';
 import { mergeRepeats } from '../feeds/draft';
 import { wantsPage } from '../feeds/pages/articlePages';
-import { correctCredit } from '../sources/credit';
+import { changeCredit } from '../sources/credit';
 import { readSources, type SourceWithSetup } from '../sources/storedSources';
 import { INGEST_INTERVAL } from './health';
 import { adoptLogo } from './logos';
 import { queuePages } from './pageQueue';
-import type { FeedPoll } from './pollFeed';
 import { pollSource, type SourcePoll } from './pollSource';
-import { recognise, updateTombstones } from './recognise';
+import { recognise, updateTombstones, type Recognised } from './recognise';
 import { readHealth, saveReport } from './report';
 import { readMemories, saveMemory } from './sourceMemory';
 
@@ -28,7 +27,7 @@ export function ingestFeeds(now: number): Promise<IngestionReport | null> {
     const sources = await readSources();
     const polls = await pollSources(sources, now);
     const feeds = polls.flatMap((poll) => poll.feeds);
-    const counts = await storeNews(feeds, sources, now);
+    const counts = await storeNews(polls, sources, now);
     // Any write ranks the front page afresh, so this one keeps it current when there is no news.
     await writeNews(now, async (edit) => {
       for (const { source, after } of polls) await adoptLogo(edit, source, after);
@@ -58,13 +57,15 @@ async function pollSources(allSources: SourceWithSetup[], now: number): Promise<
   );
 }
 
-async function storeNews(feeds: readonly FeedPoll[], sources: readonly Source[], now: number) {
+async function storeNews(polls: readonly SourcePoll[], sources: readonly Source[], now: number) {
+  const feeds = polls.flatMap((poll) => poll.feeds);
   const recognised = await recognise(mergeRepeats(feeds.flatMap(({ drafts }) => drafts)));
   await updateTombstones(recognised);
-  const creditedToOthers = recognised.flatMap(({ draft, record: { sourceId, url } = {} }) =>
-    url && sourceId && sourceId !== draft.sourceId ? [{ ...draft, sourceId, url }] : [],
+  const miscredited = recognised.filter((it) => isMiscredited(it, polls, sources));
+  await changeCredit(
+    miscredited.map(({ draft }) => draft),
+    now,
   );
-  await correctCredit(creditedToOthers, sources, now);
 
   // Queued first, since after a run that dies in between they would no longer be new.
   const feedUrls = new Map(feeds.flatMap(({ drafts, url }) => drafts.map(({ id }) => [id, url])));
@@ -77,4 +78,20 @@ async function storeNews(feeds: readonly FeedPoll[], sources: readonly Source[],
     recognised.map(({ draft }) => draft),
     now,
   );
+}
+
+/** Whether an article belongs to the source that lists it, rather than the one it is stored under. */
+function isMiscredited(
+  { draft, record }: Recognised,
+  polls: readonly SourcePoll[],
+  sources: readonly Source[],
+): boolean {
+  const lister = sources.find(({ id }) => id === draft.sourceId);
+  const credited = sources.find(({ id }) => id === record?.sourceId);
+  if (!lister || !credited || lister === credited) return false;
+  const lead = closenessOf(draft.url, lister.homeUrl) - closenessOf(draft.url, credited.homeUrl);
+  if (lead !== 0) return lead > 0;
+  // The link does not tell, so the sign is that its feed has passed from one source to the other.
+  const feeds = polls.find(({ source }) => source.id === credited.id)?.after.feeds ?? [];
+  return record?.title === draft.title && !feeds.some(({ listing }) => draft.id in listing);
 }

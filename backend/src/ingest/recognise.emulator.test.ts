@@ -10,6 +10,7 @@ import { allOf, expectConsistentNews } from '../../test/newsState';
 import { refs } from '../db/refs';
 import { articleIdOf } from '../feeds/url/articleId';
 import { removeArticle } from '../news/editArticles';
+import { runUpkeep } from '../upkeep/runUpkeep';
 import { ingestFeeds } from './ingestFeeds';
 import { deleteMemory } from './sourceMemory';
 
@@ -86,6 +87,20 @@ test('a new domain pushes nothing, and an article can be retitled after it', asy
   const retitled = [{ ...moved[0], title: 'Ispravljen naslov' }];
   expect(await ingest(retitled)).toMatchObject(storedAs(first, retitled));
   await expectConsistentNews(NOW);
+});
+
+test("release 1.0's articles are followed to a new domain, and its removed ones stay out", async () => {
+  await portals.addSource('una');
+  const first = range(2).map(() => anItem({ publishedAt: NOW - HOUR }));
+  await ingest(first);
+  await removeArticle(idOf(first[1]), NOW);
+  await refs.tombstones.doc(idOf(first[1])).set({ buriedAt: NOW });
+  await refs.articles.doc(idOf(first[0])).update({ aliases: [], revision: 0 });
+  await refs.manifest.delete();
+  await runUpkeep(NOW);
+
+  const moved = first.map(onDomain('novo.example'));
+  expect(await ingest(moved)).toMatchObject(storedAs(first, moved.slice(0, 1)));
 });
 
 test.each([

@@ -11,7 +11,8 @@ import { isExpired } from '../news/stored';
 
 const feedMemorySchema = z.object({
   url: z.string(),
-  encoding: z.string().nullable().default(null),
+  /** Absent from release 1.0's, so each feed is read in full once and its articles gain aliases. */
+  encoding: z.string().nullish(),
   etag: z.string().nullable(),
   lastModified: z.string().nullable(),
   logoUrl: z.string().nullable(),

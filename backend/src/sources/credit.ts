@@ -15,17 +15,8 @@ const creditedSchema = articleFields.pick({
 });
 type Credited = z.infer<typeof creditedSchema>;
 
-/** Moves each article that is stored under one source, but lies on another's site, to that other. */
-export async function correctCredit(
-  articles: readonly Credited[],
-  sources: readonly Source[],
-  now: number,
-): Promise<void> {
-  const moves = articles.flatMap((article) => {
-    const credited = sources.find(({ id }) => id === article.sourceId);
-    const owner = credited && otherOwnerOf(article.url, credited.homeUrl, sources);
-    return owner ? [{ ...article, sourceId: owner.id }] : [];
-  });
+/** Gives stored articles the sources that they have here. */
+export async function changeCredit(moves: readonly Credited[], now: number): Promise<void> {
   for (const batch of batchesOf(moves)) {
     await writeNews(now, async (edit) => {
       const stored = await edit.articles.find(batch.map(({ id }) => id));
@@ -44,7 +35,12 @@ export async function reclaimArticles(homeUrl: string, sources: readonly Source[
     const prefix = start + address;
     const onSite = refs.articles.orderBy('url').startAt(prefix).endAt(`${prefix}\uFFFF`);
     for await (const page of inPages(onSite)) {
-      await correctCredit(await parseDocuments(page, creditedSchema), sources, now);
+      const moves = (await parseDocuments(page, creditedSchema)).flatMap((article) => {
+        const credited = sources.find(({ id }) => id === article.sourceId);
+        const owner = credited && otherOwnerOf(article.url, credited.homeUrl, sources);
+        return owner ? { ...article, sourceId: owner.id } : [];
+      });
+      await changeCredit(moves, now);
     }
   }
 }

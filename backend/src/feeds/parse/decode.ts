@@ -48,7 +48,7 @@ const GARBLED = [
   // UTF-8 read as windows-1251: "vijeД‡e", "Р°".
   /Д[†‡‘ЌЊ]|Е[ЎѕЅ]|Р[°µёѕЅ]|вЂ/u,
   // One Latin code page read as another: "vijeæe", "budľet", but not "très élevé" or "Ðaci".
-  /^(?!.*[àâçéêìòùøåęłáí]).*(?:\p{L}(?:[æðÆąľ¹¾]|[èÈ]\p{L})|(?<!\p{L})[ÆÈèæą¹ľ¾©®]\p{Ll})/su,
+  /^(?=.*[æðÆąľ¹¾èÈ©®])(?!.*[àâçéêìòùøåęłáí]).*(?:\p{L}[æðÆąľ¹¾]|[æÆąľ¹¾èÈ©®]\p{L})/su,
   // windows-1251 read as a Latin code page, and the reverse: "âèjåžå", "vijeжe".
   /(?:(?![čćđšžČĆĐŠŽ]{2})[\xC0-\u017F]){5}|[a-z][ижрљћ][a-z]/u,
 ];

@@ -72,14 +72,12 @@ const BYLINE_PART = new RegExp(
     // "Amra Hodžić | 7.1.2027. u 13:00"
     `(?:${NAME}(?:${BREAK}|, ))?${DAY}(?:(?:${CLOCK})?(?:${BREAK})(?:${NAME}\\n)?|${CLOCK} )`,
     // Any line that ends in a time with no full stop, and a user's name above it.
-    `(?:\\S{1,30}\\n)?.{0,250}?${DAY}${CLOCK}\\n`,
+    `(?:\\S{1,30}\\n)?(?=.*\\n).{0,250}?${DAY}${CLOCK}\\n`,
   ].join('|')})(?![a-zčćđšžа-џ]|\\d\\d?:\\d|${DAY} [a-zčćđšžа-џ]{2})`,
 );
-const MAY_HAVE_BYLINE = /^(?:\S{1,12}:|By )|\d{4}/;
 
 /** Removes the author and the date from above a text. */
 export function withoutByline(text: string): string {
-  const start = text.trimStart();
-  const rest = MAY_HAVE_BYLINE.test(start) ? start.replace(BYLINE_PART, '') : start;
+  const rest = text.trimStart().replace(BYLINE_PART, '');
   return rest === text ? text : withoutByline(rest);
 }
