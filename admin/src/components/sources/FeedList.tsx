@@ -71,7 +71,7 @@ function FeedLine({ source, feed: { health, ...feed } }: FeedLineProps) {
         >
           {t('trial.action')}
         </Button>
-        {enabled && health?.failure && (
+        {enabled && health?.failure && health.failure.fault !== 'wrongEncoding' && (
           <Button variant="plain" icon={Search} onClick={() => setDialog('search')}>
             {t('search.action')}
           </Button>

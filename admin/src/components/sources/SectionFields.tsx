@@ -31,12 +31,12 @@ export function SectionFields({ form }: SectionFieldsProps) {
             autoComplete="off"
             label={t('form.mappedSection', { number: index + 1 })}
             error={faultOf(form.formState.errors.sections?.[index]?.section)}
-            className="flex-1"
+            className="flex-[2]"
           />
           <SelectField
             {...form.register(`sections.${index}.category`)}
             label={t('form.mappedCategory', { number: index + 1 })}
-            className="flex-1"
+            className="flex-[3]"
           >
             {CATEGORIES.map((category) => (
               <option key={category} value={category}>

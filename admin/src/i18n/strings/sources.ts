@@ -42,7 +42,7 @@ export const sources = inBothLanguages({
       addFeed: 'Add another feed',
       removeFeed: 'Remove feed {{number}}',
       encoding: 'Encoding',
-      declaredEncoding: 'As the feed says',
+      declaredEncoding: 'As declared',
       sections: "The portal's own sections",
       sectionsHint:
         'If a section lands in the wrong category, write it as its links or tags do, such as “globus”. This applies to new articles.',
@@ -166,7 +166,7 @@ export const sources = inBothLanguages({
       addFeed: 'Dodaj još jedan feed',
       removeFeed: 'Ukloni {{number}}. feed',
       encoding: 'Kodiranje',
-      declaredEncoding: 'Kako feed navodi',
+      declaredEncoding: 'Iz feeda',
       sections: 'Posebne rubrike portala',
       sectionsHint:
         'Ako rubrika završava u pogrešnoj kategoriji, upišite je kako stoji u linkovima ili oznakama, npr. „globus“. Vrijedi za nove članke.',
