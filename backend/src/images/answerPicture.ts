@@ -1,5 +1,5 @@
-import { articleSchema, idSchema, PICTURE_WIDTHS, picturePathOf } from '@vrelo/core';
-import { refs } from '../db/refs';
+import { idSchema, PICTURE_WIDTHS, picturePathOf } from '@vrelo/core';
+import { readArticles } from '../news/readNews';
 import { copyOf } from './pictureCopies';
 
 const FOR_A_YEAR = { 'Cache-Control': 'public, max-age=31536000, immutable' };
@@ -19,11 +19,6 @@ function refusal(status: number, body: string): Answer {
   return { status, body, headers: { ...FOR_A_MINUTE, 'Content-Type': 'text/plain' } };
 }
 
-async function readImageUrl(articleId: string): Promise<string | null> {
-  const snapshot = await refs.articles.doc(articleId).get();
-  return snapshot.exists ? articleSchema.parse(snapshot.data()).imageUrl : null;
-}
-
 /** The caller names an article, never a url, so only pictures that a feed listed are fetched. */
 export async function answerPicture(path: string): Promise<Answer> {
   const [, id = '', width] = /^\/([^/]+)\/(\d+)\/\w+\.webp$/.exec(path) ?? [];
@@ -33,8 +28,8 @@ export async function answerPicture(path: string): Promise<Answer> {
     return refusal(400, `Ask for /ARTICLE_ID/WIDTH/VERSION.webp, with a width of ${widths}.`);
   }
 
-  const url = await readImageUrl(id);
-  if (url === null) return refusal(404, 'No such article, or it has no picture.');
+  const url = (await readArticles([{ id }]))[0]?.imageUrl;
+  if (!url) return refusal(404, 'No such article, or it has no picture.');
 
   const currentPath = picturePathOf(id, url, cut.width);
   if (path !== currentPath) {

@@ -2,7 +2,7 @@ import { publicEndpoint } from '../triggers/triggers';
 import { answerPicture } from './answerPicture';
 
 export const picture = publicEndpoint(
-  { memory: '1GiB', timeoutSeconds: 30, concurrency: 20, maxInstances: 10 },
+  { memory: '1GiB', timeoutSeconds: 30, concurrency: 250, maxInstances: 10 },
   async ({ method, path }, response) => {
     if (method !== 'GET' && method !== 'HEAD') {
       response.set('Allow', 'GET, HEAD').sendStatus(405);

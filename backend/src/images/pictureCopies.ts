@@ -1,4 +1,5 @@
 import { MINUTE, SECOND, type PictureSize } from '@vrelo/core';
+import { limitAsync } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { download } from '../http/download';
 import { FeedError } from '../http/FeedError';
@@ -10,6 +11,8 @@ const ORIGINAL = {
   deadline: 10 * SECOND,
   accept: 'image/webp, image/jpeg, image/png, image/*;q=0.5',
 };
+/** Bounds the memory of downloads. A request that only waits its turn takes almost none. */
+const ORIGINALS_AT_ONCE = 32;
 
 interface Order {
   url: string;
@@ -17,14 +20,17 @@ interface Order {
   width: number;
 }
 
-async function makeCopy({ url, size, width }: Order): Promise<Buffer | null> {
+/** One decode can take 150 MB, and an instance has one CPU. */
+const shrinkInTurn = limitAsync(shrinkPicture, 1);
+
+const makeCopy = limitAsync(async ({ url, size, width }: Order): Promise<Buffer | null> => {
   try {
-    return await shrinkPicture((await download(url, ORIGINAL)).bytes, size, width);
+    return await shrinkInTurn((await download(url, ORIGINAL)).bytes, size, width);
   } catch (error) {
     if (error instanceof FeedError) return null;
     throw error;
   }
-}
+}, ORIGINALS_AT_ONCE);
 
 /** Readers ask for the same few pictures at once. They share one download, and also one failure. */
 const copies = new LRUCache<string, { webp: Buffer | null }, Order>({
