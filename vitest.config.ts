@@ -22,7 +22,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'emulators',
-          include: [`{backend,mobile,dev}/${emulatorTests}`],
+          include: [`{backend,mobile,dev,release}/${emulatorTests}`],
           globalSetup: ['dev/test/startEmulators.ts'],
           setupFiles: ['dev/test/clearBeforeEach.ts'],
           // The files share one database, which each test clears.

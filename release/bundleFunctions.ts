@@ -1,6 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { execa } from 'execa';
 import backend from '../backend/package.json' with { type: 'json' };
 
 /** The Firebase CLI looks for the first two by name, and sharp is native. */
@@ -47,4 +48,10 @@ export async function bundleFunctions({
     ),
   };
   await writeFile(join(outDir, 'package.json'), JSON.stringify(manifest, null, 2));
+}
+
+/** npm prunes the workspace's lockfile to the bundle's needs, so a deploy installs what was tested. */
+export async function lockFunctions(outDir: string): Promise<void> {
+  await copyFile('package-lock.json', join(outDir, 'package-lock.json'));
+  await execa({ cwd: outDir })`npm install --package-lock-only --offline --no-audit`;
 }

@@ -1,11 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { MADE_UP_SETTINGS } from '../dev/stack/expo';
 import { bundleFunctions } from './bundleFunctions';
-import { refuseDevCode } from './devCode';
 import { requireSettings } from './settings';
+import { refuseDevCode, removeSourceMaps } from './sourceMaps';
 
 async function emptyFolder(parent) {
   const dir = await mkdtemp(join(parent, 'vrelo-'));
@@ -39,6 +39,12 @@ test.each([
 
 test('the released functions hold nothing from dev/', async () => {
   await expect(refuseDevCode(await functionsBundle([]))).resolves.toBeUndefined();
+});
+
+test('source maps are removed once they are checked', async () => {
+  const outDir = await functionsBundle([]);
+  await removeSourceMaps(outDir);
+  expect(await readdir(outDir)).toEqual(['index.js', 'package.json']);
 });
 
 test('a bundle with local code is refused', async () => {
