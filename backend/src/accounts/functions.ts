@@ -2,8 +2,8 @@ import * as contracts from '@vrelo/core';
 import { SECRETS } from '../config';
 import { callerOf } from '../limits/caller';
 import { publicCallable, readerCallable } from '../triggers/callables';
-import { scheduled, type Sizing } from '../triggers/triggers';
-import { eraseAccount, resumeDeletions } from './eraseAccount';
+import type { Sizing } from '../triggers/triggers';
+import { eraseAccount } from './eraseAccount';
 import { redeemCode, sendCode } from './signIn';
 
 const SIZING: Sizing = {
@@ -34,9 +34,4 @@ export const deleteAccount = readerCallable(
     await eraseAccount(uid, now);
     return null;
   },
-);
-
-export const finishDeletions = scheduled(
-  { schedule: 'every 60 minutes', memory: '512MiB', timeoutSeconds: 300, secrets: SIZING.secrets },
-  resumeDeletions,
 );
