@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { applicationDefault } from 'firebase-admin/app';
 
-const NO_PROJECT = 'Set FIREBASE_PROJECT_ID in the environment or in .env (see .env.example).';
 const NO_CREDENTIALS =
   'Set GOOGLE_APPLICATION_CREDENTIALS to a service account key, or run "gcloud auth application-default login".';
 
@@ -22,9 +21,14 @@ export async function operate(command: () => Promise<string>): Promise<void> {
   }
 }
 
+export function requireSetting(name: string): string {
+  const value = process.env[name]?.trim();
+  if (!value) throw new Error(`Set ${name} in the environment or in .env (see .env.example).`);
+  return value;
+}
+
 async function chooseProject(): Promise<void> {
-  const projectId = process.env.FIREBASE_PROJECT_ID?.trim();
-  if (!projectId) throw new Error(NO_PROJECT);
+  const projectId = requireSetting('FIREBASE_PROJECT_ID');
   // Outranks the project that the credentials or gcloud would choose.
   process.env.FIREBASE_CONFIG = JSON.stringify({ projectId });
 

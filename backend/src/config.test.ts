@@ -40,6 +40,7 @@ test.each(['taj/na', 'taj#na', 'taj?na', '123/tajna', '123#tajna', '123?tajna'])
 );
 
 test('an optional setting has a default, and is named when wrong', () => {
+  vi.stubEnv('MAIL_RATE', undefined);
   expect(setting('MAIL_RATE')).toBe(12);
   vi.stubEnv('MAIL_RATE', 'brzo');
   expect(() => setting('MAIL_RATE')).toThrow('The setting MAIL_RATE is not valid');

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import * as z from 'zod';
 
@@ -65,4 +66,9 @@ const CONTACT_ADDRESS = optional('CONTACT_ADDRESS', '');
 export function contactAddress(): string | undefined {
   const written = CONTACT_ADDRESS.value().trim() || SETTINGS.MAIL_FROM.param.value();
   return /[\w.+-]+@[\w.-]+|https?:\/\/[!-'*-~]+/.exec(written)?.[0];
+}
+
+export function settingFaults(): string[] {
+  const names = Object.keys(SETTINGS) as (keyof Settings)[];
+  return names.flatMap((name) => attempt<unknown, Error>(() => setting(name))[0]?.message ?? []);
 }

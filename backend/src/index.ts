@@ -1,5 +1,6 @@
 export * from './accounts/functions';
 export * from './digest/functions';
+export * from './doctor/functions';
 export * from './editorial/functions';
 export * from './images/functions';
 export * from './ingest/functions';

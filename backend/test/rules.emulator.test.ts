@@ -52,6 +52,7 @@ const MATRIX = {
   'signInCodes/one': {},
   'allowances/one': {},
   'deletions/amra': {},
+  'doctorPasses/a': {},
   'devices/one': {},
   'topicQueues/one': {},
   'shards/one': {},

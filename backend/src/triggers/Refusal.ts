@@ -8,6 +8,7 @@ type Reason =
   | 'invalidRequest'
   | 'signedOut'
   | 'notEditor'
+  | 'notOperator'
   | 'tooManyDevices';
 
 const STATUS: Partial<Record<Reason, FunctionsErrorCode>> = {
@@ -15,6 +16,7 @@ const STATUS: Partial<Record<Reason, FunctionsErrorCode>> = {
   addressRejected: 'invalid-argument',
   signedOut: 'unauthenticated',
   notEditor: 'permission-denied',
+  notOperator: 'permission-denied',
   wrongCode: 'permission-denied',
   tooManyRequests: 'resource-exhausted',
   tooManyTries: 'resource-exhausted',
