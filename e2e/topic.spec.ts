@@ -1,4 +1,4 @@
-import { DAY } from '@vrelo/core';
+import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { addToTopic, createTopic, mergeTopics } from '../backend/src/news/editTopics';
 import { archiveQuietTopics } from '../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from './support/axe';
@@ -12,7 +12,7 @@ import {
   storePreferences,
 } from './support/lists';
 import { idsOf, publish, series, titlesOf } from './support/newsroom';
-import { button } from './support/screen';
+import { button, heading, openTab, shown } from './support/screen';
 
 const SOURCES = ['miljacka', 'neretva', 'vrbas'];
 const BUDGET = { id: 'budzet', title: 'Usvajanje budžeta' };
@@ -25,6 +25,17 @@ async function publishTopic(topic, name, count) {
   await createTopic(topic, idsOf(articles), Date.now());
   return articles;
 }
+
+/** One event: the same headline from each source in turn, a minute apart. */
+const reportsOf = (title, age, sourceIds = SOURCES) =>
+  sourceIds.map((sourceId, index) => ({
+    ...{ title, sourceId, summary: `${title}, javlja ${sourceId}.` },
+    publishedAt: Date.now() - age + index * MINUTE,
+  }));
+
+const ADOPTED = 'Parlament usvojio budžet nakon cjelonoćne rasprave';
+const reports = (page) => page.locator('[data-testid=report]:not([aria-hidden=true] *)');
+const groups = (page) => page.getByRole('heading', { level: 2 });
 
 test('acceptance check 11: up to 5 related stories, and Topic lists them newest first', async ({
   page,
@@ -50,6 +61,92 @@ test('acceptance check 11: up to 5 related stories, and Topic lists them newest 
   await expect(page.getByRole('heading', { name: 'Sjednica 25' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(headline(page, 'Sjednica 25')).toBeInViewport();
+});
+
+test('Back from the article that led to a topic returns to the timeline', async ({ page }) => {
+  await publishTopic(BUDGET, 'Sjednica', 2);
+  await page.goto('/category/bih');
+  await headline(page, 'Sjednica 1').click();
+  await page.getByRole('button', { name: BUDGET.title }).click();
+  await expect(heading(page, BUDGET.title)).toBeVisible();
+  await headline(page, 'Sjednica 1').click();
+  await expect(heading(page, 'Sjednica 1')).toBeVisible();
+
+  await button(page, 'Back').click();
+
+  await expect(heading(page, BUDGET.title)).toBeVisible();
+});
+
+test('the sheet waits for a reader who opens a report, and a topic of one event is unfolded', async ({
+  page,
+}) => {
+  await publish(reportsOf(ADOPTED, HOUR));
+  await page.goto('/category/bih');
+  await page.getByRole('button', { name: /^\+2/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'How portals report it' });
+  await expect(reports(sheet)).toHaveText([/javlja vrbas/, /javlja neretva/, /First to report/]);
+  await expectAccessible(page);
+
+  await reports(sheet).last().click();
+  await expect(button(page, 'Read full story at Miljacka')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^How portals.*3 sources/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await sheet.getByRole('button', { name: /^Topic · 3 sources/ }).click();
+
+  await expect(button(page, 'Follow topic')).toBeVisible();
+  await expect(shown(page, `${ADOPTED}, javlja vrbas.`)).toBeVisible();
+  await expect(reports(page)).toHaveText([/javlja neretva/, /javlja miljacka/]);
+});
+
+test('a timeline groups its events by day, and each opens in place', async ({ page }) => {
+  const articles = await publish([
+    ...reportsOf('Opozicija najavila žalbu', 0, ['una']),
+    ...reportsOf(ADOPTED, 3 * DAY),
+  ]);
+  await createTopic(BUDGET, idsOf(articles), Date.now());
+  await page.goto('/topic/budzet');
+  await expect(page.getByText(/^4 articles · 4 sources · since \w+day$/)).toBeVisible();
+  await expect(groups(page)).toHaveText(['TODAY', /DAY, \d+/]);
+  await expect(reports(page)).toHaveCount(0);
+
+  await headline(page, ADOPTED).click();
+  await expect(reports(page)).toHaveText([/Neretva/, /Miljacka.*First to report/]);
+  await expect(page).toHaveURL('/topic/budzet');
+  await expectAccessible(page);
+
+  await page.getByRole('button', { expanded: true }).click();
+  await expect(reports(page)).toHaveCount(0);
+});
+
+test("Saved counts a topic's new events as they come, and one visit marks and clears them", async ({
+  page,
+}) => {
+  await publishTopic(BUDGET, 'Sjednica', 2);
+  await storePreferences(page, { hiddenSourceIds: ['vrbas'] });
+  await page.clock.install();
+  await page.goto('/topic/budzet');
+  await expect(headline(page, 'Sjednica 1')).toBeVisible();
+  await button(page, 'Follow topic').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Saved');
+  const tile = page.getByTestId('topic-tile');
+  await expect(tile).toContainText('2 articles');
+
+  const later = await publish([
+    { title: 'Opozicija najavila žalbu', summary: '', sourceId: 'una' },
+    { title: 'Sindikati traže sastanak', summary: '', sourceId: 'vrbas' },
+  ]);
+  await addToTopic(BUDGET.id, idsOf(later), Date.now());
+  await passAMinute(page);
+  await expect(tile).toContainText(/3 articles.*1 new event$/);
+
+  await page.reload();
+  await tile.getByText('1 new event').click();
+  await expect(groups(page)).toContainText(['NEW SINCE YOUR LAST VISIT', /TODAY|YESTERDAY/]);
+  await button(page, 'Back').click();
+  await expect(tile).not.toContainText('new event');
+  await tile.click();
+  await expect(groups(page).first()).toHaveText(/TODAY|YESTERDAY/);
 });
 
 test('a hidden source leaves the timeline, its counts and the related stories', async ({

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
 import { IconButton } from '@/components/ui/Button';
-import { useTopic } from '@/hooks/topic';
+import { useNewEventCount, useTopic } from '@/hooks/topic';
 import { useFollowCarryOver } from '@/hooks/saved';
 import { unfollow } from '@/saved/actions';
 
@@ -17,12 +17,18 @@ export function FollowedTopicRow({ id, storedTitle }: FollowedTopicRowProps) {
 
   const { topic, status } = useTopic(id);
   useFollowCarryOver(id, topic);
+  const newCount = useNewEventCount(topic);
   const title = topic?.title ?? storedTitle;
   const standIn = t(status === 'missing' ? 'topic:missing' : 'topic:title');
 
   return (
     <View className="px-4 pb-3">
-      <TopicTile id={id} title={title} caption={topic ? <TopicProgress topic={topic} /> : standIn}>
+      <TopicTile
+        id={id}
+        title={title}
+        newCount={newCount}
+        caption={topic ? <TopicProgress topic={topic} /> : standIn}
+      >
         <IconButton
           kind="tinted"
           icon="notifications"
