@@ -55,6 +55,22 @@ test('acceptance check 6: under "Wi-Fi only", a video does not start on cellular
   await expectPlaying(page);
 });
 
+test('data saver is offered on the first cellular connection, and never again', async ({
+  page,
+}) => {
+  const offer = page.getByText('Save mobile data?');
+  await page.goto('/settings');
+  const dataSaver = page.getByRole('switch', { name: /Data saver/ });
+  await expect(dataSaver).toBeVisible();
+  await switchNetwork(page, 'cellular4g');
+  await expect(offer).toBeVisible();
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(dataSaver).not.toBeChecked();
+  await expect(offer).toHaveCount(0);
+});
+
 test('on Wi-Fi a video starts muted, and stops out of view or when Wi-Fi is lost', async ({
   page,
 }) => {

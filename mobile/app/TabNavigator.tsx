@@ -2,6 +2,7 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DataSaverOffer } from '@/components/navigation/DataSaverOffer';
 import { guardScreen } from '@/components/navigation/ScreenGuard';
 import type { TabRoutes } from '@/hooks/navigation';
 import { Icon } from '@/components/ui/Icon';
@@ -35,9 +36,12 @@ export function TabNavigator() {
     <Tabs.Navigator
       screenLayout={guardScreen}
       tabBar={(props) => (
-        <View role="navigation">
-          <BottomTabBar {...props} />
-        </View>
+        <>
+          <DataSaverOffer />
+          <View role="navigation">
+            <BottomTabBar {...props} />
+          </View>
+        </>
       )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,

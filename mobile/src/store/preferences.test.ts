@@ -27,6 +27,7 @@ describe('preferences', () => {
       isLatinOnly: false,
       autoplay: 'wifi',
       dataSaver: false,
+      wasDataSaverOffered: false,
       hiddenSourceIds: ['una'],
       categoryOrder: ['sport', ...CATEGORIES.filter((category) => category !== 'sport')],
       lastCategory: 'politics',

@@ -15,6 +15,7 @@ const preferencesSchema = z.object({
   isLatinOnly: z.boolean().catch(false),
   autoplay: z.enum(AUTOPLAY_MODES).catch('wifi'),
   dataSaver: z.boolean().catch(false),
+  wasDataSaverOffered: z.boolean().catch(false),
   hiddenSourceIds: validItemsOf(idSchema).catch([]),
   categoryOrder: validItemsOf(categorySchema)
     .transform((order) => [...new Set([...order, ...CATEGORIES])])

@@ -23,6 +23,7 @@ export const settings = inBothLanguages({
     dataSaver: {
       label: 'Data saver',
       detail: 'Small pictures, less loading ahead',
+      offer: { title: 'Save mobile data?', accept: 'Turn on', decline: 'No, thanks' },
     },
     sources: {
       label: 'Sources',
@@ -85,6 +86,7 @@ export const settings = inBothLanguages({
     dataSaver: {
       label: 'Ušteda podataka',
       detail: 'Male slike i manje učitavanja unaprijed',
+      offer: { title: 'Želite štedjeti mobilne podatke?', accept: 'Uključi', decline: 'Ne, hvala' },
     },
     sources: {
       label: 'Izvori',
