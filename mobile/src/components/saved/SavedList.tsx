@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Follow, Save } from '@vrelo/core';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/feed/ListSkeleton';
-import { OrderedCell } from '@/components/feed/OrderedCell';
+import { RecyclingList } from '@/components/feed/RecyclingList';
 import { Button } from '@/components/ui/Button';
 import { GroupLabel } from '@/components/ui/Titles';
 import { Notice, RetryNotice } from '@/components/ui/Notice';
@@ -76,14 +76,13 @@ export const SavedList = memo(function SavedList({ saves, follows, status }: Sav
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       testID="story-list"
       data={rowsOf(saves, follows, isUnfolded)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => renderRow(item)}
-      CellRendererComponent={OrderedCell}
       // Otherwise a new save would be put above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingTop: GRID, paddingBottom: ROOM_FOR_A_TOAST }}
