@@ -67,7 +67,7 @@ for (const { textSize, ...device } of READERS) {
     await leaveBy('button', /Back|Nazad/);
 
     await openTab(page, /Categories|Kategorije/);
-    await leaveBy('button', /Reorder|Promijeni redoslijed/);
+    await leaveBy('button', /Edit categories|Uredi kategorije/);
     await leaveBy('button', /Close|Zatvori/);
 
     await openTab(page, /Search|Pretraga/);

@@ -27,11 +27,15 @@ export const headline = (page, title) => shownList(page).getByText(title, { exac
 
 export const scrollOffset = (page) => shownList(page).evaluate((list) => list.scrollTop);
 
-/** Scrolls, and waits until the list has seen the movement end. */
+/** Scrolls, and waits until the list has drawn the same rows for several frames. */
 export function scrollBy(page, distance) {
   return shownList(page).evaluate(async (list, top) => {
     list.scrollBy({ top });
-    await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 200));
+    for (let still = 0, before; still < 10; still++) {
+      await new Promise(requestAnimationFrame);
+      const drawn = `${list.scrollTop} ${list.scrollHeight} ${list.textContent}`;
+      if (drawn !== before) [still, before] = [0, drawn];
+    }
   }, distance);
 }
 
@@ -62,19 +66,25 @@ export async function readDownTo(page, text) {
   return passed;
 }
 
+/** Scrolls on until the headline is on screen, through as many pages as that takes. */
+export async function scrollDownTo(page, title) {
+  await expect(async () => {
+    await scrollBy(page, 500);
+    expect((await headlinesInView(page)).map((row) => row.title)).toContain(title);
+  }).toPass({ intervals: [0], timeout: MINUTE });
+}
+
 /** A real touch, which a mouse drag is not. */
-export async function drag(page, from, to, { holdMs = 0 } = {}) {
+export async function drag(page, from, to) {
   const steps = 12;
   const browser = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) =>
     browser.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [from]);
-  await page.waitForTimeout(holdMs);
   for (let step = 1; step <= steps; step++) {
     const along = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
     await touch('touchMove', [{ x: along('x'), y: along('y') }]);
   }
-  await page.waitForTimeout(holdMs);
   await touch('touchEnd', []);
 }
 
@@ -87,13 +97,15 @@ export const PAGE_QUERIES = /:runQuery/;
 export function recordPageRequests(page) {
   const requests = [];
   page.on('request', (request) => {
-    if (PAGE_QUERIES.test(request.url())) requests.push(pageAskedBy(request));
+    const name = PAGE_QUERIES.test(request.url()) && pageAskedBy(request);
+    if (name) requests.push(name);
   });
   return requests;
 }
 
 function pageAskedBy(request) {
-  const { where, startAt } = JSON.parse(request.postData()).structuredQuery;
+  const { from, where, startAt } = JSON.parse(request.postData()).structuredQuery;
+  if (from[0].collectionId !== 'articles') return null;
   return `${where?.fieldFilter.value.stringValue ?? 'latest'}${startAt ? '+' : ''}`;
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { CategoryOrderList } from '@/components/category/CategoryOrderList';
+import { Platform, ScrollView } from 'react-native';
+import { AddChip } from '@/components/chips/AddChip';
+import { ChipOrderList } from '@/components/chips/ChipOrderList';
 import { useRootNavigation } from '@/hooks/navigation';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -12,10 +13,13 @@ export function CategoryOrderScreen() {
   return (
     // An iOS sheet already starts below the status bar.
     <Screen edges={Platform.OS === 'ios' ? ['bottom'] : ['top', 'bottom']}>
-      <ScreenTitle title={t('order.title')}>
+      <ScreenTitle title={t('edit')}>
         <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
       </ScreenTitle>
-      <CategoryOrderList />
+      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
+        <AddChip />
+        <ChipOrderList />
+      </ScrollView>
     </Screen>
   );
 }

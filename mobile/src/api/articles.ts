@@ -24,7 +24,7 @@ import { validArticles, validItemsOf } from './schemas';
 
 /** The articles that have this value in this field. */
 export interface Scope {
-  field: 'category' | 'topicId' | 'eventId';
+  field: 'category' | 'topicId' | 'sourceId' | 'eventId';
   value: string;
 }
 

@@ -1,5 +1,5 @@
 import { PATHS, unpackPublic, type ChangeList, type FrontPage } from '@vrelo/core';
-import { doc, getDoc } from 'firebase/firestore/lite';
+import { doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore/lite';
 import { publicFirestore } from './backend';
 import { validChangeList, validFrontPage } from './schemas';
 
@@ -27,6 +27,10 @@ export async function fetchFrontPage(): Promise<FrontPage> {
   return frontPageOrBlank.parse(await readDocument(PATHS.frontPage));
 }
 
-export async function fetchChangeList(): Promise<ChangeList> {
-  return changeListOrBlank.parse(await readDocument(PATHS.changeList));
+/** Downloads nothing while the server's list is still the `known` one. */
+export async function fetchChangeList(known?: ChangeList | null): Promise<ChangeList> {
+  if (!known) return changeListOrBlank.parse(await readDocument(PATHS.changeList));
+  const { parent } = doc(publicFirestore, PATHS.changeList);
+  const { docs } = await getDocs(query(parent, where('revision', '!=', known.revision), limit(1)));
+  return docs[0] ? validChangeList.parse(unpackPublic(docs[0].data())) : known;
 }

@@ -1,5 +1,6 @@
 import {
   articleSchema,
+  candidateSchema,
   changeListSchema,
   changeSchema,
   frontPageSchema,
@@ -18,11 +19,10 @@ export function validItemsOf<T>(itemSchema: z.ZodType<T>) {
 }
 
 export const validArticles = validItemsOf(articleSchema);
-export const validChanges = validItemsOf(changeSchema);
 
 export const validFrontPage = frontPageSchema.extend({
   sources: validItemsOf(sourceSchema),
-  candidates: validArticles,
+  candidates: validItemsOf(candidateSchema),
 });
 
-export const validChangeList = changeListSchema.extend({ changes: validChanges });
+export const validChangeList = changeListSchema.extend({ changes: validItemsOf(changeSchema) });

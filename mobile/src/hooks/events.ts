@@ -4,9 +4,7 @@ import uniqBy from 'es-toolkit/compat/uniqBy';
 import { useMemo } from 'react';
 import { fetchPage } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
-import { getLog } from '@/lists/changeLog';
-import { candidatesOf } from '@/lists/frontPage';
-import { cachedLists } from '@/lists/listQuery';
+import { heldArticles } from '@/lists/listQuery';
 import { onlyShown, useSources } from '@/lists/sources';
 import { useReadMarks } from '@/store/readMarks';
 import { useShownSources } from './sources';
@@ -24,12 +22,8 @@ export function useOtherSources({ id, sourceId, eventId, eventSourceIds }: Artic
 }
 
 function storedReportsOf(article: Article): Article[] {
-  const { changes } = getLog();
-  const stored = [article, ...cachedLists('all').flatMap(({ rows }) => rows), ...candidatesOf()];
-  const reports = stored.filter(
-    ({ id, eventId }) => eventId === article.eventId && changes.get(id)?.kind !== 'removed',
-  );
-  return uniqBy(reports, ({ id }) => id).sort(newestFirst);
+  const held = heldArticles(({ eventId }) => eventId === article.eventId);
+  return uniqBy([article, ...held], ({ id }) => id).sort(newestFirst);
 }
 
 /** The shown reports of its event that the device holds, newest first. */

@@ -1,30 +1,35 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Article, Category } from '@vrelo/core';
+import type { Article } from '@vrelo/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { changeLogQuery } from '@/lists/changeLog';
 import { usePicks } from '@/lists/frontPage';
 import type { ListKey } from '@/lists/listKey';
-import { listQuery, loadMore, readingOf, setAtTop, useReadings } from '@/lists/listQuery';
-import { shownRowsOf, summaryOf } from '@/lists/listState';
-import { prefetchLists, refreshList, showNewStories, useIsOffline } from '@/lists/news';
+import { listQuery, loadMore, noteScroll } from '@/lists/listQuery';
+import { cardsOf, summaryOf } from '@/lists/listState';
+import { matchesOf, matchesQuery } from '@/lists/matches';
+import { prefetchLists, refreshList, retryNews, showNewStories, useIsOffline } from '@/lists/news';
+import { readingOf, useReadings } from '@/lists/reading';
 import { useSources } from '@/lists/sources';
-import { markSeen, unseenCategoriesOf, useUnseenNews } from '@/lists/unseenNews';
+import { markSeen, unseenChipsOf, useUnseenNews } from '@/lists/unseenNews';
+import type { Chip } from '@/store/chips';
 import { useIsSavingData } from './device';
 
 /** Only an active list, the one that the reader looks at, loads by itself and loses its dot. */
 export function useNewsList(key: ListKey, isActive = true) {
   const { data: contents, isError: hasFailed } = useQuery({ ...listQuery(key), enabled: isActive });
   const { data: log } = useQuery({ ...changeLogQuery, enabled: false });
+  const matches = matchesOf(key, useQuery({ ...matchesQuery, enabled: false }).data);
   const filter = useSources((state) => state.filter);
   const wanted = useReadings(() => readingOf(key).wanted);
+  const firstNew = useReadings(() => readingOf(key).firstNew);
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const articles = useMemo(() => shownRowsOf({ contents, log, filter }), [contents, log, filter]);
+  const articles = useMemo(() => cardsOf({ contents, log, filter }), [contents, log, filter]);
   const summary = useMemo(
-    () => summaryOf({ contents, log, filter, wanted }, { hasFailed, isOffline }),
-    [contents, log, filter, wanted, hasFailed, isOffline],
+    () => summaryOf({ contents, log, matches, filter, wanted }, { hasFailed, isOffline }),
+    [contents, log, matches, filter, wanted, hasFailed, isOffline],
   );
   const actions = useMemo(
     () => ({
@@ -34,7 +39,8 @@ export function useNewsList(key: ListKey, isActive = true) {
         return refreshList(key).finally(() => setIsRefreshing(false));
       },
       showNew: () => showNewStories(key),
-      setAtTop: (isAtTop: boolean) => setAtTop(key, isAtTop),
+      retry: retryNews,
+      noteScroll: (isAtTop: boolean) => noteScroll(key, isAtTop),
     }),
     [key],
   );
@@ -43,7 +49,7 @@ export function useNewsList(key: ListKey, isActive = true) {
     if (isActive) markSeen(key);
   }, [key, isActive]);
 
-  return { articles, isRefreshing, ...summary, ...actions };
+  return { articles, gaps: contents.gaps, firstNew, isRefreshing, ...summary, ...actions };
 }
 
 /** Long enough that chips which the reader only passes through fetch no neighbours. */
@@ -69,8 +75,8 @@ export function useFrontPage(): { breaking: Article | null; topStories: Article[
   return usePicks(useShallow(({ breaking, topStories }) => ({ breaking, topStories })));
 }
 
-/** The categories with news since the reader last looked at them. */
-export function useUnseenCategories(): ReadonlySet<Category> {
+/** The chips with news since the reader last looked at them. */
+export function useUnseenChips(): ReadonlySet<Chip> {
   const filter = useSources((state) => state.filter);
-  return useUnseenNews(useShallow((unseen) => unseenCategoriesOf(unseen, filter)));
+  return useUnseenNews(useShallow((unseen) => unseenChipsOf(unseen, filter)));
 }

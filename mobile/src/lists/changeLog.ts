@@ -30,6 +30,8 @@ export const changeLogQuery = queryOptions({
 export const getLog = (): ChangeLog =>
   queryClient.getQueryData(changeLogQuery.queryKey) ?? EMPTY_LOG;
 
+export const isRemoved = ({ id }: { id: string }) => getLog().changes.get(id)?.kind === 'removed';
+
 /** Any answer shows that the server is back, so the offline strip need not wait for the next check. */
 export function forgetFailedCheck(): void {
   const { queryKey } = changeLogQuery;
@@ -51,21 +53,20 @@ function isFirstRound(): boolean {
 
 async function readChanges(): Promise<ChangeLog> {
   const isLaunch = isFirstRound();
-  const changeList = await fetchChangeList();
+  const changeList = await fetchChangeList(getLog().changeList);
   const log = getLog();
   const before = log.changeList;
   if (!before) {
     // The first pages are read at the same moment, and may just miss an article that is listed
-    // here. So every change counts, but none outdates or recounts a row that was only just read.
+    // here. So every change counts, but none outdates a row that was only just read.
     const changes = changeList.changes.map((change): Change => ({
       ...change,
       kind: change.kind === 'updated' ? 'added' : change.kind,
-      sourceCount: undefined,
     }));
     return withChanges(log, changeList, changes, { hasGap: !isLaunch });
   }
+  if (changeList.revision === before.revision) return log;
   const count = changeList.latestChange - before.latestChange;
-  if (count === 0 && changeList.frontPageBuiltAt === before.frontPageBuiltAt) return log;
   const changes = changeList.changes.filter(({ number }) => number > before.latestChange);
   return withChanges(log, changeList, changes, { hasGap: changes.length !== count });
 }

@@ -1,8 +1,9 @@
 import { newestFirst, type Article, type ArticleCursor, type Change } from '@vrelo/core';
 import uniqBy from 'es-toolkit/compat/uniqBy';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Page } from '@/api/articles';
 import type { ChangeLog } from './changeLog';
-import { belongsTo, type ListKey } from './listKey';
+import { isInScope, isSearchList, type ListKey } from './listKey';
 
 export type ListRead =
   | { kind: 'firstPage' }
@@ -12,11 +13,23 @@ export type ListRead =
 /** `asOf` is the change log's version at the request. */
 export type Answer = ListRead & Page & { asOf: number };
 
-/** What the server has answered for one list. The change log says what has happened since. */
-export interface Contents {
-  key: ListKey;
-  /** Newest first. Hidden sources' rows are here too, so that unhiding one costs no read. */
+/** What is known of an article before it is read. */
+export type Arrival = Pick<Change, 'id' | 'eventId' | 'sourceId' | 'publishedAt'> & Partial<Change>;
+
+/** `version` is the change log's when the server told of it. */
+export type LoggedArrival = Arrival & { version: number };
+
+/** A list as the device keeps it. */
+export interface Copy {
+  /** Newest first. Every report and hidden sources' rows are here, so that they cost no read. */
   rows: readonly Article[];
+  /** Just above each of these places lie articles that were never downloaded. */
+  gaps: readonly ArticleCursor[];
+}
+
+/** What the server has answered for one list. The change log says what has happened since. */
+export interface Contents extends Copy {
+  key: ListKey;
   /** What the next page starts after. Null when there is none. */
   next: ArticleCursor | null;
   /** That of the first page. */
@@ -28,21 +41,21 @@ export interface Contents {
 }
 
 /** Rows of unknown age: every logged change applies to them, and their first page is due. */
-export function uncheckedContents(key: ListKey, rows: readonly Article[]): Contents {
-  return { key, rows, next: rows.at(-1) ?? null, asOf: -1, asOfById: new Map(), held: null };
+export function uncheckedContents(key: ListKey, { rows, gaps }: Copy): Contents {
+  return { key, rows, gaps, next: rows.at(-1) ?? null, asOf: -1, asOfById: new Map(), held: null };
 }
 
 export function withAnswer(contents: Contents, answer: Answer): Contents {
   const { articles, next, asOf } = answer;
   if (answer.kind === 'firstPage')
-    return { ...uncheckedContents(contents.key, articles), next, asOf };
+    return { ...uncheckedContents(contents.key, { rows: articles, gaps: [] }), next, asOf };
   if (answer.kind === 'nextPage') {
     const ids = articles.map(({ id }) => id);
     const isNext = answer.after === contents.next;
     return isNext ? { ...withRows(contents, ids, articles, asOf), next } : contents;
   }
   const found = articles.filter(
-    (article) => belongsTo(contents.key, article) && isInLoadedRange(contents, article),
+    (article) => isInScope(contents.key, article) && isInLoadedRange(contents, article),
   );
   return { ...withRows(contents, answer.ids, found, asOf), held: null };
 }
@@ -72,45 +85,63 @@ export function isInLoadedRange({ next }: Contents, place: ArticleCursor): boole
   return next === null || newestFirst(place, next) <= 0;
 }
 
-/** The latest change to an article, if the list's answers do not include it. */
+/** The list's answers may not include what was told of this article. */
+const isPending = (contents: Contents, id: string, version: number) =>
+  version > (contents.asOfById.get(id) ?? contents.asOf);
+
+/** The latest change to an article, if it is pending. */
 export function pendingChangeOf(contents: Contents, log: ChangeLog, id: string): Change | null {
   const change = log.changes.get(id);
-  return change && change.version > (contents.asOfById.get(id) ?? contents.asOf) ? change : null;
+  return change && isPending(contents, id, change.version) ? change : null;
 }
 
 export function isDeparture(key: ListKey, change: Change | null): boolean {
-  return change !== null && (change.kind === 'removed' || !belongsTo(key, change));
+  return change !== null && (change.kind === 'removed' || !isInScope(key, change));
 }
-
-const pendingChangesOf = (contents: Contents, log: ChangeLog) =>
-  [...log.changes.keys()].flatMap((id) => pendingChangeOf(contents, log, id) ?? []);
 
 /** Without the rows that have been removed or have moved away. */
 export function currentRowsOf(contents: Contents, log: ChangeLog): Article[] {
-  const counts = new Map(
-    pendingChangesOf(contents, log)
-      .filter(({ kind, sourceCount = 1 }) => kind !== 'removed' && sourceCount > 1)
-      .map(({ topicId, sourceCount }) => [topicId, sourceCount]),
-  );
-  return contents.rows
-    .filter(({ id }) => !isDeparture(contents.key, pendingChangeOf(contents, log, id)))
-    .map((row) => {
-      // A topic's articles share one count. A first badge would move the rows, so it waits.
-      const sourceCount = counts.get(row.topicId) ?? row.sourceCount;
-      if (row.topicId === null || row.sourceCount === 1) return row;
-      counts.set(row.topicId, sourceCount);
-      return sourceCount === row.sourceCount ? row : { ...row, sourceCount };
-    });
+  const { key, rows } = contents;
+  return rows.filter(({ id }) => !isDeparture(key, pendingChangeOf(contents, log, id)));
 }
 
-/** Articles that belong among the rows and are not there yet. */
-export function arrivalsOf(contents: Contents, log: ChangeLog): (Article | Change)[] {
-  const rowIds = new Set(contents.rows.map(({ id }) => id));
-  const announced = [...pendingChangesOf(contents, log), ...(contents.held?.articles ?? [])];
-  return uniqBy(announced, ({ id }) => id).filter(
-    (arrival) =>
-      !rowIds.has(arrival.id) &&
-      isInLoadedRange(contents, arrival) &&
-      !isDeparture(contents.key, pendingChangeOf(contents, log, arrival.id)),
-  );
+/** With each row in the event and category that it has since joined, which can move cards. */
+export function withCurrentEvents(contents: Contents, log: ChangeLog): Contents {
+  const rows = contents.rows.map((row) => {
+    const { eventId, eventSourceIds, category } = pendingChangeOf(contents, log, row.id) ?? row;
+    const isSame = eventId === row.eventId && category === row.category;
+    return isSame ? row : { ...row, eventId, eventSourceIds, category };
+  });
+  return shallow(rows, contents.rows) ? contents : { ...contents, rows };
+}
+
+/** With the sources that each card's event has gained or lost since the card was read. */
+export function withCurrentSources(cards: Article[], contents: Contents, log: ChangeLog) {
+  const latest = new Map([...log.changes.values()].map((change) => [change.eventId, change]));
+  return cards.map((card) => {
+    const change = latest.get(card.eventId);
+    if (!change || !isPending(contents, card.id, change.version)) return card;
+    // The card may know of a report that the log has yet to hear of.
+    const known = change.kind === 'added' ? card.eventSourceIds : [];
+    const eventSourceIds = [...new Set([...change.eventSourceIds, ...known])];
+    return shallow(eventSourceIds, card.eventSourceIds) ? card : { ...card, eventSourceIds };
+  });
+}
+
+/** Articles that belong among the rows and are not there yet. A search knows them as `matches`. */
+export function arrivalsOf(
+  contents: Contents,
+  log: ChangeLog,
+  matches: readonly LoggedArrival[],
+): Arrival[] {
+  const { key, rows, held } = contents;
+  const rowIds = new Set(rows.map(({ id }) => id));
+  const told = isSearchList(key) ? matches : [...log.changes.values()];
+  const pending = told.filter(({ id, version }) => isPending(contents, id, version));
+  return uniqBy([...pending, ...(held?.articles ?? [])], ({ id }) => id)
+    .filter((arrival) => !rowIds.has(arrival.id) && isInLoadedRange(contents, arrival))
+    .flatMap((arrival) => {
+      const change = pendingChangeOf(contents, log, arrival.id);
+      return isDeparture(key, change) ? [] : (change ?? arrival);
+    });
 }

@@ -1,5 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
-import { pickBreaking, pickTopStories, type Article, type FrontPage } from '@vrelo/core';
+import {
+  candidatesAsShown,
+  CATEGORIES,
+  pickHome,
+  pickMostReported,
+  type Article,
+  type Category,
+  type FrontPage,
+} from '@vrelo/core';
+import isEqual from 'es-toolkit/compat/isEqual';
 import { create } from 'zustand';
 import { fetchFrontPage } from '@/api/publicDocuments';
 import {
@@ -12,9 +21,10 @@ import {
 } from '@/api/queryClient';
 import { validFrontPage } from '@/api/schemas';
 import { deviceRecord } from '@/store/deviceRecord';
-import { getLog } from './changeLog';
-import { readingOf, useReadings } from './listQuery';
-import { getFilter, onlyShown, setSources, useSources } from './sources';
+import { getLog, isRemoved } from './changeLog';
+import { chipList } from './listKey';
+import { readingOf, useReadings } from './reading';
+import { getFilter, isOffHome, setSources, useSources } from './sources';
 
 /** The page is large and changes with most ingestions, so unasked it is read only when urgent. */
 export const frontPageQuery = queryOptions({
@@ -40,9 +50,10 @@ interface Picks {
 /** What Home shows of the front page. It holds still while newer pages arrive. */
 export const usePicks = create<Picks>(() => ({ breaking: null, topStories: [], waitsFor: null }));
 
-export const getFrontPage = () => queryClient.getQueryData(frontPageQuery.queryKey);
+/** The block above each category's list. It too changes only while the reader is at that top. */
+export const useMostReported = create<Partial<Record<Category, Article[]>>>(() => ({}));
 
-const isRemoved = ({ id }: Article) => getLog().changes.get(id)?.kind === 'removed';
+export const getFrontPage = () => queryClient.getQueryData(frontPageQuery.queryKey);
 
 export const candidatesOf = (page = getFrontPage()) =>
   page?.candidates.filter((article) => !isRemoved(article)) ?? [];
@@ -71,8 +82,9 @@ export async function readFrontPageIfDue(): Promise<void> {
 
 /** At the reader's request. A page that has not changed is only ranked afresh. */
 export async function renewFrontPage(): Promise<void> {
-  if (getLog().changeList?.frontPageBuiltAt === getFrontPage()?.builtAt) showPicks();
-  else expireFrontPage();
+  const isCurrent = getLog().changeList?.frontPageBuiltAt === getFrontPage()?.builtAt;
+  usePicks.setState({ waitsFor: isCurrent ? 'top' : 'page' });
+  showDuePicks();
   await readFrontPageIfDue();
 }
 
@@ -82,15 +94,27 @@ export function applyChangesToFrontPage(): void {
   if (page?.candidates.some(isRemoved)) savePage(page);
   // A removed article must not stay on show, even at the price of a jump.
   if (topStories.concat(breaking ?? []).some(isRemoved)) showPicks();
+  showMostReported((category) => useMostReported.getState()[category]?.some(isRemoved));
   if (!hasFailed(frontPageQuery)) void readFrontPageIfDue();
 }
 
+const shownCandidates = () =>
+  candidatesAsShown(candidatesOf(), (id) => getFilter()?.shown.has(id) ?? false);
+
+/** Breaking news shows whatever its category. */
 function pick(): Omit<Picks, 'waitsFor'> {
-  const candidates = onlyShown(candidatesOf(), getFilter());
-  return {
-    breaking: pickBreaking(candidates, Date.now())[0] ?? null,
-    topStories: pickTopStories(candidates, Date.now()),
-  };
+  const isOnHome = (it: Article) => it.isBreaking || !isOffHome('latest', it, getFilter());
+  return pickHome(shownCandidates().filter(isOnHome), Date.now());
+}
+
+const isAtTopOf = (category: Category) => readingOf(chipList(category)).isAtTop;
+
+function showMostReported(isDue: (category: Category) => boolean | undefined): void {
+  for (const category of CATEGORIES.filter(isDue)) {
+    const picks = pickMostReported(shownCandidates(), category, Date.now());
+    const isSame = isEqual(picks, useMostReported.getState()[category] ?? []);
+    if (!isSame) useMostReported.setState({ [category]: picks });
+  }
 }
 
 const showPicks = () => usePicks.setState(pick());
@@ -106,12 +130,16 @@ onNewData(frontPageQuery, () => {
   setSources(getFrontPage()?.sources ?? null);
   if (usePicks.getState().waitsFor === 'page') usePicks.setState({ waitsFor: 'top' });
   showDuePicks();
+  showMostReported(isAtTopOf);
 });
 
-useReadings.subscribe(({ latest }, before) => {
-  if (latest?.isAtTop !== before.latest?.isAtTop) showDuePicks();
+useReadings.subscribe((_, before) => {
+  if (before.latest?.isAtTop === false) showDuePicks();
+  showMostReported((it) => before[chipList(it)]?.isAtTop === false && isAtTopOf(it));
 });
 
 useSources.subscribe(({ filter }, before) => {
-  if (filter !== before.filter) showPicks();
+  if (filter === before.filter) return;
+  showPicks();
+  showMostReported(() => true);
 });

@@ -1,24 +1,36 @@
 import type { Article, Category } from '@vrelo/core';
 import type { Scope } from '@/api/articles';
+import { isCategory, type Chip, type OwnChip } from '@/store/chips';
 
-export type ListKey = 'latest' | `category/${Category}` | `topic/${string}`;
+export type ListKey = 'latest' | `category/${Category}` | `topic/${string}` | OwnChip;
 
-export const categoryList = (category: Category): ListKey => `category/${category}`;
+export const chipList = (chip: Chip): ListKey => (isCategory(chip) ? `category/${chip}` : chip);
 
 export const topicList = (topicId: string): ListKey => `topic/${topicId}`;
 
-const FIELDS: Record<string, Scope['field']> = { category: 'category', topic: 'topicId' };
+export const isCategoryList = (key: ListKey) => key.startsWith('category/');
 
-/** Null for Latest, which has every article. */
+export const isTopicList = (key: ListKey) => key.startsWith('topic/');
+
+export const isSearchList = (key: ListKey) => key.startsWith('search/');
+
+/** The category, topic id, source id or query. */
+export const subjectOf = (key: ListKey) => key.slice(key.indexOf('/') + 1);
+
+const FIELDS: Record<string, Scope['field']> = {
+  category: 'category',
+  topic: 'topicId',
+  source: 'sourceId',
+};
+
+/** Null where no field decides: Latest has every article, and a search what the server finds. */
 export function scopeOf(key: ListKey): Scope | null {
-  const [kind = '', value = ''] = key.split('/');
+  const [kind = ''] = key.split('/');
   const field = FIELDS[kind];
-  return field ? { field, value } : null;
+  return field ? { field, value: subjectOf(key) } : null;
 }
 
-export const isTopicList = (key: ListKey) => scopeOf(key)?.field === 'topicId';
-
-export function belongsTo(key: ListKey, article: Pick<Article, Scope['field']>): boolean {
+export function isInScope(key: ListKey, article: Pick<Article, Scope['field']>): boolean {
   const scope = scopeOf(key);
   return !scope || article[scope.field] === scope.value;
 }

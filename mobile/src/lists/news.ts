@@ -3,6 +3,7 @@ import { MINUTE, type Article } from '@vrelo/core';
 import { create } from 'zustand';
 import { fetchArticle } from '@/api/articles';
 import { hasFailed, onNewData, queryClient, readInTime, tryQuery } from '@/api/queryClient';
+import { restoreOwnChips, useOwnChips } from '@/store/chips';
 import { useNetwork } from '@/store/network';
 import { changeLogQuery, freshChangesOf, getLog } from './changeLog';
 import { freshnessOf, pendingChangeOf } from './contents';
@@ -17,9 +18,10 @@ import {
   restoreFrontPage,
   showDuePicks,
 } from './frontPage';
-import type { ListKey } from './listKey';
-import { askFor, cachedLists, loadList, loadUnlessFailed } from './listQuery';
-import { clearCopies, dropDepartedRows, restoreCopies } from './savedCopies';
+import { isCategoryList, type ListKey } from './listKey';
+import { askFor, cachedLists, closeList, loadList, loadUnlessFailed } from './listQuery';
+import { matchesQuery } from './matches';
+import { clearCopies, deleteCopy, dropDepartedRows, restoreCopies } from './savedCopies';
 import { useSources } from './sources';
 import { markSeen, noteArrivals, restoreUnseenNews } from './unseenNews';
 
@@ -46,7 +48,11 @@ queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && update
 
 /** Reads what the device holds. Call it once, before any list is drawn. */
 export async function restoreNews(): Promise<void> {
-  await Promise.all([restoreFrontPage(), restoreUnseenNews(), restoreCopies()]);
+  await Promise.all([
+    restoreFrontPage(),
+    restoreUnseenNews(),
+    restoreOwnChips().then(restoreCopies),
+  ]);
 }
 
 /** Checks for news once a minute and when the network returns, until the result is called. */
@@ -78,6 +84,14 @@ async function check(): Promise<void> {
   if (timeSinceCheck() > LONG_PAUSE) expireFrontPage();
   showDuePicks();
   await Promise.all([tryQuery(changeLogQuery), readFrontPageIfDue()]);
+  void tryQuery(matchesQuery);
+}
+
+function updateActiveLists(): void {
+  for (const key of activeKeys()) {
+    markSeen(key);
+    void loadUnlessFailed(key);
+  }
 }
 
 onNewData(changeLogQuery, () => {
@@ -87,10 +101,7 @@ onNewData(changeLogQuery, () => {
   applyChangesToFrontPage();
   dropDepartedRows(changes);
   if (log.changeList) noteArrivals(log.changeList);
-  for (const key of activeKeys()) {
-    markSeen(key);
-    void loadUnlessFailed(key);
-  }
+  updateActiveLists();
   for (const { id } of changes.filter(({ kind }) => kind !== 'added')) {
     void queryClient.invalidateQueries({
       queryKey: articleQuery(id).queryKey,
@@ -99,20 +110,33 @@ onNewData(changeLogQuery, () => {
   }
 });
 
+onNewData(matchesQuery, updateActiveLists);
+
 useSources.subscribe(({ filter }, before) => {
-  if (filter !== before.filter) for (const key of activeKeys()) void loadUnlessFailed(key);
+  if (filter !== before.filter) updateActiveLists();
 });
 
-async function renewHome(key: ListKey): Promise<void> {
-  if (key === 'latest' && !isOffline()) await renewFrontPage();
-}
+useOwnChips.subscribe(({ pins }, before) => {
+  for (const { chip } of before.pins) {
+    if (pins.some((pin) => pin.chip === chip)) continue;
+    closeList(chip);
+    markSeen(chip);
+    void deleteCopy(chip);
+  }
+});
 
 export async function refreshList(key: ListKey): Promise<void> {
-  await Promise.all([askFor(key, 'refresh'), check().then(() => renewHome(key))]);
+  const showsFrontPage = key === 'latest' || isCategoryList(key);
+  async function refreshHeader() {
+    await check();
+    if (showsFrontPage && !isOffline()) await renewFrontPage();
+  }
+  await Promise.all([askFor(key, 'refresh'), refreshHeader()]);
 }
 
 export async function showNewStories(key: ListKey): Promise<void> {
-  await Promise.all([askFor(key, 'newStories'), renewHome(key)]);
+  if (key === 'latest' && !isOffline()) void renewFrontPage();
+  await askFor(key, 'newStories');
 }
 
 /** Loads first pages ahead of a visit, after the lists on screen have had the network. */

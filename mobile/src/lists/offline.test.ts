@@ -1,5 +1,5 @@
 import { launch, pass, start } from './test/launch';
-import { DAY, MINUTE, SECOND } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@vrelo/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { device } from '@/store/test/device';
 import { Newsroom } from './test/newsroom';
@@ -71,7 +71,7 @@ describe('the offline strip', () => {
 
   test('goes when the network returns, and leaves a reader further down in place', async () => {
     server.publish();
-    app.news.setAtTop('latest', false);
+    app.news.noteScroll('latest', false);
     app.news.retryNews();
     await pass();
     expect(app.view()).toMatchObject({ isOffline: false, newCount: 1, articles: all.slice(0, 40) });
@@ -102,6 +102,48 @@ describe('the saved copy', () => {
     const fresh = server.publish();
     await launch(server);
     expect(await savedRows()).toEqual([fresh, ...all.slice(0, 199)]);
+  });
+
+  test('marks what came between two visits and was never read, until the pages reach it', async () => {
+    await launch(server);
+    await pass(HOUR);
+    const fresh = server.publishMany(50);
+    await launch(server);
+    const app = await start(server);
+    expect(app.view()).toMatchObject({
+      articles: [...fresh.slice(0, 20), ...all.slice(0, 20)],
+      gaps: [{ id: all[0].id }],
+    });
+
+    await pass();
+    await app.loadMore();
+    await app.loadMore();
+    expect((await start(server)).view()).toMatchObject({
+      articles: [...fresh, ...all.slice(0, 20)],
+      gaps: [],
+    });
+  });
+
+  test('of Home also serves the categories, above their own older pages', async () => {
+    const key = 'category/sport';
+    const old = server.publishMany(2, { category: 'sport', publishedAt: Date.now() - DAY });
+    (await launch(server, { key })).stopWatching();
+    const [sport, world] = ['sport', 'world'].map((category) => server.publish({ category }));
+    await launch(server);
+
+    setOnline(false);
+    const app = await launch(server, { key });
+    expect(app.view()).toMatchObject({ articles: [sport, ...old], gaps: [{ id: old[0].id }] });
+    await app.open('category/world');
+    expect(app.view()).toMatchObject({ status: 'ready', isOffline: true, articles: [world] });
+  });
+
+  test('gives a topic the articles that any list holds', async () => {
+    const topic = [all[3], all[30]].map(({ id }) => server.edit(id, { topicId: 'budzet' }));
+    await (await launch(server)).loadMore();
+    setOnline(false);
+    const app = await launch(server, { key: 'topic/budzet' });
+    expect(app.view()).toMatchObject({ status: 'ready', isOffline: true, articles: topic });
   });
 
   test("holds a quiet category's first page, as the reader sees it", async () => {

@@ -1,17 +1,20 @@
-import type { Source } from '@vrelo/core';
+import { CATEGORIES, type Category, type Source } from '@vrelo/core';
+import isEqual from 'es-toolkit/compat/isEqual';
 import { create } from 'zustand';
-import { shallow } from 'zustand/vanilla/shallow';
 import { usePreferences } from '@/store/preferences';
+import { scopeOf, type ListKey } from './listKey';
 
-export interface SourceFilter {
+/** What the reader has chosen to see. */
+export interface Filter {
   /** Enabled sources that the reader has not hidden. */
   shown: ReadonlySet<string>;
   /** Enabled sources that the reader has hidden. */
   hidden: ReadonlySet<string>;
+  offHome: readonly Category[];
 }
 
 /** The front page's sources, and which of them the reader sees. Null until they are known. */
-export const useSources = create<{ sources: Source[] | null; filter: SourceFilter | null }>(() => ({
+export const useSources = create<{ sources: Source[] | null; filter: Filter | null }>(() => ({
   sources: null,
   filter: null,
 }));
@@ -20,26 +23,45 @@ export const getFilter = () => useSources.getState().filter;
 
 export function setSources(sources: Source[] | null): void {
   const filter = sources && filterOf(sources);
-  const before = getFilter();
   // A new filter redraws every list.
-  const isSame = shallow(filter?.shown, before?.shown) && shallow(filter?.hidden, before?.hidden);
-  useSources.setState({ sources, filter: isSame ? before : filter });
+  useSources.setState({ sources, filter: isEqual(filter, getFilter()) ? getFilter() : filter });
 }
 
-usePreferences.subscribe(() => setSources(useSources.getState().sources));
+usePreferences.subscribe(({ hiddenSourceIds, offHome }, before) => {
+  const isSame = hiddenSourceIds === before.hiddenSourceIds && offHome === before.offHome;
+  if (!isSame) setSources(useSources.getState().sources);
+});
 
-function filterOf(sources: readonly Source[]): SourceFilter {
-  const { hiddenSourceIds } = usePreferences.getState();
+function filterOf(sources: readonly Source[]): Filter {
+  const { hiddenSourceIds, offHome } = usePreferences.getState();
   const ids = sources.filter(({ enabled }) => enabled).map(({ id }) => id);
   return {
     shown: new Set(ids.filter((id) => !hiddenSourceIds.includes(id))),
     hidden: new Set(ids.filter((id) => hiddenSourceIds.includes(id))),
+    offHome,
   };
 }
 
-export function onlyShown<T extends { sourceId: string }>(
-  items: readonly T[],
-  filter: SourceFilter | null,
-): T[] {
+interface Item {
+  sourceId: string;
+  category?: Category;
+}
+
+export function onlyShown<T extends Item>(items: readonly T[], filter: Filter | null): T[] {
   return items.filter(({ sourceId }) => filter?.shown.has(sourceId));
+}
+
+export const isOffHome = (key: ListKey, { category }: Item, filter: Filter | null) =>
+  key === 'latest' && Boolean(filter?.offHome.some((off) => off === category));
+
+export function shownIn<T extends Item>(key: ListKey, items: readonly T[], filter: Filter | null) {
+  return onlyShown(items, filter).filter((item) => !isOffHome(key, item, filter));
+}
+
+/** False where further pages would be read in vain. */
+export function canShowAnything(key: ListKey, filter: Filter | null): boolean {
+  if (!filter?.shown.size) return false;
+  if (key === 'latest') return filter.offHome.length < CATEGORIES.length;
+  const scope = scopeOf(key);
+  return scope?.field !== 'sourceId' || filter.shown.has(scope.value);
 }

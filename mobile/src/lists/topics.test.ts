@@ -40,7 +40,7 @@ test('a reopened topic keeps its rows offline, and is otherwise read afresh', as
   const old = server.publishMany(2, { topicId: 'budzet' });
   const app = await launch(server, { key });
   const reopen = () => {
-    app.news.setAtTop(key, false);
+    app.news.noteScroll(key, false);
     app.news.closeList(key);
     return app.open(key);
   };

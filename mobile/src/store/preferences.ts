@@ -21,6 +21,8 @@ const preferencesSchema = z.object({
     .transform((order) => [...new Set([...order, ...CATEGORIES])])
     .catch([...CATEGORIES]),
   lastCategory: categorySchema.catch(CATEGORIES[0]),
+  /** The categories that Home leaves out. */
+  offHome: validItemsOf(categorySchema).catch([]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
-import type { useNewsList } from '@/hooks/lists';
+import type { ListSummary } from '@/lists/listState';
 
 export interface ListEndProps {
-  more: ReturnType<typeof useNewsList>['more'];
+  more: ListSummary['more'];
   onLoadMore: () => void;
 }
 

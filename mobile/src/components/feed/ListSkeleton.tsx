@@ -7,7 +7,6 @@ import { Skeleton } from '@/components/ui/Loading';
 const CARDS_TO_FILL_A_SCREEN = 6;
 
 export interface ListSkeletonProps {
-  withLead?: boolean;
   asTimeline?: boolean;
 }
 

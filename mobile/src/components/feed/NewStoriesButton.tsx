@@ -1,18 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { GRID } from '@/theme/tokens';
+
+/** A header ends in a title of about this height, beside which the button has room. */
+const TITLE_HEIGHT = 7 * GRID;
+const CENTRED = { alignSelf: 'center' } as const;
 
 interface NewStoriesButtonProps {
   count: number;
+  /** How far the list is scrolled. */
+  offset: SharedValue<number>;
+  headerHeight: SharedValue<number>;
   onShow: () => Promise<void>;
 }
 
-export function NewStoriesButton({ count, onShow }: NewStoriesButtonProps) {
+/** Stays at the foot of the list's header, so that it covers no banner, until that scrolls away. */
+export function NewStoriesButton({ count, offset, headerHeight, onShow }: NewStoriesButtonProps) {
   const label = useTranslation('feed').t('newStories', { count });
   const [isLoading, setIsLoading] = useState(false);
+  const place = useAnimatedStyle(() => {
+    const headerFoot = headerHeight.get() - TITLE_HEIGHT - offset.get();
+    return { transform: [{ translateY: Math.max(2 * GRID, headerFoot) }] };
+  });
 
   function onPress() {
     setIsLoading(true);
@@ -20,16 +34,18 @@ export function NewStoriesButton({ count, onShow }: NewStoriesButtonProps) {
   }
 
   return (
-    <Touchable
-      aria-label={label}
-      aria-live="polite"
-      className="mx-4 mt-2 min-h-touch flex-row items-center gap-1.5 self-center rounded-full bg-accent px-4 py-1 shadow-lg"
-      onPress={onPress}
-    >
-      {isLoading ? <Spinner tone="on-accent" /> : <Icon name="arrow-up" tone="on-accent" />}
-      <Text variant="detail" weight="bold" tone="on-accent" className="shrink">
-        {label}
-      </Text>
-    </Touchable>
+    <Animated.View style={[CENTRED, place]}>
+      <Touchable
+        aria-label={label}
+        aria-live="polite"
+        className="min-h-touch flex-row items-center gap-1.5 rounded-full bg-accent px-4 py-1 shadow-lg"
+        onPress={onPress}
+      >
+        {isLoading ? <Spinner tone="on-accent" /> : <Icon name="arrow-up" tone="on-accent" />}
+        <Text variant="detail" weight="bold" tone="on-accent" className="shrink">
+          {label}
+        </Text>
+      </Touchable>
+    </Animated.View>
   );
 }

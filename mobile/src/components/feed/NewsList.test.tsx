@@ -15,6 +15,7 @@ jest.useFakeTimers();
 function showList(state = {}, options = {}) {
   const list = {
     articles: [anArticle({ title: 'Otvorena nova staza' })],
+    gaps: [],
     status: 'ready',
     more: 'end',
     newCount: 0,
@@ -22,8 +23,8 @@ function showList(state = {}, options = {}) {
     isRefreshing: false,
     loadMore: jest.fn(),
     refresh: jest.fn(),
-    showNew: jest.fn(),
-    setAtTop: jest.fn(),
+    showNew: jest.fn(async () => undefined),
+    noteScroll: jest.fn(),
     ...state,
   };
   useNewsList.mockReturnValue(list);

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,16 +11,18 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useNewsList } from '@/hooks/lists';
-import type { ListKey } from '@/lists/listKey';
+import { useToday } from '@/hooks/time';
+import { isCategoryList, isTopicList, type ListKey } from '@/lists/listKey';
+import { GRID } from '@/theme/tokens';
 import { ListEnd } from './ListEnd';
+import { listRowsOf, type ListRow } from './listRows';
 import { ListStandIn, type EmptyNotice } from './ListStandIn';
+import { NewsScroller } from './NewsScroller';
 import { NewStoriesButton } from './NewStoriesButton';
 import { OfflineStrip } from './OfflineStrip';
-import { RefreshSpinner } from './RefreshSpinner';
-import { NewsScroller } from './NewsScroller';
-import type { ListRow } from './listRows';
+import { RefreshSpinner } from './RefreshButton';
 
 export interface NewsListHandle {
   /** Goes to the top, and refreshes when already there. `useScrollToTop` calls it by this name. */
@@ -32,54 +35,64 @@ interface NewsListProps {
   emptyNotice: EmptyNotice;
   /** Scrolls with the rows. Like `emptyNotice`, it redraws the list unless it is memoised. */
   header?: ReactNode;
-  withLead?: boolean;
-  /** Headlines along a line of time, in place of cards. */
-  asTimeline?: boolean;
   /** False for a list that waits out of sight: it keeps its rows and its place, and reads nothing. */
   isActive?: boolean;
   ref?: Ref<NewsListHandle>;
 }
 
-export function NewsList({
-  listKey,
-  emptyNotice,
-  header,
-  withLead = false,
-  asTimeline = false,
-  isActive = true,
-  ref,
-}: NewsListProps) {
+/** A row of the first screenful is shown from the top, so that the header stays in view. */
+async function scrollToRow(scroller: FlashListRef<ListRow>, index: number, animated: boolean) {
+  const { y = 0, height = 0 } = scroller.getLayout(index) ?? {};
+  const isOnFirstScreen = y + height <= scroller.getWindowSize().height;
+  await scroller.scrollToIndex({ index: isOnFirstScreen ? 0 : index, animated });
+}
+
+export function NewsList({ listKey, emptyNotice, header, isActive = true, ref }: NewsListProps) {
   const isFocused = useIsFocused();
-  const isMotionReduced = useReducedMotion();
+  const animated = !useReducedMotion();
   const list = useNewsList(listKey, isActive && isFocused);
-  const { status, more, loadMore, refresh, setAtTop } = list;
+  const { articles, gaps, firstNew, status, more, loadMore, refresh, noteScroll } = list;
   const scrollerRef = useRef<FlashListRef<ListRow>>(null);
   const isAtTop = useRef(true);
+  const offset = useSharedValue(0);
+  const headerHeight = useSharedValue(0);
   const [stripHeight, setStripHeight] = useState(0);
 
-  const hasStrip = list.isOffline && status === 'ready';
-  const onRefresh = useCallback(() => void refresh(), [refresh]);
-  const onLoadMore = useCallback(() => void loadMore(), [loadMore]);
-  const onAtTop = useCallback(
-    (value: boolean) => {
-      isAtTop.current = value;
-      setAtTop(value);
-    },
-    [setAtTop],
+  const today = useToday();
+  const asTimeline = isTopicList(listKey);
+  const rows = useMemo(
+    () => listRowsOf(articles, { today, gaps, asTimeline }),
+    [articles, today, gaps, asTimeline],
   );
 
-  async function goToTop({ animated } = { animated: !isMotionReduced }) {
-    if (!isAtTop.current) await scrollerRef.current?.scrollToIndex({ index: 0, animated });
-  }
+  // A topic's header is a saved copy even when it has no rows.
+  const hasStrip = list.isOffline && (status === 'unavailable' ? asTimeline : status !== 'loading');
+  const onRefresh = useCallback(() => void refresh(), [refresh]);
+  const onLoadMore = useCallback(() => void loadMore(), [loadMore]);
+  const onHeaderHeight = useCallback((height: number) => headerHeight.set(height), [headerHeight]);
+  const onScroll = useCallback(
+    (y: number) => {
+      offset.set(y);
+      isAtTop.current = y < GRID;
+      noteScroll(isAtTop.current);
+    },
+    [noteScroll, offset],
+  );
 
-  // In this order, because rows that arrive during a glide would stop it short.
-  async function showNew() {
-    await list.showNew();
-    await goToTop();
+  const shownNew = useRef(firstNew);
+  useEffect(() => {
+    const index = rows.findIndex(({ key }) => key === firstNew?.id);
+    if (firstNew === shownNew.current || index < 0 || !scrollerRef.current) return;
+    shownNew.current = firstNew;
+    void scrollToRow(scrollerRef.current, index, animated);
+  }, [animated, firstNew, rows]);
+
+  async function goToTop(options: { animated: boolean }) {
+    if (!isAtTop.current) await scrollerRef.current?.scrollToIndex({ index: 0, ...options });
   }
 
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => void (isAtTop.current ? refresh() : goToTop()),
+    scrollToTop: () => void (isAtTop.current ? refresh() : goToTop({ animated })),
     refresh: () => void goToTop({ animated: false }).then(refresh),
   }));
 
@@ -88,35 +101,37 @@ export function NewsList({
       status === 'ready' ? (
         <ListEnd more={more} onLoadMore={onLoadMore} />
       ) : (
-        <ListStandIn
-          {...{ status, more, withLead, asTimeline, emptyNotice, onRefresh, onLoadMore }}
-        />
+        <ListStandIn {...{ status, more, asTimeline, emptyNotice, onRefresh, onLoadMore }} />
       ),
-    [status, more, withLead, asTimeline, emptyNotice, onRefresh, onLoadMore],
+    [status, more, asTimeline, emptyNotice, onRefresh, onLoadMore],
   );
 
   return (
     <View className="flex-1">
       {/* These float, so that their coming and going moves no row. */}
-      <View className="absolute inset-x-0 top-0 z-10" style={styles.touchesPassThrough}>
-        {hasStrip && <OfflineStrip onRetry={onRefresh} onHeight={setStripHeight} />}
+      <View className="absolute inset-0 z-10 overflow-hidden" style={styles.touchesPassThrough}>
+        {hasStrip && (
+          <OfflineStrip
+            onRetry={() => (isAtTop.current ? onRefresh() : list.retry())}
+            onHeight={setStripHeight}
+          />
+        )}
         {list.isRefreshing && <RefreshSpinner />}
         {list.newCount > 0 && !list.isRefreshing && (
-          <NewStoriesButton count={list.newCount} onShow={showNew} />
+          <NewStoriesButton
+            count={list.newCount}
+            onShow={list.showNew}
+            {...{ offset, headerHeight }}
+          />
         )}
       </View>
       <NewsScroller
         ref={scrollerRef}
-        articles={list.articles}
-        withLead={withLead}
-        asTimeline={asTimeline}
+        {...{ rows, today, header, footer, onRefresh, onScroll, onHeaderHeight }}
+        showsCategory={!isCategoryList(listKey)}
         topInset={hasStrip ? stripHeight : 0}
-        header={header}
-        footer={footer}
         isRefreshing={list.isRefreshing}
-        onRefresh={onRefresh}
         onNearEnd={status === 'ready' && more === 'idle' ? onLoadMore : undefined}
-        onAtTop={onAtTop}
       />
     </View>
   );

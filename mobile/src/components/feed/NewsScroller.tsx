@@ -1,17 +1,15 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import type { Article } from '@vrelo/core';
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { NewsCard } from '@/components/article/NewsCard';
 import { TimelineEvent } from '@/components/topic/TimelineEvent';
-import { useColours } from '@/hooks/theme';
-import { useNow } from '@/hooks/time';
 import { useScreensAhead } from '@/hooks/lists';
+import { useColours } from '@/hooks/theme';
 import { GRID } from '@/theme/tokens';
-import { DayDivider } from './DayDivider';
+import { DayDivider, GapDivider } from './Dividers';
 import { Entrance } from './Entrance';
-import { OrderedCell } from './OrderedCell';
-import { dayOf, listRowsOf, type ListRow } from './listRows';
+import type { ListRow } from './listRows';
+import { RecyclingList } from './RecyclingList';
 
 const GROW = { flexGrow: 1 };
 
@@ -19,9 +17,9 @@ const keyOf = (row: ListRow) => row.key;
 const kindOf = (row: ListRow) => row.kind;
 
 interface NewsScrollerProps {
-  articles: readonly Article[];
-  withLead: boolean;
-  asTimeline: boolean;
+  rows: ListRow[];
+  today: number;
+  showsCategory: boolean;
   /** Room for what floats over the top of the list. */
   topInset: number;
   header: ReactNode;
@@ -29,71 +27,58 @@ interface NewsScrollerProps {
   isRefreshing: boolean;
   onRefresh: () => void;
   onNearEnd: (() => void) | undefined;
-  onAtTop: (isAtTop: boolean) => void;
+  onScroll: (offset: number) => void;
+  onHeaderHeight: (height: number) => void;
   ref: Ref<FlashListRef<ListRow>>;
 }
 
 /** Memoised, because FlashList measures all its rows again on every render. */
-export const NewsScroller = memo(function NewsScroller({
-  articles,
-  withLead,
-  asTimeline,
-  topInset,
-  header,
-  footer,
-  isRefreshing,
-  onRefresh,
-  onNearEnd,
-  onAtTop,
-  ref,
-}: NewsScrollerProps) {
+export const NewsScroller = memo(function NewsScroller({ ref, ...props }: NewsScrollerProps) {
+  const { today, showsCategory, topInset, header, onHeaderHeight } = props;
   const colours = useColours();
   const screensAhead = useScreensAhead();
-  const today = useNow(dayOf);
-  const rows = useMemo(
-    () => listRowsOf(articles, { today, withLead, asTimeline }),
-    [articles, today, withLead, asTimeline],
-  );
 
   const renderRow = useCallback<ListRenderItem<ListRow>>(
     ({ item: row, index }) =>
       row.kind === 'top' ? (
-        <View style={{ paddingTop: topInset + GRID }}>{header}</View>
+        <View style={{ paddingTop: topInset + GRID }}>
+          <View onLayout={(event) => onHeaderHeight(event.nativeEvent.layout.height)}>
+            {header}
+          </View>
+        </View>
       ) : (
         <Entrance place={index - 1}>
-          {row.kind === 'day' ? (
-            <DayDivider day={row.day} today={today} />
-          ) : row.kind === 'event' ? (
-            <TimelineEvent article={row.article} />
-          ) : (
+          {row.kind === 'day' && <DayDivider day={row.day} today={today} />}
+          {row.kind === 'gap' && <GapDivider />}
+          {row.kind === 'event' && <TimelineEvent article={row.article} />}
+          {row.kind === 'card' && (
             <View className="px-4 pb-2">
-              <NewsCard article={row.article} variant={row.kind} />
+              <NewsCard article={row.article} showsCategory={showsCategory} />
             </View>
           )}
         </Entrance>
       ),
-    [header, today, topInset],
+    [header, onHeaderHeight, showsCategory, today, topInset],
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       testID="story-list"
-      data={rows}
+      data={props.rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
-      CellRendererComponent={OrderedCell}
       contentContainerStyle={GROW}
-      ListFooterComponent={footer}
+      ListFooterComponent={props.footer}
       ListFooterComponentStyle={GROW}
-      onEndReached={onNearEnd}
+      onEndReached={props.onNearEnd}
       onEndReachedThreshold={screensAhead}
-      onScroll={({ nativeEvent }) => onAtTop(nativeEvent.contentOffset.y < GRID)}
+      onScroll={({ nativeEvent }) => props.onScroll(nativeEvent.contentOffset.y)}
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
+          refreshing={props.isRefreshing}
+          onRefresh={props.onRefresh}
           progressViewOffset={topInset}
           tintColor={colours.muted}
           colors={[colours.accent]}

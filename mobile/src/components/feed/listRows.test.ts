@@ -5,27 +5,27 @@ import { anArticle } from '../../../../core/test/builders';
 import { listRowsOf } from './listRows';
 
 const today = new Date(2027, 0, 7).getTime();
-const imageUrl = 'https://miljacka.example/slika.jpg';
-const at = (publishedAt) => anArticle({ publishedAt, imageUrl });
-const kindsOf = (articles, withLead = false) =>
-  listRowsOf(articles, { today, withLead }).map((row) => row.kind);
+const at = (publishedAt) => anArticle({ publishedAt });
+const kindsOf = (articles, gaps = []) =>
+  listRowsOf(articles, { today, gaps }).map((row) => row.kind);
 
 test('a divider opens each day before today, from the stroke of midnight', () => {
   const articles = [today, today - 1, today - DAY, today - DAY - 1].map(at);
-  expect(kindsOf(articles)).toEqual(['top', 'row', 'day', 'row', 'row', 'day', 'row']);
+  expect(kindsOf(articles)).toEqual(['top', 'card', 'day', 'card', 'card', 'day', 'card']);
 });
 
 test('a quiet list says which day its first story is from', () => {
-  expect(kindsOf([at(today - HOUR)], true)).toEqual(['top', 'day', 'lead']);
+  expect(kindsOf([at(today - HOUR)])).toEqual(['top', 'day', 'card']);
 });
 
 test('a slow clock on the device brings no divider for tomorrow', () => {
-  expect(kindsOf([today + DAY, today].map(at))).toEqual(['top', 'row', 'row']);
+  expect(kindsOf([today + DAY, today].map(at))).toEqual(['top', 'card', 'card']);
 });
 
-test('only the first story leads, and only with a picture', () => {
-  expect(kindsOf([at(today), at(today)], true)).toEqual(['top', 'lead', 'row']);
-  expect(kindsOf([anArticle({ publishedAt: today }), at(today)], true)).not.toContain('lead');
+test('a gap is marked only between two cards, also when the row at its place is not shown', () => {
+  const [first, hidden, second, older] = [4, 3, 2, 1].map((hour) => at(today + hour * HOUR));
+  expect(kindsOf([first, second], [hidden])).toEqual(['top', 'card', 'gap', 'card']);
+  expect(kindsOf([first, second], [first, older])).not.toContain('gap');
 });
 
 test('every story keeps its place, under the divider of its own day', () => {
@@ -33,7 +33,7 @@ test('every story keeps its place, under the divider of its own day', () => {
   fc.assert(
     fc.property(times, (publishedAts) => {
       const articles = publishedAts.map(at).sort(newestFirst);
-      const rows = listRowsOf(articles, { today, withLead: true });
+      const rows = listRowsOf(articles, { today, gaps: articles });
 
       expect(rows.flatMap((row) => row.article ?? [])).toEqual(articles);
       expect(new Set(rows.map((row) => row.key)).size).toBe(rows.length);

@@ -1,10 +1,10 @@
-import type { Article } from '@vrelo/core';
+import { newestFirst, type Article, type ArticleCursor } from '@vrelo/core';
 import { startOfDay } from 'date-fns/startOfDay';
 
 export type ListRow =
-  | { kind: 'top'; key: string }
+  | { kind: 'top' | 'gap'; key: string }
   | { kind: 'day'; key: string; day: number }
-  | { kind: 'lead' | 'row' | 'event'; key: string; article: Article };
+  | { kind: 'card' | 'event'; key: string; article: Article };
 
 /**
  * FlashList holds the first visible row still when rows change. With this one always first, new
@@ -15,24 +15,24 @@ const TOP_ROW: ListRow = { kind: 'top', key: 'top' };
 export const dayOf = (time: number) => startOfDay(time).getTime();
 
 interface RowOptions {
-  /** The start of the reader's present day, whose stories need no divider. A timeline draws its own. */
+  /** The start of the reader's present day, which needs no divider. A timeline draws its own. */
   today: number;
-  withLead: boolean;
-  asTimeline?: boolean;
+  gaps: readonly ArticleCursor[];
+  asTimeline: boolean;
 }
 
-export function listRowsOf(articles: readonly Article[], options: RowOptions) {
-  const { today, withLead, asTimeline } = options;
+export function listRowsOf(articles: readonly Article[], { today, gaps, asTimeline }: RowOptions) {
   const rows: ListRow[] = [TOP_ROW];
   let day = asTimeline ? -Infinity : today;
-  const kind = asTimeline ? 'event' : 'row';
   for (const [index, article] of articles.entries()) {
+    const above = articles[index - 1];
+    if (above && gaps.some((gap) => newestFirst(above, gap) < 0 && newestFirst(gap, article) <= 0))
+      rows.push({ kind: 'gap', key: `gap/${article.id}` });
     if (article.publishedAt < day) {
       day = dayOf(article.publishedAt);
       rows.push({ kind: 'day', key: `day/${day}`, day });
     }
-    const isLead = withLead && index === 0 && article.imageUrl !== null;
-    rows.push({ kind: isLead ? 'lead' : kind, key: article.id, article });
+    rows.push({ kind: asTimeline ? 'event' : 'card', key: article.id, article });
   }
   return rows;
 }

@@ -60,7 +60,7 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'trailing'> {
 }
 
 /** In a browser, Space presses only a button by itself. */
-function onSpace(press: () => void) {
+export function onSpace(press: () => void) {
   function onKeyDown(event: KeyboardEvent) {
     if (event.key !== ' ') return;
     event.preventDefault();

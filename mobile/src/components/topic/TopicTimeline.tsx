@@ -3,7 +3,7 @@ import xor from 'es-toolkit/compat/xor';
 import { useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DayDivider } from '@/components/feed/DayDivider';
+import { DayDivider } from '@/components/feed/Dividers';
 import { dayOf } from '@/components/feed/listRows';
 import { BlankRows } from '@/components/feed/ListSkeleton';
 import { NewsList, type NewsListHandle } from '@/components/feed/NewsList';
@@ -32,7 +32,7 @@ export function TopicTimeline({ topic, ref }: TopicTimelineProps) {
 
   return (
     <TimelineContext value={timeline}>
-      <NewsList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} asTimeline />
+      <NewsList ref={ref} listKey={listKey} header={header} emptyNotice={emptyNotice} />
     </TimelineContext>
   );
 }

@@ -13,6 +13,10 @@ vi.mock('@/api/publicDocuments', () => ({
   fetchFrontPage: () => backend.server.fetchFrontPage(),
   fetchChangeList: () => backend.server.fetchChangeList(),
 }));
+vi.mock('@/api/search', () => ({
+  fetchSearchPage: (request) => backend.server.fetchSearchPage(request),
+  fetchNewMatches: (request) => backend.server.fetchNewMatches(request),
+}));
 vi.mock('@react-native-community/netinfo', () => ({}));
 // A mocked module is loaded only once, which keeps hundreds of launches quick.
 vi.mock('@vrelo/core', (importOriginal) => importOriginal());
@@ -27,6 +31,8 @@ async function importAfresh() {
   vi.resetModules();
   return {
     ...(await import('@/api/queryClient')),
+    ...(await import('@/store/chips')),
+    ...(await import('@/store/deviceRecord')),
     ...(await import('@/store/network')),
     ...(await import('@/store/preferences')),
     ...(await import('../frontPage')),
@@ -70,12 +76,18 @@ export async function start(server, { key = 'latest', hidden = [] } = {}) {
       const list = news.stateOf(listKey);
       const hasFailed = news.hasFailed(news.listQuery(listKey));
       const summary = news.summaryOf(list, { hasFailed, isOffline: news.useIsOffline.getState() });
-      return { ...summary, articles: news.shownRowsOf(list) };
+      return {
+        ...summary,
+        articles: news.cardsOf(list),
+        gaps: list.contents.gaps,
+        firstNew: list.firstNew?.id,
+      };
     },
     onUpdate: (listener) => news.queryClient.getQueryCache().subscribe(listener),
-    dots: () => [...news.unseenCategoriesOf(news.useUnseenNews.getState(), news.getFilter())],
+    dots: () => [...news.unseenChipsOf(news.useUnseenNews.getState(), news.getFilter())],
     go,
     open: andWait(go),
+    pin: (chip) => news.pinChip({ chip, name: chip }),
     setConnected,
     setHidden,
     hide: andWait(setHidden),

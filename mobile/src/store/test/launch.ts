@@ -13,6 +13,7 @@ export const accountApi = api;
 vi.mock('@/api/account', () => api);
 vi.mock('@/api/articles', () => ({}));
 vi.mock('@/api/publicDocuments', () => ({}));
+vi.mock('@/api/search', () => ({}));
 vi.mock('@/api/topics', () => ({}));
 vi.mock('@react-native-community/netinfo', () => ({}));
 vi.mock('../device', () => ({}));
