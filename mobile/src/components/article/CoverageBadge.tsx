@@ -25,7 +25,7 @@ export function CoverageBadge({ others, isUnfolded, onPress }: CoverageBadgeProp
   const { t } = useTranslation('news');
   return (
     <Touchable
-      aria-label={`+${others.length}: ${t('reports.title')}`}
+      spokenAs={`+${others.length}, ${t('reports.title')}`}
       aria-expanded={isUnfolded}
       className="min-h-touch min-w-touch justify-center"
       onPress={onPress}
@@ -40,6 +40,7 @@ export function CoverageBadge({ others, isUnfolded, onPress }: CoverageBadgeProp
           {`+${others.length}`}
         </Text>
       </View>
+      <Text className="native:hidden web:sr-only">{t('reports.title')}</Text>
     </Touchable>
   );
 }

@@ -33,6 +33,7 @@ it('does not ask twice, in this launch or the next', () => {
   meter(true);
   expect(offer()).toBeNull();
 
+  screen.unmount();
   renderScreen(<DataSaverOffer />);
 
   expect(offer()).toBeNull();
