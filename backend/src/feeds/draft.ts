@@ -16,6 +16,8 @@ export type ArticleDraft = Pick<
 > & {
   /** What still identifies it after its link has changed. */
   aliases?: string[] | undefined;
+  /** The likelihood of each category, from which its event gets one. */
+  categoryScores?: readonly number[];
 };
 
 /** The part of an article that its publisher can still change once it is stored. */

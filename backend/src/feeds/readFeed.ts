@@ -37,8 +37,8 @@ function draftOf(
 ): ArticleDraft {
   const { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt, tags } =
     item;
-  const { category } = categorise({ title, summary, url, tags, feedSection, sectionMap });
-  return { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt };
+  const filing = categorise({ title, summary, url, tags, feedSection, sectionMap });
+  return { id, aliases, url, sourceId, title, summary, imageUrl, videoUrl, ...filing, publishedAt };
 }
 
 const MAX_TAGS = 30;

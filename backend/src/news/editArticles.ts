@@ -34,12 +34,13 @@ export async function partReport(id: string, now: number): Promise<void> {
   await writeNews(now, ({ articles }) => articles.update(id, { eventId: newEventId() }));
 }
 
+/** The event that is joined keeps its topic, and the category that an editor gave it. */
 export async function joinEvents(id: string, intoId: string, now: number): Promise<void> {
   if (id === intoId) return;
   await writeNews(now, async ({ events }) => {
     const [reports, into] = [await events.reports(id), await events.reports(intoId)];
     if (reports.length === 0) throw new MissingError('article', id);
     if (into.length === 0) throw new MissingError('article', intoId);
-    await events.join(reports, into);
+    await events.join([...into, ...reports]);
   });
 }

@@ -1,5 +1,5 @@
 import { oldestFirst } from '@vrelo/core';
-import { attempt, compact, uniq } from 'es-toolkit';
+import { attempt, compact, groupBy, uniq } from 'es-toolkit';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../db/firestore';
@@ -8,6 +8,7 @@ import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import { aliasesOfStored } from '../feeds/aliases';
 import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
+import type { Row } from './shards/row';
 import type { StoredArticle } from './stored';
 import type { NewsEdit } from './writer/NewsEdit';
 
@@ -64,10 +65,7 @@ export async function upgradeArticles(
   }
 }
 
-/**
- * The last step: gives the next of 1.0's articles their events, oldest first. No article leaves its
- * topic for an event, since an editor may have put it there.
- */
+/** The last step: gives the next of 1.0's articles their events, oldest first. */
 export async function linkNextArticles(edit: NewsEdit): Promise<void> {
   const { rows, events, manifest } = edit;
   if (!manifest.unlinked) return;
@@ -78,16 +76,30 @@ export async function linkNextArticles(edit: NewsEdit): Promise<void> {
   const fresh = ahead.filter((row) => row.publishedAt <= end && row.eventId === row.id);
   const earlier = await rows.within([{ from: from - LINK_WINDOW, to: from - 1 }]);
 
-  const pairs = [...linkArticles(earlier, fresh).eventIds].filter(([id, into]) => id !== into);
-  const reports = await events.reportsOf(pairs.flat());
-  for (const [id, intoId] of pairs) {
-    const [own = [], into = []] = [reports.get(id), reports.get(intoId)];
-    const all = [...into, ...own];
-    const topicIds = uniq(compact(all.map(({ topicId }) => topicId)));
-    if (topicIds.length > 1 || all.some(({ isKeptApart }) => isKeptApart)) continue;
-    await events.join(own, into);
-    reports.set(intoId, all);
+  const { eventIds } = linkArticles(earlier, fresh);
+  const repeats = fresh.filter(({ id }) => eventIds.get(id) !== id);
+  const linked = Object.entries(groupBy(repeats, ({ id }) => eventIds.get(id) ?? id)).map(
+    ([eventId, rows]) => [eventId, ...rows.map(({ id }) => id)],
+  );
+  const reports = await events.reportsOf(linked.flat());
+  for (const ids of linked) {
+    for (const part of joinable(ids.map((id) => reports.get(id) ?? []))) await events.join(part);
   }
   edit.isUnannounced = true;
   manifest.unlinked = end < to ? { from: end + 1, to } : null;
+}
+
+/** Joins events as far as no report changes a topic or a category that an editor may have chosen. */
+function joinable(events: readonly Row[][]): Row[][] {
+  const agree = (reports: readonly Row[]) =>
+    uniq(compact(reports.map(({ topicId }) => topicId))).length <= 1 &&
+    uniq(reports.map(({ category }) => category)).length <= 1 &&
+    !reports.some(({ isKeptApart }) => isKeptApart);
+  const parts: Row[][] = [];
+  for (const reports of events) {
+    const part = parts.find((others) => agree([...others, ...reports]));
+    if (part) part.push(...reports);
+    else parts.push([...reports]);
+  }
+  return parts;
 }

@@ -128,9 +128,10 @@ export class Articles {
   }
 }
 
-function articleOf(draft: ArticleDraft, now: number): StoredArticle {
+export function articleOf(draft: ArticleDraft, now: number): StoredArticle {
   return {
     ...draft,
+    categoryScores: draft.categoryScores?.join(),
     eventId: draft.id,
     eventSourceIds: [draft.sourceId],
     topicId: null,

@@ -1,4 +1,6 @@
+import type { Category } from '@vrelo/core';
 import { compact, isEqual, uniq } from 'es-toolkit';
+import { eventCategoryOf } from '../../categories/categorise';
 import type { Row } from '../shards/row';
 import type { ArticleChange, ArticlePatch, Articles } from './Articles';
 
@@ -33,14 +35,17 @@ export class Events {
     return (await this.reportsOf([id])).get(id) ?? [];
   }
 
-  /** Makes one event of two. Where they differ in topic or chosen category, `into` wins. */
-  async join(reports: readonly Row[], into: readonly Row[]): Promise<void> {
-    const all = [...into, ...reports];
-    const topicId = all.find((report) => report.topicId !== null)?.topicId ?? null;
-    const eventId = all[0]?.eventId;
+  /** Makes one event of the reports. Where they differ in topic or chosen category, the first wins. */
+  async join(reports: readonly Row[]): Promise<void> {
+    const topicId = reports.find((report) => report.topicId !== null)?.topicId;
+    const patch = {
+      eventId: reports[0]?.eventId,
+      ...(topicId && { topicId, isKeptApart: undefined }),
+      ...chosenCategoryOf(reports),
+    };
     await this.articles.updateAll(
-      all.filter((report) => report.eventId !== eventId || report.topicId !== topicId),
-      topicId === null ? { eventId } : { eventId, topicId, isKeptApart: undefined },
+      reports.filter((report) => !fits(report, patch)),
+      patch,
     );
   }
 
@@ -52,21 +57,24 @@ export class Events {
   /** Gives the reports of each event that gained or lost one their sources and their category. */
   async settle(): Promise<void> {
     const changedIds = this.articles.changes().filter(changesEvent).flatMap(eventIdsOf);
-    const patches = new Map<string, ArticlePatch>();
-    for (const reports of (await this.reportsOf([...changedIds, ...this.recheckedIds])).values()) {
-      const category = categoryOf(reports);
-      let eventSourceIds: string[] = [];
-      for (const [index, report] of reports.entries()) {
-        eventSourceIds = uniq([...eventSourceIds, report.sourceId]);
-        const eventStartedAt = index > 0 ? reports[0]?.publishedAt : undefined;
-        const patch = { eventSourceIds, eventStartedAt, ...category(report) };
-        if (!fits(report, patch)) patches.set(report.id, patch);
-      }
-    }
+    const events = await this.reportsOf([...changedIds, ...this.recheckedIds]);
+    const due = [...events.values()].flatMap(eventPatchesOf).filter((it) => !fits(...it));
+    const patches = new Map(due.map(([{ id }, patch]) => [id, patch]));
     for (const { id } of await this.articles.find([...patches.keys()])) {
       await this.articles.update(id, patches.get(id) ?? {});
     }
   }
+}
+
+/** Takes an event's reports, oldest first, and pairs each with what it should hold of the event. */
+export function eventPatchesOf(reports: readonly Row[]): [Row, ArticlePatch][] {
+  const category = chosenCategoryOf(reports) ?? { category: pooledCategoryOf(reports) };
+  let eventSourceIds: string[] = [];
+  return reports.map((report, index) => {
+    eventSourceIds = uniq([...eventSourceIds, report.sourceId]);
+    const eventStartedAt = index > 0 ? reports[0]?.publishedAt : undefined;
+    return [report, { eventSourceIds, eventStartedAt, ...category }];
+  });
 }
 
 export const changesEvent = ({ before, after }: ArticleChange) =>
@@ -77,9 +85,14 @@ const eventIdsOf = ({ before, after }: ArticleChange) => compact([before?.eventI
 const fits = (row: Readonly<Record<string, unknown>>, patch: ArticlePatch) =>
   Object.entries(patch).every(([field, value]) => isEqual(row[field], value));
 
-/** An editor's choice covers the event. */
-function categoryOf(reports: readonly Row[]): (report: Row) => ArticlePatch {
+function chosenCategoryOf(reports: readonly Row[]): ArticlePatch | undefined {
   const chosen = reports.find(({ hasChosenCategory }) => hasChosenCategory);
-  if (chosen) return () => ({ category: chosen.category, hasChosenCategory: true });
-  return () => ({});
+  return chosen && { category: chosen.category, hasChosenCategory: true };
+}
+
+/** Release 1.0 kept no scores and no mark of a correction, so its category may be an editor's. */
+function pooledCategoryOf(reports: readonly Row[]): Category {
+  const unscored = reports.find(({ categoryScores }) => categoryScores === undefined);
+  const scores = reports.map(({ categoryScores = '' }) => categoryScores.split(',').map(Number));
+  return unscored?.category ?? eventCategoryOf(scores);
 }
