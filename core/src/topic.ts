@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { oldestFirst, type Article } from './article';
+import { newestFirst, oldestFirst, type Article } from './article';
 import { idSchema } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { instantSchema } from './time';
@@ -38,6 +38,14 @@ export type Topic = z.infer<typeof topicSchema>;
 
 type Member = Pick<Article, 'id' | 'eventId' | 'sourceId' | 'publishedAt'>;
 
+/** The events that a topic lists, in its order. */
+export function listedAmong(events: readonly TopicEvent[]): TopicEvent[] {
+  const placeOf = ({ id, firstAt }: TopicEvent) => ({ id, publishedAt: firstAt });
+  return [...events]
+    .sort((a, b) => newestFirst(placeOf(a), placeOf(b)))
+    .slice(0, TOPIC_EVENTS_LISTED);
+}
+
 /** The fields of a topic that follow from its articles. */
 export function topicSummaryOf(members: readonly Member[]) {
   const articleCounts = new Map<string, number>();
@@ -61,7 +69,7 @@ export function topicSummaryOf(members: readonly Member[]) {
     articleCounts: Object.fromEntries(articleCounts),
     sourceIds: [...articleCounts.keys()].sort(),
     eventCount: events.size,
-    events: [...events.values()].reverse().slice(0, TOPIC_EVENTS_LISTED),
+    events: listedAmong([...events.values()]),
   };
 }
 

@@ -1,17 +1,15 @@
-import { attempt, orderBy, union, uniqBy } from 'es-toolkit';
+import { attempt, orderBy, uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 import { db } from '../db/firestore';
 import { pack, unpack } from '../db/packed';
 import { refs } from '../db/refs';
 import { LINK_WINDOW, type Doubt } from '../topics/linkArticles';
-import { addToTopic, mergeTopics } from './editTopics';
+import { addToTopic, keepOut, mergeTopics } from './editTopics';
 import { readRowsSince } from './readNews';
 import { readManifest, type Manifest } from './shards/manifest';
-import { MissingError } from './stored';
 import { writeNews } from './writeNews';
 
 const DOUBTS_KEPT = 300;
-const DISMISSALS_PER_TOPIC = 200;
 
 const doubtsSchema = z.array(
   z.object({
@@ -89,10 +87,5 @@ export async function acceptDoubt(doubt: Omit<Doubt, 'likelihood'>, now: number)
 
 /** For good: the linker neither does it nor asks again. */
 export async function dismissDoubt({ id, topicId }: Pair, now: number): Promise<void> {
-  await writeNews(now, async ({ topics }) => {
-    const [topic] = await topics.find([topicId]);
-    if (topic?.mergedInto !== null) throw new MissingError('topic', topicId);
-    const dismissedIds = union(topic.dismissedIds ?? [], [id]).slice(-DISMISSALS_PER_TOPIC);
-    await topics.update(topicId, { dismissedIds });
-  });
+  await writeNews(now, (edit) => keepOut(edit, topicId, [id]));
 }

@@ -1,8 +1,11 @@
+import { pickBy, union, without } from 'es-toolkit';
 import { batchesOf } from './batches';
 import { newEventId } from './editArticles';
 import type { Row } from './shards/row';
-import { MissingError } from './stored';
+import { MissingError, type StoredTopic } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
+
+const DISMISSALS_PER_TOPIC = 200;
 
 /** Here and in `addToTopic`, each article brings its whole event. */
 export function createTopic(
@@ -44,9 +47,22 @@ export async function renameTopic(id: string, title: string, now: number): Promi
 export async function mergeTopics(id: string, intoId: string, now: number): Promise<void> {
   if (id === intoId) return;
   await gather(intoId, { now, isNews: false }, async (edit) => {
-    await requireUnmerged(edit, id);
+    const { dismissedIds = [] } = await requireUnmerged(edit, id);
+    const others = pickBy(edit.manifest.topicChoices, (it) => !!it.dismissedIds?.includes(id));
+    await keepOut(edit, intoId, [...dismissedIds, ...Object.keys(others)]);
     return edit.topics.membersOf(id);
   });
+}
+
+/** Notes that these topics and events are another matter. The note outlasts a merge of either side. */
+export async function keepOut(
+  edit: NewsEdit,
+  id: string,
+  otherIds: readonly string[],
+): Promise<void> {
+  const { dismissedIds = [] } = await requireUnmerged(edit, id);
+  const all = without(union(dismissedIds, otherIds), id).slice(-DISMISSALS_PER_TOPIC);
+  if (all.length > 0) await edit.topics.update(id, { dismissedIds: all });
 }
 
 /**
@@ -73,15 +89,13 @@ async function gather(
 
 /** The reports stay out for good, as one event. Any that another editor has moved is left alone. */
 async function takeOut(
-  { articles, topics }: NewsEdit,
+  { articles }: NewsEdit,
   id: string,
   reports: readonly Pick<Row, 'id' | 'topicId'>[],
   eventId: string,
 ): Promise<void> {
   const members = reports.filter(({ topicId }) => topicId === id);
-  if (members.length === 0) return;
   await articles.updateAll(members, { topicId: null, eventId, isKeptApart: true });
-  for (const topic of await topics.find([id])) await topics.update(topic.id, { wasSplit: true });
 }
 
 /** The articles with the other reports of their events. Those that are gone are passed over. */
@@ -91,7 +105,8 @@ async function reportsWith({ articles, events }: NewsEdit, ids: readonly string[
   return [...(await events.reportsOf(found.map(({ eventId }) => eventId))).values()].flat();
 }
 
-async function requireUnmerged({ topics }: NewsEdit, id: string): Promise<void> {
+async function requireUnmerged({ topics }: NewsEdit, id: string): Promise<StoredTopic> {
   const [topic] = await topics.find([id]);
   if (topic?.mergedInto !== null) throw new MissingError('topic', id);
+  return topic;
 }

@@ -2,7 +2,7 @@ import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import { batchesOf } from './batches';
 import { contentHashOf } from './contentHash';
-import { keepDoubts } from './doubts';
+import { editorChoicesOf, keepDoubts } from './doubts';
 import { mergeTopics } from './editTopics';
 import type { Row } from './shards/row';
 import { isExpired, MissingError } from './stored';
@@ -68,7 +68,7 @@ async function link(edit: NewsEdit, added: readonly Row[]) {
   );
   const addedIds = new Set(added.map(({ id }) => id));
   const stored = near.filter(({ id }) => !addedIds.has(id));
-  const links = linkArticles(stored, added);
+  const links = linkArticles(stored, added, editorChoicesOf(edit.manifest));
 
   for (const [id, eventId] of links.eventIds) await articles.update(id, { eventId });
   for (const id of await topics.documents.absentAmong(links.newTopicIds)) topics.create(id);

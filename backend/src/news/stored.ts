@@ -29,7 +29,7 @@ export type StoredArticle = z.infer<typeof storedArticleSchema>;
 export const topicChoicesSchema = z.object({
   /** When an editor gave it its title. */
   namedAt: instantSchema.optional(),
-  /** An editor took an article out of it. */
+  /** An article was taken or moved out of it, so only an editor may merge it. */
   wasSplit: z.boolean().optional(),
   /** The topics and events that an editor declined to put into it. */
   dismissedIds: z.array(idSchema).optional(),

@@ -1,11 +1,11 @@
 import {
   importanceOf,
+  listedAmong,
   TOPIC_ARCHIVE_AGE,
-  TOPIC_EVENTS_LISTED,
   topicSchema,
   topicSummaryOf,
 } from '@vrelo/core';
-import { compact, groupBy, isEmptyObject, orderBy, pick, union, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, isEmptyObject, pick, union, uniq, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { refs } from '../../db/refs';
 import { articleTermsOf } from '../../topics/articleTerms';
@@ -22,7 +22,7 @@ import { changesEvent } from './Events';
 const salvageSchema = topicChoicesSchema.extend({ title: topicSchema.shape.title });
 
 type TopicPatch = Partial<
-  Pick<StoredTopic, 'title' | 'namedAt' | 'wasSplit' | 'dismissedIds' | 'status' | 'lastArticleAt'>
+  Pick<StoredTopic, 'title' | 'namedAt' | 'dismissedIds' | 'status' | 'lastArticleAt'>
 >;
 
 /** The topics of one write. Articles join and leave by their `topicId`, and the rest follows. */
@@ -96,7 +96,9 @@ export class Topics {
       }
       const isRevived = joined.some((it) => this.now - it.publishedAt < TOPIC_ARCHIVE_AGE);
       const status = isRevived || topic.mergedInto ? 'active' : topic.status;
-      this.documents.put(id, { ...topic, status, mergedInto: null });
+      const isSplit = left[id]?.some(({ after }) => after && after.topicId !== id);
+      const wasSplit = isSplit ? true : topic.wasSplit;
+      this.documents.put(id, { ...topic, status, wasSplit, mergedInto: null });
       const typical = titleArticleOf(topic, members);
       if (typical) titleArticleIds.set(id, typical);
     }
@@ -185,7 +187,7 @@ function grownSummaryOf(stored: StoredTopic, joined: readonly Row[], atHand: rea
     articleCounts: Object.fromEntries(sourceIds.map((id) => [id, countOf(id)])),
     sourceIds,
     eventCount: stored.eventCount + eventIds.size - knownEventIds.length,
-    events: orderBy(events, ['firstAt', 'id'], ['desc', 'desc']).slice(0, TOPIC_EVENTS_LISTED),
+    events: listedAmong(events),
   };
 }
 
