@@ -4,9 +4,11 @@ import { expect, test } from 'vitest';
 import { NOW } from '../../core/test/builders';
 import { PROJECT_ID } from '../../dev/stack/project';
 import { refs } from '../src/db/refs';
+import { storeDrafts } from '../src/news/storeDrafts';
 import { CATALOGUE } from '../src/sources/catalogue';
 import { setSourceEnabled } from '../src/sources/storedSources';
-import { allOf } from '../test/newsState';
+import { addSources, aDraft } from '../test/drafts';
+import { allOf, expectConsistentNews } from '../test/newsState';
 import { aReader } from '../test/callers';
 
 const run = (script, words, FIREBASE_PROJECT_ID = PROJECT_ID) =>
@@ -40,6 +42,19 @@ test("loading the catalogue again leaves an editor's changes alone", async () =>
 
   expect((await run('sources:load', [])).stdout).toContain('Sources added: 0.');
   expect(await allOf(refs.sources.where('enabled', '==', true))).toHaveLength(CATALOGUE.length - 1);
+});
+
+test('a rebuild shows its progress, and takes up an article that was edited by hand', async () => {
+  const draft = aDraft({ publishedAt: Date.now() });
+  await addSources();
+  await storeDrafts([draft], draft.publishedAt);
+  await refs.articles.doc(draft.id).update({ title: 'Ispravljen naslov' });
+
+  const { stdout } = await run('rebuild', []);
+  expect(stdout).toMatch(
+    /^Rebuilding the news before \d{4}-.+Z\nRebuilt\. Articles: 1\. Topics: 0\.$/m,
+  );
+  await expectConsistentNews(Date.now());
 });
 
 test.each([

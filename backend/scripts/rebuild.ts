@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { operate } from './operate';
 
-const STAGES = { rows: 'Rebuilt back to', events: 'Events given up to' };
+const STAGES = { rows: 'Rebuilding the news before', events: 'Giving events to the news after' };
 
 await operate(async () => {
   // Refuses any argument, so that a hopeful --dry-run or --project writes nothing.

@@ -26,6 +26,7 @@ import { shardCache } from '../news/shards/ShardCache';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { searchNews } from '../search/searchNews';
+import { partCache } from '../search/storedIndex';
 import { setSourceEnabled } from '../sources/storedSources';
 import { continueRebuild, rebuildAll } from './rebuild';
 import { runUpkeep } from './runUpkeep';
@@ -44,6 +45,7 @@ const topicIdOf = async (draft) => (await storedArticle(draft)).topicId;
 
 async function search(query = 'vijest') {
   shardCache.clear();
+  partCache.clear();
   return searchNews({ query }, NOW);
 }
 const foundIds = async () => idsOf((await search()).hits.map(({ article }) => article));
@@ -51,7 +53,7 @@ const foundIds = async () => idsOf((await search()).hits.map(({ article }) => ar
 /** By path. */
 async function derivedDocuments() {
   const all = await Promise.all(
-    ['shards', 'server', 'public'].map((it) => db.collection(it).get()),
+    ['shards', 'server', 'public', 'wordIndexes'].map((it) => db.collection(it).get()),
   );
   return new Map(all.flatMap(({ docs }) => docs.map((doc) => [doc.ref.path, doc.data()])));
 }
@@ -68,6 +70,7 @@ beforeEach(async () => {
 describe.each([
   ['no manifest', () => refs.manifest.delete()],
   ['a damaged manifest', () => refs.manifest.update({ gzip: Buffer.from('nije gzip') })],
+  ['a manifest of an older format', () => refs.manifest.update({ format: SHARD_FORMAT - 1 })],
   ['an old shard missing', async () => (await shardAt(0)).delete()],
   ["today's shard missing", async () => (await shardAt(-1)).delete()],
   ["today's shard damaged", async () => (await shardAt(-1)).set(pack([{ id: 7 }], SHARD_FORMAT))],
@@ -207,6 +210,7 @@ test('a rebuild brings the newest back first, stops at its deadline, and goes on
 });
 
 test('whatever happens to derived documents, upkeep ends with the same search and front page', async () => {
+  await runUpkeep(NOW);
   const older = await derivedDocuments();
   await storeDrafts([report('snow', 'neretva', 0), report('rain', 'una', 5 * DAY)], NOW);
   await renameTopic(await topicIdOf(flood[0]), 'Vijest o poplavi', NOW);

@@ -13,6 +13,7 @@ import {
 import { readManifest } from '../news/shards/manifest';
 import { shardCache } from '../news/shards/ShardCache';
 import { writeNews } from '../news/writeNews';
+import { updateWordIndex } from '../search/storedIndex';
 
 const SHARDS_READ_AT_ONCE = 4;
 /** A commit holds 10 MiB, and a deleted document counts with its size. */
@@ -37,14 +38,14 @@ export async function continueRebuild(
   now: number,
   { deadline = Infinity, onProgress }: RebuildOptions = {},
 ): Promise<void> {
-  let progress = await readProgress(now);
-  for (let step = 1; progress && Date.now() < deadline; step++) {
+  for (let step = 1; Date.now() < deadline; step++) {
+    const progress = await readProgress(now);
+    if (!progress) return;
+    onProgress?.(progress);
     await writeNews(now, (edit) =>
       edit.rebuildBefore() ? rebuildNextRows(edit) : linkNextArticles(edit),
     );
     if (step % STEPS_PER_CACHE === 0) shardCache.clear();
-    progress = await readProgress(now);
-    if (progress) onProgress?.(progress);
   }
 }
 
@@ -63,6 +64,7 @@ export async function rebuildAll(now: number, options?: RebuildOptions): Promise
   await continueRebuild(now, options);
   await checkNews(now);
   await continueRebuild(now, options);
+  await updateWordIndex();
 }
 
 /** Looks for damage that no write has met. It mends what is quick, and marks the rest for a rebuild. */

@@ -5,7 +5,7 @@ import { allOf, dataOf, expectConsistentNews, storedTopic } from '../../test/new
 import { addSources, aDraft } from '../../test/drafts';
 import { storeDrafts } from '../news/storeDrafts';
 import { refs } from '../db/refs';
-import { addToTopic, createTopic } from '../news/editTopics';
+import { addToTopic, createTopic, mergeTopics } from '../news/editTopics';
 import { runUpkeep } from './runUpkeep';
 
 const older = aDraft({ publishedAt: NOW - 2 * DAY });
@@ -42,6 +42,25 @@ test('articles expire unannounced after 90 days, and their topic with the last',
   expect(await expectConsistentNews(end)).toEqual([]);
   expect([...(await allOf(refs.topics)), ...(await allOf(refs.shards))]).toEqual([]);
   expect(await dataOf(refs.changeList)).toMatchObject({ latestChange });
+});
+
+test('merged topics stay while they lead to articles, and are deleted after the last', async () => {
+  const later = NOW + 30 * DAY;
+  const [second, third] = [aDraft(), aDraft({ publishedAt: later })];
+  await storeDrafts([second, third], later);
+  await createTopic({ id: 'taxes', title: 'Tema' }, [second.id], NOW);
+  await createTopic({ id: 'money', title: 'Tema' }, [third.id], NOW);
+  await mergeTopics('budget', 'taxes', NOW);
+  await mergeTopics('taxes', 'money', NOW);
+
+  await runUpkeep(NOW + ARTICLE_RETENTION);
+  expect(await allOf(refs.topics)).toMatchObject([
+    { id: 'budget', mergedInto: 'taxes' },
+    { id: 'money', articleCount: 1 },
+    { id: 'taxes', mergedInto: 'money' },
+  ]);
+  await runUpkeep(later + ARTICLE_RETENTION);
+  expect(await allOf(refs.topics)).toEqual([]);
 });
 
 test('an expired article does not come back under a new date', async () => {
