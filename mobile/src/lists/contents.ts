@@ -115,14 +115,15 @@ export function withCurrentEvents(contents: Contents, log: ChangeLog): Contents 
   return shallow(rows, contents.rows) ? contents : { ...contents, rows };
 }
 
-/** With the sources that each card's event has gained or lost since the card was read. */
+/** With all the sources of each card's event, as the log last heard of them. */
 export function withCurrentSources(cards: Article[], contents: Contents, log: ChangeLog) {
   const latest = new Map([...log.changes.values()].map((change) => [change.eventId, change]));
   return cards.map((card) => {
     const change = latest.get(card.eventId);
-    if (!change || !isPending(contents, card.id, change.version)) return card;
+    if (!change || change.version < log.completeSince) return card;
     // The card may know of a report that the log has yet to hear of.
-    const known = change.kind === 'added' ? card.eventSourceIds : [];
+    const mayHaveLost = change.kind !== 'added' && isPending(contents, card.id, change.version);
+    const known = mayHaveLost ? [] : card.eventSourceIds;
     const eventSourceIds = [...new Set([...change.eventSourceIds, ...known])];
     return shallow(eventSourceIds, card.eventSourceIds) ? card : { ...card, eventSourceIds };
   });
