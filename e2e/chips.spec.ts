@@ -83,7 +83,7 @@ test('the order can be reset', async ({ page }) => {
   await expect(row(page, 'Politics')).toHaveAccessibleName('Politics, 1 of 8');
 });
 
-const field = (page) => page.getByRole('textbox', { name: 'Add a town, club, portal or term' });
+const field = (page) => page.getByRole('textbox', { name: /^Add a town/ });
 
 async function submit(page, text) {
   await field(page).fill(text);

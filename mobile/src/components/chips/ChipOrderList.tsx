@@ -8,6 +8,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 import { GroupLabel } from '@/components/ui/Titles';
 import { useChipOrder } from '@/hooks/chips';
+import { useHasLargeText } from '@/hooks/theme';
 import { tapLightly } from '@/platform/haptics';
 import { isCategory, moveChip, setChipOrder, type Chip } from '@/store/chips';
 import { ChipOrderRow } from './ChipOrderRow';
@@ -18,6 +19,7 @@ import { DraggableRows } from './DraggableRows';
 export function ChipOrderList() {
   const { t } = useTranslation('categories');
   const order = useChipOrder();
+  const hasLargeText = useHasLargeText();
   const lookOf = useChipLooks();
   const [announcement, setAnnouncement] = useState('');
   const [withArrows, setWithArrows] = useState<Chip | null>(null);
@@ -43,8 +45,8 @@ export function ChipOrderList() {
 
   return (
     <View className="gap-2 px-4 pb-4 pt-3">
-      <View className="flex-row flex-wrap justify-end">
-        <GroupLabel label={t('order.heading')} className="grow" />
+      <View className="flex-row justify-end">
+        {!hasLargeText && <GroupLabel label={t('order.heading')} className="grow" />}
         <GroupLabel label={t('onHome')} className="mr-9" />
       </View>
       <Card>

@@ -36,7 +36,7 @@ export function ChipOrderRow(props: ChipOrderRowProps) {
 
   return (
     <View className="border-t border-subtle bg-card">
-      <View className="flex-row items-center">
+      <View className="flex-row flex-wrap justify-end">
         <View
           accessible
           testID="order-row"
@@ -50,29 +50,31 @@ export function ChipOrderRow(props: ChipOrderRowProps) {
             const move = possibleMoves.find((each) => each.name === nativeEvent.actionName);
             if (move) onMove(chip, move.to);
           }}
-          className="min-h-14 flex-1 flex-row items-center gap-3 py-1 pl-4"
+          className="min-h-14 max-w-full grow flex-row items-center gap-3 py-1 pl-4"
         >
           {!hasLargeText && <IconDisc icon={icon} size="small" tone={tone} />}
-          <Text className="flex-1">{name}</Text>
+          <Text className="shrink">{name}</Text>
         </View>
-        {isCategory(chip) ? (
-          <OnHomeSwitch category={chip} label={`${t('onHome')}: ${name}`} />
-        ) : (
-          <IconButton
-            kind="plain"
-            icon="trash-outline"
-            label={t('own.remove', { name })}
-            onPress={() => removeOwnChip(chip)}
-          />
-        )}
-        <Touchable
-          aria-label={t('order.move', { name })}
-          aria-expanded={hasArrows}
-          className="w-touch items-center justify-center self-stretch web:cursor-grab web:!touch-none"
-          onPress={onPressHandle}
-        >
-          <Icon name="reorder-three" size={22} tone={hasArrows ? 'accent' : 'muted'} />
-        </Touchable>
+        <View className="min-h-14 flex-row items-center">
+          {isCategory(chip) ? (
+            <OnHomeSwitch category={chip} label={`${t('onHome')}: ${name}`} />
+          ) : (
+            <IconButton
+              kind="plain"
+              icon="trash-outline"
+              label={t('own.remove', { name })}
+              onPress={() => removeOwnChip(chip)}
+            />
+          )}
+          <Touchable
+            aria-label={t('order.move', { name })}
+            aria-expanded={hasArrows}
+            className="w-touch items-center justify-center self-stretch web:cursor-grab web:!touch-none"
+            onPress={onPressHandle}
+          >
+            <Icon name="reorder-three" size={22} tone={hasArrows ? 'accent' : 'muted'} />
+          </Touchable>
+        </View>
       </View>
       {hasArrows && (
         <View className="flex-row justify-end pb-1.5 pr-touch">

@@ -5,10 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { GRID } from '@/theme/tokens';
+import { GRID, TOUCH_TARGET } from '@/theme/tokens';
 
-/** A header ends in a title of about this height, beside which the button has room. */
-const TITLE_HEIGHT = 7 * GRID;
 const CENTRED = { alignSelf: 'center' } as const;
 
 interface NewStoriesButtonProps {
@@ -24,7 +22,8 @@ export function NewStoriesButton({ count, offset, headerHeight, onShow }: NewSto
   const label = useTranslation('feed').t('newStories', { count });
   const [isLoading, setIsLoading] = useState(false);
   const place = useAnimatedStyle(() => {
-    const headerFoot = headerHeight.get() - TITLE_HEIGHT - offset.get();
+    // A header ends in a short title, beside which the button has room.
+    const headerFoot = headerHeight.get() - TOUCH_TARGET - offset.get();
     return { transform: [{ translateY: Math.max(2 * GRID, headerFoot) }] };
   });
 

@@ -8,7 +8,7 @@ export const categories = inBothLanguages({
     edit: 'Edit categories',
     onHome: 'On Home',
     own: {
-      field: 'Add a town, club, portal or term',
+      field: 'Add a town, club or portal',
       shortField: 'Add your own',
       add: 'Add: {{name}}',
       added: '“{{name}}” is in your categories',
@@ -37,7 +37,7 @@ export const categories = inBothLanguages({
     edit: 'Uredi kategorije',
     onHome: 'Na početnoj',
     own: {
-      field: 'Dodaj grad, klub, portal ili pojam',
+      field: 'Dodaj grad, klub ili portal',
       shortField: 'Dodaj svoju',
       add: 'Dodaj: {{name}}',
       added: 'Dodana je kategorija „{{name}}“',
