@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { fetchRelatedStories } from '@/api/search';
 import { articleQuery, offerArticle, retryNews, useIsOffline } from '@/lists/news';
-import { useSources } from '@/lists/sources';
+import { useKnownSources } from '@/lists/sources';
 import { isLoadable } from '@/platform/isLoadable';
 import { saved } from '@/saved/saved';
 import { usePreferences } from '@/store/preferences';
@@ -28,7 +28,7 @@ function useLastSave(id: string): OpenedSave | undefined {
 
 /** The device's copy shows at once, and is read again only if it may be out of date. */
 export function useArticle(id: string): ArticleRead {
-  const areSourcesKnown = useSources(({ sources }) => sources !== null);
+  const areSourcesKnown = useKnownSources(({ sources }) => sources !== null);
   const isOffline = useIsOffline();
   const save = useLastSave(id);
   const areSavesKnown = useStore(saved.saves.store, (saves) => saves.isRestored);

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { fetchPage } from '@/api/articles';
 import { readInTime } from '@/api/queryClient';
 import { heldArticles } from '@/lists/listQuery';
-import { onlyShown, useSources } from '@/lists/sources';
+import { onlyShown, useKnownSources } from '@/lists/sources';
 import { useReadMarks } from '@/store/readMarks';
 import { useShownSources } from './sources';
 
@@ -28,7 +28,7 @@ function storedReportsOf(article: Article): Article[] {
 
 /** The shown reports of its event that the device holds, newest first. */
 export function useStoredReports(article: Article): Article[] {
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   return useMemo(() => onlyShown(storedReportsOf(article), filter), [article, filter]);
 }
 
@@ -49,7 +49,7 @@ interface EventReports {
 /** The device's reports show at once, and the server is asked only when some are missing. */
 export function useEventReports(article: Article): EventReports {
   const { eventId, eventSourceIds } = article;
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   const stored = useMemo(() => storedReportsOf(article), [article]);
   const missing = useShownSources(eventSourceIds).filter(({ id }) =>
     stored.every(({ sourceId }) => sourceId !== id),

@@ -10,7 +10,7 @@ import { cardsOf, summaryOf } from '@/lists/listState';
 import { matchesOf, matchesQuery } from '@/lists/matches';
 import { prefetchLists, refreshList, retryNews, showNewStories, useIsOffline } from '@/lists/news';
 import { readingOf, useReadings } from '@/lists/reading';
-import { useSources } from '@/lists/sources';
+import { useKnownSources } from '@/lists/sources';
 import { markSeen, unseenChipsOf, useUnseenNews } from '@/lists/unseenNews';
 import type { Chip } from '@/store/chips';
 import { useIsSavingData } from './device';
@@ -20,7 +20,7 @@ export function useNewsList(key: ListKey, isActive = true) {
   const { data: contents, isError: hasFailed } = useQuery({ ...listQuery(key), enabled: isActive });
   const { data: log } = useQuery({ ...changeLogQuery, enabled: false });
   const matches = matchesOf(key, useQuery({ ...matchesQuery, enabled: false }).data);
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   const wanted = useReadings(() => readingOf(key).wanted);
   const firstNew = useReadings(() => readingOf(key).firstNew);
   const isOffline = useIsOffline();
@@ -77,6 +77,6 @@ export function useFrontPage(): { breaking: Article | null; topStories: Article[
 
 /** The chips with news since the reader last looked at them. */
 export function useUnseenChips(): ReadonlySet<Chip> {
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   return useUnseenNews(useShallow((unseen) => unseenChipsOf(unseen, filter)));
 }

@@ -1,16 +1,16 @@
 import type { Source } from '@vrelo/core';
 import { useShallow } from 'zustand/react/shallow';
-import { useSources } from '@/lists/sources';
+import { useKnownSources } from '@/lists/sources';
 import { usePreferences } from '@/store/preferences';
 
 /** Undefined for a disabled or unknown source. One that the reader has hidden is still found. */
 export function useSource(id: string): Source | undefined {
-  return useSources(useShallow(({ sources }) => sources?.find((source) => source.id === id)));
+  return useKnownSources(useShallow(({ sources }) => sources?.find((source) => source.id === id)));
 }
 
 /** Those of these sources that are neither disabled nor hidden. */
 export function useShownSources(ids: readonly string[]): Source[] {
-  return useSources(
+  return useKnownSources(
     useShallow(
       ({ sources, filter }) =>
         sources?.filter(({ id }) => ids.includes(id) && filter?.shown.has(id)) ?? [],
@@ -28,7 +28,7 @@ export interface SourceChoice {
 
 /** The enabled sources by name. Undefined until the device has heard of them. */
 export function useSourceChoices(): SourceChoice[] | undefined {
-  const sources = useSources((state) => state.sources);
+  const sources = useKnownSources((state) => state.sources);
   const hiddenIds = usePreferences((preferences) => preferences.hiddenSourceIds);
   return sources
     ?.map((source) => ({ source, isHidden: hiddenIds.includes(source.id) }))

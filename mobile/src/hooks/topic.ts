@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import { onNewData, queryClient, readInTime } from '@/api/queryClient';
 import { fetchTopic } from '@/api/topics';
 import { changeLogQuery, freshChangesOf, getLog } from '@/lists/changeLog';
-import { useSources } from '@/lists/sources';
+import { useKnownSources } from '@/lists/sources';
 import { saved } from '@/saved/saved';
 import { noteTopicVisit, seenUpToIn, useTopicVisits } from '@/store/topicVisits';
 
 /** Without hidden and disabled sources. */
 export function useShownTopic<Read extends Topic | null | undefined>(topic: Read): Read | Topic {
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   return useMemo(
     () => (topic && filter ? topicAsShown(topic, (id) => filter.shown.has(id)) : topic),
     [topic, filter],

@@ -24,7 +24,7 @@ import { deviceRecord } from '@/store/deviceRecord';
 import { getLog, isRemoved } from './changeLog';
 import { chipList } from './listKey';
 import { readingOf, useReadings } from './reading';
-import { getFilter, isOffHome, setSources, useSources } from './sources';
+import { getFilter, isOffHome, setSources, useKnownSources } from './sources';
 
 /** The page is large and changes with most ingestions, so unasked it is read only when urgent. */
 export const frontPageQuery = queryOptions({
@@ -138,7 +138,7 @@ useReadings.subscribe((_, before) => {
   showMostReported((it) => before[chipList(it)]?.isAtTop === false && isAtTopOf(it));
 });
 
-useSources.subscribe(({ filter }, before) => {
+useKnownSources.subscribe(({ filter }, before) => {
   if (filter === before.filter) return;
   showPicks();
   showMostReported(() => true);

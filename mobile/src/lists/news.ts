@@ -22,7 +22,7 @@ import { isCategoryList, type ListKey } from './listKey';
 import { askFor, cachedLists, closeList, loadList, loadUnlessFailed } from './listQuery';
 import { matchesQuery } from './matches';
 import { clearCopies, deleteCopy, dropDepartedRows, restoreCopies } from './savedCopies';
-import { useSources } from './sources';
+import { useKnownSources } from './sources';
 import { markSeen, noteArrivals, restoreUnseenNews } from './unseenNews';
 
 const CHECK_INTERVAL = MINUTE;
@@ -112,7 +112,7 @@ onNewData(changeLogQuery, () => {
 
 onNewData(matchesQuery, updateActiveLists);
 
-useSources.subscribe(({ filter }, before) => {
+useKnownSources.subscribe(({ filter }, before) => {
   if (filter !== before.filter) updateActiveLists();
 });
 

@@ -14,22 +14,25 @@ export interface Filter {
 }
 
 /** The front page's sources, and which of them the reader sees. Null until they are known. */
-export const useSources = create<{ sources: Source[] | null; filter: Filter | null }>(() => ({
+export const useKnownSources = create<{ sources: Source[] | null; filter: Filter | null }>(() => ({
   sources: null,
   filter: null,
 }));
 
-export const getFilter = () => useSources.getState().filter;
+export const getFilter = () => useKnownSources.getState().filter;
 
 export function setSources(sources: Source[] | null): void {
   const filter = sources && filterOf(sources);
   // A new filter redraws every list.
-  useSources.setState({ sources, filter: isEqual(filter, getFilter()) ? getFilter() : filter });
+  useKnownSources.setState({
+    sources,
+    filter: isEqual(filter, getFilter()) ? getFilter() : filter,
+  });
 }
 
 usePreferences.subscribe(({ hiddenSourceIds, offHome }, before) => {
   const isSame = hiddenSourceIds === before.hiddenSourceIds && offHome === before.offHome;
-  if (!isSame) setSources(useSources.getState().sources);
+  if (!isSame) setSources(useKnownSources.getState().sources);
 });
 
 function filterOf(sources: readonly Source[]): Filter {
