@@ -39,8 +39,8 @@ const FOR_EDITORS = {
   testFeed: [{ ...feed, sourceId: 'una', homeUrl: url }],
   findFeeds: [{ homeUrl: url }],
   pushReach: [null],
-  previewPush: [{ articleId: 'a' }],
-  sendPush: [{ articleId: 'a', text: 'Vijest' }],
+  previewPush: [{ articleId: 'a', asBreaking: true }],
+  sendPush: [{ articleId: 'a', text: 'Vijest', includesUnconfirmed: true }],
 };
 const FOR_OTHERS = {
   search: [

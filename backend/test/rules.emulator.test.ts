@@ -55,6 +55,7 @@ const MATRIX = {
   'doctorPasses/a': {},
   'devices/one': {},
   'topicQueues/one': {},
+  'pushRanges/one': {},
   'shards/one': {},
   'wordIndexes/one': {},
   'server/manifest': {},

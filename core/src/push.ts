@@ -12,8 +12,8 @@ export const PUSHABLE_AGE = 3 * DAY;
 /** The most follows, and the most hidden sources, that a device's record holds. */
 export const DEVICE_LIST_LIMIT = 500;
 
-/** A send and its preview go through every device, which takes minutes for a large audience. */
-export const PUSH_DEADLINE = 9 * MINUTE;
+/** A send pauses after four minutes, and the sweep carries on with it. */
+export const PUSH_DEADLINE = 5 * MINUTE;
 
 const deviceListSchema = z.array(idSchema).max(DEVICE_LIST_LIMIT);
 
@@ -57,8 +57,11 @@ export const heldBackSchema = z.object({
   hiddenSource: countSchema,
   dailyCap: countSchema,
   quietHours: countSchema,
+  /** The transport never answered for an earlier push of the article, so they may have it. */
+  unconfirmed: countSchema.default(0),
 });
 export type HeldBack = z.infer<typeof heldBackSchema>;
+export const HELD_BACK_REASONS = heldBackSchema.keyof().options;
 
 export const pushRecordSchema = z.object({
   id: idSchema,
@@ -70,22 +73,36 @@ export const pushRecordSchema = z.object({
   sentAt: instantSchema,
   /** A sweep finishes a send that was interrupted, or stops it if its article is gone or stale. */
   status: z.enum(['sending', 'sent', 'stopped']),
+  /** While `sending`: no function is at work on it until the next sweep. */
+  isPaused: z.boolean().default(false),
+  /** For an editor's push, the devices that wanted such pushes when it began. */
+  audience: countSchema.default(0),
+  /** It also goes to the devices that would be held back as `unconfirmed`. */
+  includesUnconfirmed: z.boolean().default(false),
   /** Devices whose push the transport accepted. */
   recipients: countSchema,
-  /** Devices whose push it refused, or has not confirmed. */
+  /** Devices whose push it refused. */
   failed: countSchema,
+  /** Devices for which it has not answered. */
+  unconfirmed: countSchema.default(0),
   heldBack: heldBackSchema,
 });
 export type PushRecord = z.infer<typeof pushRecordSchema>;
 
+/** A push that would reach nobody is refused with the reason that holds back the most devices. */
 export type PushRefusal =
-  'noChannel' | 'missingArticle' | 'sourceDisabled' | 'articleTooOld' | 'alreadySent';
+  | 'noChannel'
+  | 'missingArticle'
+  | 'sourceDisabled'
+  | 'articleTooOld'
+  | 'noDevices'
+  | keyof HeldBack;
 
 export const previewPushContract = {
   name: 'previewPush',
   servedBy: EDITORS_FUNCTION,
-  deadline: PUSH_DEADLINE,
-  request: z.object({ articleId: idSchema }),
+  deadline: 2 * MINUTE,
+  request: z.object({ articleId: idSchema, asBreaking: z.boolean().optional() }),
   response: z.object({
     hasChannel: z.boolean(),
     recipients: countSchema,
@@ -99,9 +116,14 @@ export const pushTextSchema = rawText(PUSH_TEXT_MAX_LENGTH).trim().min(1).max(PU
 export const sendPushContract = {
   name: 'sendPush',
   deadline: PUSH_DEADLINE,
-  request: z.object({ articleId: idSchema, text: pushTextSchema }),
+  request: z.object({
+    articleId: idSchema,
+    text: pushTextSchema,
+    includesUnconfirmed: z.boolean().optional(),
+  }),
   response: pushRecordSchema,
 } satisfies Callable;
+export type PushOrder = z.infer<typeof sendPushContract.request>;
 
 export const pushReachContract = {
   name: 'pushReach',

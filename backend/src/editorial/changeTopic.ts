@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { TopicChange } from '@vrelo/core';
+import { pushSender } from '#pushSender';
+import { SECOND, type TopicChange } from '@vrelo/core';
 import { flushTopic } from '../push/topicPushes';
-import { leaveToSweep } from '../push/deliver';
+import { deadlineIn, leaveToSweep } from '../push/deliver';
 import {
   addToTopic,
   createTopic,
@@ -10,17 +11,23 @@ import {
   takeOutOfTopic,
 } from '../news/editTopics';
 
+/** The editor waits no longer than this for the followers' pushes. The sweep sends the rest. */
+const SENDING_TIME = 3 * SECOND;
+
+const tellFollowers = (topicId: string, now: number) =>
+  flushTopic(topicId, now, pushSender, deadlineIn(SENDING_TIME)).catch(leaveToSweep);
+
 export async function applyTopicChange(change: TopicChange, now: number) {
   switch (change.action) {
     case 'create': {
       const topic = { id: randomUUID(), title: change.title };
       await createTopic(topic, change.articleIds, now);
-      await flushTopic(topic.id, now).catch(leaveToSweep);
+      await tellFollowers(topic.id, now);
       return { topicId: topic.id };
     }
     case 'add':
       await addToTopic(change.id, change.articleIds, now);
-      await flushTopic(change.id, now).catch(leaveToSweep);
+      await tellFollowers(change.id, now);
       return { topicId: change.id };
     case 'takeOut':
       await takeOutOfTopic(change.id, change.articleId, now);

@@ -47,5 +47,5 @@ export const editorial = editorRouter(SIZING, [
   route(findFeedsContract, ({ homeUrl }, { now }) => findFeeds(homeUrl, now)),
   route(testFeedContract, (feed, { now }) => tryFeed(feed, now)),
   route(pushReachContract, () => readReach()),
-  route(previewPushContract, ({ articleId }, { now }) => previewEditorPush(articleId, now)),
+  route(previewPushContract, (request, { now }) => previewEditorPush(request, now)),
 ]);

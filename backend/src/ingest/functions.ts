@@ -1,4 +1,6 @@
+import { pushSender } from '#pushSender';
 import { MINUTE, SECOND } from '@vrelo/core';
+import { deadlineIn } from '../push/deliver';
 import { flushDueTopics } from '../push/topicPushes';
 import { scheduled } from '../triggers/triggers';
 import { continueRebuild } from '../upkeep/rebuild';
@@ -13,9 +15,13 @@ export const ingest = scheduled(
     timeoutSeconds: INGEST_TIMEOUT / SECOND,
   },
   async (now) => {
+    const deadline = deadlineIn();
     if (await ingestFeeds(now)) {
       // Side by side, so that no push waits for a page.
-      await Promise.all([flushDueTopics(Date.now()), completeFromPages(Date.now())]);
+      await Promise.all([
+        flushDueTopics(Date.now(), pushSender, deadline),
+        completeFromPages(Date.now()),
+      ]);
     }
     await continueRebuild(now, { deadline: now + INGEST_TIMEOUT - MINUTE });
   },

@@ -1,137 +1,120 @@
-import { MINUTE, pushRecordSchema, type PushRecord } from '@vrelo/core';
-import { FieldPath, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
-import { error } from 'firebase-functions/logger';
+import { MINUTE, SECOND } from '@vrelo/core';
+import { random, retry, withTimeout } from 'es-toolkit';
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type Query,
+  type QueryDocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
 import * as z from 'zod';
 import { parseDocument } from '../db/badDocuments';
 import { inTransaction } from '../db/transaction';
-import { deviceSchema, type Device } from './device';
-import { releaseClaims, type Undelivered } from './deviceRecords';
-import type { PushMessage, PushSender } from './pushSender';
-import { pushRefs } from './refs';
-import { NONE_HELD, withHolds, type Verdict } from './rules';
+import { deviceSchema, dormantDeviceSchema, followFields, type Device } from './device';
+import { ledgerWithout, type Ledger } from './ledger';
+import type { PushMessage, PushOutcome, PushSender } from './pushSender';
+import type { Verdict } from './rules';
 
 export const BATCH_SIZE = 250;
 /** Long ledgers end a batch early, well before a commit's 10 MiB. */
 const BATCH_BYTES = 3 * 1024 * 1024;
-/** Inside the sweep's timeout, which would lose the batch in flight. The next sweep carries on. */
+export const TRANSPORT_TIMEOUT = 20 * SECOND;
+/** With the last batch's `TRANSPORT_TIMEOUT`, this ends inside a scheduled function's 270 s. */
 const SENDING_TIME = 4 * MINUTE;
-const PAUSE_AFTER_FAILURE = 30 * MINUTE;
 
-/** `cursor` is the last device that the send has dealt with. */
-const progressSchema = pushRecordSchema.extend({ cursor: z.string().nullable().default(null) });
-type Progress = z.infer<typeof progressSchema>;
-
-type Judge = (device: Device) => Verdict;
-type Claim = Pick<Undelivered, 'device' | 'entries'> & { message: PushMessage };
-
-interface Send {
-  /** If it is not stored yet, it will be once there is someone to send to. */
-  record: PushRecord;
-  audience: Query;
-  /** Asked before each batch, so that a send follows the news. Null stops it. */
-  currentJudge: () => Promise<Judge | null>;
+/** One invocation of a function. All its sends share the deadline, after which no batch starts. */
+export interface Run {
+  now: number;
+  sender: PushSender;
+  deadline: number;
 }
 
-export function blankRecord(
-  fields: Pick<PushRecord, 'kind' | 'articleId' | 'text' | 'sentAt'>,
-): PushRecord {
-  const { id } = pushRefs.records.doc();
-  return { ...fields, id, status: 'sending', recipients: 0, failed: 0, heldBack: NONE_HELD };
-}
-
-function batchAfter(audience: Query, cursor: string | null): Query {
-  const batch = audience.orderBy(FieldPath.documentId()).limit(BATCH_SIZE);
-  return cursor === null ? batch : batch.startAfter(cursor);
-}
-
-/**
- * Claims a batch in the devices' ledgers and only then sends it, so a crash can lose that batch but
- * never repeats it. Calling it again, even at the same time, carries on from the record's cursor.
- * Returns the earliest time at which a device that must wait can be tried again.
- */
-export async function deliver(send: Send, sender: PushSender): Promise<{ retryAt: number }> {
-  let progress: Progress = { ...send.record, cursor: null };
-  let retryAt = Infinity;
-  const start = performance.now();
-  while (progress.status === 'sending') {
-    if (performance.now() - start > SENDING_TIME) return { retryAt: progress.sentAt };
-    const step = { before: progress, audience: send.audience, judge: await send.currentJudge() };
-    const batch = await inTransaction((tx) => claimBatch(tx, step));
-    const outcomes = await transmit(batch.claims, progress.id, sender);
-    progress = batch.progress;
-    retryAt = Math.min(retryAt, ...batch.verdicts.map((verdict) => verdict.retryAt ?? Infinity));
-    if (outcomes.includes('failed'))
-      retryAt = Math.min(retryAt, progress.sentAt + PAUSE_AFTER_FAILURE);
-  }
-  return { retryAt };
-}
-
-interface Step {
-  before: Progress;
-  audience: Query;
-  judge: Judge | null;
-}
-
-interface Batch {
-  progress: Progress;
-  verdicts: Verdict[];
-  claims: Claim[];
-}
-
-async function claimBatch(tx: Transaction, step: Step): Promise<Batch> {
-  const stored = await tx.get(pushRefs.records.doc(step.before.id));
-  const before = stored.exists ? progressSchema.parse(stored.data()) : step.before;
-  if (before.status !== 'sending') return { progress: before, verdicts: [], claims: [] };
-  const batch = await claimDevices(tx, { ...step, before });
-  if (stored.exists || batch.claims.length > 0) tx.set(stored.ref, batch.progress);
-  return batch;
-}
-
-async function claimDevices(tx: Transaction, { before, audience, judge }: Step): Promise<Batch> {
-  if (!judge) return { progress: { ...before, status: 'stopped' }, verdicts: [], claims: [] };
-  const { docs } = await tx.get(batchAfter(audience, before.cursor));
-  const verdicts = [];
-  const claims = [];
-  let bytes = 0;
-  for (const doc of docs) {
-    if (bytes > BATCH_BYTES) break;
-    const device = await parseDocument(doc, deviceSchema);
-    const verdict = device ? judge(device) : {};
-    verdicts.push(verdict);
-    if (!device || !verdict.claim) continue;
-    const { content, entries, ledger } = verdict.claim;
-    tx.update(doc.ref, { ledger });
-    bytes += JSON.stringify(ledger).length;
-    claims.push({ device: doc.ref, entries, message: { ...content, token: device.token } });
-  }
-  const progress: Progress = {
-    ...before,
-    cursor: docs[verdicts.length - 1]?.id ?? before.cursor,
-    status: docs.length < BATCH_SIZE && verdicts.length === docs.length ? 'sent' : 'sending',
-    // Until the transport confirms them, so that a crash leaves no false send.
-    failed: before.failed + claims.length,
-    heldBack: withHolds(before.heldBack, verdicts),
-  };
-  return { progress, verdicts, claims };
-}
-
-async function transmit(claims: Claim[], recordId: string, sender: PushSender) {
-  if (claims.length === 0) return [];
-  const outcomes = await sender.send(claims.map(({ message }) => message));
-  const undelivered = claims.flatMap<Undelivered>(({ message, ...claim }, index) => {
-    if (outcomes[index] === 'deadToken') return { ...claim, deadToken: message.token };
-    return outcomes[index] === 'failed' ? { ...claim, deadToken: null } : [];
-  });
-  const accepted = outcomes.filter((outcome) => outcome === 'accepted').length;
-  await pushRefs.records.doc(recordId).update({
-    recipients: FieldValue.increment(accepted),
-    failed: FieldValue.increment(0 - accepted),
-  });
-  await releaseClaims(undelivered);
-  return outcomes;
-}
+export const deadlineIn = (time = SENDING_TIME) => performance.now() + time;
+export const isPast = (deadline: number) => performance.now() >= deadline;
 
 /** What is left of a send is on record, so its failure need not fail the caller's other work. */
 export function leaveToSweep(cause: unknown): void {
-  error('A push was interrupted. The next sweep carries on with it.', cause);
+  logError('A push was interrupted. The next sweep carries on with it.', cause);
+}
+
+export interface Claim {
+  device: DocumentReference;
+  entries: Partial<Ledger>;
+  message: PushMessage;
+}
+
+/** `fields` are stored on the device, with a claim or without one. */
+export type Judge = (device: Device, id: string) => Verdict & { fields?: Partial<Device> };
+
+/**
+ * Judges the next batch of `audience`, and adds the claims to `writes`. Nothing is sent before they
+ * are committed, so a crash can lose a batch but never repeats it. The commit fails if a device has
+ * changed since it was read, which keeps the limits exact without holding locks.
+ */
+export async function claimBatch(audience: Query, judge: Judge, writes: WriteBatch) {
+  const { docs } = await audience.limit(BATCH_SIZE).get();
+  const verdicts: Verdict[] = [];
+  const claims: Claim[] = [];
+  let last: QueryDocumentSnapshot | undefined;
+  let bytes = 0;
+  for (const doc of docs) {
+    if (bytes > BATCH_BYTES) break;
+    last = doc;
+    const device = await parseDocument(doc, deviceSchema);
+    if (!device) continue;
+    const { claim, fields, ...verdict } = judge(device, doc.id);
+    const changes = claim ? { ...fields, ledger: claim.ledger } : fields;
+    verdicts.push(verdict);
+    if (!changes) continue;
+    writes.update(doc.ref, changes, { lastUpdateTime: doc.updateTime });
+    bytes += JSON.stringify(changes).length;
+    if (!claim) continue;
+    const message = { ...claim.content, token: device.token };
+    claims.push({ device: doc.ref, entries: claim.entries, message });
+  }
+  const hasMore = docs.length === BATCH_SIZE || last !== docs.at(-1);
+  return { verdicts, claims, resumeAfter: hasMore ? last : undefined };
+}
+
+const collisionSchema = z.object({
+  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND]),
+});
+
+/** Runs `claim` again when its commit lost to another write. Each round has one winner. */
+export function untilCommitted<T>(claim: () => Promise<T>): Promise<T> {
+  return retry(claim, {
+    retries: 20,
+    delay: (attempt) => random(50 * (attempt + 1)),
+    shouldRetry: (cause) => collisionSchema.safeParse(cause).success,
+  });
+}
+
+/** Throws if the transport does, or hangs. The claims then stand, since the push may have left. */
+export async function transmit(claims: Claim[], sender: PushSender) {
+  const send = () => sender.send(claims.map(({ message }) => message));
+  const outcomes = await withTimeout(send, TRANSPORT_TIMEOUT);
+  const undelivered = claims
+    .map((claim, index) => ({ ...claim, outcome: outcomes[index] }))
+    .filter(({ outcome }) => outcome !== 'accepted');
+  if (outcomes.length !== claims.length) throw new Error('The transport left out some outcomes.');
+  if (undelivered.length > 0) await releaseClaims(undelivered);
+  return { recipients: claims.length - undelivered.length, failed: undelivered.length };
+}
+
+/** Frees the devices to be sent these pushes again, and drops dead tokens that are still in use. */
+async function releaseClaims(claims: (Claim & { outcome?: PushOutcome })[]): Promise<void> {
+  await inTransaction(async (tx) => {
+    const records = await tx.getAll(...claims.map(({ device }) => device));
+    for (const [index, { device, entries, message, outcome }] of claims.entries()) {
+      const data = records[index]?.data();
+      const dormant = dormantDeviceSchema.safeParse(data).data;
+      if (!dormant) continue;
+      const ledger = ledgerWithout(dormant.ledger, entries);
+      const live = deviceSchema.safeParse(data).data;
+      if (outcome === 'deadToken' && live?.token === message.token)
+        tx.set(device, { ...dormant, ledger });
+      else tx.update(device, { ledger, ...(live && followFields(live.follows)) });
+    }
+  });
 }

@@ -1,15 +1,15 @@
 import { hash } from 'node:crypto';
 import { DAY, PATHS, type DeviceSettings } from '@vrelo/core';
 import { pushSender } from '#pushSender';
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
 import { inTransaction } from '../db/transaction';
 import { readAllowance } from '../limits/allowances';
 import { Refusal } from '../triggers/Refusal';
-import { deviceOf, dormantDeviceSchema, type DeviceFollow } from './device';
+import { deviceOf, type DeviceFollow } from './device';
 import { dateFollows, storedFollows, withAccountFollows } from './deviceFollows';
-import { ledgerOf, ledgerSchema, ledgerWithout, type Ledger } from './ledger';
+import { ledgerOf, ledgerSchema, type Ledger } from './ledger';
 import { pushRefs } from './refs';
 
 export const UNSEEN_LIMIT = 90 * DAY;
@@ -90,28 +90,6 @@ async function followsFor(
   if (!profile.exists) return { userId: null, follows: [] };
   const topicIds = settings.topicIds.filter((id) => !before.some((it) => it.topicId === id));
   return { userId, follows: await withAccountFollows(tx, follows, { uid: userId, topicIds }) };
-}
-
-export interface Undelivered {
-  device: DocumentReference;
-  entries: Partial<Ledger>;
-  deadToken: string | null;
-}
-
-/** Frees the devices to be sent these pushes again, and drops dead tokens that are still in use. */
-export async function releaseClaims(pushes: readonly Undelivered[]): Promise<void> {
-  if (pushes.length === 0) return;
-  await inTransaction(async (tx) => {
-    const records = await tx.getAll(...pushes.map(({ device }) => device));
-    for (const [index, { device, entries, deadToken }] of pushes.entries()) {
-      const record = records[index];
-      if (!record?.exists) continue;
-      const stored = dormantDeviceSchema.parse(record.data());
-      const ledger = ledgerWithout(stored.ledger, entries);
-      if (record.get('token') === deadToken) tx.set(device, { ...stored, ledger });
-      else tx.update(device, { ledger });
-    }
-  });
 }
 
 export async function dropUnseenDevices(now: number): Promise<void> {

@@ -1,11 +1,13 @@
-import { HOUR, MINUTE, PUSHABLE_AGE } from '@vrelo/core';
+import { HOUR, MINUTE, pickBreaking, PUSHABLE_AGE } from '@vrelo/core';
 import { FieldValue } from 'firebase-admin/firestore';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources } from '../../test/drafts';
 import { listBadDocuments } from '../db/badDocuments';
+import { editArticle } from '../news/editArticles';
+import { readFrontPage } from '../news/readNews';
 import { writeNews } from '../news/writeNews';
-import { BATCH_SIZE } from './deliver';
+import { BATCH_SIZE, TRANSPORT_TIMEOUT } from './deliver';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
 import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
@@ -30,10 +32,10 @@ it('reaches whom the preview promised, records why others were held back, and re
   await register({ token: 'hides', hiddenSourceIds: ['miljacka'] });
   await register({ token: 'off', pushBreaking: false });
   const sender = aSender();
-  const heldBack = { alreadySent: 0, hiddenSource: 1, dailyCap: 0, quietHours: 1 };
+  const heldBack = { alreadySent: 0, hiddenSource: 1, dailyCap: 0, quietHours: 1, unconfirmed: 0 };
 
   expect(await readReach(sender)).toEqual({ hasChannel: true, devices: 3 });
-  expect(await previewEditorPush(id, NOW, sender)).toEqual({
+  expect(await previewEditorPush({ articleId: id }, NOW, sender)).toEqual({
     hasChannel: true,
     recipients: 1,
     heldBack,
@@ -72,7 +74,9 @@ it('reaches every other device when one has lost its language', async () => {
   await damaged.ref.update({ language: FieldValue.delete() });
   const sender = aSender();
 
-  expect(await previewEditorPush(id, NOW, sender)).toMatchObject({ recipients: 899 });
+  expect(await previewEditorPush({ articleId: id }, NOW, sender)).toMatchObject({
+    recipients: 899,
+  });
   expect(await send(id, sender)).toMatchObject({ status: 'sent', recipients: 899 });
   expect(await listBadDocuments()).toMatchObject([{ path: damaged.ref.path }]);
 });
@@ -98,10 +102,14 @@ it('keeps the cap of five when seven articles are pushed at once', async () => {
   await register({ token: 'away', timezone: 'Asia/Dubai' });
   const sender = aSender();
 
-  const records = await Promise.all(ids.map((id) => send(id, sender)));
+  const sends = await Promise.allSettled(ids.map((id) => send(id, sender)));
 
   expect(sender.tokens()).toEqual([...Array(5).fill('away'), ...Array(5).fill('home')]);
-  expect(records.map(({ heldBack }) => heldBack.dailyCap).sort()).toEqual([0, 0, 0, 0, 0, 2, 2]);
+  expect(sends.flatMap(({ reason }) => reason?.details.reason ?? [])).toEqual([
+    'dailyCap',
+    'dailyCap',
+  ]);
+  expect(await stored('records')).toHaveLength(5);
 });
 
 it('refuses, and records nothing, when there is no channel or no article to open', async () => {
@@ -112,7 +120,7 @@ it('refuses, and records nothing, when there is no channel or no article to open
   await register({});
   const sender = aSender();
 
-  expect(await previewEditorPush(id, NOW, null)).toMatchObject({
+  expect(await previewEditorPush({ articleId: id }, NOW, null)).toMatchObject({
     hasChannel: false,
     recipients: 0,
   });
@@ -123,6 +131,120 @@ it('refuses, and records nothing, when there is no channel or no article to open
     refused('articleTooOld'),
   );
   expect([sender.messages, await stored('records')]).toEqual([[], []]);
+});
+
+it.each([
+  ['noDevices', { pushBreaking: false }],
+  ['hiddenSource', { hiddenSourceIds: ['miljacka'] }],
+  ['quietHours', { timezone: 'Pacific/Auckland' }],
+])('refuses a push that would reach nobody as %s, and records none', async (reason, settings) => {
+  const [id] = await storeArticles(1);
+  await register(settings);
+  await expect(send(id, aSender())).rejects.toMatchObject(refused(reason));
+  expect(await stored('records')).toEqual([]);
+});
+
+it('gives the banner to the breaking article that was pushed last', async () => {
+  const [older] = await storeArticles(1, { publishedAt: NOW - HOUR });
+  const [newer] = await storeArticles(1, { publishedAt: NOW });
+  const banner = async () => pickBreaking((await readFrontPage()).candidates, NOW)[0].id;
+  await register({});
+  await editArticle(older, { isBreaking: true }, NOW);
+  await editArticle(newer, { isBreaking: true }, NOW + 1);
+  expect(await banner()).toBe(newer);
+
+  await send(older, aSender(), NOW + 2);
+
+  expect(await banner()).toBe(older);
+});
+
+it('sends again to unconfirmed devices only when asked, in the same place among the five', async () => {
+  const [articleId, ...others] = await storeArticles(6);
+  await register({});
+  const throwing = aSender({ afterBatch: () => Promise.reject(new Error('No answer')) });
+  const sender = aSender();
+  const resend = () =>
+    sendEditorPush({ articleId, text: 'Opet', includesUnconfirmed: true }, NOW, sender);
+
+  expect(await send(articleId, throwing)).toMatchObject({
+    recipients: 0,
+    failed: 0,
+    unconfirmed: 1,
+  });
+  expect(await previewEditorPush({ articleId }, NOW, sender)).toMatchObject({
+    recipients: 0,
+    heldBack: { alreadySent: 0, unconfirmed: 1 },
+  });
+  await expect(send(articleId, sender)).rejects.toMatchObject(refused('unconfirmed'));
+  expect(await resend()).toMatchObject({ recipients: 1, unconfirmed: 0 });
+  await expect(resend()).rejects.toMatchObject(refused('alreadySent'));
+
+  for (const id of others.slice(1)) await send(id, sender);
+  await expect(send(others[0], sender)).rejects.toMatchObject(refused('dailyCap'));
+  expect(sender.messages).toHaveLength(5);
+});
+
+it('shows its progress while the transport hangs, and then gives the batch up', async () => {
+  const [id] = await storeArticles(1);
+  await addDevices(BATCH_SIZE + 1, {}, NOW);
+  vi.useFakeTimers({
+    toFake: ['setTimeout', 'clearTimeout'],
+    shouldAdvanceTime: true,
+    shouldClearNativeTimers: true,
+  });
+  onTestFinished(() => vi.useRealTimers());
+  const sender = aSender({ afterBatch: (batch) => batch === 2 && new Promise(() => {}) });
+
+  const sending = send(id, sender);
+  await expect
+    .poll(() => stored('records'), { timeout: TRANSPORT_TIMEOUT })
+    .toMatchObject([
+      { status: 'sending', audience: BATCH_SIZE + 1, recipients: BATCH_SIZE, unconfirmed: 1 },
+    ]);
+  await expect.poll(() => sender.messages).toHaveLength(BATCH_SIZE + 1);
+  vi.advanceTimersByTime(TRANSPORT_TIMEOUT);
+
+  expect(await sending).toMatchObject({ status: 'sent', recipients: BATCH_SIZE, unconfirmed: 1 });
+});
+
+describe('a send to several ranges', () => {
+  let id, tokens;
+
+  beforeEach(async () => {
+    [id] = await storeArticles(1);
+    tokens = (await addDevices(5 * BATCH_SIZE, {}, NOW)).sort();
+  });
+
+  it('hands the transport a batch of each at once, and repeats none after a kill', async () => {
+    let revive;
+    const frozen = new Promise((resolve) => (revive = resolve));
+    const sender = aSender({ afterBatch: (batch) => batch <= 3 && frozen });
+    const killed = send(id, sender);
+    await expect
+      .poll(() => sender.messages.length, { timeout: TRANSPORT_TIMEOUT })
+      .toBe(3 * BATCH_SIZE);
+
+    await Promise.all([1, 2].map(() => runPushSweep(NOW + 5 * MINUTE, sender)));
+
+    expect(sender.tokens()).toEqual(tokens);
+    expect(await stored('records')).toMatchObject([
+      { status: 'sent', recipients: 2 * BATCH_SIZE, unconfirmed: 3 * BATCH_SIZE },
+    ]);
+    revive();
+    await killed;
+    expect(sender.tokens()).toEqual(tokens);
+  });
+
+  it("gives each device's last allowance to exactly one of three sends at once", async () => {
+    const ids = await storeArticles(6);
+    for (const earlier of ids.slice(2)) await send(earlier, aSender());
+    const sender = aSender();
+
+    await Promise.allSettled([id, ...ids.slice(0, 2)].map((each) => send(each, sender)));
+
+    expect(sender.tokens()).toEqual(tokens);
+    expect((await stored('records')).filter(({ status }) => status !== 'sent')).toEqual([]);
+  });
 });
 
 describe('a send of several batches', () => {
@@ -144,7 +266,21 @@ describe('a send of several batches', () => {
 
     expect(sender.tokens()).toEqual(tokens.sort());
     expect(await stored('records')).toMatchObject([
-      { status: 'sent', recipients: BATCH_SIZE, failed: BATCH_SIZE },
+      { status: 'sent', recipients: BATCH_SIZE, failed: 0, unconfirmed: BATCH_SIZE },
+    ]);
+  });
+
+  it('is replaced when the editor sends again before the sweep', async () => {
+    const sender = aSender({ afterBatch: crashAt(1) });
+    await send(id, sender);
+
+    await send(id, sender);
+    await runPushSweep(NOW + 5 * MINUTE, sender);
+
+    expect(sender.tokens()).toEqual(tokens.sort());
+    expect(await stored('records')).toMatchObject([
+      { status: 'stopped', unconfirmed: BATCH_SIZE },
+      { status: 'sent', recipients: BATCH_SIZE, heldBack: { unconfirmed: BATCH_SIZE } },
     ]);
   });
 

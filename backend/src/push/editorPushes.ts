@@ -1,106 +1,213 @@
 import { pushSender } from '#pushSender';
 import {
+  HELD_BACK_REASONS,
   PUSHABLE_AGE,
   pushRecordSchema,
+  SECOND,
+  type HeldBack,
+  type PushOrder,
   type PushPreview,
   type PushRecord,
   type PushRefusal,
 } from '@vrelo/core';
-import { parseDocuments } from '../db/badDocuments';
+import { delay, maxBy, sum } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { parseDocument, parseDocuments } from '../db/badDocuments';
 import { inPages } from '../db/inPages';
 import { inTransaction } from '../db/transaction';
+import { editArticle } from '../news/editArticles';
 import { Refusal } from '../triggers/Refusal';
-import { blankRecord, deliver, leaveToSweep } from './deliver';
+import { readSourcedArticles, type SourcedArticle } from './articles';
+import { deadlineIn, leaveToSweep, type Judge, type Run } from './deliver';
 import { deviceSchema } from './device';
-import { judgeEditorPush, momentAt, NONE_HELD, withHolds } from './rules';
-import { readStories } from './readStories';
+import {
+  audienceWithin,
+  boundsFor,
+  createRanges,
+  deliverRange,
+  editorsAudience,
+  rangesOf,
+  readRanges,
+  totalsOf,
+} from './ranges';
 import { pushRefs } from './refs';
-import type { PushSender } from './pushSender';
-import type { Story } from './wording';
+import { clockAt, countHolds, judgeEditorPush, sumHolds } from './rules';
 
-const audience = pushRefs.devices.where('pushBreaking', '==', true);
+/** Firestore sustains about one write a second to a document. */
+const PROGRESS_INTERVAL = SECOND;
 
-async function readPushable(articleId: string, now: number): Promise<Story | PushRefusal> {
-  const [story] = await readStories([articleId]);
-  if (!story) return 'missingArticle';
-  if (!story.isSourceEnabled) return 'sourceDisabled';
-  return now - story.publishedAt > PUSHABLE_AGE ? 'articleTooOld' : story;
+async function readPushable(articleId: string, now: number): Promise<SourcedArticle | PushRefusal> {
+  const [article] = await readSourcedArticles([articleId]);
+  if (!article) return 'missingArticle';
+  if (!article.isSourceEnabled) return 'sourceDisabled';
+  return now - article.publishedAt > PUSHABLE_AGE ? 'articleTooOld' : article;
 }
 
-async function requirePushable(articleId: string, now: number): Promise<Story> {
-  const story = await readPushable(articleId, now);
-  if (typeof story === 'string') throw new Refusal(story);
-  return story;
+async function requirePushable(articleId: string, now: number): Promise<SourcedArticle> {
+  const article = await readPushable(articleId, now);
+  if (typeof article === 'string') throw new Refusal(article);
+  return article;
 }
 
-async function countAudience(story: Story, now: number) {
-  const moment = momentAt(now);
-  const counts = { recipients: 0, heldBack: NONE_HELD };
+async function readSendsOf(articleId: string): Promise<PushRecord[]> {
+  const { docs } = await pushRefs.records.where('articleId', '==', articleId).get();
+  return (await parseDocuments(docs, pushRecordSchema)).filter(({ kind }) => kind === 'breaking');
+}
+
+/** Gives the judge for the article as it is at any moment of a send. */
+async function judgesFor({ articleId, text, includesUnconfirmed }: PushOrder, now: number) {
+  const sends = await readSendsOf(articleId);
+  const ranges = (await Promise.all(sends.map(({ id }) => readRanges(id)))).flat();
+  const unconfirmed = new Set(
+    ranges.flatMap(({ pushId, unconfirmedIds }) => unconfirmedIds.map((id) => `${pushId}/${id}`)),
+  );
+  const clock = clockAt(now);
+  return (article: SourcedArticle, pushId = ''): Judge =>
+    (device, deviceId) => {
+      const wasUnconfirmed = (earlierId: string) =>
+        earlierId !== pushId && unconfirmed.has(`${earlierId}/${deviceId}`);
+      const push = { id: pushId, article, text, includesUnconfirmed, wasUnconfirmed };
+      return judgeEditorPush(device, push, clock);
+    };
+}
+
+/** Judges devices without claiming any, until it has found `enough` recipients. */
+async function countRecipients(audience: Query, judge: Judge, enough = Infinity) {
+  const counts = { recipients: 0, heldBack: countHolds([]) };
   for await (const docs of inPages(audience)) {
-    const verdicts = (await parseDocuments(docs, deviceSchema)).map((device) =>
-      judgeEditorPush(device, { story, text: story.title }, moment),
-    );
+    const verdicts = [];
+    for (const doc of docs) {
+      const device = await parseDocument(doc, deviceSchema);
+      if (device) verdicts.push(judge(device, doc.id));
+    }
     counts.recipients += verdicts.filter(({ claim }) => claim).length;
-    counts.heldBack = withHolds(counts.heldBack, verdicts);
+    counts.heldBack = sumHolds([counts.heldBack, countHolds(verdicts)]);
+    if (counts.recipients >= enough) break;
   }
   return counts;
 }
 
+const countAudience = async () => (await editorsAudience.count().get()).data().count;
+
 export async function readReach(sender = pushSender) {
-  return { hasChannel: sender !== null, devices: (await audience.count().get()).data().count };
+  return { hasChannel: sender !== null, devices: await countAudience() };
 }
 
 export async function previewEditorPush(
-  articleId: string,
+  { articleId, asBreaking }: { articleId: string; asBreaking?: boolean },
   now: number,
   sender = pushSender,
 ): Promise<PushPreview> {
-  if (!sender) return { hasChannel: false, recipients: 0, heldBack: NONE_HELD };
-  return { hasChannel: true, ...(await countAudience(await requirePushable(articleId, now), now)) };
+  if (!sender) return { hasChannel: false, recipients: 0, heldBack: countHolds([]) };
+  const article = await requirePushable(articleId, now);
+  const judgeOf = await judgesFor({ articleId, text: article.title }, now);
+  const judge = judgeOf(asBreaking ? { ...article, isBreaking: true } : article);
+  const parts = await Promise.all(
+    boundsFor(await countAudience()).map((range) => countRecipients(audienceWithin(range), judge)),
+  );
+  return {
+    hasChannel: true,
+    recipients: sum(parts.map(({ recipients }) => recipients)),
+    heldBack: sumHolds(parts.map(({ heldBack }) => heldBack)),
+  };
 }
 
-/** An article can be pushed again, for the devices that missed it, once its last send is over. */
-async function openRecord(story: Story, text: string, now: number): Promise<PushRecord> {
-  const sends = await pushRefs.records.where('articleId', '==', story.id).get();
-  const earlier = sends.docs.filter((send) => send.get('kind') === 'breaking');
-  if (earlier.some((send) => send.get('status') === 'sending')) throw new Refusal('alreadySent');
-  if (earlier.length > 0 && (await countAudience(story, now)).recipients === 0)
-    throw new Refusal('alreadySent');
+/** Names what holds back the most devices. */
+function nobodyToReach(heldBack: HeldBack): Refusal {
+  const reasons = HELD_BACK_REASONS.filter((reason) => heldBack[reason] > 0);
+  return new Refusal(maxBy(reasons, (reason) => heldBack[reason]) ?? 'noDevices');
+}
+
+/** An article can be pushed again, to the devices that missed it. That replaces a paused send. */
+async function openRecord(order: PushOrder, now: number): Promise<PushRecord> {
+  const [earlier, audience] = await Promise.all([readSendsOf(order.articleId), countAudience()]);
+  const unfinished = earlier.filter(({ status }) => status === 'sending');
+  if (unfinished.some(({ isPaused }) => !isPaused)) throw new Refusal('alreadySent');
 
   // Editors who click at the same moment arrive at the same id, and only one can create it.
-  const ref = pushRefs.records.doc(`${story.id}.${earlier.length + 1}`);
-  const blank = blankRecord({ kind: 'breaking', articleId: story.id, text, sentAt: now });
-  const record = { ...blank, id: ref.id };
+  const ref = pushRefs.records.doc(`${order.articleId}.${earlier.length + 1}`);
+  const record = pushRecordSchema.parse({
+    ...order,
+    ...totalsOf([]),
+    id: ref.id,
+    kind: 'breaking',
+    status: 'sending',
+    sentAt: now,
+    audience,
+  });
   await inTransaction(async (tx) => {
     if ((await tx.get(ref)).exists) throw new Refusal('alreadySent');
+    for (const { id } of unfinished) tx.update(pushRefs.records.doc(id), { status: 'stopped' });
     tx.create(ref, record);
+    createRanges(tx, record);
   });
   return record;
 }
 
 export async function sendEditorPush(
-  { articleId, text }: Pick<PushRecord, 'articleId' | 'text'>,
+  order: PushOrder,
   now: number,
   sender = pushSender,
 ): Promise<PushRecord> {
   if (!sender) throw new Refusal('noChannel');
-  const record = await openRecord(await requirePushable(articleId, now), text, now);
-  await deliverEditorPush(record, now, sender).catch(leaveToSweep);
-  return pushRecordSchema.parse((await pushRefs.records.doc(record.id).get()).data());
+  const run = { now, sender, deadline: deadlineIn() };
+  const article = await requirePushable(order.articleId, now);
+  const judgeOf = await judgesFor(order, now);
+  const found = await countRecipients(editorsAudience, judgeOf(article), 1);
+  if (found.recipients === 0) throw nobodyToReach(found.heldBack);
+
+  const opened = await openRecord(order, now);
+  const [record] = await Promise.all([
+    deliverEditorPush(opened, run),
+    // Flagging it again gives it the banner.
+    article.isBreaking && editArticle(article.id, { isBreaking: true }, now).catch(logError),
+  ]);
+  if (reachedNobody(record)) throw nobodyToReach(record.heldBack);
+  return record;
 }
 
-export async function deliverEditorPush(record: PushRecord, now: number, sender: PushSender) {
-  const moment = momentAt(now);
-  await deliver(
-    {
-      record,
-      audience,
-      async currentJudge() {
-        const story = await readPushable(record.articleId, now);
-        if (typeof story === 'string') return null;
-        return (device) => judgeEditorPush(device, { story, text: record.text }, moment);
-      },
-    },
-    sender,
+/** Sends what is left of the push, and keeps its record current meanwhile. */
+export async function deliverEditorPush(record: PushRecord, run: Run): Promise<PushRecord> {
+  const [judgeOf, ranges] = await Promise.all([
+    judgesFor(record, run.now),
+    rangesOf(record.id).get(),
+  ]);
+  const currentJudge = async () => {
+    const article = await readPushable(record.articleId, run.now);
+    return typeof article === 'string' ? null : judgeOf(article, record.id);
+  };
+  const deliveries = ranges.docs.map(({ ref }) =>
+    deliverRange(ref, currentJudge, run).catch(leaveToSweep),
   );
+  const finished = Promise.all(deliveries);
+  while (!(await Promise.race([finished, delay(PROGRESS_INTERVAL)]))) {
+    await saveProgress(record, () => ({ isPaused: false })).catch(logError);
+  }
+  const canGoOn = (await currentJudge()) !== null;
+  return saveProgress(record, (isDone) => {
+    if (isDone) return { status: 'sent', isPaused: false };
+    return canGoOn ? { isPaused: true } : { status: 'stopped' };
+  });
+}
+
+/** Other sends can use up the last allowances between the check for recipients and the claims. */
+const reachedNobody = ({ status, recipients, failed, unconfirmed }: PushRecord) =>
+  status === 'sent' && recipients + failed + unconfirmed === 0;
+
+/** Adds up the ranges, under the record's lock so that older figures never replace newer ones. */
+function saveProgress(
+  record: PushRecord,
+  stateOf: (isDone: boolean) => Partial<PushRecord>,
+): Promise<PushRecord> {
+  const ref = pushRefs.records.doc(record.id);
+  return inTransaction(async (tx) => {
+    const stored = pushRecordSchema.catch(record).parse((await tx.get(ref)).data());
+    const ranges = await readRanges(record.id);
+    const state = stateOf(ranges.every(({ isDone }) => isDone));
+    const current = { ...stored, ...totalsOf(ranges), ...state };
+    if (reachedNobody(current)) tx.delete(ref);
+    else tx.set(ref, current);
+    return current;
+  });
 }

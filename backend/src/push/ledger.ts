@@ -11,7 +11,12 @@ const ARTICLE_MEMORY = PUSHABLE_AGE + HOUR;
 export const ledgerSchema = z.object({
   /** `dayEnd` is by the zone that the device was in at the time. */
   editorPushes: z.array(
-    z.object({ at: instantSchema, dayEnd: instantSchema, articleId: z.string() }),
+    z.object({
+      at: instantSchema,
+      dayEnd: instantSchema,
+      articleId: z.string(),
+      pushId: z.string().default(''),
+    }),
   ),
   topicPushes: z.array(z.object({ at: instantSchema, topicId: z.string() })),
   /** An article that is not `isShown` was only counted, as one of "3 new articles". */

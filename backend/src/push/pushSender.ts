@@ -5,7 +5,7 @@ export interface PushMessage extends PushContent {
 }
 
 /** A push that `failed` was certainly not delivered. A `deadToken` will never work again. */
-type PushOutcome = 'accepted' | 'deadToken' | 'failed';
+export type PushOutcome = 'accepted' | 'deadToken' | 'failed';
 
 /** The server's counterpart of the app's `PushChannel`. */
 export interface PushSender {

@@ -8,5 +8,6 @@ export const pushRefs = {
   // No rule opens these to any client.
   devices: db.collection('devices'),
   mirroredFollows: db.doc('server/mirroredFollows'),
+  ranges: db.collection('pushRanges'),
   topicQueues: refs.topicQueues,
 };

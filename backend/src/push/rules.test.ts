@@ -3,10 +3,11 @@ import { countBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anArticle, NOW } from '../../../core/test/builders';
-import { judgeEditorPush, judgeTopicPush, momentAt } from './rules';
+import { judgeEditorPush, judgeTopicPush, clockAt } from './rules';
 import { aDevice } from './test/builders';
 
-const aStory = (fields = {}) => ({ sourceName: 'Una', arrivedAt: NOW, ...anArticle(fields) });
+const anArrival = (fields = {}) => ({ sourceName: 'Una', arrivedAt: NOW, ...anArticle(fields) });
+const aPush = (article) => ({ id: 'push', article, text: 'Tekst', wasUnconfirmed: () => false });
 
 function apply(device, verdict) {
   if (verdict.claim) device.ledger = verdict.claim.ledger;
@@ -14,19 +15,19 @@ function apply(device, verdict) {
 }
 
 function push(device, now, fields = {}) {
-  const story = aStory({ publishedAt: now, ...fields });
-  const verdict = judgeEditorPush(device, { story, text: 'Tekst' }, momentAt(now));
+  const article = anArrival({ publishedAt: now, ...fields });
+  const verdict = judgeEditorPush(device, aPush(article), clockAt(now));
   return apply(device, verdict).heldFor ?? 'sent';
 }
 
-function tell(device, now, stories, knownAs = ['budzet']) {
-  const news = { topicId: knownAs[0], title: 'Budžet', knownAs, stories };
-  return apply(device, judgeTopicPush(device, news, momentAt(now)));
+function tell(device, now, articles, knownAs = ['budzet']) {
+  const news = { topicId: knownAs[0], title: 'Budžet', knownAs, articles };
+  return apply(device, judgeTopicPush(device, news, clockAt(now)));
 }
 
 const BREAKING = { isBreaking: true };
 const aFollower = (fields = {}) => aDevice({ topicIds: ['budzet'], ...fields });
-const stories = (count) => Array.from({ length: count }, () => aStory({ title: 'Naslov' }));
+const arrivals = (count) => Array.from({ length: count }, () => anArrival({ title: 'Naslov' }));
 
 function useUpAllowance(device, now) {
   for (let count = 0; count < 5; count++) expect(push(device, now, BREAKING)).toBe('sent');
@@ -52,7 +53,7 @@ describe.each([
 
   it("holds a topic's push until 07:00, even for a breaking article", () => {
     const waits = edges.map(
-      (now) => tell(aFollower({ timezone }), now, [aStory(BREAKING)]).retryAt,
+      (now) => tell(aFollower({ timezone }), now, [anArrival(BREAKING)]).retryAt,
     );
     expect(waits).toEqual([undefined, morning, morning, undefined]);
   });
@@ -82,18 +83,14 @@ describe("an editor's push", () => {
     ['en', true, 'Breaking · Una'],
     ['en', false, 'Una'],
   ])('names its source (%s, breaking: %s)', (language, isBreaking, title) => {
-    const story = aStory({ isBreaking });
-    const { claim } = judgeEditorPush(
-      aDevice({ language }),
-      { story, text: 'Tekst' },
-      momentAt(NOW),
-    );
-    expect(claim.content).toEqual({ articleId: story.id, title, body: 'Tekst' });
+    const article = anArrival({ isBreaking });
+    const { claim } = judgeEditorPush(aDevice({ language }), aPush(article), clockAt(NOW));
+    expect(claim.content).toEqual({ articleId: article.id, title, body: 'Tekst' });
   });
 
   it('skips an article that a topic showed, but not one that it only counted', () => {
     const device = aFollower();
-    const [counted, shown] = stories(2);
+    const [counted, shown] = arrivals(2);
     tell(device, NOW, [counted, shown]);
     expect([push(device, NOW, shown), push(device, NOW, counted)]).toEqual(['alreadySent', 'sent']);
   });
@@ -107,32 +104,62 @@ describe("a topic's push", () => {
     ['bs', 21, '21 novi članak · Una: Naslov'],
     ['en', 2, '2 new articles · Una: Naslov'],
   ])('counts in %s: %i', (language, count, body) => {
-    const { claim } = tell(aFollower({ language }), NOW, stories(count));
+    const { claim } = tell(aFollower({ language }), NOW, arrivals(count));
     expect(claim.content).toMatchObject({ title: 'Budžet', body });
   });
 
   it('waits two hours after the last, also when the topic was merged meanwhile', () => {
     const device = aFollower();
     const merged = ['vlada', 'budzet'];
-    tell(device, NOW, stories(1));
-    expect(tell(device, NOW + 2 * HOUR - 1, stories(1), merged)).toEqual({
+    tell(device, NOW, arrivals(1));
+    expect(tell(device, NOW + 2 * HOUR - 1, arrivals(1), merged)).toEqual({
       retryAt: NOW + 2 * HOUR,
     });
-    expect(tell(device, NOW + 2 * HOUR, stories(1), merged).claim).toBeDefined();
+    expect(tell(device, NOW + 2 * HOUR, arrivals(1), merged).claim).toBeDefined();
   });
 
   it('leaves out hidden sources, what an editor pushed, and what came before the follow', () => {
     const device = aDevice({ topicIds: ['budzet'], hiddenSourceIds: ['drina'] }, NOW);
-    const pushed = aStory();
+    const pushed = anArrival();
     push(device, NOW, pushed);
-    const known = [pushed, aStory({ sourceId: 'drina' }), aStory({ arrivedAt: NOW - 1 })];
+    const known = [pushed, anArrival({ sourceId: 'drina' }), anArrival({ arrivedAt: NOW - 1 })];
     expect(tell(device, NOW, known)).toEqual({});
+  });
+
+  describe('leads with', () => {
+    const report = (id, eventId, minutes, fields = {}) =>
+      anArrival({ id, eventId, publishedAt: NOW + minutes * MINUTE, ...fields });
+    const vote = report('vote', 'vote', 0, { startsEvent: true });
+    const strike = report('strike', 'strike', 10, { startsEvent: true, sourceId: 'drina' });
+    const strikeAgain = report('strikeAgain', 'strike', 20);
+    const voteAgain = report('voteAgain', 'vote', 30);
+
+    it.each([
+      ['a new development, before a later rewording', [], [strike, voteAgain], 'strike'],
+      [
+        'its report from a shown source',
+        ['drina'],
+        [strike, strikeAgain, voteAgain],
+        'strikeAgain',
+      ],
+      [
+        'the newest report, if no development is shown',
+        ['drina'],
+        [strike, voteAgain],
+        'voteAgain',
+      ],
+    ])('%s', (_lead, hiddenSourceIds, later, articleId) => {
+      const device = aFollower({ hiddenSourceIds });
+      tell(device, NOW, [vote]);
+      const { claim } = tell(device, NOW + 2 * HOUR, [vote, ...later]);
+      expect(claim.content.articleId).toBe(articleId);
+    });
   });
 
   it('keeps the ledger bounded', () => {
     const device = aFollower();
-    expect(tell(device, NOW, stories(2000)).claim).toBeDefined();
-    expect(tell(device, NOW + 2 * HOUR, stories(1))).toEqual({});
+    expect(tell(device, NOW, arrivals(2000)).claim).toBeDefined();
+    expect(tell(device, NOW + 2 * HOUR, arrivals(1))).toEqual({});
     push(device, NOW + 4 * DAY);
     expect(Object.values(device.ledger).flat()).toHaveLength(2);
   });
@@ -156,21 +183,21 @@ it('keeps every limit through any run of pushes and travel', () => {
       for (const { wait, timezone, byEditor, ...fields } of steps) {
         now += wait;
         if (travels && timezone) device.timezone = timezone;
-        const story = aStory(fields);
+        const article = anArrival(fields);
         const isSent = byEditor
-          ? push(device, now, story) === 'sent'
-          : tell(device, now, [story]).claim;
+          ? push(device, now, article) === 'sent'
+          : tell(device, now, [article]).claim;
         if (!isSent) continue;
 
         const local = (at) => new Date(at).toLocaleString('sv', { timeZone: device.timezone });
         const [day, time] = local(now).split(' ');
         const sameKind = got.filter((earlier) => earlier.byEditor === byEditor);
         const perDay = countBy(sameKind, ({ at }) => local(at).slice(0, 10));
-        expect(got.map(({ id }) => id)).not.toContain(story.id);
-        if (time >= '23' || time < '07') expect(byEditor && story.isBreaking).toBe(true);
+        expect(got.map(({ id }) => id)).not.toContain(article.id);
+        if (time >= '23' || time < '07') expect(byEditor && article.isBreaking).toBe(true);
         if (byEditor) expect(perDay[day] ?? 0).toBeLessThan(5);
         else expect(sameKind.filter(({ at }) => now - at < 2 * HOUR)).toEqual([]);
-        got.push({ at: now, id: story.id, byEditor });
+        got.push({ at: now, id: article.id, byEditor });
       }
     }),
     { numRuns: 60 },

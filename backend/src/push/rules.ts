@@ -1,12 +1,13 @@
-import { HOUR, newestFirst, type HeldBack, type PushContent } from '@vrelo/core';
-import { memoize } from 'es-toolkit';
+import { HELD_BACK_REASONS, HOUR, newestFirst, type HeldBack, type PushContent } from '@vrelo/core';
+import { memoize, sumBy, zipObject } from 'es-toolkit';
 import { localDay } from '../localDay';
+import type { SourcedArticle } from './articles';
 import type { Device } from './device';
-import { ledgerOf, type Ledger } from './ledger';
-import { wordEditorPush, wordTopicPush, type Story } from './wording';
+import { ledgerOf, ledgerWithout, type Ledger } from './ledger';
+import { wordEditorPush, wordTopicPush } from './wording';
 
 const DAILY_CAP = 5;
-const TOPIC_PAUSE = 2 * HOUR;
+export const TOPIC_PAUSE = 2 * HOUR;
 /** Keeps a record far below Firestore's limit on size, which would fail its whole batch. */
 const REMEMBERED_ARTICLES_LIMIT = 2000;
 
@@ -19,78 +20,100 @@ export interface Verdict {
 }
 
 interface EditorPush {
-  story: Story;
+  id: string;
+  article: SourcedArticle;
   text: string;
+  /** Whether the transport never answered for an earlier push to this device. */
+  wasUnconfirmed: (pushId: string) => boolean;
+  includesUnconfirmed?: boolean;
 }
 
-export function judgeEditorPush(device: Device, push: EditorPush, moment: Moment): Verdict {
-  const { id, sourceId, publishedAt, isBreaking } = push.story;
-  const { ledger } = device;
-  const { now } = moment;
-  const today = moment.dayIn(device.timezone);
+export function judgeEditorPush(device: Device, push: EditorPush, clock: Clock): Verdict {
+  const { id, sourceId, publishedAt, isBreaking } = push.article;
+  const { now } = clock;
+  const earlier = {
+    editorPushes: device.ledger.editorPushes.filter(({ articleId }) => articleId === id),
+    articles: device.ledger.articles.filter((it) => it.id === id && it.isShown),
+  };
+  const isUnconfirmed = earlier.editorPushes.some(({ pushId }) => push.wasUnconfirmed(pushId));
+  // Sent again, a push takes the place of the unconfirmed one among the day's five.
+  const ledger = isUnconfirmed ? ledgerWithout(device.ledger, earlier) : device.ledger;
+  const today = clock.dayIn(device.timezone);
   // A push counts until its day is over in both zones, so that travel starts no new allowance.
   const sentToday = ledger.editorPushes.filter((it) => it.at >= today.start || now < it.dayEnd);
 
-  if (ledger.articles.some((it) => it.id === id && it.isShown)) return { heldFor: 'alreadySent' };
+  if (earlier.articles.length > 0 && !isUnconfirmed) return { heldFor: 'alreadySent' };
   if (device.hiddenSourceIds.includes(sourceId)) return { heldFor: 'hiddenSource' };
   if (sentToday.length >= DAILY_CAP) return { heldFor: 'dailyCap' };
   if (today.quietUntil !== null && !isBreaking) return { heldFor: 'quietHours' };
+  if (isUnconfirmed && !push.includesUnconfirmed) return { heldFor: 'unconfirmed' };
 
   const entries = {
-    editorPushes: [{ at: now, dayEnd: today.end, articleId: id }],
+    editorPushes: [{ at: now, dayEnd: today.end, articleId: id, pushId: push.id }],
     articles: [{ id, publishedAt, isShown: true }],
   };
-  const content = wordEditorPush(push.story, push.text, device.language);
+  const content = wordEditorPush(push.article, push.text, device.language);
   return { claim: { content, entries, ledger: ledgerOf([ledger, entries], now) } };
 }
 
-export interface TopicNews {
+interface Arrival extends SourcedArticle {
+  arrivedAt: number;
+  /** It is the first report of its event. */
+  startsEvent: boolean;
+}
+
+interface TopicNews {
   topicId: string;
   title: string;
   /** The topic's own id, and those of the topics that were merged into it. */
   knownAs: readonly string[];
-  stories: readonly (Story & { arrivedAt: number })[];
+  articles: readonly Arrival[];
 }
 
-export function judgeTopicPush(device: Device, news: TopicNews, moment: Moment): Verdict {
-  const { now } = moment;
-  const untold = untoldStories(device, news);
-  const [newest] = untold;
-  if (!newest) return {};
+export function judgeTopicPush(device: Device, news: TopicNews, clock: Clock): Verdict {
+  const { now } = clock;
+  const { untold, lead } = untoldArticles(device, news);
+  if (!lead) return {};
 
   const earlier = device.ledger.topicPushes.filter((it) => news.knownAs.includes(it.topicId));
   const pauseEnd = Math.max(...earlier.map(({ at }) => at + TOPIC_PAUSE));
-  const { quietUntil } = moment.dayIn(device.timezone);
+  const { quietUntil } = clock.dayIn(device.timezone);
   if (quietUntil !== null) return { heldFor: 'quietHours', retryAt: quietUntil };
   if (now < pauseEnd) return { retryAt: pauseEnd };
 
   const entries = {
     topicPushes: [{ at: now, topicId: news.topicId }],
-    articles: untold.map(({ id, publishedAt }) => ({ id, publishedAt, isShown: id === newest.id })),
+    articles: untold.map(({ id, publishedAt }) => ({ id, publishedAt, isShown: id === lead.id })),
   };
   const ledger = ledgerOf([device.ledger, entries], now);
   if (ledger.articles.length > REMEMBERED_ARTICLES_LIMIT) return {};
-  const summary = { title: news.title, newest, count: untold.length };
+  const summary = { title: news.title, lead, count: untold.length };
   return { claim: { content: wordTopicPush(summary, device.language), entries, ledger } };
 }
 
-function untoldStories({ follows, hiddenSourceIds, ledger }: Device, news: TopicNews): Story[] {
+/** `lead` is the newest report of an event that is new to the device, or else the newest of all. */
+function untoldArticles({ follows, hiddenSourceIds, ledger }: Device, news: TopicNews) {
   const followed = follows.filter(({ topicId }) => news.knownAs.includes(topicId));
   const followedAt = Math.min(...followed.map(({ since }) => since));
+  const sinceFollow = news.articles.filter(({ arrivedAt }) => arrivedAt >= followedAt);
   const toldIds = new Set(ledger.articles.map(({ id }) => id));
-  return news.stories
-    .filter(({ id, arrivedAt }) => arrivedAt >= followedAt && !toldIds.has(id))
-    .filter(({ sourceId }) => !hiddenSourceIds.includes(sourceId))
+  const newEventIds = new Set(sinceFollow.filter((it) => it.startsEvent).map((it) => it.eventId));
+  for (const { id, eventId } of sinceFollow) if (toldIds.has(id)) newEventIds.delete(eventId);
+
+  const untold = sinceFollow
+    .filter(({ id, sourceId }) => !toldIds.has(id) && !hiddenSourceIds.includes(sourceId))
     .sort(newestFirst);
+  return { untold, lead: untold.find(({ eventId }) => newEventIds.has(eventId)) ?? untold[0] };
 }
 
-export const NONE_HELD: HeldBack = { alreadySent: 0, hiddenSource: 0, dailyCap: 0, quietHours: 0 };
+const byReason = (count: (reason: keyof HeldBack) => number): HeldBack =>
+  zipObject(HELD_BACK_REASONS, HELD_BACK_REASONS.map(count));
 
-export function withHolds(before: HeldBack, verdicts: readonly Verdict[]): HeldBack {
-  const heldBack = { ...before };
-  for (const { heldFor } of verdicts) if (heldFor) heldBack[heldFor] += 1;
-  return heldBack;
-}
+export const countHolds = (verdicts: readonly Verdict[]) =>
+  byReason((reason) => verdicts.filter(({ heldFor }) => heldFor === reason).length);
+
+export const sumHolds = (parts: readonly HeldBack[]) =>
+  byReason((reason) => sumBy(parts, (part) => part[reason]));
 
 const QUIET_FROM = 23;
 const QUIET_UNTIL = 7;
@@ -102,13 +125,13 @@ interface DeviceDay {
   quietUntil: number | null;
 }
 
-interface Moment {
+interface Clock {
   now: number;
   dayIn: (timezone: string) => DeviceDay;
 }
 
 /** A send meets thousands of devices but few zones, so each zone's day is worked out once. */
-export function momentAt(now: number): Moment {
+export function clockAt(now: number): Clock {
   const dayIn = (timezone: string): DeviceDay => {
     const day = localDay(now, timezone);
     const isEarly = day.hour < QUIET_UNTIL;

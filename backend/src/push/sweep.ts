@@ -1,28 +1,28 @@
 import { pushSender } from '#pushSender';
 import { HOUR, pushRecordSchema } from '@vrelo/core';
+import { parseDocuments } from '../db/badDocuments';
+import { deadlineIn, leaveToSweep, type Run } from './deliver';
 import { dropUnseenDevices } from './deviceRecords';
 import { deliverEditorPush } from './editorPushes';
-import { flushDueTopics } from './topicPushes';
-import { leaveToSweep } from './deliver';
 import { pushRefs } from './refs';
-import type { PushSender } from './pushSender';
+import { flushDueTopics } from './topicPushes';
 
 /** Any later, an interrupted push would bring stale news. */
 const RESUME_WINDOW = HOUR;
 
 export async function runPushSweep(now: number, sender = pushSender): Promise<void> {
+  const deadline = deadlineIn();
   await dropUnseenDevices(now);
-  if (sender) await resumeSends(now, sender);
-  await flushDueTopics(now, sender);
+  if (sender) await resumeSends({ now, sender, deadline });
+  await flushDueTopics(now, sender, deadline);
 }
 
 /** A topic's send goes on from its queue instead, under a new record. */
-async function resumeSends(now: number, sender: PushSender): Promise<void> {
-  const unfinished = await pushRefs.records.where('status', '==', 'sending').get();
-  for (const doc of unfinished.docs) {
-    const record = pushRecordSchema.parse(doc.data());
-    if (now - record.sentAt > RESUME_WINDOW) await doc.ref.update({ status: 'stopped' });
-    else if (record.kind === 'breaking')
-      await deliverEditorPush(record, now, sender).catch(leaveToSweep);
+async function resumeSends(run: Run): Promise<void> {
+  const { docs } = await pushRefs.records.where('status', '==', 'sending').get();
+  for (const record of await parseDocuments(docs, pushRecordSchema)) {
+    if (run.now - record.sentAt > RESUME_WINDOW)
+      await pushRefs.records.doc(record.id).update({ status: 'stopped' });
+    else if (record.audience > 0) await deliverEditorPush(record, run).catch(leaveToSweep);
   }
 }

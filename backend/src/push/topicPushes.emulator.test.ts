@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { error as logError } from 'firebase-functions/logger';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { storedArticle } from '../../test/newsState';
 import { countOperations } from '../../test/countOperations';
@@ -10,7 +10,9 @@ import { writeNews } from '../news/writeNews';
 import { addToTopic, createTopic, mergeTopics } from '../news/editTopics';
 import { BATCH_SIZE } from './deliver';
 import { flushDueTopics } from './topicPushes';
+import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
+import { aDevice } from './test/builders';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
 
@@ -182,4 +184,57 @@ it('goes on after a crash without repeats', async () => {
   await runPushSweep(NOW + 5 * MINUTE, sender);
 
   expect(sender.tokens()).toEqual(tokens.sort());
+});
+
+it('reads only the followers whose pause is over when a topic grows', async () => {
+  const tokens = await addDevices(300, { topicIds: ['budzet'] }, NOW);
+  await arrive(NOW);
+  async function grow(now) {
+    sender = aSender();
+    await addToTopic('budzet', await storeArticles(1), now);
+    return (await countOperations(() => flushDueTopics(now, sender))).reads;
+  }
+
+  expect(await grow(NOW + MINUTE)).toBeLessThanOrEqual(10);
+  expect(sender.tokens()).toEqual([]);
+
+  await follow('newcomer');
+  expect(await grow(NOW + HOUR)).toBeLessThanOrEqual(15);
+  expect(sender.tokens()).toEqual(['newcomer']);
+
+  sender = aSender();
+  await runPushSweep(NOW + 2 * HOUR, sender);
+  expect(sender.tokens()).toEqual(tokens.sort());
+  const afterNewcomersPause = await countOperations(() => flushDueTopics(NOW + 3 * HOUR, sender));
+  expect(afterNewcomersPause.reads).toBeLessThanOrEqual(15);
+});
+
+it("shares one deadline among a sweep's topics, and the next sweep sends the rest", async () => {
+  const topicIds = ['budzet', 'izbori', 'poplave'];
+  await addTopic('izbori');
+  await addTopic('poplave');
+  const tokens = await addDevices(BATCH_SIZE + 1, { topicIds }, NOW);
+  for (const id of topicIds) await addToTopic(id, await storeArticles(1), NOW);
+  const start = performance.now();
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(start);
+  onTestFinished(() => clock.mockRestore());
+  sender = aSender({ afterBatch: (batch) => clock.mockReturnValue(start + batch * 85_000) });
+
+  await runPushSweep(NOW, sender);
+  expect(performance.now() - start).toBeLessThan(270_000);
+  await runPushSweep(NOW + 5 * MINUTE, sender);
+
+  expect(sender.tokens()).toEqual([...tokens, ...tokens, ...tokens].sort());
+  expect((await stored('records')).filter(({ status }) => status === 'sending')).toEqual([]);
+});
+
+it('tells a follower that release 1.0 stored, and one beside a damaged device', async () => {
+  const { readyAt, ...device } = aDevice({ token: 'unopened', topicIds: ['budzet'] }, NOW);
+  await pushRefs.devices.doc('unopened').set({ ...device, topicIds: ['budzet'] });
+  await pushRefs.devices.doc('damaged').set({ readyAt });
+  await follow('follower');
+
+  await arrive(NOW);
+
+  expect(sender.tokens()).toEqual(['follower', 'unopened']);
 });

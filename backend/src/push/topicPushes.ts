@@ -1,123 +1,194 @@
-import { newestFirst } from '@vrelo/core';
 import { pushSender } from '#pushSender';
-import { chunk } from 'es-toolkit';
+import { instantSchema, MINUTE, pushRecordSchema, type PushRecord, type Topic } from '@vrelo/core';
+import { isEqual, mapValues } from 'es-toolkit';
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
+import { parseDocuments } from '../db/badDocuments';
 import { db } from '../db/firestore';
 import { readAll } from '../db/readAll';
-import { refs } from '../db/refs';
 import { inTransaction } from '../db/transaction';
 import { readTopics } from '../news/readNews';
 import { NEWS_AGE, queuedSchema, type Queued } from '../news/writer/queueForFollowers';
-import { blankRecord, deliver, leaveToSweep } from './deliver';
-import type { Device } from './device';
+import { readSourcedArticles } from './articles';
+import {
+  claimBatch,
+  deadlineIn,
+  isPast,
+  leaveToSweep,
+  transmit,
+  untilCommitted,
+  type Judge,
+  type Run,
+} from './deliver';
 import { mirrorFollows } from './deviceFollows';
-import type { PushSender } from './pushSender';
-import { readStories } from './readStories';
+import { findFollowers, idsOfTopic } from './followers';
 import { pushRefs } from './refs';
-import { judgeTopicPush, momentAt, type TopicNews } from './rules';
+import { clockAt, countHolds, judgeTopicPush, sumHolds, TOPIC_PAUSE } from './rules';
 
-/** The most values that Firestore's `array-contains-any` takes. */
-const IDS_PER_QUERY = 30;
+const PAUSE_AFTER_FAILURE = 30 * MINUTE;
 
-type PendingNews = Omit<TopicNews, 'stories'> & { arrivals: Queued[] };
+const queueSchema = z.object({
+  arrivals: z.array(queuedSchema),
+  /** Every follower who was ready at this time has been judged against all the arrivals. */
+  judgedAt: instantSchema.nullable().default(null),
+});
 
-export async function flushDueTopics(now: number, sender = pushSender): Promise<void> {
+interface PendingNews {
+  topic: Topic;
+  knownAs: string[];
+  arrivals: Queued[];
+  judgedAt: number | null;
+}
+
+/** The longest overdue first, so that a topic which the deadline cuts off leads the next run. */
+export async function flushDueTopics(now: number, sender = pushSender, deadline = deadlineIn()) {
   if (sender) await mirrorFollows();
-  for (const id of await dueTopicIds(now)) await flushTopic(id, now, sender).catch(leaveToSweep);
+  const due = await pushRefs.topicQueues.where('dueAt', '<=', now).orderBy('dueAt').select().get();
+  for (const { id } of due.docs) {
+    if (!isPast(deadline)) await flushTopic(id, now, sender, deadline).catch(leaveToSweep);
+  }
 }
 
 /**
  * Sends a topic's queue to the followers who can have it now, and keeps it for the others.
  * Without a sender it is dropped.
  */
-export async function flushTopic(topicId: string, now: number, sender = pushSender): Promise<void> {
+export async function flushTopic(
+  topicId: string,
+  now: number,
+  sender: Run['sender'] | null,
+  deadline: number,
+): Promise<void> {
   const [topic] = await readTopics([topicId]);
-  if (topic?.mergedInto) return flushTopic(topic.mergedInto, now, sender);
+  if (topic?.mergedInto) return flushTopic(topic.mergedInto, now, sender, deadline);
 
-  const knownAs = await idsOf(topicId);
-  const queues = await readQueues(knownAs);
-  const arrivals = queues.flatMap((queue) => arrivalsIn(queue, now));
+  const knownAs = await idsOfTopic(topicId);
+  const stored = await readAll(
+    db,
+    knownAs.map((id) => pushRefs.topicQueues.doc(id)),
+  );
+  const queues = await parseDocuments(stored, queueSchema);
+  const arrivals = stillNews(
+    queues.flatMap((queue) => queue.arrivals),
+    now,
+  );
+  const [judgedAt = null, ...others] = new Set(queues.map((queue) => queue.judgedAt));
+  const pending = { knownAs, arrivals, judgedAt: others.length > 0 ? null : judgedAt };
   const dueAt =
-    sender && topic?.status === 'active'
-      ? await announce({ topicId, title: topic.title, knownAs, arrivals }, now, sender)
+    sender && topic?.status === 'active' && arrivals.length > 0
+      ? await tellFollowers({ topic, ...pending }, { now, sender, deadline })
       : Infinity;
-  for (const queue of queues) await settleQueue(queue, dueAt, now);
+  if (dueAt > now) for (const queue of stored) await settleQueue(queue, dueAt, now);
 }
 
-/** Returns when the first follower who must wait can be told. */
-async function announce(pending: PendingNews, now: number, sender: PushSender): Promise<number> {
-  // Most topics have no followers, and then no article is read.
-  const audiences = await audiencesOf(pending.knownAs);
-  const [newest] = audiences.length > 0 ? await storiesOf(pending) : [];
-  if (!newest) return Infinity;
-  const moment = momentAt(now);
-  const currentJudge = async () => {
-    const news = { ...pending, stories: await storiesOf(pending) };
-    return (device: Device) => judgeTopicPush(device, news, moment);
-  };
-
-  const retries = [];
-  for (const audience of audiences) {
-    const record = blankRecord({
-      kind: 'topic',
-      articleId: newest.id,
-      text: pending.title,
-      sentAt: now,
-    });
-    retries.push((await deliver({ record, audience, currentJudge }, sender)).retryAt);
-  }
-  return Math.min(...retries);
-}
-
-/** Queries for the devices that follow any of these ids, less those that would find none. */
-async function audiencesOf(topicIds: readonly string[]): Promise<Query[]> {
-  const audiences = [];
-  for (const ids of chunk(topicIds, IDS_PER_QUERY)) {
-    const audience = pushRefs.devices.where('topicIds', 'array-contains-any', ids);
-    if (!(await audience.select().limit(1).get()).empty) audiences.push(audience);
-  }
-  return audiences;
-}
-
-/** A device that has not been opened since a merge still follows the old id. */
-async function idsOf(topicId: string): Promise<string[]> {
-  const ids = new Set([topicId]);
-  for (const id of ids) {
-    const merged = await refs.topics.where('mergedInto', '==', id).select().get();
-    for (const topic of merged.docs) ids.add(topic.id);
-  }
-  return [...ids];
-}
-
-async function storiesOf({ topicId, arrivals }: PendingNews): Promise<TopicNews['stories']> {
-  const times = new Map(arrivals.map(({ articleId, arrivedAt }) => [articleId, arrivedAt]));
-  return (await readStories([...times.keys()]))
-    .filter((story) => story.isSourceEnabled && story.topicId === topicId)
-    .map((story) => ({ ...story, arrivedAt: times.get(story.id) ?? story.ingestedAt }))
-    .sort(newestFirst);
-}
-
-function readQueues(topicIds: readonly string[]): Promise<DocumentSnapshot[]> {
-  const queues = topicIds.map((id) => pushRefs.topicQueues.doc(id));
-  return readAll(db, queues);
-}
-
-function arrivalsIn(queue: DocumentSnapshot, now: number): Queued[] {
-  const arrivals = z.array(queuedSchema).parse(queue.get('arrivals'));
-  return arrivals.filter(({ arrivedAt }) => now - arrivedAt < NEWS_AGE);
-}
+const stillNews = (arrivals: Queued[], now: number) =>
+  arrivals.filter(({ arrivedAt }) => now - arrivedAt < NEWS_AGE);
 
 /** Puts the queue off until `dueAt`, or ends it. One that has grown meanwhile stays due. */
-async function settleQueue(queue: DocumentSnapshot, dueAt: number, now: number) {
+async function settleQueue(queue: DocumentSnapshot, dueAt: number, now: number): Promise<void> {
   await inTransaction(async (tx) => {
-    if (!(await tx.get(queue.ref)).isEqual(queue)) return;
+    if (!isEqual((await tx.get(queue.ref)).get('arrivals'), queue.get('arrivals'))) return;
+    const arrivals = stillNews(queueSchema.safeParse(queue.data()).data?.arrivals ?? [], now);
     if (dueAt === Infinity) tx.delete(queue.ref);
-    else tx.set(queue.ref, { arrivals: arrivalsIn(queue, now), dueAt });
+    else tx.set(queue.ref, { arrivals, dueAt, judgedAt: now });
   });
 }
 
-async function dueTopicIds(now: number): Promise<string[]> {
-  const due = await pushRefs.topicQueues.where('dueAt', '<=', now).select().get();
-  return due.docs.map(({ id }) => id);
+/** Returns when the first follower who must wait can be told, which is now if time ran out. */
+async function tellFollowers(pending: PendingNews, run: Run): Promise<number> {
+  const followers = await Promise.all(
+    pending.knownAs.map((id) => findFollowers(id, run.now, pending.judgedAt)),
+  );
+  const audiences = followers.flatMap(({ ready }) => ready);
+  const send = new TopicSend(pending, run);
+  try {
+    for (const audience of audiences) await send.deliverTo(audience);
+  } catch (cause) {
+    await send.close('stopped');
+    throw cause;
+  }
+  await send.close(send.retryAt > run.now ? 'sent' : 'stopped');
+  return Math.min(send.retryAt, ...followers.map(({ nextAt }) => nextAt));
+}
+
+/** Reads the articles anew, so that each batch leaves out what an editor has just removed. */
+async function currentJudge({ topic, knownAs, arrivals }: PendingNews, now: number) {
+  const times = new Map(arrivals.map(({ articleId, arrivedAt }) => [articleId, arrivedAt]));
+  const starts = new Map(topic.events.map(({ id, firstAt }) => [id, firstAt]));
+  const articles = (await readSourcedArticles([...times.keys()]))
+    .filter(({ isSourceEnabled, topicId }) => isSourceEnabled && knownAs.includes(topicId ?? ''))
+    .map((article) => ({
+      ...article,
+      arrivedAt: times.get(article.id) ?? article.ingestedAt,
+      startsEvent: starts.get(article.eventId) === article.publishedAt,
+    }));
+  if (articles.length === 0) return null;
+
+  const news = { topicId: topic.id, title: topic.title, knownAs, articles };
+  const clock = clockAt(now);
+  const judge: Judge = (device) => {
+    const verdict = judgeTopicPush(device, news, clock);
+    const until = verdict.claim ? now + TOPIC_PAUSE : verdict.retryAt;
+    if (until === undefined) return verdict;
+    const readyAt = mapValues(device.readyAt, (at, id) => (knownAs.includes(id) ? until : at));
+    return { ...verdict, fields: { readyAt } };
+  };
+  return judge;
+}
+
+/** One run's send of a topic. It is recorded from its first claim on. */
+class TopicSend {
+  retryAt = Infinity;
+  private record: PushRecord | undefined;
+  private heldBack = countHolds([]);
+  private readonly ref = pushRefs.records.doc();
+
+  constructor(
+    private readonly pending: PendingNews,
+    private readonly run: Run,
+  ) {}
+
+  async deliverTo(audience: Query): Promise<void> {
+    let rest: Query | undefined = audience;
+    while (rest && !isPast(this.run.deadline)) rest = await this.deliverBatch(rest);
+    if (rest) this.retryAt = this.run.now;
+  }
+
+  async close(status: PushRecord['status']): Promise<void> {
+    if (this.record) await this.ref.set({ ...this.record, heldBack: this.heldBack, status });
+  }
+
+  /** Returns the rest of the audience, if there is any. */
+  private async deliverBatch(audience: Query): Promise<Query | undefined> {
+    const { now, sender } = this.run;
+    const judge = await currentJudge(this.pending, now);
+    if (!judge) return undefined;
+    const { verdicts, claims, resumeAfter, record } = await untilCommitted(async () => {
+      const writes = db.batch();
+      const batch = await claimBatch(audience, judge, writes);
+      const [first] = batch.claims;
+      const record = first && this.recordWith(first.message.articleId, batch.claims.length);
+      if (record) writes.set(this.ref, record);
+      await writes.commit();
+      return { ...batch, record };
+    });
+    this.heldBack = sumHolds([this.heldBack, countHolds(verdicts)]);
+    this.retryAt = Math.min(this.retryAt, ...verdicts.map((it) => it.retryAt ?? Infinity));
+    if (record) {
+      this.record = record;
+      const { recipients, failed } = await transmit(claims, sender);
+      record.recipients += recipients;
+      record.failed += failed;
+      record.unconfirmed = 0;
+      if (failed > 0) this.retryAt = Math.min(this.retryAt, now + PAUSE_AFTER_FAILURE);
+    }
+    return resumeAfter && audience.startAfter(resumeAfter);
+  }
+
+  private recordWith(articleId: string, unconfirmed: number): PushRecord {
+    const first = { id: this.ref.id, kind: 'topic', articleId, text: this.pending.topic.title };
+    const counts = { recipients: 0, failed: 0, heldBack: this.heldBack };
+    const record = this.record ?? { ...first, ...counts, status: 'sending', sentAt: this.run.now };
+    return pushRecordSchema.parse({ ...record, unconfirmed });
+  }
 }

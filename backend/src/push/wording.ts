@@ -1,9 +1,5 @@
-import type { Article, Language, PushContent } from '@vrelo/core';
-
-/** An article with the name of its source, which every push shows. */
-export interface Story extends Article {
-  sourceName: string;
-}
+import type { Language, PushContent } from '@vrelo/core';
+import type { SourcedArticle } from './articles';
 
 const BREAKING = { bs: 'Udarna vijest', en: 'Breaking' };
 const BOSNIAN_PLURALS = new Intl.PluralRules('bs');
@@ -15,16 +11,22 @@ function newArticles(count: number, language: Language): string {
   return form === 'few' ? `${count} nova članka` : `${count} novih članaka`;
 }
 
-export function wordEditorPush(story: Story, text: string, language: Language): PushContent {
-  const title = story.isBreaking ? `${BREAKING[language]} · ${story.sourceName}` : story.sourceName;
-  return { articleId: story.id, title, body: text };
+export function wordEditorPush(
+  article: SourcedArticle,
+  text: string,
+  language: Language,
+): PushContent {
+  const title = article.isBreaking
+    ? `${BREAKING[language]} · ${article.sourceName}`
+    : article.sourceName;
+  return { articleId: article.id, title, body: text };
 }
 
 export function wordTopicPush(
-  { title, newest, count }: { title: string; newest: Story; count: number },
+  { title, lead, count }: { title: string; lead: SourcedArticle; count: number },
   language: Language,
 ): PushContent {
-  const headline = `${newest.sourceName}: ${newest.title}`;
+  const headline = `${lead.sourceName}: ${lead.title}`;
   const body = count === 1 ? headline : `${newArticles(count, language)} · ${headline}`;
-  return { articleId: newest.id, title, body };
+  return { articleId: lead.id, title, body };
 }

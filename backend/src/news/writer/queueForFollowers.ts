@@ -17,7 +17,7 @@ export function queueForFollowers(tx: Transaction, joined: readonly Article[], n
     const arrivals = news
       .filter((article) => article.topicId === topicId)
       .map(({ id }): Queued => ({ articleId: id, arrivedAt: now }));
-    const addition = { arrivals: FieldValue.arrayUnion(...arrivals), dueAt: now };
+    const addition = { arrivals: FieldValue.arrayUnion(...arrivals), dueAt: now, judgedAt: null };
     tx.set(refs.topicQueues.doc(topicId), addition, { merge: true });
   }
 }
