@@ -41,6 +41,7 @@ export default {
       // A table goes by its own width, since the sidebar takes its share of a window.
       addVariant('stacked', '@container (width < 52rem)');
       addVariant('columned', '@container (width >= 52rem)');
+      addVariant('cramped', '@container (width < 30rem)');
       addVariant('tall', '@media (height >= 32rem)');
       addBase({
         ':root': variablesOf(light),

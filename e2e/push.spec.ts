@@ -113,7 +113,9 @@ test('a reader who said "Not now" later hears of a followed topic', async ({ pag
 
   await toggle(page, 'Followed topics').click();
   await button(page, 'Allow').click();
-  await expect.poll(devices).toMatchObject([{ pushBreaking: false, follows: [{ topicId: 'budzet' }] }]);
+  await expect
+    .poll(devices)
+    .toMatchObject([{ pushBreaking: false, follows: [{ topicId: 'budzet' }] }]);
   await page.getByRole('radio', { name: 'Bosanski' }).click();
   await expect.poll(devices).toMatchObject([{ language: 'bs' }]);
 

@@ -1,6 +1,7 @@
 import { createBrowserRouter } from 'react-router';
 import { EditorGate } from './components/signIn/EditorGate';
 import { ArticlesPage } from './pages/ArticlesPage';
+import { DeskPage } from './pages/DeskPage';
 import { CrashPage, NotFoundPage } from './pages/ErrorPages';
 import { OverviewPage } from './pages/OverviewPage';
 import { PushesPage } from './pages/PushesPage';
@@ -9,12 +10,13 @@ import { TopicPage } from './pages/TopicPage';
 import { TopicsPage } from './pages/TopicsPage';
 
 const pages = [
-  { path: '/', Component: OverviewPage },
+  { path: '/', Component: DeskPage },
   { path: '/articles', Component: ArticlesPage },
   { path: '/topics', Component: TopicsPage },
   { path: '/topics/:id', Component: TopicPage },
   { path: '/sources', Component: SourcesPage },
   { path: '/pushes', Component: PushesPage },
+  { path: '/overview', Component: OverviewPage },
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -17,18 +17,32 @@ const details = { name: 'Una', city: 'Bihać', homeUrl: url, logoUrl: url, feeds
 
 /** Well-formed requests of every callable, with every field that it takes. */
 const FOR_EDITORS = {
+  readDesk: [null],
+  previewDigest: [{ language: 'bs' }],
+  listSuggestions: [null],
+  answerSuggestion: [
+    { kind: 'merge', id: 'u', topicId: 't', isAccepted: true },
+    { kind: 'join', id: 'a', topicId: 't', isAccepted: false },
+  ],
   readOverview: [null],
   listArticles: [{ query: 'izbori', category: 'bih', sourceId: 'una', flag: 'isTop', after }],
   changeArticle: [
     { action: 'edit', id: 'a', choices: { isBreaking: true, isTop: true, category: 'bih' } },
     { action: 'remove', id: 'a' },
   ],
-  listTopics: [{ query: 'izbori', status: 'active', after: { value: 1, id: 't' } }],
+  similarEvents: [{ id: 'a' }],
+  changeEvent: [
+    { action: 'part', articleId: 'a' },
+    { action: 'join', id: 'a', intoId: 'b' },
+  ],
+  similarTopics: [{ id: 't' }],
+  listTopics: [{ query: 'izbori', status: 'active', sort: 'size', after: { value: 1, id: 't' } }],
   changeTopic: [
     { action: 'create', title: 'Izbori', articleIds: ['a'] },
     { action: 'rename', id: 't', title: 'Izbori' },
     { action: 'add', id: 't', articleIds: ['a'] },
     { action: 'takeOut', id: 't', articleId: 'a' },
+    { action: 'takeOutEvent', id: 't', eventId: 'a' },
     { action: 'merge', id: 't', intoId: 'u' },
   ],
   changeSource: [

@@ -30,13 +30,13 @@ const bosnian: Locale = {
 };
 
 /** "četvrtak, 7. januar" or "Thursday, 7 January", which can wrap only after the comma. */
-export function formatDay(time: number, language: string): string {
+export function formatDay(time: number | Date, language: string): string {
   return language === 'bs'
     ? format(time, 'EEEE, d.\u00A0MMMM', { locale: bosnian })
     : format(time, 'EEEE, d\u00A0MMMM');
 }
 
-export function formatTimeOfDay(time: number): string {
+export function formatTimeOfDay(time: number | Date): string {
   return format(time, 'HH:mm');
 }
 
@@ -77,9 +77,9 @@ export function formatSince(time: number, now: number, language: string): string
 }
 
 /** "prije 21 sat" or "21 hours ago" within a day, and calendar days after that. */
-export function formatAge(time: number, now: number, language: string): string {
-  const age =
-    now - time < DAY ? now - time : Math.max(1, differenceInCalendarDays(now, time)) * DAY;
+export function formatAge(time: number, now: number | Date, language: string): string {
+  const elapsed = Number(now) - time;
+  const age = elapsed < DAY ? elapsed : Math.max(1, differenceInCalendarDays(now, time)) * DAY;
   if (age === DAY) return yesterdayIn(language);
   return formatDistanceStrict(0, age, {
     addSuffix: true,

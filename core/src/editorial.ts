@@ -38,7 +38,8 @@ export const readOverviewContract = {
   response: overviewSchema,
 } satisfies Callable;
 
-const listedArticleSchema = articleSchema.extend({ topicTitle: z.string().nullable() });
+/** Its `eventSourceIds` are those of its whole event. */
+export const listedArticleSchema = articleSchema.extend({ topicTitle: z.string().nullable() });
 export type ListedArticle = z.infer<typeof listedArticleSchema>;
 
 /** A page of articles, newest first, those of disabled sources included. */
@@ -75,16 +76,42 @@ export const changeArticleContract = {
 } satisfies Callable;
 export type ArticleChange = z.infer<typeof changeArticleContract.request>;
 
+export const changeEventContract = {
+  name: 'changeEvent',
+  servedBy: EDITORS_FUNCTION,
+  request: z.discriminatedUnion('action', [
+    z.strictObject({ action: z.literal('part'), articleId: idSchema }),
+    z.strictObject({ action: z.literal('join'), id: idSchema, intoId: idSchema }),
+  ]),
+  response: z.null(),
+} satisfies Callable;
+export type EventChange = z.infer<typeof changeEventContract.request>;
+
+/** One report of each of the few events that are most like this one, the likeliest first. */
+export const similarEventsContract = {
+  name: 'similarEvents',
+  servedBy: EDITORS_FUNCTION,
+  request: z.strictObject({ id: idSchema }),
+  response: z.array(listedArticleSchema),
+} satisfies Callable;
+
+export const similarTopicsContract = {
+  ...similarEventsContract,
+  name: 'similarTopics',
+  response: z.array(topicSchema),
+} satisfies Callable;
+
 /** `value` is that of the field which the list is sorted by. */
 const topicCursorSchema = z.object({ value: z.int(), id: idSchema });
 
-/** A page of topics by their latest article. `query` looks in their titles and their articles. */
+/** A page of topics, the latest or the largest first. `query` looks in their titles and their articles. */
 export const listTopicsContract = {
   name: 'listTopics',
   servedBy: EDITORS_FUNCTION,
   request: z.strictObject({
     query: filterText,
     status: topicSchema.shape.status.nullish(),
+    sort: z.enum(['time', 'size']).nullish(),
     after: topicCursorSchema.nullish(),
   }),
   response: z.object({ topics: z.array(topicSchema), next: topicCursorSchema.nullable() }),
@@ -94,7 +121,6 @@ export type TopicFilter = z.infer<typeof listTopicsContract.request>;
 export const topicFormSchema = z.strictObject({ title: typedLine(TITLE_MAX_LENGTH) });
 const articleIds = z.array(idSchema).min(1).max(CHOSEN_ARTICLES_LIMIT);
 
-/** Answers with the id of the topic that was made, changed or merged into. */
 export const changeTopicContract = {
   name: 'changeTopic',
   servedBy: EDITORS_FUNCTION,
@@ -103,10 +129,16 @@ export const changeTopicContract = {
     topicFormSchema.extend({ action: z.literal('rename'), id: idSchema }),
     z.strictObject({ action: z.literal('add'), id: idSchema, articleIds }),
     z.strictObject({ action: z.literal('takeOut'), id: idSchema, articleId: idSchema }),
+    z.strictObject({ action: z.literal('takeOutEvent'), id: idSchema, eventId: idSchema }),
     z
       .strictObject({ action: z.literal('merge'), id: idSchema, intoId: idSchema })
       .refine(({ id, intoId }) => id !== intoId, 'A topic cannot be merged into itself'),
   ]),
-  response: z.object({ topicId: idSchema }),
+  response: z.object({
+    /** The topic that was made, changed or merged into. */
+    topicId: idSchema,
+    /** Chosen articles that had been removed meanwhile, and so were left out. */
+    goneCount: countSchema.optional(),
+  }),
 } satisfies Callable;
 export type TopicChange = z.infer<typeof changeTopicContract.request>;

@@ -5,6 +5,7 @@ export * from './badDocument';
 export * from './callable';
 export * from './categories';
 export * from './changeList';
+export * from './desk';
 export * from './digest';
 export * from './editorial';
 export * from './editorialSources';

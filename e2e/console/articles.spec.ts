@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@vrelo/core';
+import { removeArticle } from '../../backend/src/news/editArticles';
 import { expectAccessible } from '../support/axe';
 import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
@@ -148,4 +149,24 @@ test('on a narrow window, articles chosen across searches make a topic', async (
   await button(dialog, 'Add').click();
   await expectToast(page, 'Added to the topic.');
   await expect(topicLinks).toHaveCount(3);
+});
+
+test('stacked rows are all chosen at once, and go on when a colleague removes one', async ({
+  page,
+}) => {
+  const [bridge] = await publish([{ title: BRIDGE }, { title: BUDGET }, { title: DERBY }]);
+  await openConsole(page, '/articles');
+  await page.setViewportSize({ width: 360, height: 740 });
+  const dialog = page.getByRole('dialog');
+
+  await page.getByRole('checkbox', { name: 'Choose all on this page' }).check();
+  await expect(page.getByText('3 articles chosen')).toBeVisible();
+  await removeArticle(bridge.id, Date.now());
+  await button(page, 'New topic').click();
+  await dialog.getByRole('textbox', { name: 'Title' }).fill('Sedmica');
+  await button(dialog, 'Create topic').click();
+
+  await expectToast(page, 'The topic is created. 1 chosen article had been removed');
+  await expect(rows(page)).toHaveText([/Sedmica/, /Sedmica/]);
+  await expect(page.getByRole('region', { name: 'Chosen articles' })).toBeHidden();
 });

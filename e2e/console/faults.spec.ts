@@ -28,6 +28,7 @@ test('every page says when the backend is lost, and comes back on a retry', asyn
     await expect(page.getByRole('main')).toContainText(content);
   }
 
+  await expectRecovery(() => goTo(page, 'Desk'), `${FLOOD}Miljacka`);
   await expectRecovery(() => goTo(page, 'Articles'), `${FLOOD}Miljacka`);
   await expectRecovery(() => goTo(page, 'Topics'), 'PoplaveMiljacka');
   await expectRecovery(() => page.getByRole('link', { name: 'Poplave' }).click(), FLOOD);

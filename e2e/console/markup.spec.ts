@@ -53,6 +53,8 @@ test("markup in a title, a topic and a source's name stays text", async ({ page,
   await expectAsText(main, 'History', TITLE);
   await goTo(page, 'Overview');
   await expectAsText(main, 'Latest pushes', TITLE);
+  await goTo(page, 'Desk');
+  await expectAsText(main, 'Top stories', TITLE, SOURCE);
 
   const phone = await newDevice();
   await phone.goto(`/topic/${topicId}`);

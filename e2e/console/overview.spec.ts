@@ -17,7 +17,7 @@ test("the overview counts today's articles, and names the feeds that fail", asyn
     'request',
     (request) => request.url().includes('CategoryBars') && chartLoads.push(request),
   );
-  await openConsole(page);
+  await openConsole(page, '/overview');
   await expect(figure(page, 'Last ingestion None yet')).toBeVisible();
   await expect(page.getByText('No articles today yet.')).toBeVisible();
   await expectAccessible(page);
@@ -58,7 +58,7 @@ test('the digest card counts the subscribers and the e-mails that went out', asy
     ...manySubscribers('usnuli', 3, { timezone: zoneAt(2) }),
   ]);
   await sendDueDigests(Date.now());
-  await openConsole(page);
+  await openConsole(page, '/overview');
   await expect(page.getByRole('list', { name: 'Daily digest' }).getByRole('listitem')).toHaveText([
     'Subscribers5',
     'Sent2',

@@ -1,5 +1,9 @@
-import { DAY } from '@vrelo/core';
+import { DAY, HOUR } from '@vrelo/core';
+import { BATCH_SIZE } from '../../backend/src/push/deliver';
+import { sendEditorPush } from '../../backend/src/push/editorPushes';
+import { pushRefs } from '../../backend/src/push/refs';
 import { addDevices } from '../../backend/src/push/test/devices';
+import { aSender } from '../../backend/src/push/test/sends';
 import { zoneAt } from '../../dev/test/zoneAt';
 import { expectAccessible } from '../support/axe';
 import { calledName, expectToast, goTo, openConsole, rowOf } from '../support/console';
@@ -62,7 +66,7 @@ test('the dialog counts who will get a push, and its result and the history agre
 
   await addDevices(1000);
   await goTo(page, 'Overview');
-  await expect(page.getByRole('link', { name: 'Pushes today 2 40 deliveries' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Pushes today 2 40 messages sent' })).toBeVisible();
   await goTo(page, 'Pushes');
   await button(page, 'Bosanski').click();
   await expect(page.locator('tbody tr')).toHaveText([
@@ -116,4 +120,109 @@ test('an article is marked without a push when that is unticked or impossible', 
   await goTo(page, 'Pushes');
   await expect(page.getByText('No push channel is set up')).toBeVisible();
   await expect(page.getByText('No pushes yet.')).toBeVisible();
+});
+
+/** Answers the console's next send with the real code, on a transport of the test's own. */
+function sendNextThrough(page, sender) {
+  const answer = async (route) => {
+    const result = await sendEditorPush(route.request().postDataJSON().data, Date.now(), sender);
+    await route.fulfill({ json: { result } });
+  };
+  return page.route('**/sendPush', answer, { times: 1 });
+}
+
+test('the banner goes to the story just pushed, although a newer one is breaking', async ({
+  page,
+  newDevice,
+}) => {
+  await publish([{ title: SNOW }, { title: PRICES, publishedAt: Date.now() - HOUR }]);
+  await addDevices(1);
+  await openConsole(page, '/articles');
+  const dialog = page.getByRole('dialog');
+
+  await button(rowOf(page, SNOW), 'Breaking').click();
+  await dialog.getByRole('checkbox').uncheck();
+  await button(dialog, 'Mark as breaking').click();
+  await button(rowOf(page, PRICES), 'Breaking').click();
+  await button(dialog, 'Mark and send').click();
+  await button(dialog, 'Done').click();
+
+  await goTo(page, 'Desk');
+  await expect(page.getByRole('region', { name: 'Breaking banner' })).toContainText(PRICES);
+  const phone = await newDevice();
+  await phone.goto('/');
+  await expect(phone.getByRole('button', { name: /^BREAKING/ })).toContainText(PRICES);
+});
+
+test('a push that the transport never answered is unconfirmed, and can be sent again', async ({
+  page,
+}) => {
+  await publish([{ title: SNOW }]);
+  await addDevices(3, { timezone: zoneAt(12) });
+  await openConsole(page, '/articles');
+  const dialog = page.getByRole('dialog');
+  await sendNextThrough(page, aSender({ afterBatch: () => Promise.reject(new Error('Reset')) }));
+
+  await button(rowOf(page, SNOW), 'Send a push').click();
+  await button(dialog, 'Send').click();
+  await expect(dialog).toContainText(/Unconfirmed.*didn't answer for 3 devices/);
+  await button(dialog, 'Done').click();
+
+  await goTo(page, 'Pushes');
+  await expect(rowOf(page, SNOW)).toContainText('0 devicesUnconfirmed: 3');
+  await button(page, 'Send again').click();
+  await expect(dialog).toContainText(/0 recipients.*Earlier push unconfirmed3/);
+  await expect(button(dialog, 'Send')).toBeDisabled();
+  await dialog.getByRole('checkbox', { name: 'Also send to 3 unconfirmed devices' }).check();
+  await expect(dialog).toContainText('3 recipients');
+  await expectAccessible(page);
+  await button(dialog, 'Send').click();
+  await expect(dialog).toContainText('Sent to 3 devices');
+});
+
+test('a push that would reach nobody is refused with the reason, and not recorded', async ({
+  page,
+}) => {
+  await publish([{ title: SNOW }]);
+  await addDevices(1, { timezone: zoneAt(12) });
+  await openConsole(page, '/articles');
+  const dialog = page.getByRole('dialog');
+
+  await button(rowOf(page, SNOW), 'Send a push').click();
+  await expect(dialog).toContainText('1 recipient');
+  const [device] = await pushRefs.devices.listDocuments();
+  await device.update({ timezone: zoneAt(2) });
+  await button(dialog, 'Send').click();
+  await expect(dialog.getByRole('alert')).toContainText('Nothing was sent: from 23:00 to 07:00');
+  await button(dialog, 'Cancel').click();
+
+  await button(rowOf(page, SNOW), 'Send a push').click();
+  await expect(dialog).toContainText(/0 recipients.*won't be sent.*Quiet hours/);
+  await expect(button(dialog, 'Send')).toBeDisabled();
+  await button(dialog, 'Cancel').click();
+  await goTo(page, 'Pushes');
+  await expect(page.getByText('No pushes yet.')).toBeVisible();
+});
+
+test('while the transport hangs, the dialog closes and the history shows the progress', async ({
+  page,
+}) => {
+  const [article] = await publish([{ title: SNOW }]);
+  await addDevices(BATCH_SIZE + 10, { timezone: zoneAt(12) });
+  await openConsole(page, '/articles');
+  let answer;
+  const hanging = new Promise((resolve) => (answer = resolve));
+  await sendNextThrough(page, aSender({ afterBatch: (batch) => batch === 2 && hanging }));
+
+  await button(rowOf(page, SNOW), 'Send a push').click();
+  await button(page.getByRole('dialog'), 'Send').click();
+  await expectToast(page, 'The push is going out.');
+  await goTo(page, 'Pushes');
+
+  const row = rowOf(page, SNOW);
+  await expect(row).toContainText(/Still sending.*250 of 260 done/);
+  await expect(row.getByRole('link')).toHaveAttribute('href', article.url);
+  answer();
+  await expectToast(page, 'Sent to 260 devices');
+  await expect(row.getByRole('progressbar')).toBeHidden();
 });

@@ -1,3 +1,5 @@
+import { MINUTE } from '@vrelo/core';
+import { sendCode } from '../../backend/src/accounts/signIn';
 import { grantEditor, revokeEditor } from '../../backend/src/editorial/roles';
 import { expectAccessible } from '../support/axe';
 import { askForCode, EDITOR, enterCode, goTo, openConsole, rowOf } from '../support/console';
@@ -72,4 +74,35 @@ test('the session and the language outlast a reload, and a revoked role ends at 
   await expect(title(page)).toHaveText('Prijava');
   await page.reload();
   await expect(title(page)).toHaveText('Prijava');
+});
+
+test('a right code whose answer was lost works at the second try', async ({ page }) => {
+  await grantEditor(EDITOR, Date.now());
+  await page.goto('/console/');
+  const code = await askForCode(page, EDITOR);
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/verifyCode', loseAnswer, { times: 1 });
+
+  await enterCode(page, code);
+  await expect(page.getByRole('alert')).toContainText("can't be reached");
+  await enterCode(page, code);
+
+  await expect(title(page)).toHaveText('Desk');
+});
+
+test('too many codes are refused with the time to wait', async ({ page }) => {
+  let refusal;
+  for (let step = 0; !refusal; step++) {
+    const call = {
+      email: EDITOR,
+      caller: `caller ${step}`,
+      now: Date.now() - (50 - step) * MINUTE,
+    };
+    await sendCode(call, 'en').catch((error) => (refusal = error));
+  }
+  await page.clock.setFixedTime(refusal.details.retryAt - 7 * MINUTE);
+  await page.goto('/console/');
+  await page.getByLabel('E-mail address').fill(EDITOR);
+  await button(page, 'Send code').click();
+  await expect(page.getByRole('alert')).toHaveText('Too many tries. Try again in 7 min.');
 });

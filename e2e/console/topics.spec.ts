@@ -1,10 +1,10 @@
-import { DAY } from '@vrelo/core';
+import { DAY, MINUTE } from '@vrelo/core';
 import { createTopic } from '../../backend/src/news/editTopics';
 import { runUpkeep } from '../../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from '../support/axe';
-import { goTo, openConsole, rowOf } from '../support/console';
+import { expectToast, goTo, openConsole, rowOf } from '../support/console';
 import { expect, test } from '../support/fixtures';
-import { publish, series } from '../support/newsroom';
+import { idsOf, publish, series } from '../support/newsroom';
 import { button } from '../support/screen';
 
 const DRAFT = 'Vlada utvrdila nacrt budžeta';
@@ -100,4 +100,70 @@ test("an archived topic is found and revived, and a merged one's link leads to i
   await goTo(page, 'Topics');
   await page.getByText('Bosanski').click();
   await expect(rows(page)).toHaveText([/Poplave.*3 članka.*Aktivna/]);
+});
+
+test('topics sort by size, and the way back from one leads to its page of the list', async ({
+  page,
+}) => {
+  const ids = idsOf(await publish(series('Vodostaj', 22)));
+  const members = [...ids.slice(0, 20).map((id) => [id]), ids.slice(20)];
+  for (const [index, articleIds] of members.entries())
+    await createTopic({ id: `t${index}`, title: `Tema ${index + 1}.` }, articleIds, Date.now());
+  await openConsole(page, '/topics');
+  await expect(rows(page).first()).toContainText('Tema 1.');
+
+  await page.getByRole('combobox', { name: 'Order' }).selectOption('Largest first');
+  await expect(rows(page).first()).toContainText(/Tema 21\..*2 articles/);
+  await button(page, 'Next').click();
+  await expect(rows(page)).toHaveCount(1);
+  await rows(page).getByRole('link').click();
+  await expect(page.getByText('1 article · 1 source · 1 event')).toBeVisible();
+  await page.reload();
+  await page.getByRole('link', { name: 'All topics' }).click();
+
+  await expect(page.getByText('Page 2')).toBeVisible();
+  await expect(page.getByRole('combobox', { name: 'Order' })).toHaveValue('size');
+});
+
+test("a topic's page flags its articles, and offers a similar topic first to merge into", async ({
+  page,
+}) => {
+  const titles = { budget: DRAFT, derby: DERBY, floods: FLOOD, vote: 'Nacrt budžeta pred vladom' };
+  for (const [index, [id, title]] of Object.entries(titles).entries()) {
+    const articles = await publish([{ title, summary: '', publishedAt: Date.now() - index * DAY }]);
+    await createTopic({ id, title }, idsOf(articles), Date.now());
+  }
+  await openConsole(page, '/topics/budget');
+
+  await button(rowOf(page, DRAFT), 'Top story').click();
+  await expect(button(rowOf(page, DRAFT), 'Top story')).toHaveAttribute('aria-pressed', 'true');
+  await button(page, 'Merge').click();
+  await expect(page.getByRole('dialog').locator('label:has([type=radio])')).toHaveText([
+    /^Nacrt budžeta.*Similar$/,
+    /^Vlada.*This topic/,
+    /^Derbi/,
+    /^Rijeka/,
+  ]);
+});
+
+test("an event's reports stand together, and leave the topic as one card", async ({ page }) => {
+  const drafts = [
+    { title: FLOOD },
+    { title: DERBY, summary: '' },
+    { title: FLOOD, sourceId: 'una' },
+  ];
+  const articles = await publish(
+    drafts.map((it, age) => ({ ...it, publishedAt: Date.now() - age * MINUTE })),
+  );
+  await createTopic({ id: 'week', title: 'Sedmica' }, idsOf(articles), Date.now());
+  await openConsole(page, '/topics/week');
+  await expect(rows(page)).toHaveText([/^Rijeka/, /^Rijeka/, /^Derbi/]);
+  await expectAccessible(page);
+
+  await button(page, 'Take the whole event out of topic').click();
+
+  await expectToast(page, 'The event is taken out of the topic.');
+  await expect(rows(page)).toHaveText([/^Derbi/]);
+  await goTo(page, 'Articles');
+  await expect(button(page, /^Event with 2 sources/)).toHaveCount(2);
 });

@@ -5,7 +5,8 @@ import { FirebaseError } from 'firebase/app';
 export const ACCESS_KEY = 'access';
 
 /** The first part of a query's key. An action names the subjects that it changes. */
-export type Subject = 'overview' | 'desk' | 'articles' | 'topics' | 'sources' | 'pushes';
+export type Subject =
+  'overview' | 'desk' | 'suggestions' | 'articles' | 'topics' | 'sources' | 'pushes';
 
 function isDenial(error: Error): boolean {
   return error instanceof FirebaseError && /permission-denied|unauthenticated/.test(error.code);

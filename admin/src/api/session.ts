@@ -9,9 +9,14 @@ export function watchUid(onChange: (uid: string | null) => void) {
   return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
 }
 
+/** With the same secret, the server takes a right code again if its answer was lost. */
+const attemptId = Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) =>
+  byte.toString(16).padStart(2, '0'),
+).join('');
+
 export async function signInByCode(request: { email: string; code: string; language: Language }) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const { token } = await callFunction(verifyCode, { ...request, timezone: timeZone });
+  const { token } = await callFunction(verifyCode, { ...request, attemptId, timezone: timeZone });
   await signInWithCustomToken(auth, token);
 }
 

@@ -1,5 +1,4 @@
 import {
-  articleSchema,
   idSchema,
   listTopicsContract,
   PATHS,
@@ -7,9 +6,8 @@ import {
   type Topic,
   type TopicFilter,
 } from '@vrelo/core';
-import { where } from 'firebase/firestore/lite';
 import { callFunction } from './callFunction';
-import { readDocument, readPage, type Cursor } from './documents';
+import { readDocument, type Cursor } from './documents';
 
 export async function readTopicPage(filter: TopicFilter, after: Cursor | null) {
   const { topics, next } = await callFunction(listTopicsContract, { ...filter, after });
@@ -19,12 +17,4 @@ export async function readTopicPage(filter: TopicFilter, after: Cursor | null) {
 /** `id` comes from the address bar, so it can be anything. */
 export async function readTopic(id: string): Promise<Topic | null> {
   return idSchema.safeParse(id).success ? readDocument(`${PATHS.topics}/${id}`, topicSchema) : null;
-}
-
-export function readMemberPage(topicId: string, after: Cursor | null) {
-  const filters = [where('topicId', '==', topicId)];
-  return readPage(
-    { path: PATHS.articles, schema: articleSchema, newestBy: 'publishedAt', filters },
-    after,
-  );
 }

@@ -1,17 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
 import {
   changeArticleContract,
+  changeEventContract,
   CHOSEN_ARTICLES_LIMIT,
   listArticlesContract,
+  similarEventsContract,
   type Article,
   type ArticleFilter,
   type ListedArticle,
 } from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readArticlePage } from '../api/articles';
+import { readArticle, readArticlePage, readMemberPage } from '../api/articles';
+import { callFunction } from '../api/callFunction';
 import { useEditorAction } from './actions';
 import { readFilter } from './listAddress';
-import { useFilterParams, usePagedList, useSearchedList, type PagedList } from './lists';
+import {
+  similarFirst,
+  useFilterParams,
+  usePagedList,
+  useSearchedList,
+  type PagedList,
+  type Pickable,
+} from './lists';
 
 const articleList = (filter: ArticleFilter): PagedList<ListedArticle> => ({
   key: ['articles', filter],
@@ -32,6 +43,35 @@ export function useArticleListing() {
 
 export function useArticleSearch() {
   return useSearchedList((query) => articleList({ query }));
+}
+
+/** Until something is typed, a report of each event that is like `id` comes first. */
+export function useEventSearch(id: string) {
+  return useSearchedList<Pickable<ListedArticle>>((query) =>
+    query
+      ? articleList({ query })
+      : similarFirst(articleList({}), id, () => callFunction(similarEventsContract, { id })),
+  );
+}
+
+export function useArticleById(id: string) {
+  return useQuery({ queryKey: ['articles', id], queryFn: () => readArticle(id) });
+}
+
+export function useEventReports(eventId: string) {
+  return useSearchedList(() => ({
+    key: ['articles', { eventId }],
+    read: (after) => readMemberPage('eventId', eventId, after),
+  }));
+}
+
+export function useEventChange() {
+  const { t } = useTranslation('articles');
+  return useEditorAction(changeEventContract, {
+    changes: ['articles', 'topics', 'desk', 'suggestions'],
+    success: (_, { action }) => t(`event.done.${action}`),
+    inDialog: true,
+  });
 }
 
 /** The state of an `ArticlePicker`. A wrong number of articles is a `problem` once it is submitted. */

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSearchParams } from 'react-router';
+import { useLocation, useSearchParams } from 'react-router';
 import type { Cursor, RowPage } from '../api/documents';
 import type { Subject } from '../api/queryClient';
 import { readTrail, writeCursor } from './listAddress';
@@ -23,7 +24,7 @@ export function useFilterParams() {
 
 export interface PagedList<Row> extends Pick<
   UseQueryOptions<RowPage<Row>>,
-  'refetchInterval' | 'refetchOnWindowFocus'
+  'refetchInterval' | 'refetchOnWindowFocus' | 'staleTime'
 > {
   key: [Subject, ...unknown[]];
   read: (after: Cursor | null) => Promise<RowPage<Row>>;
@@ -58,11 +59,12 @@ function usePages<Row>(
 /** A page's list, which keeps its place in the address. */
 export function usePagedList<Row>(list: PagedList<Row>) {
   const [params, setParams] = useSearchParams();
+  const state: unknown = useLocation().state;
   return usePages(list, readTrail(params), (trail, history) => {
     const changed = new URLSearchParams(params);
     changed.delete('after');
     for (const cursor of trail) changed.append('after', writeCursor(cursor));
-    setParams(changed, history);
+    setParams(changed, { ...history, state });
   });
 }
 
@@ -75,4 +77,38 @@ export function useSearchedList<Row>(listFor: (query: string) => PagedList<Row>)
     ...usePages(listFor(query), trail, (turned) => setPlace({ query, trail: turned })),
     search: { query, onSearch: (typed: string) => setPlace({ query: typed, trail: [] }) },
   };
+}
+
+export type Pickable<Row> = Row & { isSimilar?: boolean };
+
+/** The list with the rows that are like `id` ahead of its first page. */
+export function similarFirst<Row extends { id: string }>(
+  list: PagedList<Row>,
+  id: string,
+  readSimilar: () => Promise<Row[]>,
+): PagedList<Pickable<Row>> {
+  async function readFirstPage() {
+    const [similar, { rows, next }] = await Promise.all([readSimilar(), list.read(null)]);
+    const marked = similar.map((row) => ({ ...row, isSimilar: true }));
+    return { rows: uniqBy([...marked, ...rows], (row) => row.id), next };
+  }
+  return {
+    key: [...list.key, { similarTo: id }],
+    read: (after) => (after ? list.read(after) : readFirstPage()),
+    refetchOnWindowFocus: false,
+  };
+}
+
+/** The state of a picker of one row. Once submitted without one, its `problem` is `prompt`. */
+export function useChoice<Row>(prompt: string) {
+  const [value, setValue] = useState<Row | null>(null);
+  const [wasSubmitted, setSubmitted] = useState(false);
+
+  function submit(): Row | null {
+    setSubmitted(true);
+    return value;
+  }
+
+  const problem = wasSubmitted && !value ? prompt : null;
+  return { picker: { value, onChange: setValue }, problem, submit };
 }

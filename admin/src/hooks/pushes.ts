@@ -4,9 +4,12 @@ import {
   previewPushContract,
   pushReachContract,
   refusalOf,
+  SECOND,
   sendPushContract,
-  type PushPreview,
+  type PushOrder,
+  type PushRecord,
 } from '@vrelo/core';
+import { useEffect, useEffectEvent } from 'react';
 import { toast } from 'react-hot-toast';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/callFunction';
@@ -14,8 +17,18 @@ import { readPushes } from '../api/pushes';
 import { useEditorAction, useRefusalText } from './actions';
 import { usePagedList } from './lists';
 
+/** The dialog waits this long for a send's result, and then leaves it to the history. */
+const RESULT_WAIT = 5 * SECOND;
+
+export const isGoingOut = ({ status, isPaused }: PushRecord) => status === 'sending' && !isPaused;
+
 export function usePushHistory() {
-  return usePagedList({ key: ['pushes'], read: readPushes });
+  return usePagedList({
+    key: ['pushes'],
+    read: readPushes,
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.rows.some(isGoingOut) ? 2 : 30) * SECOND,
+  });
 }
 
 export function usePushReach() {
@@ -25,22 +38,12 @@ export function usePushReach() {
   });
 }
 
-/** The server counts for the article as it is stored. Flagged, it also passes the quiet hours. */
-function onceBreaking({ recipients, heldBack, ...preview }: PushPreview): PushPreview {
-  return {
-    ...preview,
-    recipients: recipients + heldBack.quietHours,
-    heldBack: { ...heldBack, quietHours: 0 },
-  };
-}
-
 /** Who would get a push now, or the `obstacle` that keeps it from being sent at all. */
-export function usePushAudience(articleId: string, marksBreaking: boolean) {
+export function usePushAudience(articleId: string, asBreaking: boolean) {
   const textOf = useRefusalText();
   const audience = useQuery({
-    queryKey: ['pushAudience', articleId],
-    queryFn: () => callFunction(previewPushContract, { articleId }),
-    select: marksBreaking ? onceBreaking : undefined,
+    queryKey: ['pushAudience', articleId, asBreaking],
+    queryFn: () => callFunction(previewPushContract, { articleId, asBreaking }),
     // Counting reads every device, so it is done once for each dialog.
     staleTime: 'static',
     gcTime: 0,
@@ -50,16 +53,26 @@ export function usePushAudience(articleId: string, marksBreaking: boolean) {
   return { audience, obstacle: textOf(reason) };
 }
 
+/** Words what became of a push, in a few words. */
+export function usePushOutcome() {
+  const { t } = useTranslation('pushes', { keyPrefix: 'result' });
+  return ({ recipients, unconfirmed }: PushRecord) => {
+    if (recipients > 0) return t('sent', { count: recipients });
+    return t(unconfirmed > 0 ? 'allUnconfirmed' : 'sentToNone');
+  };
+}
+
 interface PushJob {
   articleId: string;
   marksBreaking: boolean;
-  /** Called when there is no push, and so no result to show. */
-  onOnlyMarked: () => void;
+  /** Called when there is no result to show: there is no push, or it takes long. */
+  onClose: () => void;
 }
 
 /** The flag goes first: it decides the push's title, and whether it passes the quiet hours. */
-export function usePushSending({ articleId, marksBreaking, onOnlyMarked }: PushJob) {
+export function usePushSending({ articleId, marksBreaking, onClose }: PushJob) {
   const { t } = useTranslation(['pushes', 'articles']);
+  const outcomeOf = usePushOutcome();
   const marking = useEditorAction(changeArticleContract, {
     changes: ['articles', 'desk'],
     inDialog: true,
@@ -67,29 +80,44 @@ export function usePushSending({ articleId, marksBreaking, onOnlyMarked }: PushJ
   const sending = useEditorAction(sendPushContract, {
     changes: ['pushes', 'desk', 'overview'],
     inDialog: true,
+    failure: t('dialog.noAnswer'),
+    onLateResult(push) {
+      const isWhole = push.status === 'sent' && push.failed + push.unconfirmed === 0;
+      if (isWhole) toast.success(outcomeOf(push));
+      else toast.error(t('result.incomplete', { outcome: outcomeOf(push) }));
+    },
   });
 
-  function finish(text: string | null) {
-    if (text === null) {
+  const stopWaiting = useEffectEvent(() => {
+    toast(t('dialog.goingOut'));
+    onClose();
+  });
+  useEffect(() => {
+    if (!sending.isPending) return;
+    const timer = setTimeout(stopWaiting, RESULT_WAIT);
+    return () => clearTimeout(timer);
+  }, [sending.isPending]);
+
+  function finish(order: PushOrder | null) {
+    if (order === null) {
       toast.success(t('articles:marked.isBreaking'));
-      onOnlyMarked();
-    } else sending.mutate({ articleId, text });
+      onClose();
+    } else sending.mutate(order);
   }
 
-  /** With no text, it only marks the article. */
-  function submit(text: string | null) {
+  /** With no order, it only marks the article. */
+  function submit(order: PushOrder | null) {
     const mark = { action: 'edit', id: articleId, choices: { isBreaking: true } } as const;
     if (marksBreaking && !marking.isSuccess)
-      marking.mutate(mark, { onSuccess: () => finish(text) });
-    else finish(text);
+      marking.mutate(mark, { onSuccess: () => finish(order) });
+    else finish(order);
   }
 
-  const isUnconfirmed = sending.isError && refusalOf(sending.error) === null;
   return {
     submit,
     result: sending.data,
     isMarked: marking.isSuccess,
     isBusy: marking.isPending || sending.isPending,
-    problem: isUnconfirmed ? t('dialog.unconfirmed') : (marking.problem ?? sending.problem),
+    problem: marking.problem ?? sending.problem,
   };
 }

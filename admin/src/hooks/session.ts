@@ -1,11 +1,20 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { languageSchema, requestCode, signInProblemOf } from '@vrelo/core';
+import {
+  HOUR,
+  languageSchema,
+  MINUTE,
+  requestCode,
+  retryTimeOf,
+  SECOND,
+  signInProblemOf,
+} from '@vrelo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/callFunction';
 import { ACCESS_KEY } from '../api/queryClient';
 import { endSession, readAccess, signInByCode } from '../api/session';
 import { useUid } from '../store/session';
+import { useNow } from './time';
 
 export function useAccess() {
   const uid = useUid();
@@ -21,10 +30,19 @@ export interface SentCode {
   resendAt: number;
 }
 
+/** Words a failed step, and counts down the wait that a refusal names. */
+function useSignInProblem(error: Error | null): string | undefined {
+  const { t } = useTranslation('signIn');
+  const wait = (retryTimeOf(error) ?? 0) - useNow(SECOND);
+  if (wait >= 2 * HOUR) return t('waitHours', { hours: Math.ceil(wait / HOUR) });
+  if (wait > 0) return t('waitMinutes', { minutes: Math.ceil(wait / MINUTE) });
+  return error ? t(`problems.${signInProblemOf(error)}`) : undefined;
+}
+
 export type CodeSignIn = ReturnType<typeof useCodeSignIn>;
 
 export function useCodeSignIn() {
-  const { t, i18n } = useTranslation('signIn');
+  const { i18n } = useTranslation();
   const language = languageSchema.parse(i18n.language);
   const [sent, setSent] = useState<SentCode | null>(null);
   const [error, setError] = useState<Error | null>(null);
@@ -51,6 +69,6 @@ export function useCodeSignIn() {
     ask,
     verify,
     startOver,
-    problem: error ? t(`problems.${signInProblemOf(error)}`) : undefined,
+    problem: useSignInProblem(error),
   };
 }

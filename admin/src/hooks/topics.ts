@@ -1,11 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
-import { changeTopicContract, listTopicsContract, type Topic, type TopicFilter } from '@vrelo/core';
-import { useState } from 'react';
+import {
+  changeTopicContract,
+  listTopicsContract,
+  similarTopicsContract,
+  type Article,
+  type Topic,
+  type TopicFilter,
+} from '@vrelo/core';
+import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { readMemberPage, readTopic, readTopicPage } from '../api/topics';
+import { useLocation } from 'react-router';
+import * as z from 'zod';
+import { readMemberPage } from '../api/articles';
+import { callFunction } from '../api/callFunction';
+import type { Cursor } from '../api/documents';
+import { readTopic, readTopicPage } from '../api/topics';
 import { useEditorAction } from './actions';
 import { readFilter } from './listAddress';
-import { useFilterParams, usePagedList, useSearchedList, type PagedList } from './lists';
+import {
+  similarFirst,
+  useFilterParams,
+  usePagedList,
+  useSearchedList,
+  type PagedList,
+  type Pickable,
+} from './lists';
 
 const topicList = (filter: TopicFilter): PagedList<Topic> => ({
   key: ['topics', filter],
@@ -21,41 +40,48 @@ export function useTopicListing() {
   return { ...filtering, ...usePagedList(topicList(filter)), filter };
 }
 
-export function useTopicSearch() {
-  return useSearchedList((query) => topicList({ query }));
+/** Until something is typed, the topics that are like `id` come first. */
+export function useTopicSearch(id?: string) {
+  return useSearchedList<Pickable<Topic>>((query) =>
+    id && !query
+      ? similarFirst(topicList({}), id, () => callFunction(similarTopicsContract, { id }))
+      : topicList({ query }),
+  );
+}
+
+const openedFromSchema = z.object({ listSearch: z.string() }).catch({ listSearch: '' });
+
+/** The filters and the page of the list that this topic was opened from, kept in the history. */
+export function useOpenedFrom() {
+  return openedFromSchema.parse(useLocation().state);
 }
 
 export function useTopicById(id: string) {
   return useQuery({ queryKey: ['topics', id], queryFn: () => readTopic(id) });
 }
 
+export type Member = Article & { leadsEvent: boolean };
+
+/** Each event's reports stand together, under its newest. */
 export function useTopicMembers(topicId: string) {
-  return usePagedList({
-    key: ['articles', { topicId }],
-    read: (after) => readMemberPage(topicId, after),
-  });
-}
-
-/** The state of a `TopicPicker`. No choice is a `problem` once it is submitted. */
-export function useTopicChoice() {
-  const { t } = useTranslation('topics');
-  const [value, setValue] = useState<Topic | null>(null);
-  const [wasSubmitted, setSubmitted] = useState(false);
-
-  function submit(): string | null {
-    setSubmitted(true);
-    return value?.id ?? null;
+  async function read(after: Cursor | null) {
+    const { rows, next } = await readMemberPage('topicId', topicId, after);
+    const members = uniqBy(rows, ({ eventId }) => eventId).flatMap((newest) =>
+      rows
+        .filter(({ eventId }) => eventId === newest.eventId)
+        .map((report): Member => ({ ...report, leadsEvent: report === newest })),
+    );
+    return { rows: members, next };
   }
-
-  const problem = wasSubmitted && !value ? t('chooseTopic') : null;
-  return { picker: { value, onChange: setValue }, problem, submit };
+  return usePagedList({ key: ['articles', { topicId }], read });
 }
 
 export function useTopicChange({ inDialog }: { inDialog: boolean }) {
   const { t } = useTranslation('topics');
   return useEditorAction(changeTopicContract, {
-    changes: ['topics', 'articles', 'desk'],
-    success: (_, { action }) => t(`done.${action}`),
+    changes: ['topics', 'articles', 'desk', 'suggestions'],
+    success: ({ goneCount: count }, { action }) =>
+      count ? `${t(`done.${action}`)} ${t('leftOut', { count })}` : t(`done.${action}`),
     inDialog,
   });
 }

@@ -1,6 +1,3 @@
-import { MINUTE } from '@vrelo/core';
-import { formatDay } from '@vrelo/core/dates';
-import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/layout/Page';
 import { BadDocuments } from '../components/overview/BadDocuments';
@@ -11,13 +8,13 @@ import { Figures } from '../components/overview/Figures';
 import { LatestPushes } from '../components/overview/LatestPushes';
 import { NoChannelNotice } from '../components/pushes/Audience';
 import { Loaded } from '../components/ui/Loaded';
-import { useNow } from '../hooks/time';
-import { useOverview } from '../hooks/overview';
+import { useOverview } from '../hooks/desk';
+import { useToday } from '../hooks/time';
 
 export function OverviewPage() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const query = useOverview();
-  const today = upperFirst(formatDay(useNow(MINUTE), i18n.language));
+  const today = useToday();
   return (
     <Page title={t('pages.overview')} subtitle={today}>
       <NoChannelNotice />

@@ -50,18 +50,30 @@ interface Letter {
   link: string;
 }
 
-export function digestMail(reader: Profile, date: string, items: Edition): Mail {
-  const { language } = reader;
+interface Occasion {
+  language: Language;
+  date: string;
+  /** Unsubscribes the reader. */
+  link: string;
+}
+
+export function digestContent(items: Edition, { language, date, link }: Occasion) {
   const entries = items.map((item) => entryOf(item, language));
   const day = upperFirst(formatDay(parseISO(date).getTime(), language));
-  const link = unsubscribeLink(reader);
   const letter = { language, day, entries, link };
   return {
-    to: reader.email,
     // The dot is not ASCII, so the whole header is encoded, and no title can pose as an encoding.
     subject: shortened([WORDING[language].title, entries[0]?.title].join(' · '), SUBJECT_LENGTH),
     text: asText(letter),
     html: asHtml(letter),
+  };
+}
+
+export function digestMail(reader: Profile, date: string, items: Edition): Mail {
+  const link = unsubscribeLink(reader);
+  return {
+    to: reader.email,
+    ...digestContent(items, { language: reader.language, date, link }),
     // The same at every attempt, so that an inbox can drop a copy that a crash repeats.
     messageId: `<digest.${date}.${reader.userId}@${new URL(link).hostname}>`,
     headers: {

@@ -1,4 +1,4 @@
-import type { ArticleChange, ArticleFilter } from '@vrelo/core';
+import type { Article, ArticleChange, ArticleFilter, ListedArticle } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
 import { editArticle, removeArticle } from '../news/editArticles';
 import { openNews, readArticles, readTopics } from '../news/readNews';
@@ -6,6 +6,7 @@ import type { Row } from '../news/shards/row';
 import { Query, textLineOf } from '../search/Query';
 import { scanShards } from '../search/scanShards';
 import { shardCache } from '../news/shards/ShardCache';
+import { withEventSources } from './events';
 
 export async function articlePage({ query: text, category, sourceId, flag, after }: ArticleFilter) {
   const query = text ? new Query(text) : null;
@@ -17,13 +18,17 @@ export async function articlePage({ query: text, category, sourceId, flag, after
 
   const { shards } = await openNews();
   const { page, next } = await scanShards(shardCache, shards, after ?? null, isWanted);
-  const found = await readArticles(page);
-  const topics = await readTopics(uniq(found.flatMap(({ topicId }) => topicId ?? [])));
-  const articles = found.map((article) => ({
+  const articles = await withEventSources(await readArticles(page));
+  return { articles: articles.map(await readTopicTitles(articles)), next };
+}
+
+/** Returns what gives any of these articles its topic's title. */
+export async function readTopicTitles(articles: readonly Article[]) {
+  const topics = await readTopics(uniq(articles.flatMap(({ topicId }) => topicId ?? [])));
+  return (article: Article): ListedArticle => ({
     ...article,
     topicTitle: topics.find(({ id }) => id === article.topicId)?.title ?? null,
-  }));
-  return { articles, next };
+  });
 }
 
 export async function applyArticleChange(change: ArticleChange, now: number): Promise<null> {

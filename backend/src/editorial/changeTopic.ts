@@ -8,14 +8,19 @@ import {
   createTopic,
   mergeTopics,
   renameTopic,
+  takeEventOutOfTopic,
   takeOutOfTopic,
 } from '../news/editTopics';
+import { readArticles } from '../news/readNews';
 
 /** The editor waits no longer than this for the followers' pushes. The sweep sends the rest. */
 const SENDING_TIME = 3 * SECOND;
 
-const tellFollowers = (topicId: string, now: number) =>
+export const tellFollowers = (topicId: string, now: number) =>
   flushTopic(topicId, now, pushSender, deadlineIn(SENDING_TIME)).catch(leaveToSweep);
+
+const countGone = async (ids: string[]) =>
+  ids.length - (await readArticles(ids.map((id) => ({ id })))).length;
 
 export async function applyTopicChange(change: TopicChange, now: number) {
   switch (change.action) {
@@ -23,14 +28,17 @@ export async function applyTopicChange(change: TopicChange, now: number) {
       const topic = { id: randomUUID(), title: change.title };
       await createTopic(topic, change.articleIds, now);
       await tellFollowers(topic.id, now);
-      return { topicId: topic.id };
+      return { topicId: topic.id, goneCount: await countGone(change.articleIds) };
     }
     case 'add':
       await addToTopic(change.id, change.articleIds, now);
       await tellFollowers(change.id, now);
-      return { topicId: change.id };
+      return { topicId: change.id, goneCount: await countGone(change.articleIds) };
     case 'takeOut':
       await takeOutOfTopic(change.id, change.articleId, now);
+      return { topicId: change.id };
+    case 'takeOutEvent':
+      await takeEventOutOfTopic(change.id, change.eventId, now);
       return { topicId: change.id };
     case 'rename':
       await renameTopic(change.id, change.title, now);

@@ -1,13 +1,20 @@
 import {
+  answerSuggestionContract,
   changeArticleContract,
+  changeEventContract,
   changeSourceContract,
   changeTopicContract,
   findFeedsContract,
   listArticlesContract,
+  listSuggestionsContract,
   listTopicsContract,
+  previewDigestContract,
   previewPushContract,
   pushReachContract,
+  readDeskContract,
   readOverviewContract,
+  similarEventsContract,
+  similarTopicsContract,
   testFeedContract,
 } from '@vrelo/core';
 import { findFeeds } from '../feeds/pages/findFeeds';
@@ -19,6 +26,9 @@ import type { Sizing } from '../triggers/triggers';
 import { applyArticleChange, articlePage } from './articles';
 import { applySourceChange } from './changeSource';
 import { applyTopicChange } from './changeTopic';
+import { deskAt, previewDigest } from './desk';
+import { applyEventChange } from './events';
+import { answerSuggestion, listSuggestions, similarEvents, similarTopics } from './suggestions';
 import { topicPage } from './topicPage';
 import { overviewAt } from './overview';
 import { tryFeed } from './tryFeed';
@@ -32,12 +42,23 @@ function refuseIfGone(error: unknown): never {
 }
 
 export const editorial = editorRouter(SIZING, [
+  route(readDeskContract, (_, { now }) => deskAt(now)),
+  route(previewDigestContract, ({ language }, { now }) => previewDigest(language, now)),
+  route(listSuggestionsContract, listSuggestions),
+  route(answerSuggestionContract, (answer, { now }) =>
+    answerSuggestion(answer, now).catch(refuseIfGone),
+  ),
   route(readOverviewContract, (_, { now }) => overviewAt(now)),
   route(listArticlesContract, articlePage),
   route(changeArticleContract, (change, { now }) =>
     applyArticleChange(change, now).catch(refuseIfGone),
   ),
+  route(similarEventsContract, ({ id }) => similarEvents(id)),
+  route(changeEventContract, (change, { now }) =>
+    applyEventChange(change, now).catch(refuseIfGone),
+  ),
   route(listTopicsContract, topicPage),
+  route(similarTopicsContract, ({ id }) => similarTopics(id)),
   route(changeTopicContract, (change, { now }) =>
     applyTopicChange(change, now).catch(refuseIfGone),
   ),

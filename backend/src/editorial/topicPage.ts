@@ -1,59 +1,68 @@
-import { newestFirst, PAGE_SIZE, topicSchema, type Topic, type TopicFilter } from '@vrelo/core';
-import { chunk } from 'es-toolkit';
+import { PAGE_SIZE, topicSchema, type Topic, type TopicFilter } from '@vrelo/core';
+import { chunk, orderBy } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
-import { openNews, readTopics } from '../news/readNews';
+import { parseDocuments } from '../db/badDocuments';
 import { refs } from '../db/refs';
-import { lineOf, Query, textLineOf } from '../search/Query';
+import { openNews, readTopics } from '../news/readNews';
 import { shardCache } from '../news/shards/ShardCache';
+import { lineOf, Query, textLineOf } from '../search/Query';
 
 /** One more than a page, which tells whether there is another. */
 const WANTED = PAGE_SIZE + 1;
 
+const sortFieldOf = ({ sort }: TopicFilter) => (sort === 'size' ? 'articleCount' : 'lastArticleAt');
+
 export async function topicPage(filter: TopicFilter) {
-  const found = await (filter.query ? matching(new Query(filter.query), filter) : latest(filter));
-  const topics = found.slice(0, PAGE_SIZE);
-  const last = found.length > PAGE_SIZE ? topics.at(-1) : undefined;
-  return { topics, next: last ? { value: last.lastArticleAt, id: last.id } : null };
+  const { topics, hasMore } = await (filter.query
+    ? matching(new Query(filter.query), filter)
+    : all(filter));
+  const last = hasMore ? topics.at(-1) : undefined;
+  return { topics, next: last ? { value: last[sortFieldOf(filter)], id: last.id } : null };
 }
 
-async function latest({ status, after }: TopicFilter): Promise<Topic[]> {
+async function all(filter: TopicFilter) {
+  const { status, after } = filter;
   const unmerged = refs.topics.where('mergedInto', '==', null);
   const ordered = (status ? unmerged.where('status', '==', status) : unmerged)
-    .orderBy('lastArticleAt', 'desc')
+    .orderBy(sortFieldOf(filter), 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(WANTED);
   const { docs } = await (after ? ordered.startAfter(after.value, after.id) : ordered).get();
-  return docs.map((snapshot) => topicSchema.parse(snapshot.data()));
+  const topics = await parseDocuments(docs.slice(0, PAGE_SIZE), topicSchema);
+  return { topics, hasMore: docs.length > PAGE_SIZE };
 }
 
-async function matching(query: Query, { status, after }: TopicFilter): Promise<Topic[]> {
-  const start = after && { id: after.id, publishedAt: after.value };
-  const dueIds = (await placesOfMatches(query))
-    .filter((place) => !start || newestFirst(start, place) < 0)
-    .map(({ id }) => id);
+async function matching(query: Query, filter: TopicFilter) {
+  const { status, after } = filter;
+  const places = (await sizesAndTimesOfMatches(query))
+    .map((match) => ({ id: match.id, value: match[sortFieldOf(filter)] }))
+    .filter(
+      ({ id, value }) => !after || (value === after.value ? id < after.id : value < after.value),
+    );
+  const dueIds = orderBy(places, ['value', 'id'], ['desc', 'desc']).map(({ id }) => id);
   const found = [];
   for (const ids of chunk(dueIds, 2 * WANTED)) {
     found.push(...(await readTopics(ids)).filter((topic) => !status || topic.status === status));
     if (found.length >= WANTED) break;
   }
-  return found;
+  return { topics: found.slice(0, PAGE_SIZE), hasMore: found.length > PAGE_SIZE };
 }
 
-/** Each matching topic with the time of its latest article, from the shards alone. */
-async function placesOfMatches(query: Query) {
+/** From the shards alone, which come newest first. */
+async function sizesAndTimesOfMatches(query: Query) {
   const { shards, topicNames } = await openNews();
   const named = Object.entries(topicNames).filter(([, stems]) => query.matches(lineOf([stems])));
   const matchingIds = new Set(named.map(([id]) => id));
-  const latestById = new Map<string, number>();
+  const topics = new Map<string, Pick<Topic, 'id' | 'lastArticleAt' | 'articleCount'>>();
   for (const shard of shards.filter((it) => shardCache.hasRoomFor(it))) {
     for (const row of await shardCache.rowsOf(shard)) {
-      const { topicId, publishedAt } = row;
-      if (topicId === null) continue;
-      if (!latestById.has(topicId)) latestById.set(topicId, publishedAt);
-      if (query.matches(textLineOf(row))) matchingIds.add(topicId);
+      const { topicId: id, publishedAt } = row;
+      if (id === null) continue;
+      const topic = topics.get(id) ?? { id, lastArticleAt: publishedAt, articleCount: 0 };
+      topic.articleCount++;
+      topics.set(id, topic);
+      if (query.matches(textLineOf(row))) matchingIds.add(id);
     }
   }
-  return [...latestById]
-    .flatMap(([id, publishedAt]) => (matchingIds.has(id) ? [{ id, publishedAt }] : []))
-    .sort(newestFirst);
+  return [...topics.values()].filter(({ id }) => matchingIds.has(id));
 }

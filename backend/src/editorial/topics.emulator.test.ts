@@ -184,15 +184,21 @@ test('topics are listed and found in the same order, by their title or by an art
     return [idsOf(topics), ...(next ? await everyPage({ ...filter, after: next }) : [])];
   };
 
-  for (const [status, sizes] of [
-    [null, [20, 20, 6]],
-    ['active', [20, 4]],
-    ['archived', [20, 2]],
+  for (const [filter, sizes] of [
+    [{}, [20, 20, 6]],
+    [{ status: 'active' }, [20, 4]],
+    [{ status: 'archived' }, [20, 2]],
+    [{ sort: 'size' }, [20, 20, 6]],
+    [{ sort: 'size', status: 'active' }, [20, 4]],
   ]) {
-    const listed = await everyPage({ status });
+    const listed = await everyPage(filter);
     expect(listed.map((page) => page.length)).toEqual(sizes);
-    expect(await everyPage({ status, query: 'мост' })).toEqual(listed);
+    expect(await everyPage({ ...filter, query: 'мост' })).toEqual(listed);
   }
+  expect((await topicPage({ sort: 'size' })).topics[0]).toMatchObject({
+    id: 't10',
+    articleCount: 2,
+  });
   expect(await everyPage({ query: 'obnovi' })).toEqual([['named']]);
   expect(await everyPage({ query: 'stari most' })).toEqual([['t10']]);
 });

@@ -106,7 +106,7 @@ it('starts no new allowance for a new token, zone or installation', async () => 
   await register({ token: 'second', timezone: 'Asia/Dubai' }, { secret });
   await register({ token: 'second' });
 
-  expect(await pushAnArticle()).toMatchObject({ recipients: 0, heldBack: { dailyCap: 1 } });
+  await expect(pushAnArticle()).rejects.toMatchObject({ details: { reason: 'dailyCap' } });
 });
 
 it('drops a dead token, but not one that merely failed or has been replaced', async () => {

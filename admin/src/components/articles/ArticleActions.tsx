@@ -1,22 +1,17 @@
-import type { ListedArticle } from '@vrelo/core';
 import { BellRing, Pencil, Star, Trash2, Zap } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useArticleFlag } from '../../hooks/articles';
 import { IconButton } from '../ui/Button';
-import type { OnTask } from './ArticleTaskDialog';
+import type { TaskButtonProps } from './ArticleTaskDialog';
 import { CategoryPill } from './CategoryPill';
 
-interface ArticleActionsProps {
-  article: ListedArticle;
-  onTask: OnTask;
-}
-
-export function ArticleActions({ article, onTask }: ArticleActionsProps) {
+/** Breaking, top story and push. */
+export function FlagButtons({ article, onTask }: TaskButtonProps) {
   const { t } = useTranslation('articles');
   const breaking = useArticleFlag(article, 'isBreaking');
   const top = useArticleFlag(article, 'isTop');
   return (
-    <div className="flex justify-end gap-0.5">
+    <>
       <IconButton
         icon={Zap}
         tone="bad"
@@ -39,6 +34,15 @@ export function ArticleActions({ article, onTask }: ArticleActionsProps) {
         label={t('push')}
         onClick={() => onTask({ kind: 'push', article })}
       />
+    </>
+  );
+}
+
+export function ArticleActions({ article, onTask }: TaskButtonProps) {
+  const { t } = useTranslation('articles');
+  return (
+    <div className="flex justify-end gap-0.5">
+      <FlagButtons article={article} onTask={onTask} />
       <IconButton
         icon={Trash2}
         label={t('remove.action')}
@@ -48,12 +52,7 @@ export function ArticleActions({ article, onTask }: ArticleActionsProps) {
   );
 }
 
-interface CategoryButtonProps {
-  article: ListedArticle;
-  onTask: OnTask;
-}
-
-export function CategoryButton({ article, onTask }: CategoryButtonProps) {
+export function CategoryButton({ article, onTask }: TaskButtonProps) {
   const { t } = useTranslation('articles');
   return (
     <button

@@ -1,6 +1,6 @@
 import type { Article, ListedArticle } from '@vrelo/core';
 import { clsx } from 'clsx';
-import { Layers, Star, Zap } from 'lucide-react';
+import { Layers, Merge, Star, Zap } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -10,25 +10,28 @@ import { OutsideLink } from '../ui/Links';
 import { SourceMark } from '../ui/SourceMark';
 import { TimeAgo } from '../ui/TimeAgo';
 import { tinted } from '../ui/tone';
+import type { TaskButtonProps } from './ArticleTaskDialog';
 import { CATEGORY_ICONS } from './CategoryPill';
 
 interface ArticleLineProps {
   article: Article;
   /** Joins the details under the headline. */
   children?: ReactNode;
+  /** Leaves out the picture. */
+  isPlain?: boolean;
 }
 
-export function ArticleLine({ article, children }: ArticleLineProps) {
+export function ArticleLine({ article, children, isPlain }: ArticleLineProps) {
   const { t } = useTranslation('articles');
   const source = useAllSources().data?.find(({ id }) => id === article.sourceId);
   return (
     <div className="flex items-center gap-4">
-      <Thumbnail article={article} />
+      {!isPlain && <Thumbnail article={article} />}
       <div className="min-w-0">
         <OutsideLink url={article.url} className="font-semibold">
           {article.title}
         </OutsideLink>
-        <div className="mt-1 flex min-h-6 flex-wrap items-center gap-x-2.5 gap-y-0.5 text-xs text-muted">
+        <div className="mt-1 flex min-h-6 flex-wrap items-center gap-x-2.5 gap-y-1 text-xs text-muted">
           <span className="inline-flex items-center gap-1.5 font-semibold text-ink [overflow-wrap:anywhere]">
             {source && <SourceMark source={source} size={16} />}
             {source?.name ?? article.sourceId}
@@ -62,7 +65,7 @@ export function Thumbnail({ article: { imageUrl, category } }: ThumbnailProps) {
   return (
     <span
       className={clsx(
-        'relative grid size-14 shrink-0 place-items-center overflow-hidden rounded-lg max-sm:hidden',
+        'relative grid size-14 shrink-0 place-items-center overflow-hidden rounded-lg cramped:hidden max-sm:hidden',
         tinted(category),
       )}
     >
@@ -81,11 +84,44 @@ export function Thumbnail({ article: { imageUrl, category } }: ThumbnailProps) {
   );
 }
 
-interface TopicLinkProps {
-  article: ListedArticle;
+const LOGOS_SHOWN = 3;
+
+/** The other sources of the article's event, as its card in the app shows them. Opens the reports. */
+export function EventButton({ article, onTask }: TaskButtonProps) {
+  const { t } = useTranslation('articles', { keyPrefix: 'event' });
+  const otherIds = article.eventSourceIds.filter((id) => id !== article.sourceId);
+  const others = useAllSources().data?.filter(({ id }) => otherIds.includes(id)) ?? [];
+  const label = t('open', { count: otherIds.length + 1 });
+  return (
+    <button
+      type="button"
+      title={label}
+      aria-label={otherIds.length > 0 ? `${label} (+${otherIds.length})` : label}
+      onClick={() => onTask({ kind: 'openEvent', article })}
+      className={clsx(
+        'inline-flex min-h-6 items-center gap-0.5 rounded-full px-2 font-bold hover:ring-1 hover:ring-accent',
+        tinted(otherIds.length > 0 ? 'accent' : 'muted'),
+      )}
+    >
+      {others.slice(0, LOGOS_SHOWN).map((source) => (
+        <SourceMark key={source.id} source={source} size={14} />
+      ))}
+      {otherIds.length > 0 ? (
+        <span className="ml-0.5">+{otherIds.length}</span>
+      ) : (
+        <Merge className="size-3.5" />
+      )}
+    </button>
+  );
 }
 
-export function TopicLink({ article: { topicId, topicTitle } }: TopicLinkProps) {
+interface TopicLinkProps {
+  article: ListedArticle;
+  /** Says only "Topic", where its title would mostly repeat the headline. */
+  isShort?: boolean;
+}
+
+export function TopicLink({ article: { topicId, topicTitle }, isShort }: TopicLinkProps) {
   const { t } = useTranslation('articles');
   if (!topicId || !topicTitle) return null;
   const label = t('topic', { title: topicTitle });
@@ -94,10 +130,12 @@ export function TopicLink({ article: { topicId, topicTitle } }: TopicLinkProps) 
       to={`/topics/${topicId}`}
       title={label}
       aria-label={label}
-      className="inline-grid min-h-6 max-w-56 grid-flow-col items-center gap-1 rounded font-medium text-accent hover:underline"
+      className="inline-grid min-h-6 min-w-6 max-w-56 grid-flow-col items-center gap-1 rounded font-medium text-accent hover:underline"
     >
       <Layers className="size-3.5" />
-      <span className="truncate">{topicTitle}</span>
+      <span className={clsx('truncate', isShort && 'max-sm:hidden')}>
+        {isShort ? t('inTopic') : topicTitle}
+      </span>
     </Link>
   );
 }

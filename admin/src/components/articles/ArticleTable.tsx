@@ -7,7 +7,7 @@ import { choose, unchoose, useChosenArticles } from '../../store/chosenArticles'
 import { Table } from '../ui/Table';
 import { Checkbox } from '../ui/Toggles';
 import { ArticleActions, CategoryButton } from './ArticleActions';
-import { ArticleLine, TopicLink } from './ArticleLine';
+import { ArticleLine, EventButton, TopicLink } from './ArticleLine';
 import type { OnTask } from './ArticleTaskDialog';
 
 const COLUMN_CLASSES = {
@@ -34,6 +34,7 @@ function columnsOf(
       header: t('article'),
       cell: ({ row }) => (
         <ArticleLine article={row.original}>
+          <EventButton article={row.original} onTask={onTask} />
           <TopicLink article={row.original} />
         </ArticleLine>
       ),
@@ -65,23 +66,25 @@ export function ArticleTable({ articles, onTask }: ArticleTableProps) {
       columns={columns}
       columnClasses={COLUMN_CLASSES}
       rows={articles}
+      stackedHead={<ChooseBox label={t('choosePage')} articles={articles} isLabelShown />}
     />
   );
 }
 
 interface ChooseBoxProps {
   label: string;
+  isLabelShown?: boolean;
   articles: ListedArticle[];
 }
 
-function ChooseBox({ label, articles }: ChooseBoxProps) {
+function ChooseBox({ label, isLabelShown, articles }: ChooseBoxProps) {
   const areChosen = useChosenArticles((chosen) =>
     articles.every(({ id }) => chosen.some((article) => article.id === id)),
   );
   return (
     <Checkbox
       label={label}
-      isLabelHidden
+      isLabelHidden={!isLabelShown}
       checked={areChosen}
       onChange={() => (areChosen ? unchoose(articles.map(({ id }) => id)) : choose(articles))}
     />

@@ -1,4 +1,4 @@
-import { CATEGORIES, changeArticleContract, type Article, type ListedArticle } from '@vrelo/core';
+import { CATEGORIES, changeArticleContract, type Article } from '@vrelo/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorAction } from '../../hooks/actions';
@@ -7,13 +7,19 @@ import { PushDialog } from '../pushes/PushDialog';
 import { FormDialog } from '../ui/FormDialog';
 import { ArticleLine } from './ArticleLine';
 import { CATEGORY_ICONS } from './CategoryPill';
+import { EventDialog } from './EventDialog';
 
 export interface ArticleTask {
-  kind: 'markBreaking' | 'push' | 'recategorise' | 'remove';
-  article: ListedArticle;
+  kind: 'markBreaking' | 'push' | 'recategorise' | 'remove' | 'openEvent';
+  article: Article;
 }
 
 export type OnTask = (task: ArticleTask) => void;
+
+export interface TaskButtonProps {
+  article: Article;
+  onTask: OnTask;
+}
 
 interface ArticleTaskDialogProps extends ArticleTask {
   onClose: () => void;
@@ -29,6 +35,7 @@ export function ArticleTaskDialog({ kind, ...dialog }: ArticleTaskDialogProps) {
     );
   }
   if (kind === 'recategorise') return <RecategoriseDialog {...dialog} />;
+  if (kind === 'openEvent') return <EventDialog {...dialog} />;
   return <PushDialog {...dialog} marksBreaking={kind === 'markBreaking'} />;
 }
 
@@ -81,6 +88,7 @@ function RecategoriseDialog({ article, onClose }: RecategoriseDialogProps) {
           );
         })}
       </fieldset>
+      <p className="text-muted">{t('recategorise.hint')}</p>
     </FormDialog>
   );
 }
@@ -95,7 +103,7 @@ interface RemoveDialogProps {
 export function RemoveDialog({ id, onClose, children }: RemoveDialogProps) {
   const { t } = useTranslation('articles', { keyPrefix: 'remove' });
   const removal = useEditorAction(changeArticleContract, {
-    changes: ['articles', 'topics', 'desk', 'overview'],
+    changes: ['articles', 'topics', 'desk', 'suggestions', 'overview'],
     success: () => t('done'),
     inDialog: true,
   });

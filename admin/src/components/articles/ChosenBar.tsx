@@ -1,8 +1,9 @@
-import { CHOSEN_ARTICLES_LIMIT, type ListedArticle } from '@vrelo/core';
+import { CHOSEN_ARTICLES_LIMIT, type ListedArticle, type Topic } from '@vrelo/core';
 import { Layers, Plus, X } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTopicChange, useTopicChoice } from '../../hooks/topics';
+import { useChoice } from '../../hooks/lists';
+import { useTopicChange } from '../../hooks/topics';
 import { clearChosen, useChosenArticles } from '../../store/chosenArticles';
 import { NewTopicDialog } from '../topics/NewTopicDialog';
 import { TopicPicker } from '../topics/Pickers';
@@ -67,12 +68,12 @@ interface AddToTopicDialogProps {
 
 function AddToTopicDialog({ articles, onDone, onClose }: AddToTopicDialogProps) {
   const { t } = useTranslation(['articles', 'topics']);
-  const choice = useTopicChoice();
+  const choice = useChoice<Topic>(t('topics:chooseTopic'));
   const change = useTopicChange({ inDialog: true });
   const moving = articles.filter(({ topicId }) => topicId && topicId !== choice.picker.value?.id);
 
   function add() {
-    const id = choice.submit();
+    const id = choice.submit()?.id;
     const articleIds = articles.map((article) => article.id);
     if (id) change.mutate({ action: 'add', id, articleIds }, { onSuccess: onDone });
   }

@@ -1,5 +1,15 @@
 import { clsx } from 'clsx';
-import { Bell, Layers, LayoutDashboard, LogOut, Menu, Newspaper, Rss, X } from 'lucide-react';
+import {
+  Bell,
+  ChartBar,
+  Layers,
+  LayoutDashboard,
+  LogOut,
+  Menu,
+  Newspaper,
+  Rss,
+  X,
+} from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink, Outlet, ScrollRestoration } from 'react-router';
@@ -28,11 +38,12 @@ export function Shell() {
 }
 
 const LINKS = [
-  { page: 'overview', to: '/', Icon: LayoutDashboard },
+  { page: 'desk', to: '/', Icon: LayoutDashboard },
   { page: 'articles', to: '/articles', Icon: Newspaper },
   { page: 'topics', to: '/topics', Icon: Layers },
   { page: 'sources', to: '/sources', Icon: Rss },
   { page: 'pushes', to: '/pushes', Icon: Bell },
+  { page: 'overview', to: '/overview', Icon: ChartBar },
 ] as const;
 
 const ROW =

@@ -52,7 +52,7 @@ export function Figures({ overview }: FiguresProps) {
         tone="sport"
         label={t('pushes.label')}
         figure={formatNumber(pushesToday.count, i18n.language)}
-        detail={t('pushes.deliveries', { count: pushesToday.recipients })}
+        detail={t('pushes.messages', { count: pushesToday.recipients })}
       />
     </div>
   );

@@ -1,18 +1,35 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { heldBackSchema, type HeldBack, type PushPreview } from '@vrelo/core';
+import { HELD_BACK_REASONS, type HeldBack, type PushPreview } from '@vrelo/core';
 import { Smartphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { usePushReach } from '../../hooks/pushes';
 import { formatNumber } from '../../i18n/i18n';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { Checkbox } from '../ui/Toggles';
+
+/** The count once the editor has chosen whether unconfirmed devices get the push again. */
+export function countedWith(preview: PushPreview, includesUnconfirmed: boolean): PushPreview {
+  if (!includesUnconfirmed) return preview;
+  const { recipients, heldBack } = preview;
+  return {
+    ...preview,
+    recipients: recipients + heldBack.unconfirmed,
+    heldBack: { ...heldBack, unconfirmed: 0 },
+  };
+}
 
 interface AudienceProps {
   audience: UseQueryResult<PushPreview>;
+  includesUnconfirmed: boolean;
+  onInclude: (includesUnconfirmed: boolean) => void;
 }
 
-export function Audience({ audience: { data, isError, refetch } }: AudienceProps) {
+export function Audience({ audience, includesUnconfirmed, onInclude }: AudienceProps) {
   const { t } = useTranslation(['pushes', 'common']);
+  const { isError, refetch } = audience;
+  const data = audience.data && countedWith(audience.data, includesUnconfirmed);
+  const unconfirmed = audience.data?.heldBack.unconfirmed ?? 0;
   const withoutCount = t(isError ? 'audience.failed' : 'audience.counting');
   return (
     <div role="status" className="space-y-3 rounded-lg bg-subtle p-4">
@@ -27,7 +44,15 @@ export function Audience({ audience: { data, isError, refetch } }: AudienceProps
           </Button>
         )}
       </div>
+      {data?.recipients === 0 && <p>{t('audience.nobody')}</p>}
       {data && <HeldBackList heldBack={data.heldBack} />}
+      {unconfirmed > 0 && (
+        <Checkbox
+          label={t('audience.includeUnconfirmed', { count: unconfirmed })}
+          checked={includesUnconfirmed}
+          onChange={() => onInclude(!includesUnconfirmed)}
+        />
+      )}
     </div>
   );
 }
@@ -38,7 +63,7 @@ interface HeldBackListProps {
 
 export function HeldBackList({ heldBack }: HeldBackListProps) {
   const { t, i18n } = useTranslation('pushes', { keyPrefix: 'heldBack' });
-  const reasons = heldBackSchema.keyof().options.filter((reason) => heldBack[reason] > 0);
+  const reasons = HELD_BACK_REASONS.filter((reason) => heldBack[reason] > 0);
   const count = reasons.reduce((sum, reason) => sum + heldBack[reason], 0);
   if (count === 0) return <p className="text-muted">{t('none')}</p>;
   return (

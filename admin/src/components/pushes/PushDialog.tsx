@@ -15,7 +15,7 @@ import { Callout } from '../ui/Callout';
 import { Field } from '../ui/Field';
 import { FormDialog } from '../ui/FormDialog';
 import { Checkbox } from '../ui/Toggles';
-import { Audience } from './Audience';
+import { Audience, countedWith } from './Audience';
 import { PushResult } from './PushResult';
 
 interface PushDialogProps {
@@ -27,18 +27,22 @@ interface PushDialogProps {
 export function PushDialog({ article, marksBreaking, onClose }: PushDialogProps) {
   const { t } = useTranslation('pushes', { keyPrefix: 'dialog' });
   const { audience, obstacle } = usePushAudience(article.id, marksBreaking);
-  const sending = usePushSending({ articleId: article.id, marksBreaking, onOnlyMarked: onClose });
+  const sending = usePushSending({ articleId: article.id, marksBreaking, onClose });
   const [text, setText] = useState(article.title);
   const [isTicked, setTicked] = useState(true);
+  const [includesUnconfirmed, setIncludesUnconfirmed] = useState(false);
   const missesBanner = useNow(MINUTE) - article.publishedAt >= BREAKING_WINDOW;
   if (sending.result) return <PushResult push={sending.result} onClose={onClose} />;
 
-  const sends = isTicked && !obstacle;
+  const isWanted = isTicked && !obstacle;
+  const counted = audience.data && countedWith(audience.data, includesUnconfirmed);
+  const sends = isWanted && counted?.recipients !== 0;
   const markLabel = t(sends ? 'markAndSend' : 'mark');
 
   function submit() {
     if (!sends) sending.submit(null);
-    else if (pushTextSchema.safeParse(text).success) sending.submit(text);
+    else if (pushTextSchema.safeParse(text).success)
+      sending.submit({ articleId: article.id, text, includesUnconfirmed });
   }
 
   return (
@@ -53,15 +57,21 @@ export function PushDialog({ article, marksBreaking, onClose }: PushDialogProps)
       onClose={onClose}
     >
       <ArticleLine article={{ ...article, isBreaking: article.isBreaking || sending.isMarked }} />
-      {marksBreaking && missesBanner && (
+      {(marksBreaking || article.isBreaking) && missesBanner && (
         <Callout tone="accent">{t('missesBanner', { hours: BREAKING_WINDOW / HOUR })}</Callout>
       )}
       {obstacle && <Callout tone="caution">{obstacle}</Callout>}
       {marksBreaking && !obstacle && (
         <Checkbox label={t('sendPush')} checked={isTicked} onChange={() => setTicked(!isTicked)} />
       )}
-      {sends && <PushTextField text={text} onChange={setText} />}
-      {sends && <Audience audience={audience} />}
+      {isWanted && <PushTextField text={text} onChange={setText} />}
+      {isWanted && (
+        <Audience
+          audience={audience}
+          includesUnconfirmed={includesUnconfirmed}
+          onInclude={setIncludesUnconfirmed}
+        />
+      )}
       {sending.isMarked && sending.problem && <Callout tone="good">{t('marked')}</Callout>}
     </FormDialog>
   );

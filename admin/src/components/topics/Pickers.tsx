@@ -2,10 +2,11 @@ import type { ListedArticle, Topic } from '@vrelo/core';
 import { SearchX, X } from 'lucide-react';
 import { useId, type ComponentProps, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useArticleSearch } from '../../hooks/articles';
-import type { SearchedList } from '../../hooks/lists';
+import { useArticleSearch, useEventSearch } from '../../hooks/articles';
+import type { Pickable, SearchedList } from '../../hooks/lists';
 import { useAllSources } from '../../hooks/sources';
 import { useTopicSearch } from '../../hooks/topics';
+import { Badge } from '../ui/Badge';
 import { SearchField } from '../ui/Filters';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
@@ -21,7 +22,6 @@ interface ArticlePickerProps {
 
 export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
   const { t } = useTranslation(['topics', 'articles', 'common']);
-  const sources = useAllSources().data;
   const listing = useArticleSearch();
 
   const isChosen = ({ id }: ListedArticle) => value.some((chosen) => chosen.id === id);
@@ -39,11 +39,11 @@ export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
           disabled: article.topicId === intoId,
           onChange: () => toggle(article),
         })}
-        detailsOf={({ sourceId, publishedAt, topicId, topicTitle: title }) => (
-          <>
-            {sources?.find(({ id }) => id === sourceId)?.name} · <TimeAgo time={publishedAt} />
-            {title && ` · ${topicId === intoId ? t('alreadyHere') : t('nowIn', { title })}`}
-          </>
+        detailsOf={(article) => (
+          <ArticleDetails
+            article={article}
+            remark={article.topicId === intoId && t('alreadyHere')}
+          />
         )}
       />
       <div className="flex max-h-28 flex-wrap items-center gap-2 overflow-y-auto p-1">
@@ -68,44 +68,93 @@ export function ArticlePicker({ value, onChange, intoId }: ArticlePickerProps) {
   );
 }
 
+interface EventPickerProps {
+  value: ListedArticle | null;
+  onChange: (report: ListedArticle) => void;
+  /** The event that is to join the chosen one. */
+  eventId: string;
+}
+
+/** An event is chosen by any of its reports. */
+export function EventPicker({ value, onChange, eventId }: EventPickerProps) {
+  const { t } = useTranslation('articles');
+  const name = useId();
+  const listing = useEventSearch(eventId);
+  return (
+    <PickList
+      searchLabel={t('search')}
+      listing={listing}
+      chosen={value}
+      inputOf={(report) => ({
+        type: 'radio',
+        name,
+        checked: report.id === value?.id,
+        disabled: report.eventId === eventId,
+        onChange: () => onChange(report),
+      })}
+      detailsOf={(report) => (
+        <ArticleDetails article={report} remark={report.eventId === eventId && t('event.same')} />
+      )}
+    />
+  );
+}
+
+interface ArticleDetailsProps {
+  article: ListedArticle;
+  /** Takes the place of its topic. */
+  remark: string | false;
+}
+
+function ArticleDetails({ article, remark }: ArticleDetailsProps) {
+  const { t } = useTranslation('topics');
+  const source = useAllSources().data?.find(({ id }) => id === article.sourceId);
+  const place = remark || (article.topicTitle && t('nowIn', { title: article.topicTitle }));
+  return (
+    <>
+      {source?.name} · <TimeAgo time={article.publishedAt} />
+      {place && ` · ${place}`}
+    </>
+  );
+}
+
 interface TopicPickerProps {
   value: Topic | null;
   onChange: (topic: Topic) => void;
-  /** A topic that cannot be chosen. */
-  exceptId?: string;
+  /** The topic that is to be merged into the chosen one. */
+  mergedId?: string;
 }
 
-export function TopicPicker({ value, onChange, exceptId }: TopicPickerProps) {
+export function TopicPicker({ value, onChange, mergedId }: TopicPickerProps) {
   const { t } = useTranslation(['topics', 'common']);
   const name = useId();
-  const listing = useTopicSearch();
+  const listing = useTopicSearch(mergedId);
   return (
-    <>
-      <PickList
-        searchLabel={t('search')}
-        listing={listing}
-        inputOf={(topic) => ({
-          type: 'radio',
-          name,
-          checked: topic.id === value?.id,
-          disabled: topic.id === exceptId,
-          onChange: () => onChange(topic),
-        })}
-        detailsOf={({ id, status, articleCount, lastArticleAt }) => (
-          <>
-            {t(id === exceptId ? 'thisTopic' : `status.${status}`)} ·{' '}
-            {t('common:articleCount', { count: articleCount })} · <TimeAgo time={lastArticleAt} />
-          </>
-        )}
-      />
-      {value && <p className="break-words font-semibold">{t('chosen', { choice: value.title })}</p>}
-    </>
+    <PickList
+      searchLabel={t('search')}
+      listing={listing}
+      chosen={value}
+      inputOf={(topic) => ({
+        type: 'radio',
+        name,
+        checked: topic.id === value?.id,
+        disabled: topic.id === mergedId,
+        onChange: () => onChange(topic),
+      })}
+      detailsOf={({ id, status, articleCount, lastArticleAt }) => (
+        <>
+          {t(id === mergedId ? 'thisTopic' : `status.${status}`)} ·{' '}
+          {t('common:articleCount', { count: articleCount })} · <TimeAgo time={lastArticleAt} />
+        </>
+      )}
+    />
   );
 }
 
 interface PickListProps<Row> {
   searchLabel: string;
-  listing: SearchedList<Row>;
+  listing: SearchedList<Pickable<Row>>;
+  /** Named under the list, since a search or another page can hide its row. */
+  chosen?: Row | null;
   /** The checkbox or the radio button of a row. */
   inputOf: (row: Row) => ComponentProps<'input'>;
   detailsOf: (row: Row) => ReactNode;
@@ -119,22 +168,24 @@ function ignoreEnter(event: KeyboardEvent) {
 function PickList<Row extends { id: string; title: string }>({
   searchLabel,
   listing,
+  chosen,
   inputOf,
   detailsOf,
 }: PickListProps<Row>) {
-  const { t } = useTranslation();
-  const optionOf = (row: Row) => (
+  const { t } = useTranslation(['common', 'topics']);
+  const optionOf = (row: Pickable<Row>) => (
     <label
       key={row.id}
       className="flex cursor-pointer items-center gap-3 border-b px-4 py-2.5 hover:bg-subtle has-[:disabled]:cursor-default has-[:disabled]:text-muted has-[:checked]:bg-accent/5"
     >
       <input {...inputOf(row)} className="size-[1.125rem] shrink-0 accent-accent" />
-      <span className="min-w-0">
+      <span className="min-w-0 grow">
         <span title={row.title} className="line-clamp-3 break-words font-semibold sm:line-clamp-2">
           {row.title}
         </span>
         <span className="block truncate text-xs text-muted">{detailsOf(row)}</span>
       </span>
+      {row.isSimilar && <Badge tone="accent">{t('topics:similar')}</Badge>}
     </label>
   );
   return (
@@ -159,6 +210,11 @@ function PickList<Row extends { id: string; title: string }>({
         </div>
         <Pager {...listing.pager} />
       </div>
+      {chosen && (
+        <p className="break-words pt-2 font-semibold">
+          {t('topics:chosen', { choice: chosen.title })}
+        </p>
+      )}
     </div>
   );
 }

@@ -11,15 +11,17 @@ import { TOPIC_TASKS, TopicTaskDialog, type TopicTask } from './TopicTaskDialog'
 
 interface TopicDetailsProps {
   topic: Topic;
+  listAddress: string;
 }
 
-export function TopicDetails({ topic }: TopicDetailsProps) {
+export function TopicDetails({ topic, listAddress }: TopicDetailsProps) {
   const { t } = useTranslation(['topics', 'common']);
   const [task, setTask] = useState<TopicTask['kind'] | null>(null);
 
   const counts = [
     t('common:articleCount', { count: topic.articleCount }),
     t('common:sourceCount', { count: topic.sourceIds.length }),
+    t('eventCount', { count: topic.eventCount }),
   ];
   const actions = TOPIC_TASKS.map(({ kind, icon }) => (
     <Button
@@ -35,7 +37,7 @@ export function TopicDetails({ topic }: TopicDetailsProps) {
     <Page
       title={topic.title}
       subtitle={counts.join(' · ')}
-      parent={{ to: '/topics', label: t('all') }}
+      parent={{ to: listAddress, label: t('all') }}
       actions={actions}
     >
       {topic.status === 'archived' && <Callout tone="caution">{t('archivedHint')}</Callout>}

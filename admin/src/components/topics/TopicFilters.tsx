@@ -32,6 +32,16 @@ export function TopicFilters({ listing: { filter, setFilter } }: TopicFiltersPro
           </option>
         ))}
       </SelectField>
+      <SelectField
+        label={t('sort.label')}
+        isLabelHidden
+        value={filter.sort ?? 'time'}
+        onChange={(event) => setFilter('sort', event.target.value)}
+        className="flex-[1_1_9rem]"
+      >
+        <option value="time">{t('sort.time')}</option>
+        <option value="size">{t('sort.size')}</option>
+      </SelectField>
     </FilterRow>
   );
 }

@@ -3,7 +3,7 @@ import type { Topic } from '@vrelo/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { IconButton } from '../ui/Button';
 import { TimeAgo } from '../ui/TimeAgo';
 import { Table } from '../ui/Table';
@@ -33,12 +33,7 @@ function columnsOf(
       header: t('columns.topic'),
       cell: ({ row: { original: topic } }) => (
         <div className="space-y-1.5">
-          <Link
-            to={`/topics/${topic.id}`}
-            className="rounded-sm font-semibold [overflow-wrap:anywhere] hover:text-accent hover:underline"
-          >
-            {topic.title}
-          </Link>
+          <TitleLink {...topic} />
           <Coverage topic={topic} />
         </div>
       ),
@@ -72,6 +67,15 @@ function columnsOf(
         )),
     },
   ];
+}
+
+function TitleLink({ id, title }: Topic) {
+  const listSearch = useLocation().search;
+  return (
+    <Link to={`/topics/${id}`} state={{ listSearch }} className="headline font-semibold">
+      {title}
+    </Link>
+  );
 }
 
 export function TopicTable({ topics, onTask }: TopicTableProps) {

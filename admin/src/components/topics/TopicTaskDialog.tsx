@@ -4,7 +4,8 @@ import { ListPlus, Merge, Pencil } from 'lucide-react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useArticleChoice } from '../../hooks/articles';
-import { useTopicChange, useTopicChoice } from '../../hooks/topics';
+import { useChoice } from '../../hooks/lists';
+import { useTopicChange } from '../../hooks/topics';
 import { FormDialog } from '../ui/FormDialog';
 import { TitleField } from './NewTopicDialog';
 import { ArticlePicker, TopicPicker } from './Pickers';
@@ -81,11 +82,11 @@ function RenameDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
 
 function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
   const { t } = useTranslation('topics');
-  const choice = useTopicChoice();
+  const choice = useChoice<Topic>(t('chooseTopic'));
   const change = useTopicChange({ inDialog: true });
 
   function merge() {
-    const intoId = choice.submit();
+    const intoId = choice.submit()?.id;
     if (intoId) change.mutate({ action: 'merge', id, intoId }, { onSuccess: onClose });
   }
 
@@ -100,7 +101,7 @@ function MergeDialog({ topic: { id, title }, onClose }: TopicDialogProps) {
       onClose={onClose}
     >
       <p className="break-words text-muted">{t('merge.hint', { title })}</p>
-      <TopicPicker {...choice.picker} exceptId={id} />
+      <TopicPicker {...choice.picker} mergedId={id} />
     </FormDialog>
   );
 }

@@ -34,10 +34,7 @@ export function OutsideLink({ url, className, children }: OutsideLinkProps) {
       href={webUrlSchema.safeParse(url).data}
       target="_blank"
       rel="noreferrer"
-      className={clsx(
-        'rounded-sm [overflow-wrap:anywhere] hover:text-accent hover:underline',
-        className,
-      )}
+      className={clsx('headline', className)}
     >
       {children}
     </a>

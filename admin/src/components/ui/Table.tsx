@@ -1,5 +1,6 @@
 import { flexRender, getCoreRowModel, useReactTable, type ColumnDef } from '@tanstack/react-table';
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { keepFocusInTable } from '../../hooks/focus';
 
 const CELL = 'stacked:p-0 columned:px-3 columned:first:pl-6 columned:last:pr-6';
@@ -13,6 +14,8 @@ interface TableProps<Row> {
   /** Each column's place when `stacked` and when `columned`, by its id. */
   columnClasses: Record<string, string>;
   rows: Row[];
+  /** Takes the place of the column heads, which stacked rows do not have. */
+  stackedHead?: ReactNode;
 }
 
 /** Where its columns would be too narrow, a row's cells are stacked instead. */
@@ -21,6 +24,7 @@ export function Table<Row extends { id: string }>({
   columns,
   columnClasses,
   rows,
+  stackedHead,
 }: TableProps<Row>) {
   // eslint-disable-next-line react-hooks/incompatible-library -- the console runs no React Compiler
   const table = useReactTable({
@@ -32,6 +36,9 @@ export function Table<Row extends { id: string }>({
   });
   return (
     <div className="relative overflow-x-auto [container-type:inline-size]">
+      {stackedHead && (
+        <div className="border-b bg-page/60 px-4 sm:px-6 columned:hidden">{stackedHead}</div>
+      )}
       <table aria-label={label} className="w-full text-left">
         <thead className="border-b bg-page/60 text-xs uppercase tracking-wider text-muted stacked:hidden">
           <tr>

@@ -1,7 +1,7 @@
 import { MINUTE } from '@vrelo/core';
 import { formatAge, formatDay, formatTimeOfDay } from '@vrelo/core/dates';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/time';
+import { inSarajevo, useNow } from '../../hooks/time';
 
 interface TimeAgoProps {
   time: number;
@@ -14,10 +14,10 @@ export function TimeAgo({ time }: TimeAgoProps) {
   return (
     <time
       dateTime={new Date(time).toISOString()}
-      title={`${formatDay(time, i18n.language)}, ${formatTimeOfDay(time)}`}
+      title={`${formatDay(inSarajevo(time), i18n.language)}, ${formatTimeOfDay(inSarajevo(time))}`}
       className="whitespace-nowrap"
     >
-      {now - time < MINUTE ? t('justNow') : formatAge(time, now, i18n.language)}
+      {now - time < MINUTE ? t('justNow') : formatAge(time, inSarajevo(now), i18n.language)}
     </time>
   );
 }

@@ -2,7 +2,7 @@ import { inBothLanguages } from '@vrelo/core';
 
 export const articles = inBothLanguages({
   en: {
-    subtitle: 'Every change reaches readers at once.',
+    subtitle: 'Readers see a change when their app next refreshes.',
     search: 'Search articles',
     filters: {
       category: { label: 'Category', all: 'All categories' },
@@ -11,6 +11,7 @@ export const articles = inBothLanguages({
     },
     article: 'Article',
     topic: 'Topic: {{title}}',
+    inTopic: 'Topic',
     sourceDisabled: 'Source disabled',
     flags: { isBreaking: 'Breaking', isTop: 'Top story' },
     marked: { isBreaking: 'Marked as breaking.', isTop: 'Marked as a top story.' },
@@ -19,7 +20,26 @@ export const articles = inBothLanguages({
       isTop: 'No longer marked as a top story.',
     },
     push: 'Send a push',
-    recategorise: { title: 'Change category', done: 'Moved to {{category}}.' },
+    event: {
+      open_one: 'Event with {{count}} source',
+      open_other: 'Event with {{count}} sources',
+      title: "The event's reports",
+      hint: 'Readers see these as one card. Part a report that is about something else.',
+      part: 'Part',
+      same: 'Already in this event',
+      join: {
+        title: 'Join another event',
+        hint: '“{{title}}” and its other reports join the event of the article that you choose, and its topic if it has one.',
+        choose: 'Choose an article.',
+        submit: 'Join',
+      },
+      done: { part: 'The report has its own card.', join: 'The events are joined.' },
+    },
+    recategorise: {
+      title: 'Change category',
+      hint: "The event's other reports move with it.",
+      done: 'Moved to {{category}}.',
+    },
     remove: {
       action: 'Remove',
       title: 'Remove this article?',
@@ -49,7 +69,7 @@ export const articles = inBothLanguages({
     },
   },
   bs: {
-    subtitle: 'Svaka izmjena odmah stiže do čitalaca.',
+    subtitle: 'Čitaoci vide izmjenu kad im se aplikacija osvježi.',
     search: 'Pretraži članke',
     filters: {
       category: { label: 'Kategorija', all: 'Sve kategorije' },
@@ -58,6 +78,7 @@ export const articles = inBothLanguages({
     },
     article: 'Članak',
     topic: 'Tema: {{title}}',
+    inTopic: 'Tema',
     sourceDisabled: 'Izvor je isključen',
     flags: { isBreaking: 'Udarna vijest', isTop: 'Glavna vijest' },
     marked: {
@@ -69,7 +90,27 @@ export const articles = inBothLanguages({
       isTop: 'Oznaka glavne vijesti je uklonjena.',
     },
     push: 'Pošalji obavještenje',
-    recategorise: { title: 'Promijeni kategoriju', done: 'Premješteno u kategoriju {{category}}.' },
+    event: {
+      open_one: 'Događaj, {{count}} izvor',
+      open_few: 'Događaj, {{count}} izvora',
+      open_other: 'Događaj, {{count}} izvora',
+      title: 'Članci o ovom događaju',
+      hint: 'Čitaoci ih vide kao jednu karticu. Odvojite članak koji govori o nečem drugom.',
+      part: 'Odvoji',
+      same: 'Već je u ovom događaju',
+      join: {
+        title: 'Spoji s drugim događajem',
+        hint: '„{{title}}“ i ostali članci o tome prelaze u događaj članka koji odaberete, kao i u njegovu temu ako je ima.',
+        choose: 'Odaberite članak.',
+        submit: 'Spoji',
+      },
+      done: { part: 'Članak ima svoju karticu.', join: 'Događaji su spojeni.' },
+    },
+    recategorise: {
+      title: 'Promijeni kategoriju',
+      hint: 'Premještaju se i ostali članci o istom događaju.',
+      done: 'Premješteno u kategoriju {{category}}.',
+    },
     remove: {
       action: 'Ukloni',
       title: 'Ukloniti ovaj članak?',

@@ -6,6 +6,7 @@ export const common = inBothLanguages({
     console: 'Newsroom',
     documentTitle: '{{page}} · Vrelo Newsroom',
     pages: {
+      desk: 'Desk',
       overview: 'Overview',
       articles: 'Articles',
       topics: 'Topics',
@@ -51,7 +52,7 @@ export const common = inBothLanguages({
       action: 'Clear filters',
     },
     actionFailed: "That didn't go through. Check your connection and try again.",
-    notFound: { title: "This page doesn't exist.", action: 'Go to Overview' },
+    notFound: { title: "This page doesn't exist.", action: 'Go to the desk' },
     crash: { title: "This page couldn't be shown.", action: 'Reload' },
   },
   bs: {
@@ -59,6 +60,7 @@ export const common = inBothLanguages({
     console: 'Redakcija',
     documentTitle: '{{page}} · Vrelo redakcija',
     pages: {
+      desk: 'Desk',
       overview: 'Pregled',
       articles: 'Članci',
       topics: 'Teme',
@@ -106,7 +108,7 @@ export const common = inBothLanguages({
       action: 'Ukloni filtere',
     },
     actionFailed: 'Radnja nije uspjela. Provjerite vezu i pokušajte ponovo.',
-    notFound: { title: 'Ova stranica ne postoji.', action: 'Otvori pregled' },
+    notFound: { title: 'Ova stranica ne postoji.', action: 'Otvori desk' },
     crash: { title: 'Ovu stranicu nije moguće prikazati.', action: 'Učitaj ponovo' },
   },
 });

@@ -1,5 +1,6 @@
 export { articles } from './articles';
 export { common } from './common';
+export { desk } from './desk';
 export { overview } from './overview';
 export { fieldFaults, refusals } from './problems';
 export { pushes } from './pushes';

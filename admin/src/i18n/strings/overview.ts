@@ -34,8 +34,8 @@ export const overview = inBothLanguages({
     },
     pushes: {
       label: 'Pushes today',
-      deliveries_one: '{{count, number}} delivery',
-      deliveries_other: '{{count, number}} deliveries',
+      messages_one: '{{count, number}} message sent',
+      messages_other: '{{count, number}} messages sent',
       latest: 'Latest pushes',
       all: 'History',
     },
@@ -84,9 +84,9 @@ export const overview = inBothLanguages({
     },
     pushes: {
       label: 'Obavještenja danas',
-      deliveries_one: '{{count, number}} isporuka',
-      deliveries_few: '{{count, number}} isporuke',
-      deliveries_other: '{{count, number}} isporuka',
+      messages_one: '{{count, number}} poslana poruka',
+      messages_few: '{{count, number}} poslane poruke',
+      messages_other: '{{count, number}} poslanih poruka',
       latest: 'Najnovija obavještenja',
       all: 'Historija',
     },

@@ -22,6 +22,12 @@ export const refusals = inBothLanguages({
       sourceDisabled: "This article's source is disabled, so it can't be pushed.",
       articleTooOld: 'This article is too old to be pushed.',
       alreadySent: 'This article has already been pushed to everyone who can get it now.',
+      noDevices: "Nothing was sent: no device accepts editors' pushes.",
+      hiddenSource: "Nothing was sent: the readers who could get it hide this article's source.",
+      dailyCap: "Nothing was sent: the devices that could get it have had today's five pushes.",
+      quietHours: 'Nothing was sent: from 23:00 to 07:00, only breaking news is pushed.',
+      unconfirmed:
+        'Nothing was sent: an earlier push of this article is unconfirmed. Open this dialog again to send to those devices.',
     } satisfies Record<Reason, string>,
   },
   bs: {
@@ -43,6 +49,13 @@ export const refusals = inBothLanguages({
       sourceDisabled: 'Izvor ovog članka je isključen, pa se obavještenje ne može poslati.',
       articleTooOld: 'Ovaj članak je prestar za obavještenje.',
       alreadySent: 'Ovaj članak je već poslan svima koji ga sada mogu primiti.',
+      noDevices: 'Ništa nije poslano: nijedan uređaj ne prima urednička obavještenja.',
+      hiddenSource: 'Ništa nije poslano: čitaoci koji bi ga primili sakrili su ovaj izvor.',
+      dailyCap:
+        'Ništa nije poslano: uređaji koji bi ga primili danas su već dobili pet obavještenja.',
+      quietHours: 'Ništa nije poslano: od 23:00 do 07:00 šalju se samo udarne vijesti.',
+      unconfirmed:
+        'Ništa nije poslano: ranije slanje ovog članka nije potvrđeno. Ponovo otvorite ovaj prozor da pošaljete i tim uređajima.',
     },
   },
 });

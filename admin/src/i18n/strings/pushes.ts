@@ -9,13 +9,18 @@ export const pushes = inBothLanguages({
     devices_one: '{{count, number}} device',
     devices_other: '{{count, number}} devices',
     kinds: { breaking: "Editor's push", topic: 'Followed topic' },
-    statuses: { sending: 'Still sending', stopped: 'Stopped' },
+    statuses: { sending: 'Still sending', paused: 'Paused', stopped: 'Stopped' },
     history: {
       title: 'History',
       push: 'Push',
       delivered: 'Sent to',
       heldBack: 'Held back',
       failed: 'Not delivered: {{failed, number}}',
+      unconfirmed: 'Unconfirmed: {{unconfirmed, number}}',
+      progress: '{{done, number}} of {{audience, number}} done',
+      openArticle: 'Open the article',
+      articleGone: 'The article is gone',
+      resend: 'Send again',
     },
     none: {
       title: 'No pushes yet.',
@@ -30,8 +35,9 @@ export const pushes = inBothLanguages({
       marked: 'The article is marked as breaking.',
       missesBanner:
         "This article is over {{hours}} hours old, so Home won't show it in the breaking banner.",
-      unconfirmed:
-        "The server didn't confirm the push, but it may be on its way. Look in Pushes, or send it again: no device gets an article twice.",
+      goingOut: 'The push is going out. Pushes shows its progress.',
+      noAnswer:
+        "The server didn't confirm the push, but it may be on its way. Look in Pushes, or send it again: devices that were sent it are left out.",
     },
     text: {
       label: 'Push text',
@@ -42,6 +48,11 @@ export const pushes = inBothLanguages({
     audience: {
       counting: 'Counting the recipients…',
       failed: "Couldn't count the recipients.",
+      nobody: "No device can get this push now, so it won't be sent.",
+      includeUnconfirmed_one:
+        'Also send to {{count, number}} unconfirmed device, which may get it twice',
+      includeUnconfirmed_other:
+        'Also send to {{count, number}} unconfirmed devices, which may get it twice',
       recipients_one: '{{count, number}} recipient',
       recipients_other: '{{count, number}} recipients',
     },
@@ -49,7 +60,8 @@ export const pushes = inBothLanguages({
       none: 'None held back',
       total_one: 'Held back from {{count, number}} device',
       total_other: 'Held back from {{count, number}} devices',
-      alreadySent: 'Already got this article',
+      alreadySent: 'Was sent this article before',
+      unconfirmed: 'Earlier push unconfirmed',
       hiddenSource: 'Source is hidden',
       dailyCap: 'Daily limit reached',
       quietHours: 'Quiet hours, 23:00–07:00',
@@ -61,7 +73,14 @@ export const pushes = inBothLanguages({
       sentToNone: 'No device has got it',
       failed_one: 'Delivery to {{count, number}} device failed.',
       failed_other: 'Delivery to {{count, number}} devices failed.',
-      sending: 'It is still going out. The final figures will be in Pushes.',
+      allUnconfirmed: 'Unconfirmed',
+      unconfirmed_one:
+        "The push service didn't answer for {{count, number}} device. You can send to it again from Pushes.",
+      unconfirmed_other:
+        "The push service didn't answer for {{count, number}} devices. You can send to them again from Pushes.",
+      incomplete: '{{outcome}}. Pushes shows who may have missed it.',
+      sending:
+        'It has paused, and Vrelo tries the other devices in a few minutes. Pushes shows its progress.',
       stopped: 'It was stopped before it reached everyone.',
       done: 'Done',
     },
@@ -76,13 +95,18 @@ export const pushes = inBothLanguages({
     devices_few: '{{count, number}} uređaja',
     devices_other: '{{count, number}} uređaja',
     kinds: { breaking: 'Uredničko', topic: 'Praćena tema' },
-    statuses: { sending: 'Slanje u toku', stopped: 'Zaustavljeno' },
+    statuses: { sending: 'Slanje u toku', paused: 'Pauzirano', stopped: 'Zaustavljeno' },
     history: {
       title: 'Historija',
       push: 'Obavještenje',
       delivered: 'Poslano na',
       heldBack: 'Zadržano',
       failed: 'Neisporučeno: {{failed, number}}',
+      unconfirmed: 'Nepotvrđeno: {{unconfirmed, number}}',
+      progress: 'Obrađeno {{done, number}} od {{audience, number}}',
+      openArticle: 'Otvori članak',
+      articleGone: 'Članka više nema',
+      resend: 'Pošalji ponovo',
     },
     none: {
       title: 'Još nema obavještenja.',
@@ -97,8 +121,9 @@ export const pushes = inBothLanguages({
       marked: 'Članak je označen kao udarna vijest.',
       missesBanner:
         'Članak je stariji od {{hours}} sati, pa se neće prikazati u traci udarnih vijesti na početnom ekranu.',
-      unconfirmed:
-        'Server nije potvrdio slanje, ali obavještenje je možda na putu. Provjerite u Obavještenjima ili pošaljite ponovo: nijedan uređaj ne dobija isti članak dvaput.',
+      goingOut: 'Slanje je u toku. Pratite ga u Obavještenjima.',
+      noAnswer:
+        'Server nije potvrdio slanje, ali obavještenje je možda na putu. Provjerite u Obavještenjima ili pošaljite ponovo: preskaču se uređaji kojima je već poslano.',
     },
     text: {
       label: 'Tekst obavještenja',
@@ -109,6 +134,13 @@ export const pushes = inBothLanguages({
     audience: {
       counting: 'Brojanje primalaca…',
       failed: 'Primaoce nije moguće prebrojati.',
+      nobody: 'Nijedan uređaj sada ne može primiti ovo obavještenje, pa neće biti poslano.',
+      includeUnconfirmed_one:
+        'Pošalji i na {{count, number}} nepotvrđeni uređaj, koji ga može dobiti dvaput',
+      includeUnconfirmed_few:
+        'Pošalji i na {{count, number}} nepotvrđena uređaja, koji ga mogu dobiti dvaput',
+      includeUnconfirmed_other:
+        'Pošalji i na {{count, number}} nepotvrđenih uređaja, koji ga mogu dobiti dvaput',
       recipients_one: '{{count, number}} primalac',
       recipients_few: '{{count, number}} primaoca',
       recipients_other: '{{count, number}} primalaca',
@@ -118,7 +150,8 @@ export const pushes = inBothLanguages({
       total_one: 'Zadržano za {{count, number}} uređaj',
       total_few: 'Zadržano za {{count, number}} uređaja',
       total_other: 'Zadržano za {{count, number}} uređaja',
-      alreadySent: 'Članak je već primljen',
+      alreadySent: 'Članak je već poslan',
+      unconfirmed: 'Ranije slanje nije potvrđeno',
       hiddenSource: 'Izvor je skriven',
       dailyCap: 'Dostignut dnevni limit',
       quietHours: 'Noćni mir, 23:00–07:00',
@@ -132,7 +165,16 @@ export const pushes = inBothLanguages({
       failed_one: 'Isporuka nije uspjela za {{count, number}} uređaj.',
       failed_few: 'Isporuka nije uspjela za {{count, number}} uređaja.',
       failed_other: 'Isporuka nije uspjela za {{count, number}} uređaja.',
-      sending: 'Slanje još traje. Konačni brojevi bit će u Obavještenjima.',
+      allUnconfirmed: 'Nepotvrđeno',
+      unconfirmed_one:
+        'Servis za slanje nije odgovorio za {{count, number}} uređaj. Slanje možete ponoviti u Obavještenjima.',
+      unconfirmed_few:
+        'Servis za slanje nije odgovorio za {{count, number}} uređaja. Slanje možete ponoviti u Obavještenjima.',
+      unconfirmed_other:
+        'Servis za slanje nije odgovorio za {{count, number}} uređaja. Slanje možete ponoviti u Obavještenjima.',
+      incomplete: '{{outcome}}. U Obavještenjima piše do koga možda nije stiglo.',
+      sending:
+        'Slanje je pauzirano, a ostale uređaje Vrelo će pokušati za nekoliko minuta. Pratite ga u Obavještenjima.',
       stopped: 'Slanje je zaustavljeno prije nego što je stiglo do svih.',
       done: 'Gotovo',
     },

@@ -15,6 +15,8 @@ export const signIn = inBothLanguages({
     resendIn: 'New code in {{seconds}} s',
     otherAddress: 'Change address',
     problems: SIGN_IN_PROBLEMS.en,
+    waitMinutes: 'Too many tries. Try again in {{minutes}} min.',
+    waitHours: 'Too many tries. Try again in {{hours}} h.',
     noAccess: {
       title: 'You have no access',
       detail:
@@ -37,6 +39,8 @@ export const signIn = inBothLanguages({
     resendIn: 'Novi kod za {{seconds}} s',
     otherAddress: 'Druga adresa',
     problems: SIGN_IN_PROBLEMS.bs,
+    waitMinutes: 'Previše pokušaja. Pokušajte ponovo za {{minutes}} min.',
+    waitHours: 'Previše pokušaja. Pokušajte ponovo za {{hours}} h.',
     noAccess: {
       title: 'Nemate pristup',
       detail:

@@ -2,7 +2,7 @@ import { inBothLanguages } from '@vrelo/core';
 
 export const topics = inBothLanguages({
   en: {
-    subtitle: 'Articles about one story, which readers can follow.',
+    subtitle: 'The events of one developing matter, which readers can follow.',
     search: 'Search topics',
     columns: {
       topic: 'Topic',
@@ -13,6 +13,13 @@ export const topics = inBothLanguages({
       category: 'Category',
     },
     status: { any: 'Active and archived', active: 'Active', archived: 'Archived' },
+    sort: { label: 'Order', time: 'Latest first', size: 'Largest first' },
+    eventCount_one: '{{count, number}} event',
+    eventCount_other: '{{count, number}} events',
+    sameEvent: 'The same event',
+    similar: 'Similar',
+    leftOut_one: '{{count}} chosen article had been removed, and is left out.',
+    leftOut_other: '{{count}} chosen articles had been removed, and are left out.',
     empty: {
       title: 'No topics yet.',
       hint: 'They appear when several portals report the same story. You can also make one.',
@@ -40,8 +47,9 @@ export const topics = inBothLanguages({
     },
     takeOut: {
       action: 'Take out of topic',
-      title: 'Take out the last article?',
-      hint: 'A topic without articles is deleted, and its followers lose it. The article itself stays.',
+      eventAction: 'Take the whole event out of topic',
+      title: 'Take out all that is left?',
+      hint: 'A topic without articles is deleted, and its followers lose it. The articles themselves stay.',
       submit: 'Take out and delete topic',
     },
     done: {
@@ -50,10 +58,11 @@ export const topics = inBothLanguages({
       rename: 'The topic is renamed.',
       merge: 'The topics are merged.',
       takeOut: 'Taken out of the topic.',
+      takeOutEvent: 'The event is taken out of the topic.',
     },
   },
   bs: {
-    subtitle: 'Tema okuplja članke o istom događaju, a čitaoci je mogu pratiti.',
+    subtitle: 'Tema okuplja događaje jedne priče koja se razvija, a čitaoci je mogu pratiti.',
     search: 'Pretraži teme',
     columns: {
       topic: 'Tema',
@@ -64,6 +73,15 @@ export const topics = inBothLanguages({
       category: 'Kategorija',
     },
     status: { any: 'Aktivne i arhivirane', active: 'Aktivna', archived: 'Arhivirana' },
+    sort: { label: 'Redoslijed', time: 'Prvo najnovije', size: 'Prvo najveće' },
+    eventCount_one: '{{count, number}} događaj',
+    eventCount_few: '{{count, number}} događaja',
+    eventCount_other: '{{count, number}} događaja',
+    sameEvent: 'Isti događaj',
+    similar: 'Slično',
+    leftOut_one: '{{count}} odabrani članak je u međuvremenu uklonjen, pa je izostavljen.',
+    leftOut_few: '{{count}} odabrana članka su u međuvremenu uklonjena, pa su izostavljena.',
+    leftOut_other: '{{count}} odabranih članaka je u međuvremenu uklonjeno, pa su izostavljeni.',
     empty: {
       title: 'Još nema tema.',
       hint: 'Nastaju kad više portala objavi istu vijest. Možete ih napraviti i sami.',
@@ -91,8 +109,9 @@ export const topics = inBothLanguages({
     },
     takeOut: {
       action: 'Ukloni iz teme',
-      title: 'Ukloniti posljednji članak iz teme?',
-      hint: 'Tema bez članaka se briše i pratioci je gube. Sam članak ostaje.',
+      eventAction: 'Ukloni cijeli događaj iz teme',
+      title: 'Ukloniti sve što je ostalo u temi?',
+      hint: 'Tema bez članaka se briše i pratioci je gube. Sami članci ostaju.',
       submit: 'Ukloni i obriši temu',
     },
     done: {
@@ -101,6 +120,7 @@ export const topics = inBothLanguages({
       rename: 'Tema je preimenovana.',
       merge: 'Teme su spojene.',
       takeOut: 'Članak je uklonjen iz teme.',
+      takeOutEvent: 'Događaj je uklonjen iz teme.',
     },
   },
 });

@@ -1,0 +1,97 @@
+import { inBothLanguages } from '@vrelo/core';
+
+export const desk = inBothLanguages({
+  en: {
+    banner: {
+      title: 'Breaking banner',
+      none: "Readers see none. A story's lightning puts it here.",
+    },
+    top: {
+      title: 'Top stories',
+      hint: 'As on Home. Equal points go to the wider coverage.',
+      none: 'No articles from the last 24 hours.',
+    },
+    points: {
+      total_one: '{{count}} point:',
+      total_other: '{{count}} points:',
+      breaking: '{{points}} as breaking',
+      top: '{{points}} as a top story',
+      sources_one: '{{points}} for {{count}} source',
+      sources_other: '{{points}} for {{count}} sources',
+      freshness: '{{points}} for freshness',
+      afterBanner: 'Second, so as not to repeat the banner.',
+    },
+    pushed: 'Pushed',
+    rising: {
+      title: 'Rising',
+      hint: 'Most new sources in the last hour.',
+      gained_one: '+{{count}} source in an hour',
+      gained_other: '+{{count}} sources in an hour',
+      none: 'Nothing is rising.',
+    },
+    suggestions: {
+      title: 'Suggestions',
+      hint: 'Either answer is final.',
+      merge: { question: 'One topic?', accept: 'Merge' },
+      join: { question: 'Part of this topic?', accept: 'Add to the topic' },
+      dismiss: 'Dismiss',
+      dismissed: "Dismissed. It won't be suggested again.",
+      none: 'Nothing to decide.',
+    },
+    digest: {
+      action: 'Preview the digest',
+      title: 'The digest as it would go out now',
+      subject: 'Subject:',
+      none: 'No digest would go out now.',
+      noneHint: 'It needs at least {{least}} articles from the last 24 hours.',
+    },
+  },
+  bs: {
+    banner: {
+      title: 'Traka udarne vijesti',
+      none: 'Čitaoci je sada ne vide. Vijest ovdje postavljate munjom.',
+    },
+    top: {
+      title: 'Glavne vijesti',
+      hint: 'Kao na početnom ekranu. Uz iste bodove prednost ima više izvora.',
+      none: 'Nema članaka iz posljednja 24 sata.',
+    },
+    points: {
+      total_one: '{{count}} bod:',
+      total_few: '{{count}} boda:',
+      total_other: '{{count}} bodova:',
+      breaking: '{{points}} kao udarna',
+      top: '{{points}} kao glavna',
+      sources_one: '{{points}} za {{count}} izvor',
+      sources_few: '{{points}} za {{count}} izvora',
+      sources_other: '{{points}} za {{count}} izvora',
+      freshness: '{{points}} za svježinu',
+      afterBanner: 'Druga je da ne bi ponavljala traku.',
+    },
+    pushed: 'Poslano',
+    rising: {
+      title: 'U porastu',
+      hint: 'Najviše novih izvora u posljednjem satu.',
+      gained_one: '+{{count}} izvor za sat',
+      gained_few: '+{{count}} izvora za sat',
+      gained_other: '+{{count}} izvora za sat',
+      none: 'Ništa nije u porastu.',
+    },
+    suggestions: {
+      title: 'Prijedlozi',
+      hint: 'Svaki odgovor je konačan.',
+      merge: { question: 'Ista tema?', accept: 'Spoji' },
+      join: { question: 'Pripada li ovoj temi?', accept: 'Dodaj u temu' },
+      dismiss: 'Odbaci',
+      dismissed: 'Prijedlog je odbačen i neće se ponoviti.',
+      none: 'Nema prijedloga.',
+    },
+    digest: {
+      action: 'Pogledaj dnevni pregled',
+      title: 'Dnevni pregled kakav bi sada bio poslan',
+      subject: 'Naslov:',
+      none: 'Dnevni pregled sada ne bi bio poslan.',
+      noneHint: 'Potrebna su najmanje {{least}} članka iz posljednja 24 sata.',
+    },
+  },
+});
