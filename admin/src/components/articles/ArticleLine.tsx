@@ -8,7 +8,7 @@ import { useAllSources } from '../../hooks/sources';
 import { Badge } from '../ui/Badge';
 import { OutsideLink } from '../ui/Links';
 import { SourceMark } from '../ui/SourceMark';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 import { tinted } from '../ui/tone';
 import type { TaskButtonProps } from './ArticleTaskDialog';
 import { CATEGORY_ICONS } from './CategoryPill';
@@ -36,7 +36,7 @@ export function ArticleLine({ article, children, isPlain }: ArticleLineProps) {
             {source && <SourceMark source={source} size={16} />}
             {source?.name ?? article.sourceId}
           </span>
-          <TimeAgo time={article.publishedAt} />
+          <ElapsedTime time={article.publishedAt} />
           {source?.enabled === false && <Badge tone="caution">{t('sourceDisabled')}</Badge>}
           {article.isBreaking && (
             <Badge tone="bad" icon={Zap}>

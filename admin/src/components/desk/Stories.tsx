@@ -11,7 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { PageLink } from '../ui/Links';
 import { Notice } from '../ui/Notice';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 
 interface BannerProps {
   entry: DeskEntry | null;
@@ -152,7 +152,7 @@ function Story({ entry: { article, pushedAt }, note, onTask }: StoryProps) {
             <TopicLink article={article} isShort />
             {pushedAt !== null && (
               <Badge tone="good" icon={BellRing}>
-                {t('pushed')} <TimeAgo time={pushedAt} />
+                {t('pushed')} <ElapsedTime time={pushedAt} />
               </Badge>
             )}
           </ArticleLine>

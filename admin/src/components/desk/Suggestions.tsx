@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 
 export function Suggestions() {
   const { t } = useTranslation('desk', { keyPrefix: 'suggestions' });
@@ -92,7 +92,7 @@ function TopicLine({ topic: { id, title, articleCount, lastArticleAt } }: TopicL
         {title}
       </Link>
       <p className="mt-0.5 text-xs text-muted">
-        {t('articleCount', { count: articleCount })} · <TimeAgo time={lastArticleAt} />
+        {t('articleCount', { count: articleCount })} · <ElapsedTime time={lastArticleAt} />
       </p>
     </div>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { formatNumber } from '../../i18n/i18n';
 import { IconTile, type IconTileProps } from '../ui/Badge';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 import { enabledFeeds } from './Health';
 
 interface FiguresProps {
@@ -33,7 +33,9 @@ export function Figures({ overview }: FiguresProps) {
         icon={Clock}
         tone="bih"
         label={t('ingestion.label')}
-        figure={lastIngestion ? <TimeAgo time={lastIngestion.startedAt} /> : t('ingestion.never')}
+        figure={
+          lastIngestion ? <ElapsedTime time={lastIngestion.startedAt} /> : t('ingestion.never')
+        }
         detail={t('ingestion.added', { count: lastIngestion?.addedCount ?? 0 })}
       />
       <StatCard

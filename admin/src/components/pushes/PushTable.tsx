@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { OutsideLink, PageLink } from '../ui/Links';
 import { Notice } from '../ui/Notice';
 import { Table } from '../ui/Table';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 import { HeldBackList } from './Audience';
 
 const COLUMN_CLASSES = {
@@ -73,7 +73,7 @@ export function PushLine({ push: { articleId, text, kind, status, isPaused, sent
       <p className="mt-1 flex min-h-6 flex-wrap items-center gap-x-2.5 gap-y-1 text-xs text-muted">
         <Badge {...KINDS[kind]}>{t(`kinds.${kind}`)}</Badge>
         {state !== 'sent' && <Badge tone="caution">{t(`statuses.${state}`)}</Badge>}
-        <TimeAgo time={sentAt} />
+        <ElapsedTime time={sentAt} />
         {article === null && t('history.articleGone')}
         {article && (
           <OutsideLink

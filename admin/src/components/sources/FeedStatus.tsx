@@ -4,7 +4,7 @@ import { CircleAlert, CircleCheck, Clock, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 
 /** Longer than a weekend with a holiday on either side. */
 const STALE_AGE = 5 * DAY;
@@ -34,7 +34,7 @@ export function FeedStatus({ health }: FeedStatusProps) {
           <FeedFaultText fault={failure.fault} detail={failure.detail} />
         </span>
         {t(lastSuccessAt === null ? 'health.neverWorked' : 'health.lastWorked')}{' '}
-        {lastSuccessAt !== null && <TimeAgo time={lastSuccessAt} />}
+        {lastSuccessAt !== null && <ElapsedTime time={lastSuccessAt} />}
         {` · ${t('health.nextTry', { time: formatTimeOfDay(failure.retryAt) })}`}
       </StatusLine>
     );
@@ -50,14 +50,14 @@ export function FeedStatus({ health }: FeedStatusProps) {
   if (newestItemAt !== null && checkedAt - newestItemAt > STALE_AGE) {
     return (
       <StatusLine state="stale">
-        {t('health.staleHint')} <TimeAgo time={newestItemAt} />.
+        {t('health.staleHint')} <ElapsedTime time={newestItemAt} />.
       </StatusLine>
     );
   }
   return (
     <StatusLine state="working">
       {t('common:articleCount', { count: itemCount })} · {t('health.checked')}{' '}
-      <TimeAgo time={checkedAt} />
+      <ElapsedTime time={checkedAt} />
       {health.waitingCount > 0 && ` · ${t('health.backlog', { number: health.waitingCount })}`}
       {skipped && ` · ${skipped}`}
     </StatusLine>

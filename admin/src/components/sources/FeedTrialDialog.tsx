@@ -17,7 +17,7 @@ import { Callout } from '../ui/Callout';
 import { Dialog } from '../ui/Dialog';
 import { OutsideLink } from '../ui/Links';
 import { Loaded } from '../ui/Loaded';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 import { FeedFaultText } from './FeedStatus';
 import { FoundFeeds } from './FoundFeeds';
 
@@ -136,7 +136,7 @@ function TrialItemLine({ item }: TrialItemLineProps) {
           <CategoryPill category={item.category} />
           {item.videoUrl && <Badge icon={Play}>{t('trial.video')}</Badge>}
           <span className="mr-auto">
-            <TimeAgo time={item.publishedAt} />
+            <ElapsedTime time={item.publishedAt} />
           </span>
           <Badge tone={FATE_TONES[item.fate]}>{t(`trial.fates.${item.fate}`)}</Badge>
         </div>

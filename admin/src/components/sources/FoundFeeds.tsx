@@ -4,7 +4,7 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { OutsideLink, shortAddress } from '../ui/Links';
 import { Loaded } from '../ui/Loaded';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 
 interface FoundFeedsProps {
   homeUrl: string;
@@ -34,7 +34,7 @@ export function FoundFeeds({ homeUrl, onChoose }: FoundFeedsProps) {
                     </OutsideLink>
                     <p className="text-xs leading-5 text-muted">
                       {t('common:articleCount', { count: itemCount })} · {t('search.newest')}{' '}
-                      <TimeAgo time={newestItemAt} />
+                      <ElapsedTime time={newestItemAt} />
                       {!hasSummaries && ` · ${t('search.headlinesOnly')}`}
                     </p>
                   </div>

@@ -11,7 +11,7 @@ import { SearchField } from '../ui/Filters';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Pager } from '../ui/Pager';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 
 interface ArticlePickerProps {
   value: ListedArticle[];
@@ -111,7 +111,7 @@ function ArticleDetails({ article, remark }: ArticleDetailsProps) {
   const place = remark || (article.topicTitle && t('nowIn', { title: article.topicTitle }));
   return (
     <>
-      {source?.name} · <TimeAgo time={article.publishedAt} />
+      {source?.name} · <ElapsedTime time={article.publishedAt} />
       {place && ` · ${place}`}
     </>
   );
@@ -143,7 +143,7 @@ export function TopicPicker({ value, onChange, mergedId }: TopicPickerProps) {
       detailsOf={({ id, status, articleCount, lastArticleAt }) => (
         <>
           {t(id === mergedId ? 'thisTopic' : `status.${status}`)} ·{' '}
-          {t('common:articleCount', { count: articleCount })} · <TimeAgo time={lastArticleAt} />
+          {t('common:articleCount', { count: articleCount })} · <ElapsedTime time={lastArticleAt} />
         </>
       )}
     />

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { IconButton } from '../ui/Button';
-import { TimeAgo } from '../ui/TimeAgo';
+import { ElapsedTime } from '../ui/ElapsedTime';
 import { Table } from '../ui/Table';
 import { Coverage, StatusBadge } from './TopicBadges';
 import { TOPIC_TASKS, type TopicTask } from './TopicTaskDialog';
@@ -46,7 +46,7 @@ function columnsOf(
     {
       id: 'latest',
       header: t('columns.latest'),
-      cell: ({ row }) => <TimeAgo time={row.original.lastArticleAt} />,
+      cell: ({ row }) => <ElapsedTime time={row.original.lastArticleAt} />,
     },
     {
       id: 'status',

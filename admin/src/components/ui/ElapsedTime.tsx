@@ -3,12 +3,12 @@ import { formatAge, formatDay, formatTimeOfDay } from '@vrelo/core/dates';
 import { useTranslation } from 'react-i18next';
 import { inSarajevo, useNow } from '../../hooks/time';
 
-interface TimeAgoProps {
+interface ElapsedTimeProps {
   time: number;
 }
 
 /** How long ago, with the day and the time as its tooltip. */
-export function TimeAgo({ time }: TimeAgoProps) {
+export function ElapsedTime({ time }: ElapsedTimeProps) {
   const { t, i18n } = useTranslation();
   const now = useNow(MINUTE);
   return (
