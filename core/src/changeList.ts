@@ -9,8 +9,6 @@ export const changeSchema = articleFields
     eventId: articleFields.shape.eventId,
     /** Of the whole event as this change left it, the first to report first. */
     eventSourceIds: articleFields.shape.eventSourceIds,
-    /** Also that of the topic's other articles, which are not announced for it. */
-    sourceCount: articleFields.shape.sourceCount.optional(),
     /** An `updated` article may have moved: `category` is always where it is now. */
     kind: z.enum(['added', 'updated', 'removed']),
   });

@@ -91,7 +91,7 @@ test('a new source rewrites no earlier member, and each is announced only as it 
   await expectConsistentNews(NOW);
   const { changes } = await dataOf(refs.changeList);
   expect(changes.filter(({ kind }) => kind !== 'added')).toMatchObject([{ id: drafts[0].id }]);
-  expect(changes.map(({ sourceCount }) => sourceCount)).toEqual([1, 2, 2, 3, 4, 5]);
+  expect(changes.map(({ eventSourceIds }) => eventSourceIds.length)).toEqual([1, 2, 2, 3, 4, 5]);
 });
 
 test("a source's second article on a topic rewrites no other member", async () => {
