@@ -26,8 +26,9 @@ async function expireArticles(now: number): Promise<void> {
   for await (const page of inPages(expired.select('publishedAt'))) {
     await writeNews(now, async (edit) => {
       edit.isUnannounced = true;
-      const absentIds = await edit.articles.documents.absentAmong(idsOf(page));
-      for (const { id } of page) if (!absentIds.includes(id)) await edit.articles.remove(id);
+      const { articles } = edit;
+      await articles.find(idsOf(page));
+      for (const { id } of page) if (articles.documents.exists(id)) await articles.remove(id);
     });
   }
 }

@@ -66,7 +66,8 @@ export class Articles {
   /** Adds the drafts that were never stored, each as its own event, and returns their rows. */
   async add(drafts: readonly ArticleDraft[]): Promise<Row[]> {
     const unseenIds = drafts.map(({ id }) => id).filter((id) => !this.rows.get(id));
-    const unstoredIds = await this.documents.absentAmong(unseenIds);
+    await this.documents.find(unseenIds);
+    const unstoredIds = unseenIds.filter((id) => !this.documents.exists(id));
     const newIds = new Set(await this.tombstones.absentAmong(unstoredIds));
     const added = [];
     for (const draft of drafts.filter(({ id }) => newIds.has(id))) {

@@ -40,6 +40,11 @@ export class Documents<T extends DocumentData> {
     return this.changes.has(id) ? this.changes.get(id) : this.asRead.get(id);
   }
 
+  /** Among those that were read or put, the bad ones too. */
+  exists(id: string): boolean {
+    return this.get(id) !== undefined || this.bad.has(id);
+  }
+
   /** Without this transaction's changes. */
   stored(id: string): T | undefined {
     return this.asRead.get(id);
@@ -68,7 +73,7 @@ export class Documents<T extends DocumentData> {
   async absentAmong(ids: readonly string[]): Promise<string[]> {
     const unread = uniq(ids).filter((id) => !this.isKnown(id));
     await this.remember(await this.matching(FieldPath.documentId(), unread), unread);
-    return ids.filter((id) => !this.get(id) && !this.bad.has(id));
+    return ids.filter((id) => !this.exists(id));
   }
 
   /** Makes known every document whose `field` is one of `values`. */
