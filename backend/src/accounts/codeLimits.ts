@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { setting } from '../config';
-import { keptUntil } from '../db/keptUntil';
+import { keptUntil } from '../db/firestore';
 import { allowances, readAllowance, type Allowance } from '../limits/allowances';
 import { localDay } from '../localDay';
 import { Refusal } from '../triggers/Refusal';

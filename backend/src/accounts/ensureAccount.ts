@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_DIGEST_HOUR, emailSchema, HOME_TIME_ZONE, type Profile } from '@vrelo/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '../db/firestore';
 import { addressRef, profileRef } from './refs';
 
 type Locale = Pick<Profile, 'language' | 'timezone'>;

@@ -2,8 +2,7 @@ import { PATHS } from '@vrelo/core';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import pMap from 'p-map';
 import * as z from 'zod';
-import { db } from '../db/firestore';
-import { inTransaction } from '../db/transaction';
+import { db, inTransaction } from '../db/firestore';
 import { forgetAccountOnDevices } from '../push/deviceFollows';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 

@@ -2,7 +2,7 @@ import { MINUTE, type Language, type verifyCode } from '@vrelo/core';
 import { getAuth } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 import type * as z from 'zod';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '../db/firestore';
 import { MailError, mailFaultOf } from '../mail/failures';
 import { sendMail } from '../mail/sendMail';
 import { Refusal } from '../triggers/Refusal';

@@ -3,7 +3,7 @@ import { instantSchema } from '@vrelo/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { refs } from './refs';
-import { inTransaction } from './transaction';
+import { inTransaction } from './firestore';
 
 const leaseSchema = z.object({ holder: z.string(), expiresAt: instantSchema });
 

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { profileRef } from '../accounts/refs';
 import { setting } from '../config';
-import { inPages } from '../db/inPages';
+import { inPages } from '../db/firestore';
 import { MailError, type MailFault } from '../mail/failures';
 import { withBulkMailer, type SendMail } from '../mail/sendMail';
 import { digestMail } from './digestMail';

@@ -9,9 +9,7 @@ import {
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
-import { db } from '../db/firestore';
-import { inPages } from '../db/inPages';
-import { readAll } from '../db/readAll';
+import { db, inPages, readAll } from '../db/firestore';
 import { localDay } from '../localDay';
 import { digests, subscribers } from './records';
 

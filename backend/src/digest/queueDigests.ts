@@ -1,7 +1,5 @@
 import { DAY, instantSchema, type DigestRecord, type Profile } from '@vrelo/core';
-import { db } from '../db/firestore';
-import { keptUntil } from '../db/keptUntil';
-import { readAll } from '../db/readAll';
+import { db, keptUntil, readAll } from '../db/firestore';
 import { dueReaders, morningOf } from './dueReaders';
 import type { Edition } from './edition';
 import { digestRef, queueMarkRef } from './records';

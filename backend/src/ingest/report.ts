@@ -2,7 +2,7 @@ import { ingestionReportSchema, type FeedHealth, type IngestionReport } from '@v
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../db/badDocuments';
 import { refs } from '../db/refs';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '../db/firestore';
 
 /** Empty if the last report is missing or damaged. */
 export async function readHealth(): Promise<FeedHealth[]> {

@@ -1,12 +1,11 @@
 import { newestFirst } from '@vrelo/core';
 import * as z from 'zod';
 import { unpackDocument } from '../db/badDocuments';
-import { db } from '../db/firestore';
+import { db, readAll } from '../db/firestore';
 import { pack } from '../db/packed';
-import { readAll } from '../db/readAll';
 import { refs } from '../db/refs';
 import type { ArticleDraft } from '../feeds/draft';
-import { contentHashOf } from '../news/contentHash';
+import { contentHashOf } from '../news/shards/row';
 import { isExpired } from '../news/stored';
 
 const feedMemorySchema = z.object({

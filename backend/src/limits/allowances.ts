@@ -1,8 +1,7 @@
 import { DAY, HOUR, instantSchema } from '@vrelo/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from '../db/firestore';
-import { keptUntil } from '../db/keptUntil';
+import { db, keptUntil } from '../db/firestore';
 import { keyedHash } from '../keyedHash';
 
 const ALLOWANCES = {

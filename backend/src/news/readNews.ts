@@ -8,8 +8,7 @@ import {
 } from '@vrelo/core';
 import { difference, sortBy } from 'es-toolkit';
 import { parseDocuments } from '../db/badDocuments';
-import { db } from '../db/firestore';
-import { readAll, type Reader } from '../db/readAll';
+import { db, readAll, type Reader } from '../db/firestore';
 import { refs } from '../db/refs';
 import { readManifest, type Manifest } from './shards/manifest';
 import type { Row } from './shards/row';

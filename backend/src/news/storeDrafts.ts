@@ -1,10 +1,9 @@
 import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import { batchesOf } from './batches';
-import { contentHashOf } from './contentHash';
 import { editorChoicesOf, keepDoubts } from './doubts';
 import { mergeTopics } from './editTopics';
-import type { Row } from './shards/row';
+import { contentHashOf, type Row } from './shards/row';
 import { isExpired, MissingError } from './stored';
 import { writeNews, type NewsEdit } from './writeNews';
 

@@ -1,4 +1,4 @@
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '../db/firestore';
 import { isBehind, rebuildNextRows, startRebuild } from './rebuildSteps';
 import { readManifest } from './shards/manifest';
 import { NewsEdit } from './writer/NewsEdit';

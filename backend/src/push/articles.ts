@@ -1,8 +1,7 @@
 import { sourceSchema, type Article } from '@vrelo/core';
 import { uniq } from 'es-toolkit';
 import { parseDocuments } from '../db/badDocuments';
-import { db } from '../db/firestore';
-import { readAll } from '../db/readAll';
+import { db, readAll } from '../db/firestore';
 import { refs } from '../db/refs';
 import { readArticles } from '../news/readNews';
 

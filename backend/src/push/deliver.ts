@@ -10,7 +10,7 @@ import {
 import { error as logError } from 'firebase-functions/logger';
 import * as z from 'zod';
 import { parseDocument } from '../db/badDocuments';
-import { inTransaction } from '../db/transaction';
+import { inTransaction } from '../db/firestore';
 import { deviceSchema, dormantDeviceSchema, followFields, type Device } from './device';
 import { ledgerWithout, type Ledger } from './ledger';
 import type { PushMessage, PushOutcome, PushSender } from './pushSender';

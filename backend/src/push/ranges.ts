@@ -9,8 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { parseDocuments } from '../db/badDocuments';
-import { db } from '../db/firestore';
-import { keptUntil } from '../db/keptUntil';
+import { db, keptUntil } from '../db/firestore';
 import {
   BATCH_SIZE,
   claimBatch,

@@ -2,7 +2,7 @@ import { articleFields, otherOwnerOf, siteOf, type Source } from '@vrelo/core';
 import { intersectionBy } from 'es-toolkit';
 import type * as z from 'zod';
 import { parseDocuments } from '../db/badDocuments';
-import { inPages } from '../db/inPages';
+import { inPages } from '../db/firestore';
 import { refs } from '../db/refs';
 import { batchesOf } from '../news/batches';
 import { writeNews } from '../news/writeNews';

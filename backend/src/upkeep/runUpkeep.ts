@@ -1,5 +1,5 @@
 import { ARTICLE_RETENTION, MINUTE, TOPIC_ARCHIVE_AGE } from '@vrelo/core';
-import { inPages } from '../db/inPages';
+import { inPages } from '../db/firestore';
 import { refs } from '../db/refs';
 import type { StoredTopic } from '../news/stored';
 import { writeNews, type NewsEdit } from '../news/writeNews';

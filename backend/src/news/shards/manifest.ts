@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { pack, unpack } from '../../db/packed';
-import { readAll, type Reader } from '../../db/readAll';
+import { readAll, type Reader } from '../../db/firestore';
 import { refs } from '../../db/refs';
 import { topicChoicesSchema } from '../stored';
 import { SHARD_FORMAT } from './row';

@@ -1,7 +1,8 @@
 import { pick } from 'es-toolkit';
 import * as z from 'zod';
+import { fingerprintOf } from '../../db/fingerprint';
+import type { ArticleContent } from '../../feeds/draft';
 import { articleTermsOf, articleTermsSchema } from '../../topics/articleTerms';
-import { contentHashOf } from '../contentHash';
 import { storedArticleSchema, type StoredArticle } from '../stored';
 
 /** Raise it with any change to a row, its stems or the manifest, and the next run rebuilds them. */
@@ -41,4 +42,11 @@ export function rowOf(article: Omit<StoredArticle, 'revision'>, earlier?: Row): 
       ? earlier.terms
       : articleTermsOf(article.title, article.summary);
   return { ...pick(article, COPIED_FIELDS), contentHash, terms };
+}
+
+export function contentHashOf(content: ArticleContent): string {
+  const { url, title, summary, imageUrl, videoUrl, aliases = [] } = content;
+  return fingerprintOf(
+    JSON.stringify([url, title, summary, imageUrl, videoUrl, aliases.toSorted()]),
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import { parseDocument } from '../../db/badDocuments';
-import { readAll } from '../../db/readAll';
+import { readAll } from '../../db/firestore';
 
 /** The most that Firestore's `in` filter takes. */
 const VALUES_PER_QUERY = 30;

@@ -1,7 +1,6 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
-import { db } from './firestore';
-import { inTransaction } from './transaction';
+import { db, inTransaction } from './firestore';
 
 const counter = db.doc('server/counter');
 
