@@ -139,10 +139,12 @@ describe('two topics that turn out to be one matter', () => {
     ids = await fieldOf('topicId', [snow[0], vague[0]]);
   });
 
-  test('merge, and the emptied one leads to the other', async () => {
+  test('merge, the emptied one leads to the other, and readers hear of it', async () => {
     const [topicId] = await fieldOf('topicId', await nextReport());
     expect(await mergedInto()).toEqual(ids.map((id) => (id === topicId ? null : topicId)));
     expect(await storedTopic(topicId)).toMatchObject({ articleCount: 5, eventCount: 2 });
+    const { changes } = await dataOf(refs.changeList);
+    expect(changes.at(-1)).toMatchObject({ kind: 'updated', topicId });
     expect(await listDoubts()).toEqual([]);
     await expectConsistentNews(NOW);
   });

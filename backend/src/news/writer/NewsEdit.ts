@@ -17,7 +17,7 @@ const BAD_ARTICLES_WATCHED = 200;
 /** A change to any other field is no reason for a reader to download the article again. */
 const ANNOUNCED_FIELDS = [
   ...['url', 'sourceId', 'title', 'summary', 'imageUrl', 'videoUrl'],
-  ...['category', 'eventId', 'isBreaking', 'isTop'],
+  ...['category', 'eventId', 'topicId', 'isBreaking', 'isTop'],
 ];
 
 const announcementSchema = changeSchema.omit({ number: true });
@@ -134,7 +134,7 @@ export class NewsEdit {
   }
 
   private async announcements(): Promise<Announcement[]> {
-    const changes = this.articles.changes().filter((change) => this.concernsReaders(change));
+    const changes = this.articles.changes().filter(concernsReaders);
     const news = changes.flatMap(({ before, after }) => {
       const kind = !after ? 'removed' : before ? 'updated' : 'added';
       return before || after ? [announcementSchema.parse({ ...(after ?? before), kind })] : [];
@@ -146,23 +146,10 @@ export class NewsEdit {
     }));
   }
 
-  private concernsReaders(change: ArticleChange): boolean {
-    const { before, after } = change;
-    if (!before || !after) return true;
-    const shown = (article: Record<string, unknown>) => pick(article, ANNOUNCED_FIELDS);
-    return (
-      !isEqual(shown(before), shown(after)) ||
-      difference(before.eventSourceIds, after.eventSourceIds).length > 0 ||
-      (before.topicId !== after.topicId && !this.cameByMerge(change))
-    );
-  }
-
-  private cameByMerge({ before }: ArticleChange): boolean {
-    return Boolean(this.topics.documents.get(before?.topicId ?? '')?.mergedInto);
-  }
-
   private newsForFollowers() {
-    const changes = this.articles.changes().filter((change) => !this.cameByMerge(change));
+    const cameByMerge = ({ before }: ArticleChange) =>
+      this.topics.documents.get(before?.topicId ?? '')?.mergedInto;
+    const changes = this.articles.changes().filter((change) => !cameByMerge(change));
     return compact(changes.map(({ after }) => after)).filter(
       ({ id, sourceId }) =>
         this.toldIds.has(id) && this.storedManifest.importedSourceIds.includes(sourceId),
@@ -175,4 +162,11 @@ export class NewsEdit {
     const found = difference([...documents.bad.keys()], documents.changedIds());
     return [...unread, ...found].slice(-BAD_ARTICLES_WATCHED);
   }
+}
+
+function concernsReaders({ before, after }: ArticleChange): boolean {
+  if (!before || !after) return true;
+  const shown = (article: Record<string, unknown>) => pick(article, ANNOUNCED_FIELDS);
+  const lostSourceIds = difference(before.eventSourceIds, after.eventSourceIds);
+  return !isEqual(shown(before), shown(after)) || lostSourceIds.length > 0;
 }
