@@ -1,11 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { fetchSearchPage, warmSearch } from '@/api/search';
+import { IconDisc } from '@/components/ui/Icon';
 import { useNetwork } from '@/store/network';
+import { frontPageQuery } from '@/lists/frontPage';
 import { setSources } from '@/lists/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
-import { forgetAllQueries, useRecentQueries } from '@/store/recentQueries';
+import { useRecentQueries } from '@/store/recentQueries';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -45,7 +48,7 @@ beforeEach(async () => {
   setSources([aSource(), aSource({ id: 'una' })]);
   useNetwork.setState({ isConnected: true });
   setPreferences({ hiddenSourceIds: [] });
-  forgetAllQueries();
+  useRecentQueries.setState({ queries: [] });
   queryClient.clear();
   renderScreen(
     <QueryClientProvider client={queryClient}>
@@ -88,10 +91,14 @@ it('never lets a slow answer replace a newer one', async () => {
   expect(screen.getByTestId('article-title')).toHaveTextContent('About mostar');
 });
 
-it('keeps results while the reader types on, but not after the field was emptied', async () => {
+it('dims results while the reader types on, and drops them once the field was emptied', async () => {
   await searchFor('most');
+  expect(screen.getByTestId('hits')).not.toBeBusy();
   fetchSearchPage.mockReturnValue(new Promise(jest.fn()));
+  fireEvent.changeText(field(), 'mosta');
+  expect(screen.getByTestId('hits')).toBeBusy();
   await searchFor('mostar');
+  expect(screen.getByTestId('hits')).toBeBusy();
   expect(screen.getByText('About most')).toBeOnTheScreen();
   await press('Clear the search');
   await searchFor('tuzla');
@@ -150,4 +157,57 @@ it('drops the filter on a source that the reader then hides', async () => {
   act(() => setSourceHidden('una', true));
   await pass(10);
   expect(fetchSearchPage.mock.lastCall[0].filters).toEqual({ hiddenSourceIds: ['una'] });
+});
+
+it('names the nearest query, and asks for its later pages', async () => {
+  fetchSearchPage.mockResolvedValueOnce({ ...pageOf(['First'], CURSOR), nearestQuery: 'Jajcu' });
+  await searchFor('šta se desilo u Jajcu');
+  expect(screen.getByText("Nothing found for 'šta se desilo u Jajcu'")).toBeOnTheScreen();
+  expect(screen.getByText("Showing results for 'Jajcu'")).toBeOnTheScreen();
+  fireEvent(screen.getByTestId('story-list'), 'endReached');
+  await pass(10);
+  expect(fetchSearchPage.mock.lastCall).toMatchObject([{ query: 'Jajcu', after: CURSOR }]);
+});
+
+it('shows an event once, unless no "+1" would lead to its other report', async () => {
+  const reports = (eventId, eventSourceIds) =>
+    ['newer', 'older'].map((age) => ({
+      article: anArticle({ title: `${eventId}, ${age}`, eventId, eventSourceIds }),
+    }));
+  const hits = [...reports('flood', ['una', 'miljacka']), ...reports('fair', ['miljacka'])];
+  fetchSearchPage.mockResolvedValueOnce({ ...pageOf([]), hits });
+  await searchFor('most');
+  for (const title of ['flood, newer', 'fair, newer', 'fair, older']) {
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('flood, older')).toBeNull();
+});
+
+it("offers the front page's topics from shown sources while the field is empty", async () => {
+  const candidates = [
+    anArticle({ title: 'Poplava', topicId: 'flood' }),
+    anArticle({ title: 'Sajam', topicId: 'fair', sourceId: 'una' }),
+    anArticle({ title: 'Horoskop' }),
+  ];
+  const sources = [aSource(), aSource({ id: 'una' })];
+  act(() => {
+    queryClient.setQueryData(frontPageQuery.queryKey, { builtAt: NOW, sources, candidates });
+    setSourceHidden('una', true);
+  });
+  await pass(10);
+  expect(screen.getByTestId('topic-tile')).toHaveTextContent(/Poplava/);
+  await searchFor('most');
+  expect(screen.queryByTestId('topic-tile')).toBeNull();
+});
+
+it('keeps a message above the keyboard', async () => {
+  fetchSearchPage.mockResolvedValueOnce(pageOf([]));
+  await searchFor('xqzw');
+  const keyboard = { endCoordinates: { screenY: 300, height: 270 } };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+  expect(screen.getByText("Nothing found for 'xqzw'")).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(IconDisc)).toBeNull();
+  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.enabled).toBe(Platform.OS === 'android');
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+  expect(screen.UNSAFE_queryByType(IconDisc)).not.toBeNull();
 });

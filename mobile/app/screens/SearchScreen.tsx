@@ -1,17 +1,16 @@
-import { querySchema } from '@vrelo/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
 import { useRootNavigation } from '@/hooks/navigation';
 import { FilterMenus } from '@/components/search/FilterMenus';
 import { HitList, KEYBOARD_SCROLL_PROPS } from '@/components/search/HitList';
 import { HitsFallback } from '@/components/search/HitsFallback';
 import { QueryField, QueryLimit } from '@/components/search/QueryField';
-import { RecentQueries } from '@/components/search/RecentQueries';
+import { Suggestions } from '@/components/search/Suggestions';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
 import { TextScroller } from '@/components/ui/Text';
-import { useSearchFilters, useSearchHits, useTypedQuery, useWarmSearch } from '@/hooks/search';
+import { canSearch, useSearchFilters, useSearchHits, useTypedQuery, useWarmSearch } from '@/hooks/search';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {
@@ -22,7 +21,7 @@ export function SearchScreen() {
   const results = useSearchHits(query, filters);
   useWarmSearch();
 
-  const isAsking = querySchema.safeParse(typed).success;
+  const isAsking = canSearch(typed, filters);
   const hasHits = isAsking && results.status === 'ready';
   const hasFilters = Object.values(filters).some(Boolean);
 
@@ -50,7 +49,9 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen>
+    // Edge to edge, Android's keyboard covers the screen. On iOS the scroll views avoid it.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
+<Screen>
       <ScreenTitle title={t('title')} />
       <QueryField
         text={text}
@@ -61,7 +62,7 @@ export function SearchScreen() {
       />
       <FilterMenus filters={filters} sources={sources} onChange={setFilters} />
       {hasHits ? (
-        <HitList key={results.key} results={results} onBrowse={rememberIfFound} />
+        <HitList key={results.key} results={results} isDimmed={typed !== query || results.areOld} onBrowse={rememberIfFound} />
       ) : (
         <TextScroller {...KEYBOARD_SCROLL_PROPS}>
           {isAsking || results.status === 'offline' ? (
@@ -73,11 +74,11 @@ export function SearchScreen() {
           ) : (
             <>
               <QueryLimit length={typed.length} />
-              <RecentQueries onChoose={repeat} />
+              <Suggestions onChoose={repeat} />
             </>
           )}
         </TextScroller>
       )}
-    </Screen>
+    </Screen></KeyboardAvoidingView>
   );
 }

@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 import { useDevice } from '@/store/device';
 import { useNetwork } from '@/store/network';
 import { usePreferences } from '@/store/preferences';
@@ -15,4 +17,14 @@ export function useIsSavingData(): boolean {
 export function useReaderLanguage() {
   const chosen = usePreferences((preferences) => preferences.language);
   return useDevice(({ language }) => chosen ?? language);
+}
+
+function watchKeyboard(onChange: () => void) {
+  const events = ['keyboardDidShow', 'keyboardDidHide'] as const;
+  const listeners = events.map((event) => Keyboard.addListener(event, onChange));
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+export function useIsKeyboardOpen(): boolean {
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
 }

@@ -1,14 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
+  candidatesAsShown,
   MINUTE,
   querySchema,
+  rankStories,
   tidyQuery,
-  type ArticleCursor,
+  type ArticleHit,
   type SearchFilters,
+  type SearchRequest,
 } from '@vrelo/core';
+import uniqBy from 'es-toolkit/compat/uniqBy';
 import { useEffect, useMemo, useState } from 'react';
 import { fetchSearchPage, warmSearch } from '@/api/search';
+import { candidatesOf, frontPageQuery } from '@/lists/frontPage';
+import { useSources } from '@/lists/sources';
 import type { ListSummary } from '@/lists/listState';
 import { useNetwork } from '@/store/network';
 import { retryNews } from '@/lists/news';
@@ -16,6 +22,7 @@ import { usePreferences } from '@/store/preferences';
 import { useSourceChoices } from './sources';
 
 const DEBOUNCE_MS = 300;
+const CURRENT_TOPIC_COUNT = 5;
 
 /** The field's text, and the query that follows it: after a pause in typing, or at once on `ask`. */
 export function useTypedQuery() {
@@ -45,6 +52,16 @@ export function useSearchFilters() {
   return { filters: { ...chosen, sourceId }, sources, setFilters };
 }
 
+/** With an empty field, a chosen source is listed. */
+export const canSearch = (query: string, { sourceId }: SearchFilters) =>
+  query === '' ? Boolean(sourceId) : querySchema.safeParse(query).success;
+
+/** An event's other reports are behind its card's "+3", which the news of one source lacks. */
+const cardIdOf = ({ article }: ArticleHit) =>
+  article.eventSourceIds.length > 1 ? article.eventId : article.id;
+
+type PageParam = Pick<SearchRequest, 'query' | 'after'>;
+
 const NO_PAGES = { pages: [], pageParams: [] };
 
 export type SearchHits = ReturnType<typeof useSearchHits>;
@@ -53,18 +70,19 @@ export type SearchHits = ReturnType<typeof useSearchHits>;
 export function useSearchHits(query: string, chosen: SearchFilters) {
   const hiddenSourceIds = usePreferences((preferences) => preferences.hiddenSourceIds);
   const isConnected = useNetwork((network) => network.isConnected);
-  const isValid = querySchema.safeParse(query).success;
-  const request = { query, filters: { ...chosen, hiddenSourceIds } };
+  const isValid = canSearch(query, chosen);
+  const request = { query: query || null, filters: { ...chosen, hiddenSourceIds } };
   const answer = useInfiniteQuery({
     queryKey: ['search', request],
-    queryFn: async ({ pageParam: after }: { pageParam: ArticleCursor | null }) => {
-      const page = await fetchSearchPage({ ...request, after });
+    queryFn: async ({ pageParam }: { pageParam: PageParam }) => {
+      const page = await fetchSearchPage({ ...request, ...pageParam });
       // A card needs its source, which a launch without the server has not loaded.
       retryNews();
       return { ...page, request };
     },
-    initialPageParam: null,
-    getNextPageParam: ({ next }) => next,
+    initialPageParam: {},
+    getNextPageParam: ({ next }, [first]): PageParam | null =>
+      next && { query: first?.nearestQuery ?? request.query, after: next },
     enabled: isValid && isConnected,
     // Results stay while the reader types on, but not once the field has been emptied.
     placeholderData: keepPreviousData,
@@ -73,8 +91,8 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     gcTime: MINUTE,
   });
   const pages = answer.data?.pages;
-  const hits = useMemo(() => pages?.flatMap((page) => page.hits) ?? [], [pages]);
-  const topics = pages?.[0]?.topics ?? [];
+  const hits = useMemo(() => uniqBy(pages?.flatMap((page) => page.hits) ?? [], cardIdOf), [pages]);
+  const { topics = [], request: answered, nearestQuery, isPrefix, isHidden } = pages?.[0] ?? {};
 
   function statusOf() {
     const isAnswered = isValid && pages !== undefined && !answer.isPlaceholderData;
@@ -92,13 +110,28 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     return pages?.at(-1)?.hits.length === 0 ? 'manual' : 'idle';
   }
 
+  /** A chip finds whole words only, so an unfinished one cannot be pinned. */
+  function subjectOf() {
+    const words = nearestQuery ?? answered?.query;
+    const sourceId = answered?.filters.sourceId;
+    if (words) return isPrefix ? null : { query: words };
+    return sourceId ? { sourceId } : null;
+  }
+
   return {
     hits,
     topics,
+    isHidden,
+    /** What was asked, and what was found instead. */
+    correction: nearestQuery && answered?.query ? { query: answered.query, nearestQuery } : null,
+    /** What an own chip would show these results for. */
+    subject: subjectOf(),
+    /** They answer an earlier request. */
+    areOld: answer.isPlaceholderData,
     status: statusOf(),
     more: moreOf(),
     /** Changes when the answer to another request arrives. */
-    key: JSON.stringify(pages?.[0]?.request),
+    key: JSON.stringify(answered),
     loadMore: () => void answer.fetchNextPage({ cancelRefetch: false }),
     renew: () => {
       if (answer.isStale || answer.isError) void answer.refetch({ cancelRefetch: false });
@@ -114,4 +147,17 @@ export function useWarmSearch(): void {
     enabled: useIsFocused(),
     notifyOnChangeProps: [],
   });
+}
+
+/** The cards of the day's most important topics, from the front page that the app already holds. */
+export function useCurrentTopics() {
+  const { data: page } = useQuery({ ...frontPageQuery, enabled: false });
+  const filter = useSources((state) => state.filter);
+  return useMemo(() => {
+    if (!page || !filter) return [];
+    const shown = candidatesAsShown(candidatesOf(page), (id) => filter.shown.has(id));
+    return rankStories(shown, page.builtAt)
+      .flatMap(({ topicId, ...card }) => (topicId ? { ...card, topicId } : []))
+      .slice(0, CURRENT_TOPIC_COUNT);
+  }, [page, filter]);
 }

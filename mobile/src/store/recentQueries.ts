@@ -1,4 +1,5 @@
 import { querySchema } from '@vrelo/core';
+import difference from 'es-toolkit/compat/difference';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { validItemsOf } from '@/api/schemas';
@@ -31,10 +32,12 @@ export function rememberQuery(typed: string): void {
   useRecentQueries.setState({ queries: [query, ...allBut(query)].slice(0, MAX_RECENT_QUERIES) });
 }
 
-export function forgetQuery(query: string): void {
-  useRecentQueries.setState({ queries: allBut(query) });
-}
-
-export function forgetAllQueries(): void {
-  useRecentQueries.setState({ queries: [] });
+/** Returns its undo, which leaves the queries that were made since in front. */
+export function forgetQueries(unwanted: readonly string[]): () => void {
+  const before = useRecentQueries.getState().queries;
+  useRecentQueries.setState({ queries: difference(before, unwanted) });
+  return () =>
+    useRecentQueries.setState(({ queries }) => ({
+      queries: [...difference(queries, before), ...before].slice(0, MAX_RECENT_QUERIES),
+    }));
 }

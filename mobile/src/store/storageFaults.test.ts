@@ -88,7 +88,7 @@ describe('on a full device', () => {
   test.each([
     ['a preference', (app) => app.setPreferences({ autoplay: 'always' })],
     ['a push toggle', (app) => app.usePushState.setState({ pushTopics: false })],
-    ['a deleted query', (app) => app.forgetQuery('most')],
+    ['a deleted query', (app) => app.forgetQueries(['most'])],
     ['a sign-in', (app) => app.signIn({ email: 'amra@example.com', code: '123456' })],
   ])('%s is reported', async (_, change) => {
     expect(await reportsAfter(change)).toBe(1);

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/feed/ListSkeleton';
-import { Notice, RetryNotice } from '@/components/ui/Notice';
+import { Notice, type NoticeProps } from '@/components/ui/Notice';
+import { useIsKeyboardOpen } from '@/hooks/device';
+import { useRootNavigation } from '@/hooks/navigation';
 import type { SearchHits } from '@/hooks/search';
 
 interface HitsFallbackProps {
@@ -12,24 +14,31 @@ interface HitsFallbackProps {
 
 /** Says why a search shows no results. */
 export function HitsFallback({ results, query, onRemoveFilters }: HitsFallbackProps) {
-  const { t } = useTranslation('search');
-  const { status, more, renew, loadMore } = results;
+  const { t } = useTranslation(['search', 'common', 'feed']);
+  const navigation = useRootNavigation();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const { status, more, isHidden, renew, loadMore } = results;
 
-  if (status === 'loading') return <ListSkeleton />;
-  if (status === 'offline') {
-    return <Notice icon="cloud-offline" title={t('offline')} detail={t('offlineDetail')} />;
+  function reasonOf(): NoticeProps {
+    if (status === 'offline') {
+      return { icon: 'cloud-offline', title: t('offline'), detail: t('offlineDetail') };
+    }
+    if (status === 'failed') {
+      const action = { label: t('common:retry'), onPress: renew };
+      return { icon: 'cloud-offline', title: t('failed'), action };
+    }
+    if (more === 'manual') {
+      const action = { label: t('searchOlder'), onPress: loadMore };
+      return { icon: 'search', title: t('nothingSoFar'), action };
+    }
+    const title = query === '' ? t('nothingFromSource') : t('nothingFound', { query });
+    if (isHidden) {
+      const action = { label: t('feed:chooseSources'), onPress: () => navigation.navigate('SourceList') };
+      return { icon: 'eye-off', title, detail: t('onlyHidden'), action };
+    }
+    if (!onRemoveFilters) return { icon: 'search', title, detail: t('nothingFoundDetail') };
+    return { icon: 'search', title, action: { label: t('removeFilters'), onPress: onRemoveFilters } };
   }
-  if (status === 'failed') return <RetryNotice title={t('failed')} onRetry={renew} />;
-  if (more === 'manual') {
-    const goOn = { label: t('searchOlder'), onPress: loadMore };
-    return <Notice icon="search" title={t('nothingSoFar', { query })} action={goOn} />;
-  }
-  return (
-    <Notice
-      icon="search"
-      title={t('nothingFound', { query })}
-      detail={t('nothingFoundDetail')}
-      action={onRemoveFilters && { label: t('removeFilters'), onPress: onRemoveFilters }}
-    />
-  );
+
+  return status === 'loading' ? <ListSkeleton /> : <Notice {...reasonOf()} isCompact={isKeyboardOpen} />;
 }

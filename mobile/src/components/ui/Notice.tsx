@@ -13,25 +13,27 @@ export interface NoticeProps {
   tone?: ColourRole;
   title: string;
   detail?: string;
+  /** Without the icon and the wide margins. */
+  isCompact?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** Replaces content that is empty or failed, and says what to do next. */
-export function Notice({ icon, tone = 'muted', title, detail, action }: NoticeProps) {
+export function Notice({ icon, tone = 'muted', title, detail, isCompact = false, action }: NoticeProps) {
   // With large text, the disc and the margins would push the action out of sight.
-  const hasLargeText = useHasLargeText();
+  const isPlain = useHasLargeText() || isCompact;
   return (
     <View
       className={clsx(
         'grow items-center justify-center gap-1',
-        hasLargeText ? 'p-4' : 'px-8 py-10',
+        isPlain ? 'p-4' : 'px-8 py-10',
       )}
     >
-      {!hasLargeText && <IconDisc icon={icon} size="large" tone={tone} />}
+      {!isPlain && <IconDisc icon={icon} size="large" tone={tone} />}
       <Text
         role="status"
         aria-live="polite"
-        variant={hasLargeText ? 'headline' : 'lead'}
+        variant={isPlain ? 'headline' : 'lead'}
         className="mt-3 max-w-full text-center"
       >
         {title}
