@@ -69,6 +69,8 @@ describe('the nearest query', () => {
     ['Kada počinje grijanje u Tuzli?', 'grijanje Tuzli'],
     ['magla sara', 'magla Sarajeva'],
     ['zlato xqzw', 'zlato'],
+    ['sajamknjige', 'sajam knjige'],
+    ['what happened in Jajce', 'Jajce'],
   ])('to "%s" is "%s"', (typed, nearest) => {
     expect(wordingOf(nearestTo(typed), rows)).toBe(nearest);
   });

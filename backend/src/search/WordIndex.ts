@@ -141,10 +141,14 @@ export class WordIndex {
     return new WordIndex(this.shards, [...parts, ...this.parts]);
   }
 
+  useOf(stem: string): number {
+    return sumBy(this.parts, (part) => part.useOf(stem));
+  }
+
   /** The stored stems that a term matches, the most used first. */
   stemsMatching(term: Term): string[] {
     const stems = uniq(this.parts.flatMap((part) => part.stemsMatching(term)));
-    const useOf = memoize((stem: string) => sumBy(this.parts, (part) => part.useOf(stem)));
+    const useOf = memoize((stem: string) => this.useOf(stem));
     return stems.sort((a, b) => useOf(b) - useOf(a));
   }
 

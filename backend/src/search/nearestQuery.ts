@@ -3,7 +3,7 @@ import { maxBy, minBy, uniqBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import { isCommonWord } from '../text/commonWords';
 import { spellingOf, stemOf } from '../text/stem';
-import { correctionsOf, isFiller } from '../text/typing';
+import { correctionsOf, isFiller, splitsOf } from '../text/typing';
 import { wordsOf } from '../text/words';
 import { completionsOf, lineOf, Query, Term } from './Query';
 import type { WordIndex } from './WordIndex';
@@ -46,6 +46,12 @@ function readingsOf(term: Term, isUnfinished: boolean, index: WordIndex): Readin
     });
 }
 
+/** The two stored words that were typed as one, if there are such. */
+function halvesOf({ word }: Term, index: WordIndex): readonly Term[] {
+  const halves = splitsOf(word).find((both) => both.every((half) => index.useOf(stemOf(half)) > 0));
+  return new Query(halves?.join(' ') ?? '', { isFinished: true }).terms;
+}
+
 /** A name says more than an everyday word, and between two of a kind the rarer does. */
 function weightOf(stem: string, rows: readonly number[]): number {
   const isName = /^\D/.test(stem) && !isCommonWord(stem);
@@ -59,7 +65,11 @@ function weightOf(stem: string, rows: readonly number[]): number {
 export function nearestQueryOf({ terms }: Query, index: WordIndex): Query | null {
   const words = uniqBy(terms, ({ word }) => word)
     .filter(({ word }) => !isFiller(word))
-    .map((term) => readingsOf(term, term === terms.at(-1), index));
+    .flatMap((term) => {
+      const readings = readingsOf(term, term === terms.at(-1), index);
+      if (readings.length > 0) return [readings];
+      return halvesOf(term, index).map((half) => readingsOf(half, false, index));
+    });
 
   const weightByRow = new Map<number, number>();
   for (const readings of words) {
@@ -85,7 +95,7 @@ export function wordingOf({ terms }: Query, found: readonly Article[]): string {
   const words = terms.map((term) => {
     const fits = (word: string) => term.matchesIn(lineOf([stemOf(word)])).length > 0;
     const distanceTo = (word: string) =>
-      distance(spellingOf(term.word), spellingOf(word)) + (/[a-z]/.test(word) ? 0 : 0.5);
+      distance(spellingOf(term.word), spellingOf(word)) + (/[a-z]{2}/.test(word) ? 0 : 0.5);
     return fits(term.word) ? term.word : (minBy(published.filter(fits), distanceTo) ?? term.word);
   });
   return words.join(' ');

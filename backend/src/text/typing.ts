@@ -45,10 +45,10 @@ function oneSlipFrom(spelling: string): string[] {
 export function correctionsOf(word: string): { likely: StemSet[]; unlikely: StemSet[] } {
   const [spelling, stem] = [spellingOf(word), stemOf(word)];
   if (!MAY_HAVE_A_SLIP.test(spelling)) return { likely: [], unlikely: [] };
-  // A far shorter stem comes from a made-up ending: Đokovć, "dokovi", dok.
-  const [near, shorter] = partition(
+  // A first letter is seldom wrong, and a far shorter stem has a made-up ending: Đokovć, "dokovi".
+  const [near, far] = partition(
     uniq(oneSlipFrom(spelling).map(stemOf)),
-    ({ length }) => length >= stem.length - 1,
+    (meant) => meant.startsWith(stem.charAt(0)) && meant.length >= stem.length - 1,
   );
   const twoSlipsAway = {
     pattern: `${stem.slice(0, 2)}[a-z]*|[a-z]*${stem.slice(-2)}`,
@@ -57,11 +57,17 @@ export function correctionsOf(word: string): { likely: StemSet[]; unlikely: Stem
   return {
     likely: [{ pattern: near.join('|') }],
     unlikely: [
-      { pattern: [stem, ...shorter].join('|') },
+      { pattern: [stem, ...far].join('|') },
       ...(stem.length < SHORTEST_WITH_TWO_SLIPS ? [] : [twoSlipsAway]),
     ],
   };
 }
+
+const SHORTEST_HALF = 3;
+
+/** The two words that one may be if a space was left out, the longest first word first. */
+export const splitsOf = (word: string): string[][] =>
+  range(SHORTEST_HALF, word.length - SHORTEST_HALF + 1).map((back) => [word.slice(0, -back), word.slice(-back)]);
 
 const FILLERS = new Set(
   wordsOf(`
@@ -74,6 +80,8 @@ const FILLERS = new Set(
 
     desilo desava dogodilo dogada novo novog novoga novosti vijesti vesti najnovije danas jucer
     juce jutros sinoc sada trenutno rekao rekla kaze izjavio izjavila
+
+    about at happened how in is latest news of the today what when where who why
   `),
 );
 
