@@ -91,8 +91,13 @@ test('a reader pages, filters, opens a topic and finds the query again', async (
   await expect(page.getByText('Search all your sources at once.')).toBeVisible();
 });
 
-test("another spelling finds the same news, and a question its nearest query's", async ({ page }) => {
-  await publish([{ title: 'Schmidt u Njemačkoj govorio o plinovodu' }, { title: 'Jajce pod snijegom' }]);
+test("another spelling finds the same news, and a question its nearest query's", async ({
+  page,
+}) => {
+  await publish([
+    { title: 'Schmidt u Njemačkoj govorio o plinovodu' },
+    { title: 'Jajce pod snijegom' },
+  ]);
   await openSearch(page);
   await field(page).fill('Šmit Nemačka gasovod');
   await expect(page.getByTestId('highlight')).toHaveText(['Schmidt', 'Njemačkoj', 'plinovodu']);
@@ -102,7 +107,9 @@ test("another spelling finds the same news, and a question its nearest query's",
   await expectAccessible(page);
 });
 
-test('search says when only a hidden source has a match, and leads to the sources', async ({ page }) => {
+test('search says when only a hidden source has a match, and leads to the sources', async ({
+  page,
+}) => {
   await publish([{ title: 'Sajam meda', sourceId: 'una' }]);
   await storePreferences(page, { hiddenSourceIds: ['una'] });
   await openSearch(page);
@@ -114,7 +121,9 @@ test('search says when only a hidden source has a match, and leads to the source
   await expect(headline(page, 'Sajam meda')).toBeVisible();
 });
 
-test("a double tap on a recent query's cross removes one, and Undo restores it", async ({ page }) => {
+test("a double tap on a recent query's cross removes one, and Undo restores it", async ({
+  page,
+}) => {
   await publish([{}]);
   await openSearch(page);
   for (const query of ['most', 'tunel', 'pruga']) {

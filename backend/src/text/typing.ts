@@ -67,7 +67,10 @@ const SHORTEST_HALF = 3;
 
 /** The two words that one may be if a space was left out, the longest first word first. */
 export const splitsOf = (word: string): string[][] =>
-  range(SHORTEST_HALF, word.length - SHORTEST_HALF + 1).map((back) => [word.slice(0, -back), word.slice(-back)]);
+  range(SHORTEST_HALF, word.length - SHORTEST_HALF + 1).map((back) => [
+    word.slice(0, -back),
+    word.slice(-back),
+  ]);
 
 const FILLERS = new Set(
   wordsOf(`

@@ -207,7 +207,9 @@ it('keeps a message above the keyboard', async () => {
   await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
   expect(screen.getByText("Nothing found for 'xqzw'")).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(IconDisc)).toBeNull();
-  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.enabled).toBe(Platform.OS === 'android');
+  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.enabled).toBe(
+    Platform.OS === 'android',
+  );
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(screen.UNSAFE_queryByType(IconDisc)).not.toBeNull();
 });

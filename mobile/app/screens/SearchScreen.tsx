@@ -10,7 +10,13 @@ import { Suggestions } from '@/components/search/Suggestions';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
 import { TextScroller } from '@/components/ui/Text';
-import { canSearch, useSearchFilters, useSearchHits, useTypedQuery, useWarmSearch } from '@/hooks/search';
+import {
+  canSearch,
+  useSearchFilters,
+  useSearchHits,
+  useTypedQuery,
+  useWarmSearch,
+} from '@/hooks/search';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {
@@ -51,34 +57,40 @@ export function SearchScreen() {
   return (
     // Edge to edge, Android's keyboard covers the screen. On iOS the scroll views avoid it.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
-<Screen>
-      <ScreenTitle title={t('title')} />
-      <QueryField
-        text={text}
-        isBusy={hasHits && results.more === 'loading'}
-        onType={type}
-        onSubmit={submit}
-        onClear={clear}
-      />
-      <FilterMenus filters={filters} sources={sources} onChange={setFilters} />
-      {hasHits ? (
-        <HitList key={results.key} results={results} isDimmed={typed !== query || results.areOld} onBrowse={rememberIfFound} />
-      ) : (
-        <TextScroller {...KEYBOARD_SCROLL_PROPS}>
-          {isAsking || results.status === 'offline' ? (
-            <HitsFallback
-              results={results}
-              query={query}
-              onRemoveFilters={hasFilters ? () => setFilters({}) : undefined}
-            />
-          ) : (
-            <>
-              <QueryLimit length={typed.length} />
-              <Suggestions onChoose={repeat} />
-            </>
-          )}
-        </TextScroller>
-      )}
-    </Screen></KeyboardAvoidingView>
+      <Screen>
+        <ScreenTitle title={t('title')} />
+        <QueryField
+          text={text}
+          isBusy={hasHits && results.more === 'loading'}
+          onType={type}
+          onSubmit={submit}
+          onClear={clear}
+        />
+        <FilterMenus filters={filters} sources={sources} onChange={setFilters} />
+        {hasHits ? (
+          <HitList
+            key={results.key}
+            results={results}
+            isDimmed={typed !== query || results.areOld}
+            onBrowse={rememberIfFound}
+          />
+        ) : (
+          <TextScroller {...KEYBOARD_SCROLL_PROPS}>
+            {isAsking || results.status === 'offline' ? (
+              <HitsFallback
+                results={results}
+                query={query}
+                onRemoveFilters={hasFilters ? () => setFilters({}) : undefined}
+              />
+            ) : (
+              <>
+                <QueryLimit length={typed.length} />
+                <Suggestions onChoose={repeat} />
+              </>
+            )}
+          </TextScroller>
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

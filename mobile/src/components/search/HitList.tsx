@@ -44,21 +44,26 @@ export function HitList({ results, isDimmed, onBrowse }: HitListProps) {
 
   return (
     // FlashList takes its place in its parent for an offset, and would recycle rows still in sight.
-    <View testID="hits" aria-busy={isDimmed} collapsable={false} className={clsx('flex-1', isDimmed ? 'opacity-50' : 'opacity-100')}>
-    <FlashList
-      ref={listRef}
-      testID="story-list"
-      data={hits}
-      keyExtractor={keyOf}
-      renderItem={renderHit}
-      CellRendererComponent={OrderedCell}
-      ListHeaderComponent={<HitsHeader results={results} />}
-      ListFooterComponent={<ListEnd more={more} onLoadMore={loadMore} />}
-      onEndReached={more === 'idle' ? loadMore : undefined}
-      onEndReachedThreshold={screensAhead}
-      onScrollBeginDrag={onBrowse}
-      {...KEYBOARD_SCROLL_PROPS}
-    />
+    <View
+      testID="hits"
+      aria-busy={isDimmed}
+      collapsable={false}
+      className={clsx('flex-1', isDimmed ? 'opacity-50' : 'opacity-100')}
+    >
+      <FlashList
+        ref={listRef}
+        testID="story-list"
+        data={hits}
+        keyExtractor={keyOf}
+        renderItem={renderHit}
+        CellRendererComponent={OrderedCell}
+        ListHeaderComponent={<HitsHeader results={results} />}
+        ListFooterComponent={<ListEnd more={more} onLoadMore={loadMore} />}
+        onEndReached={more === 'idle' ? loadMore : undefined}
+        onEndReachedThreshold={screensAhead}
+        onScrollBeginDrag={onBrowse}
+        {...KEYBOARD_SCROLL_PROPS}
+      />
     </View>
   );
 }

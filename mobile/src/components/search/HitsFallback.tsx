@@ -33,12 +33,23 @@ export function HitsFallback({ results, query, onRemoveFilters }: HitsFallbackPr
     }
     const title = query === '' ? t('nothingFromSource') : t('nothingFound', { query });
     if (isHidden) {
-      const action = { label: t('feed:chooseSources'), onPress: () => navigation.navigate('SourceList') };
+      const action = {
+        label: t('feed:chooseSources'),
+        onPress: () => navigation.navigate('SourceList'),
+      };
       return { icon: 'eye-off', title, detail: t('onlyHidden'), action };
     }
     if (!onRemoveFilters) return { icon: 'search', title, detail: t('nothingFoundDetail') };
-    return { icon: 'search', title, action: { label: t('removeFilters'), onPress: onRemoveFilters } };
+    return {
+      icon: 'search',
+      title,
+      action: { label: t('removeFilters'), onPress: onRemoveFilters },
+    };
   }
 
-  return status === 'loading' ? <ListSkeleton /> : <Notice {...reasonOf()} isCompact={isKeyboardOpen} />;
+  return status === 'loading' ? (
+    <ListSkeleton />
+  ) : (
+    <Notice {...reasonOf()} isCompact={isKeyboardOpen} />
+  );
 }

@@ -31,13 +31,24 @@ export function Suggestions({ onChoose }: SuggestionsProps) {
       {queryCount > 0 ? (
         <RecentQueries onChoose={onChoose} />
       ) : (
-        <Notice icon="search" tone="accent" title={t('invitation')} detail={t('invitationDetail')} isCompact={isKeyboardOpen || topics.length > 0} />
+        <Notice
+          icon="search"
+          tone="accent"
+          title={t('invitation')}
+          detail={t('invitationDetail')}
+          isCompact={isKeyboardOpen || topics.length > 0}
+        />
       )}
       {topics.length > 0 && (
         <View className="gap-2 px-4 pb-4 pt-2">
           <GroupLabel label={t('currentTopics')} />
           {topics.map((card) => (
-            <TopicTile key={card.topicId} id={card.topicId} title={card.title} caption={<TopicCaption {...card} />} />
+            <TopicTile
+              key={card.topicId}
+              id={card.topicId}
+              title={card.title}
+              caption={<TopicCaption {...card} />}
+            />
           ))}
         </View>
       )}

@@ -19,15 +19,19 @@ export interface NoticeProps {
 }
 
 /** Replaces content that is empty or failed, and says what to do next. */
-export function Notice({ icon, tone = 'muted', title, detail, isCompact = false, action }: NoticeProps) {
+export function Notice({
+  icon,
+  tone = 'muted',
+  title,
+  detail,
+  isCompact = false,
+  action,
+}: NoticeProps) {
   // With large text, the disc and the margins would push the action out of sight.
   const isPlain = useHasLargeText() || isCompact;
   return (
     <View
-      className={clsx(
-        'grow items-center justify-center gap-1',
-        isPlain ? 'p-4' : 'px-8 py-10',
-      )}
+      className={clsx('grow items-center justify-center gap-1', isPlain ? 'p-4' : 'px-8 py-10')}
     >
       {!isPlain && <IconDisc icon={icon} size="large" tone={tone} />}
       <Text
