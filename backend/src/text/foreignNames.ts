@@ -15,7 +15,7 @@ const TRANSCRIPTIONS = `
   ue ue i u, ur ur er, u u ju a i, y$ - ij j, y(?=[aeiou]) j ij, y i j aj,
   cch k, cci c, cc k, chr kr hr, ch c k h s, ck k, cs c, cz c, ci(?=[aou]) c sij, c(?=[eiy]) s c, c$ c s, c k c,
   dg dz, dt t, gh g -, gli lj, gn gn nj, gi(?=[aou]) d dz, geo geo dzo, gu(?=[aei]) g gv, g(?=[eiy]|$) g dz d h,
-  j j dz h z, kh h k, lh lj, ll l lj j, lz lc lz, nh nh nj, pf f, ph f, qu kv k, q k,
+  j j dz h z, kh h k, lh lj, ll l lj j, lz lc lz, ngh ng, nh nh nj, pf f, ph f, qu kv k, q k,
   sch s sk sh, sc(?=[ei]) s, sh s, sz s, s s z, tsch c, tch c, th t d, ts c ts, tz c,
   v v f, wh v, w v u, x ks h s, zh z, zs z, zz c z, z z c s
 `;

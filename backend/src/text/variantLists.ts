@@ -143,6 +143,15 @@ export const AMBIGUOUS_FORMS = `
   cijeli celi cela celog celom celoj, rijeka rijeci reci, snovi san, studija studio
 `;
 
+/** A sport, then the words that its news uses far more often than its name. */
+export const SPORTS = `
+  fudbal fudbaler fudbalerka fudbalski, košarka košarkaš košarkašica košarkaški,
+  rukomet rukometaš rukometašica rukometni, odbojka odbojkaš odbojkašica odbojkaški,
+  tenis teniser teniserka teniski, atletika atletičar atletičarka atletski, boks bokser bokserski,
+  plivanje plivač plivačica plivački, skijanje skijaš skijašica skijaški, vaterpolo vaterpolista,
+  karate karatista karatistkinja, džudo džudista džudistkinja, šah šahista šahovski
+`;
+
 /** Names of several words, each with the others that portals use for the same thing. */
 export const LONG_NAMES = `
   FBiH = Federacija Bosne i Hercegovine = Federacija BiH, BiH = Bosna i Hercegovina,

@@ -61,12 +61,17 @@ test('every listed word finds the others of its group', () => {
   expect(pairs.filter((pair) => !finds(...pair))).toEqual([]);
 });
 
+test('a sport finds its players, but they find only themselves', () => {
+  expect([finds('košarka', 'košarkaši'), finds('nogomet', 'fudbalskog')]).toEqual([true, true]);
+  expect(finds('košarkašice', 'košarkaši')).toBe(false);
+});
+
 test('different words stay apart', () => {
   const list = `svijet sveti, vijeće već, ljeto let, cijeli čelo, riječ rečeno, tijesto test,
     njegov nego, prijem prema, medvjed Medvedev, Poljska polje, Danska dan, Hrvatska Hrvat,
     Una UNESCO, Damir Demir, Marić Murić, Čović Ković, Adnan Adna, Musk maska, Kalesija Kallas,
     Stjepanović Stepanović, Austrija Australija, Schmidt Smith, Charles Carlos, Džeko Jack,
-    posjeta Passat, ranio ranije, Adil Adel, potpis potpiri`;
+    posjeta Passat, ranio ranije, Adil Adel, potpis potpiri, Bijeljina Bellingham`;
   expect(pairsIn(list).filter((pair) => finds(...pair))).toEqual([]);
 });
 

@@ -81,13 +81,21 @@ const OTHER_READINGS = wordGroupsOf(lists.AMBIGUOUS_FORMS).flatMap(([word = '', 
   forms.map((form) => ({ spelling: spellingOf(form), stem: stemOf(word) })),
 );
 
+const WORDS_BY_SPORT = new Map(
+  wordGroupsOf(lists.SPORTS).map(([sport = '', ...words]) => [
+    wordKeyOf(stemOf(sport)),
+    words.map(stemOf),
+  ]),
+);
+
 /** The stems that a typed word may stand for: "svetu" is a form of both svijet and sveti. */
 export function readingsOf(word: string): string[] {
   const [spelling, stem] = [spellingOf(word), stemOf(word)];
   const listed = OTHER_READINGS.filter((it) => it.spelling === spelling).map((it) => it.stem);
   // Austria, Austrije; Icardi, Icardija
   const takesJ = /...ia$/.test(spelling) || (/...io?$/.test(spelling) && !isCommonWord(stem));
-  return [stem, ...listed, ...(takesJ ? [stemOf(spelling.replace(/i[ao]?$/, 'ija'))] : [])];
+  const withJ = takesJ ? [stemOf(spelling.replace(/i[ao]?$/, 'ija'))] : [];
+  return [stem, ...listed, ...withJ, ...(WORDS_BY_SPORT.get(wordKeyOf(stem)) ?? [])];
 }
 
 /** The lists give all the spellings of their names, so none is guessed: Charles is not Carlos. */
