@@ -7,7 +7,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { headline, readDownTo, storePreferences } from './support/lists';
 import { publish, series } from './support/newsroom';
-import { button } from './support/screen';
+import { button, openTab } from './support/screen';
 
 const CALLS = /europe-west3\/search$/;
 
@@ -136,6 +136,32 @@ test("a double tap on a recent query's cross removes one, and Undo restores it",
   await expect(recent).toHaveText([/tunel/, /most/]);
   await button(page, 'Undo').click();
   await expect(recent).toHaveText([/pruga/, /tunel/, /most/]);
+});
+
+test('a corrected search and a portal are pinned as chips', async ({ page }) => {
+  await publish([
+    { title: 'Tuzlanski sajam knjige' },
+    { title: 'Rafting počinje', sourceId: 'una' },
+  ]);
+  await openSearch(page);
+  await field(page).fill('Tuzlasnki');
+  await expect(page.getByText("Showing results for 'Tuzlanski'")).toBeVisible();
+  await button(page, 'Pin').click();
+  await expect(button(page, 'Unpin')).toBeVisible();
+
+  await button(page, 'Clear the search').click();
+  await filterBy(page, 'Source', 'Una press');
+  await expect(page.getByTestId('article-title')).toHaveText(['Rafting počinje']);
+  await button(page, 'Pin').click();
+
+  await openTab(page, 'Categories');
+  for (const [name, title] of [
+    ['Tuzlanski', 'Tuzlanski sajam knjige'],
+    ['Una press', 'Rafting počinje'],
+  ]) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('tabpanel').getByText(title)).toBeInViewport();
+  }
 });
 
 test('search needs a connection, and carries on when it returns', async ({ page, context }) => {

@@ -14,6 +14,7 @@ import { renderScreen } from '../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 
 jest.mock('@/api/search');
+jest.mock('@/platform/textScale', () => ({ useTextScale: () => 1 }));
 jest.useFakeTimers({ now: NOW });
 
 const CURSOR = { id: 'a1', publishedAt: NOW };
@@ -198,6 +199,14 @@ it("offers the front page's topics from shown sources while the field is empty",
   expect(screen.getByTestId('topic-tile')).toHaveTextContent(/Poplava/);
   await searchFor('most');
   expect(screen.queryByTestId('topic-tile')).toBeNull();
+});
+
+it('offers to pin whole words only, since a chip finds no others', async () => {
+  fetchSearchPage.mockResolvedValueOnce({ ...pageOf(['Tuzla']), isPrefix: true });
+  await searchFor('tuz');
+  expect(screen.queryByRole('button', { name: 'Pin' })).toBeNull();
+  await searchFor('tuzla');
+  expect(screen.getByRole('button', { name: 'Pin' })).toBeOnTheScreen();
 });
 
 it('keeps a message above the keyboard', async () => {

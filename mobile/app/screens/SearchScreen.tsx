@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
+import { useOwnChip } from '@/hooks/chips';
 import { useRootNavigation } from '@/hooks/navigation';
 import { FilterMenus } from '@/components/search/FilterMenus';
 import { HitList, KEYBOARD_SCROLL_PROPS } from '@/components/search/HitList';
 import { HitsFallback } from '@/components/search/HitsFallback';
 import { QueryField, QueryLimit } from '@/components/search/QueryField';
 import { Suggestions } from '@/components/search/Suggestions';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/Titles';
 import { TextScroller } from '@/components/ui/Text';
@@ -17,6 +19,7 @@ import {
   useTypedQuery,
   useWarmSearch,
 } from '@/hooks/search';
+import { useHasLargeText } from '@/hooks/theme';
 import { rememberQuery } from '@/store/recentQueries';
 
 export function SearchScreen() {
@@ -58,7 +61,9 @@ export function SearchScreen() {
     // Edge to edge, Android's keyboard covers the screen. On iOS the scroll views avoid it.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
       <Screen>
-        <ScreenTitle title={t('title')} />
+        <ScreenTitle title={t('title')}>
+          {hasHits && results.subject && <PinButton subject={results.subject} />}
+        </ScreenTitle>
         <QueryField
           text={text}
           isBusy={hasHits && results.more === 'loading'}
@@ -92,5 +97,20 @@ export function SearchScreen() {
         )}
       </Screen>
     </KeyboardAvoidingView>
+  );
+}
+
+function PinButton({ subject }: { subject: Parameters<typeof useOwnChip>[0] }) {
+  const { t } = useTranslation('search');
+  const { isPinned, pin, unpin } = useOwnChip(subject);
+  const action = isPinned
+    ? { label: t('unpin'), onPress: unpin }
+    : { label: t('pin'), onPress: pin };
+  const icon = isPinned ? 'checkmark' : 'pin';
+  // A large label would wrap under the title, and move the field while the reader types.
+  return useHasLargeText() ? (
+    <IconButton kind="tinted" icon={icon} {...action} />
+  ) : (
+    <Button kind="plain" leadingIcon={icon} {...action} />
   );
 }

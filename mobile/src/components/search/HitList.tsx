@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ArticleHit } from '@vrelo/core';
 import { clsx } from 'clsx';
 import { useRef } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NewsCard } from '@/components/article/NewsCard';
 import { ListEnd } from '@/components/feed/ListEnd';
-import { OrderedCell } from '@/components/feed/OrderedCell';
+import { RecyclingList } from '@/components/feed/RecyclingList';
 import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
 import { Text } from '@/components/ui/Text';
 import { GroupLabel } from '@/components/ui/Titles';
@@ -50,13 +50,12 @@ export function HitList({ results, isDimmed, onBrowse }: HitListProps) {
       collapsable={false}
       className={clsx('flex-1', isDimmed ? 'opacity-50' : 'opacity-100')}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         testID="story-list"
         data={hits}
         keyExtractor={keyOf}
         renderItem={renderHit}
-        CellRendererComponent={OrderedCell}
         ListHeaderComponent={<HitsHeader results={results} />}
         ListFooterComponent={<ListEnd more={more} onLoadMore={loadMore} />}
         onEndReached={more === 'idle' ? loadMore : undefined}
