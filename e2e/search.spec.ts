@@ -58,7 +58,8 @@ test('acceptance check 4: "izbori" is highlighted after one request, and one cha
 test('a reader pages, filters, opens a topic and finds the query again', async ({ page }) => {
   const title = 'Gradski maraton zatvara ulice u centru tokom vikenda';
   const reports = series('Maraton, etapa', 24, { category: 'sport' });
-  const publishedAt = Date.now() - 2 * DAY;
+  // Too long ago for its topic to take the series.
+  const publishedAt = Date.now() - 20 * DAY;
   await publish([
     ...reports,
     ...['una', 'vrbas'].map((sourceId) => ({ title, sourceId, publishedAt })),

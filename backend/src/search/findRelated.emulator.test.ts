@@ -73,3 +73,16 @@ test("puts the topic's other developments, however old, before rewordings", asyn
   const expected = [trial[0], arrest[0], verdict[1], verdict[2], trial[1]];
   expect(await relatedIds(verdict[0].id)).toEqual(expected.map(({ id }) => id));
 });
+
+test('takes a near copy for a rewording, although it is an event of its own', async () => {
+  const CLOSED = 'Odron zatvorio tunel Crnaja kod Jablanice';
+  const drafts = [
+    report(CLOSED, 'miljacka', 0),
+    report(CLOSED, 'neretva', 8 * DAY),
+    report('Geolozi traže zaštitne mreže', 'una', 9 * DAY),
+  ];
+  await storeDrafts(drafts, NOW);
+  const [own, copy, development] = drafts.map(({ id }) => id);
+  await createTopic({ id: 'odron', title: 'Odron' }, [own, copy, development], NOW);
+  expect(await relatedIds(own)).toEqual([development, copy]);
+});

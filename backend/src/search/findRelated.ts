@@ -18,12 +18,17 @@ import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
 
 /** How far before and after an article similar ones are looked for. */
 const REACH = 3 * DAY;
+/** From here on, two events of a topic are mostly one piece of news that the linker did not fold. */
+const REWORDING_SIMILARITY = 0.6;
 
 /** One row for each story that resembles the article, the closest first. */
-function similarStories({ title, summary, publishedAt }: Article, rows: readonly Row[]): Row[] {
+function similarStories(
+  { title, publishedAt }: Article,
+  rows: readonly Row[],
+  similarityOf: ReturnType<typeof similarityTo>,
+): Row[] {
   const subject = wordsOf(title).filter((word) => !isFiller(word));
   const keys = new Set(subject.map(stemOf).map(wordKeyOf));
-  const similarityOf = similarityTo(articleTermsOf(title, summary));
   const similar = rows
     .filter((row) => Math.abs(row.publishedAt - publishedAt) <= REACH)
     .filter(({ terms }) => terms.title.split(' ').some((stem) => keys.has(wordKeyOf(stem))))
@@ -65,7 +70,11 @@ export async function findRelated({
   const [own, others] = partition(rows, (row) =>
     topicId ? row.topicId === topicId : row.eventId === eventId,
   );
-  const developments = uniqBy(own, (row) => row.eventId).filter((row) => row.eventId !== eventId);
-  const similar = own.length < RELATED_STORY_COUNT ? similarStories(article, others) : [];
+  const similarityOf = similarityTo(articleTermsOf(article.title, article.summary));
+  const developments = uniqBy(own, (row) => row.eventId).filter(
+    (row) => row.eventId !== eventId && similarityOf(row.terms) < REWORDING_SIMILARITY,
+  );
+  const similar =
+    own.length < RELATED_STORY_COUNT ? similarStories(article, others, similarityOf) : [];
   return readArticles(uniq([...developments, ...own, ...similar]).slice(0, RELATED_STORY_COUNT));
 }

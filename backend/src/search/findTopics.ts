@@ -1,13 +1,14 @@
 import { topicAsShown, type Topic, type TopicHit } from '@vrelo/core';
-import { groupBy, meanBy, orderBy, partition } from 'es-toolkit';
+import { groupBy, orderBy } from 'es-toolkit';
 import { readTopics } from '../news/readNews';
 import type { Row } from '../news/shards/row';
+import { mostTypical } from '../topics/similarity';
 import { lineOf, titleLineOf, type Query } from './Query';
 import type { Scope } from './Scope';
 
 /** More would push the first article off a phone's screen. */
 const TOPICS_SHOWN = 2;
-/** Rows do not say which headline is a topic's title, so one more is read in case it lacks a word. */
+/** The rows at hand only suggest a topic's title, so one more is read in case it lacks a word. */
 const TOPICS_READ = TOPICS_SHOWN + 1;
 
 interface TopicSearch {
@@ -28,24 +29,21 @@ export function namedTopicIds(query: Query, topicNames: TopicSearch['topicNames'
 /** The topics whose title is likely to match, the newest first. */
 function likelyTopicIds({ query, scope, topicNames, rows }: TopicSearch): string[] {
   const namedIds = namedTopicIds(query, topicNames);
-  const inTopics = rows.filter((row) => row.topicId !== null && scope.has(row));
-  const members = groupBy(inTopics, ({ topicId }) => topicId ?? '');
-  const topics = Object.entries(members).map(([id, own]) => ({
-    id,
-    newest: own[0]?.publishedAt,
-    likelihood: Object.hasOwn(topicNames, id)
-      ? Number(namedIds.includes(id))
-      : meanBy(own, (row) => Number(query.matches(titleLineOf(row)))),
-  }));
-  const [likely, possible] = partition(
-    orderBy(topics, ['newest'], ['desc']).filter(({ likelihood }) => likelihood > 0),
-    ({ likelihood }) => likelihood > 0.5,
-  );
+  const members = groupBy(rows, ({ topicId }) => topicId ?? '');
+  const hasWords = (row?: Row) => row !== undefined && query.matches(titleLineOf(row));
+  function isLikely(id: string): boolean {
+    if (Object.hasOwn(topicNames, id)) return namedIds.includes(id);
+    const own = members[id] ?? [];
+    return own.some(hasWords) && hasWords(mostTypical(own.toReversed()));
+  }
+
+  const likely: string[] = [];
+  for (const id of new Set(rows.filter((row) => scope.has(row)).map(({ topicId }) => topicId))) {
+    if (id && likely.length < TOPICS_READ && isLikely(id)) likely.push(id);
+  }
   // Only rows tell a topic's category.
-  const unseenIds = scope.category ? [] : namedIds.filter((id) => !Object.hasOwn(members, id));
-  const unseen = unseenIds.reverse().map((id) => ({ id }));
-  const [newest, older] = [likely.slice(0, TOPICS_SHOWN), likely.slice(TOPICS_SHOWN)];
-  return [...newest, ...unseen, ...older, ...possible].map(({ id }) => id);
+  const unseen = scope.category ? [] : namedIds.filter((id) => !Object.hasOwn(members, id));
+  return likely.toSpliced(TOPICS_SHOWN, 0, ...unseen.reverse());
 }
 
 /** The newest topics whose title has every word of the query. */

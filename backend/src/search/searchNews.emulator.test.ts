@@ -22,7 +22,7 @@ async function store(...articles) {
 
 const many = (count, fieldsAt) => Array.from({ length: count }, (_, index) => fieldsAt(index));
 const reports = (title, sourceIds, fields) =>
-  sourceIds.map((sourceId) => ({ title, sourceId, ...fields }));
+  sourceIds.map((sourceId) => ({ story: title, title, sourceId, ...fields }));
 const idsOf = (articles) => articles.map(({ id }) => id);
 const foundIds = ({ hits }) => hits.map(({ article }) => article.id);
 const find = async (query, filters) => foundIds(await searchNews({ query, filters }, NOW));

@@ -32,11 +32,12 @@ export function SearchScreen() {
 
   const isAsking = canSearch(typed, filters);
   const hasHits = isAsking && results.status === 'ready';
+  const isWaiting = typed !== query || results.areOld;
   const hasFilters = Object.values(filters).some(Boolean);
 
   /** A pause in typing is no search yet. It becomes one when its results are used or put away. */
   function rememberIfFound() {
-    if (hasHits && typed === query) rememberQuery(query);
+    if (hasHits && !isWaiting) rememberQuery(query);
   }
   useEffect(() => navigation.addListener('blur', rememberIfFound));
 
@@ -62,7 +63,9 @@ export function SearchScreen() {
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
       <Screen>
         <ScreenTitle title={t('title')}>
-          {hasHits && results.subject && <PinButton subject={results.subject} />}
+          {hasHits && results.subject && (
+            <PinButton subject={results.subject} disabled={isWaiting} />
+          )}
         </ScreenTitle>
         <QueryField
           text={text}
@@ -76,7 +79,7 @@ export function SearchScreen() {
           <HitList
             key={results.key}
             results={results}
-            isDimmed={typed !== query || results.areOld}
+            isDimmed={isWaiting}
             onBrowse={rememberIfFound}
           />
         ) : (
@@ -100,7 +103,12 @@ export function SearchScreen() {
   );
 }
 
-function PinButton({ subject }: { subject: Parameters<typeof useOwnChip>[0] }) {
+interface PinButtonProps {
+  subject: Parameters<typeof useOwnChip>[0];
+  disabled: boolean;
+}
+
+function PinButton({ subject, disabled }: PinButtonProps) {
   const { t } = useTranslation('search');
   const { isPinned, pin, unpin } = useOwnChip(subject);
   const action = isPinned
@@ -109,8 +117,8 @@ function PinButton({ subject }: { subject: Parameters<typeof useOwnChip>[0] }) {
   const icon = isPinned ? 'checkmark' : 'pin';
   // A large label would wrap under the title, and move the field while the reader types.
   return useHasLargeText() ? (
-    <IconButton kind="tinted" icon={icon} {...action} />
+    <IconButton kind="tinted" icon={icon} disabled={disabled} {...action} />
   ) : (
-    <Button kind="plain" leadingIcon={icon} {...action} />
+    <Button kind="plain" leadingIcon={icon} disabled={disabled} {...action} />
   );
 }

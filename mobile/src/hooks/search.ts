@@ -14,7 +14,7 @@ import uniqBy from 'es-toolkit/compat/uniqBy';
 import { useEffect, useMemo, useState } from 'react';
 import { fetchSearchPage, warmSearch } from '@/api/search';
 import { candidatesOf, frontPageQuery } from '@/lists/frontPage';
-import { useSources } from '@/lists/sources';
+import { useKnownSources } from '@/lists/sources';
 import type { ListSummary } from '@/lists/listState';
 import { useNetwork } from '@/store/network';
 import { retryNews } from '@/lists/news';
@@ -152,7 +152,7 @@ export function useWarmSearch(): void {
 /** The cards of the day's most important topics, from the front page that the app already holds. */
 export function useCurrentTopics() {
   const { data: page } = useQuery({ ...frontPageQuery, enabled: false });
-  const filter = useSources((state) => state.filter);
+  const filter = useKnownSources((state) => state.filter);
   return useMemo(() => {
     if (!page || !filter) return [];
     const shown = candidatesAsShown(candidatesOf(page), (id) => filter.shown.has(id));

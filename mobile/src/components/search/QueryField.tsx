@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Loading';
 import { InlineError } from '@/components/ui/Notice';
 import { hasCyrillic, Text } from '@/components/ui/Text';
-import { useColours } from '@/hooks/theme';
+import { useColours, useHasLargeText } from '@/hooks/theme';
 
 interface QueryFieldProps {
   text: string;
@@ -21,6 +21,7 @@ interface QueryFieldProps {
 export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFieldProps) {
   const { t } = useTranslation('search');
   const colours = useColours();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef<TextInput>(null);
   const [hasFocus, setHasFocus] = useState(false);
 
@@ -41,7 +42,7 @@ export function QueryField({ text, isBusy, onType, onSubmit, onClear }: QueryFie
         ref={inputRef}
         role="searchbox"
         aria-label={t('field')}
-        placeholder={t('field')}
+        placeholder={t(hasLargeText ? 'shortField' : 'field')}
         placeholderTextColor={colours.muted}
         cursorColor={colours.accent}
         enterKeyHint="search"

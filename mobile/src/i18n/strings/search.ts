@@ -4,6 +4,7 @@ export const search = inBothLanguages({
   en: {
     title: 'Search',
     field: 'Search news and topics',
+    shortField: 'Search news',
     clearField: 'Clear the search',
     invitation: 'Search all your sources at once.',
     invitationDetail: 'Type in Latin or Cyrillic, with or without č, ć, đ, š and ž.',
@@ -37,6 +38,7 @@ export const search = inBothLanguages({
   bs: {
     title: 'Pretraga',
     field: 'Pretražite vijesti i teme',
+    shortField: 'Pretražite',
     clearField: 'Izbriši upit',
     invitation: 'Pretražite sve svoje izvore odjednom.',
     invitationDetail: 'Pišite latinicom ili ćirilicom. Kvačice na č, ć, š i ž možete izostaviti.',
