@@ -64,6 +64,7 @@ const FOR_OTHERS = {
       after,
     },
   ],
+  newMatches: [{ queries: ['Tuzla'], since: 0 }],
   related: [{ articleId: 'a', hiddenSourceIds: ['una'] }],
   requestCode: [{ email: 'amra@example.com', language: 'bs' }],
   // Without `timezone`: an unusable one falls back to Sarajevo's, so that it keeps nobody out.

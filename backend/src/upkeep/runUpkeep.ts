@@ -62,7 +62,7 @@ async function successorOf(
   return undefined;
 }
 
-async function archiveQuietTopics(now: number): Promise<void> {
+export async function archiveQuietTopics(now: number): Promise<void> {
   const cutOff = now - TOPIC_ARCHIVE_AGE;
   const quiet = refs.topics.where('status', '==', 'active').where('lastArticleAt', '<=', cutOff);
   for await (const page of inPages(quiet.select('lastArticleAt'))) {
