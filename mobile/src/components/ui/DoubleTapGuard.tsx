@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -19,7 +20,8 @@ export function DoubleTapGuard({ rowCount, className, children }: DoubleTapGuard
   const isSettling = settledRemovals !== seen.removals;
   return (
     <View
-      className={className}
+      // In a browser a child can take touches again, and a row that swipes does.
+      className={clsx(className, isSettling && 'web:[&_*]:!pointer-events-none')}
       style={{ pointerEvents: isSettling ? 'none' : 'auto' }}
       // A busy phone may have queued the second tap before its view stopped taking touches.
       onStartShouldSetResponderCapture={() => isSettling}
