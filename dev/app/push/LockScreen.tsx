@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+// The app has not started, and its banner needs its strings.
+import '@/i18n/i18n';
 import { FONT_FILES } from '@/theme/fontFiles';
 import { dismiss, tap, unlock } from './notifications';
 import { useSystemWords } from './useSystemWords';
