@@ -60,6 +60,7 @@ const MATRIX = {
   'wordIndexes/one': {},
   'server/manifest': {},
   'tombstones/one': {},
+  'badDocuments/one': {},
   'sourceMemories/one': {},
   'leases/ingest': {},
   'articles/one/notes/one': {},
