@@ -1,12 +1,13 @@
+import { HOUR, SECOND } from '@vrelo/core';
 import { removeArticle } from '../backend/src/news/editArticles';
-import { createTopic, mergeTopics } from '../backend/src/news/editTopics';
+import { addToTopic, createTopic, mergeTopics } from '../backend/src/news/editTopics';
 import { storeDrafts } from '../backend/src/news/storeDrafts';
 import { setSourceEnabled } from '../backend/src/sources/storedSources';
 import { expectAccessible } from './support/axe';
 import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
-import { drag, headline } from './support/lists';
-import { publish, series } from './support/newsroom';
+import { drag, headline, passAMinute, storePreferences } from './support/lists';
+import { idsOf, publish, series } from './support/newsroom';
 import { bookmarkOf, expectSaved, saveStories, storeSaves } from './support/saved';
 import { openTab, toast } from './support/screen';
 
@@ -104,11 +105,22 @@ test('a double tap removes one save or follow, and Undo restores all that just w
     await expect(page.getByText('Following topic')).toBeVisible();
   }
   await storeSaves(page, 3);
+  await page.clock.install();
   await page.goto('/saved');
   const tiles = page.getByTestId('topic-tile');
+  await expect(tiles).toHaveText([/1 article/, /1 article/]);
+  // With the clock stopped, two taps are a double tap on the slowest machine.
+  await page.clock.pauseAt(Date.now() + 30 * SECOND);
 
-  await bookmarkOf(page, 'Stara 3').dblclick({ delay: 40 });
-  await page.getByRole('button', { name: 'Unfollow Tema budzet' }).dblclick({ delay: 40 });
+  const bell = page.getByRole('button', { name: 'Unfollow Tema budzet' });
+  for (const control of [bookmarkOf(page, 'Stara 3'), bell]) {
+    const { x, y, width, height } = await control.boundingBox();
+    const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+    await tap();
+    await expect(control).toBeHidden();
+    await tap();
+    await page.clock.runFor(SECOND);
+  }
   await expectSaved(page, ['Stara 2', 'Stara 1']);
   await expect(tiles).toHaveCount(1);
 
@@ -129,6 +141,45 @@ test("a portal's correction reaches the save, offline too", async ({ page }) => 
   await cutOffBackend(page);
   await page.reload();
   await expectSaved(page, ['Ispravka']);
+});
+
+test("Saved counts a followed topic's events since the last visit, also across a merge", async ({
+  page,
+}) => {
+  const report = async (title, hoursAgo, sourceId = 'miljacka') =>
+    idsOf(
+      await publish([
+        { title, summary: `${title}.`, sourceId, publishedAt: Date.now() - hoursAgo * HOUR },
+      ]),
+    );
+  const tile = page.getByTestId('topic-tile');
+  const back = () => page.getByRole('button', { name: 'Back' }).click();
+  const start = await report('Počela sjednica vijeća', 9);
+  await createTopic({ id: 'nacrt', title: 'Nacrt budžeta' }, start, Date.now());
+  await storePreferences(page, { hiddenSourceIds: ['una'] });
+  await page.clock.install();
+  await page.goto('/topic/nacrt');
+  await expect(headline(page, 'Počela sjednica vijeća')).toBeVisible();
+  await page.getByRole('button', { name: 'Follow topic' }).click();
+  await back();
+  await openTab(page, 'Saved');
+  await expect(tile).toHaveText(/1 article · .*Nacrt budžeta$/);
+
+  await addToTopic('nacrt', await report('Glasanje odgođeno do jutra', 7), Date.now());
+  await addToTopic('nacrt', await report('Sindikat najavljuje protest', 5, 'una'), Date.now());
+  await passAMinute(page);
+  await expect(tile).toHaveText(/2 articles · .*Nacrt budžeta1 new event$/);
+
+  const end = await report('Škole dobijaju više novca', 3);
+  await createTopic({ id: 'budzet', title: 'Usvajanje budžeta' }, end, Date.now());
+  await mergeTopics('nacrt', 'budzet', Date.now());
+  await passAMinute(page);
+  await expect(tile).toHaveText(/3 articles · .*Usvajanje budžeta2 new events$/);
+
+  await tile.click();
+  await expect(headline(page, 'Škole dobijaju više novca')).toBeVisible();
+  await back();
+  await expect(tile).toHaveText(/Usvajanje budžeta$/);
 });
 
 test('Saved lists a followed topic, and its successor after a merge', async ({ page }) => {

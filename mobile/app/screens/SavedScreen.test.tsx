@@ -8,7 +8,7 @@ import { ArticleActions } from '@/components/article/ArticleActions';
 import { ToastHost } from '@/components/ui/Toast';
 import { saved } from '@/saved/saved';
 import { useAccount } from '@/store/account';
-import { anArticle, aSource, NOW } from '../../../core/test/builders';
+import { anArticle, aSource, aTopic, NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SavedScreen } from './SavedScreen';
 
@@ -94,7 +94,8 @@ it('takes a double tap for one removal, and undoes all that just went', async ()
 
 it("removes by a screen reader's action, and announces it for a while", async () => {
   await showSaved('Prva');
-  await act(async () => fireEvent(button(/^Prva, Miljacka/), 'accessibilityAction'));
+  const action = { nativeEvent: { actionName: 'save' } };
+  await act(async () => fireEvent(button(/^Prva, Miljacka/), 'accessibilityAction', action));
   expect(titles()).toEqual([]);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed from saved');
   await act(() => jest.advanceTimersByTimeAsync(8 * SECOND));
@@ -104,7 +105,7 @@ it("removes by a screen reader's action, and announces it for a while", async ()
 it('lists followed topics offline too, and folds a long list', async () => {
   fetchTopic.mockImplementation(async (id) => {
     if (id !== 't4') throw new Error('offline');
-    return { id, title: 'Novi naziv', articleCount: 7, lastArticleAt: NOW, status: 'archived' };
+    return aTopic(undefined, { id, title: 'Novi naziv', articleCount: 7, status: 'archived' });
   });
   for (const n of [1, 2, 3, 4]) await saved.follows.add(`t${n}`, { title: `Tema ${n}` });
   await showSaved();

@@ -13,6 +13,7 @@ import {
 import { debounce } from 'es-toolkit/function';
 import { createStore } from 'zustand';
 import type { SavedServer } from '@/api/saved';
+import { carryVisitOver } from '@/store/topicVisits';
 import { stopAll, type Stop } from '@/store/watch';
 import { Collection } from './Collection';
 import type { EraseScope } from './CollectionStorage';
@@ -109,10 +110,12 @@ export class SavedStore {
       await this.saves.correct(article.id, (save) => correctedSave(save, article));
   }
 
-  /** Moves a follow of `id` to `topic`, if that is another one: the topic it was merged into. */
+  /** Moves a follow of `id` and its last visit to `topic`, if it was merged into that one. */
   async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
+    if (id === topic.id) return;
+    carryVisitOver(id, topic.id);
     await this.follows.restore();
-    if (id === topic.id || !isKept(this.follows.store.getState().entries.get(id))) return;
+    if (!isKept(this.follows.store.getState().entries.get(id))) return;
     // Another device may have ended the follow already, and moving it would bring it back.
     if (await this.sync()) await this.follows.replace(id, topic.id, { title: topic.title });
   }

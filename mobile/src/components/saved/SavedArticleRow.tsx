@@ -12,7 +12,7 @@ import { ignoreDraggedClicks } from '@/platform/ignoreDraggedClicks';
 export const SavedArticleRow = memo(function SavedArticleRow({ save }: { save: Save }) {
   const { article, source } = openSave(save);
   return (
-    <View className="pb-3">
+    <View className="pb-2">
       <SwipeToRemove id={article.id} onRemove={() => unsave(article.id)}>
         <NewsCard article={article} source={source} />
       </SwipeToRemove>
@@ -60,7 +60,7 @@ function RemovalGround() {
   const { t } = useTranslation('saved');
   return (
     <View aria-hidden className="flex-1 px-4">
-      <View className="flex-1 items-end justify-center rounded-card bg-danger px-5">
+      <View className="flex-1 items-end justify-center rounded-control bg-danger px-5">
         <View className="items-center gap-1">
           <Icon name="trash" size={22} tone="on-danger" />
           <Text variant="detail" weight="bold" tone="on-danger">
