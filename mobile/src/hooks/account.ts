@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { signInProblemOf, type SignInProblem } from '@vrelo/core';
+import { useState } from 'react';
 import { mailCode } from '@/api/account';
 import { i18n } from '@/i18n/i18n';
 import { randomSecret } from '@/platform/randomSecret';
 import { flushSaved } from '@/saved/saved';
 import { signIn, signOut } from '@/saved/session';
+import { getOwnChips } from '@/store/chips';
 import { readerLanguage, useDevice } from '@/store/device';
 import { beginSignIn, noteCodeEnded, noteCodeSent, useSignInDraft } from '@/store/signInDraft';
 import { showToast } from '@/store/toast';
@@ -44,18 +46,26 @@ export function useCodeCheck(email: string) {
   });
 }
 
-/** Signs out once everything has synced. If that fails, as it does offline, it waits for `confirm`. */
+/** Syncs a last time, and names what signing out would still cost. */
+async function findSignOutRisk(): Promise<'offline' | 'ownChips' | null> {
+  if (!(await flushSaved())) return 'offline';
+  return getOwnChips().length > 0 ? 'ownChips' : null;
+}
+
+/** Signs out at once if there is no `risk`, and otherwise waits for `confirm`. */
 export function useSignOut() {
-  const flush = useMutation({
+  const [needsConfirming, setNeedsConfirming] = useState(false);
+  const check = useMutation({
     networkMode: 'always',
-    mutationFn: () => flushSaved(),
-    onSuccess: (isSynced) => (isSynced ? signOut() : undefined),
+    mutationFn: findSignOutRisk,
+    onSuccess: (risk) => (risk ? setNeedsConfirming(true) : signOut()),
   });
   return {
-    start: () => flush.mutate(),
-    isBusy: flush.isPending,
-    needsConfirming: flush.data === false || flush.isError,
+    start: () => check.mutate(),
+    isBusy: check.isPending,
+    risk: check.data,
+    needsConfirming,
     confirm: () => void signOut(),
-    cancel: flush.reset,
+    cancel: () => setNeedsConfirming(false),
   };
 }

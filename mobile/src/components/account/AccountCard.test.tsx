@@ -6,6 +6,7 @@ import { watchSession } from '@/saved/session';
 import { showToast } from '@/store/toast';
 import { useSyncStatus } from '@/hooks/saved';
 import { accountRecord, useAccount } from '@/store/account';
+import { useOwnChips } from '@/store/chips';
 import { flushSaved } from '@/saved/saved';
 import { useNetwork } from '@/store/network';
 import { NOW } from '../../../../core/test/builders';
@@ -57,6 +58,7 @@ beforeEach(async () => {
   isProfileGone.mockResolvedValue(false);
   useSyncStatus.mockReturnValue({ waitingCount: 0 });
   useAccount.setState(useAccount.getInitialState());
+  useOwnChips.setState({ pins: [] });
   await accountRecord.write(ACCOUNT);
 });
 
@@ -109,6 +111,15 @@ test.each([
   expect(screen.getByText(question)).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(invitation()).toBeVisible();
+});
+
+test("signing out asks before it takes the reader's own chips", async () => {
+  useOwnChips.setState({ pins: [{ chip: 'search/tuzla', name: 'Tuzla', place: 0 }] });
+  flushSaved.mockResolvedValue(true);
+  await launch();
+  await press('Sign out');
+  expect(screen.getByText('Your own categories will go')).toBeOnTheScreen();
+  expect(closeSession).not.toHaveBeenCalled();
 });
 
 test('a deletion is confirmed first, and can be tried again after it fails', async () => {

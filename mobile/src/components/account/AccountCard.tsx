@@ -39,14 +39,13 @@ export function AccountCard() {
   );
 }
 
+/** A longer address needs the room that the button would take. */
+const SHORT_ADDRESS_LENGTH = 20;
+
 function SignedInRow({ email }: Pick<Account, 'email'>) {
-  const { t } = useTranslation('account');
-  const { waitingCount } = useSyncStatus();
-  const signOut = useSignOut();
-  const hasLargeText = useHasLargeText();
-  const risk = waitingCount > 0 ? 'unsynced' : 'offline';
+  const isStacked = useHasLargeText() || email.length > SHORT_ADDRESS_LENGTH;
   return (
-    <View className="px-4 pb-1 pt-3">
+    <View className={isStacked ? 'px-4 pb-1 pt-4' : 'flex-row items-center py-4 pl-4 pr-1'}>
       <Identity>
         {/* A long address breaks before its @, and each half is cut short rather than broken. */}
         <View accessible className="flex-row flex-wrap">
@@ -56,25 +55,30 @@ function SignedInRow({ email }: Pick<Account, 'email'>) {
             </Text>
           ))}
         </View>
-        <View className={hasLargeText ? 'gap-1' : '-mr-3 flex-row items-center'}>
-          <SyncState />
-          <Button
-            kind="plain"
-            label={t('signOut.action')}
-            disabled={signOut.isBusy}
-            onPress={signOut.start}
-          />
-        </View>
+        <SyncState />
       </Identity>
-      <ConfirmDialog
-        isOpen={signOut.needsConfirming}
-        title={t(`signOut.${risk}.title`)}
-        message={t(`signOut.${risk}.warning`)}
-        confirmLabel={t('signOut.confirm')}
-        onConfirm={signOut.confirm}
-        onCancel={signOut.cancel}
-      />
+      <SignOutButton />
     </View>
+  );
+}
+
+function SignOutButton() {
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
+  const { waitingCount } = useSyncStatus();
+  const { start, isBusy, risk, needsConfirming, confirm, cancel } = useSignOut();
+  const question = waitingCount > 0 ? 'unsynced' : (risk ?? 'offline');
+  return (
+    <>
+      <Button kind="plain" label={t('action')} disabled={isBusy} onPress={start} />
+      <ConfirmDialog
+        isOpen={needsConfirming}
+        title={t(`${question}.title`)}
+        message={t(`${question}.warning`)}
+        confirmLabel={t('confirm')}
+        onConfirm={confirm}
+        onCancel={cancel}
+      />
+    </>
   );
 }
 
@@ -92,7 +96,7 @@ function SyncState() {
     return t(problem || !isConnected ? 'offline' : 'syncing');
   }
   return (
-    <Text variant="caption" tone="muted" className="shrink grow">
+    <Text variant="caption" tone="muted">
       {text()}
     </Text>
   );

@@ -63,7 +63,11 @@ export function CodeStep({ email, resendAt }: CodeStepProps) {
     <SignInStep
       icon="mail"
       title={t('code.title')}
-      lead={t('code.lead', { email, minutes: CODE_LIFETIME / MINUTE })}
+      // A long address then breaks before its @, and not in the middle of a word.
+      lead={t('code.lead', {
+        email: email.replace('@', '\u200B@'),
+        minutes: CODE_LIFETIME / MINUTE,
+      })}
       field={input}
       problem={problem}
       error={error}

@@ -53,6 +53,11 @@ export const account = inBothLanguages({
         warning:
           "Signing out takes your saved articles off this device, and you can't get them back until you're connected.",
       },
+      ownChips: {
+        title: 'Your own categories will go',
+        warning:
+          'They are kept only on this device. Signing out removes them, with your searches and what you have read.',
+      },
       confirm: 'Sign out anyway',
       elsewhere: "You've been signed out.",
     },
@@ -121,6 +126,11 @@ export const account = inBothLanguages({
         title: 'Vrelo nije dostupno',
         warning:
           'Odjavom se sačuvani članci uklanjaju s ovog uređaja, a bez veze ih ne možete vratiti.',
+      },
+      ownChips: {
+        title: 'Vaše kategorije bit će uklonjene',
+        warning:
+          'Čuvaju se samo na ovom uređaju. Odjavom se brišu, zajedno s pretragama i oznakama pročitanog.',
       },
       confirm: 'Ipak se odjavi',
       elsewhere: 'Odjavljeni ste.',
