@@ -61,6 +61,37 @@ test('acceptance check 9: the digest arrives at 07:00, and its link turns it off
   await expect(toggle).not.toBeChecked();
 });
 
+test('the digest keeps the last hour tapped, and what a device abroad only offers to change', async ({
+  page,
+  newDevice,
+}) => {
+  const email = 'putnik@example.com';
+  const hour = (name) => page.getByRole('radio', { name });
+  await signIn(page, email);
+  const profile = profileRef(await findAccount(email));
+  const expectStored = (fields) =>
+    expect.poll(async () => (await profile.get()).data()).toMatchObject(fields);
+  await page.getByRole('switch', { name: 'Daily e-mail digest' }).click();
+  await expectStored({ digestEnabled: true });
+
+  const slowWrite = new Promise((hold) => page.route(WRITES, hold, { times: 1 }));
+  await hour('08:00').click();
+  await hour('09:00').click();
+  await expectStored({ digestHour: 9 });
+  const overtaken = await slowWrite;
+  await overtaken.fulfill({ response: await overtaken.fetch() });
+  await expect(hour('09:00')).toBeChecked();
+  await expect(page.getByText("Couldn't save the change.")).toBeHidden();
+
+  const abroad = await newDevice({ locale: 'bs-BA', timezoneId: 'America/New_York' });
+  await signIn(abroad, email);
+  await abroad.reload();
+  await expect(abroad.getByText('Stiže na engleskom')).toBeVisible();
+  await expectStored({ digestHour: 9, timezone: HOME_TIME_ZONE, language: 'en' });
+  await abroad.getByRole('button', { name: 'Koristi America/New York' }).click();
+  await expectStored({ digestHour: 9, timezone: 'America/New_York', language: 'en' });
+});
+
 test('the scheduled function sends, and a button unsubscribes where scripts are off', async ({
   newDevice,
 }) => {

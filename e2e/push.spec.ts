@@ -7,7 +7,8 @@ import { expectAccessible } from './support/axe';
 import { openConsole, rowOf } from './support/console';
 import { expect, test } from './support/fixtures';
 import { publish } from './support/newsroom';
-import { button, heading } from './support/screen';
+import { button, heading, openTab } from './support/screen';
+import { signIn } from './support/signIn';
 
 const DAYTIME_ZONE = zoneAt(12);
 
@@ -16,6 +17,8 @@ test.use({ showsExplainer: true, timezoneId: DAYTIME_ZONE });
 const toggle = (page, name) => page.getByRole('switch', { name });
 const notification = (page) => page.getByTestId('notification');
 const devices = async () => (await pushRefs.devices.get()).docs.map((doc) => doc.data());
+const followedOnDevices = async () =>
+  (await devices()).map(({ follows }) => follows.map(({ topicId }) => topicId).sort());
 
 async function answerPrompt(page, answer) {
   await button(page, 'Turn on notifications').click();
@@ -128,6 +131,40 @@ test('a reader who said "Not now" later hears of a followed topic', async ({ pag
   await page.reload();
   await expect(heading(page, second.title)).toBeVisible();
   expect(calls).toHaveLength(2);
+});
+
+test("a closed phone's record loses what its account unfollows, and all when that is deleted", async ({
+  page,
+  newDevice,
+}) => {
+  const articles = await publish([{ title: 'Počela sjednica' }, { title: 'Otvoren novi most' }]);
+  const closed = await newDevice({ timezoneId: DAYTIME_ZONE });
+  await closed.goto('/');
+  await answerPrompt(closed, 'Allow');
+  await signIn(closed);
+  for (const [index, id] of ['budzet', 'most'].entries()) {
+    await createTopic({ id, title: `Tema ${id}` }, [articles[index].id], Date.now());
+    await closed.goto(`/topic/${id}`);
+    await button(closed, 'Follow topic').click();
+    await expect(closed.getByText('Following topic')).toBeVisible();
+  }
+  await closed.goto('/settings');
+  await expect(closed.getByText('Everything is synced')).toBeVisible();
+  await expect.poll(followedOnDevices).toEqual([['budzet', 'most']]);
+  await closed.close();
+
+  await page.goto('/');
+  await button(page, 'Not now').click();
+  await signIn(page);
+  await openTab(page, 'Saved');
+  await button(page, 'Unfollow Tema most').click();
+  const afterSweep = () => flushDueTopics(Date.now(), pushSender).then(followedOnDevices);
+  await expect.poll(afterSweep).toEqual([['budzet']]);
+
+  await openTab(page, 'Settings');
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await expect.poll(devices).toMatchObject([{ userId: null, follows: [] }]);
 });
 
 test('a damaged push record and "Not now" leave no token on the server', async ({ page }) => {

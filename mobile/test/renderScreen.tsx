@@ -13,7 +13,11 @@ export function renderScreen(element, { language = 'en', params = undefined } = 
   void i18n.changeLanguage(language);
   const navigation = createNavigationContainerRef();
   const client = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity, retry: false } },
+    // A finite time would be a timer, which keeps Jest from exiting.
+    defaultOptions: {
+      queries: { gcTime: Infinity, retry: false },
+      mutations: { gcTime: Infinity },
+    },
   });
 
   function Providers({ children }) {
