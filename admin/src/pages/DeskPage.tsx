@@ -33,11 +33,9 @@ export function DeskPage() {
             <Banner entry={banner} onTask={setTask} />
             <div className="grid items-start gap-6 xl:grid-cols-[minmax(0,5fr)_minmax(0,3fr)]">
               <TopStories stories={topStories} onTask={setTask} />
-              <div className="min-w-0 space-y-6">
-                <Rising events={rising} onTask={setTask} />
-                <Suggestions />
-              </div>
+              <Rising events={rising} onTask={setTask} />
             </div>
+            <Suggestions />
           </div>
         )}
       </Loaded>

@@ -1,6 +1,6 @@
 import type { Suggestion, Topic } from '@vrelo/core';
-import { CircleCheck, CornerDownRight, ListPlus, Merge } from 'lucide-react';
-import { useState } from 'react';
+import { CircleCheck, Layers, ListPlus, Merge } from 'lucide-react';
+import { useState, type MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useSuggestionAnswer, useSuggestions } from '../../hooks/desk';
@@ -56,20 +56,25 @@ function SuggestionRow({ suggestion }: SuggestionRowProps) {
   const answering = (isAccepted: boolean) => ({
     disabled: isPending,
     isBusy: isPending && variables.isAccepted === isAccepted,
-    onClick: () => mutate({ kind, id, topicId: topic.id, isAccepted }),
+    onClick({ detail: clickCount }: MouseEvent) {
+      // The second click of a double click can land on the suggestion that has moved up.
+      if (clickCount < 2) mutate({ kind, id, topicId: topic.id, isAccepted });
+    },
   });
   return (
-    <li className="space-y-2 p-4 sm:px-6">
-      <p className="text-xs font-semibold uppercase tracking-wider text-muted">
-        {t(`${kind}.question`)}
-      </p>
-      {kind === 'merge' ? <TopicLine topic={other} /> : <ArticleLine article={other} isPlain />}
-      <div className="flex gap-2 rounded-lg bg-subtle p-3">
-        <CornerDownRight className="mt-0.5 size-4 shrink-0 text-accent" />
+    <li className="grid items-center gap-x-6 gap-y-3 p-4 sm:px-6 md:grid-cols-2 xl:grid-cols-[1fr_1fr_16.5rem]">
+      <div className="min-w-0">
+        <p className="mb-1 text-xs font-semibold uppercase tracking-wider text-muted">
+          {t(`${kind}.question`)}
+        </p>
+        {kind === 'merge' ? <TopicLine topic={other} /> : <ArticleLine article={other} isPlain />}
+      </div>
+      <div className="flex min-w-0 gap-2 rounded-lg bg-subtle p-3">
+        <Layers className="mt-0.5 size-4 shrink-0 text-accent" />
         <TopicLine topic={topic} />
       </div>
-      <div className="flex gap-2 pt-1">
-        <Button variant="secondary" icon={ICONS[kind]} {...answering(true)}>
+      <div className="flex max-w-[16.5rem] gap-2">
+        <Button variant="secondary" icon={ICONS[kind]} className="grow" {...answering(true)}>
           {t(`${kind}.accept`)}
         </Button>
         <Button variant="plain" {...answering(false)}>

@@ -8,7 +8,7 @@ export const desk = inBothLanguages({
     },
     top: {
       title: 'Top stories',
-      hint: 'As on Home. Equal points go to the wider coverage.',
+      hint: 'As on Home. A topic counts with all its articles, and ties go to the wider coverage.',
       none: 'No articles from the last 24 hours.',
     },
     points: {
@@ -53,7 +53,7 @@ export const desk = inBothLanguages({
     },
     top: {
       title: 'Glavne vijesti',
-      hint: 'Kao na početnom ekranu. Uz iste bodove prednost ima više izvora.',
+      hint: 'Kao na početnom ekranu. Boduje se cijela tema, a uz iste bodove vodi ona s više izvora.',
       none: 'Nema članaka iz posljednja 24 sata.',
     },
     points: {
