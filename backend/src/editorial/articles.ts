@@ -18,7 +18,7 @@ export async function articlePage({ query: text, category, sourceId, flag, after
 
   const { shards } = await openNews();
   const { page, next } = await scanShards(shardCache, shards, after ?? null, isWanted);
-  const articles = await withEventSources(await readArticles(page));
+  const articles = await withEventSources(await readArticles(page), shards);
   return { articles: articles.map(await readTopicTitles(articles)), next };
 }
 
