@@ -8,6 +8,7 @@ import {
   pickTopStories,
   searchContract,
 } from '@vrelo/core';
+import { omit } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { allOf, dataOf, expectConsistentNews } from '../../test/newsState';
@@ -123,15 +124,16 @@ test("search and filters combine, and find a disabled source's articles", async 
   await editArticle(cyrillic.id, { isTop: true }, NOW);
   await editArticle(match.id, { isBreaking: true }, NOW);
   await createTopic({ id: 'vote', title: 'Opći izbori' }, [latin.id], NOW);
+  const shown = (draft) => omit(draft, ['aliases']);
   const found = async (filter) => (await articlePage(filter)).articles;
 
   expect(await found({ query: 'izbori' })).toMatchObject([
     { id: latin.id, topicTitle: 'Opći izbori' },
     { id: cyrillic.id, topicTitle: null },
   ]);
-  expect(await found({ query: 'izbori', sourceId: 'vrbas' })).toMatchObject([cyrillic]);
-  expect(await found({ category: 'politics' })).toMatchObject([latin]);
-  expect(await found({ flag: 'isTop' })).toMatchObject([cyrillic]);
-  expect(await found({ flag: 'isBreaking', query: '' })).toMatchObject([match]);
+  expect(await found({ query: 'izbori', sourceId: 'vrbas' })).toMatchObject([shown(cyrillic)]);
+  expect(await found({ category: 'politics' })).toMatchObject([shown(latin)]);
+  expect(await found({ flag: 'isTop' })).toMatchObject([shown(cyrillic)]);
+  expect(await found({ flag: 'isBreaking', query: '' })).toMatchObject([shown(match)]);
   expect(await found({ flag: 'isBreaking', query: 'izbori' })).toEqual([]);
 });

@@ -82,7 +82,7 @@ test("lists an event's first report with the sources of the later ones", async (
 
 test('finds the topics most like one, among those of its own weeks', async () => {
   const words = wordsFor('own', 8).split(' ');
-  const topics = { own: [8, 10], near: [5, 14], far: [2, 6], other: [0, 10], later: [8, 1] };
+  const topics = { own: [8, 10], near: [5, 14], far: [3, 6], other: [1, 10], later: [8, 1] };
   for (const [id, [shared, days]] of Object.entries(topics)) {
     const title = [...words.slice(0, shared), wordsFor(id, 8 - shared)].join(' ').trim();
     const draft = aDraft({ title, summary: '', publishedAt: NOW - days * DAY });

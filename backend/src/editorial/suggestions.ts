@@ -12,7 +12,7 @@ import { acceptDoubt, dismissDoubt, listDoubts } from '../news/doubts';
 import { readRowsSince, readTopics } from '../news/readNews';
 import { rowOf } from '../news/shards/row';
 import type { Doubt } from '../topics/linkArticles';
-import { similarityTo } from '../topics/similarity';
+import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
 import { readTopicTitles } from './articles';
 import { tellFollowers } from './changeTopic';
 import { readEventCards } from './events';
@@ -20,8 +20,6 @@ import { readEventCards } from './events';
 const SHOWN = 5;
 /** A topic or an event is compared by this many of its newest articles. */
 const ARTICLES_COMPARED = 12;
-/** Below this, two texts share no more than a common word. */
-const LEAST_SIMILARITY = 0.08;
 
 type Grouping = 'topicId' | 'eventId';
 
@@ -66,7 +64,7 @@ async function findSimilar(field: Grouping, ownId: string, reach: number) {
     const terms = members.slice(0, ARTICLES_COMPARED).map((row) => row.terms);
     return { id, members, similarity: similarityOf(...terms) };
   });
-  const alike = groups.filter(({ similarity }) => similarity >= LEAST_SIMILARITY);
+  const alike = groups.filter(({ similarity }) => similarity >= RELATED_SIMILARITY);
   return orderBy(alike, ['similarity'], ['desc']).slice(0, SHOWN);
 }
 

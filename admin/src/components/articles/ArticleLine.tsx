@@ -130,12 +130,10 @@ export function TopicLink({ article: { topicId, topicTitle }, isShort }: TopicLi
       to={`/topics/${topicId}`}
       title={label}
       aria-label={label}
-      className="inline-grid min-h-6 min-w-6 max-w-56 grid-flow-col items-center gap-1 rounded font-medium text-accent hover:underline"
+      className="inline-grid min-h-6 max-w-56 grid-flow-col items-center gap-1 rounded font-medium text-accent hover:underline"
     >
       <Layers className="size-3.5" />
-      <span className={clsx('truncate', isShort && 'max-sm:hidden')}>
-        {isShort ? t('inTopic') : topicTitle}
-      </span>
+      <span className="truncate">{isShort ? t('inTopic') : topicTitle}</span>
     </Link>
   );
 }
