@@ -1,12 +1,36 @@
-import { difference } from 'es-toolkit';
+import { difference, groupBy } from 'es-toolkit';
+import { eventCategoryOf } from '../src/categories/categorise';
 import type { Features } from '../src/categories/features';
-import { categoryScoresOf, likeliestCategory } from '../src/categories/model';
+import { categoryScoresOf } from '../src/categories/model';
+import { articleTermsOf } from '../src/topics/articleTerms';
+import { linkArticles } from '../src/topics/linkArticles';
 import { accuracyOf, foldsBy } from './categories/evaluation';
-import { readTrainingData, urlHashOf } from './categories/samples';
+import { readTrainingData, urlHashOf, type Sample } from './categories/samples';
 import { selfTrain } from './categories/training';
 
-const asPublished = (features: Features) => features;
+const { recent, ...data } = await readTrainingData();
+
 const byTextAlone = ({ text }: Features) => ({ text, sections: { ids: [], strength: 0 } });
+
+/** For the url of each article that has a time, the features of all its event's reports. */
+function eventsAmong(samples: readonly Sample[]): Map<string, Features[]> {
+  const rows = samples
+    .map(({ url, portal, title, summary, publishedAt, features }) => ({
+      id: url,
+      sourceId: portal,
+      publishedAt: Date.parse(publishedAt ?? ''),
+      terms: articleTermsOf(title, summary),
+      features,
+    }))
+    .filter(({ publishedAt }) => !Number.isNaN(publishedAt));
+  const { eventIds } = linkArticles([], rows);
+  const events = Object.values(groupBy(rows, ({ id }) => eventIds.get(id) ?? id));
+  return new Map(
+    events.flatMap((reports) => reports.map(({ id }) => [id, reports.map((it) => it.features)])),
+  );
+}
+
+const events = eventsAmong(data.unlabelled);
 
 function inBrief({ right, macroF1, lowestF1 }: ReturnType<typeof accuracyOf>): string {
   const share = (100 * right).toFixed(1);
@@ -18,21 +42,21 @@ function report(what: string, folds: ReturnType<typeof foldsBy>): void {
     const model = selfTrain(training);
     return test.map((sample) => ({ sample, model }));
   });
-  const accuracyFor = (view: typeof asPublished) =>
+  const accuracyFor = (evidenceOf: (sample: Sample) => Features[]) =>
     accuracyOf(
       trials.map(({ sample, model }) => ({
         ...sample,
-        given: likeliestCategory(categoryScoresOf(view(sample.features), model)),
+        given: eventCategoryOf(evidenceOf(sample).map((it) => categoryScoresOf(it, model))),
       })),
     );
 
-  const accuracy = accuracyFor(asPublished);
+  const accuracy = accuracyFor(({ url, features }) => events.get(url) ?? [features]);
   console.log(`${trials.length} ${what}: ${inBrief(accuracy)}`);
-  console.log(`With their sections hidden: ${inBrief(accuracyFor(byTextAlone))}`);
+  console.log(`Without their events: ${inBrief(accuracyFor((it) => [it.features]))}`);
+  console.log(`Without sections too: ${inBrief(accuracyFor((it) => [byTextAlone(it.features)]))}`);
   console.table(accuracy.confusion);
 }
 
-const { recent, ...data } = await readTrainingData();
 for (const key of ['day', 'portal'] as const) {
   report(
     `articles of unseen ${key}s`,

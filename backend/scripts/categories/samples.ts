@@ -28,7 +28,15 @@ const inventedSchema = labelSchema.extend({ title: z.string(), summary: z.string
 function sampleOf({ portal, url, tags, publishedAt, ...row }: z.infer<typeof rowSchema>) {
   const { title, summary } = cleanHeadline(row);
   const features = featuresOf({ title, summary, url, tags, feedSection: null, sectionMap: {} });
-  return { portal, url, title, day: publishedAt?.slice(0, 10) ?? '', features };
+  return {
+    portal,
+    url,
+    title,
+    summary,
+    publishedAt,
+    day: publishedAt?.slice(0, 10) ?? '',
+    features,
+  };
 }
 export type Sample = ReturnType<typeof sampleOf>;
 export type LabelledSample = Sample & Label;
