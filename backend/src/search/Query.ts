@@ -1,5 +1,5 @@
 import type { Highlight } from '@vrelo/core';
-import { escapeRegExp, partition, uniq } from 'es-toolkit';
+import { escapeRegExp, memoize, partition, uniq } from 'es-toolkit';
 import type { Row } from '../news/shards/row';
 import { stemOf, stemsOf, type StemSet } from '../text/stem';
 import { prefixPatternsOf } from '../text/typing';
@@ -31,7 +31,7 @@ export class Term {
     const names = longNames.map((name): StemSet => ({ pattern: escapeRegExp(name) }));
     this.finders = [...sets, ...names].map(({ pattern, accepts }) => ({
       pattern: new RegExp(` (${pattern})(?= )`, 'g'),
-      accepts,
+      accepts: accepts && memoize(accepts),
     }));
   }
 

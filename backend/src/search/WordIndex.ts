@@ -62,6 +62,8 @@ export class IndexPart {
   readonly size: number;
   private readonly words: readonly string[];
   private readonly gaps: readonly string[];
+  /** A query that finds nothing asks for each of its terms several times. */
+  private readonly stemsByTerm = new WeakMap<Term, string[]>();
 
   constructor(private readonly stored: StoredPart) {
     this.size = sumBy(stored.shards, ({ size }) => size);
@@ -80,7 +82,10 @@ export class IndexPart {
   }
 
   stemsMatching(term: Term): string[] {
-    return term.matchesIn(this.stored.words).map(({ stems }) => stems);
+    const found =
+      this.stemsByTerm.get(term) ?? term.matchesIn(this.stored.words).map(({ stems }) => stems);
+    this.stemsByTerm.set(term, found);
+    return found;
   }
 
   /** Grows with the number of rows that have the word, and is quicker than counting them. */

@@ -8,6 +8,8 @@ import { wordsOf } from '../text/words';
 import { completionsOf, lineOf, Query, Term } from './Query';
 import type { WordIndex } from './WordIndex';
 
+/** Each costs a few passes over all stored words. */
+const WORDS_TRIED = 8;
 const GUESSES_TRIED = 8;
 /** Portals make slips too. */
 const MOST_ROWS_OF_A_SLIP = 5;
@@ -65,6 +67,7 @@ function weightOf(stem: string, rows: readonly number[]): number {
 export function nearestQueryOf({ terms }: Query, index: WordIndex): Query | null {
   const words = uniqBy(terms, ({ word }) => word)
     .filter(({ word }) => !isFiller(word))
+    .slice(0, WORDS_TRIED)
     .flatMap((term) => {
       const readings = readingsOf(term, term === terms.at(-1), index);
       if (readings.length > 0) return [readings];
