@@ -5,13 +5,12 @@ import {
   type Article,
   type RelatedRequest,
 } from '@vrelo/core';
-import { orderBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { escapeRegExp, orderBy, partition, uniq, uniqBy } from 'es-toolkit';
 import { openNews, readArticles, readTopics } from '../news/readNews';
 import type { Row } from '../news/shards/row';
 import { shardCache } from '../news/shards/ShardCache';
 import { stemOf } from '../text/stem';
 import { isFiller } from '../text/typing';
-import { wordKeyOf } from '../text/variants';
 import { wordsOf } from '../text/words';
 import { articleTermsOf } from '../topics/articleTerms';
 import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
@@ -28,10 +27,12 @@ function similarStories(
   similarityOf: ReturnType<typeof similarityTo>,
 ): Row[] {
   const subject = wordsOf(title).filter((word) => !isFiller(word));
-  const keys = new Set(subject.map(stemOf).map(wordKeyOf));
+  const anyWord = new RegExp(
+    `(?:^| )(?:${subject.map(stemOf).map(escapeRegExp).join('|')})(?: |$)`,
+  );
   const similar = rows
     .filter((row) => Math.abs(row.publishedAt - publishedAt) <= REACH)
-    .filter(({ terms }) => terms.title.split(' ').some((stem) => keys.has(wordKeyOf(stem))))
+    .filter(({ terms }) => anyWord.test(terms.title))
     .map((row) => ({ row, similarity: similarityOf(row.terms) }))
     .filter(({ similarity }) => similarity >= RELATED_SIMILARITY);
   const closest = orderBy(similar, ['similarity'], ['desc']).map(({ row }) => row);

@@ -4,6 +4,7 @@ import { readTopics } from '../news/readNews';
 import type { Row } from '../news/shards/row';
 import { mostTypical } from '../topics/similarity';
 import { lineOf, titleLineOf, type Query } from './Query';
+import type { Scan } from './scanShards';
 import type { Scope } from './Scope';
 
 /** More would push the first article off a phone's screen. */
@@ -16,8 +17,7 @@ interface TopicSearch {
   scope: Scope;
   /** The stems of the titles that editors gave. */
   topicNames: Readonly<Record<string, string>>;
-  /** Newest first. */
-  rows: readonly Row[];
+  scan: Scan;
 }
 
 export function namedTopicIds(query: Query, topicNames: TopicSearch['topicNames']): string[] {
@@ -27,8 +27,12 @@ export function namedTopicIds(query: Query, topicNames: TopicSearch['topicNames'
 }
 
 /** The topics whose title is likely to match, the newest first. */
-function likelyTopicIds({ query, scope, topicNames, rows }: TopicSearch): string[] {
+function likelyTopicIds({ query, scope, topicNames, scan }: TopicSearch): string[] {
   const namedIds = namedTopicIds(query, topicNames);
+  const metIds = new Set([...namedIds, ...scan.found.flatMap(({ topicId }) => topicId ?? [])]);
+  const rows = scan.scanned.flatMap((all) =>
+    all.filter(({ topicId }) => topicId && metIds.has(topicId)),
+  );
   const members = groupBy(rows, ({ topicId }) => topicId ?? '');
   const hasWords = (row?: Row) => row !== undefined && query.matches(titleLineOf(row));
   function isLikely(id: string): boolean {

@@ -15,8 +15,17 @@ export interface ShardToScan extends Shard {
 export interface Scan {
   page: Row[];
   next: ArticleCursor | null;
+  /** The wanted rows of the shards that were opened, those beyond the page too. */
+  found: Row[];
   /** The rows of each shard that was opened. */
   scanned: (readonly Row[])[];
+}
+
+/** Its rows, and those that the index points to: all, if the shard has just changed. */
+export async function openShard(cache: ShardCache, shard: ShardToScan) {
+  const { version, rows } = await cache.read(shard);
+  const likely = shard.positions && version === shard.version ? at(rows, shard.positions) : rows;
+  return { rows, likely };
 }
 
 /** The first shards, as far as the index shows that `count` more rows cannot be found without them. */
@@ -58,8 +67,7 @@ export async function scanShards(
     // A rare word's shards are read together, so that their waits do not add up.
     const needed = neededFor(room - found.length, ahead.slice(place)).filter(isFree);
     await Promise.all(needed.map((it) => cache.read(it)));
-    const { version, rows } = await cache.read(shard);
-    const likely = shard.positions && version === shard.version ? at(rows, shard.positions) : rows;
+    const { rows, likely } = await openShard(cache, shard);
     room = Math.max(1, room - cost);
     scanned.push(rows);
     found = found.concat(likely.filter(isDue)).sort(newestFirst);
@@ -67,5 +75,10 @@ export async function scanShards(
 
   const page = found.slice(0, room);
   const last = found.length > room ? page.at(-1) : undefined;
-  return { page, scanned, next: last ? { publishedAt: last.publishedAt, id: last.id } : unopened };
+  return {
+    page,
+    found,
+    scanned,
+    next: last ? { publishedAt: last.publishedAt, id: last.id } : unopened,
+  };
 }

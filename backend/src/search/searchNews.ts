@@ -15,12 +15,15 @@ import { articleHitOf } from './articleHit';
 import { findTopics, namedTopicIds } from './findTopics';
 import { nearestQueryOf, wordingOf } from './nearestQuery';
 import { Query, textLineOf } from './Query';
-import { scanShards, type Scan } from './scanShards';
+import { openShard, scanShards, type Scan } from './scanShards';
 import { Scope } from './Scope';
 import { completeIndex, openWordIndex } from './storedIndex';
 import { tagOf, type WordIndex } from './WordIndex';
 
 export const EMPTY_PAGE: SearchPage = { topics: [], hits: [], next: null };
+
+/** About five days, which is as far back as most pages reach. */
+const SHARDS_WARMED = 10;
 
 /** Where one request looks. */
 interface Search {
@@ -57,13 +60,15 @@ function looserQueryOf(text: string, typed: Query, { index, topicNames }: Search
   return nearestQueryOf(typed, index) ?? typed;
 }
 
-/** The rows that know the later sources of a page's events, apart from those already scanned. */
+/** The rows that know the later sources of a page's events. */
 async function readLaterReports({ page }: Scan, { cache, index }: Search): Promise<Row[]> {
   const oldest = page.at(-1)?.publishedAt ?? Infinity;
   const shards = index
     .shardsMeeting([page.map(({ eventId }) => tagOf.laterReport(eventId))])
     .filter((it) => it.newest >= oldest && cache.hasRoomFor(it) && !cache.holdsOutdated(it));
-  return (await Promise.all(shards.map((shard) => cache.rowsOf(shard)))).flat();
+  return (await Promise.all(shards.map((shard) => openShard(cache, shard)))).flatMap(
+    ({ likely }) => likely,
+  );
 }
 
 /** The page's articles, each with all the shown sources of its event. */
@@ -73,10 +78,11 @@ async function readPage(scan: Scan, search: Search) {
     readArticles(scan.page),
     readLaterReports(scan, search),
   ]);
-  const reports = [...scan.scanned, later].flat().filter(({ eventId }) => eventIds.has(eventId));
+  const reports = later.filter(({ eventId }) => eventIds.has(eventId));
   return articles.map((article) => {
     const own = reports.filter(({ eventId }) => eventId === article.eventId);
-    const { eventSourceIds } = maxBy(own, (row) => row.eventSourceIds.length) ?? article;
+    const { eventSourceIds } =
+      maxBy([article, ...own], (row) => row.eventSourceIds.length) ?? article;
     const shown = eventSourceIds.filter((id) => search.scope.shownSourceIds.has(id));
     return { ...article, eventSourceIds: shown };
   });
@@ -115,7 +121,7 @@ export async function searchNews(
   const isFirstPage = !after && !exact;
   const [articles, topics] = await Promise.all([
     readPage(scan, search),
-    isFirstPage ? findTopics({ ...search, query, rows: scan.scanned.flat() }) : [],
+    isFirstPage ? findTopics({ ...search, query, scan }) : [],
   ]);
   if (isNothing(scan) && topics.length === 0) {
     if (!isFirstPage || hiddenIds.length === 0) return EMPTY_PAGE;
@@ -143,8 +149,10 @@ export async function findNewMatches(
   });
 }
 
-/** Reads the word index, and the shards that it lacks, while the reader is still typing. */
+/** Reads the word index, the shards that it lacks and the newest, while the reader is still typing. */
 export async function warmSearch(cache = shardCache): Promise<void> {
   const { shards } = await openNews(null, cache);
   await completeIndex(await openWordIndex(shards), cache);
+  const newest = shards.slice(0, SHARDS_WARMED).filter((shard) => cache.hasRoomFor(shard));
+  await Promise.all(newest.map((shard) => cache.read(shard)));
 }
