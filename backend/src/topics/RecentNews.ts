@@ -33,7 +33,7 @@ export interface Word extends KeyFacts {
   logCount: number;
 }
 
-export interface Report extends Omit<FreshRow, 'terms'> {
+export interface Report extends FreshRow {
   /** Each word of the title and then of the summary, once. */
   readonly words: readonly Word[];
   readonly title: readonly Word[];
@@ -87,6 +87,7 @@ export class RecentNews {
       id,
       sourceId,
       publishedAt,
+      terms,
       words: title.concat(wordsOf(keysIn(terms.summary, SUMMARY_WORDS_READ))).filter(isFirst),
       title,
       headline: terms.headline ? wordsOf(keysIn(terms.headline)).filter(isFirst) : title,

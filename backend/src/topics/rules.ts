@@ -1,7 +1,7 @@
 import { DAY, HOUR, TOPIC_LINK_WINDOW } from '@vrelo/core';
 import { stemsOf } from '../text/stem';
 import { DAILY_WORDS } from './keyLists';
-import { keysIn, textOf, type DetailKind } from './keys';
+import type { DetailKind } from './keys';
 import type { Report, Word } from './RecentNews';
 
 /**
@@ -15,7 +15,7 @@ const NEAR_IDENTICAL_SHARE = 0.8;
 const FEWEST_WORDS_UNDER_A_KICKER = 3;
 /** Less than a day, since a daily column does not keep to one hour. */
 const NEXT_EDITION = 16 * HOUR;
-const DAILY_KEYS = new Set(keysIn(stemsOf(DAILY_WORDS).join(' ')).map(textOf));
+const DAILY_WORD = new RegExp(`\\b(?:${stemsOf(DAILY_WORDS).join('|')})\\b`);
 
 export const timeBetween = (a: Report, b: Report): number =>
   Math.abs(a.publishedAt - b.publishedAt);
@@ -31,8 +31,8 @@ export function mayStartTopic(a: Report, b: Report): boolean {
   return a.sourceId !== b.sourceId && timeBetween(a, b) <= longestGap;
 }
 
-export const isDailyColumn = ({ words }: Report): boolean =>
-  words.some(({ text }) => DAILY_KEYS.has(text));
+export const isDailyColumn = ({ terms }: Report): boolean =>
+  DAILY_WORD.test(terms.title) || DAILY_WORD.test(terms.summary);
 
 const countShared = (a: readonly Word[], b: readonly Word[]) =>
   a.reduce((count, word) => (b.includes(word) ? count + 1 : count), 0);
