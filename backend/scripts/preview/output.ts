@@ -1,5 +1,6 @@
 import { HOME_TIME_ZONE, importanceOf, type Article } from '@vrelo/core';
 import { groupBy, mapValues, uniqBy } from 'es-toolkit';
+import { eventCategoryOf } from '../../src/categories/categorise';
 import { mergeRepeats, type ArticleDraft } from '../../src/feeds/draft';
 import type { FeedReading } from '../../src/feeds/readFeed';
 import type { Grouping } from './startLinker';
@@ -16,22 +17,26 @@ export interface PreviewArticle extends Omit<
 /** The articles that one ingestion run would put into an empty database. */
 export function articlesOf(
   allDrafts: readonly ArticleDraft[],
-  { eventIds, topicIds }: Grouping,
+  grouping: Grouping,
   now: number,
 ): PreviewArticle[] {
-  const drafts = mergeRepeats(allDrafts);
-  const eventIdOf = ({ id }: ArticleDraft) => eventIds.get(id) ?? id;
-  const storyIdOf = (draft: ArticleDraft) => topicIds.get(eventIdOf(draft)) ?? eventIdOf(draft);
+  const linked = mergeRepeats(allDrafts).map((draft) => {
+    const { eventId = draft.id, topicId = null } = grouping.get(draft.id) ?? {};
+    return { draft, eventId, topicId };
+  });
+  const categories = mapValues(
+    groupBy(linked, ({ eventId }) => eventId),
+    (reports) => eventCategoryOf(reports.map(({ draft }) => draft.categoryScores ?? [])),
+  );
   const sourceCounts = mapValues(
-    groupBy(drafts, storyIdOf),
-    (story) => uniqBy(story, ({ sourceId }) => sourceId).length,
+    groupBy(linked, ({ topicId }) => topicId ?? ''),
+    (members) => uniqBy(members, ({ draft }) => draft.sourceId).length,
   );
 
   const ingestedAt = new Date(now).toISOString();
-  return drafts.map((draft) => {
-    const eventId = eventIdOf(draft);
-    const sourceCount = sourceCounts[storyIdOf(draft)] ?? 1;
-    const { id, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt } = draft;
+  return linked.map(({ draft, eventId, topicId }) => {
+    const { id, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt } = draft;
+    const sourceCount = (topicId && sourceCounts[topicId]) || 1;
     const importance = importanceOf(
       { isBreaking: false, isTop: false, sourceCount, publishedAt },
       now,
@@ -44,9 +49,9 @@ export function articlesOf(
       summary,
       imageUrl,
       videoUrl,
-      category,
+      category: categories[eventId] ?? draft.category,
       eventId,
-      topicId: topicIds.get(eventId) ?? null,
+      topicId,
       isBreaking: false,
       isTop: false,
       importance,

@@ -69,6 +69,18 @@ it('counts two files of one host as one source, however old their articles are',
   expect((await preview('--json', ...files)).articles()).toMatchObject([alone, alone]);
 });
 
+it('gives the reports of one event one category', async () => {
+  const files = ['sport/kosarka', 'showbiz/muzika'].map((section, n) => {
+    const link = `https://portal${n}.example/${section}/a`;
+    return file(`section${n}`, rss(item({ title: 'Spektakl u punoj dvorani za pamćenje', link })));
+  });
+  const categoriesOf = async (...names) =>
+    (await preview('--json', ...names)).articles().map(({ category }) => category);
+  expect(await categoriesOf(files[0])).not.toEqual(await categoriesOf(files[1]));
+  const [first, second] = await categoriesOf(...files);
+  expect(second).toBe(first);
+});
+
 it('names each cause, exits with 1, and still prints all the rest through a pipe', async () => {
   const handler = vi.fn();
   const items = Array.from({ length: 2000 }, (_, n) =>

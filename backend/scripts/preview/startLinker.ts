@@ -1,9 +1,10 @@
 import { Worker } from 'node:worker_threads';
+import type { Article } from '@vrelo/core';
 import { mergeInto } from '../../src/feeds/draft';
 import type { CleanItem } from '../../src/feeds/readFeed';
-import type { Links } from '../../src/topics/linkArticles';
 
-export type Grouping = Pick<Links, 'eventIds' | 'topicIds'>;
+/** By the articles' ids. */
+export type Grouping = ReadonlyMap<string, Pick<Article, 'eventId' | 'topicId'>>;
 export type ArticleText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
 
 interface Linker {

@@ -1,6 +1,7 @@
 import { mapValues, minBy, partition, range, sumBy } from 'es-toolkit';
+import { judgeBy } from '../../src/topics/model';
 import { headlinesOfPair, readCorpus, thinned, type Headline } from './corpus';
-import { learnNetworks } from './learn';
+import { learnRegressions } from './learn';
 import { repeatableRandom } from './random';
 import { linkAll, pairScoresOf, scoresOf, type Scores } from './scores';
 import { learnVocabulary } from './vocabulary';
@@ -27,8 +28,9 @@ const results = blocks.map((block) => {
   const [ownPairs, otherPairs] = partition(pairs, ({ a }) => isHeldOut(a));
   const vocabulary = learnVocabulary(stream.filter((it) => !isHeldOut(it)));
   const others = { blocks: blocks.filter((it) => it !== block), pairs: otherPairs };
-  const networks = learnNetworks(others, vocabulary);
-  const link = (headlines: readonly Headline[]) => linkAll(headlines, vocabulary, networks);
+  const regressions = learnRegressions(others, vocabulary);
+  const link = (headlines: readonly Headline[]) =>
+    linkAll(headlines, vocabulary, judgeBy(regressions));
   return {
     name: `around ${new Date(middleOf(block)).toISOString().slice(0, 10)}`,
     whole: scoresOf(link(block)),

@@ -1,68 +1,60 @@
-import { countBy, maxBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { Group } from '../../src/topics/Group';
-import { Linker, type Judge } from '../../src/topics/Linker';
-import {
-  likelihoodOf,
-  type Networks,
-  type Question,
-  type Vocabulary,
-} from '../../src/topics/model';
+import type { Judge } from '../../src/topics/Linker';
+import { judgeBy, type Regressions, type Question, type Vocabulary } from '../../src/topics/model';
 import { headlinesOfPair, thinned, type Corpus, type Headline } from './corpus';
-import { fitNetwork, type Example } from './network';
+import { fitRegression, type Example } from './regression';
 import { repeatableRandom } from './random';
+import { commonestOf, linkAll } from './scores';
 
-/** Sparse news is learned from thinned copies of each labelled block. */
-const THINNED_SHARES = [0.4, 0.2, 0.1, 0.1, 0.05, 0.05, 0.05];
-/** The labelled pairs are mostly `same`, and with two articles alone a wrong link is the worse fault. */
-const PAIR_REPEATS = { same: 1, different: 3 };
-const LABELS = { sameEvent: 'event', sameMatter: 'matter' } as const;
-
-/** The commonest of some labels. Null if that is no label. */
-export function commonestOf(labels: readonly (string | null | undefined)[]): string | null {
-  const known = labels.filter((label) => typeof label === 'string');
-  return maxBy(Object.entries(countBy(known, String)), ([, count]) => count)?.[0] ?? null;
-}
+/** Sparse news is learned from thinned copies of each labelled block. Thinner ones have fewer links. */
+const THINNED_SHARES = [0.4, 0.2, 0.1, 0.05, 0.02].flatMap((share) =>
+  range(Math.ceil(0.02 / share ** 2)).map(() => share),
+);
+/** The pairs were picked for being alike, so those that differ are the ones that teach. */
+const PAIR_COSTS = { same: 0.1, different: 1.5 };
 
 /**
  * Learns from the questions that the linker asks on labelled days: first with every answer right, and
- * then with the first networks' answers, so that it also meets groups that hold mistakes.
+ * then with the first regressions' answers, so that it also meets groups that hold mistakes.
  */
-export function learnNetworks(
+export function learnRegressions(
   { blocks, pairs }: Pick<Corpus, 'blocks' | 'pairs'>,
   vocabulary: Vocabulary,
-): Networks {
+): Regressions {
   const random = repeatableRandom();
   const examples: Record<Question, Example[]> = { sameEvent: [], sameMatter: [] };
 
-  function collect(headlines: readonly Headline[], networks?: Networks): void {
+  function collect(headlines: readonly Headline[], cost: number, answer?: Judge): void {
     const byId = new Map(headlines.map((it) => [it.id, it]));
     const labelOf = ({ reports }: Group, field: 'event' | 'matter') =>
       commonestOf(reports.map(({ id }) => byId.get(id)?.[field]));
-    const judge: Judge = (question, measures, own, other) => {
-      const [a, b] = [own, other].map((group) => labelOf(group, LABELS[question]));
-      const isSame = a !== null && a === b;
-      const isStray = labelOf(own, 'matter') !== labelOf(other, 'matter');
-      const cost = question === 'sameEvent' && isStray ? 1.4 : 1;
-      if (a && b) examples[question].push({ measures, isSame, cost });
-      return networks ? likelihoodOf(networks[question], measures) : Number(isSame);
-    };
-    const linker = new Linker(vocabulary, judge);
-    for (const headline of headlines) linker.link(headline);
+
+    linkAll(headlines, vocabulary, (question, measures, own, other) => {
+      const isKnown = labelOf(own, 'event') !== null && labelOf(other, 'event') !== null;
+      const truth = {
+        sameEvent: isKnown && labelOf(own, 'event') === labelOf(other, 'event'),
+        sameMatter: isKnown && labelOf(own, 'matter') === labelOf(other, 'matter'),
+      };
+      if (isKnown) examples.sameMatter.push({ measures, isSame: truth.sameMatter, cost });
+      if (question === 'sameEvent' && truth.sameMatter) {
+        examples.sameEvent.push({ measures, isSame: truth.sameEvent, cost });
+      }
+      return answer ? answer(question, measures, own, other) : Number(truth[question]);
+    });
   }
 
-  function learnAfter(networks?: Networks): Networks {
+  function learnAfter(answer?: Judge): Regressions {
     for (const block of blocks) {
-      collect(block, networks);
-      for (const share of THINNED_SHARES) collect(thinned(block, share, random), networks);
+      collect(block, 1, answer);
+      for (const share of THINNED_SHARES) collect(thinned(block, share, random), 1, answer);
     }
-    for (const pair of pairs) {
-      for (let i = 0; i < PAIR_REPEATS[pair.label]; i++) collect(headlinesOfPair(pair), networks);
-    }
+    for (const pair of pairs) collect(headlinesOfPair(pair), PAIR_COSTS[pair.label], answer);
     return {
-      sameEvent: fitNetwork(examples.sameEvent, random),
-      sameMatter: fitNetwork(examples.sameMatter, random),
+      sameEvent: fitRegression(examples.sameEvent, random),
+      sameMatter: fitRegression(examples.sameMatter, random),
     };
   }
 
-  return learnAfter(learnAfter());
+  return learnAfter(judgeBy(learnAfter()));
 }

@@ -1,8 +1,8 @@
-import { groupBy, sum, sumBy } from 'es-toolkit';
-import { Linker } from '../../src/topics/Linker';
-import { likelihoodOf, type Networks, type Vocabulary } from '../../src/topics/model';
+import { compact, countBy, groupBy, maxBy, sum, sumBy } from 'es-toolkit';
+import { Linker, type Judge } from '../../src/topics/Linker';
+import type { Vocabulary } from '../../src/topics/model';
+import { RecentNews } from '../../src/topics/RecentNews';
 import type { Headline } from './corpus';
-import { commonestOf } from './learn';
 
 export interface Linked extends Headline {
   readonly eventId: string;
@@ -14,21 +14,26 @@ type Field = 'event' | 'matter' | 'eventId' | 'topicId';
 type Share = readonly [number, number];
 export type Scores = Record<string, Share>;
 
+/** Links headlines that come oldest first. */
 export function linkAll(
   headlines: readonly Headline[],
   vocabulary: Vocabulary,
-  networks: Networks,
+  judge: Judge,
 ): Linked[] {
-  const linker = new Linker(vocabulary, (question, measures) =>
-    likelihoodOf(networks[question], measures),
-  );
-  return headlines
-    .map((headline) => ({ headline, event: linker.link(headline) }))
-    .map(({ headline, event: { id, whole } }) => ({
-      ...headline,
-      eventId: id,
-      topicId: whole.kind === 'topic' ? whole.id : null,
-    }));
+  const news = new RecentNews(vocabulary);
+  const linker = new Linker(news, judge);
+  const arrivals = headlines.map((headline) => ({ headline, report: news.reportOf(headline) }));
+  for (const { report } of arrivals) linker.link(report);
+  return arrivals.map(({ headline, report: { event } }) => ({
+    ...headline,
+    eventId: event.id,
+    topicId: event.topicId,
+  }));
+}
+
+/** The commonest of some labels, or null if none is known. */
+export function commonestOf(labels: readonly (string | null | undefined)[]): string | null {
+  return maxBy(Object.entries(countBy(compact(labels), String)), ([, count]) => count)?.[0] ?? null;
 }
 
 /** A row without the field stands alone. */

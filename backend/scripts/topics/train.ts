@@ -1,12 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { readCorpus } from './corpus';
-import { learnNetworks } from './learn';
+import { learnRegressions } from './learn';
 import { learnVocabulary } from './vocabulary';
 
 const corpus = await readCorpus();
 const vocabulary = learnVocabulary(corpus.stream);
 const model = {
-  networks: learnNetworks(corpus, vocabulary),
+  regressions: learnRegressions(corpus, vocabulary),
   vocabulary: Object.fromEntries(
     [...vocabulary].map(([text, { rarity, routine }]) => [text, [rarity, routine]]),
   ),

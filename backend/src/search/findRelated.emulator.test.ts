@@ -31,6 +31,7 @@ test('gives the topic first, then each similar story once, and nothing unrelated
   ];
   await storeDrafts(drafts, NOW);
   const [own, sameTopic, similar, itsCopy, , , unrelated] = drafts.map(({ id }) => id);
+  await createTopic({ id: 'upozorenje', title: 'Upozorenje' }, [similar, itsCopy], NOW);
 
   expect(await relatedIds(own)).toEqual([sameTopic, similar]);
   expect(await relatedIds(unrelated)).toEqual([]);

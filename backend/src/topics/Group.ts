@@ -1,33 +1,16 @@
 import type { Report, Word } from './RecentNews';
 
-/** How many of a group's reports have a word anywhere, and how many in their title. */
-export interface Use {
-  texts: number;
-  titles: number;
-}
+/** For each word of a group, how many reports have it anywhere, and how many in their title. */
+type Uses = Map<Word, { texts: number; titles: number }>;
 
-const TITLE_BONUS = 0.7;
-
-export const strengthOf = ({ texts, titles }: Use): number => texts + TITLE_BONUS * titles;
-
-/** The words of some reports. */
-class Profile {
-  readonly uses = new Map<Word, Use>();
-  /** The squared length of the vector that has each word's strength times its lasting rarity. */
-  square = 0;
-
-  count({ words, title }: Report, change: 1 | -1): void {
-    words.forEach((word, index) => {
-      let use = this.uses.get(word);
-      if (!use) this.uses.set(word, (use = { texts: 0, titles: 0 }));
-      const before = strengthOf(use);
-      use.texts += change;
-      if (index < title.length) use.titles += change;
-      if (use.texts === 0) this.uses.delete(word);
-      const after = strengthOf(use);
-      this.square += word.rarity * word.rarity * (after * after - before * before);
-    });
-  }
+function countWords(uses: Uses, { words, title }: Report, change: 1 | -1): void {
+  words.forEach((word, index) => {
+    let use = uses.get(word);
+    if (!use) uses.set(word, (use = { texts: 0, titles: 0 }));
+    use.texts += change;
+    if (index < title.length) use.titles += change;
+    if (use.texts === 0) uses.delete(word);
+  });
 }
 
 /** An event or a topic, as far as it lies in the last days. */
@@ -38,8 +21,7 @@ export class Group {
   isKeptApart = false;
   /** The topic that this event joined, or that this topic merged into. */
   #topic: Group | null = null;
-  /** Made at first need, since a run compares few of the stored groups. */
-  #profile: Profile | null = null;
+  #uses: Uses | null = null;
 
   constructor(
     readonly kind: 'event' | 'topic',
@@ -51,24 +33,29 @@ export class Group {
     return this.#topic?.whole ?? this;
   }
 
-  get profile(): Profile {
-    if (!this.#profile) {
-      this.#profile = new Profile();
-      for (const report of this.reports) this.#profile.count(report, 1);
+  get topicId(): string | null {
+    return this.#topic && this.whole.id;
+  }
+
+  /** Counted at first need, since a run compares few of the stored groups. */
+  get uses(): Uses {
+    if (!this.#uses) {
+      this.#uses = new Map();
+      for (const report of this.reports) countWords(this.#uses, report, 1);
     }
-    return this.#profile;
+    return this.#uses;
   }
 
   add(report: Report): void {
     this.reports.push(report);
-    this.#profile?.count(report, 1);
+    if (this.#uses) countWords(this.#uses, report, 1);
     this.#topic?.whole.add(report);
   }
 
   dropFirst(): void {
     const report = this.reports.shift();
-    if (this.reports.length === 0) this.#profile = null;
-    if (report) this.#profile?.count(report, -1);
+    if (this.reports.length === 0) this.#uses = null;
+    if (report && this.#uses) countWords(this.#uses, report, -1);
     this.#topic?.whole.dropFirst();
   }
 

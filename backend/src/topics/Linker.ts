@@ -1,16 +1,22 @@
 import { hash } from 'node:crypto';
-import { TOPIC_LINK_WINDOW } from '@vrelo/core';
-import { orderBy, uniq } from 'es-toolkit';
+import { orderBy, partition, uniq } from 'es-toolkit';
 import { Group } from './Group';
-import { measuresOf, membersOf, type Arrival } from './measures';
-import type { Question, Vocabulary } from './model';
-import { LINK_WINDOW, RecentNews, type FreshRow, type Report } from './RecentNews';
-import { isDailyColumn, mayStartTopic, timeBetween, verdictOf } from './rules';
+import { measuresOf, membersOf, type Arrival, type Measures } from './measures';
+import type { Question } from './model';
+import { LINK_WINDOW, type FreshRow, type RecentNews, type Report } from './RecentNews';
+import { isDailyColumn, mayStartTopic, verdictOf } from './rules';
 
-/** The likelihood that each step needs. */
-export const NEEDED = { fold: 0.58, join: 0.78, doubt: 0.55 };
-const MOST_CANDIDATES = 4;
+/** The likelihood that each step needs. docs/topics.md has what they give on labelled days. */
+const NEEDED = { fold: 0.58, unite: 0.64, doubt: 0.5 };
+
+/** Texts that share no more have only a person or a place in common, which is no matter. */
+const WORDS_IN_A_NAME = 2;
+
+/** These save time, and cost less than a point of either figure. */
+const MOST_CANDIDATES = 3;
+const MOST_REFUSALS = 2;
 const LEAST_CLOSENESS_OF_A_REPEAT = 0.22;
+const MOST_REPORTS_THAT_SEEK_A_MERGE = 3;
 
 export interface StoredRow extends FreshRow {
   readonly eventId: string;
@@ -27,14 +33,18 @@ export interface EditorChoices {
 }
 
 /** Answers with a likelihood. Only training looks at the groups. */
-export type Judge = (question: Question, measures: number[], own: Group, other: Group) => number;
+export type Judge = (question: Question, measures: Measures, own: Group, other: Group) => number;
 
 const NO_CHOICES: EditorChoices = { topicIds: new Set(), dismissed: [] };
 
-/** A wrong link misplaces the smaller group's reports, so the odds must grow with their number. */
-function neededToUnite(a: Group, b: Group): number {
-  const odds =
-    (NEEDED.join / (1 - NEEDED.join)) * Math.sqrt(Math.min(a.reports.length, b.reports.length));
+/**
+ * A wrong link misplaces the smaller group's reports, and a large topic is asked about most often,
+ * so the odds must grow with both sizes.
+ */
+function neededToUnite(...groups: Group[]): number {
+  const sizes = groups.map(({ reports }) => reports.length);
+  const caution = Math.min(...sizes) ** 0.5 * Math.max(...sizes) ** 0.15;
+  const odds = (caution * NEEDED.unite) / (1 - NEEDED.unite);
   return odds / (1 + odds);
 }
 
@@ -47,7 +57,7 @@ function isOpposed(report: Report, group: Group, arrival: Arrival): boolean {
   return 2 * objections.length >= members.length;
 }
 
-/** The event of another source's near-identical title of the last two hours. */
+/** The event of another source's near-identical title. */
 function copiedEventOf(arrival: Arrival): Group | undefined {
   const { report, neighbours } = arrival;
   return neighbours
@@ -55,7 +65,6 @@ function copiedEventOf(arrival: Arrival): Group | undefined {
     .find(
       ({ report: other }) =>
         other.sourceId !== report.sourceId &&
-        timeBetween(report, other) <= TOPIC_LINK_WINDOW &&
         verdictOf(report, other) === 'twin' &&
         !isOpposed(report, other.event, arrival),
     )?.report.event;
@@ -71,15 +80,12 @@ export class Linker {
   /** The events that gained a report or a topic. */
   readonly changedEvents = new Set<Group>();
   readonly doubts: { own: Group; other: Group; likelihood: number }[] = [];
-  readonly #news: RecentNews;
 
   constructor(
-    vocabulary: Vocabulary,
+    private readonly news: RecentNews,
     private readonly judge: Judge,
     private readonly choices = NO_CHOICES,
-  ) {
-    this.#news = new RecentNews(vocabulary);
-  }
+  ) {}
 
   restore(row: StoredRow): void {
     const event = this.storedEvents.get(row.eventId) ?? new Group('event', row.eventId);
@@ -90,23 +96,23 @@ export class Linker {
       this.storedTopics.set(topic.id, topic);
       event.join(topic);
     }
-    const report = this.#news.reportOf(row);
-    this.#news.add(report);
+    const report = this.news.reportOf(row);
+    this.news.add(report);
     (report.event = event).add(report);
   }
 
-  /** Returns the article's event. */
-  link(row: FreshRow): Group {
-    this.#news.forgetBefore(row.publishedAt - LINK_WINDOW);
-    const report = this.#news.reportOf(row);
-    const arrival = { report, neighbours: this.#news.neighboursOf(report) };
-    this.#news.add(report);
+  /** Sets the report's event. Later reports can still change that event's topic. */
+  link(report: Report): void {
+    this.news.forgetBefore(report.publishedAt - LINK_WINDOW);
+    const arrival = { report, neighbours: this.news.neighboursOf(report) };
+    this.news.add(report);
 
     const known = copiedEventOf(arrival) ?? this.#likeliestEventOf(arrival);
     if (known) (report.event = known).add(report);
-    this.changedEvents.add(report.event);
-    this.#findTopic(arrival);
-    return report.event;
+    const { event } = report;
+    this.changedEvents.add(event);
+    if (!event.topicId || event.reports.length <= MOST_REPORTS_THAT_SEEK_A_MERGE)
+      this.#findTopic(arrival);
   }
 
   /** Whether an editor has said that these two are not one matter. */
@@ -122,14 +128,11 @@ export class Linker {
   #likeliestEventOf(arrival: Arrival): Group | undefined {
     const { report, neighbours } = arrival;
     const near = neighbours.filter(({ closeness }) => closeness >= LEAST_CLOSENESS_OF_A_REPEAT);
-    let best = { event: undefined as Group | undefined, likelihood: NEEDED.fold };
-    for (const event of uniq(near.map((it) => it.report.event)).slice(0, MOST_CANDIDATES)) {
-      const measures = measuresOf(arrival, event, this.#news);
-      const likelihood = this.judge('sameEvent', measures, report.event, event);
-      if (likelihood > best.likelihood && !isOpposed(report, event, arrival))
-        best = { event, likelihood };
-    }
-    return best.event;
+    return uniq(near.map((it) => it.report.event))
+      .slice(0, MOST_CANDIDATES)
+      .map((event) => ({ event, likelihood: this.#ask('sameEvent', arrival, event) }))
+      .sort((a, b) => b.likelihood - a.likelihood)
+      .find((it) => it.likelihood >= NEEDED.fold && !isOpposed(report, it.event, arrival))?.event;
   }
 
   #findTopic(arrival: Arrival): void {
@@ -139,28 +142,39 @@ export class Linker {
     const canBeTopic = (group: Group) =>
       group.kind === 'topic' || group.reports.some((it) => mayStartTopic(it, report));
 
-    const others = uniq(neighbours.map((it) => it.report.event.whole)).filter(
-      (it) => it !== event.whole,
+    // Events that cannot start a topic come last, to join the one that the others may start.
+    const [starters, rest] = partition(
+      uniq(neighbours.map((it) => it.report.event.whole)),
+      canBeTopic,
     );
-    for (const other of others.slice(0, MOST_CANDIDATES)) {
+    let refusals = 0;
+    for (const other of starters.concat(rest)) {
       const own = event.whole;
-      if (!canBeTopic(own) && !canBeTopic(other)) continue;
+      if (other.whole === own || (!canBeTopic(own) && !canBeTopic(other))) continue;
       const likelihood = this.#likelihoodOfOneMatter(arrival, other);
-      if (likelihood < NEEDED.doubt || this.areKeptApart(own, other)) continue;
-      const needed = neededToUnite(own, other);
-      if (likelihood >= needed && this.#mayUnite(own, other)) this.#unite([own, other], report);
-      else this.doubts.push({ own, other, likelihood });
+      if (likelihood < NEEDED.doubt || this.areKeptApart(own, other)) {
+        if (++refusals === MOST_REFUSALS) break;
+      } else if (likelihood >= neededToUnite(own, other) && this.#mayUnite(own, other)) {
+        this.#unite([own, other], report);
+      } else {
+        this.doubts.push({ own, other, likelihood });
+      }
     }
-    if (event.whole === event && canBeTopic(event)) this.#unite([event], report);
+    if (!event.topicId && canBeTopic(event)) this.#unite([event], report);
+  }
+
+  #ask(question: Question, arrival: Arrival, other: Group): number {
+    const measures = measuresOf(arrival, other, this.news);
+    return this.judge(question, measures, arrival.report.event.whole, other);
   }
 
   #likelihoodOfOneMatter(arrival: Arrival, other: Group): number {
     const { report } = arrival;
-    const measures = measuresOf(arrival, other, this.#news);
-    const likelihood = this.judge('sameMatter', measures, report.event.whole, other);
+    if (report.words.filter((word) => other.uses.has(word)).length <= WORDS_IN_A_NAME) return 0;
+    const likelihood = this.#ask('sameMatter', arrival, other);
     if (likelihood < NEEDED.doubt) return likelihood;
-    if (isDailyColumn(report) && membersOf(other, arrival).some((it) => isDailyColumn(it.report)))
-      return 0;
+    const closest = membersOf(other, arrival)[0]?.report ?? report;
+    if (isDailyColumn(report) || isDailyColumn(closest)) return 0;
     // The event's first report has its say, so that a vague headline cannot bridge two places.
     const [first = report] = report.event.reports;
     return uniq([report, first]).some((own) => isOpposed(own, other, arrival)) ? 0 : likelihood;

@@ -1,7 +1,7 @@
 import { DAY } from '@vrelo/core';
 import type { ArticleTerms } from './articleTerms';
 import { Group } from './Group';
-import { keysIn, mayBeName, titleKeysOf, type DetailKind, type Key } from './keys';
+import { keyOf, mayBeName, splitStems, type DetailKind, type Key } from './keys';
 import { UNKNOWN_KEY, type KeyFacts, type Vocabulary } from './model';
 
 /** An article is linked by what was published this close to it, and by nothing else. */
@@ -12,9 +12,9 @@ const VOCABULARY_ARTICLES = 500;
 /** A summary says what happened at its start; the rest is background. */
 const SUMMARY_WORDS_READ = 45;
 /** These bound the work for one article, however many are published. */
-const MOST_REPORTS_PER_WORD = 64;
-const MOST_NEIGHBOURS = 24;
-export const LEAST_CLOSENESS = 0.15;
+const MOST_REPORTS_PER_WORD = 32;
+const MOST_NEIGHBOURS = 12;
+export const LEAST_CLOSENESS = 0.18;
 
 export interface FreshRow {
   readonly id: string;
@@ -30,7 +30,14 @@ export interface Word extends KeyFacts {
   /** The places of those reports, of which the last `count` are recent. */
   readonly places: number[];
   count: number;
-  logCount: number;
+  /** How many of the vocabulary's articles have it. */
+  readonly usualCount: number;
+}
+
+/** A word as one text has it: "sarajevski" is surely a name, and "Sarajevo" only with its capital. */
+interface Mention {
+  readonly word: Word;
+  readonly kind: DetailKind | null;
 }
 
 export interface Report extends FreshRow {
@@ -40,7 +47,7 @@ export interface Report extends FreshRow {
   /** The title without its kicker. */
   readonly headline: readonly Word[];
   /** The title's names, numbers and days, with repeats. */
-  readonly details: readonly { readonly word: Word; readonly kind: DetailKind | null }[];
+  readonly details: readonly Mention[];
   /** How many reports arrived before it. */
   place: number;
   event: Group;
@@ -52,21 +59,21 @@ export interface Neighbour {
   readonly closeness: number;
 }
 
-const logCountOf = (count: number, rarity: number) =>
-  Math.log(count + VOCABULARY_ARTICLES * Math.exp(-rarity));
-
-const isFirst = (word: Word, index: number, words: readonly Word[]) =>
-  words.indexOf(word) === index;
+/** `words`, with those mentioned that it lacks. */
+function addWords(words: Word[], mentions: readonly Mention[]): Word[] {
+  for (const { word } of mentions) if (!words.includes(word)) words.push(word);
+  return words;
+}
 
 /** The reports of the last days by their words, which tells how rare each word is in those days. */
 export class RecentNews {
-  readonly #words = new Map<string, Word>();
+  readonly #wordsByKey = new Map<string, Word>();
+  readonly #mentionsByStem = new Map<string, Mention | null>();
   /** By their places. The lists of numbers beside it keep the search for neighbours quick. */
   readonly #reports: Report[] = [];
   readonly #lengths: number[] = [];
   readonly #shared: number[] = [];
   #forgotten = 0;
-  #logCount = logCountOf(0, 0);
 
   constructor(private readonly vocabulary: Vocabulary) {}
 
@@ -74,26 +81,28 @@ export class RecentNews {
     return this.#reports.length - this.#forgotten;
   }
 
-  weightOf(word: Word): number {
-    return Math.min(UNKNOWN_KEY.rarity, this.#logCount - word.logCount);
+  /** Its rarity in the last days. */
+  weightOf({ count, usualCount }: Word): number {
+    const share = (count + usualCount) / (this.count + VOCABULARY_ARTICLES);
+    return Math.min(UNKNOWN_KEY.rarity, -Math.log(share));
   }
 
   /** The article as the only report of an event of its own. */
   reportOf({ id, sourceId, publishedAt, terms }: FreshRow): Report {
-    const wordsOf = (keys: readonly Key[]) => keys.map((key) => this.#wordOf(key));
-    const keys = titleKeysOf(terms);
-    const title = wordsOf(keys).filter(isFirst);
+    const names = addWords([], this.#mentionsIn(terms.names));
+    const mentions = this.#mentionsIn(terms.title);
+    const title = addWords([], mentions);
     const report: Report = {
       id,
       sourceId,
       publishedAt,
       terms,
-      words: title.concat(wordsOf(keysIn(terms.summary, SUMMARY_WORDS_READ))).filter(isFirst),
+      words: addWords([...title], this.#mentionsIn(terms.summary, SUMMARY_WORDS_READ)),
       title,
-      headline: terms.headline ? wordsOf(keysIn(terms.headline)).filter(isFirst) : title,
-      details: keys
-        .filter(({ kind }) => kind !== null)
-        .map((key) => ({ word: this.#wordOf(key), kind: key.kind })),
+      headline: terms.headline ? addWords([], this.#mentionsIn(terms.headline)) : title,
+      details: mentions
+        .filter(({ word, kind }) => kind !== null || names.includes(word))
+        .map(({ word, kind }) => ({ word, kind: kind ?? 'name' })),
       place: -1,
       event: new Group('event', id),
     };
@@ -106,18 +115,18 @@ export class RecentNews {
     let square = 0;
     for (const word of report.words) {
       word.places.push(report.place);
+      word.count++;
       square += word.rarity * word.rarity;
     }
     this.#lengths.push(Math.sqrt(square));
     this.#shared.push(0);
-    this.#recount(report, 1);
   }
 
   forgetBefore(time: number): void {
     let first = this.#reports[this.#forgotten];
     while (first && first.publishedAt < time) {
       this.#forgotten++;
-      this.#recount(first, -1);
+      for (const word of first.words) word.count--;
       first.event.dropFirst();
       first = this.#reports[this.#forgotten];
     }
@@ -154,24 +163,30 @@ export class RecentNews {
     return neighbours.sort((a, b) => b.closeness - a.closeness).slice(0, MOST_NEIGHBOURS);
   }
 
-  #wordOf(key: Key): Word {
-    const { text } = key;
-    let word = this.#words.get(text);
-    if (!word) {
-      const { rarity, routine } = this.vocabulary.get(text) ?? UNKNOWN_KEY;
-      const logCount = logCountOf(0, rarity);
-      const sort = key.kind === 'number' ? 'number' : mayBeName(key) ? 'name' : 'common';
-      word = { text, sort, rarity, routine, places: [], count: 0, logCount };
-      this.#words.set(text, word);
+  #mentionsIn(stems: string, most?: number): Mention[] {
+    const mentions = [];
+    for (const stem of splitStems(stems, most)) {
+      let mention = this.#mentionsByStem.get(stem);
+      if (mention === undefined) {
+        const key = keyOf(stem);
+        mention = key && { word: this.#wordOf(key), kind: key.kind };
+        this.#mentionsByStem.set(stem, mention);
+      }
+      if (mention) mentions.push(mention);
     }
-    return word;
+    return mentions;
   }
 
-  #recount({ words }: Report, change: 1 | -1): void {
-    for (const word of words) {
-      word.count += change;
-      word.logCount = logCountOf(word.count, word.rarity);
+  #wordOf(key: Key): Word {
+    const { text, kind } = key;
+    let word = this.#wordsByKey.get(text);
+    if (!word) {
+      const { rarity, routine } = this.vocabulary.get(text) ?? UNKNOWN_KEY;
+      const usualCount = VOCABULARY_ARTICLES * Math.exp(-rarity);
+      const sort = kind === 'number' ? kind : mayBeName(key) ? 'name' : 'common';
+      word = { text, sort, rarity, routine, places: [], count: 0, usualCount };
+      this.#wordsByKey.set(text, word);
     }
-    this.#logCount = logCountOf(this.count, 0);
+    return word;
   }
 }

@@ -28,6 +28,11 @@ export const DAILY_WORDS = `
   horoskop horoskopski zodijak oblačno oblačnost sunčano naoblačenje porodilište kursna loto
 `;
 
+/** They mark news that happens many times a day, and is told in the same words each time. */
+export const ACCIDENT_WORDS = `
+  nesreća nezgoda sudar udes saobraćajka požar zemljotres potres pucnjava pljačka tuča
+`;
+
 /** Everyday words that are also places or clubs, and so count as names wherever capitalised. */
 export const ALSO_NAMES = `
   Bar Bor Borac Brod Čelik Gaza Grude Ključ Kneževo Niš Olovo Pale Prag Prozor Ravno Rijeka Rudar

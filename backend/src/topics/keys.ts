@@ -1,11 +1,10 @@
-import { upperFirst } from 'es-toolkit';
-import { chunkMapper } from '../text/caches';
+import { compact, upperFirst } from 'es-toolkit';
+import { cachePerWord } from '../text/caches';
 import { isCommonWord } from '../text/commonWords';
 import { stemOf, stemsOf } from '../text/stem';
 import { LONG_NAMES } from '../text/variantLists';
 import { joinLongNames, wordKeyOf } from '../text/variants';
 import { wordGroupsOf } from '../text/words';
-import type { ArticleTerms } from './articleTerms';
 import * as lists from './keyLists';
 
 /** The details that tell two look-alike headlines apart. Only details of one kind can disagree. */
@@ -55,7 +54,7 @@ const spellingsOf = (word: string) =>
     .flatMap(({ index }) => ['j', 'ij'].map((it) => word.slice(0, index) + it + word.slice(index)))
     .concat(word);
 
-function keyOf(stem: string): Key | null {
+export const keyOf = cachePerWord((stem): Key | null => {
   if (stem === '' || IGNORED_STEMS.has(stem)) return null;
   if (/^\d/.test(stem)) return { text: stem.replace(LEADING_ZERO, ''), kind: 'number' };
   const word = PARAPHRASES.get(wordKeyOf(stem)) ?? wordKeyOf(stem);
@@ -68,20 +67,11 @@ function keyOf(stem: string): Key | null {
   }
   // Names stay whole: Austrija is not Australija.
   return { text: upperFirst(word), kind: isName ? 'name' : null };
-}
+});
 
-const keysOfStems = chunkMapper(keyOf);
+/** Parts stored stems. A long name such as "Banja Luka", or "20 hiljada", stays one. */
+export const splitStems = (stems: string, most?: number): string[] =>
+  joinLongNames(stems).replace(THOUSANDS, '000').split(' ', most);
 
-/** The keys of stored stems. A long name such as "Banja Luka", or "20 hiljada", gives one. */
-export const keysIn = (stems: string, mostWords?: number): Key[] =>
-  keysOfStems(joinLongNames(stems).replace(THOUSANDS, '000'), mostWords);
-
-export const textOf = ({ text }: Key): string => text;
-
-/** In reading order and with repeats. Unlike a summary's keys, they know which are names. */
-export function titleKeysOf(terms: ArticleTerms): Key[] {
-  const names = keysIn(terms.names).map(textOf);
-  return keysIn(terms.title).map((key) =>
-    key.kind === null && names.includes(key.text) ? { text: key.text, kind: 'name' } : key,
-  );
-}
+export const keysIn = (stems: string, most?: number): Key[] =>
+  compact(splitStems(stems, most).map(keyOf));

@@ -1,9 +1,9 @@
 import { oldestFirst } from '@vrelo/core';
 import { orderBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { Group } from './Group';
-import { Linker, type EditorChoices, type Judge, type StoredRow } from './Linker';
-import { likelihoodOf, NETWORKS, VOCABULARY } from './model';
-import type { FreshRow } from './RecentNews';
+import { Linker, type EditorChoices, type StoredRow } from './Linker';
+import { judgeBy, REGRESSIONS, VOCABULARY } from './model';
+import { RecentNews, type FreshRow } from './RecentNews';
 
 export { LINK_WINDOW } from './RecentNews';
 export type { EditorChoices, FreshRow, StoredRow };
@@ -28,8 +28,6 @@ export interface Links {
   /** The likeliest first. */
   readonly doubts: readonly Doubt[];
 }
-
-const judge: Judge = (question, measures) => likelihoodOf(NETWORKS[question], measures);
 
 const topicIdsOf = (groups: Iterable<Group>) =>
   new Map([...groups].filter((it) => it.whole !== it).map(({ id, whole }) => [id, whole.id]));
@@ -58,12 +56,14 @@ export function linkArticles(
   fresh: readonly FreshRow[],
   choices?: EditorChoices,
 ): Links {
-  const linker = new Linker(VOCABULARY, judge, choices);
+  const news = new RecentNews(VOCABULARY);
+  const linker = new Linker(news, judgeBy(REGRESSIONS), choices);
   if (fresh.length > 0) for (const row of stored.toSorted(oldestFirst)) linker.restore(row);
-  const eventIds = new Map(fresh.toSorted(oldestFirst).map((row) => [row.id, linker.link(row).id]));
+  const reports = fresh.map((row) => news.reportOf(row)).sort(oldestFirst);
+  for (const report of reports) linker.link(report);
   const topicIds = topicIdsOf(linker.changedEvents);
   return {
-    eventIds,
+    eventIds: new Map(reports.map(({ id, event }) => [id, event.id])),
     topicIds,
     newTopicIds: uniq([...topicIds.values()]).filter((id) => !linker.storedTopics.has(id)),
     merges: topicIdsOf(linker.storedTopics.values()),

@@ -1,12 +1,13 @@
 import { HOUR } from '@vrelo/core';
 import { sumBy } from 'es-toolkit';
-import { strengthOf, type Group } from './Group';
+import type { Group } from './Group';
 import { UNKNOWN_KEY } from './model';
 import { LEAST_CLOSENESS, type Neighbour, type RecentNews, type Report } from './RecentNews';
 import { disagreeOn, hasNoClock } from './rules';
 
 /** Stands in for the gap between reports of one day whose hours are unknown. */
 const USUAL_GAP = 4 * HOUR;
+const FEW_ARTICLES = 100;
 
 /** A fresh report, and the reports that share most with it. */
 export interface Arrival {
@@ -21,204 +22,121 @@ export const membersOf = (group: Group, { neighbours }: Arrival): Neighbour[] =>
   neighbours.filter((it) => isIn(group, it));
 
 const shareOf = (part: number, whole: number) => part / (whole + 1);
-/** The root spreads out the low cosines, where most decisions fall. */
-const cosineOf = (product: number, a: number, b: number) =>
-  Math.sqrt(shareOf(product, Math.sqrt(a * b)));
 const inRareWords = (weight: number) => Math.log1p(weight / UNKNOWN_KEY.rarity);
+const closenessOf = (neighbour?: Neighbour) => neighbour?.closeness ?? LEAST_CLOSENESS;
 
-/** How much of what the smaller group says is said by the larger. */
-function measureGroups(smaller: Group, larger: Group, news: RecentNews): number[] {
-  const [a, b] = [smaller.profile, larger.profile];
-  const [sizeA, sizeB] = [smaller.reports.length, larger.reports.length];
-  let text = 0,
-    title = 0,
-    square = 0,
-    names = 0,
-    routine = 0,
-    ownNames = 0;
-  let product = 0,
-    lasting = 0,
-    sNames = 0,
-    sRoutine = 0,
-    ofText = 0,
-    ofTitle = 0,
-    titles = 0,
-    titleWords = 0,
-    numbers = 0,
-    bestName = 0,
-    exclusive = 0,
-    exMax = 0,
-    burst = 0,
-    nameW = 0,
-    wordW = 0,
-    exName = 0,
-    exTitle = 0,
-    core = 0;
-  a.uses.forEach((use, word) => {
+/**
+ * Sums over the words of the smaller group's average report. Each word counts by its weight, and by
+ * the shares of the two groups' reports that have it.
+ */
+function weighWords(smaller: Group, larger: Group, news: RecentNews) {
+  const all = { text: 0, title: 0, names: 0, routine: 0 };
+  const shared = { count: 0, text: 0, titles: 0, otherTitle: 0, summaries: 0, surge: 0, owned: 0 };
+  const names = { shared: 0, best: 0, mostOwned: 0 };
+  const others = { numbers: 0, words: 0, titleWords: 0 };
+  const { uses, reports } = larger;
+  smaller.uses.forEach((use, word) => {
     const weight = news.weightOf(word);
-    const inText = use.texts / sizeA,
-      inTitle = use.titles / sizeA,
-      strength = strengthOf(use) / sizeA;
-    const own = weight * weight * strength;
-    text += weight * inText;
-    title += weight * inTitle;
-    square += own * strength;
-    routine += weight * inText * word.routine;
-    if (word.sort === 'name') names += own * strength;
-    const other = b.uses.get(word);
-    if (!other) {
-      if (word.sort === 'name') ownNames += weight * inTitle;
-      return;
-    }
-    const oText = other.texts / sizeB,
-      oTitle = other.titles / sizeB,
-      oStrength = strengthOf(other) / sizeB;
-    const both = inText * oText;
-    product += own * oStrength;
-    lasting += word.rarity * word.rarity * strength * oStrength;
-    sRoutine += own * oStrength * word.routine;
-    ofText += weight * inText;
-    ofTitle += weight * inTitle * oText;
-    titles += weight * inTitle * oTitle;
-    const held = (use.texts + other.texts) / (Math.exp(word.logCount) + 1);
+    const inText = use.texts / smaller.reports.length;
+    const inTitle = use.titles / smaller.reports.length;
+    all.text += weight * inText;
+    all.title += weight * inTitle;
+    all.routine += weight * inText * word.routine;
+    if (word.sort === 'name') all.names += weight * (inText + inTitle);
+
+    const other = uses.get(word);
+    if (!other) return;
+    const inOtherText = other.texts / reports.length;
+    const inOtherTitle = other.titles / reports.length;
+    const inBoth = inText * inOtherText;
+    // Near 1 for a word of this matter alone, and near 0 for a politician who is in all the news.
+    const owned = shareOf(use.texts + other.texts, word.count + word.usualCount);
+    shared.count += inText;
+    shared.text += weight * inText;
+    shared.titles += weight * inTitle * inOtherTitle;
+    shared.otherTitle += weight * inText * inOtherTitle;
+    shared.summaries += weight * (inBoth - inTitle * inOtherTitle);
+    shared.surge += Math.max(0, word.rarity - weight) * inBoth;
+    shared.owned += owned * inTitle;
     if (word.sort === 'name') {
-      sNames += own * oStrength;
-      bestName = Math.max(bestName, weight * both);
-      nameW += weight * both;
-      exName = Math.max(exName, held * both);
-    } else if (word.sort === 'number') numbers += weight * both;
-    else {
-      titleWords += weight * Math.max(inTitle * oText, inText * oTitle);
-      wordW += weight * both;
+      names.shared += weight * (inText + inTitle) * inOtherText;
+      names.best = Math.max(names.best, weight * inBoth);
+      names.mostOwned = Math.max(names.mostOwned, owned * inBoth);
+    } else if (word.sort === 'number') {
+      others.numbers += weight * inBoth;
+    } else {
+      others.words += weight * inBoth;
+      others.titleWords += weight * Math.max(inTitle * inOtherText, inText * inOtherTitle);
     }
-    exclusive += held * both;
-    exMax = Math.max(exMax, held * both);
-    burst += Math.max(0, word.rarity - weight) * both;
-    exTitle += held * inTitle;
-    core += held * inText * weight;
   });
-  const squareA = a.square / (sizeA * sizeA),
-    squareB = b.square / (sizeB * sizeB);
-  return [
-    cosineOf(lasting, squareA, squareB),
-    cosineOf(product, square, square),
-    cosineOf(sNames, names + 20, names + 20),
-    shareOf(ofText, text),
-    shareOf(ofTitle, title),
-    shareOf(titles, title),
-    shareOf(sRoutine, product),
-    inRareWords(titleWords),
-    inRareWords(numbers),
-    bestName,
-    inRareWords(ownNames),
-    Math.log1p(text),
-    shareOf(routine, text),
-    Math.log1p(squareB),
-    Math.log(sizeA),
-    Math.log(sizeB),
-    Math.log1p(exclusive),
-    exMax,
-    exName,
-    Math.log1p(burst),
-    inRareWords(nameW),
-    inRareWords(wordW),
-    Math.log1p(exTitle),
-    shareOf(core, text),
-  ];
+  return { all, shared, names, others };
 }
 
-function sideOf(report: Report, other: Report, news: RecentNews) {
-  let square = 0,
-    product = 0,
-    title = 0,
-    covered = 0,
-    titleSquare = 0,
-    titleProduct = 0,
-    runs = 0,
-    previous = -2;
-  report.words.forEach((word, index) => {
-    const weight = news.weightOf(word);
-    const place = other.words.indexOf(word);
-    const isTitle = index < report.title.length;
-    const own = weight * (isTitle ? 1.7 : 1);
-    square += own * own;
-    if (isTitle) {
-      title += weight;
-      titleSquare += weight * weight;
-    }
-    if (place >= 0) {
-      product += own * weight * (place < other.title.length ? 1.7 : 1);
-      if (isTitle) covered += weight;
-      if (isTitle && place < other.title.length) titleProduct += weight * weight;
-      if (place === previous + 1 && previous >= 0 && word.sort !== 'name') runs++;
-    }
-    previous = place;
-  });
-  let ownNames = 0;
-  for (const { word, kind } of report.details)
-    if (kind === 'name' && !other.words.includes(word)) ownNames += news.weightOf(word);
-  const [first] = report.details;
-  const speaker =
-    first?.kind === 'name' && first.word === report.words[0] && !other.words.includes(first.word);
-  return {
-    square,
-    product,
-    titleSquare,
-    titleProduct,
-    covered: shareOf(covered, title),
-    runs,
-    ownNames,
-    speaker,
-  };
-}
+/** A headline often opens with its speaker, and another speaker makes another event. */
+const hasOwnSpeaker = ({ details: [first], title }: Report, other: Report) =>
+  first?.kind === 'name' && first.word === title[0] && !other.words.includes(first.word);
 
-function measurePair(report: Report, other: Report, news: RecentNews): number[] {
-  const a = sideOf(report, other, news),
-    b = sideOf(other, report, news);
-  return [
-    cosineOf(a.product, a.square, b.square),
-    cosineOf(a.titleProduct, a.titleSquare, b.titleSquare),
-    a.covered,
-    b.covered,
-    Math.log1p(a.runs),
-    inRareWords(a.ownNames),
-    inRareWords(b.ownNames),
-    Number(a.speaker) + Number(b.speaker),
-    Number(disagreeOn(report, other, 'number')),
-    Number(disagreeOn(report, other, 'weekday') || disagreeOn(report, other, 'relativeDay')),
-  ];
-}
-
-function logHoursBetween(a: Report, b = a): number {
+function hoursBetween(a: Report, b = a): number {
   const middayOr = (it: Report) => it.publishedAt + (hasNoClock(it) ? 12 * HOUR : 0);
   // Undated articles that were first seen together share an instant.
   const isUnknown = hasNoClock(a) || hasNoClock(b) || a.publishedAt === b.publishedAt;
   const gap = Math.max(Math.abs(middayOr(a) - middayOr(b)), isUnknown ? USUAL_GAP : 0);
-  return Math.log(0.5 + gap / HOUR);
+  return gap / HOUR;
 }
 
 /**
- * What the networks judge by, of the fresh report's group and a group among its neighbours. A change
+ * What the model judges by, of the fresh report's group and a group among its neighbours. A change
  * here needs `npm run topics:train`.
  */
-export function measuresOf(arrival: Arrival, other: Group, news: RecentNews): number[] {
+export function measuresOf(arrival: Arrival, other: Group, news: RecentNews) {
   const { report, neighbours } = arrival;
   const own = report.event.whole;
-  const inside = membersOf(other, arrival);
-  const [closest, nextClosest = closest] = inside;
-  const closenessOf = (neighbour?: Neighbour) => neighbour?.closeness ?? LEAST_CLOSENESS;
-  const groups =
-    own.reports.length <= other.reports.length
-      ? measureGroups(own, other, news)
-      : measureGroups(other, own, news);
-  return groups.concat(measurePair(report, closest?.report ?? report, news), [
-    Number(other.reports.some(({ sourceId }) => sourceId === report.sourceId)),
-    logHoursBetween(report, other.reports.at(0)),
-    logHoursBetween(report, other.reports.at(-1)),
-    Math.sqrt(closenessOf(closest)),
-    Math.sqrt(closenessOf(nextClosest)),
-    Math.sqrt(closenessOf(neighbours.find((it) => !isIn(other, it)))),
-    shareOf(sumBy(inside, closenessOf), sumBy(neighbours, closenessOf) - 0.7),
-    Math.log(news.count + 5),
-  ]);
+  const smaller = own.reports.length <= other.reports.length ? own : other;
+  const larger = smaller === own ? other : own;
+  const { all, shared, names, others } = weighWords(smaller, larger, news);
+  const members = membersOf(other, arrival);
+  const closest = members[0]?.report ?? report;
+
+  return {
+    sharedCount: Math.log1p(shared.count),
+    sharedText: shareOf(shared.text, all.text),
+    sharedTitles: shareOf(shared.titles, all.title),
+    sharedWithOtherTitle: inRareWords(shared.otherTitle),
+    sharedBeyondTitles: inRareWords(shared.summaries),
+    sharedNames: Math.sqrt(names.shared / (all.names + UNKNOWN_KEY.rarity)),
+    bestSharedName: names.best,
+    sharedNumbers: inRareWords(others.numbers),
+    sharedWords: inRareWords(others.words),
+    sharedTitleWords: inRareWords(others.titleWords),
+    surgeOfSharedWords: Math.log1p(shared.surge),
+    ownedTitleWords: Math.log1p(shared.owned),
+    mostOwnedName: names.mostOwned,
+    sameOpening: Number(report.title[0] === closest.title[0]),
+
+    noSharedName: Number(names.best === 0),
+    noSharedTitleWord: Number(shared.titles === 0),
+    otherName: Number(disagreeOn(report, closest, 'name')),
+    otherNumber: Number(disagreeOn(report, closest, 'number')),
+    otherSpeaker: Number(hasOwnSpeaker(report, closest)) + Number(hasOwnSpeaker(closest, report)),
+
+    length: Math.log1p(all.text),
+    routine: shareOf(all.routine, all.text),
+    smallerSize: Math.log(smaller.reports.length),
+    largerVocabulary: Math.log1p(larger.uses.size),
+    isInLargerTopic: Number(other.whole.reports.length > other.reports.length),
+    sameSource: Number(other.reports.some(({ sourceId }) => sourceId === report.sourceId)),
+    sinceFirst: Math.log(0.5 + hoursBetween(report, other.reports.at(0))),
+    sinceLast: Math.log(0.5 + hoursBetween(report, other.reports.at(-1))),
+    sinceClosest: hoursBetween(report, closest),
+
+    closestMember: Math.sqrt(closenessOf(members[0])),
+    closestOutsider: Math.sqrt(closenessOf(neighbours.find((it) => !isIn(other, it)))),
+    shareOfNeighbours:
+      sumBy(members, closenessOf) / (sumBy(neighbours, closenessOf) + 2 * LEAST_CLOSENESS),
+    amountOfNews: Math.log(news.count + FEW_ARTICLES),
+    // Among a handful of articles, standing out from the others says nothing.
+    lackOfNews: 1 / news.count,
+  };
 }
+
+export type Measures = ReturnType<typeof measuresOf>;

@@ -90,6 +90,18 @@ describe('reworded titles', () => {
   });
 });
 
+test('accidents that are hours apart need a name in common to share a topic', () => {
+  const crash = (title, place, minute) => aRow(title + place, { summary: REPORT, minute });
+  const topicsAt = (place) =>
+    topicsOf(
+      crash('U sudaru kamiona i autobusa poginuo vozač', place, 0),
+      crash('U sudaru kamiona i autobusa poginuo vozač', place, 10),
+      crash('Kamion udario u autobus: Putnici povrijeđeni u sudaru', place, 300),
+    );
+  expect(new Set(topicsAt(' kod Maglaja')).size).toBe(1);
+  expect(topicsAt('').at(-1)).toBeNull();
+});
+
 describe('what returns every day is a new event each day, in no common topic', () => {
   const HOROSCOPE = 'Pročitajte šta vam zvijezde donose na polju ljubavi, posla i zdravlja.';
   const FORECAST = 'Vjetar slab, južnog smjera. Dnevna temperatura od 8 do 14 stepeni.';
@@ -109,5 +121,11 @@ describe('what returns every day is a new event each day, in no common topic', (
     const [first, , second] = rows.map(({ id }) => id);
     expect(eventsOf(...rows)).toEqual([first, first, second, second]);
     expect(new Set(topicsOf(...rows)).size).toBe(2);
+  });
+
+  test('but a word that only begins like "porodilište" marks no daily column', () => {
+    const title = 'Klizište kod Zavidovića: Porodica Softić ostala bez kuće';
+    const rows = [0, 10, 20 * 60].map((minute) => aRow(title, { minute }));
+    expect(new Set(topicsOf(...rows)).size).toBe(1);
   });
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR, TOPIC_LINK_WINDOW } from '@vrelo/core';
 import { stemsOf } from '../text/stem';
-import { DAILY_WORDS } from './keyLists';
+import { ACCIDENT_WORDS, DAILY_WORDS } from './keyLists';
 import type { DetailKind } from './keys';
 import type { Report, Word } from './RecentNews';
 
@@ -15,10 +15,8 @@ const NEAR_IDENTICAL_SHARE = 0.8;
 const FEWEST_WORDS_UNDER_A_KICKER = 3;
 /** Less than a day, since a daily column does not keep to one hour. */
 const NEXT_EDITION = 16 * HOUR;
-const DAILY_WORD = new RegExp(`\\b(?:${stemsOf(DAILY_WORDS).join('|')})\\b`);
 
-export const timeBetween = (a: Report, b: Report): number =>
-  Math.abs(a.publishedAt - b.publishedAt);
+const timeBetween = (a: Report, b: Report): number => Math.abs(a.publishedAt - b.publishedAt);
 
 /** A date without a clock is read as midnight, in UTC or in Sarajevo's winter or summer. */
 export const hasNoClock = ({ publishedAt }: Report): boolean =>
@@ -31,8 +29,13 @@ export function mayStartTopic(a: Report, b: Report): boolean {
   return a.sourceId !== b.sourceId && timeBetween(a, b) <= longestGap;
 }
 
-export const isDailyColumn = ({ terms }: Report): boolean =>
-  DAILY_WORD.test(terms.title) || DAILY_WORD.test(terms.summary);
+function hasWordOf(list: string): (report: Report) => boolean {
+  const pattern = new RegExp(`\\b(?:${stemsOf(list).join('|')})\\b`);
+  return ({ terms }) => pattern.test(terms.title) || pattern.test(terms.summary);
+}
+
+export const isDailyColumn = hasWordOf(DAILY_WORDS);
+const isAccident = hasWordOf(ACCIDENT_WORDS);
 
 const countShared = (a: readonly Word[], b: readonly Word[]) =>
   a.reduce((count, word) => (b.includes(word) ? count + 1 : count), 0);
@@ -72,8 +75,8 @@ const hasOwnDetail = (report: Report, other: Report, kind: DetailKind | null) =>
 export const disagreeOn = (a: Report, b: Report, kind: DetailKind | null): boolean =>
   hasOwnDetail(a, b, kind) && hasOwnDetail(b, a, kind);
 
-const confirmsName = (report: Report, other: Report) =>
-  other.details.some(({ word, kind }) => kind === 'name' && report.words.includes(word));
+const shareAName = (a: Report, b: Report) =>
+  a.words.some((word) => word.sort === 'name' && b.words.includes(word));
 
 function verdictOfTitles(a: Report, b: Report): Verdict | null {
   const shared = countShared(a.title, b.title);
@@ -108,7 +111,9 @@ export function verdictOf(a: Report, b: Report): Verdict | null {
     const mayRecur =
       a.sourceId === b.sourceId || a.details.some(({ kind }) => kind === 'relativeDay');
     if ((verdict === 'twin' && mayRecur) || (isDailyColumn(a) && isDailyColumn(b))) return 'rival';
+    if (verdict === 'twin') return null;
   }
-  if (verdict !== null) return verdict;
-  return disagreeOn(a, b, 'name') && !confirmsName(a, b) && !confirmsName(b, a) ? 'rival' : null;
+  if (verdict !== null || shareAName(a, b)) return verdict;
+  const areTwoAccidents = timeBetween(a, b) > TOPIC_LINK_WINDOW && isAccident(a) && isAccident(b);
+  return areTwoAccidents || disagreeOn(a, b, 'name') ? 'rival' : null;
 }

@@ -34,3 +34,12 @@ test('the most typical row says what the others say, without an angle of its own
   expect(mostTypical([rows[1], aRow('Отворен нови мост у Зеници')])).toBe(rows[1]);
   expect(mostTypical([])).toBeUndefined();
 });
+
+test('a headline that names a day as "sutra" gives way to one that stays true', () => {
+  const rows = [
+    'Sutra otvaranje mosta u Zenici',
+    'Most u Zenici spreman za otvaranje',
+    'Zenica: Sutra otvaranje mosta',
+  ].map((title) => aRow(title));
+  expect(mostTypical(rows)).toBe(rows[1]);
+});

@@ -1,19 +1,27 @@
-import { maxBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { ArticleTerms } from './articleTerms';
-import { keysIn, textOf } from './keys';
+import { keysIn } from './keys';
 import { UNKNOWN_KEY, VOCABULARY } from './model';
 
 /** Below this similarity, two articles mostly share words by chance. */
 export const RELATED_SIMILARITY = 0.22;
 
 const WORDS_READ = 60;
+/** A headline with "danas" or "sutra" is soon untrue, so it keeps only this share of its score. */
+const STALE_SHARE = 0.6;
+
+interface Analysed {
+  readonly terms: ArticleTerms;
+}
 
 /** How many of some texts have each key. */
 type Counts = ReadonlyMap<string, number>;
 
 function countsOf(texts: readonly string[]): Counts {
   const counts = new Map<string, number>();
-  for (const key of texts.flatMap((stems) => uniq(keysIn(stems, WORDS_READ).map(textOf)))) {
+  for (const key of texts.flatMap((stems) =>
+    uniq(keysIn(stems, WORDS_READ).map(({ text }) => text)),
+  )) {
     counts.set(key, (counts.get(key) ?? 0) + 1);
   }
   return counts;
@@ -47,17 +55,21 @@ export function similarityTo(...terms: ArticleTerms[]): (...others: ArticleTerms
   return (...others) => cosineOf(countsOf(others.map(wholeTextOf)));
 }
 
-/** The row whose headline is closest to what the other rows say. Ties go to the first. */
-export function mostTypical<Row extends { readonly terms: ArticleTerms }>(
-  rows: readonly Row[],
-): Row | undefined {
+/** Sorts rows by how close each one's headline is to what the others say. Ties keep their order. */
+export function mostTypicalFirst<Row extends Analysed>(rows: readonly Row[]): Row[] {
   // A title's words count twice.
   const textsOf = ({ terms }: Row) => [terms.title, wholeTextOf(terms)];
   const all = countsOf(rows.flatMap(textsOf));
-  return maxBy(rows, (row) => {
+  const scored = rows.map((row) => {
     const title = countsOf([row.terms.title]);
     const own = countsOf(textsOf(row));
-    const others = new Map([...own].map(([key, count]) => [key, (all.get(key) ?? 0) - count]));
-    return productOf(title, others) / Math.sqrt(productOf(title, title) || 1);
+    const closeness =
+      (productOf(title, all) - productOf(title, own)) / Math.sqrt(productOf(title, title) || 1);
+    const goesStale = keysIn(row.terms.title).some(({ kind }) => kind === 'relativeDay');
+    return { row, score: goesStale ? STALE_SHARE * closeness : closeness };
   });
+  return scored.sort((a, b) => b.score - a.score).map(({ row }) => row);
 }
+
+export const mostTypical = <Row extends Analysed>(rows: readonly Row[]): Row | undefined =>
+  mostTypicalFirst(rows)[0];

@@ -2,7 +2,7 @@ import { stemOf, stemsOf } from '../text/stem';
 import { wordsOf } from '../text/words';
 import { articleTermsOf, splitKicker } from './articleTerms';
 import { LABELS } from './keyLists';
-import { textOf, titleKeysOf } from './keys';
+import { keysIn } from './keys';
 
 const LABEL_STEMS = new Set(stemsOf(LABELS));
 
@@ -33,18 +33,16 @@ const withoutLabelAt = (headline: string, place: RegExp) =>
     .replace(STRAY_SEPARATORS, '')
     .trim();
 
-const keysOf = (text: string) => titleKeysOf(articleTermsOf(text, ''));
-
 /** A kicker stays when it has a name, a number or a day that the rest of the headline lacks. */
 function withoutKicker(headline: string): string {
   const split = splitKicker(headline);
   if (!split) return headline;
-  const { kicker, headline: rest } = split;
-  const details = keysOf(kicker).filter(({ kind }) => kind !== null);
-  const left = keysOf(rest).map(textOf);
+  const { title: kicker, summary: rest, names } = articleTermsOf(split.kicker, split.headline);
+  const details = [...keysIn(names), ...keysIn(kicker).filter(({ kind }) => kind !== null)];
+  const left = keysIn(rest).map(({ text }) => text);
   const standsAlone =
     left.length >= FEWEST_WORDS_LEFT && details.every(({ text }) => left.includes(text));
-  return standsAlone ? rest : headline;
+  return standsAlone ? split.headline : headline;
 }
 
 /** A headline without labels such as "(FOTO)" and without a shouted kicker, to name a topic. */

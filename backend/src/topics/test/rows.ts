@@ -13,6 +13,11 @@ export function aRow(title, { summary = '', minute = 0, ...fields } = {}) {
   return { id, sourceId: id, publishedAt: NOW + minute * MINUTE, terms, ...links, ...fields };
 }
 
+/** The model judges a likeness against the other news. This lasts two days either side of now. */
+export const OTHER_NEWS = Array.from({ length: 48 }, (_, n) =>
+  aRow(`Obavještenje ${1000 + n}`, { minute: (n - 24) * 120 + 7 }),
+);
+
 /** All the rows as they would be stored after one run. */
 export function afterRun(stored, fresh, choices) {
   const { eventIds, topicIds, merges } = linkArticles(stored, fresh, choices);
@@ -23,11 +28,13 @@ export function afterRun(stored, fresh, choices) {
   });
 }
 
-export const eventsOf = (...rows) => afterRun([], rows).map(({ eventId }) => eventId);
+const amidOtherNews = (rows) => afterRun(OTHER_NEWS, rows).slice(OTHER_NEWS.length);
 
-export const topicsOf = (...rows) => afterRun([], rows).map(({ topicId }) => topicId);
+export const eventsOf = (...rows) => amidOtherNews(rows).map(({ eventId }) => eventId);
 
-/** Whether two articles, as all the news there is, come to share a topic. */
+export const topicsOf = (...rows) => amidOtherNews(rows).map(({ topicId }) => topicId);
+
+/** Whether two articles come to share a topic. */
 export function areLinked(a, b) {
   const [first, second] = topicsOf(a, b);
   return first !== null && first === second;
