@@ -16,7 +16,7 @@ import {
   type Rankable,
 } from '@vrelo/core';
 import { chunk, groupBy, memoize, partition, uniq, uniqBy } from 'es-toolkit';
-import { mostTypical } from '../../topics/similarity';
+import { mostTypicalFirst } from '../../topics/similarity';
 import type { Row } from '../shards/row';
 import type { Articles } from './Articles';
 import { bytesOf } from './PublicDocuments';
@@ -90,12 +90,9 @@ export function pickCandidates(contenders: readonly Contender[], now: number): P
   });
 }
 
-/** The most typical report, then the most typical of the other sources, and so on. */
-function typicalReports(reports: readonly Contender[], count = CARDS_PER_STORY): Contender[] {
-  const first = count > 0 ? mostTypical(reports) : undefined;
-  if (!first) return [];
-  const others = reports.filter(({ sourceId }) => sourceId !== first.sourceId);
-  return [first, ...typicalReports(others, count - 1)];
+/** The most typical first, and one of each source. */
+function typicalReports(reports: readonly Contender[]): Contender[] {
+  return uniqBy(mostTypicalFirst(reports), ({ sourceId }) => sourceId).slice(0, CARDS_PER_STORY);
 }
 
 /** Newest first, with the spares that fit in `room` bytes. Those on the `stored` page are not read. */
