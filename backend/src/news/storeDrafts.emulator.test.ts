@@ -130,7 +130,7 @@ test("followers are told of a source's later news, but not of its first import, 
 
   expect(await allOf(refs.topics)).toMatchObject([{ articleCount: 4 }]);
   expect(await allOf(refs.topicQueues)).toEqual([
-    { arrivals: [{ articleId: later.id, arrivedAt: NOW }], dueAt: NOW },
+    { arrivals: [{ articleId: later.id, arrivedAt: NOW }], dueAt: NOW, judgedAt: null },
   ]);
 });
 
