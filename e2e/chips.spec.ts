@@ -138,6 +138,7 @@ test('suggestions fill the ten own chips, a refusal says why, and a removal can 
   await page.goto('/category-order');
   await submit(page, 't');
   await expect(page.getByRole('alert')).toContainText('2');
+  await field(page).clear();
   for (let count = 9; count <= 18; count++) {
     await page.getByRole('button', { name: /^Add:/ }).first().click();
     await expect(page.getByTestId('order-row')).toHaveCount(count);

@@ -80,9 +80,10 @@ test('Top stories holds the ten most important stories, each told once', async (
 
   await expect(topStories(page)).toHaveText([
     /Izbor urednika/,
-    /Parlament usvojio budžet.*3 sources/,
+    /Parlament usvojio budžet/,
     ...series('Obična vijest', 8).map(({ title }) => new RegExp(`${title}\\D`)),
   ]);
+  await expect(page.getByTestId('top-stories').getByText('+2')).toHaveCount(1);
 });
 
 test('a short headline leaves no gap in its top story', async ({ page }) => {

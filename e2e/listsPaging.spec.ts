@@ -33,9 +33,7 @@ test('the next page and the neighbouring categories load before the reader gets 
   const requests = recordPageRequests(page);
   await page.goto('/category/sport');
   await expect(page.getByTestId('page-world')).toContainText('Samit 1');
-  await expect
-    .poll(() => requests.filter((name) => name !== 'sport+').toSorted())
-    .toEqual(['entertainment', 'sport', 'world']);
+  expect(requests.toSorted()).toEqual(['entertainment', 'sport', 'world']);
 
   await scrollBy(page, 500);
   await expect.poll(() => requests).toContain('sport+');

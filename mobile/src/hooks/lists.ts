@@ -68,7 +68,7 @@ export function useListPrefetch(keys: readonly ListKey[]): void {
 
 /** How many screens before a list's end its next page is asked for. */
 export function useScreensAhead(): number {
-  return useIsSavingData() ? 0 : 2;
+  return useIsSavingData() ? 0 : 1;
 }
 
 export function useFrontPage(): { breaking: Article | null; topStories: Article[] } {
