@@ -1,5 +1,5 @@
 import { launch, pass, start } from './test/launch';
-import { CATEGORIES, HOUR, MINUTE } from '@vrelo/core';
+import { CATEGORIES, HOUR, MINUTE, SECOND } from '@vrelo/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { device } from '@/store/test/device';
 import { Newsroom } from './test/newsroom';
@@ -84,6 +84,16 @@ test('more new matches than the server tells of come as a first page, with no ho
   await app.showNew();
   await app.loadMore();
   expect(app.view().articles).toEqual(server.listOf(key));
+});
+
+test('a pinned search waits for a function that is slow to start', async () => {
+  server.publish({ title: 'Tuzla' });
+  server.network = (request) => ({ delay: request === 'firstPage' ? 7 * SECOND : 100 });
+  const app = await start(server, { key: 'search/Tuzla' });
+  await pass(6 * SECOND);
+  expect(app.view()).toMatchObject({ status: 'loading', isOffline: false });
+  await pass();
+  expect(app.view().status).toBe('ready');
 });
 
 test("a hidden portal's chip says so, and costs no refill", async () => {

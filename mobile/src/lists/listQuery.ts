@@ -1,5 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
-import { MINUTE, newestFirst, PAGE_SIZE, type Article, type ArticleCursor } from '@vrelo/core';
+import {
+  MINUTE,
+  newestFirst,
+  PAGE_SIZE,
+  SECOND,
+  type Article,
+  type ArticleCursor,
+} from '@vrelo/core';
 import uniqBy from 'es-toolkit/compat/uniqBy';
 import { fetchArticles, fetchPage, type Page } from '@/api/articles';
 import { hasFailed, queryClient, READ_ON_DEMAND, tryQuery, withDeadline } from '@/api/queryClient';
@@ -31,6 +38,8 @@ import { getFilter } from './sources';
 /** Further pages that are read unasked, when hidden sources or repeats leave a page short. */
 const MAX_REFILLS = 5;
 const CARDS_TO_FILL_A_SCREEN = 8;
+/** A search may have to start its function, which is no sign of being offline. */
+const SEARCH_DEADLINE = 10 * SECOND;
 const CLOSED_TOPIC_LIFETIME = 30 * MINUTE;
 
 /**
@@ -101,8 +110,9 @@ async function read(key: ListKey, due: ListRead): Promise<void> {
     receive(key, answer);
     void loadList(key);
   };
+  const deadline = isSearchList(key) ? SEARCH_DEADLINE : undefined;
   try {
-    receive(key, await withDeadline(fetchAnswer(key, due), { onLate }));
+    receive(key, await withDeadline(fetchAnswer(key, due), { deadline, onLate }));
   } catch (error) {
     if (!isOvertaken()) throw error;
   }

@@ -81,6 +81,15 @@ test('a backend that has never ingested is empty, not unreachable', async () => 
   expect(await fetchPage(null, null)).toEqual({ articles: [], next: null });
 });
 
+test('a check downloads the change list only when it has changed', async () => {
+  const blank = await fetchChangeList();
+  expect(await fetchChangeList(blank)).toBe(blank);
+  const [{ id }] = await publish([{ title: 'Otvoren most' }]);
+  const changed = await fetchChangeList(blank);
+  expect(idsOf(changed.changes)).toEqual([id]);
+  expect(await fetchChangeList(changed)).toBe(changed);
+});
+
 test('an article is found by its id, and a wrong link finds none', async () => {
   const [{ id }] = await publish([{ title: 'Otvoren most' }]);
   expect(await fetchArticle(id)).toMatchObject({ id, title: 'Otvoren most' });
