@@ -18,11 +18,11 @@ import { SettingsScreen } from './screens/SettingsScreen';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const ICONS = {
-  Home: 'newspaper',
-  Categories: 'grid',
-  Search: 'search',
-  Saved: 'bookmark',
-  Settings: 'settings',
+  Home: { chosen: 'newspaper', other: 'newspaper-outline' },
+  Categories: { chosen: 'grid', other: 'grid-outline' },
+  Search: { chosen: 'search', other: 'search-outline' },
+  Saved: { chosen: 'bookmark', other: 'bookmark-outline' },
+  Settings: { chosen: 'settings', other: 'settings-outline' },
 } as const;
 
 export function TabNavigator() {
@@ -57,7 +57,7 @@ export function TabNavigator() {
         },
         tabBarIcon: ({ focused }) => (
           <Icon
-            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            name={ICONS[name][focused ? 'chosen' : 'other']}
             size={24}
             tone={focused ? 'accent' : 'muted'}
           />

@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useColours } from '@/hooks/theme';
+import { Ionicons } from '@/theme/fontFiles';
 import type { ColourRole } from '@/theme/tokens';
 
+/** `npm run icons -- NAME` adds one. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
