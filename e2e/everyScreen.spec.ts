@@ -31,14 +31,15 @@ for (const { textSize, ...device } of READERS) {
     newDevice,
   }) => {
     test.slow();
+    await addSources({ dugi: 'sjeverozapadnenovine.example' });
     const articles = await publish([
       {
         title: 'NAJNEVJEROVATNIJI PRIZOR: Most prešlo hiljadu biciklista (VIDEO)',
         category: 'politics',
       },
       { title: 'Обновљени мост отворен за саобраћај', sourceId: 'vrbas', category: 'politics' },
+      { title: 'Obnovljeni most otvoren za saobraćaj', sourceId: 'dugi', category: 'politics' },
     ]);
-    await addSources({ dugi: 'sjeverozapadnenovine.example' });
     await createTopic(TOPIC, idsOf(articles), Date.now());
     await editArticle(articles[0].id, { isBreaking: true }, Date.now());
     const page = await newDevice({ ...device, reducedMotion: 'reduce' });
@@ -63,10 +64,13 @@ for (const { textSize, ...device } of READERS) {
       .click();
     await leaveBy('button', TOPIC.title);
     await page.getByRole('button', { name: /Follow topic|Prati temu/ }).click();
+    await leaveBy('button', /^\+1/);
     await leaveBy('button', /Back|Nazad/);
     await leaveBy('button', /Back|Nazad/);
 
     await openTab(page, /Categories|Kategorije/);
+    await leaveBy('button', /^\+1/);
+    await leaveBy('button', /Close|Zatvori/);
     await leaveBy('button', /Edit categories|Uredi kategorije/);
     await leaveBy('button', /Close|Zatvori/);
 

@@ -9,8 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSaveToggle } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';
+import { useTextScale } from '@/platform/textScale';
 import { Byline } from './Byline';
-import { badgeWidthOf, CoverageBadge } from './CoverageBadge';
+import { CoverageBadge, fitBadge } from './CoverageBadge';
+
+/** The row's padding, logo, dot and bookmark, and an average letter of its text. */
+const BYLINE = { fixedWidth: 92, letterWidth: 6.2 };
 
 interface ArticleFrameProps {
   article: Article;
@@ -18,6 +22,7 @@ interface ArticleFrameProps {
   /** The other portals that report its event. */
   others: readonly Source[];
   time: string;
+  width: number;
   isRead: boolean;
   /** What a phone's screen reader says between the source and the time. */
   details?: readonly (string | false | undefined)[];
@@ -34,7 +39,10 @@ export function ArticleFrame(props: ArticleFrameProps) {
   const { t } = useTranslation(['news', 'saved']);
   const { isSaved, toggle } = useSaveToggle(article, source);
   const hasOthers = others.length > 0;
-  const isBadgeBelow = useHasLargeText() && hasOthers;
+  const hasLargeText = useHasLargeText();
+  const isBadgeBelow = hasLargeText && hasOthers;
+  const textWidth = (source.name + time).length * BYLINE.letterWidth * useTextScale();
+  const { logoCount, width } = fitBadge(others, props.width - BYLINE.fixedWidth - textWidth);
   const spoken = [
     article.title,
     hasOthers ? `${source.name} ${t('andOthers', { others: others.length })}` : source.name,
@@ -62,18 +70,26 @@ export function ArticleFrame(props: ArticleFrameProps) {
         {props.children}
         <View
           className={clsx(
-            'flex-row pl-3.5 pt-1',
-            isBadgeBelow ? 'pb-touch pr-3.5' : 'pb-[9px] pr-10',
+            'flex-row pl-3.5 pt-1.5',
+            isBadgeBelow ? 'pb-touch pr-3.5' : 'pb-3 pr-10',
           )}
         >
-          <Byline source={source} time={time} showsCity={isUnfolded} />
-          {hasOthers && !isBadgeBelow && <View style={{ width: badgeWidthOf(others) }} />}
+          {/* One line, so that a badge which arrives later moves no card. */}
+          <Byline
+            source={source}
+            time={time}
+            showsCity={isUnfolded}
+            isOneLine={!hasLargeText && !isUnfolded}
+          />
+          {hasOthers && !isBadgeBelow && <View style={{ width }} />}
         </View>
         {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
       </Touchable>
       {/* A phone's screen reader uses the card's actions. A browser has no such actions. */}
       <View aria-hidden={Platform.OS !== 'web'} className="absolute bottom-0 right-0 flex-row">
-        {hasOthers && <CoverageBadge {...{ others, isUnfolded }} onPress={onPressOthers} />}
+        {hasOthers && (
+          <CoverageBadge {...{ others, logoCount, isUnfolded }} onPress={onPressOthers} />
+        )}
         <SaveButton isSaved={isSaved} onPress={toggle} />
       </View>
     </View>

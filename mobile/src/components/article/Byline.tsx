@@ -1,4 +1,5 @@
 import type { Source } from '@vrelo/core';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SourceLogo } from '@/components/source/SourceLogo';
@@ -8,19 +9,26 @@ interface BylineProps {
   source: Source;
   time: string;
   showsCity?: boolean;
+  /** Cuts a long name short instead of wrapping. */
+  isOneLine?: boolean;
   /** A tag after the time. */
   children?: ReactNode;
 }
 
-export function Byline({ source, time, showsCity = false, children }: BylineProps) {
+export function Byline({ source, time, showsCity, isOneLine, children }: BylineProps) {
   // Each part starts with a 12-point gap, and the row is shifted left by as much. So a part that
   // wraps to a new line loses its dot.
   return (
     <View className="shrink overflow-hidden">
-      <View className="-ml-3 flex-row flex-wrap items-center">
-        <View className="min-h-6 max-w-full flex-row items-center gap-1.5 pl-3">
+      <View className={clsx('-ml-3 flex-row items-center', !isOneLine && 'flex-wrap')}>
+        <View className="max-w-full shrink flex-row items-center gap-1.5 pl-3">
           <SourceLogo source={source} size={18} />
-          <Text variant="caption" weight="bold" className="shrink">
+          <Text
+            variant="caption"
+            weight="bold"
+            numberOfLines={isOneLine ? 1 : undefined}
+            className="shrink"
+          >
             {source.name}
           </Text>
         </View>

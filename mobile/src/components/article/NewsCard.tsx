@@ -11,19 +11,22 @@ import { usePictureUrl } from '@/hooks/media';
 import { useSource } from '@/hooks/sources';
 import { useColumnWidth, useHasLargeText } from '@/hooks/theme';
 import { useRelativeTime } from '@/hooks/time';
-import { COLUMN_WIDTH } from '@/theme/tokens';
+import { COLUMN_WIDTH, GUTTER } from '@/theme/tokens';
 import { ArticleFrame } from './ArticleFrame';
 import { ArticlePicture, PICTURE_SHAPES } from './ArticlePicture';
 import { CategoryLabel } from './CategoryLabel';
 import { highlighted } from './highlighted';
 import { useShowReports } from './ReportsSheet';
 
-const HEADLINE_LINES = { row: 4, lead: 3 };
+const HEADLINES = {
+  row: { variant: 'compactHeadline', lines: 4 },
+  lead: { variant: 'lead', lines: 3 },
+} as const;
 
 interface NewsCardProps {
   article: Article;
-  /** A lead has its picture across the top. */
-  variant?: 'row' | 'lead';
+  /** Makes it a lead of this width, with its picture across the top. */
+  leadWidth?: number;
   /** False under the category's own chip. */
   showsCategory?: boolean;
   /** Keeps the picture's place without downloading it, while the card is far out of sight. */
@@ -37,7 +40,7 @@ interface NewsCardProps {
 
 export const NewsCard = memo(function NewsCard({
   article,
-  variant = 'row',
+  leadWidth,
   showsCategory = true,
   isPictureHeld = false,
   source: storedSource,
@@ -53,8 +56,10 @@ export const NewsCard = memo(function NewsCard({
   const open = useOpenArticle(article);
   const showReports = useShowReports();
   const hasLargeText = useHasLargeText();
-  const isRoomy = useColumnWidth() === COLUMN_WIDTH;
-  const isLead = variant === 'lead';
+  const columnWidth = useColumnWidth();
+  const isRoomy = columnWidth === COLUMN_WIDTH;
+  const isLead = leadWidth !== undefined;
+  const headline = HEADLINES[isLead && !hasLargeText ? 'lead' : 'row'];
   const pictureUrl = usePictureUrl(article, isLead ? 'wide' : 'thumbnail');
   if (!source) return null;
 
@@ -77,6 +82,7 @@ export const NewsCard = memo(function NewsCard({
   return (
     <ArticleFrame
       {...{ article, source, others, time, isRead }}
+      width={leadWidth ?? columnWidth - 2 * GUTTER}
       details={[showsCategory && t(`category.${category}`), excerpt?.text]}
       onPress={open}
       onPressOthers={() => showReports(article)}
@@ -99,9 +105,9 @@ export const NewsCard = memo(function NewsCard({
           )}
           <Text
             testID="article-title"
-            variant={isLead && !hasLargeText ? 'lead' : 'headline'}
+            variant={headline.variant}
             tone={isRead ? 'muted' : 'ink'}
-            numberOfLines={isUncut ? undefined : HEADLINE_LINES[variant]}
+            numberOfLines={isUncut ? undefined : headline.lines}
           >
             {highlighted(title, highlights)}
           </Text>

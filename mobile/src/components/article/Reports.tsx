@@ -13,7 +13,7 @@ import { useClockTime } from '@/hooks/time';
 import { Byline } from './Byline';
 
 const ROW = 'border-t border-line px-4 py-3';
-const SUMMARY_LINES = 4;
+const SUMMARY_LINES = 3;
 
 interface ReportsProps {
   /** Any report of the event. */
@@ -76,7 +76,7 @@ function Report({ article, isFirst }: { article: Article; isFirst: boolean }) {
       <Byline source={source} time={time} showsCity>
         {isFirst && <Tag label={t('reports.first')} />}
       </Byline>
-      <Text testID="report-title" variant="headline" className="py-0.5">
+      <Text testID="report-title" variant="headline" className="pb-0.5 pt-1">
         {title}
       </Text>
       <ReportSummary text={summary} />

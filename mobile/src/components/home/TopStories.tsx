@@ -54,7 +54,7 @@ export function TopStories({ articles }: TopStoriesProps) {
             {(drawsAll || isDrawnFirst(articles, index)) && (
               <NewsCard
                 article={article}
-                variant="lead"
+                leadWidth={cardWidth}
                 isPictureHeld={index > furthestSeen + PICTURES_AHEAD}
               />
             )}

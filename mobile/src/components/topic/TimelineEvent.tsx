@@ -9,8 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { useOpenArticle } from '@/hooks/article';
 import { useIsRead, useOtherSources } from '@/hooks/events';
 import { useSource } from '@/hooks/sources';
+import { useColumnWidth } from '@/hooks/theme';
 import { useClockTime } from '@/hooks/time';
 import { formatTimeOfDay } from '@/i18n/dates';
+import { GUTTER } from '@/theme/tokens';
+
+const RAIL_WIDTH = 24;
 
 /** By event id. Rows are recycled, so they keep none of it themselves. */
 export interface Timeline {
@@ -37,6 +41,7 @@ export const TimelineEvent = memo(function TimelineEvent({ article }: TimelineEv
   const isRead = useIsRead(article);
   const open = useOpenArticle(article);
   const timeWithDay = useClockTime(article.publishedAt);
+  const width = useColumnWidth() - 2 * GUTTER - RAIL_WIDTH;
   if (!source || !timeline) return null;
 
   const isNew = timeline.newIds.has(eventId);
@@ -52,7 +57,7 @@ export const TimelineEvent = memo(function TimelineEvent({ article }: TimelineEv
         <TimelineRail tone={isNew ? 'accent' : 'track'} />
         <View className="flex-1 pb-2">
           <ArticleFrame
-            {...{ article, source, others, time, isRead, isUnfolded }}
+            {...{ article, source, others, time, width, isRead, isUnfolded }}
             onPress={hasOthers && !isUnfolded ? toggle : open}
             onPressOthers={toggle}
           >
@@ -93,8 +98,8 @@ export function TimelineEventSkeleton() {
 /** One row's stretch of the line, with its dot. */
 function TimelineRail({ tone }: { tone: 'accent' | 'track' | 'line' }) {
   return (
-    <View aria-hidden className="mr-3 w-3 items-center">
-      <View className="absolute inset-y-0 w-0.5 bg-line" />
+    <View aria-hidden style={{ width: RAIL_WIDTH }}>
+      <View className="absolute inset-y-0 left-[5px] w-0.5 bg-line" />
       <View className={clsx('mt-4 size-3 rounded-full', `bg-${tone}`)} />
     </View>
   );

@@ -36,9 +36,9 @@ export function TopicHeader({ topic }: TopicHeaderProps) {
             accessible
             role="img"
             aria-label={sources.map(({ name }) => name).join(', ')}
-            className="flex-row gap-1"
+            className="flex-row gap-0.5"
           >
-            <SourceLogos sources={sources} size={24} limit={MOST_LOGOS} />
+            <SourceLogos sources={sources} size={22} limit={MOST_LOGOS} />
           </View>
           <Text variant="detail" tone="muted" className="max-w-full">
             {counts.filter(Boolean).join(' · ')}
