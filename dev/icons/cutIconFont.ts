@@ -20,7 +20,9 @@ const added = process.argv.slice(2);
 const unknown = added.find((name) => !(name in glyphs));
 if (unknown !== undefined) throw new Error(`Ionicons has no icon named "${unknown}".`);
 
-const source = (await Promise.all(['mobile/app', 'mobile/src', 'dev/app'].map(readSource))).join('');
+const source = (await Promise.all(['mobile/app', 'mobile/src', 'dev/app'].map(readSource))).join(
+  '',
+);
 const isUsed = (name: string) => name in known && new RegExp(`['"]${name}['"]`).test(source);
 const icons = Object.entries(glyphs).filter(([name]) => added.includes(name) || isUsed(name));
 
