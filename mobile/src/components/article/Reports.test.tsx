@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE } from '@vrelo/core';
 import { fetchPage } from '@/api/articles';
-import { cachedLists } from '@/lists/listQuery';
+import { heldArticles } from '@/lists/listQuery';
 import { setSources } from '@/lists/sources';
 import { setPreferences } from '@/store/preferences';
 import { anArticle, aSource } from '../../../../core/test/builders';
@@ -29,7 +29,7 @@ const spoken = () => screen.getAllByTestId('report').map(({ props }) => props.ac
 
 beforeEach(() => {
   fetchPage.mockReset();
-  cachedLists.mockReturnValue([{ rows: [newest, second, first] }]);
+  heldArticles.mockReturnValue([newest, second, first]);
   setPreferences({ hiddenSourceIds: [] });
   setSources(IDS.map((id) => aSource({ id, city: CITIES[id] })));
 });
@@ -55,7 +55,7 @@ it("gives a hidden portal's credit to no other", () => {
 });
 
 it('keeps what is stored when the rest cannot be read, and reads every page on a retry', async () => {
-  cachedLists.mockReturnValue([]);
+  heldArticles.mockReturnValue([]);
   fetchPage.mockRejectedValueOnce(new Error('offline'));
   renderScreen(<Reports article={newest} />);
   const retry = await screen.findByRole('button', { name: 'Retry' });
