@@ -23,6 +23,8 @@ interface ArticleFrameProps {
   others: readonly Source[];
   time: string;
   width: number;
+  /** Lets a long byline wrap. In a list, a badge that came later would then move the cards. */
+  mayGrow?: boolean;
   isRead: boolean;
   /** What a phone's screen reader says between the source and the time. */
   details?: readonly (string | false | undefined)[];
@@ -40,9 +42,10 @@ export function ArticleFrame(props: ArticleFrameProps) {
   const { isSaved, toggle } = useSaveToggle(article, source);
   const hasOthers = others.length > 0;
   const hasLargeText = useHasLargeText();
-  const isBadgeBelow = hasLargeText && hasOthers;
   const textWidth = (source.name + time).length * BYLINE.letterWidth * useTextScale();
-  const { logoCount, width } = fitBadge(others, props.width - BYLINE.fixedWidth - textWidth);
+  // Under large text the buttons have a row to themselves.
+  const room = props.width - BYLINE.fixedWidth - (hasLargeText ? 0 : textWidth);
+  const { logoCount, width } = fitBadge(others, room);
   const spoken = [
     article.title,
     hasOthers ? `${source.name} ${t('andOthers', { others: others.length })}` : source.name,
@@ -71,17 +74,16 @@ export function ArticleFrame(props: ArticleFrameProps) {
         <View
           className={clsx(
             'flex-row pl-3.5 pt-1.5',
-            isBadgeBelow ? 'pb-touch pr-3.5' : 'pb-3 pr-10',
+            hasLargeText ? 'pb-touch pr-3.5' : 'pb-3 pr-10',
           )}
         >
-          {/* One line, so that a badge which arrives later moves no card. */}
           <Byline
             source={source}
             time={time}
             showsCity={isUnfolded}
-            isOneLine={!hasLargeText && !isUnfolded}
+            isOneLine={!hasLargeText && !props.mayGrow}
           />
-          {hasOthers && !isBadgeBelow && <View style={{ width }} />}
+          {hasOthers && !hasLargeText && <View style={{ width }} />}
         </View>
         {isRead && <Text className="native:hidden web:sr-only">{t('alreadyRead')}</Text>}
       </Touchable>

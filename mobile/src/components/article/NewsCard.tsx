@@ -83,6 +83,7 @@ export const NewsCard = memo(function NewsCard({
     <ArticleFrame
       {...{ article, source, others, time, isRead }}
       width={leadWidth ?? columnWidth - 2 * GUTTER}
+      mayGrow={isLead}
       details={[showsCategory && t(`category.${category}`), excerpt?.text]}
       onPress={open}
       onPressOthers={() => showReports(article)}

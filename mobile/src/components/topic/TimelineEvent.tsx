@@ -58,6 +58,7 @@ export const TimelineEvent = memo(function TimelineEvent({ article }: TimelineEv
         <View className="flex-1 pb-2">
           <ArticleFrame
             {...{ article, source, others, time, width, isRead, isUnfolded }}
+            mayGrow={isUnfolded}
             onPress={hasOthers && !isUnfolded ? toggle : open}
             onPressOthers={toggle}
           >

@@ -79,6 +79,7 @@ type SheetProps = Omit<OverlayProps, 'className'>;
 export function Sheet({ children, ...props }: SheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const titleVariant = useHasLargeText() ? 'compactTitle' : 'section';
   const scroller = useRef<ScrollView>(null);
   // A hidden modal drops its content, and with it the reader's place.
   const offset = useRef(0);
@@ -86,7 +87,7 @@ export function Sheet({ children, ...props }: SheetProps) {
     <Overlay className="justify-end" {...props}>
       <View className="mt-12 w-full max-w-column shrink rounded-t-card bg-card">
         <View className="flex-row items-center gap-3 py-3 pl-4 pr-3.5">
-          <Text role="heading" aria-level={2} variant="section" className="flex-1">
+          <Text role="heading" aria-level={2} variant={titleVariant} className="flex-1">
             {props.title}
           </Text>
           <IconButton icon="close" label={t('close')} onPress={props.onClose} />

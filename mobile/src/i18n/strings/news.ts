@@ -23,7 +23,7 @@ export const news = inBothLanguages({
     sources_other: '{{count}} izvora',
     justNow: 'upravo sada',
     mostReported: 'Najviše se piše',
-    andOthers: 'i još {{others}}',
+    andOthers: 'i\u00A0još\u00A0{{others}}',
     reports: {
       title: 'Kako javljaju portali',
       first: 'Prvi objavio',
