@@ -81,8 +81,8 @@ test('the sheet waits for a reader who opens a report, and a topic of one event 
   page,
 }) => {
   await publish(reportsOf(ADOPTED, HOUR));
-  await page.goto('/category/bih');
-  await page.getByRole('button', { name: /^\+2/ }).click();
+  await page.goto('/');
+  await page.getByRole('button', { name: /^\+2/ }).last().click();
   const sheet = page.getByRole('dialog', { name: 'How portals report it' });
   await expect(reports(sheet)).toHaveText([/javlja vrbas/, /javlja neretva/, /First to report/]);
   await expectAccessible(page);
