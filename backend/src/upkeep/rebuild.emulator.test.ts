@@ -143,6 +143,19 @@ test('deleted articles and topics stop neither the next report nor expiry', asyn
   expect([...(await allOf(refs.articles)), ...(await allOf(refs.topics))]).toEqual([]);
 });
 
+test('documents that were added by hand under another name are passed over and named', async () => {
+  const { revision, ...article } = await storedArticle(snow[0]);
+  await refs.articles.doc('copy').set({ ...article, id: 'other' });
+  await refs.topics
+    .doc('copy')
+    .set({ ...(await storedTopic(await topicIdOf(flood[0]))), id: 'other' });
+
+  await runUpkeep(NOW);
+  expect(await foundIds()).toEqual(idsOf(ALL));
+  const paths = (await listBadDocuments()).map(({ path }) => path);
+  expect(paths.sort()).toEqual(['articles/copy', 'topics/copy']);
+});
+
 test('a deleted source leaves the front page within the hour', async () => {
   await refs.sources.doc('una').delete();
   await runUpkeep(NOW);
