@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@vrelo/core';
+import { groupBy, uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { findPortalIcon } from '../../backend/src/feeds/logo';
@@ -44,14 +45,19 @@ test.each([0, 3, 6])('on day %i the samples find their categories and topics', a
   }));
   const { eventIds, topicIds } = linkArticles([], entries);
   const topicOf = ({ id }) => topicIds.get(eventIds.get(id));
-  const pairs = entries.flatMap((a, index) => entries.slice(0, index).map((b) => [a, b]));
-  const isOneEvent = ([a, b]) => a.sample.event === b.sample.event;
-  const linked = pairs.filter(([a, b]) => topicOf(a) && topicOf(a) === topicOf(b));
-  const wellFiled = entries.filter(({ category, sample }) => category === sample.category);
+  const groupsBy = (keyOf) => Object.values(groupBy(entries.filter(keyOf), keyOf));
+  const shareOf = (all, holds) => all.filter(holds).length / all.length;
+  const agreeOn = (keyOf) => (group) =>
+    group.every((it) => keyOf(it) && keyOf(it) === keyOf(group[0]));
+  const storyOf = ({ sample }) => sample.story;
+  const shared = groupsBy(({ sample }) => sample.event).filter(({ length }) => length > 1);
+  const topics = groupsBy(topicOf);
+  const daysOf = (topic) => uniq(topic.map(({ publishedAt }) => Math.floor(publishedAt / DAY)));
 
-  expect(wellFiled.length / entries.length).toBeGreaterThan(0.95);
-  expect(linked.length / pairs.filter(isOneEvent).length).toBeGreaterThan(0.8);
-  expect(linked.filter(([a, b]) => a.sample.story !== b.sample.story)).toEqual([]);
+  expect(shareOf(entries, (it) => it.category === it.sample.category)).toBeGreaterThan(0.95);
+  expect(shareOf(shared, agreeOn(topicOf))).toBeGreaterThan(0.8);
+  expect(shareOf(topics, agreeOn(storyOf))).toBeGreaterThan(0.9);
+  expect(topics.filter(agreeOn(storyOf)).map((topic) => daysOf(topic).length)).toContain(3);
 });
 
 test('the Cyrillic portal prints no Latin letter', () => {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { HOUR } from '@vrelo/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { wantsPage } from '../../../backend/src/feeds/pages/articlePages';
 import { openPortals } from '../test/harness';
 import { startReplayPortals } from './replayPortals';
 
@@ -44,6 +45,13 @@ test('a day of headlines lies in the past, and the rest arrive in real time', as
     title: 'Vijest iz 26. sata',
     publishedAt: NOW + 2 * HOUR,
   });
+});
+
+test('no page is wanted for a headline, although it lacks a summary and a picture', async () => {
+  const { catalogue, drafts } = await replay('news.jsonl', row('jutro.example', 0));
+  const [draft] = await drafts();
+  expect(draft).toMatchObject({ summary: '', imageUrl: null });
+  expect(wantsPage(draft, catalogue[0].feeds[0].url)).toBe(false);
 });
 
 test('several days can lie in the past', async () => {

@@ -10,13 +10,15 @@ export interface Robots {
   sitemaps: string[];
 }
 
+/** Twice what the standard asks a crawler to read. */
+const MAX_BYTES = 1024 * 1024;
 /** The site has no robots.txt, which allows everything. */
 const ABSENT = /^HTTP 4(?!29)/;
 
 /** Throws a `FeedError` while the rules cannot be known. No page may be fetched then. */
 export async function readRobots(origin: string, deadline: number): Promise<Robots> {
   const url = `${origin}/robots.txt`;
-  const text = await download(url, { accept: 'text/plain', deadline }).then(
+  const text = await download(url, { accept: 'text/plain', deadline, maxBytes: MAX_BYTES }).then(
     ({ bytes }) => bytes.toString(),
     (error: unknown) => {
       const isStatus = error instanceof FeedError && error.fault === 'httpStatus';
