@@ -14,6 +14,9 @@ const CLOCK_PARTS = [
 ];
 const CLOCK = new RegExp(CLOCK_PARTS.map(({ source }) => source).join(' ?'));
 const UNIX_TIME = /^\d{10}(?:\d{3})?$/;
+/** RFC 822 as most feeds write it, on a day that every month has. `Date.parse` is far quicker. */
+const USUAL_TIME =
+  /^[A-Z][a-z]{2}, (?:0[1-9]|1\d|2[0-8]) (?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec) 20\d\d (?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d (?:GMT|\+0\d00)$/;
 
 type Clock = Partial<Record<string, string>>;
 
@@ -21,6 +24,7 @@ type Clock = Partial<Record<string, string>>;
 export function parseTime(written: string): number | null {
   if (written.length > MAX_LENGTH) return null;
   if (UNIX_TIME.test(written)) return Number(written.padEnd(13, '0'));
+  if (USUAL_TIME.test(written)) return Date.parse(written.slice(5));
 
   const spaced = decodeHTMLStrict(written).replace(/\s{2,}|[^\S ]/g, ' ');
   const text = spaced.includes(':') ? spaced : withColons(spaced);
