@@ -47,9 +47,11 @@ export function mergeAliases(newer: string[] = [], older: string[] = []): string
 
 type Identified = ArticleContent & Pick<ArticleDraft, 'id'>;
 
+export const namesOf = ({ id, aliases = [] }: Identified): string[] => [id, ...aliases];
+
 /** The first draft of an article wins, and later ones fill its gaps. `seen` is by id and by alias. */
 export function mergeInto<Draft extends Identified>(seen: Map<string, Draft>, draft: Draft): Draft {
-  const names = [draft.id, ...(draft.aliases ?? [])];
+  const names = namesOf(draft);
   const known = names.map((name) => seen.get(name)).find(Boolean);
   const first = known && seen.get(known.id);
   const merged = first ? { ...first, ...mergeContent(first, draft) } : draft;

@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { underLease } from '../db/lease';
-import { mergeRepeats } from '../feeds/draft';
+import { mergeRepeats, namesOf } from '../feeds/draft';
 import { wantsPage } from '../feeds/pages/articlePages';
 import { changeCredit } from '../sources/credit';
 import { readSources, type SourceWithSetup } from '../sources/storedSources';
@@ -59,7 +59,10 @@ async function pollSources(allSources: SourceWithSetup[], now: number): Promise<
 
 async function storeNews(polls: readonly SourcePoll[], sources: readonly Source[], now: number) {
   const feeds = polls.flatMap((poll) => poll.feeds);
-  const recognised = await recognise(mergeRepeats(feeds.flatMap(({ drafts }) => drafts)));
+  const familiar = new Set(feeds.flatMap((feed) => feed.familiar.flatMap(namesOf)));
+  const recognised = await recognise(mergeRepeats(feeds.flatMap(({ drafts }) => drafts)), (name) =>
+    familiar.has(name),
+  );
   await updateTombstones(recognised);
   const miscredited = recognised.filter((it) => isMiscredited(it, polls, sources));
   await changeCredit(

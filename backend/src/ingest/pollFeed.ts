@@ -6,7 +6,14 @@ import { download, type Download } from '../http/download';
 import { FeedError, ignoreFault } from '../http/FeedError';
 import type { SourceWithSetup } from '../sources/storedSources';
 import { afterFailure, afterSuccess, isDue } from './health';
-import { listableAmong, NEWS_PER_RUN, takeShare, type FeedMemory } from './sourceMemory';
+import {
+  familiarAmong,
+  listableAmong,
+  NEWS_PER_RUN,
+  seenAfter,
+  takeShare,
+  type FeedMemory,
+} from './sourceMemory';
 
 const LAST_OLDER_PAGE = 5;
 
@@ -21,6 +28,8 @@ interface FeedToPoll {
 
 export interface FeedPoll {
   drafts: ArticleDraft[];
+  /** Those of the drafts that may be on record. */
+  familiar: ArticleDraft[];
   /** The address after redirects. */
   url: string;
   health: FeedHealth;
@@ -31,12 +40,13 @@ export interface FeedPoll {
 export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPoll> {
   const { source, allSources, feed, health, memories } = target;
   const memory = memories.find(({ url }) => url === feed.url);
-  const unchanged = { drafts: [], url: feed.url, health, memory };
+  const unchanged = { drafts: [], familiar: [], url: feed.url, health, memory };
   if (!isDue(health, now)) return unchanged;
 
   try {
-    // "Not modified" is no answer for a feed that lacks its counts, or has a new encoding.
-    const isCurrent = health.lastSuccessAt !== null && memory?.encoding === feed.encoding;
+    // "Not modified" is no answer for a feed that lacks its counts or marks, or has a new encoding.
+    const isCurrent =
+      health.lastSuccessAt !== null && memory?.seen && memory.encoding === feed.encoding;
     const answer = await download(feed.url, isCurrent ? memory : {});
     if (answer.notModified) return { ...unchanged, health: afterSuccess(health, now) };
 
@@ -44,15 +54,18 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     const drafts = isPaged && memory ? await readOn(firstPage, memory, target, now) : firstPage;
     const own = drafts.filter(({ url }) => !otherOwnerOf(url, source.homeUrl, allSources));
     const listable = listableAmong(own, source.feeds.length);
-    const { news, waitingCount, listing } = takeShare(
-      listable,
-      { own: memory, all: memories },
-      now,
-    );
+    const share = takeShare(listable, { own: memory, all: memories }, now);
+    const { news, waitingCount, listing } = share;
+    // After a memory is lost, the items that wait may be stored under other links.
+    const isUnsure = !memory?.seen && waitingCount > 0 && health.lastSuccessAt !== null;
+    const seen = isUnsure
+      ? null
+      : seenAfter(listable, share, memory?.seen ?? [], source.feeds.length);
     // With no ETag, the next run is sent the waiting items again.
     const { etag = null, lastModified = null } = waitingCount === 0 ? answer : {};
     return {
       drafts: news,
+      familiar: familiarAmong(news, { own: memory, all: memories }),
       url: answer.url,
       health: {
         ...afterSuccess(health, now),
@@ -61,7 +74,15 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
         waitingCount,
         newestItemAt: listable[0]?.publishedAt ?? null,
       },
-      memory: { url: feed.url, encoding: feed.encoding, etag, lastModified, logoUrl, listing },
+      memory: {
+        url: feed.url,
+        encoding: feed.encoding,
+        etag,
+        lastModified,
+        logoUrl,
+        listing,
+        seen,
+      },
     };
   } catch (error) {
     return { ...unchanged, health: afterFailure(health, asFeedError(error, feed), now) };

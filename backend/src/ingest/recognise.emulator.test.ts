@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@vrelo/core';
+import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -125,4 +125,13 @@ test.each([
   const listed = () => range(2).map((index) => anItem({ guid: guidAt(index) }));
   await ingest(listed());
   expect(await ingest(listed())).toHaveLength(4);
+});
+
+test('a post that has left the feed is known when it returns with a new slug and time', async () => {
+  await portals.addSource('una');
+  const post = anItem({ guid: 'https://portal.example/?p=41', publishedAt: NOW - 9 * DAY });
+  await ingest([post]);
+  await ingest([]);
+  const returned = [anItem({ guid: post.guid })];
+  expect(await ingest(returned)).toMatchObject(storedAs([post], returned));
 });

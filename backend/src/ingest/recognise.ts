@@ -3,7 +3,7 @@ import { FieldPath, type DocumentReference, type WhereFilterOp } from 'firebase-
 import pMap from 'p-map';
 import * as z from 'zod';
 import { refs } from '../db/refs';
-import { mergeAliases, type ArticleDraft } from '../feeds/draft';
+import { mergeAliases, namesOf, type ArticleDraft } from '../feeds/draft';
 import { articleIdOf } from '../feeds/url/articleId';
 
 const VALUES_PER_QUERY = 30;
@@ -31,13 +31,15 @@ export interface Recognised {
 }
 
 /** Finds what is on record of each draft: by its link, else by an alias, else by a former link. */
-export async function recognise(drafts: readonly ArticleDraft[]): Promise<Recognised[]> {
+export async function recognise(
+  drafts: readonly ArticleDraft[],
+  mayBeOnRecord: (name: string) => boolean = () => true,
+): Promise<Recognised[]> {
   const records = new Map<ArticleDraft, ArticleRecord | undefined>();
   const unknown = () => drafts.filter((draft) => !records.get(draft));
 
-  const namesOf = ({ id, aliases = [] }: ArticleDraft) => [id, ...aliases];
   for (const recordsBy of [recordsById, recordsByAlias]) {
-    const found = await recordsBy(unknown().flatMap(namesOf));
+    const found = await recordsBy(unknown().flatMap(namesOf).filter(mayBeOnRecord));
     for (const draft of unknown()) {
       records.set(draft, namesOf(draft).flatMap((name) => found.get(name) ?? [])[0]);
     }
@@ -51,7 +53,7 @@ export async function recognise(drafts: readonly ArticleDraft[]): Promise<Recogn
   }
   const moved = unknown().flatMap((draft) => {
     const origin = formerOrigins.get(draft.sourceId);
-    if (!origin) return [];
+    if (!origin || !mayBeOnRecord(draft.id)) return [];
     const { pathname, search } = new URL(draft.url);
     return [{ draft, formerId: articleIdOf(new URL(origin + pathname + search)) }];
   });

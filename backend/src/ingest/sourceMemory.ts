@@ -1,22 +1,24 @@
 import { newestFirst } from '@vrelo/core';
+import { difference } from 'es-toolkit';
 import * as z from 'zod';
 import { unpackDocument } from '../db/badDocuments';
 import { db, readAll } from '../db/firestore';
 import { pack } from '../db/packed';
 import { refs } from '../db/refs';
-import type { ArticleDraft } from '../feeds/draft';
+import { namesOf, type ArticleDraft } from '../feeds/draft';
 import { contentHashOf } from '../news/shards/row';
 import { isExpired } from '../news/stored';
 
 const feedMemorySchema = z.object({
   url: z.string(),
-  /** Absent from release 1.0's, so each feed is read in full once and its articles gain aliases. */
-  encoding: z.string().nullish(),
+  encoding: z.string().nullable().default(null),
   etag: z.string().nullable(),
   lastModified: z.string().nullable(),
   logoUrl: z.string().nullable(),
   /** The content hash of each listed article, by its id. */
   listing: z.record(z.string(), z.string()),
+  /** The marks of what the feed lists or lately did. Null until all of that has been looked up. */
+  seen: z.array(z.string()).nullable().default(null),
 });
 export type FeedMemory = z.infer<typeof feedMemorySchema>;
 
@@ -59,6 +61,12 @@ export function listableAmong(drafts: readonly ArticleDraft[], feedCount: number
   return drafts.toSorted(newestFirst).slice(0, LISTED_PER_SOURCE / feedCount);
 }
 
+interface Memories {
+  own: FeedMemory | undefined;
+  /** Of all the source's feeds. */
+  all: readonly FeedMemory[];
+}
+
 interface Share {
   news: ArticleDraft[];
   /** Left for later runs. */
@@ -72,11 +80,7 @@ interface Share {
  * has changed. Each feed is compared with itself, so that two feeds which word an article
  * differently do not take turns rewriting it.
  */
-export function takeShare(
-  drafts: readonly ArticleDraft[],
-  memories: { own: FeedMemory | undefined; all: readonly FeedMemory[] },
-  now: number,
-): Share {
+export function takeShare(drafts: readonly ArticleDraft[], memories: Memories, now: number): Share {
   // Expired items are not remembered, so that one is taken once its mistyped year is mended.
   const listed = drafts
     .filter((draft) => !isExpired(draft, now))
@@ -97,4 +101,32 @@ export function takeShare(
     if (hash) listing[item.draft.id] = hash;
   }
   return { news: changed.map(({ draft }) => draft), waitingCount: waiting.size, listing };
+}
+
+/** At least a thousand articles that have left the feed. */
+const FORMER_MARKS = 4000;
+/** What a document has room for beside the listings. */
+const MARKS_PER_SOURCE = 80_000;
+/** The starts of its id and aliases. Two articles that share one only cost a look-up. */
+const marksOf = (draft: ArticleDraft) => namesOf(draft).map((name) => name.slice(0, 6));
+
+/** The drafts that the source may have listed before, under this link or another. */
+export function familiarAmong(drafts: ArticleDraft[], { own, all }: Memories): ArticleDraft[] {
+  if (!own?.seen) return drafts;
+  const seen = new Set(all.flatMap((memory) => memory.seen ?? []));
+  return drafts.filter((draft) => marksOf(draft).some((mark) => seen.has(mark)));
+}
+
+export function seenAfter(
+  drafts: readonly ArticleDraft[],
+  { listing }: Share,
+  before: string[],
+  feedCount: number,
+): string[] {
+  const wasSeen = new Set(before);
+  const listed = drafts.flatMap((draft) =>
+    marksOf(draft).filter((mark) => draft.id in listing || wasSeen.has(mark)),
+  );
+  const former = difference(before, listed).slice(0, FORMER_MARKS);
+  return [...listed, ...former].slice(0, MARKS_PER_SOURCE / feedCount);
 }
