@@ -9,7 +9,7 @@ import type { Headline } from './corpus';
 
 /** Articles this far apart hardly ever report one event. */
 const DISTANT = 4 * DAY;
-const LOOKALIKES_READ = 5;
+const NEIGHBOURS_READ = 5;
 /** Keeps a key that was seen a few times from passing for routine. */
 const UNSEEN_USES = 10;
 const LEAST_ROUTINE = 0.02;
@@ -39,14 +39,12 @@ function learnRoutine(reports: readonly Report[], news: RecentNews): (text: stri
     for (; next && next.publishedAt < report.publishedAt - DISTANT; next = waiting.next().value) {
       news.add(next);
     }
-    const lookalikes = news
-      .neighboursOf({ ...report, publishedAt: report.publishedAt - DISTANT })
-      .slice(0, LOOKALIKES_READ);
+    const { neighbours } = news.arrivalOf({ ...report, publishedAt: report.publishedAt - DISTANT });
     if (next === reports[0]) continue;
     report.words.forEach(({ text, sort }, index) => {
       if (sort === 'number') return;
       const sum = sums.get(text) ?? { closeness: 0, uses: UNSEEN_USES };
-      for (const { report: other, closeness } of lookalikes) {
+      for (const { report: other, closeness } of neighbours.slice(0, NEIGHBOURS_READ)) {
         if (other.words.some((word) => word === report.words[index])) sum.closeness += closeness;
       }
       sums.set(text, { ...sum, uses: sum.uses + 1 });
@@ -54,7 +52,7 @@ function learnRoutine(reports: readonly Report[], news: RecentNews): (text: stri
   }
   return (text) => {
     const sum = sums.get(text);
-    return sum ? sum.closeness / sum.uses / LOOKALIKES_READ : 0;
+    return sum ? sum.closeness / sum.uses / NEIGHBOURS_READ : 0;
   };
 }
 

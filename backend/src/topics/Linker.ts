@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
-import { orderBy, partition, uniq } from 'es-toolkit';
+import { orderBy, partition, union, uniq } from 'es-toolkit';
 import { Group } from './Group';
-import { measuresOf, membersOf, type Arrival, type Measures } from './measures';
+import { measuresOf, membersOf, type Measures } from './measures';
 import type { Question } from './model';
-import { LINK_WINDOW, type FreshRow, type RecentNews, type Report } from './RecentNews';
-import { isDailyColumn, mayStartTopic, verdictOf } from './rules';
+import { LINK_WINDOW, type Arrival, type FreshRow, type RecentNews, type Report } from './RecentNews';
+import { isCopy, isDailyColumn, mayStartTopic, verdictOf } from './rules';
 
 /** The likelihood that each step needs. docs/topics.md has what they give on labelled days. */
 const NEEDED = { fold: 0.58, unite: 0.64, doubt: 0.5 };
@@ -12,7 +12,7 @@ const NEEDED = { fold: 0.58, unite: 0.64, doubt: 0.5 };
 /** Texts that share no more have only a person or a place in common, which is no matter. */
 const WORDS_IN_A_NAME = 2;
 
-/** These save time, and cost less than a point of either figure. */
+/** These save time, and cost few links. */
 const MOST_CANDIDATES = 3;
 const MOST_REFUSALS = 2;
 const LEAST_CLOSENESS_OF_A_REPEAT = 0.22;
@@ -54,20 +54,16 @@ function isOpposed(report: Report, group: Group, arrival: Arrival): boolean {
   const objections = members
     .map((member) => verdictOf(report, member.report))
     .filter((it) => it === 'rival' || (it === 'recount' && group.kind === 'event'));
-  return 2 * objections.length >= members.length;
+  return objections.length > 0 && 2 * objections.length >= members.length;
 }
 
 /** The event of another source's near-identical title. */
 function copiedEventOf(arrival: Arrival): Group | undefined {
-  const { report, neighbours } = arrival;
-  return neighbours
-    .slice(0, MOST_CANDIDATES)
-    .find(
-      ({ report: other }) =>
-        other.sourceId !== report.sourceId &&
-        verdictOf(report, other) === 'twin' &&
-        !isOpposed(report, other.event, arrival),
-    )?.report.event;
+  const { report, neighbours, lookalikes } = arrival;
+  const closest = neighbours.slice(0, MOST_CANDIDATES).map((it) => it.report);
+  return union(closest, lookalikes).find(
+    (other) => isCopy(report, other) && !isOpposed(report, other.event, arrival),
+  )?.event;
 }
 
 /**
@@ -104,15 +100,15 @@ export class Linker {
   /** Sets the report's event. Later reports can still change that event's topic. */
   link(report: Report): void {
     this.news.forgetBefore(report.publishedAt - LINK_WINDOW);
-    const arrival = { report, neighbours: this.news.neighboursOf(report) };
+    const arrival = this.news.arrivalOf(report);
     this.news.add(report);
 
     const known = copiedEventOf(arrival) ?? this.#likeliestEventOf(arrival);
     if (known) (report.event = known).add(report);
     const { event } = report;
     this.changedEvents.add(event);
-    if (!event.topicId || event.reports.length <= MOST_REPORTS_THAT_SEEK_A_MERGE)
-      this.#findTopic(arrival);
+    const isSettled = event.topicId && event.reports.length > MOST_REPORTS_THAT_SEEK_A_MERGE;
+    if (!isSettled) this.#findTopic(arrival);
   }
 
   /** Whether an editor has said that these two are not one matter. */

@@ -1,4 +1,5 @@
-import { DAY } from '@vrelo/core';
+import { DAY, TOPIC_LINK_WINDOW } from '@vrelo/core';
+import { compact } from 'es-toolkit';
 import type { ArticleTerms } from './articleTerms';
 import { Group } from './Group';
 import { keyOf, mayBeName, splitStems, type DetailKind, type Key } from './keys';
@@ -11,10 +12,12 @@ export const LINK_WINDOW = 3 * DAY;
 const VOCABULARY_ARTICLES = 500;
 /** A summary says what happened at its start; the rest is background. */
 const SUMMARY_WORDS_READ = 45;
+const TITLE_WEIGHT = 2;
 /** These bound the work for one article, however many are published. */
 const MOST_REPORTS_PER_WORD = 32;
 const MOST_NEIGHBOURS = 12;
 export const LEAST_CLOSENESS = 0.18;
+const LOOKALIKE_SHARE = 0.3;
 
 export interface FreshRow {
   readonly id: string;
@@ -57,6 +60,15 @@ export interface Neighbour {
   readonly report: Report;
   /** Roughly the cosine of the two texts. */
   readonly closeness: number;
+}
+
+/** A fresh report, and the recent ones that resemble it. */
+export interface Arrival {
+  readonly report: Report;
+  /** Those that share most with it, closest first. */
+  readonly neighbours: readonly Neighbour[];
+  /** Those within two hours that have much of its title, however unlike their summaries are. */
+  readonly lookalikes: readonly Report[];
 }
 
 /** `words`, with those mentioned that it lacks. */
@@ -132,15 +144,42 @@ export class RecentNews {
     }
   }
 
-  /** The reports that share most with one that is yet to be added, closest first. */
-  neighboursOf({ words, title, publishedAt }: Report): Neighbour[] {
+  /** Finds what resembles a report that is yet to be added. */
+  arrivalOf(report: Report): Arrival {
+    const { words, title, publishedAt } = report;
     const shared = this.#shared;
     const met: number[] = [];
+    const reportWithin = (span: number, place: number) => {
+      const other = this.#reports[place];
+      return other && Math.abs(other.publishedAt - publishedAt) <= span && other;
+    };
+
+    const titleSquare = this.#share(title, TITLE_WEIGHT, met);
+    const lookalikes = compact(
+      met
+        .filter((place) => (shared[place] ?? 0) >= LOOKALIKE_SHARE * titleSquare)
+        .map((place) => reportWithin(TOPIC_LINK_WINDOW, place)),
+    );
+
+    const length = Math.sqrt(titleSquare + this.#share(words.slice(title.length), 1, met));
+    const neighbours = [];
+    for (const place of met) {
+      const closeness = (shared[place] ?? 0) / (length * (this.#lengths[place] ?? 1));
+      const other = closeness >= LEAST_CLOSENESS && reportWithin(LINK_WINDOW, place);
+      if (other) neighbours.push({ report: other, closeness });
+      shared[place] = 0;
+    }
+    neighbours.sort((a, b) => b.closeness - a.closeness);
+    return { report, neighbours: neighbours.slice(0, MOST_NEIGHBOURS), lookalikes };
+  }
+
+  /** Credits each word's squared weight to the reports that have it, and returns their sum. */
+  #share(words: readonly Word[], factor: number, met: number[]): number {
+    const shared = this.#shared;
     let square = 0;
-    words.forEach((word, index) => {
+    for (const word of words) {
       const { places, count } = word;
-      const rarity = this.weightOf(word);
-      const weight = rarity * rarity * (index < title.length ? 2 : 1);
+      const weight = factor * this.weightOf(word) ** 2;
       square += weight;
       for (let i = places.length - Math.min(count, MOST_REPORTS_PER_WORD); i < places.length; i++) {
         const place = places[i] ?? 0;
@@ -148,19 +187,8 @@ export class RecentNews {
         if (sum === 0) met.push(place);
         shared[place] = sum + weight;
       }
-    });
-
-    const neighbours = [];
-    const length = Math.sqrt(square);
-    for (const place of met) {
-      const closeness = (shared[place] ?? 0) / (length * (this.#lengths[place] ?? 1));
-      shared[place] = 0;
-      const report = closeness >= LEAST_CLOSENESS && this.#reports[place];
-      if (report && Math.abs(report.publishedAt - publishedAt) <= LINK_WINDOW) {
-        neighbours.push({ report, closeness });
-      }
     }
-    return neighbours.sort((a, b) => b.closeness - a.closeness).slice(0, MOST_NEIGHBOURS);
+    return square;
   }
 
   #mentionsIn(stems: string, most?: number): Mention[] {

@@ -2,18 +2,12 @@ import { HOUR } from '@vrelo/core';
 import { sumBy } from 'es-toolkit';
 import type { Group } from './Group';
 import { UNKNOWN_KEY } from './model';
-import { LEAST_CLOSENESS, type Neighbour, type RecentNews, type Report } from './RecentNews';
+import { LEAST_CLOSENESS, type Arrival, type Neighbour, type RecentNews, type Report } from './RecentNews';
 import { disagreeOn, hasNoClock } from './rules';
 
 /** Stands in for the gap between reports of one day whose hours are unknown. */
 const USUAL_GAP = 4 * HOUR;
 const FEW_ARTICLES = 100;
-
-/** A fresh report, and the reports that share most with it. */
-export interface Arrival {
-  readonly report: Report;
-  readonly neighbours: readonly Neighbour[];
-}
 
 const isIn = (group: Group, { report: { event } }: Neighbour) =>
   event === group || event.whole === group;

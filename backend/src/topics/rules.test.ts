@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { areLinked, aRow, eventsOf, topicsOf } from './test/rows';
 
@@ -57,6 +58,13 @@ describe('near-identical titles', () => {
       aRow(`${kicker} Evo šta kažu građani`),
     );
     expect(areLinked(a, b)).toBe(false);
+  });
+
+  test('link however short they are beside long summaries', () => {
+    const rows = ['Vlada usvojila budžet', 'Vlada danas usvojila budžet'].map((title, n) =>
+      aRow(title, { summary: range(45).map((word) => `pojam${n}x${word}`).join(' ') }),
+    );
+    expect(areLinked(...rows)).toBe(true);
   });
 
   test('need a word that says something', () => {

@@ -105,6 +105,12 @@ function verdictOfTitles(a: Report, b: Report): Verdict | null {
   return disputed.some(({ kind }) => disagreeOn(a, b, kind)) ? difference : null;
 }
 
+/** The count spares most pairs a verdict. */
+export const isCopy = (a: Report, b: Report): boolean =>
+  a.sourceId !== b.sourceId &&
+  2 * countShared(a.title, b.title) > Math.min(a.headline.length, b.headline.length) &&
+  verdictOf(a, b) === 'twin';
+
 export function verdictOf(a: Report, b: Report): Verdict | null {
   const verdict = verdictOfTitles(a, b);
   if (timeBetween(a, b) >= NEXT_EDITION) {
