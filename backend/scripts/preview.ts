@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { pMapIterable } from 'p-map';
+import { mergeRepeats } from '../src/feeds/draft';
 import { categoriseFeed } from '../src/feeds/readFeed';
 import { FeedError } from '../src/http/FeedError';
 import { articlesOf, asJsonLines, asReport } from './preview/output';
@@ -27,7 +28,7 @@ async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void
     sourceId: context.source.id,
     ...categoriseFeed(feed, context),
   }));
-  const drafts = readings.flatMap((reading) => reading.drafts);
+  const drafts = mergeRepeats(readings.flatMap((reading) => reading.drafts));
   const articles = articlesOf(drafts, await grouping, now);
   Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }

@@ -1,11 +1,11 @@
-import { parentPort } from 'node:worker_threads';
+import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import { oldestFirst } from '@vrelo/core';
-import { articleTermsOf } from '../../src/topics/articleTerms';
 import { Linker } from '../../src/topics/Linker';
 import { judgeBy, REGRESSIONS, VOCABULARY } from '../../src/topics/model';
-import { RecentNews, type Report } from '../../src/topics/RecentNews';
-import type { ArticleText, Grouping } from './startLinker';
+import { RecentNews, type FreshRow, type Report } from '../../src/topics/RecentNews';
+import type { Grouping } from './startLinker';
 
+const fromStemmer = workerData as MessagePort;
 const news = new RecentNews(VOCABULARY);
 const reports = new Map<string, Report>();
 
@@ -18,14 +18,10 @@ function linkAll(): Grouping {
   );
 }
 
-parentPort?.on('message', (articles: ArticleText[] | 'end') => {
-  if (articles === 'end') {
+fromStemmer.on('message', (rows: FreshRow[] | 'end') => {
+  if (rows === 'end') {
     parentPort?.postMessage(linkAll());
-    parentPort?.close();
     return;
   }
-  for (const { id, sourceId, publishedAt, title, summary } of articles) {
-    const terms = articleTermsOf(title, summary);
-    reports.set(id, news.reportOf({ id, sourceId, publishedAt, terms }));
-  }
+  for (const row of rows) reports.set(row.id, news.reportOf(row));
 });

@@ -1,7 +1,7 @@
 import { HOME_TIME_ZONE, importanceOf, type Article } from '@vrelo/core';
 import { groupBy, mapValues, uniqBy } from 'es-toolkit';
 import { eventCategoryOf } from '../../src/categories/categorise';
-import { mergeRepeats, type ArticleDraft } from '../../src/feeds/draft';
+import type { ArticleDraft } from '../../src/feeds/draft';
 import type { FeedReading } from '../../src/feeds/readFeed';
 import type { Grouping } from './startLinker';
 
@@ -16,11 +16,11 @@ export interface PreviewArticle extends Omit<
 
 /** The articles that one ingestion run would put into an empty database. */
 export function articlesOf(
-  allDrafts: readonly ArticleDraft[],
+  drafts: readonly ArticleDraft[],
   grouping: Grouping,
   now: number,
 ): PreviewArticle[] {
-  const linked = mergeRepeats(allDrafts).map((draft) => {
+  const linked = drafts.map((draft) => {
     const { eventId = draft.id, topicId = null } = grouping.get(draft.id) ?? {};
     return { draft, eventId, topicId };
   });

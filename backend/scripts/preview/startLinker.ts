@@ -1,4 +1,4 @@
-import { Worker } from 'node:worker_threads';
+import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
 import type { Article } from '@vrelo/core';
 import { mergeInto } from '../../src/feeds/draft';
 import type { CleanItem } from '../../src/feeds/readFeed';
@@ -12,11 +12,16 @@ interface Linker {
   finish(): Promise<Grouping>;
 }
 
-/** Links articles on a second thread, which analyses one feed while this one reads the next. */
+/** runPreview.js bundles each worker under its name. */
+const startWorker = (name: string, port: MessagePort) =>
+  new Worker(new URL(`${name}.mjs`, import.meta.url), { workerData: port, transferList: [port] });
+
+/** While this thread reads a feed, a second stems the last one and passes it to a third, to link. */
 export function startLinker(): Linker {
-  // runPreview.js bundles linkWorker.ts under this name.
-  const worker = new Worker(new URL('linkWorker.mjs', import.meta.url));
-  const grouping = new Promise<Grouping>((resolve) => worker.once('message', resolve));
+  const { port1, port2 } = new MessageChannel();
+  const stemmer = startWorker('stemWorker', port1);
+  const linker = startWorker('linkWorker', port2);
+  const grouping = new Promise<Grouping>((resolve) => linker.once('message', resolve));
   const seen = new Map<string, CleanItem>();
 
   /** An article that a later feed repeats is sent again, as it will be printed. */
@@ -26,9 +31,9 @@ export function startLinker(): Linker {
   }
 
   return {
-    add: (items) => worker.postMessage(items.map(textOf)),
+    add: (items) => stemmer.postMessage(items.map(textOf)),
     finish() {
-      worker.postMessage('end');
+      stemmer.postMessage('end');
       return grouping;
     },
   };
