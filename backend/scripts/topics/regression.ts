@@ -9,8 +9,8 @@ export interface Example {
   readonly cost: number;
 }
 
-const STEPS = 300_000;
-const FIRST_STEP_SIZE = 0.004;
+const STEPS = 1_000_000;
+const FIRST_STEP_SIZE = 0.002;
 const WEIGHT_DECAY = 0.002;
 
 /** Stochastic gradient descent on standardised measures. The result takes them as they are. */

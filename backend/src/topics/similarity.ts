@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { stemOf } from '../text/stem';
 import type { ArticleTerms } from './articleTerms';
 import { keysIn } from './keys';
 import { UNKNOWN_KEY, VOCABULARY } from './model';
@@ -7,8 +8,9 @@ import { UNKNOWN_KEY, VOCABULARY } from './model';
 export const RELATED_SIMILARITY = 0.22;
 
 const WORDS_READ = 60;
-/** A headline with "danas" or "sutra" is soon untrue, so it keeps only this share of its score. */
+/** A headline with "danas", "sutra" or "uživo" is soon untrue, so it keeps this share of its score. */
 const STALE_SHARE = 0.6;
+const LIVE = stemOf('uživo');
 
 interface Analysed {
   readonly terms: ArticleTerms;
@@ -55,6 +57,9 @@ export function similarityTo(...terms: ArticleTerms[]): (...others: ArticleTerms
   return (...others) => cosineOf(countsOf(others.map(wholeTextOf)));
 }
 
+const goesStale = ({ title }: ArticleTerms) =>
+  title.split(' ').includes(LIVE) || keysIn(title).some(({ kind }) => kind === 'relativeDay');
+
 /** Sorts rows by how close each one's headline is to what the others say. Ties keep their order. */
 export function mostTypicalFirst<Row extends Analysed>(rows: readonly Row[]): Row[] {
   // A title's words count twice.
@@ -65,8 +70,7 @@ export function mostTypicalFirst<Row extends Analysed>(rows: readonly Row[]): Ro
     const own = countsOf(textsOf(row));
     const closeness =
       (productOf(title, all) - productOf(title, own)) / Math.sqrt(productOf(title, title) || 1);
-    const goesStale = keysIn(row.terms.title).some(({ kind }) => kind === 'relativeDay');
-    return { row, score: goesStale ? STALE_SHARE * closeness : closeness };
+    return { row, score: goesStale(row.terms) ? STALE_SHARE * closeness : closeness };
   });
   return scored.sort((a, b) => b.score - a.score).map(({ row }) => row);
 }
