@@ -7,7 +7,7 @@ import { LINK_WINDOW, type Arrival, type FreshRow, type RecentNews, type Report 
 import { isCopy, isDailyColumn, mayStartTopic, verdictOf } from './rules';
 
 /** The likelihood that each step needs. docs/topics.md has what they give on labelled days. */
-const NEEDED = { fold: 0.56, unite: 0.635, doubt: 0.5 };
+const NEEDED = { fold: 0.56, unite: 0.64, doubt: 0.5 };
 
 /** Texts that share no more have only a person or a place in common, which is no matter. */
 const WORDS_IN_A_NAME = 2;
