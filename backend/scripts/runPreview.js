@@ -24,7 +24,11 @@ const installedClient = {
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { preview: 'preview.ts', stemWorker: 'preview/stemWorker.ts', linkWorker: 'preview/linkWorker.ts' },
+  entryPoints: {
+    preview: 'preview.ts',
+    stemWorker: 'preview/stemWorker.ts',
+    linkWorker: 'preview/linkWorker.ts',
+  },
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,

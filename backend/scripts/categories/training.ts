@@ -27,7 +27,7 @@ const TEXT_DROPOUT = 0.4;
 const SECTION_ONLY_SHARE = 0.1;
 
 /** The Park–Miller generator, so that the same files always give the same weights. */
-function repeatableRandom(): () => number {
+export function repeatableRandom(): () => number {
   const modulus = 2 ** 31 - 1;
   let state = 1;
   return () => (state = (state * 48271) % modulus) / modulus;

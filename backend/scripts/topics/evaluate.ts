@@ -1,8 +1,8 @@
 import { mapValues, minBy, partition, range, sumBy } from 'es-toolkit';
 import { judgeBy } from '../../src/topics/model';
+import { repeatableRandom } from '../categories/training';
 import { headlinesOfPair, readCorpus, thinned, type Headline } from './corpus';
 import { learnRegressions } from './learn';
-import { repeatableRandom } from './random';
 import { linkAll, pairScoresOf, scoresOf, type Scores } from './scores';
 import { learnVocabulary } from './vocabulary';
 

@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 import type { Group } from '../../src/topics/Group';
 import type { Judge } from '../../src/topics/Linker';
 import { judgeBy, type Regressions, type Question, type Vocabulary } from '../../src/topics/model';
+import { repeatableRandom } from '../categories/training';
 import { headlinesOfPair, thinned, type Corpus, type Headline } from './corpus';
 import { fitRegression, type Example } from './regression';
-import { repeatableRandom } from './random';
 import { commonestOf, linkAll } from './scores';
 
 /** Sparse news is learned from thinned copies of each labelled block. Thinner ones have fewer links. */

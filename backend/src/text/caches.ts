@@ -37,9 +37,9 @@ export function chunkMapper<Value>(compute: (chunk: string) => Value | null) {
   const checks = new Int32Array(1 << SLOT_BITS);
   const cached = new Array<Value | null>(checks.length).fill(null);
 
-  return (text: string, mostChunks = text.length): Value[] => {
+  return (text: string): Value[] => {
     const values: Value[] = [];
-    for (let start = 0, count = 0; start < text.length && count < mostChunks; count++) {
+    for (let start = 0; start < text.length;) {
       let end = start;
       let check = EMPTY_HASH;
       let hash = 0;

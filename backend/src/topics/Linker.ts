@@ -3,7 +3,13 @@ import { orderBy, partition, union, uniq } from 'es-toolkit';
 import { Group } from './Group';
 import { measuresOf, membersOf, type Measures } from './measures';
 import type { Question } from './model';
-import { LINK_WINDOW, type Arrival, type FreshRow, type RecentNews, type Report } from './RecentNews';
+import {
+  LINK_WINDOW,
+  type Arrival,
+  type FreshRow,
+  type RecentNews,
+  type Report,
+} from './RecentNews';
 import { isCopy, isDailyColumn, mayStartTopic, verdictOf } from './rules';
 
 /** The likelihood that each step needs. docs/topics.md has what they give on labelled days. */

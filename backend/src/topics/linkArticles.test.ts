@@ -1,8 +1,11 @@
 import { MINUTE, TOPIC_LINK_WINDOW } from '@vrelo/core';
 import { groupBy, sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { LINK_WINDOW, linkArticles } from './linkArticles';
+import { Linker } from './Linker';
+import { REGRESSIONS, VOCABULARY } from './model';
+import { RecentNews } from './RecentNews';
 import { afterRun, areLinked, aRow, eventsOf, OTHER_NEWS, topicsOf } from './test/rows';
 
 const BRIDGE = 'Otvoren novi most preko Bosne u Zenici';
@@ -30,6 +33,15 @@ const strike = (stage, hour, fields) =>
   aRow(STRIKE[stage][0], { summary: STRIKE[stage][1], minute: hour * 60 + 1, ...fields });
 
 const choices = (fields) => ({ topicIds: new Set(), dismissed: [], ...fields });
+
+test('the shipped model was trained on these measures, in this order', () => {
+  const [news, judge] = [new RecentNews(VOCABULARY), vi.fn(() => 0)];
+  const linker = new Linker(news, judge);
+  for (const row of [strike('begun', 0), strike('talks', 1)]) linker.link(news.reportOf(row));
+  for (const { weights } of Object.values(REGRESSIONS)) {
+    expect(Object.keys(weights)).toEqual(Object.keys(judge.mock.lastCall[1]));
+  }
+});
 
 describe('an event', () => {
   test('is named after its first article, and takes repeats of any source, hours apart', () => {

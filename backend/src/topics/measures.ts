@@ -2,7 +2,13 @@ import { HOUR } from '@vrelo/core';
 import { sumBy } from 'es-toolkit';
 import type { Group } from './Group';
 import { UNKNOWN_KEY } from './model';
-import { LEAST_CLOSENESS, type Arrival, type Neighbour, type RecentNews, type Report } from './RecentNews';
+import {
+  LEAST_CLOSENESS,
+  type Arrival,
+  type Neighbour,
+  type RecentNews,
+  type Report,
+} from './RecentNews';
 import { disagreeOn, hasNoClock } from './rules';
 
 /** Stands in for the gap between reports of one day whose hours are unknown. */

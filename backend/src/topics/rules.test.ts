@@ -62,7 +62,11 @@ describe('near-identical titles', () => {
 
   test('link however short they are beside long summaries', () => {
     const rows = ['Vlada usvojila budžet', 'Vlada danas usvojila budžet'].map((title, n) =>
-      aRow(title, { summary: range(45).map((word) => `pojam${n}x${word}`).join(' ') }),
+      aRow(title, {
+        summary: range(45)
+          .map((word) => `pojam${n}x${word}`)
+          .join(' '),
+      }),
     );
     expect(areLinked(...rows)).toBe(true);
   });
