@@ -5,7 +5,9 @@ import {
   choose,
   headline,
   headlinesInView,
+  OFFLINE,
   passAMinute,
+  scrollBy,
   shownList,
   storePreferences,
 } from './support/lists';
@@ -25,6 +27,9 @@ const reportsOf = (title, sourceIds) =>
 const cards = (page) => shownList(page).getByTestId('article-card');
 const badge = (page) => shownList(page).getByRole('button', { name: /^\+\d/ });
 
+// Playwright scrolls to a card that is still fading in, which turns the pager.
+test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+
 test('an event is one card, whose other reports open offline and count as reading it', async ({
   page,
 }) => {
@@ -36,6 +41,8 @@ test('an event is one card, whose other reports open offline and count as readin
 
   await cutOffBackend(page);
   await page.reload();
+  await expect(page.getByRole('alert')).toHaveText(OFFLINE);
+  await scrollBy(page, 0);
   await expect(badge(page)).toHaveAccessibleName(/^\+2/);
   await badge(page).click();
   await expect(page.getByTestId('report')).toHaveText([/Una press/, /Neretva/, /Miljacka/]);
@@ -50,7 +57,6 @@ test('another report raises the badge in place, with no button and no dot', asyn
   const [first, second] = reportsOf(TOURNAMENT, ['miljacka', 'neretva']);
   await publish([first, ...sport(2), { category: 'sport', publishedAt: Date.now() - 61 * MINUTE }]);
   await page.clock.install();
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/category/sport');
   await expect(cards(page)).toHaveCount(4);
   const place = await headlinesInView(page);
