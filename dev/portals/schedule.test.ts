@@ -1,6 +1,7 @@
 import { CATEGORIES, DAY, HOUR, MINUTE, PAGE_SIZE } from '@vrelo/core';
 import { groupBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { articleAtPath, articlesAt } from './schedule';
 
@@ -67,4 +68,16 @@ test('a day of running brings no headline twice', () => {
 test('every article can be found again from its address alone', () => {
   const articles = firstRun(Date.UTC(2027, 0, 7));
   expect(articles.map(({ path }) => articleAtPath(path))).toEqual(articles);
+});
+
+test('the articles of release 1.0 keep their addresses, so an upgrade doubles none', () => {
+  const isSerial = ({ story }) => story % 10 === 3;
+  const paths = articlesAt(Date.UTC(2027, 0, 7), 0)
+    .filter((article) => article.portal !== 'sana' && !isSerial(article))
+    .map(({ path }) => path);
+
+  expect(paths).toHaveLength(232);
+  expect(createHash('sha1').update(paths.sort().join()).digest('hex')).toBe(
+    '610250f824ca6de67ccd2cdcac89d794f2438328',
+  );
 });
