@@ -58,7 +58,7 @@ test('Home keeps its place under Article, out of reach of the keyboard', async (
   await headline(page, before[1].title).click();
   await expect(page.getByRole('article')).toBeVisible();
   await expect(
-    page.getByTestId('story-list').locator('[data-testid=article-card]:not([inert] *)'),
+    page.locator('[data-testid=story-list] [data-testid=article-card]:not([inert] *)'),
   ).toHaveCount(0);
   await page.getByRole('button', { name: 'Back' }).click();
 

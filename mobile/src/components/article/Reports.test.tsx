@@ -9,7 +9,10 @@ import { renderScreen } from '../../../test/renderScreen';
 import { Reports } from './Reports';
 
 jest.mock('@/api/articles');
-jest.mock('@/lists/listQuery');
+jest.mock('@/lists/listQuery', () => ({
+  ...jest.requireActual('@/lists/listQuery'),
+  heldArticles: jest.fn(),
+}));
 jest.useFakeTimers({ now: new Date('2027-01-07T09:41') });
 
 const CITIES = { una: 'Bihać', vrbas: 'Banja Luka', miljacka: null };
