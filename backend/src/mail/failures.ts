@@ -47,22 +47,34 @@ function faultOf(error: SmtpError, wasHandedOver: boolean): MailFault {
     return code === 'ETIMEDOUT' ? 'unanswered' : 'interrupted';
   }
   if (command === 'RCPT TO' && blamesMailbox(error)) {
-    return responseCode < 500 || responseCode === 552 ? 'mailboxBusy' : 'mailbox';
+    const isFull = responseCode === 552 || statusOf(error) === '5.2.2';
+    return responseCode < 500 || isFull ? 'mailboxBusy' : 'mailbox';
   }
   return responseCode < 500 ? 'throttled' : 'server';
 }
 
-const MAILBOX_REPLIES = [450, 451, 452, 501, 550, 551, 552, 553, 556];
+const MAILBOX_STATUS = /^.\.(1\.([1-6]|10)|2\.[12])$/;
+const MAILBOX_WORDS =
+  /user|mailbox|recipient|(?<!from |ip )address|no such|unknown|not (exist|found)/i;
+const BUSY_MAILBOX_REPLIES = [450, 451, 452];
 /** Subjects 3 and 7 are the mail system and its policy. 1.7 and 1.8 are the sender's address. */
-const OPERATOR_STATUS = /^5\.(3\.|7\.|4\.5$)|^.\.1\.[78]$/;
+const OPERATOR_STATUS = /^5\.(3\.|7\.|4\.5$)|^4\.3\.[12]$|^.\.1\.[78]$/;
 const OPERATOR_WORDS = /sender|relay(?! recipient)|authenticat|spam|blocked|\brate\b|too many/i;
 
-/** Many servers put off every refusal until the recipient is named, also that of the sender. */
+/**
+ * Many servers put off every refusal until the recipient is named, also that of the sender. So a
+ * final refusal counts against the mailbox only if it says so.
+ */
 function blamesMailbox(error: SmtpError): boolean {
-  const words = error.response.split(' ').filter((word) => !word.includes('@'));
-  return (
-    MAILBOX_REPLIES.includes(error.responseCode ?? 0) &&
-    !OPERATOR_STATUS.test(statusOf(error) ?? '') &&
-    !OPERATOR_WORDS.test(words.join(' '))
-  );
+  const { response, responseCode = 0 } = error;
+  const status = statusOf(error) ?? '';
+  const words = response
+    .split(' ')
+    .filter((word) => !word.includes('@'))
+    .join(' ');
+  if (MAILBOX_STATUS.test(status)) return !/sender/i.test(words);
+  if (OPERATOR_STATUS.test(status) || OPERATOR_WORDS.test(words)) return false;
+  return responseCode < 500
+    ? BUSY_MAILBOX_REPLIES.includes(responseCode)
+    : MAILBOX_WORDS.test(words);
 }
