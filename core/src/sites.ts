@@ -20,7 +20,8 @@ export function isSameSite(one: string, other: string): boolean {
 export function closenessOf(url: string, homeUrl: string): number {
   if (!isSameSite(url, homeUrl)) return 0;
   const folderOf = (address: string) => new URL(address).pathname.replace(/\/?$/, '/');
-  return folderOf(url).startsWith(folderOf(homeUrl)) ? 2 : 1;
+  const isOnHost = isWithinSite(siteOf(new URL(url)), siteOf(new URL(homeUrl)));
+  return isOnHost && folderOf(url).startsWith(folderOf(homeUrl)) ? 2 : 1;
 }
 
 /** The source that an address belongs to, if that is not the one at `homeUrl`. */
