@@ -35,6 +35,7 @@ it.each([
   ['breaks', (_, response) => response.destroy()],
   ['leads to the home page', redirectTo('/')],
   ['has only its title and the logo', pageWith(TITLE, '/img/og-default.png')],
+  ['names an encoding that cannot be read', `<meta charset="iso-2022-kr">${PAGE}`],
   ['is garbled', pageWith('PoÄ\u008Delo je.', 'javascript:x()')],
 ])('a page that %s gives nothing, and the next is read', async (_, page) => {
   const { contents } = await visit({ '/': PAGE, '/a': page, '/b': PAGE }, ['/a', '/b']);

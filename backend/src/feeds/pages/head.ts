@@ -1,5 +1,7 @@
+import { attempt } from 'es-toolkit';
 import { Parser } from 'htmlparser2';
 import { download, type DownloadOptions } from '../../http/download';
+import { FeedError } from '../../http/FeedError';
 import type { Attributes } from '../media/embeddedMedia';
 import { decodePage } from '../parse/decode';
 
@@ -16,6 +18,8 @@ export interface PageHead {
 /** Downloads only as much of a page as holds its head. Every failure is a `FeedError`. */
 export async function readHead(address: string, options: DownloadOptions = {}): Promise<PageHead> {
   const page = await download(address, { ...options, accept: 'text/html', isHeadOnly: true });
+  const [, html] = attempt(() => decodePage(page));
+  if (html === null) throw new FeedError('wrongEncoding');
   const head: PageHead = { url: page.url, links: [], metas: [] };
   let tagCount = 0;
   const parser = new Parser({
@@ -25,6 +29,6 @@ export async function readHead(address: string, options: DownloadOptions = {}): 
       else if (name === 'meta') head.metas.push(attributes);
     },
   });
-  parser.write(decodePage(page));
+  parser.write(html);
   return head;
 }
