@@ -17,7 +17,7 @@ export interface SignInCall {
 }
 
 /** One name for all the aliases that reach an inbox. They share limits, but not an account. */
-export function inboxOf(email: string): string {
+function inboxOf(email: string): string {
   const [, name = '', domain = ''] = /^([^+@]*).*@(.*)$/.exec(email) ?? [];
   const isGmail = domain === 'gmail.com' || domain === 'googlemail.com';
   return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;

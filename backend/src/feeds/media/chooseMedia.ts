@@ -28,11 +28,11 @@ const NO_FILE_PATH = /\/(?:embed|player)\/|^\/(?:[a-z_]+\/)*$/;
 /** Where sites keep their buttons, and what they call them. */
 const ICON_FOLDER = /\/(?:plugins|themes|icons?|ikon(?:ic)?e|buttons?)\/.*\.(?:png|gif|webp)$/i;
 const NETWORK =
-  '(?:facebook|fb|twitter|x|viber|whatsapp|telegram|linkedin|pinterest|instagram|youtube|rss|e?mail|print|share)';
+  '(?:facebook|fb|twitter|x|viber|whatsapp|telegram|linkedin|pinterest|instagram|youtube|rss|e?mail|print|share|pod(?:ij)?eli)';
 const ICON_WORD = String.raw`(?:${NETWORK}|social|icon|button|btn|logo|\d\d(?:x\d\d)?)`;
-/** An uploaded picture, even of Facebook's logo, has a number in its folder and no "icon" in its name. */
+/** An uploaded picture, even of Facebook's logo, has a date in its folder and no "icon" in its name. */
 const ICON_NAME = new RegExp(
-  String.raw`(?:^\D*/|/(?=[^/]{0,30}(?:icon|button|btn)))(?:${ICON_WORD}[-_]?){0,2}${NETWORK}(?:[-_]?${ICON_WORD}){0,3}\.\w+$`,
+  String.raw`(?:^(?:\D|\d(?!\d))*/|/(?=[^/]{0,30}(?:icon|button|btn)))(?:${ICON_WORD}[-_]?){0,2}${NETWORK}(?:[-_]?${ICON_WORD}){0,3}\.\w+$`,
   'i',
 );
 const ICON_SIZE = 64;

@@ -12,7 +12,7 @@ const HIDDEN_STYLE = /display:\s*none|(?<![\w-])(?:width|height):\s*[01](?:px|;|
 const ORNAMENT_CLASS = /\b(?:wp-smiley|emoji|avatar)\b/;
 const BUTTON_LABEL = /^(?:share|pod(?:ij)?eli(?:te)?|tweet|pin it)(?: (?:on|na|this)\b|$)/i;
 /** With lazy loading, `src` holds only a placeholder. */
-const LAZY_SOURCE = /^(?:[\w-]+-(?:cf)?src|data-(?:lazy(?:load)?|original|echo|img-url))$/;
+const LAZY_SOURCE = /^(?:[\w-]+-(?:cf|lazy)?src|data-(?:lazy(?:load)?|original|echo|img-url))$/;
 const SIZE_LIST = /-(?:srcset|original-set)$/;
 const FULL_SIZES = ['data-large-file', 'data-src-retina', 'data-full-url', 'data-orig-file'];
 /** Enough for the sharpest phone. Anything wider only costs the reader data. */

@@ -107,6 +107,7 @@ it.each([
   '<img class="essb-share-image" src="f.jpg">',
   '<img src="/wp-content/plugins/dugmad/96x96/f.png">',
   '<img src="/img/facebook.png"><img src="/img/icon-twitter-32.png">',
+  '<img src="/assets/v2/facebook.png"><img src="/img/podijeli-fb.png">',
   '<img src="f.jpg" width="48" height="48">',
   '<img src="2027/viber-icon.png"><img src="2027/f.png" alt="Podijeli na Facebooku">',
 ])('takes no share icon from %s', (html) => {

@@ -159,7 +159,7 @@ const KNOWN_NAMESPACES: [uri: RegExp, prefix: string][] = [
 const DECLARATION = 'xmlns:';
 
 /** Names elements by their usual prefixes, whichever ones the document declared or forgot to. */
-export class XmlNames {
+class XmlNames {
   private readonly prefixes = new Map([['atom:', '']]);
 
   declare(attribute: string, uri: string): void {

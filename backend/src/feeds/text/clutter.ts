@@ -39,6 +39,7 @@ const SHARE_WORD = anyOf(
   /(?:Pod|D)(?:ij)?eli(?:te)?(?: (?:ovo|ovaj|ovu|članak|v(?:ij)?est|objavu|na|putem|sa? prijateljima))*/,
   /Под(?:иј)?ели(?:те)?(?: (?:ово|чланак|на))*|Share(?: (?:this|on))?|Tweet|Pin it|(?:Kopiraj|Copy) [Ll]ink/,
   /Facebooku?|Twitteru?|X|Vibera?|WhatsApp|Telegram|LinkedIn|Pinterest|Messenger|E-?mail|Print/,
+  /Fejsbuku?|Tviteru?|Фејсбуку?|Твитеру?|Вибер|Вајбер|Телеграм/,
 );
 const SHARE_LABEL = `(?:(?:${SHARE_WORD})[ :|·•!]{0,3})`;
 /** On lines of their own, or after the last sentence. */
@@ -54,8 +55,9 @@ export function withoutShareLabels(text: string): string {
 }
 
 const CREDIT = anyOf(
-  /(?:Piš[eu]|PIŠE|Autor(?:i|ica|ka)?|AUTOR|Objavi(?:o|la)|Izvor|Foto|FOTO|Datum|Пише|Аутор(?:ка)?|Извор):/,
-  /(?:Objavljeno|Ažurirano|Објављено|Ажурирано)(?::|(?= \d))|(?:Submitted|Posted) (?:by|on)|By(?= )/,
+  /(?:Piš[eu]|PIŠE|Autor(?:i|ica|ka)?|AUTOR|Tekst|Izvor|Foto|FOTO|Datum|Пише|Аутор(?:ка)?|Извор):/,
+  /(?:(?:Objavi|Napisa|Pripremi)(?:o|la|o\/la)|(?:Објави|Написа|Припреми)(?:о|ла)|Текст|Фото|Датум):/,
+  /(?:Objavljeno|Ažurirano|Објављено|Ажурирано)(?::|(?= \d))|(?:Submitted|Posted|Published|Written) (?:by|on)|By(?= )/,
 );
 const WORD = '[a-zA-ZÀ-џ]{3,11}';
 const DAY = String.raw`(?:${WORD}, )?(?:(?:\d\d?[./] ?(?:\d\d?[./] ?|${WORD},? )|${WORD} \d\d?, )\d{4}|\d{4}-\d\d-\d\d)\.?`;
@@ -69,11 +71,13 @@ const BYLINE_PART = new RegExp(
     `(?:${CREDIT}).{0,50}?${DAY}(?:${CLOCK})?(?:${BREAK}| )`,
     // "Autor: A. H. |"
     `(?:${CREDIT}) (?:${NAME}(?:${BREAK})|.{1,50}\\n)`,
+    // "Piše Amra Hodžić", on a line of its own.
+    `(?:Piš[eu]|Пише) (?![a-zа-џ])${NAME}(?<!\\w\\w\\.)\\n`,
     // "Amra Hodžić | 7.1.2027. u 13:00"
     `(?:${NAME}(?:${BREAK}|, ))?${DAY}(?:(?:${CLOCK})?(?:${BREAK})(?:${NAME}\\n)?|${CLOCK} )`,
     // Any line that ends in a time with no full stop, and a user's name above it.
     `(?:\\S{1,30}\\n)?(?=.*\\n).{0,250}?${DAY}${CLOCK}\\n`,
-  ].join('|')})(?![a-zčćđšžа-џ]|\\d\\d?:\\d|${DAY} [a-zčćđšžа-џ]{2})`,
+  ].join('|')})(?![a-zčćđšžа-џ]| ?\\d\\d?:\\d|${DAY} [a-zčćđšžа-џ]{2})`,
 );
 
 /** Removes the author and the date from above a text. */

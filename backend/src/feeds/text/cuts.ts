@@ -7,10 +7,11 @@ const SHORTEST_CUT = 50;
 
 /** The entities that portals write our letters and punctuation with. */
 const ENTITIES =
-  '&scaron &zcaron &ccaron &cacute &dstrok &Scaron &Zcaron &Ccaron &Cacute &Dstrok &amp &quot &nbsp &ndash &mdash &hellip &bdquo &ldquo &rdquo &lsquo &rsquo &laquo &raquo';
+  '&scaron &zcaron &ccaron &cacute &dstrok &Scaron &Zcaron &Ccaron &Cacute &Dstrok &amp &quot &nbsp &ndash &mdash &hellip &bdquo &ldquo &rdquo &lsquo &rsquo &laquo &raquo &eacute &aacute &auml &ouml &uuml &euro &deg';
 
-function endsInHalfALetter(text: string): boolean {
-  const [half] = /(?:&#?\w{0,6}|\uFFFD)$/.exec(text.slice(-8)) ?? [];
+/** Half a letter, an entity or a tag. */
+function endsInAFragment(text: string): boolean {
+  const [half] = /(?:&#?\w{0,6}|<[a-z]{1,7}|\uFFFD)$/.exec(text.slice(-8)) ?? [];
   if (!half || /^&[A-Z]$/.test(half)) return false;
   return !/^&\w/.test(half) || ENTITIES.includes(half);
 }
@@ -20,7 +21,7 @@ export function breaksOff(summary: string, isAtFeedLimit: boolean): boolean {
   if (summary.endsWith('.') && !summary.endsWith('..')) return false;
   const [ellipsis = ''] = ELLIPSIS.exec(summary.slice(-5)) ?? [];
   const text = summary.slice(0, summary.length - ellipsis.length);
-  if (endsInHalfALetter(text)) return true;
+  if (endsInAFragment(text)) return true;
   if (text === '' || SENTENCE_END.test(text.slice(-3))) return false;
   // A space before "…" is WordPress's, which cuts between words.
   return isAtFeedLimit || (text.length >= SHORTEST_CUT && ellipsis !== '' && ellipsis !== ' …');

@@ -5,7 +5,7 @@ export const BLOCK_TAGS = tags(
   'p br hr div li ul ol dl dt dd h1 h2 h3 h4 h5 h6 blockquote pre table tbody tr td th section article header footer figure img center',
 );
 
-export const INLINE_TAGS = tags('a b i u s em strong span font small sub sup mark wbr');
+const INLINE_TAGS = tags('a b i u s em strong span font small sub sup mark wbr');
 
 /** Their text is code, a caption or a fallback: no part of the article. */
 export const SILENT_TAGS = tags(

@@ -111,6 +111,12 @@ describe('a summary', () => {
     `<span class="autor">Amra Hodžić</span> <time>prije dva sata</time><p>${STORY}</p>`,
     `<span>${TITLE}</span><span>desk_1</span><span>Čet, 07/01/2027 - 13:00</span><p>${STORY}</p>`,
     `By Amra Hodžić | January 7, 2027 | ${STORY}`,
+    `<p>Written by Amra Hodžić on January 7, 2027</p><p>${STORY}</p>`,
+    `<p>Napisala: Amra Hodžić, 7.1.2027.</p><p>${STORY}</p>`,
+    `<p>Tekst: Amra Hodžić | 7.1.2027.</p><p>${STORY}</p>`,
+    `<p>Piše Amra Hodžić</p><p>${STORY}</p>`,
+    `Četvrtak, 7. januar 2027. | 13:00 ${STORY}`,
+    `<p>${STORY}</p><ul><li>Фејсбук</li><li>Твитер</li></ul>`,
   ])('is only the story in: %s', (html) => expect(summaryOf(html)).toBe(STORY));
 
   it.each([
@@ -176,6 +182,8 @@ describe('a description that its feed cut', () => {
     ['before a space and dots', `${LONG.slice(0, 111)} ...`],
     ['before a link', `${LONG.slice(0, 150)} <a href="/a">Pročitaj više</a>`],
     ['within an entity', `${LONG.slice(0, 58)}&sca`],
+    ['within a foreign letter', `${LONG.slice(0, 58)}&eacu`],
+    ['within a tag', `${LONG.slice(0, 52)}<str`],
     ['within a numbered entity', `${LONG.slice(0, 16)}&#26...`],
     ['within a letter', `${Buffer.from(LONG).toString('utf8', 0, 17)} [...]`],
   ])('%s ends at a whole word', (_, html) => expectWholeWords(summariesOf(html)[0], LONG));

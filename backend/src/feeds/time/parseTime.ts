@@ -78,7 +78,7 @@ export function offsetAt(instant: number, place: string): number {
 }
 
 /** The offset of "CET" or "Europe/Zagreb" when its clocks show `wallTime`. Null if it is unknown. */
-export function offsetOfZone(zone: string, wallTime: number): number | null {
+function offsetOfZone(zone: string, wallTime: number): number | null {
   const hours = ZONE_HOURS[zone.toUpperCase()];
   if (hours !== undefined) return hours * HOUR;
   const isPlace = zone === HOME_TIME_ZONE || knownPlaces().has(zone);

@@ -13,7 +13,7 @@ const TRACKERS = [
 ];
 
 /** Whether a query's `name=value` pair only tells the portal where a reader came from. */
-export const isTracker = (pair: string): boolean => TRACKERS.some((tracker) => tracker.test(pair));
+const isTracker = (pair: string): boolean => TRACKERS.some((tracker) => tracker.test(pair));
 
 /** What a template prints for an empty field would pass for a relative link. */
 const NO_ADDRESS = /^(?:null|undefined|false|none|n\/a|-|)$|^[#<]/i;
