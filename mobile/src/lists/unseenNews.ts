@@ -16,7 +16,8 @@ const KEPT_PER_SOURCE_AND_CHIP = 3;
 const unseenSchema = changeSchema
   .partial()
   .required({ id: true, sourceId: true })
-  .extend({ ownChip: ownChipSchema.optional() });
+  .extend({ ownChip: ownChipSchema.optional() })
+  .loose();
 type Unseen = z.infer<typeof unseenSchema>;
 
 const unseenNewsSchema = z.object({
