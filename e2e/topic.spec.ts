@@ -93,7 +93,7 @@ test('the sheet waits for a reader who opens a report, and a topic of one event 
   await button(page, 'Back').click();
   await sheet.getByRole('button', { name: /^Topic · 3 sources/ }).click();
 
-  await expect(page.getByText('How portals report it')).toHaveCount(0);
+  await expect(page.getByTestId('scrim')).toHaveCount(0);
   await expect(shown(page, `${ADOPTED}, javlja vrbas.`)).toBeVisible();
   await expect(reports(page)).toHaveText([/javlja neretva/, /javlja miljacka/]);
 });
