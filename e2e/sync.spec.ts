@@ -110,7 +110,9 @@ test("a server's answer ends an offline state that the system never took back", 
 }) => {
   await publish(series('Vijest', 1, { category: 'politics' }));
   await signIn(page, EMAIL);
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator.connection, 'type', { value: 'none' }),
+  );
   await page.reload();
   await saveStories(page, 'Vijest 1');
   await expectInAccount(['Vijest 1']);
