@@ -35,7 +35,9 @@ export async function startSmtpServer({ needsLogin = false } = {}) {
       onRcptTo: ({ address }, _session, answer) => answer(errorFor(smtp.refusalFor(address))),
       async onData(stream, { envelope, hostNameAppearsAs: greeting }, answer) {
         const recipients = envelope.rcptTo.map(({ address }) => address);
-        smtp.received.push({ ...(await simpleParser(stream)), recipients, greeting });
+        const mail = await simpleParser(stream).catch(() => null);
+        if (!mail) return answer(errorFor('451 The message was cut off'));
+        smtp.received.push({ ...mail, recipients, greeting });
         await smtp.beforeAnswer();
         answer();
       },
