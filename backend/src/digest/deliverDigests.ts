@@ -4,11 +4,12 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { profileRef } from '../accounts/refs';
 import { setting } from '../config';
+import { parseDocument } from '../db/badDocuments';
 import { inPages } from '../db/firestore';
 import { MailError, type MailFault } from '../mail/failures';
 import { withBulkMailer, type SendMail } from '../mail/sendMail';
 import { digestMail } from './digestMail';
-import { recipientIn } from './dueReaders';
+import { recipientsIn } from './dueReaders';
 import type { Edition } from './edition';
 import { digests, updateIfExists } from './records';
 
@@ -77,7 +78,8 @@ async function deliver(
   send: SendMail,
   { edition, now }: Delivery,
 ): Promise<MailError | 'sent' | null> {
-  const record = digestRecordSchema.parse(snapshot.data());
+  const record = await parseDocument(snapshot, digestRecordSchema);
+  if (!record) return null;
   const note = (change: Partial<DigestRecord>) => updateIfExists(snapshot.ref, change);
   if (now >= record.endsAt) {
     await note({ status: 'failed', nextTryAt: null, failure: record.failure ?? 'EXPIRED' });
@@ -87,7 +89,7 @@ async function deliver(
   const items = await edition();
   if (items.length === 0) return null;
   // Read at the last moment: since it was queued, the reader may have unsubscribed or left.
-  const reader = recipientIn(await profileRef(record.userId).get());
+  const [reader] = await recipientsIn([await profileRef(record.userId).get()]);
   if (!reader) {
     await snapshot.ref.delete();
     return null;

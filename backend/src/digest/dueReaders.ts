@@ -9,6 +9,7 @@ import {
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
+import { parseDocuments } from '../db/badDocuments';
 import { db, inPages, readAll } from '../db/firestore';
 import { localDay } from '../localDay';
 import { digests, subscribers } from './records';
@@ -22,13 +23,11 @@ export function morningOf(
   return { date, dueAt: at(digestHour), endsAt: at(24) };
 }
 
-/** The profile, if its reader may be sent a digest. */
-export function recipientIn(snapshot: DocumentSnapshot): Profile | null {
-  const { data: profile } = profileSchema.safeParse(snapshot.data());
-  return profile?.digestEnabled && profile.emailVerified ? profile : null;
+/** Those of the profiles whose readers may be sent a digest. */
+export async function recipientsIn(snapshots: DocumentSnapshot[]): Promise<Profile[]> {
+  const profiles = await parseDocuments(snapshots, profileSchema);
+  return profiles.filter(({ digestEnabled, emailVerified }) => digestEnabled && emailVerified);
 }
-
-const recipientsIn = (page: DocumentSnapshot[]) => page.flatMap((it) => recipientIn(it) ?? []);
 
 /** Pages of the readers who fell due after `since`, up to `now`. */
 export async function* dueReaders(since: number, now: number): AsyncGenerator<Profile[]> {
@@ -44,7 +43,7 @@ async function* whoseHourHasCome(since: number, now: number): AsyncGenerator<Pro
       const due = subscribers
         .where('timezone', '==', timezone)
         .where('digestHour', '==', digestHour);
-      for await (const page of inPages(due)) yield recipientsIn(page);
+      for await (const page of inPages(due)) yield await recipientsIn(page);
     }
   }
 }
@@ -69,10 +68,9 @@ async function* zonesInUse(): AsyncGenerator<string> {
 async function* whoMovedTheirHourBack(since: number, now: number): AsyncGenerator<Profile[]> {
   const yesterdays = digests.where('dueAt', '>', since - DAY).where('dueAt', '<=', now - DAY);
   for await (const page of inPages(yesterdays)) {
-    const profiles = page.map((record) =>
-      profileRef(digestRecordSchema.parse(record.data()).userId),
-    );
-    const readers = recipientsIn(await readAll(db, profiles));
+    const records = await parseDocuments(page, digestRecordSchema);
+    const profiles = records.map(({ userId }) => profileRef(userId));
+    const readers = await recipientsIn(await readAll(db, profiles));
     yield readers.filter((reader) => morningOf(reader, now).dueAt <= since);
   }
 }

@@ -7,6 +7,9 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { fallSilentAfterData, startSmtpServer } from '../../test/smtpServer';
 import { profileRef } from '../accounts/refs';
 import { setting } from '../config';
+import { listBadDocuments } from '../db/badDocuments';
+import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 import { SERVER_FAULTS_IN_A_ROW } from './deliverDigests';
 import { digestCounts } from './records';
 import { deleteDigestRecords } from '../accounts/eraseAccount';
@@ -185,4 +188,27 @@ it('does not repeat an e-mail that the server took but never confirmed', async (
   await sendDueDigests(SEVEN);
   await sendDueDigests(NEXT_RUN);
   expect(addressees()).toEqual(['amra@citaoci.example']);
+});
+
+it.each([
+  ['missing', () => refs.frontPage.delete()],
+  ['of an older format', () => refs.frontPage.set({ builtAt: SEVEN, sources: [], candidates: [] })],
+])('loses no digest to a front page that is %s', async (_, damage) => {
+  await addReaders([aSubscriber('amra')]);
+  await damage();
+  await sendDueDigests(SEVEN);
+  expect(addressees()).toEqual(['amra@citaoci.example']);
+});
+
+it.each([
+  ['server/digestQueue', { queuedUntil: 'jučer' }, false],
+  ['digests/boris_2027-01-07', { dueAt: SEVEN - DAY }, true],
+  ['digests/boris_2027-01-08', { nextTryAt: SEVEN }, true],
+  ['users/boris', aSubscriber('boris', { language: 'de' }), true],
+])('sends the others their digests when %s is bad', async (path, data, isNamed) => {
+  await addReaders([aSubscriber('amra')]);
+  await db.doc(path).set(data);
+  await sendDueDigests(SEVEN);
+  expect(addressees()).toEqual(['amra@citaoci.example']);
+  expect(await listBadDocuments()).toMatchObject(isNamed ? [{ path }] : []);
 });

@@ -8,7 +8,7 @@ const RECORD_RETENTION = 30 * DAY;
 
 /** Writes a record for each reader who has fallen due since the last run that got this far. */
 export async function queueDigests(edition: () => Promise<Edition>, now: number): Promise<void> {
-  const mark = instantSchema.default(0).parse((await queueMarkRef.get()).get('queuedUntil'));
+  const mark = instantSchema.catch(0).parse((await queueMarkRef.get()).get('queuedUntil'));
   for await (const readers of dueReaders(Math.max(mark, now - DAY), now)) {
     const articleIds = (await edition()).map(({ article }) => article.id);
     if (articleIds.length === 0) break;
