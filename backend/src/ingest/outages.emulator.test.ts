@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { anItem, mockPortals } from '../../test/mockPortals';
+import { tryFeed } from '../editorial/tryFeed';
 import { ingestFeeds } from './ingestFeeds';
 
 vi.mock('firebase-functions/logger');
@@ -47,11 +48,15 @@ const posts = range(40).map((age) =>
   anItem({ guid: `https://portal.example/?p=${age}`, publishedAt: NOW - age * MINUTE }),
 );
 
-/** Lists the posts in pages of three. Gives how many a run adds, and how many older pages it asks for. */
-async function ingestPaged(items) {
+function listInThrees(items) {
   for (const [index, page] of chunk(items, 3).entries()) {
     portals.list(index === 0 ? 'una' : `una?paged=${index + 1}`, page);
   }
+}
+
+/** Gives how many posts a run adds, and how many older pages it asks for. */
+async function ingestPaged(items) {
+  listInThrees(items);
   const { addedCount } = await ingestFeeds(NOW);
   return [addedCount, portals.askedPaths().filter((path) => path.includes('paged')).length];
 }
@@ -67,6 +72,15 @@ test.each([
     expect(await ingestPaged(posts)).toEqual(outcome);
   },
 );
+
+test('the missed posts are read although an editor has tested the mended feed first', async () => {
+  await ingestPaged(posts.slice(7));
+  portals.serve('una', () => undefined);
+  await ingestFeeds(NOW);
+  listInThrees(posts);
+  await tryFeed({ sourceId: 'una', url: portals.urlOf('una'), section: null }, NOW);
+  expect(await ingestPaged(posts)).toEqual([7, 2]);
+});
 
 test('no older page is asked of a feed whose links merely changed, or that is not from WordPress', async () => {
   await ingestPaged(posts.slice(10));

@@ -61,6 +61,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
     const seen = isUnsure
       ? null
       : seenAfter(listable, share, memory?.seen ?? [], source.feeds.length);
+    const newestItemAt = listable[0]?.publishedAt ?? null;
     // With no ETag, the next run is sent the waiting items again.
     const { etag = null, lastModified = null } = waitingCount === 0 ? answer : {};
     return {
@@ -72,7 +73,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
         itemCount: listable.length,
         skippedCount: skipped + drafts.length - listable.length,
         waitingCount,
-        newestItemAt: listable[0]?.publishedAt ?? null,
+        newestItemAt,
       },
       memory: {
         url: feed.url,
@@ -80,6 +81,7 @@ export async function pollFeed(target: FeedToPoll, now: number): Promise<FeedPol
         etag,
         lastModified,
         logoUrl,
+        newestItemAt: isPaged && newestItemAt ? newestItemAt : 0,
         listing,
         seen,
       },
@@ -97,12 +99,12 @@ function read(answer: Download, { source, feed }: FeedToPoll, now: number) {
 /** Adds the items that left a WordPress feed since its last answer, from its older pages. */
 async function readOn(
   firstPage: ArticleDraft[],
-  { listing }: FeedMemory,
+  { listing, newestItemAt }: FeedMemory,
   target: FeedToPoll,
   now: number,
 ): Promise<ArticleDraft[]> {
-  const lastSeen = target.health.newestItemAt ?? 0;
-  const isNew = ({ id, publishedAt }: ArticleDraft) => !(id in listing) && publishedAt >= lastSeen;
+  const isNew = ({ id, publishedAt }: ArticleDraft) =>
+    !(id in listing) && publishedAt >= newestItemAt;
   const url = new URL(target.feed.url);
   let [drafts, page] = [firstPage, firstPage];
   for (let number = 2; number <= LAST_OLDER_PAGE; number++) {

@@ -1,4 +1,4 @@
-import { newestFirst } from '@vrelo/core';
+import { instantSchema, newestFirst } from '@vrelo/core';
 import { difference } from 'es-toolkit';
 import * as z from 'zod';
 import { unpackDocument } from '../db/badDocuments';
@@ -15,6 +15,8 @@ const feedMemorySchema = z.object({
   etag: z.string().nullable(),
   lastModified: z.string().nullable(),
   logoUrl: z.string().nullable(),
+  /** Of a WordPress feed: after an outage, its older pages are read back to this time. */
+  newestItemAt: instantSchema.default(0),
   /** The content hash of each listed article, by its id. */
   listing: z.record(z.string(), z.string()),
   /** The marks of what the feed lists or lately did. Null until all of that has been looked up. */
