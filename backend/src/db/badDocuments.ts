@@ -1,5 +1,5 @@
 import { badDocumentSchema, type BadDocument } from '@vrelo/core';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
@@ -10,35 +10,49 @@ import { refs } from './refs';
 const LISTED = 50;
 const PROBLEM_MAX_LENGTH = 300;
 
-const noteSchema = badDocumentSchema.extend({ version: z.string() });
+const noteSchema = badDocumentSchema.extend({
+  version: z.string(),
+  neededBy: z.string().nullish(),
+});
 
 const versionOf = ({ updateTime }: DocumentSnapshot) => updateTime?.valueOf() ?? 'missing';
 
 /** The versions noted by this instance, by path, so that a bad article costs no write per search. */
 const noted = new LRUCache<string, string>({ max: 1000 });
 
-/** Names a document in the console until it changes. One that should exist can be named too. */
-export async function noteBadDocument(snapshot: DocumentSnapshot, problem: string): Promise<void> {
+/** Names a document in the console until it changes, or a missing one while `neededBy` exists. */
+export async function noteBadDocument(
+  snapshot: DocumentSnapshot,
+  problem: string,
+  neededBy?: DocumentReference,
+): Promise<void> {
   const { path } = snapshot.ref;
   const version = versionOf(snapshot);
   if (snapshot.exists && noted.get(path) === version) return;
   logger.warn(`Passing over ${path}: ${problem}`);
   await refs.badDocuments
     .doc(encodeURIComponent(path))
-    .set({ path, problem: problem.slice(0, PROBLEM_MAX_LENGTH), noticedAt: Date.now(), version });
+    .set({
+      path,
+      problem: problem.slice(0, PROBLEM_MAX_LENGTH),
+      noticedAt: Date.now(),
+      version,
+      neededBy: neededBy?.path ?? null,
+    });
   noted.set(path, version);
 }
 
 /** Undefined if the document is missing, or does not fit the schema, which is then noted. */
-export async function parseDocument<T>(
+export async function parseDocument<T extends DocumentData>(
   snapshot: DocumentSnapshot,
   schema: z.ZodType<T>,
 ): Promise<T | undefined> {
   if (!snapshot.exists) return undefined;
   const { data, error } = schema.safeParse(snapshot.data());
-  if (!error) return data;
-  const problems = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-  await noteBadDocument(snapshot, problems.join('; '));
+  // A copy made by hand keeps the original's `id`, and would be taken for it.
+  if (data && (data.id ?? snapshot.id) === snapshot.id) return data;
+  const problems = error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  await noteBadDocument(snapshot, problems?.join('; ') ?? "id: Differs from the document's name");
   return undefined;
 }
 
@@ -56,7 +70,7 @@ export async function unpackDocument<T>(
 }
 
 /** The good ones among the documents, in their order. The others are noted. */
-export async function parseDocuments<T>(
+export async function parseDocuments<T extends DocumentData>(
   snapshots: readonly DocumentSnapshot[],
   schema: z.ZodType<T>,
 ): Promise<T[]> {
@@ -70,12 +84,15 @@ export async function listBadDocuments(): Promise<BadDocument[]> {
   const current = await Promise.all(
     docs.map(async (stored) => {
       const note = noteSchema.safeParse(stored.data()).data;
-      if (note && versionOf(await db.doc(note.path).get()) === note.version) {
-        return [badDocumentSchema.parse(note)];
-      }
+      if (note && (await stillHolds(note))) return [badDocumentSchema.parse(note)];
       await stored.ref.delete();
       return [];
     }),
   );
   return current.flat();
+}
+
+async function stillHolds({ path, version, neededBy }: z.infer<typeof noteSchema>) {
+  if (neededBy && !(await db.doc(neededBy).get()).exists) return false;
+  return versionOf(await db.doc(path).get()) === version;
 }

@@ -44,6 +44,19 @@ test.each([
   expect(await listBadDocuments()).toEqual([]);
 });
 
+test('a source whose id was changed by hand is named, and the others are read', async () => {
+  await refs.sources.doc('una').update({ id: 'Una' });
+  expect(await ingestFeeds(NOW + HOUR)).toMatchObject({ feeds: [{ sourceId: 'vrbas' }] });
+  expect(await listBadDocuments()).toMatchObject([{ path: 'sources/una' }]);
+});
+
+test('a missing source is named only until its setup is deleted too', async () => {
+  await refs.sources.doc('una').delete();
+  await ingestFeeds(NOW + HOUR);
+  await refs.sourceSetups.doc('una').delete();
+  expect(await listBadDocuments()).toEqual([]);
+});
+
 test.each([
   ['sourceMemories/una', 'missing', null],
   ['sourceMemories/una', 'damaged', { ...pack({}), gzip: Buffer.from('nije gzip') }],

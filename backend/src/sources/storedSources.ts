@@ -7,12 +7,14 @@ import {
   type SourceSetup,
 } from '@vrelo/core';
 import { union } from 'es-toolkit';
-import type { CollectionReference, QuerySnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference, QuerySnapshot } from 'firebase-admin/firestore';
 import { noteBadDocument, parseDocument } from '../db/badDocuments';
 import { refs } from '../db/refs';
 import { portalIconOf } from '../feeds/logo';
 import { writeNews, type NewsEdit } from '../news/writeNews';
 import { foldText } from '../text/fold';
+
+const MISSING = 'Missing, so this source is not read';
 
 export type SourceWithSetup = Source & SourceSetup;
 
@@ -22,21 +24,20 @@ export async function readSources(): Promise<SourceWithSetup[]> {
   const idsIn = ({ docs }: QuerySnapshot) => docs.map(({ id }) => id);
   const whole = [];
   for (const id of union(idsIn(sources), idsIn(setups))) {
-    const source = await parseDocument(await halfOf(id, refs.sources, sources), sourceSchema);
-    const setup = await parseDocument(
-      await halfOf(id, refs.sourceSetups, setups),
-      sourceSetupSchema,
-    );
+    const storedSource = await documentIn(sources, refs.sources.doc(id));
+    const storedSetup = await documentIn(setups, refs.sourceSetups.doc(id));
+    if (!storedSource.exists) await noteBadDocument(storedSource, MISSING, storedSetup.ref);
+    if (!storedSetup.exists) await noteBadDocument(storedSetup, MISSING, storedSource.ref);
+    const source = await parseDocument(storedSource, sourceSchema);
+    const setup = await parseDocument(storedSetup, sourceSetupSchema);
     if (source && setup) whole.push({ ...source, ...setup });
   }
   return whole;
 }
 
-async function halfOf(id: string, collection: CollectionReference, { docs }: QuerySnapshot) {
-  // A source that was added between the two queries is in only one of them.
-  const half = docs.find((snapshot) => snapshot.id === id) ?? (await collection.doc(id).get());
-  if (!half.exists) await noteBadDocument(half, 'Missing, so this source is not read');
-  return half;
+/** Reads one that the answer lacks, since a source may have been added between the two queries. */
+async function documentIn({ docs }: QuerySnapshot, ref: DocumentReference) {
+  return docs.find(({ id }) => id === ref.id) ?? (await ref.get());
 }
 
 export async function setSourceEnabled(id: string, enabled: boolean, now: number): Promise<void> {

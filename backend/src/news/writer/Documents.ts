@@ -8,7 +8,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';
-import { noteBadDocument, parseDocument } from '../../db/badDocuments';
+import { parseDocument } from '../../db/badDocuments';
 import { readAll } from '../../db/firestore';
 
 /** The most that Firestore's `in` filter takes. */
@@ -124,17 +124,9 @@ export class Documents<T extends DocumentData> {
     return answers.flatMap(({ docs }) => docs);
   }
 
-  /** A copy made by hand keeps the original's `id`, under which it would be written back. */
-  private async parse(snapshot: DocumentSnapshot): Promise<T | undefined> {
-    const value = await parseDocument(snapshot, this.schema);
-    if ((value?.id ?? snapshot.id) === snapshot.id) return value;
-    await noteBadDocument(snapshot, "id: Differs from the document's name");
-    return undefined;
-  }
-
   private async remember(found: readonly DocumentSnapshot[], askedIds: readonly string[] = []) {
     for (const snapshot of found.filter(({ id }) => !this.asRead.has(id))) {
-      const value = await this.parse(snapshot);
+      const value = await parseDocument(snapshot, this.schema);
       this.asRead.set(snapshot.id, value);
       if (!value) this.bad.set(snapshot.id, snapshot.data() ?? {});
     }
