@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from './fields';
+import { countSchema, idSchema } from './fields';
 import { instantSchema } from './time';
 
 export const DIGEST_MIN_ARTICLES = 3;
@@ -14,7 +14,7 @@ export const digestRecordSchema = z.object({
   dueAt: instantSchema,
   /** The reader's midnight, after which the e-mail is given up. */
   endsAt: instantSchema,
-  attempts: z.int().min(0),
+  attempts: countSchema,
   /** Null once it is sent or given up. */
   nextTryAt: instantSchema.nullable(),
   /** Why the last attempt failed, as codes such as "EENVELOPE 550". It never holds an address. */

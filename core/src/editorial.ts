@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { articleCursorSchema, articleFields, articleSchema } from './article';
-import { badDocumentSchema } from './badDocument';
 import { EDITORS_FUNCTION, type Callable } from './callable';
 import { categorySchema } from './categories';
 import { digestCountsSchema } from './digest';
@@ -10,6 +9,7 @@ import { countSchema, idSchema, rawText, typedLine } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { QUERY_MAX_LENGTH, tidyQuery } from './search';
 import { sourceSchema } from './source';
+import { instantSchema } from './time';
 import { topicSchema } from './topic';
 
 export const CHOSEN_ARTICLES_LIMIT = 100;
@@ -17,6 +17,16 @@ export const CHOSEN_ARTICLES_LIMIT = 100;
 export type EditorialRefusal = 'articleGone' | 'topicGone' | SourceRefusal;
 
 const filterText = rawText(QUERY_MAX_LENGTH).overwrite(tidyQuery).max(QUERY_MAX_LENGTH).nullish();
+
+/** A stored document that the server had to pass over. */
+export const badDocumentSchema = z.object({
+  /** Such as `articles/25e67e1086c169c48cdd`. */
+  path: z.string(),
+  /** In English, for whoever mends it: the field and what is wrong with it. */
+  problem: z.string(),
+  noticedAt: instantSchema,
+});
+export type BadDocument = z.infer<typeof badDocumentSchema>;
 
 /** "Today" began at midnight in Sarajevo. */
 const overviewSchema = z.object({

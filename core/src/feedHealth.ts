@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, webUrlSchema } from './fields';
+import { countSchema, idSchema, webUrlSchema } from './fields';
 import { instantSchema } from './time';
 
 /** Why a feed could not be read. Stored as a code, so that each interface words it itself. */
@@ -27,10 +27,10 @@ const feedHealthSchema = z.object({
   checkedAt: instantSchema,
   lastSuccessAt: instantSchema.nullable(),
   /** Usable and unusable items, when the feed was last read in full. */
-  itemCount: z.int().min(0),
-  skippedCount: z.int().min(0),
+  itemCount: countSchema,
+  skippedCount: countSchema,
   /** New items beyond one run's limit, which the next runs take. */
-  waitingCount: z.int().min(0).default(0),
+  waitingCount: countSchema.default(0),
   /** Shows when a portal still serves a feed that it no longer updates. */
   newestItemAt: instantSchema.nullable().default(null),
   /** Null while the feed works. */
@@ -49,9 +49,9 @@ export type FeedHealth = z.infer<typeof feedHealthSchema>;
 /** What editors see of the last ingestion run that finished. */
 export const ingestionReportSchema = z.object({
   startedAt: instantSchema,
-  duration: z.int().min(0),
-  addedCount: z.int().min(0),
-  revisedCount: z.int().min(0),
+  duration: countSchema,
+  addedCount: countSchema,
+  revisedCount: countSchema,
   /** Every feed of every enabled source. */
   feeds: z.array(feedHealthSchema),
 });

@@ -1,7 +1,6 @@
 export * from './account';
 export * from './alphabet';
 export * from './article';
-export * from './badDocument';
 export * from './callable';
 export * from './categories';
 export * from './changeList';

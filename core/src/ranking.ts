@@ -24,7 +24,7 @@ export type Rankable = Scored &
   >;
 
 /** The four parts of an article's importance. */
-export function pointsOf({ isBreaking, isTop, sourceCount, publishedAt }: Scored, now: number) {
+function pointsOf({ isBreaking, isTop, sourceCount, publishedAt }: Scored, now: number) {
   const wholeHours = Math.max(0, Math.floor((now - publishedAt) / HOUR));
   return {
     breaking: isBreaking ? 40 : 0,

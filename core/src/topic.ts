@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { newestFirst, oldestFirst, type Article } from './article';
-import { idSchema } from './fields';
+import { countSchema, idSchema } from './fields';
 import { TITLE_MAX_LENGTH } from './limits';
 import { instantSchema } from './time';
 
 /** A topic lists this many of its events, so that a long one stays a small download. */
 export const TOPIC_EVENTS_LISTED = 30;
-
-const count = z.int().min(0);
 
 const topicEventSchema = z.object({
   id: idSchema,
@@ -23,11 +21,11 @@ export const topicSchema = z.object({
   title: z.string().min(1).max(TITLE_MAX_LENGTH),
   createdAt: instantSchema,
   lastArticleAt: instantSchema,
-  articleCount: count,
+  articleCount: countSchema,
   /** By source id. */
-  articleCounts: z.record(z.string(), count).default({}),
+  articleCounts: z.record(z.string(), countSchema).default({}),
   sourceIds: z.array(idSchema),
-  eventCount: count.default(0),
+  eventCount: countSchema.default(0),
   /** The newest by `firstAt`, newest first. */
   events: z.array(topicEventSchema).default([]),
   status: z.enum(['active', 'archived']),

@@ -30,15 +30,13 @@ export async function noteBadDocument(
   const version = versionOf(snapshot);
   if (snapshot.exists && noted.get(path) === version) return;
   logger.warn(`Passing over ${path}: ${problem}`);
-  await refs.badDocuments
-    .doc(encodeURIComponent(path))
-    .set({
-      path,
-      problem: problem.slice(0, PROBLEM_MAX_LENGTH),
-      noticedAt: Date.now(),
-      version,
-      neededBy: neededBy?.path ?? null,
-    });
+  await refs.badDocuments.doc(encodeURIComponent(path)).set({
+    path,
+    problem: problem.slice(0, PROBLEM_MAX_LENGTH),
+    noticedAt: Date.now(),
+    version,
+    neededBy: neededBy?.path ?? null,
+  });
   noted.set(path, version);
 }
 

@@ -97,7 +97,7 @@ export class Articles {
     await this.find([id]);
     this.rows.delete(id);
     this.documents.delete(id);
-    this.tombstones.put(id, { buriedAt: this.now, aliases: article?.aliases ?? [] });
+    this.tombstones.put(id, { removedAt: this.now, aliases: article?.aliases ?? [] });
   }
 
   /** Makes the rows of these articles again from their documents. */

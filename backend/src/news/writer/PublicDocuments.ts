@@ -18,7 +18,7 @@ import type { Manifest } from '../shards/manifest';
 
 /** A launch downloads both, and a reader who has missed more changes than fit reloads. */
 export const FRONT_PAGE_BYTES = 40_000;
-export const CHANGE_LIST_BYTES = 14_000;
+const CHANGE_LIST_BYTES = 14_000;
 
 export type Announcement = Omit<Change, 'number'>;
 
@@ -32,7 +32,7 @@ export const parsePublic = <T>(stored: unknown, schema: z.ZodType<T>) =>
 
 const versionOf = ({ json, revision }: DocumentData = {}) => fingerprintOf(`${revision} ${json}`);
 
-/** The front page and the change list in one write. Each is null unless the manifest vouches for it. */
+/** The front page and the change list in one write. Each is null unless it is the manifest's version. */
 export class PublicDocuments {
   private constructor(
     private readonly tx: Transaction,

@@ -130,7 +130,7 @@ export class Topics {
       this.documents.put(id, { ...topic, mergedInto, status: 'archived', lastArticleAt: this.now });
   }
 
-  /** Takes each topic's article for a title. An unread one that has been the title is unchanged. */
+  /** Titles each topic with its article's headline, and reads only articles that are new to that. */
   private async retitle(articleIds: ReadonlyMap<string, string>): Promise<void> {
     const changed = [...articleIds].filter(
       ([id, it]) => this.documents.get(id)?.titleArticleId !== it,
@@ -191,7 +191,7 @@ function grownSummaryOf(stored: StoredTopic, joined: readonly Row[], atHand: rea
   };
 }
 
-/** None if an editor named it. A few articles do not outvote the many that are not at hand. */
+/** None if an editor named it. It is chosen afresh only when most of the articles are at hand. */
 function titleArticleOf(topic: StoredTopic, atHand: readonly Row[]): string | undefined {
   if (topic.namedAt !== undefined) return undefined;
   return 2 * atHand.length > topic.articleCount ? mostTypical(atHand)?.id : topic.titleArticleId;
