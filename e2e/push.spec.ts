@@ -1,6 +1,6 @@
+import { refs } from '../backend/src/db/refs';
 import { addToTopic, createTopic } from '../backend/src/news/editTopics';
 import { flushDueTopics } from '../backend/src/push/topicPushes';
-import { pushRefs } from '../backend/src/push/refs';
 import { pushSender } from '../dev/functions/pushSender';
 import { zoneAt } from '../dev/test/zoneAt';
 import { expectAccessible } from './support/axe';
@@ -16,7 +16,7 @@ test.use({ showsExplainer: true, timezoneId: DAYTIME_ZONE });
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 const notification = (page) => page.getByTestId('notification');
-const devices = async () => (await pushRefs.devices.get()).docs.map((doc) => doc.data());
+const devices = async () => (await refs.devices.get()).docs.map((doc) => doc.data());
 const followedOnDevices = async () =>
   (await devices()).map(({ follows }) => follows.map(({ topicId }) => topicId).sort());
 

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@vrelo/core';
+import { refs } from '../../backend/src/db/refs';
 import { BATCH_SIZE } from '../../backend/src/push/deliver';
 import { sendEditorPush } from '../../backend/src/push/editorPushes';
-import { pushRefs } from '../../backend/src/push/refs';
 import { addDevices } from '../../backend/src/push/test/devices';
 import { aSender } from '../../backend/src/push/test/sends';
 import { zoneAt } from '../../dev/test/zoneAt';
@@ -190,7 +190,7 @@ test('a push that would reach nobody is refused with the reason, and not recorde
 
   await button(rowOf(page, SNOW), 'Send a push').click();
   await expect(dialog).toContainText('1 recipient');
-  const [device] = await pushRefs.devices.listDocuments();
+  const [device] = await refs.devices.listDocuments();
   await device.update({ timezone: zoneAt(2) });
   await button(dialog, 'Send').click();
   await expect(dialog.getByRole('alert')).toContainText('Nothing was sent: from 23:00 to 07:00');

@@ -1,8 +1,8 @@
-import { PATHS } from '@vrelo/core';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import pMap from 'p-map';
 import * as z from 'zod';
 import { db, inTransaction } from '../db/firestore';
+import { refs } from '../db/refs';
 import { forgetAccountOnDevices } from '../push/deviceFollows';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 
@@ -26,7 +26,7 @@ export async function resumeDeletions(now: number): Promise<void> {
 }
 
 export async function deleteDigestRecords(uid: string): Promise<void> {
-  const { docs } = await db.collection(PATHS.digests).where('userId', '==', uid).select().get();
+  const { docs } = await refs.digests.where('userId', '==', uid).select().get();
   const batch = db.batch();
   for (const { ref } of docs) batch.delete(ref);
   await batch.commit();

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
-import { PATHS } from '@vrelo/core';
 import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 import { keyedHash } from '../keyedHash';
 
-export const profileRef = (uid: string) => db.collection(PATHS.users).doc(uid);
-export const roleRef = (uid: string) => db.collection(PATHS.editors).doc(uid);
+export const profileRef = (uid: string) => refs.users.doc(uid);
+export const roleRef = (uid: string) => refs.editors.doc(uid);
 
 // No rule opens the rest to any client.
 export const addresses = db.collection('addresses');

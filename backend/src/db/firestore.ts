@@ -1,10 +1,11 @@
-import { retry } from 'es-toolkit';
+import { chunk, retry, uniq } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import {
   getFirestore,
   Timestamp,
   type DocumentReference,
   type DocumentSnapshot,
+  type FieldPath,
   type Query,
   type QueryDocumentSnapshot,
   type Transaction,
@@ -42,6 +43,21 @@ export async function readAll(
 ): Promise<DocumentSnapshot[]> {
   if (targets.length === 0) return [];
   return (await reader.getAll(...targets)).filter((snapshot) => snapshot.exists);
+}
+
+/** The most that Firestore takes in one filter. */
+const VALUES_PER_QUERY = 30;
+
+/** The queries that between them find the documents that have any of `values`. */
+export function queriesFor(
+  collection: Query,
+  field: string | FieldPath,
+  operator: 'in' | 'array-contains-any',
+  values: readonly string[],
+): Query[] {
+  return chunk(uniq(values), VALUES_PER_QUERY).map((some) =>
+    collection.where(field, operator, some),
+  );
 }
 
 const PAGE = 200;

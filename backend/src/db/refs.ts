@@ -10,6 +10,10 @@ export const refs = {
   changeList: db.doc(PATHS.changeList),
   lastIngestion: db.doc(PATHS.lastIngestion),
 
+  users: db.collection(PATHS.users),
+  editors: db.collection(PATHS.editors),
+  digests: db.collection(PATHS.digests),
+  pushes: db.collection(PATHS.pushes),
   // No rule opens the rest to any client.
   shards: db.collection('shards'),
   wordIndexes: db.collection('wordIndexes'),
@@ -20,5 +24,8 @@ export const refs = {
   doubts: db.doc('server/doubts'),
   badDocuments: db.collection('badDocuments'),
   pageQueue: db.doc('server/pageQueue'),
+  devices: db.collection('devices'),
+  pushRanges: db.collection('pushRanges'),
+  mirroredFollows: db.doc('server/mirroredFollows'),
   leases: db.collection('leases'),
 };

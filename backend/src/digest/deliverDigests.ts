@@ -6,12 +6,13 @@ import { profileRef } from '../accounts/refs';
 import { setting } from '../config';
 import { parseDocument } from '../db/badDocuments';
 import { inPages } from '../db/firestore';
+import { refs } from '../db/refs';
 import { MailError, type MailFault } from '../mail/failures';
 import { withBulkMailer, type SendMail } from '../mail/sendMail';
 import { digestMail } from './digestMail';
 import { recipientsIn } from './dueReaders';
 import type { Edition } from './edition';
-import { digests, updateIfExists } from './records';
+import { updateIfExists } from './records';
 
 const FIRST_WAIT = 10 * MINUTE;
 const LONGEST_WAIT = 2 * HOUR;
@@ -64,7 +65,7 @@ export async function deliverDigests(delivery: Delivery): Promise<void> {
         logger.error(`Digest ${record.id} is left for the next run`, error);
       }
     }
-    for await (const page of inPages(digests.where('nextTryAt', '<=', delivery.now))) {
+    for await (const page of inPages(refs.digests.where('nextTryAt', '<=', delivery.now))) {
       await pMap(page, deliverAndCount, { concurrency: setting('MAIL_CONNECTIONS') });
       if (signal.aborted) return;
     }

@@ -11,8 +11,9 @@ import * as z from 'zod';
 import { profileRef } from '../accounts/refs';
 import { parseDocuments } from '../db/badDocuments';
 import { db, inPages, readAll } from '../db/firestore';
+import { refs } from '../db/refs';
 import { localDay } from '../localDay';
-import { digests, subscribers } from './records';
+import { subscribers } from './records';
 
 /** The reader's date at `now`, and when its digest is due, which may still be ahead. */
 export function morningOf(
@@ -66,7 +67,7 @@ async function* zonesInUse(): AsyncGenerator<string> {
  * lose it, they get it at the time when they got yesterday's.
  */
 async function* whoMovedTheirHourBack(since: number, now: number): AsyncGenerator<Profile[]> {
-  const yesterdays = digests.where('dueAt', '>', since - DAY).where('dueAt', '<=', now - DAY);
+  const yesterdays = refs.digests.where('dueAt', '>', since - DAY).where('dueAt', '<=', now - DAY);
   for await (const page of inPages(yesterdays)) {
     const records = await parseDocuments(page, digestRecordSchema);
     const profiles = records.map(({ userId }) => profileRef(userId));

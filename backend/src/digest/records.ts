@@ -1,4 +1,4 @@
-import { DAY, PATHS, type DigestCounts, type DigestRecord } from '@vrelo/core';
+import { DAY, type DigestCounts, type DigestRecord } from '@vrelo/core';
 import {
   GrpcStatus,
   type DocumentData,
@@ -6,12 +6,12 @@ import {
   type Query,
 } from 'firebase-admin/firestore';
 import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 
-export const subscribers = db.collection(PATHS.users).where('digestEnabled', '==', true);
-export const digests = db.collection(PATHS.digests);
+export const subscribers = refs.users.where('digestEnabled', '==', true);
 
 /** The id is what makes a second e-mail for the same reader and date impossible. */
-export const digestRef = (uid: string, date: string) => digests.doc(`${uid}_${date}`);
+export const digestRef = (uid: string, date: string) => refs.digests.doc(`${uid}_${date}`);
 
 export const queueMarkRef = db.doc('server/digestQueue');
 
@@ -19,7 +19,7 @@ const sizeOf = async (query: Query) => (await query.count().get()).data().count;
 
 export async function digestCounts(now: number): Promise<DigestCounts> {
   const recent = (status: DigestRecord['status']) =>
-    sizeOf(digests.where('status', '==', status).where('dueAt', '>', now - DAY));
+    sizeOf(refs.digests.where('status', '==', status).where('dueAt', '>', now - DAY));
   const [subscriberCount, queued, sent, failed] = await Promise.all([
     sizeOf(subscribers),
     recent('queued'),

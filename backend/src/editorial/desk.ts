@@ -18,7 +18,6 @@ import { readEdition } from '../digest/edition';
 import { localDay } from '../localDay';
 import { readArticles, readFrontPage, readRowsSince } from '../news/readNews';
 import type { Row } from '../news/shards/row';
-import { pushRefs } from '../push/refs';
 import { readTopicTitles } from './articles';
 import { readEventCards } from './events';
 
@@ -70,7 +69,7 @@ async function readRising(sourceIds: ReadonlySet<string>, now: number) {
 
 /** By event id, the time of the editors' latest push since `start`. */
 async function readPushTimes(start: number): Promise<Map<string, number | undefined>> {
-  const { docs } = await pushRefs.records
+  const { docs } = await refs.pushes
     .where('kind', '==', 'breaking')
     .where('sentAt', '>=', start)
     .orderBy('sentAt', 'desc')

@@ -14,7 +14,6 @@ import { refs } from '../db/refs';
 import { digestCounts } from '../digest/records';
 import { localDay } from '../localDay';
 import { readRowsSince } from '../news/readNews';
-import { pushRefs } from '../push/refs';
 
 export async function overviewAt(now: number): Promise<Overview> {
   const midnight = localDay(now, HOME_TIME_ZONE).at(0);
@@ -23,7 +22,7 @@ export async function overviewAt(now: number): Promise<Overview> {
     refs.sources.get(),
     countArticlesSince(midnight),
     refs.topics.where('status', '==', 'active').count().get(),
-    pushRefs.records
+    refs.pushes
       .where('sentAt', '>=', midnight)
       .aggregate({ count: AggregateField.count(), recipients: AggregateField.sum('recipients') })
       .get(),

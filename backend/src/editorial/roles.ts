@@ -1,9 +1,9 @@
-import { emailSchema, instantSchema, PATHS } from '@vrelo/core';
+import { emailSchema, instantSchema } from '@vrelo/core';
 import { sortBy } from 'es-toolkit';
 import * as z from 'zod';
 import { ensureAccount, findAccount } from '../accounts/ensureAccount';
 import { roleRef } from '../accounts/refs';
-import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 
 const roleSchema = z.object({ email: z.string(), grantedAt: instantSchema });
 
@@ -26,7 +26,7 @@ export async function revokeEditor(address: string): Promise<boolean> {
 }
 
 export async function listEditors() {
-  const { docs } = await db.collection(PATHS.editors).get();
+  const { docs } = await refs.editors.get();
   const roles = docs.map((role) => roleSchema.parse(role.data()));
   return sortBy(roles, ['email']);
 }

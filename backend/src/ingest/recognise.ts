@@ -1,12 +1,12 @@
-import { chunk, difference, uniq } from 'es-toolkit';
-import { FieldPath, type DocumentReference, type WhereFilterOp } from 'firebase-admin/firestore';
+import { difference } from 'es-toolkit';
+import { FieldPath, type DocumentReference } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import * as z from 'zod';
+import { queriesFor } from '../db/firestore';
 import { refs } from '../db/refs';
 import { mergeAliases, namesOf, type ArticleDraft } from '../feeds/draft';
 import { articleIdOf } from '../feeds/url/articleId';
 
-const VALUES_PER_QUERY = 30;
 const QUERIES_AT_ONCE = 8;
 
 /** A tombstone has only aliases, and one of release 1.0 not even those. */
@@ -96,11 +96,11 @@ async function recordsByAlias(aliases: readonly string[]): Promise<Map<string, A
  */
 async function findRecords(
   field: string | FieldPath,
-  operator: WhereFilterOp,
+  operator: 'in' | 'array-contains-any',
   values: readonly string[],
 ): Promise<ArticleRecord[]> {
   const queries = [refs.tombstones, refs.articles].flatMap((collection) =>
-    chunk(uniq(values), VALUES_PER_QUERY).map((some) => collection.where(field, operator, some)),
+    queriesFor(collection, field, operator, values),
   );
   const answers = await pMap(queries, (query) => query.get(), { concurrency: QUERIES_AT_ONCE });
   return answers

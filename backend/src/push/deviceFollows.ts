@@ -1,21 +1,20 @@
-import { DAY, DEVICE_LIST_LIMIT, instantSchema, MINUTE, PATHS } from '@vrelo/core';
+import { DAY, DEVICE_LIST_LIMIT, instantSchema, MINUTE } from '@vrelo/core';
 import { groupBy } from 'es-toolkit';
 import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import * as z from 'zod';
-import { db, inTransaction, readAll } from '../db/firestore';
+import { db, inPages, inTransaction, readAll } from '../db/firestore';
+import { refs } from '../db/refs';
 import { readTopics } from '../news/readNews';
 import { deviceSchema, followFields, type DeviceFollow } from './device';
-import { pushRefs } from './refs';
 
-const PAGE_SIZE = 500;
 /** A write can show later than its `syncedAt`. */
 const MIRROR_OVERLAP = MINUTE;
 
 const accountFollowSchema = z.object({ deleted: z.boolean(), addedAt: instantSchema });
 
-const followsOf = (uid: string) => db.collection(PATHS.users).doc(uid).collection('followed');
-const devicesOf = (uid: string) => pushRefs.devices.where('userId', '==', uid);
+const followsOf = (uid: string) => refs.users.doc(uid).collection('followed');
+const devicesOf = (uid: string) => refs.devices.where('userId', '==', uid);
 
 export function storedFollows(record: DocumentSnapshot | undefined): DeviceFollow[] {
   return deviceSchema.shape.follows.catch([]).parse(record?.get('follows'));
@@ -57,20 +56,16 @@ export async function withAccountFollows(
 
 /** Copies the follows and unfollows since the last call to their accounts' devices, closed or not. */
 export async function mirrorFollows(): Promise<void> {
-  const mark = await pushRefs.mirroredFollows.get();
+  const mark = await refs.mirroredFollows.get();
   const startedAt = mark.readTime.toMillis();
   const since = instantSchema.catch(startedAt - DAY).parse(mark.get('until'));
-  let page = db
+  const synced = db
     .collectionGroup('followed')
     .where('syncedAt', '>', Timestamp.fromMillis(since - MIRROR_OVERLAP))
-    .orderBy('syncedAt')
-    .limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await page.get();
+    .orderBy('syncedAt');
+  for await (const docs of inPages(synced)) {
     const byAccount = Object.entries(groupBy(docs, ({ ref }) => ref.parent.parent?.id ?? ''));
     await pMap(byAccount, ([uid, changed]) => mirrorAccount(uid, changed), { concurrency: 20 });
-    if (docs.length < PAGE_SIZE) break;
-    page = page.startAfter(docs.at(-1));
   }
   await mark.ref.set({ until: startedAt });
 }

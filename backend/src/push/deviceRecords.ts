@@ -1,14 +1,14 @@
 import { hash } from 'node:crypto';
-import { DAY, PATHS, type DeviceSettings } from '@vrelo/core';
+import { DAY, type DeviceSettings } from '@vrelo/core';
 import { pushSender } from '#pushSender';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import { db, inTransaction, readAll } from '../db/firestore';
+import { inTransaction, readAll } from '../db/firestore';
+import { refs } from '../db/refs';
 import { readAllowance } from '../limits/allowances';
 import { Refusal } from '../triggers/Refusal';
 import { deviceOf, type DeviceFollow } from './device';
 import { dateFollows, storedFollows, withAccountFollows } from './deviceFollows';
 import { ledgerOf, ledgerSchema, type Ledger } from './ledger';
-import { pushRefs } from './refs';
 
 export const UNSEEN_LIMIT = 90 * DAY;
 const DROPS_PER_SWEEP = 500;
@@ -33,7 +33,7 @@ export async function saveDevice(
   const { secret, settings, caller, uid } = registration;
   if (settings && !sender) throw new Refusal('noChannel');
   if (settings && ![null, uid].includes(settings.userId)) throw new Refusal('signedOut');
-  const ref = pushRefs.devices.doc(hash('sha256', secret));
+  const ref = refs.devices.doc(hash('sha256', secret));
   await inTransaction(async (tx) => {
     const [own] = await readAll(tx, [ref]);
     if (!settings) {
@@ -41,7 +41,7 @@ export async function saveDevice(
         tx.set(ref, { ledger: ledgerIn([own], now), seenAt: now });
       return;
     }
-    const holders = await tx.get(pushRefs.devices.where('token', '==', settings.token));
+    const holders = await tx.get(refs.devices.where('token', '==', settings.token));
     const replaced = holders.docs.filter(({ id }) => id !== ref.id);
     const earlier = own ? [own, ...replaced] : replaced;
     const { userId, follows } = await followsFor(tx, settings, storedFollows(own), now);
@@ -84,14 +84,14 @@ async function followsFor(
   const { userId } = settings;
   const follows = await dateFollows(settings.topicIds, before, now);
   if (userId === null) return { userId, follows };
-  const profile = await tx.get(db.collection(PATHS.users).doc(userId));
+  const profile = await tx.get(refs.users.doc(userId));
   if (!profile.exists) return { userId: null, follows: [] };
   const topicIds = settings.topicIds.filter((id) => !before.some((it) => it.topicId === id));
   return { userId, follows: await withAccountFollows(tx, follows, { uid: userId, topicIds }) };
 }
 
 export async function dropUnseenDevices(now: number): Promise<void> {
-  const unseen = pushRefs.devices.where('seenAt', '<', now - UNSEEN_LIMIT);
+  const unseen = refs.devices.where('seenAt', '<', now - UNSEEN_LIMIT);
   await inTransaction(async (tx) => {
     for (const { ref } of (await tx.get(unseen.select().limit(DROPS_PER_SWEEP))).docs)
       tx.delete(ref);

@@ -3,10 +3,10 @@ import { beforeEach, expect, it } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { nobody } from '../../test/callers';
 import { addSources } from '../../test/drafts';
+import { refs } from '../db/refs';
 import { allowanceRef } from '../limits/allowances';
 import { saveDevice, UNSEEN_LIMIT } from './deviceRecords';
 import { sendEditorPush } from './editorPushes';
-import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
 import { someSettings } from './test/builders';
 import { aSecret, aSender, register, storeArticles, stored } from './test/sends';
@@ -28,7 +28,7 @@ it('lets an anonymous installation keep one record, which only its secret change
   const call = (request) => nobody.call(registerDeviceContract, request);
   await call({ secret, settings: someSettings({ token: 'first' }) });
   await call({ secret, settings: someSettings({ token: 'second', language: 'en' }) });
-  const [record] = (await pushRefs.devices.get()).docs;
+  const [record] = (await refs.devices.get()).docs;
 
   await call({ secret: aSecret(), settings: null });
   await call({ secret: record.id, settings: null });
@@ -62,7 +62,7 @@ it('takes 500 new devices an hour from one address, and changes to those it has'
 
 it('takes 100 changes an hour to one record, and always its withdrawal', async () => {
   const secret = await register({ token: 'first' });
-  const [record] = (await pushRefs.devices.get()).docs;
+  const [record] = (await refs.devices.get()).docs;
   for (const subject of [record.id, 'one'])
     await allowanceRef('changesToDevice', subject).set({ usedAt: Array(99).fill(NOW) });
   await register({ token: 'last' }, { secret });
@@ -87,7 +87,7 @@ it('registers nothing in a build with no transport', async () => {
 
 it('replaces a damaged record', async () => {
   const secret = await register({ token: 'first' });
-  const [record] = (await pushRefs.devices.get()).docs;
+  const [record] = (await refs.devices.get()).docs;
   await record.ref.update({ ledger: 7, follows: 'none' });
   await register({ token: 'first' }, { secret });
   expect(await pushAnArticle()).toMatchObject({ recipients: 1 });

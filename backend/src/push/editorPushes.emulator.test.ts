@@ -4,12 +4,12 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources } from '../../test/drafts';
 import { listBadDocuments } from '../db/badDocuments';
+import { refs } from '../db/refs';
 import { editArticle } from '../news/editArticles';
 import { readFrontPage } from '../news/readNews';
 import { writeNews } from '../news/writeNews';
 import { BATCH_SIZE, TRANSPORT_TIMEOUT } from './deliver';
 import { previewEditorPush, readReach, sendEditorPush } from './editorPushes';
-import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
 import { addDevices } from './test/devices';
 import { aSender, register, storeArticles, stored } from './test/sends';
@@ -46,9 +46,7 @@ it('reaches whom the preview promised, records why others were held back, and re
     { token: 'awake', articleId: id, title: 'miljacka', body: 'Tekst' },
   ]);
   expect(record).toMatchObject({ articleId: id, kind: 'breaking', sentAt: NOW, status: 'sent' });
-  expect(await stored('records')).toMatchObject([
-    { ...record, recipients: 1, failed: 0, heldBack },
-  ]);
+  expect(await stored('pushes')).toMatchObject([{ ...record, recipients: 1, failed: 0, heldBack }]);
 
   await expect(send(id, sender)).rejects.toMatchObject(refused('alreadySent'));
   await writeNews(NOW, ({ articles }) => articles.update(id, { isBreaking: true }));
@@ -70,7 +68,7 @@ it('uses no allowance for a push that the transport failed, and lets the editor 
 it('reaches every other device when one has lost its language', async () => {
   const [id] = await storeArticles(1);
   await addDevices(900, {}, NOW);
-  const [damaged] = (await pushRefs.devices.limit(1).get()).docs;
+  const [damaged] = (await refs.devices.limit(1).get()).docs;
   await damaged.ref.update({ language: FieldValue.delete() });
   const sender = aSender();
 
@@ -93,7 +91,7 @@ it('sends once when several editors click at the same moment', async () => {
     'alreadySent',
   ]);
   expect(sender.tokens()).toEqual(tokens.sort());
-  expect(await stored('records')).toMatchObject([{ recipients: 5 }]);
+  expect(await stored('pushes')).toMatchObject([{ recipients: 5 }]);
 });
 
 it('keeps the cap of five when seven articles are pushed at once', async () => {
@@ -109,7 +107,7 @@ it('keeps the cap of five when seven articles are pushed at once', async () => {
     'dailyCap',
     'dailyCap',
   ]);
-  expect(await stored('records')).toHaveLength(5);
+  expect(await stored('pushes')).toHaveLength(5);
 });
 
 it('refuses, and records nothing, when there is no channel or no article to open', async () => {
@@ -130,7 +128,7 @@ it('refuses, and records nothing, when there is no channel or no article to open
   await expect(send(id, sender, NOW + PUSHABLE_AGE + 1)).rejects.toMatchObject(
     refused('articleTooOld'),
   );
-  expect([sender.messages, await stored('records')]).toEqual([[], []]);
+  expect([sender.messages, await stored('pushes')]).toEqual([[], []]);
 });
 
 it.each([
@@ -141,7 +139,7 @@ it.each([
   const [id] = await storeArticles(1);
   await register(settings);
   await expect(send(id, aSender())).rejects.toMatchObject(refused(reason));
-  expect(await stored('records')).toEqual([]);
+  expect(await stored('pushes')).toEqual([]);
 });
 
 it('gives the banner to the breaking article that was pushed last', async () => {
@@ -197,7 +195,7 @@ it('shows its progress while the transport hangs, and then gives the batch up', 
 
   const sending = send(id, sender);
   await expect
-    .poll(() => stored('records'), { timeout: TRANSPORT_TIMEOUT })
+    .poll(() => stored('pushes'), { timeout: TRANSPORT_TIMEOUT })
     .toMatchObject([
       { status: 'sending', audience: BATCH_SIZE + 1, recipients: BATCH_SIZE, unconfirmed: 1 },
     ]);
@@ -227,7 +225,7 @@ describe('a send to several ranges', () => {
     await Promise.all([1, 2].map(() => runPushSweep(NOW + 5 * MINUTE, sender)));
 
     expect(sender.tokens()).toEqual(tokens);
-    expect(await stored('records')).toMatchObject([
+    expect(await stored('pushes')).toMatchObject([
       { status: 'sent', recipients: 2 * BATCH_SIZE, unconfirmed: 3 * BATCH_SIZE },
     ]);
     revive();
@@ -243,7 +241,7 @@ describe('a send to several ranges', () => {
     await Promise.allSettled([id, ...ids.slice(0, 2)].map((each) => send(each, sender)));
 
     expect(sender.tokens()).toEqual(tokens);
-    expect((await stored('records')).filter(({ status }) => status !== 'sent')).toEqual([]);
+    expect((await stored('pushes')).filter(({ status }) => status !== 'sent')).toEqual([]);
   });
 });
 
@@ -265,7 +263,7 @@ describe('a send of several batches', () => {
     await Promise.all([1, 2].map(() => runPushSweep(NOW + 5 * MINUTE, sender)));
 
     expect(sender.tokens()).toEqual(tokens.sort());
-    expect(await stored('records')).toMatchObject([
+    expect(await stored('pushes')).toMatchObject([
       { status: 'sent', recipients: BATCH_SIZE, failed: 0, unconfirmed: BATCH_SIZE },
     ]);
   });
@@ -278,7 +276,7 @@ describe('a send of several batches', () => {
     await runPushSweep(NOW + 5 * MINUTE, sender);
 
     expect(sender.tokens()).toEqual(tokens.sort());
-    expect(await stored('records')).toMatchObject([
+    expect(await stored('pushes')).toMatchObject([
       { status: 'stopped', unconfirmed: BATCH_SIZE },
       { status: 'sent', recipients: BATCH_SIZE, heldBack: { unconfirmed: BATCH_SIZE } },
     ]);
@@ -289,7 +287,7 @@ describe('a send of several batches', () => {
     await send(id, sender);
     await runPushSweep(NOW + HOUR + 1, sender);
     expect(sender.messages).toHaveLength(BATCH_SIZE);
-    expect(await stored('records')).toMatchObject([{ status: 'stopped' }]);
+    expect(await stored('pushes')).toMatchObject([{ status: 'stopped' }]);
   });
 
   it('stops when its article is removed', async () => {
@@ -305,7 +303,7 @@ it('keeps a commit small when devices have long ledgers, and still reaches each 
     publishedAt: NOW,
     isShown: false,
   }));
-  for (const device of await pushRefs.devices.listDocuments())
+  for (const device of await refs.devices.listDocuments())
     await device.update({ 'ledger.articles': articles });
   const [articleId] = await storeArticles(1);
   const sentSoFar = [];

@@ -15,6 +15,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { parseDocument, parseDocuments } from '../db/badDocuments';
 import { inPages, inTransaction } from '../db/firestore';
+import { refs } from '../db/refs';
 import { editArticle } from '../news/editArticles';
 import { Refusal } from '../triggers/Refusal';
 import { readSourcedArticles, type SourcedArticle } from './articles';
@@ -30,7 +31,6 @@ import {
   readRanges,
   totalsOf,
 } from './ranges';
-import { pushRefs } from './refs';
 import { clockAt, countHolds, judgeEditorPush, sumHolds } from './rules';
 
 /** Firestore sustains about one write a second to a document. */
@@ -50,7 +50,7 @@ async function requirePushable(articleId: string, now: number): Promise<SourcedA
 }
 
 async function readSendsOf(articleId: string): Promise<PushRecord[]> {
-  const { docs } = await pushRefs.records.where('articleId', '==', articleId).get();
+  const { docs } = await refs.pushes.where('articleId', '==', articleId).get();
   return (await parseDocuments(docs, pushRecordSchema)).filter(({ kind }) => kind === 'breaking');
 }
 
@@ -125,7 +125,7 @@ async function openRecord(order: PushOrder, now: number): Promise<PushRecord> {
   if (unfinished.some(({ isPaused }) => !isPaused)) throw new Refusal('alreadySent');
 
   // Editors who click at the same moment arrive at the same id, and only one can create it.
-  const ref = pushRefs.records.doc(`${order.articleId}.${earlier.length + 1}`);
+  const ref = refs.pushes.doc(`${order.articleId}.${earlier.length + 1}`);
   const record = pushRecordSchema.parse({
     ...order,
     ...totalsOf([]),
@@ -137,7 +137,7 @@ async function openRecord(order: PushOrder, now: number): Promise<PushRecord> {
   });
   await inTransaction(async (tx) => {
     if ((await tx.get(ref)).exists) throw new Refusal('alreadySent');
-    for (const { id } of unfinished) tx.update(pushRefs.records.doc(id), { status: 'stopped' });
+    for (const { id } of unfinished) tx.update(refs.pushes.doc(id), { status: 'stopped' });
     tx.create(ref, record);
     createRanges(tx, record);
   });
@@ -199,7 +199,7 @@ function saveProgress(
   record: PushRecord,
   stateOf: (isDone: boolean) => Partial<PushRecord>,
 ): Promise<PushRecord> {
-  const ref = pushRefs.records.doc(record.id);
+  const ref = refs.pushes.doc(record.id);
   return inTransaction(async (tx) => {
     const stored = pushRecordSchema.catch(record).parse((await tx.get(ref)).data());
     const ranges = await readRanges(record.id);

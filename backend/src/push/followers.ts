@@ -4,7 +4,6 @@ import { refs } from '../db/refs';
 import { BATCH_SIZE, untilCommitted } from './deliver';
 import { followFields, UNJUDGED } from './device';
 import { storedFollows } from './deviceFollows';
-import { pushRefs } from './refs';
 
 /** The topic's id and those of the topics merged into it, which unopened devices still follow. */
 export async function idsOfTopic(topicId: string): Promise<string[]> {
@@ -23,12 +22,12 @@ export async function idsOfTopic(topicId: string): Promise<string[]> {
 export async function findFollowers(topicId: string, now: number, judgedAt: number | null) {
   await upgradeFollowers(topicId);
   const readyAt = new FieldPath('readyAt', topicId);
-  const due = pushRefs.devices.where(readyAt, '<=', now).orderBy(readyAt);
+  const due = refs.devices.where(readyAt, '<=', now).orderBy(readyAt);
   const queries =
     judgedAt === null ? [due] : [due.endAt(UNJUDGED), due.where(readyAt, '>', judgedAt)];
   const firstOf = async (query: Query) => (await query.select(readyAt).limit(1).get()).docs[0];
 
-  const next = await firstOf(pushRefs.devices.where(readyAt, '>', now).orderBy(readyAt));
+  const next = await firstOf(refs.devices.where(readyAt, '>', now).orderBy(readyAt));
   const firsts = await Promise.all(queries.map(firstOf));
   return {
     ready: queries.filter((_, index) => firsts[index]),
@@ -38,7 +37,7 @@ export async function findFollowers(topicId: string, now: number, judgedAt: numb
 
 /** Release 1.0 listed a device's follows in `topicIds`, and had no `readyAt`. */
 async function upgradeFollowers(topicId: string): Promise<void> {
-  const outdated = pushRefs.devices.where('topicIds', 'array-contains', topicId);
+  const outdated = refs.devices.where('topicIds', 'array-contains', topicId);
   const count = await untilCommitted(async () => {
     const { docs } = await outdated.select('follows').limit(BATCH_SIZE).get();
     const writes = db.batch();

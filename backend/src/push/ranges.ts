@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 import { parseDocuments } from '../db/badDocuments';
 import { db, keptUntil } from '../db/firestore';
+import { refs } from '../db/refs';
 import {
   BATCH_SIZE,
   claimBatch,
@@ -19,7 +20,6 @@ import {
   type Judge,
   type Run,
 } from './deliver';
-import { pushRefs } from './refs';
 import { countHolds, sumHolds } from './rules';
 
 /** How many batches are under way at once, and so the bound on a send's memory. */
@@ -45,7 +45,7 @@ const rangeSchema = z.object({
 type Range = z.infer<typeof rangeSchema>;
 type Bounds = Pick<Range, 'after' | 'upTo'>;
 
-export const editorsAudience = pushRefs.devices.where('pushBreaking', '==', true);
+export const editorsAudience = refs.devices.where('pushBreaking', '==', true);
 
 /** Device ids are hashes in hex, so equal shares of their first four digits hold equally many. */
 export function boundsFor(deviceCount: number): Bounds[] {
@@ -68,14 +68,14 @@ export function audienceWithin({ after, upTo }: Bounds): Query {
 export function createRanges(tx: Transaction, { id, audience, sentAt }: PushRecord): void {
   for (const [index, bounds] of boundsFor(audience).entries()) {
     const range = rangeSchema.parse({ pushId: id, ...bounds });
-    tx.set(pushRefs.ranges.doc(`${id}.${index}`), {
+    tx.set(refs.pushRanges.doc(`${id}.${index}`), {
       ...range,
       ...keptUntil(sentAt + PUSHABLE_AGE + DAY),
     });
   }
 }
 
-export const rangesOf = (pushId: string) => pushRefs.ranges.where('pushId', '==', pushId);
+export const rangesOf = (pushId: string) => refs.pushRanges.where('pushId', '==', pushId);
 
 export async function readRanges(pushId: string): Promise<Range[]> {
   return parseDocuments((await rangesOf(pushId).get()).docs, rangeSchema);

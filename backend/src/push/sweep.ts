@@ -1,10 +1,10 @@
 import { pushSender } from '#pushSender';
 import { HOUR, pushRecordSchema } from '@vrelo/core';
 import { parseDocuments } from '../db/badDocuments';
+import { refs } from '../db/refs';
 import { deadlineIn, leaveToSweep, type Run } from './deliver';
 import { dropUnseenDevices } from './deviceRecords';
 import { deliverEditorPush } from './editorPushes';
-import { pushRefs } from './refs';
 import { flushDueTopics } from './topicPushes';
 
 /** Any later, an interrupted push would bring stale news. */
@@ -19,10 +19,10 @@ export async function runPushSweep(now: number, sender = pushSender): Promise<vo
 
 /** A topic's send goes on from its queue instead, under a new record. */
 async function resumeSends(run: Run): Promise<void> {
-  const { docs } = await pushRefs.records.where('status', '==', 'sending').get();
+  const { docs } = await refs.pushes.where('status', '==', 'sending').get();
   for (const record of await parseDocuments(docs, pushRecordSchema)) {
     if (run.now - record.sentAt > RESUME_WINDOW)
-      await pushRefs.records.doc(record.id).update({ status: 'stopped' });
+      await refs.pushes.doc(record.id).update({ status: 'stopped' });
     else if (record.audience > 0) await deliverEditorPush(record, run).catch(leaveToSweep);
   }
 }

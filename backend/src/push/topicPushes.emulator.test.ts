@@ -5,12 +5,12 @@ import { NOW } from '../../../core/test/builders';
 import { storedArticle } from '../../test/newsState';
 import { countOperations } from '../../test/countOperations';
 import { addSources, aDraft } from '../../test/drafts';
+import { refs } from '../db/refs';
 import { storeDrafts } from '../news/storeDrafts';
 import { writeNews } from '../news/writeNews';
 import { addToTopic, createTopic, mergeTopics } from '../news/editTopics';
 import { BATCH_SIZE } from './deliver';
 import { flushDueTopics } from './topicPushes';
-import { pushRefs } from './refs';
 import { runPushSweep } from './sweep';
 import { aDevice } from './test/builders';
 import { addDevices } from './test/devices';
@@ -65,7 +65,7 @@ it('tells followers at once, and combines what follows into one push two hours l
     { ...common, articleId: last.id, body: `3 nova članka · miljacka: ${last.title}` },
   ]);
   const record = { kind: 'topic', text: 'Tema budzet', recipients: 1, status: 'sent' };
-  expect(await stored('records')).toMatchObject([record, record]);
+  expect(await stored('pushes')).toMatchObject([record, record]);
   expect(await stored('topicQueues')).toEqual([]);
 });
 
@@ -129,7 +129,7 @@ it("pushes nothing from a source's first import, and no old article", async () =
   await arrive(NOW, { publishedAt: NOW - DAY });
 
   expect(await storedArticle(backlog)).toMatchObject({ topicId: 'budzet' });
-  expect([sender.messages, await stored('records'), await stored('topicQueues')]).toEqual([
+  expect([sender.messages, await stored('pushes'), await stored('topicQueues')]).toEqual([
     [],
     [],
     [],
@@ -140,7 +140,7 @@ it('keeps and records nothing without a channel', async () => {
   await follow('follower');
   sender = null;
   await arrive(NOW);
-  expect([await stored('records'), await stored('topicQueues')]).toEqual([[], []]);
+  expect([await stored('pushes'), await stored('topicQueues')]).toEqual([[], []]);
 });
 
 it('reads ten documents for a topic that nobody follows, however much arrived', async () => {
@@ -225,13 +225,13 @@ it("shares one deadline among a sweep's topics, and the next sweep sends the res
   await runPushSweep(NOW + 5 * MINUTE, sender);
 
   expect(sender.tokens()).toEqual([...tokens, ...tokens, ...tokens].sort());
-  expect((await stored('records')).filter(({ status }) => status === 'sending')).toEqual([]);
+  expect((await stored('pushes')).filter(({ status }) => status === 'sending')).toEqual([]);
 });
 
 it('tells a follower that release 1.0 stored, and one beside a damaged device', async () => {
   const { readyAt, ...device } = aDevice({ token: 'unopened', topicIds: ['budzet'] }, NOW);
-  await pushRefs.devices.doc('unopened').set({ ...device, topicIds: ['budzet'] });
-  await pushRefs.devices.doc('damaged').set({ readyAt });
+  await refs.devices.doc('unopened').set({ ...device, topicIds: ['budzet'] });
+  await refs.devices.doc('damaged').set({ readyAt });
   await follow('follower');
 
   await arrive(NOW);

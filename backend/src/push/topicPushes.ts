@@ -5,6 +5,7 @@ import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { parseDocuments } from '../db/badDocuments';
 import { db, inTransaction, readAll } from '../db/firestore';
+import { refs } from '../db/refs';
 import { readTopics } from '../news/readNews';
 import { NEWS_AGE, queuedSchema, type Queued } from '../news/writer/queueForFollowers';
 import { readSourcedArticles } from './articles';
@@ -20,7 +21,6 @@ import {
 } from './deliver';
 import { mirrorFollows } from './deviceFollows';
 import { findFollowers, idsOfTopic } from './followers';
-import { pushRefs } from './refs';
 import { clockAt, countHolds, judgeTopicPush, sumHolds, TOPIC_PAUSE } from './rules';
 
 const PAUSE_AFTER_FAILURE = 30 * MINUTE;
@@ -41,7 +41,7 @@ interface PendingNews {
 /** The longest overdue first, so that a topic which the deadline cuts off leads the next run. */
 export async function flushDueTopics(now: number, sender = pushSender, deadline = deadlineIn()) {
   if (sender) await mirrorFollows();
-  const due = await pushRefs.topicQueues.where('dueAt', '<=', now).orderBy('dueAt').select().get();
+  const due = await refs.topicQueues.where('dueAt', '<=', now).orderBy('dueAt').select().get();
   for (const { id } of due.docs) {
     if (!isPast(deadline)) await flushTopic(id, now, sender, deadline).catch(leaveToSweep);
   }
@@ -63,7 +63,7 @@ export async function flushTopic(
   const knownAs = await idsOfTopic(topicId);
   const stored = await readAll(
     db,
-    knownAs.map((id) => pushRefs.topicQueues.doc(id)),
+    knownAs.map((id) => refs.topicQueues.doc(id)),
   );
   const queues = await parseDocuments(stored, queueSchema);
   const arrivals = stillNews(
@@ -139,7 +139,7 @@ class TopicSend {
   retryAt = Infinity;
   private record: PushRecord | undefined;
   private heldBack = countHolds([]);
-  private readonly ref = pushRefs.records.doc();
+  private readonly ref = refs.pushes.doc();
 
   constructor(
     private readonly pending: PendingNews,

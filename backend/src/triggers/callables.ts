@@ -1,7 +1,7 @@
-import { EDITORS_FUNCTION, PATHS, type Callable } from '@vrelo/core';
+import { EDITORS_FUNCTION, type Callable } from '@vrelo/core';
 import { onCall, type CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
-import { db } from '../db/firestore';
+import { refs } from '../db/refs';
 import { Refusal } from './Refusal';
 import { PLACEMENT, type Sizing } from './triggers';
 
@@ -51,7 +51,7 @@ function admitReader(request: CallableRequest<unknown>): string {
 /** The role is read at every call: a custom claim would outlive its revocation by an hour. */
 async function admitEditor(request: CallableRequest<unknown>): Promise<string> {
   const uid = admitReader(request);
-  const role = await db.collection(PATHS.editors).doc(uid).get();
+  const role = await refs.editors.doc(uid).get();
   if (!role.exists) throw new Refusal('notEditor');
   return uid;
 }

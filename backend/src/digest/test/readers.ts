@@ -4,7 +4,7 @@ import { addSources, aDraft } from '../../../test/drafts';
 import { profileRef } from '../../accounts/refs';
 import { storeDrafts } from '../../news/storeDrafts';
 import { db } from '../../db/firestore';
-import { digests } from '../records';
+import { refs } from '../../db/refs';
 
 /** 07:00 in Sarajevo. */
 export const SEVEN = Date.parse('2027-01-08T06:00:00Z');
@@ -39,4 +39,5 @@ export async function publishBefore(now, articles = [{}, {}, {}]) {
   return drafts;
 }
 
-export const storedDigests = async () => (await digests.get()).docs.map((record) => record.data());
+export const storedDigests = async () =>
+  (await refs.digests.get()).docs.map((record) => record.data());

@@ -1,4 +1,4 @@
-import { chunk, isEqual, isUndefined, omitBy, sumBy, uniq } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, sumBy, uniq } from 'es-toolkit';
 import {
   FieldPath,
   type CollectionReference,
@@ -9,10 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import { parseDocument } from '../../db/badDocuments';
-import { readAll } from '../../db/firestore';
-
-/** The most that Firestore's `in` filter takes. */
-const VALUES_PER_QUERY = 30;
+import { queriesFor, readAll } from '../../db/firestore';
 
 /**
  * One collection as a transaction has read and changed it. Nothing is read twice, and writing waits
@@ -116,11 +113,8 @@ export class Documents<T extends DocumentData> {
   }
 
   private async matching(field: string | FieldPath, values: string[]) {
-    const answers = await Promise.all(
-      chunk(values, VALUES_PER_QUERY).map((some) =>
-        this.tx.get(this.collection.where(field, 'in', some)),
-      ),
-    );
+    const queries = queriesFor(this.collection, field, 'in', values);
+    const answers = await Promise.all(queries.map((query) => this.tx.get(query)));
     return answers.flatMap(({ docs }) => docs);
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { DeviceSettings } from '@vrelo/core';
 import { chunk } from 'es-toolkit';
 import { db } from '../../db/firestore';
-import { pushRefs } from '../refs';
+import { refs } from '../../db/refs';
 import { aDevice } from './builders';
 
 /** Stores `count` devices far faster than they could register, and returns their tokens. */
@@ -14,7 +14,7 @@ export async function addDevices(
   const devices = Array.from({ length: count }, () => aDevice(settings, now));
   for (const some of chunk(devices, 500)) {
     const batch = db.batch();
-    for (const device of some) batch.set(pushRefs.devices.doc(randomUUID()), device);
+    for (const device of some) batch.set(refs.devices.doc(randomUUID()), device);
     await batch.commit();
   }
   return devices.map(({ token }) => token);

@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { NOW } from '../../../../core/test/builders';
 import { aDraft } from '../../../test/drafts';
+import { refs } from '../../db/refs';
 import { storeDrafts } from '../../news/storeDrafts';
 import { saveDevice } from '../deviceRecords';
-import { pushRefs } from '../refs';
 import { someSettings } from './builders';
 
 export const aSecret = () => randomBytes(32).toString('hex');
@@ -42,4 +42,4 @@ export async function storeArticles(count, fields = {}) {
   return drafts.map(({ id }) => id);
 }
 
-export const stored = async (name) => (await pushRefs[name].get()).docs.map((doc) => doc.data());
+export const stored = async (name) => (await refs[name].get()).docs.map((doc) => doc.data());
