@@ -3,7 +3,6 @@ import pMap from 'p-map';
 import * as z from 'zod';
 import { db, inTransaction } from '../db/firestore';
 import { refs } from '../db/refs';
-import { forgetAccountOnDevices } from '../push/deviceFollows';
 import { addresses, codeRef, deletions, profileRef, roleRef } from './refs';
 
 /** Every step can be repeated, and none needs what an earlier one removed. */
@@ -23,6 +22,14 @@ export async function eraseAccount(uid: string, now: number): Promise<void> {
 export async function resumeDeletions(now: number): Promise<void> {
   const { docs } = await deletions.get();
   await pMap(docs, ({ id }) => eraseAccount(id, now), { concurrency: 4, stopOnError: false });
+}
+
+/** The devices stay, and go on getting what an anonymous one would. */
+function forgetAccountOnDevices(uid: string): Promise<void> {
+  return inTransaction(async (tx) => {
+    const { docs } = await tx.get(refs.devices.where('userId', '==', uid));
+    for (const { ref } of docs) tx.update(ref, { userId: null, follows: [], readyAt: {} });
+  });
 }
 
 export async function deleteDigestRecords(uid: string): Promise<void> {

@@ -14,7 +14,6 @@ const MIRROR_OVERLAP = MINUTE;
 const accountFollowSchema = z.object({ deleted: z.boolean(), addedAt: instantSchema });
 
 const followsOf = (uid: string) => refs.users.doc(uid).collection('followed');
-const devicesOf = (uid: string) => refs.devices.where('userId', '==', uid);
 
 export function storedFollows(record: DocumentSnapshot | undefined): DeviceFollow[] {
   return deviceSchema.shape.follows.catch([]).parse(record?.get('follows'));
@@ -73,20 +72,12 @@ export async function mirrorFollows(): Promise<void> {
 function mirrorAccount(uid: string, changed: DocumentSnapshot[]): Promise<void> {
   const topicIds = changed.map(({ id }) => id);
   return inTransaction(async (tx) => {
-    const { docs } = await tx.get(devicesOf(uid));
+    const { docs } = await tx.get(refs.devices.where('userId', '==', uid));
     const listening = docs.filter((record) => record.get('pushTopics') === true);
     const updates = await pMap(listening, async (record) => ({
       ref: record.ref,
       follows: await withAccountFollows(tx, storedFollows(record), { uid, topicIds }),
     }));
     for (const { ref, follows } of updates) tx.update(ref, followFields(follows));
-  });
-}
-
-/** The devices stay, and go on getting what an anonymous one would. */
-export function forgetAccountOnDevices(uid: string): Promise<void> {
-  return inTransaction(async (tx) => {
-    const { docs } = await tx.get(devicesOf(uid));
-    for (const { ref } of docs) tx.update(ref, { userId: null, ...followFields([]) });
   });
 }
