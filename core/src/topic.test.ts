@@ -9,6 +9,7 @@ const storm = aTopic([...landfall, ...forecast]);
 
 test('a topic lists its events newest first, each with its first reporter first', () => {
   expect(storm).toMatchObject({
+    firstArticleAt: NOW - HOUR - 2 * MINUTE,
     lastArticleAt: NOW,
     articleCounts: { una: 1, vrbas: 3 },
     events: [

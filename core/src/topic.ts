@@ -20,6 +20,8 @@ export const topicSchema = z.object({
   id: idSchema,
   title: z.string().min(1).max(TITLE_MAX_LENGTH),
   createdAt: instantSchema,
+  /** Often before `createdAt`, since a topic takes earlier events. Release 1.0 did not store it. */
+  firstArticleAt: instantSchema.optional(),
   lastArticleAt: instantSchema,
   articleCount: countSchema,
   /** By source id. */
@@ -48,11 +50,10 @@ export function listedAmong(events: readonly TopicEvent[]): TopicEvent[] {
 export function topicSummaryOf(members: readonly Member[]) {
   const articleCounts = new Map<string, number>();
   const events = new Map<string, TopicEvent>();
-  let lastArticleAt = 0;
-  for (const { eventId: id, sourceId, publishedAt } of [...members].sort(oldestFirst)) {
+  const ordered = [...members].sort(oldestFirst);
+  for (const { eventId: id, sourceId, publishedAt } of ordered) {
     const earlier = events.get(id);
     const sourceIds = [...new Set(earlier?.sourceIds).add(sourceId)];
-    lastArticleAt = publishedAt;
     events.set(id, {
       id,
       sourceIds,
@@ -62,7 +63,8 @@ export function topicSummaryOf(members: readonly Member[]) {
     articleCounts.set(sourceId, (articleCounts.get(sourceId) ?? 0) + 1);
   }
   return {
-    lastArticleAt,
+    firstArticleAt: ordered[0]?.publishedAt,
+    lastArticleAt: ordered.at(-1)?.publishedAt ?? 0,
     articleCount: members.length,
     articleCounts: Object.fromEntries(articleCounts),
     sourceIds: [...articleCounts.keys()].sort(),

@@ -182,6 +182,10 @@ function grownSummaryOf(stored: StoredTopic, joined: readonly Row[], atHand: rea
   const sourceIds = union(stored.sourceIds, added.sourceIds).sort();
   const countOf = (id: string) => (stored.articleCounts[id] ?? 0) + (added.articleCounts[id] ?? 0);
   return {
+    firstArticleAt: Math.min(
+      stored.firstArticleAt ?? stored.createdAt,
+      added.firstArticleAt ?? Infinity,
+    ),
     lastArticleAt: Math.max(stored.lastArticleAt, added.lastArticleAt),
     articleCount: stored.articleCount + joined.length,
     articleCounts: Object.fromEntries(sourceIds.map((id) => [id, countOf(id)])),
