@@ -44,11 +44,14 @@ test.each([
   expect(await listBadDocuments()).toEqual([]);
 });
 
-test('a source whose id was changed by hand is named, and the others are read', async () => {
-  await refs.sources.doc('una').update({ id: 'Una' });
-  expect(await ingestFeeds(NOW + HOUR)).toMatchObject({ feeds: [{ sourceId: 'vrbas' }] });
-  expect(await listBadDocuments()).toMatchObject([{ path: 'sources/una' }]);
-});
+test.each([{ id: 'Una' }, { homeUrl: 'https://una.example:vijesti/' }])(
+  'a source that was given %j is named, and the others are read',
+  async (fields) => {
+    await refs.sources.doc('una').update(fields);
+    expect(await ingestFeeds(NOW + HOUR)).toMatchObject({ feeds: [{ sourceId: 'vrbas' }] });
+    expect(await listBadDocuments()).toMatchObject([{ path: 'sources/una' }]);
+  },
+);
 
 test('a missing source is named only until its setup is deleted too', async () => {
   await refs.sources.doc('una').delete();

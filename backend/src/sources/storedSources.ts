@@ -8,6 +8,7 @@ import {
 } from '@vrelo/core';
 import { union } from 'es-toolkit';
 import type { DocumentReference, QuerySnapshot } from 'firebase-admin/firestore';
+import * as z from 'zod';
 import { noteBadDocument, parseDocument } from '../db/badDocuments';
 import { refs } from '../db/refs';
 import { portalIconOf } from '../feeds/logo';
@@ -15,6 +16,11 @@ import { writeNews, type NewsEdit } from '../news/writeNews';
 import { foldText } from '../text/fold';
 
 const MISSING = 'Missing, so this source is not read';
+
+/** Every feed's links are compared with every source's home page. */
+const readableSourceSchema = sourceSchema.extend({
+  homeUrl: sourceSchema.shape.homeUrl.pipe(z.url()),
+});
 
 export type SourceWithSetup = Source & SourceSetup;
 
@@ -28,7 +34,7 @@ export async function readSources(): Promise<SourceWithSetup[]> {
     const storedSetup = await documentIn(setups, refs.sourceSetups.doc(id));
     if (!storedSource.exists) await noteBadDocument(storedSource, MISSING, storedSetup.ref);
     if (!storedSetup.exists) await noteBadDocument(storedSetup, MISSING, storedSource.ref);
-    const source = await parseDocument(storedSource, sourceSchema);
+    const source = await parseDocument(storedSource, readableSourceSchema);
     const setup = await parseDocument(storedSetup, sourceSetupSchema);
     if (source && setup) whole.push({ ...source, ...setup });
   }
