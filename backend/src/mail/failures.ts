@@ -17,6 +17,7 @@ export type MailFault =
 const smtpErrorSchema = z.object({
   code: z.string(),
   command: z.string().optional(),
+  syscall: z.string().optional(),
   responseCode: z.int().optional(),
   response: z.string().default(''),
 });
@@ -39,11 +40,15 @@ export const mailFaultOf = (error: unknown) => (error instanceof MailError ? err
 /** The enhanced status of RFC 3463, such as "5.7.1". */
 const statusOf = ({ response }: SmtpError) => /^\d{3}[ -]#?([45]\.\d+\.\d+)/.exec(response)?.[1];
 
+/** After a 421, the next message can meet the connection as it closes. */
+const hungUp = ({ code, syscall }: SmtpError) =>
+  code === 'ECONNECTION' || syscall === 'read' || syscall === 'write';
+
 function faultOf(error: SmtpError, wasHandedOver: boolean): MailFault {
   const { code, command, responseCode } = error;
   if (code === 'EAUTH') return 'login';
   if (responseCode === undefined) {
-    if (!wasHandedOver) return 'server';
+    if (!wasHandedOver) return hungUp(error) ? 'throttled' : 'server';
     return code === 'ETIMEDOUT' ? 'unanswered' : 'interrupted';
   }
   if (command === 'RCPT TO' && blamesMailbox(error)) {
