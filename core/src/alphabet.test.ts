@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { LATIN_FOR_CYRILLIC, toLatin } from './alphabet';
+import { toLatin } from './alphabet';
 
 it.each([
   ['Ђаци у Чајничу чекају ћуприју', 'Đaci u Čajniču čekaju ćupriju'],
@@ -12,7 +12,7 @@ it.each([
 });
 
 it('leaves no Serbian letter, and writes the same letters whatever their case', () => {
-  const letters = Object.keys(LATIN_FOR_CYRILLIC).flatMap((it) => [it, it.toUpperCase()]);
+  const letters = [...'абвгдђежзијклљмнњопрстћуфхцчџш'].flatMap((it) => [it, it.toUpperCase()]);
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...letters, ' ', '-', 'č') }), (text) => {
       expect(toLatin(text)).not.toMatch(/\p{Script=Cyrillic}/u);

@@ -10,8 +10,8 @@ describe('the interface language', () => {
     ['hr', 'bs'],
     ['sr', 'bs'],
     ['en', 'en'],
-    ['de', 'en'],
-    [null, 'en'],
+    ['de', 'bs'],
+    [null, 'bs'],
   ])('on a device in %s is %s', (device, language) => {
     expect(languageForDevice(device)).toBe(language);
   });

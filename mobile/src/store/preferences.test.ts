@@ -25,6 +25,7 @@ describe('preferences', () => {
     expect((await launch()).usePreferences.getState()).toEqual({
       language: 'en',
       isLatinOnly: false,
+      offHome: [],
       autoplay: 'wifi',
       dataSaver: false,
       wasDataSaverOffered: false,
