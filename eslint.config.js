@@ -20,7 +20,7 @@ const browserOnlyGlobals = Object.keys(globals.browser).filter(
 const LAYERS = {
   'mobile/src': 'components hooks push saved lists store api platform config i18n theme',
   'admin/src': 'main routes pages components hooks store api config i18n index',
-  'backend/src': `index doctor editorial upkeep ingest digest push search images saved accounts sources news
+  'backend/src': `index doctor editorial ingest upkeep digest push search images saved accounts sources news
     topics feeds categories text http mail limits triggers db localDay keyedHash config`,
 };
 
