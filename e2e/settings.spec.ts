@@ -95,3 +95,23 @@ test('choices apply at once, and outlast Clear cache and a restart', async ({ pa
   await openTab(page, 'Sačuvano');
   await expect(shown(page, saved.title)).toBeVisible();
 });
+
+test('the Latin setting turns Cyrillic news into Latin, and a match stays highlighted', async ({
+  page,
+}) => {
+  const title = 'Љубиње добија њемачки џип';
+  await publish([{ title, summary: 'Возило стиже у понедјељак.' }]);
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: 'Latin alphabet only' }).check();
+
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('džip');
+  const card = page.getByTestId('hits').getByTestId('article-title');
+  await expect(card).toHaveText('Ljubinje dobija njemački džip');
+  await expect(card.getByText('džip', { exact: true })).toBeVisible();
+
+  await card.click();
+  await expect(page.getByRole('article')).toContainText('Vozilo stiže u ponedjeljak.');
+  await expect(page).toHaveTitle(/^Ljubinje dobija/);
+  await expect(page.locator('body')).not.toContainText(/[\u0400-\u04FF]/);
+});
