@@ -2,11 +2,13 @@ import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { addToTopic, createTopic, mergeTopics } from '../backend/src/news/editTopics';
 import { archiveQuietTopics } from '../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from './support/axe';
+import { cutOffBackend, reachBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {
   END,
   headline,
   headlinesInView,
+  OFFLINE,
   passAMinute,
   readDownTo,
   storePreferences,
@@ -96,6 +98,17 @@ test('the sheet waits for a reader who opens a report, and a topic of one event 
   await expect(page.getByTestId('scrim')).toHaveCount(0);
   await expect(shown(page, `${ADOPTED}, javlja vrbas.`)).toBeVisible();
   await expect(reports(page)).toHaveText([/javlja neretva/, /javlja miljacka/]);
+});
+
+test('a link to the first report leads to the later ones, which no list has loaded', async ({
+  page,
+}) => {
+  const [first] = await publish([...reportsOf(ADOPTED, 2 * DAY), ...series('Vijest', 45)]);
+  await page.goto(`/article/${first.id}`);
+
+  await page.getByRole('button', { name: /^How portals.*3 sources/ }).click();
+
+  await expect(reports(page)).toHaveText([/javlja vrbas/, /javlja neretva/, /First to report/]);
 });
 
 test('a timeline groups its events by day, and each opens in place', async ({ page }) => {
@@ -198,6 +211,34 @@ test('an open topic gains articles, follows a merge, and is archived in the end'
 
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/');
+});
+
+test('after a restart offline, a topic shows what the device holds until Retry brings the rest', async ({
+  page,
+}) => {
+  const [recent, old] = await publish([
+    ...reportsOf('Opozicija najavila žalbu', 0, ['una']),
+    ...reportsOf(ADOPTED, 2 * DAY, ['vrbas']),
+    ...series('Vijest', 45),
+  ]);
+  await createTopic(BUDGET, idsOf([recent, old]), Date.now());
+  await page.goto('/topic/budzet');
+  await button(page, 'Follow topic').click();
+  await button(page, 'Back').click();
+  await expect(headline(page, 'Vijest 1').last()).toBeVisible();
+
+  await cutOffBackend(page);
+  await page.goto('/saved');
+  await page.getByTestId('topic-tile').click();
+  await expect(heading(page, BUDGET.title)).toBeVisible();
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await expect(headline(page, recent.title)).toBeVisible();
+  await expect(page.getByText(/^1 article · 1 source/)).toBeVisible();
+
+  await reachBackend(page);
+  await button(page, 'Retry').first().click();
+  await expect(headline(page, old.title)).toBeVisible();
+  await expect(page.getByText(/^2 articles · 2 sources/)).toBeVisible();
 });
 
 test('a topic that is out of reach can be retried, and a missing one says so', async ({ page }) => {

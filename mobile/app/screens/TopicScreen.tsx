@@ -10,16 +10,18 @@ import { TopicSkeleton, TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { useFollowCarryOver } from '@/hooks/saved';
 import { useNewsText } from '@/hooks/theme';
-import { useTopic } from '@/hooks/topic';
+import { useHeldTopic, useTopic } from '@/hooks/topic';
 import { retryNews } from '@/lists/news';
 
 type TopicScreenProps = NativeStackScreenProps<RootRoutes, 'Topic'>;
 
 export function TopicScreen({ route, navigation }: TopicScreenProps) {
   const { t } = useTranslation('topic');
-  const { status, topic, retry: retryTopic } = useTopic(route.params.id);
+  const read = useTopic(route.params.id);
+  const held = useHeldTopic(route.params.id);
+  const { status, topic } = held ? ({ status: 'ready', topic: held } as const) : read;
   const listRef = useRef<NewsListHandle>(null);
-  useFollowCarryOver(route.params.id, topic);
+  useFollowCarryOver(route.params.id, read.topic);
 
   const title = useNewsText(topic?.title);
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);
@@ -27,7 +29,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
   function retry() {
     // A first launch without a connection has no sources either.
     retryNews();
-    retryTopic();
+    read.retry();
   }
 
   return (

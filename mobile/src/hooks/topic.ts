@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { topicAsShown, type Article, type Topic } from '@vrelo/core';
+import { matchQuery, queryOptions, useQuery } from '@tanstack/react-query';
+import { topicAsShown, topicSummaryOf, type Article, type Topic } from '@vrelo/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { onNewData, queryClient, readInTime } from '@/api/queryClient';
+import { hasFailed, onNewData, queryClient, readInTime } from '@/api/queryClient';
 import { fetchTopic } from '@/api/topics';
 import { changeLogQuery, freshChangesOf, getLog } from '@/lists/changeLog';
+import { heldArticles } from '@/lists/listQuery';
 import { useKnownSources } from '@/lists/sources';
 import { saved } from '@/saved/saved';
 import { noteTopicVisit, seenUpToIn, useTopicVisits } from '@/store/topicVisits';
@@ -18,6 +19,9 @@ export function useShownTopic<Read extends Topic | null | undefined>(topic: Read
   );
 }
 
+const topicQuery = (id: string) =>
+  queryOptions({ queryKey: ['topic', id], queryFn: readInTime(() => fetchTopic(id)) });
+
 type TopicRead = { retry: () => void } & (
   | { status: 'ready'; topic: Topic }
   | { status: 'loading' | 'missing' | 'unavailable'; topic?: undefined }
@@ -25,10 +29,7 @@ type TopicRead = { retry: () => void } & (
 
 /** The topic as shown, kept current. For a merged topic this is its successor, whose id differs. */
 export function useTopic(id: string): TopicRead {
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['topic', id],
-    queryFn: readInTime(() => fetchTopic(id)),
-  });
+  const { data, isError, refetch } = useQuery(topicQuery(id));
   const topic = useShownTopic(data);
   const retry = () => void refetch();
 
@@ -37,7 +38,37 @@ export function useTopic(id: string): TopicRead {
   return { status: isError ? 'unavailable' : 'loading', retry };
 }
 
-// A topic is read again only when it gains or loses an article, or changes were missed.
+/** A topic made of the device's articles. It lists no events, so a visit clears no count of new ones. */
+function heldTopicOf(id: string): Topic | undefined {
+  const articles = heldArticles(({ topicId }) => topicId === id);
+  const oldest = articles.at(-1);
+  if (!oldest) return undefined;
+  const { title } = saved.follows.store.getState().entries.get(id)?.content ?? oldest;
+  const summary = { ...topicSummaryOf(articles), events: [], createdAt: oldest.publishedAt };
+  return { id, title, status: 'active', mergedInto: null, ...summary };
+}
+
+/** Stands in for a topic that could not be read, also while it is tried again. */
+export function useHeldTopic(id: string): Topic | undefined {
+  const { data, errorUpdateCount } = useQuery({ ...topicQuery(id), enabled: false });
+  const isNeeded = data === undefined && errorUpdateCount > 0;
+  return useShownTopic(useMemo(() => (isNeeded ? heldTopicOf(id) : undefined), [id, isNeeded]));
+}
+
+/** The sources of an article's event as its topic lists them, the later ones too. */
+export function useListedSourceIds({ topicId, eventId }: Article): string[] {
+  const { data } = useQuery({ ...topicQuery(topicId ?? ''), enabled: topicId !== null });
+  return data?.events.find(({ id }) => id === eventId)?.sourceIds ?? [];
+}
+
+// A check for news that succeeds shows that the server is back.
+queryClient.getQueryCache().subscribe((event) => {
+  const isAnswer = event.type === 'updated' && event.action.type === 'success';
+  if (isAnswer && matchQuery({ queryKey: changeLogQuery.queryKey }, event.query))
+    void queryClient.invalidateQueries({ queryKey: ['topic'], predicate: hasFailed });
+});
+
+// Otherwise a topic is read again only when it gains or loses an article, or changes were missed.
 onNewData(changeLogQuery, () => {
   const log = getLog();
   const changes = freshChangesOf(log);

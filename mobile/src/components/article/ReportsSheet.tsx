@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStoredReports } from '@/hooks/events';
 import { useShownSources } from '@/hooks/sources';
+import { useListedSourceIds } from '@/hooks/topic';
 import { Reports } from './Reports';
 
 const ShowReportsContext = createContext<(article: Article) => void>(() => undefined);
@@ -49,12 +50,14 @@ export function ReportsLink({ article }: { article: Article }) {
   const { t } = useTranslation('news');
   const reports = useStoredReports(article);
   // An early report does not know the later ones.
-  const sources = useShownSources([article, ...reports].flatMap((it) => it.eventSourceIds));
+  const storedIds = [article, ...reports].flatMap((it) => it.eventSourceIds);
+  const eventSourceIds = [...new Set([...useListedSourceIds(article), ...storedIds])];
+  const sources = useShownSources(eventSourceIds);
   const showReports = useShowReports();
   if (sources.length < 2 && reports.length < 2) return null;
 
   return (
-    <Touchable className={CARD_SURFACE} onPress={() => showReports(reports[0] ?? article)}>
+    <Touchable className={CARD_SURFACE} onPress={() => showReports({ ...article, eventSourceIds })}>
       <View className="flex-row items-center gap-2 px-4 py-3">
         <View className="flex-1 gap-1.5">
           <Text variant="headline">{t('reports.title')}</Text>

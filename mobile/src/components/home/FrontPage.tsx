@@ -36,7 +36,7 @@ interface BreakingBannerProps {
   article: Article;
 }
 
-export function BreakingBanner({ article }: BreakingBannerProps) {
+function BreakingBanner({ article }: BreakingBannerProps) {
   const { t } = useTranslation('home');
   const navigation = useRootNavigation();
   const source = useSource(article.sourceId);
