@@ -8,7 +8,7 @@ import { BackBar } from '@/components/navigation/BackBar';
 import type { RootRoutes } from '@/hooks/navigation';
 import { TopicSkeleton, TopicTimeline } from '@/components/topic/TopicTimeline';
 import { Screen } from '@/components/ui/Screen';
-import { useFollowCarryOver } from '@/hooks/saved';
+import { useFollowUpdate } from '@/hooks/saved';
 import { useNewsText } from '@/hooks/theme';
 import { useHeldTopic, useTopic } from '@/hooks/topic';
 import { retryNews } from '@/lists/news';
@@ -21,7 +21,7 @@ export function TopicScreen({ route, navigation }: TopicScreenProps) {
   const held = useHeldTopic(route.params.id);
   const { status, topic } = held ? ({ status: 'ready', topic: held } as const) : read;
   const listRef = useRef<NewsListHandle>(null);
-  useFollowCarryOver(route.params.id, read.topic);
+  useFollowUpdate(route.params.id, read.topic);
 
   const title = useNewsText(topic?.title);
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);

@@ -60,10 +60,10 @@ export function useFollowToggle({ id, title }: Pick<Topic, 'id' | 'title'>) {
   return { isFollowed, toggle: () => void (isFollowed ? unfollow(id) : follow(id, title)) };
 }
 
-/** Moves a follow of `requestedId` to `topic`, when that is the one it was merged into. */
-export function useFollowCarryOver(requestedId: string, topic: Topic | undefined): void {
+/** Keeps a follow of `requestedId` in step with its topic, which may be retitled or merged. */
+export function useFollowUpdate(requestedId: string, topic: Topic | undefined): void {
   useEffect(() => {
-    if (topic) void saved.carryFollowOver(requestedId, topic);
+    if (topic) void saved.updateFollow(requestedId, topic);
   }, [requestedId, topic]);
 }
 

@@ -110,21 +110,23 @@ export class SavedStore {
       await this.saves.correct(article.id, (save) => correctedSave(save, article));
   }
 
-  /** Moves a follow of `id` and its last visit to `topic`, if it was merged into that one. */
-  async carryFollowOver(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
-    if (id === topic.id) return;
+  /** Gives a follow of `id` its topic's title, or moves it and its last visit to the topic's successor. */
+  async updateFollow(id: string, topic: Pick<Topic, 'id' | 'title'>): Promise<void> {
+    const { title } = topic;
+    if (id === topic.id)
+      return this.follows.correct(id, (follow) => (follow.title === title ? null : { title }));
     carryVisitOver(id, topic.id);
     await this.follows.restore();
     if (!isKept(this.follows.store.getState().entries.get(id))) return;
     // Another device may have ended the follow already, and moving it would bring it back.
-    if (await this.sync()) await this.follows.replace(id, topic.id, { title: topic.title });
+    if (await this.sync()) await this.follows.replace(id, topic.id, { title });
   }
 
   /** `findSuccessors` answers only for the topics that were merged. */
   async followSuccessors(findSuccessors: (ids: string[]) => Promise<Map<string, Topic>>) {
     await this.follows.restore();
     const ids = keptIn(this.follows.store.getState().entries).map(({ id }) => id);
-    for (const [id, topic] of await findSuccessors(ids)) await this.carryFollowOver(id, topic);
+    for (const [id, topic] of await findSuccessors(ids)) await this.updateFollow(id, topic);
   }
 
   private syncWith(uid: string | null): void {

@@ -252,6 +252,18 @@ describe("a portal's correction", () => {
   });
 });
 
+test("a follow takes its topic's new title on every device, in its place", async () => {
+  await inOrder(...['a', 'b'].map((id) => () => phone.follow(id)));
+  await expectBothToShow([]);
+
+  for (const id of ['a', 'unfollowed'])
+    await phone.store.updateFollow(id, { id, title: 'Poplave' });
+  await expectBothToShow([]);
+
+  expect(tablet.followed).toEqual(['b', 'a']);
+  expect(tablet.store.follows.store.getState().entries.get('a').content.title).toBe('Poplave');
+});
+
 describe('a follow of a merged topic', () => {
   const findSuccessors = async (ids) =>
     new Map(ids.includes('old') ? [['old', { id: 'new', title: 'Nova' }]] : []);

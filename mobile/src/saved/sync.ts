@@ -9,7 +9,7 @@ import type { CollectionStorage } from './CollectionStorage';
 import { outboxIn, supersedes, type Entry } from './entry';
 
 /** How long after a sync's start the server's clock may be read: a first page, and then the call. */
-export const CLOCK_DEADLINE = 2 * CALL_DEADLINE;
+const CLOCK_DEADLINE = 2 * CALL_DEADLINE;
 /** A pull may have begun before its clock was read, and a write can show later than its stamp. */
 const PULL_OVERLAP = CLOCK_DEADLINE + MINUTE;
 const UPLOAD_BATCH_SIZE = 20;

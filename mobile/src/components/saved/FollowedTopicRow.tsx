@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
 import { IconButton } from '@/components/ui/Button';
 import { useNewEventCount, useTopic } from '@/hooks/topic';
-import { useFollowCarryOver } from '@/hooks/saved';
+import { useFollowUpdate } from '@/hooks/saved';
 import { unfollow } from '@/saved/actions';
 
 interface FollowedTopicRowProps {
   id: string;
-  /** As it was when the reader followed the topic, for when the server is not reached. */
+  /** The last one that the app saw, for when the server is not reached. */
   storedTitle: string;
 }
 
@@ -16,13 +16,13 @@ export function FollowedTopicRow({ id, storedTitle }: FollowedTopicRowProps) {
   const { t } = useTranslation(['saved', 'topic']);
 
   const { topic, status } = useTopic(id);
-  useFollowCarryOver(id, topic);
+  useFollowUpdate(id, topic);
   const newCount = useNewEventCount(topic);
   const title = topic?.title ?? storedTitle;
   const standIn = t(status === 'missing' ? 'topic:missing' : 'topic:title');
 
   return (
-    <View className="px-4 pb-3">
+    <View className="px-4 pb-2">
       <TopicTile
         id={id}
         title={title}

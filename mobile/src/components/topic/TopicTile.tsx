@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Tag } from '@/components/ui/Titles';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRootNavigation } from '@/hooks/navigation';
-import { useFollowCarryOver } from '@/hooks/saved';
+import { useFollowUpdate } from '@/hooks/saved';
 import { useHasLargeText } from '@/hooks/theme';
 import { useRelativeTime } from '@/hooks/time';
 import { useShownTopic, useTopic } from '@/hooks/topic';
@@ -93,7 +93,7 @@ interface TopicLinkProps {
 export function TopicLink({ topicId, offersFollow = false }: TopicLinkProps) {
   const { t } = useTranslation(['topic', 'news']);
   const { topic, status } = useTopic(topicId);
-  useFollowCarryOver(topicId, topic);
+  useFollowUpdate(topicId, topic);
   if (status === 'missing') return null;
   if (!topic) return <TopicTile id={topicId} title={t('untitled')} caption={t('title')} />;
 
