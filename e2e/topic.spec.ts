@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@vrelo/core';
+import { DAY, HOUR, MINUTE, TOPIC_EVENTS_LISTED } from '@vrelo/core';
 import { addToTopic, createTopic, mergeTopics } from '../backend/src/news/editTopics';
 import { archiveQuietTopics } from '../backend/src/upkeep/runUpkeep';
 import { expectAccessible } from './support/axe';
@@ -255,4 +255,14 @@ test('a topic that is out of reach can be retried, and a missing one says so', a
     await page.goto(`/topic/${id}`);
     await expect(page.getByText('This topic is no longer available.')).toBeVisible();
   }
+});
+
+test('a topic with more events than it lists still says when it began', async ({ page }) => {
+  const articles = await publish([
+    ...series('Sjednica', TOPIC_EVENTS_LISTED),
+    ...reportsOf(ADOPTED, 3 * DAY),
+  ]);
+  await createTopic(BUDGET, idsOf(articles), Date.now());
+  await page.goto('/topic/budzet');
+  await expect(page.getByText(/^33 articles · 3 sources · since (?!yester)\w+day$/)).toBeVisible();
 });

@@ -20,11 +20,10 @@ interface TopicHeaderProps {
 export function TopicHeader({ topic }: TopicHeaderProps) {
   const { t, i18n } = useTranslation(['topic', 'news']);
   const sources = useShownSources(topic.sourceIds);
-  const startedAt = Math.min(topic.createdAt, ...topic.events.map(({ firstAt }) => firstAt));
   const counts = [
     t('articles', { count: topic.articleCount }),
     t('news:sources', { count: sources.length }),
-    formatSince(startedAt, useToday(), i18n.language),
+    formatSince(topic.firstArticleAt ?? topic.createdAt, useToday(), i18n.language),
   ];
 
   return (
