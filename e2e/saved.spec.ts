@@ -44,6 +44,19 @@ test('acceptance check 2: an article saved offline opens after a restart offline
   });
 });
 
+test("a save's card counts the other portals that the reader shows", async ({ page }) => {
+  const title = 'Parlament usvojio budžet nakon cjelonoćne rasprave';
+  const sourceIds = ['miljacka', 'neretva', 'vrbas'];
+  await publish(politics(3).map((it, index) => ({ ...it, title, sourceId: sourceIds[index] })));
+  await storePreferences(page, { hiddenSourceIds: ['vrbas'] });
+  await page.goto('/category/politics');
+  await saveStories(page, title);
+
+  await page.goto('/saved');
+  await page.getByRole('button', { name: /^\+1/ }).click();
+  await expect(page.getByTestId('report')).toHaveCount(2);
+});
+
 test('acceptance check 12: the 501st save is refused, and the count stays at 500', async ({
   page,
 }) => {

@@ -7,7 +7,8 @@ export const bookmarkOf = (page, title) =>
   shownList(page)
     .locator('[data-testid=article-card]:not([data-testid=top-stories] *)', { hasText: title })
     .locator('+ *')
-    .getByRole('button');
+    .getByRole('button')
+    .last();
 
 /** Saves from the cards of the first category. */
 export async function saveStories(page, ...titles) {

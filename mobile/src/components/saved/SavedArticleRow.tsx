@@ -1,4 +1,4 @@
-import { openSave, type Save } from '@vrelo/core';
+import { openSave, type Article, type Save } from '@vrelo/core';
 import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,15 +6,23 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { NewsCard } from '@/components/article/NewsCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { unsave } from '@/saved/actions';
+import { heldArticles } from '@/lists/listQuery';
 import { ignoreDraggedClicks } from '@/platform/ignoreDraggedClicks';
+import { unsave } from '@/saved/actions';
+
+/** A save holds no event, so its card shows the other portals while the device has its news. */
+function withHeldEvent(article: Article): Article {
+  const { eventId } = heldArticles(({ id }) => id === article.id)[0] ?? article;
+  const { eventSourceIds } = heldArticles((it) => it.eventId === eventId)[0] ?? article;
+  return { ...article, eventId, eventSourceIds };
+}
 
 export const SavedArticleRow = memo(function SavedArticleRow({ save }: { save: Save }) {
   const { article, source } = openSave(save);
   return (
     <View className="pb-2">
       <SwipeToRemove id={article.id} onRemove={() => unsave(article.id)}>
-        <NewsCard article={article} source={source} />
+        <NewsCard article={withHeldEvent(article)} source={source} />
       </SwipeToRemove>
     </View>
   );
