@@ -1,4 +1,4 @@
-import { editArticle } from '../backend/src/news/editArticles';
+import { editArticle, partReport } from '../backend/src/news/editArticles';
 import { createTopic } from '../backend/src/news/editTopics';
 import { expect, test } from './support/fixtures';
 import { headline } from './support/lists';
@@ -28,6 +28,9 @@ test('markup in a title, a summary, a topic or a source stays text on every scre
       category: 'politics',
     })),
   );
+  for (const { id } of articles) await partReport(id, Date.now());
+  // The banner's story is a top story only behind another.
+  await publish([{ title: 'Otvoren sajam knjiga' }]);
   await createTopic({ id: 'most', title: TOPIC }, idsOf(articles), Date.now());
   await editArticle(articles[0].id, { isBreaking: true }, Date.now());
 

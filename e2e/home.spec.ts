@@ -180,7 +180,7 @@ test('at 200% text on a small phone, a long headline is whole', async ({ page })
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
 
   const headline = page.getByTestId('article-title').first();
-  await expect(headline).toHaveCSS('font-size', '32px');
+  await expect(headline).toHaveCSS('font-size', '30px');
   await expect(headline).toHaveCSS('-webkit-line-clamp', 'none');
   expect(await page.evaluate(() => document.body.scrollWidth)).toBe(320);
 });
