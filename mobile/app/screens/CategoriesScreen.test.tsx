@@ -1,9 +1,13 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { CATEGORIES } from '@vrelo/core';
+import { CATEGORIES, SECOND } from '@vrelo/core';
+import mapValues from 'es-toolkit/compat/mapValues';
 import { tapLightly } from '@/platform/haptics';
 import { Linking, Platform } from 'react-native';
 import { fetchPage } from '@/api/articles';
 import { fetchChangeList, fetchFrontPage } from '@/api/publicDocuments';
+import * as eventHooks from '@/hooks/events';
+import * as listHooks from '@/hooks/lists';
+import * as chipHooks from '@/hooks/chips';
 import { anArticle, aSource, NOW } from '../../../core/test/builders';
 import { App } from '../App';
 
@@ -20,6 +24,12 @@ async function open(link) {
   render(<App />);
   await screen.findByText(/^Story in/);
   resizePages(320);
+}
+
+async function visit(name) {
+  await userEvent.press(chip(name));
+  // Waking the page, settling and prefetching each wait for the one before.
+  for (let step = 0; step < 3; step++) await act(() => jest.advanceTimersByTimeAsync(SECOND));
 }
 
 function resizePages(width) {
@@ -50,6 +60,40 @@ it('opens vrelo://category/sport, and another link while running', async () => {
 
   expect(chip('Crime')).toBeSelected();
   expect(tapLightly).not.toHaveBeenCalled();
+});
+
+it('follows the same link again after the reader has chosen another chip', async () => {
+  await open('vrelo://category/sport');
+  await visit('Economy');
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: 'vrelo://category/sport' }));
+
+  expect(chip('Sport')).toBeSelected();
+});
+
+it('returns to a visited chip with one render of the screen and of two lists, and none of a card', async () => {
+  await open('vrelo://category/sport');
+  for (const name of ['Economy', 'Sport', 'Crime', 'Politics']) await visit(name);
+  // Each of these is called once in a render of its component.
+  const hooks = {
+    screens: jest.spyOn(chipHooks, 'useChosenChip'),
+    chipRows: jest.spyOn(listHooks, 'useUnseenChips'),
+    lists: jest.spyOn(listHooks, 'useNewsList'),
+    scrollers: jest.spyOn(listHooks, 'useScreensAhead'),
+    cards: jest.spyOn(eventHooks, 'useIsRead'),
+  };
+
+  await visit('Sport');
+
+  expect(screen.getByText('Story in sport')).toBeOnTheScreen();
+  expect(mapValues(hooks, ({ mock }) => mock.calls.length)).toEqual({
+    screens: 1,
+    chipRows: 1,
+    lists: 2,
+    scrollers: 0,
+    cards: 0,
+  });
 });
 
 it('answers a chip with a light haptic, and hides the page left behind from a screen reader', async () => {

@@ -5,6 +5,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { i18n } from '@/i18n/i18n';
 import {
   chipOrderOf,
@@ -14,7 +15,6 @@ import {
   MAX_OWN_CHIPS,
   pinChip,
   searchChip,
-  setLastChip,
   sourceChip,
   unpinChip,
   useOwnChips,
@@ -51,11 +51,10 @@ export function useChosenChip(order: readonly Chip[]): [Chip, (chip: Chip) => vo
   }
   if (!order.includes(chosen)) choose(usePreferences.getState().lastCategory);
 
-  useEffect(() => setLastChip(chosen), [chosen]);
-
   useEffect(() => {
-    // An own chip is nothing to link to: no other device has it.
-    const category = isCategory(chosen) ? chosen : undefined;
+    // Only a browser shows the address, and no other device has an own chip. Otherwise a followed
+    // link is forgotten, so that it works a second time.
+    const category = Platform.OS === 'web' && isCategory(chosen) ? chosen : undefined;
     if (address === category) return;
     const timer = setTimeout(() => navigation.setParams({ category }), ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);

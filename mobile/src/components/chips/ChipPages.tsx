@@ -1,10 +1,10 @@
-import { useMemo, type Ref } from 'react';
+import { memo, useEffect, useMemo, type Ref } from 'react';
 import type { NewsListHandle } from '@/components/feed/NewsList';
 import { useIsSavingData } from '@/hooks/device';
 import { useListPrefetch } from '@/hooks/lists';
 import { useAfterPaint, useSettled } from '@/hooks/time';
 import { chipList } from '@/lists/listKey';
-import type { Chip } from '@/store/chips';
+import { setLastChip, type Chip } from '@/store/chips';
 import { ChipPage } from './ChipPage';
 import { Pager } from './Pager';
 
@@ -20,11 +20,14 @@ interface ChipPagesProps {
   ref: Ref<NewsListHandle>;
 }
 
-export function ChipPages({ order, chosen, width, onChoose, ref }: ChipPagesProps) {
+export const ChipPages = memo(function ChipPages({ ref, ...props }: ChipPagesProps) {
+  const { order, chosen, width, onChoose } = props;
   // Drawing a page downloads its pictures.
   const drawsAhead = !useIsSavingData();
-  // Waking a page restyles all its rows, which can wait until the pager has shown them.
+  // Waking a page restyles all its rows, and every text hears of a changed preference. Both can
+  // wait until the pager has shown the page.
   const awake = useAfterPaint(chosen);
+  useEffect(() => setLastChip(awake), [awake]);
   const settled = useSettled(chosen);
   const neighbours = useMemo(() => neighboursOf(settled, order), [order, settled]);
   useListPrefetch(useMemo(() => neighbours.map(chipList), [neighbours]));
@@ -51,4 +54,4 @@ export function ChipPages({ order, chosen, width, onChoose, ref }: ChipPagesProp
       ))}
     </Pager>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -20,7 +20,8 @@ interface ChipRowProps {
   onChooseAgain: () => void;
 }
 
-export function ChipRow({ order, chosen, width, onChoose, onChooseAgain }: ChipRowProps) {
+export const ChipRow = memo(function ChipRow(props: ChipRowProps) {
+  const { order, chosen, width, onChoose, onChooseAgain } = props;
   const { t } = useTranslation('categories');
   const unseen = useUnseenChips();
   const { rowRef, contentRef, chipRef, centre } = useCentredChip(chosen, order, width);
@@ -33,11 +34,12 @@ export function ChipRow({ order, chosen, width, onChoose, onChooseAgain }: ChipR
   });
 
   const offset = useRef(0);
+  const contentWidth = useRef(0);
   const [goesOnLeft, setGoesOnLeft] = useState(false);
   const [goesOnRight, setGoesOnRight] = useState(false);
-  function markEnds(contentWidth: number) {
+  function markEnds() {
     setGoesOnLeft(offset.current > ROW_PADDING);
-    setGoesOnRight(contentWidth - width - offset.current > ROW_PADDING);
+    setGoesOnRight(contentWidth.current - width - offset.current > ROW_PADDING);
   }
 
   return (
@@ -48,13 +50,15 @@ export function ChipRow({ order, chosen, width, onChoose, onChooseAgain }: ChipR
         scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onContentSizeChange={(contentWidth) => {
+        onLayout={markEnds}
+        onContentSizeChange={(newWidth) => {
+          contentWidth.current = newWidth;
           centre();
-          markEnds(contentWidth);
+          markEnds();
         }}
         onScroll={({ nativeEvent }) => {
           offset.current = nativeEvent.contentOffset.x;
-          markEnds(nativeEvent.contentSize.width);
+          markEnds();
         }}
       >
         <View
@@ -81,10 +85,10 @@ export function ChipRow({ order, chosen, width, onChoose, onChooseAgain }: ChipR
       {goesOnRight && <MoreChipsMark towards="forward" />}
     </View>
   );
-}
+});
 
 /** A chip may end just at the screen's edge, and the row would then look complete. */
-function MoreChipsMark({ towards }: { towards: 'back' | 'forward' }) {
+const MoreChipsMark = memo(function MoreChipsMark({ towards }: { towards: 'back' | 'forward' }) {
   return (
     <View
       testID={`more-chips-${towards}`}
@@ -96,7 +100,7 @@ function MoreChipsMark({ towards }: { towards: 'back' | 'forward' }) {
       <Icon name={towards === 'back' ? 'chevron-back' : 'chevron-forward'} size={ROW_PADDING} />
     </View>
   );
-}
+});
 
 /** Keeps the chosen chip in the middle of its row. Give `chipRef` to that chip alone. */
 function useCentredChip(chosen: Chip, order: readonly Chip[], rowWidth: number) {

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 interface PagerProps {
@@ -39,6 +39,15 @@ export function Pager({ pageCount, pageWidth, index, onSwipe, children }: PagerP
     onSwipe(nearest);
   }
 
+  // The web snaps only to children, so each page has an empty one beneath it.
+  const stops = useMemo(
+    () =>
+      Array.from({ length: pageCount }, (_, stop) => (
+        <View key={stop} style={{ width: pageWidth }} />
+      )),
+    [pageCount, pageWidth],
+  );
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -54,10 +63,7 @@ export function Pager({ pageCount, pageWidth, index, onSwipe, children }: PagerP
       onContentSizeChange={align}
       onScroll={follow}
     >
-      {/* The web snaps only to children, so each page has an empty one beneath it. */}
-      {Array.from({ length: pageCount }, (_, stop) => (
-        <View key={stop} style={{ width: pageWidth }} />
-      ))}
+      {stops}
       <View className="absolute inset-y-0 right-0" style={{ width: pageCount * pageWidth }}>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -47,7 +48,8 @@ async function scrollToRow(scroller: FlashListRef<ListRow>, index: number, anima
   await scroller.scrollToIndex({ index: isOnFirstScreen ? 0 : index, animated });
 }
 
-export function NewsList({ listKey, emptyNotice, header, isActive = true, ref }: NewsListProps) {
+export const NewsList = memo(function NewsList({ ref, ...props }: NewsListProps) {
+  const { listKey, emptyNotice, header, isActive = true } = props;
   const isFocused = useIsFocused();
   const animated = !useReducedMotion();
   const list = useNewsList(listKey, isActive && isFocused);
@@ -135,6 +137,6 @@ export function NewsList({ listKey, emptyNotice, header, isActive = true, ref }:
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ touchesPassThrough: { pointerEvents: 'box-none' } });
