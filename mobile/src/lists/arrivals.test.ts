@@ -284,6 +284,14 @@ describe('the front page', () => {
     expect(server.requests).not.toContain('frontPage');
   });
 
+  test("takes the first card from a story that becomes the banner's", async () => {
+    const app = await launch(server);
+    const breaking = server.edit(rows[0].id, { isBreaking: true });
+    await pass(MINUTE);
+    expect(app.front().breaking).toEqual(breaking);
+    expect(app.front().topStories.slice(0, 2)).toEqual([rows[1], breaking]);
+  });
+
   test('holds the banner back until the reader returns to the top', async () => {
     const app = await launch(server);
     app.news.noteScroll('latest', false);

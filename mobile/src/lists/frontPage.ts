@@ -4,6 +4,7 @@ import {
   CATEGORIES,
   pickHome,
   pickMostReported,
+  storyIdOf,
   type Article,
   type Category,
   type FrontPage,
@@ -122,8 +123,11 @@ const showPicks = () => usePicks.setState(pick());
 /** Only at the top: whatever came or went further up would shift the rows being read. */
 export function showDuePicks(): void {
   if (!readingOf('latest').isAtTop) return;
-  if (usePicks.getState().waitsFor === 'top') usePicks.setState({ ...pick(), waitsFor: null });
-  else usePicks.setState({ breaking: pick().breaking });
+  const { waitsFor, topStories: shown } = usePicks.getState();
+  const { breaking, topStories } = pick();
+  const repeatsBanner = breaking && shown[0] && storyIdOf(shown[0]) === storyIdOf(breaking);
+  if (waitsFor === 'top') usePicks.setState({ breaking, topStories, waitsFor: null });
+  else usePicks.setState({ breaking, topStories: repeatsBanner ? topStories : shown });
 }
 
 onNewData(frontPageQuery, () => {
