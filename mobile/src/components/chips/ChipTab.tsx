@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TAB_ROLES, tabStop } from '@/components/ui/tabSemantics';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { PRESS_DELAY_MS } from '@/components/ui/Touchable';
 import { isSearchList } from '@/lists/listKey';
 import { useTextScale } from '@/platform/textScale';
 import { isCategory, useOwnChips, type Chip } from '@/store/chips';
@@ -50,14 +50,16 @@ export const ChipTab = memo(function ChipTab({
   const { t } = useTranslation('categories');
   const scale = useTextScale();
   const look = useChipLooks()(chip);
+  // Pressed, it only changes colour: dimming has a browser redo every drawn page's layers mid-tap.
   return (
-    <Touchable
+    <Pressable
       ref={ref}
       {...TAB_ROLES.tab}
       aria-label={hasNews ? t('withNews', { name: look.name }) : look.name}
       aria-selected={isChosen}
       {...tabStop(isChosen)}
-      className="min-h-touch justify-center rounded-full"
+      unstable_pressDelay={PRESS_DELAY_MS}
+      className="group min-h-touch justify-center rounded-full"
       onPress={() => onPress(chip)}
     >
       <ChipPill {...look} isFilled={isChosen}>
@@ -69,7 +71,7 @@ export const ChipTab = memo(function ChipTab({
           />
         )}
       </ChipPill>
-    </Touchable>
+    </Pressable>
   );
 });
 
@@ -84,7 +86,9 @@ export function ChipPill({ name, icon, tone, isFilled = false, children }: ChipP
     <View
       className={clsx(
         'max-w-[280px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-[7.5px]',
-        isFilled ? `bg-${tone} border-${tone}` : 'border-line bg-card',
+        isFilled
+          ? `bg-${tone} border-${tone} group-active:bg-muted`
+          : 'border-line bg-card group-active:bg-line',
       )}
     >
       <Icon name={icon} size={ICON_SIZE * scale} tone={isFilled ? 'on-accent' : tone} />

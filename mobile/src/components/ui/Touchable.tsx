@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useNewsText } from '@/hooks/theme';
 
 /** A scroll takes the touch within this time, and so dims no card. A quicker tap still shows. */
-const PRESS_DELAY_MS = 100;
+export const PRESS_DELAY_MS = 100;
 
 interface TouchableProps extends ComponentProps<typeof Pressable> {
   /**
