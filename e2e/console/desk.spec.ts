@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@vrelo/core';
-import { keepDoubts } from '../../backend/src/news/doubts';
+import { keepSuggestedLinks } from '../../backend/src/news/suggestedLinks';
 import { createTopic } from '../../backend/src/news/editTopics';
 import { addDevices } from '../../backend/src/push/test/devices';
 import { expectAccessible } from '../support/axe';
@@ -96,11 +96,11 @@ test('one click accepts a suggestion, or dismisses it for good', async ({ page }
   const [snow, derby, fair] = await publish([{ title: SNOW }, { title: DERBY }, { title: FAIR }]);
   await createTopic({ id: 'winter', title: 'Zima' }, [snow.id], Date.now());
   await createTopic({ id: 'league', title: 'Liga' }, [derby.id], Date.now());
-  const doubts = [
+  const suggestedLinks = [
     { kind: 'merge', id: 'league', topicId: 'winter', likelihood: 0.6 },
     { kind: 'join', id: fair.id, topicId: 'winter', likelihood: 0.5 },
   ];
-  await keepDoubts(doubts);
+  await keepSuggestedLinks(suggestedLinks);
   await openConsole(page);
   const suggestions = itemsOf(page, 'Suggestions');
   await expect(suggestions).toHaveText([/^One topic\?Liga.*Zima/, /^Part of.*sajam.*Zima/]);
@@ -111,7 +111,7 @@ test('one click accepts a suggestion, or dismisses it for good', async ({ page }
   await button(suggestions, 'Add to the topic').click();
   await expectToast(page, 'Added to the topic.');
 
-  await keepDoubts(doubts);
+  await keepSuggestedLinks(suggestedLinks);
   await page.reload();
   await expect(page.getByText('Nothing to decide.')).toBeVisible();
   await goTo(page, 'Topics');

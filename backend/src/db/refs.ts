@@ -21,7 +21,7 @@ export const refs = {
   tombstones: db.collection('tombstones'),
   sourceMemories: db.collection('sourceMemories'),
   manifest: db.doc('server/manifest'),
-  doubts: db.doc('server/doubts'),
+  suggestedLinks: db.doc('server/suggestedLinks'),
   badDocuments: db.collection('badDocuments'),
   pageQueue: db.doc('server/pageQueue'),
   devices: db.collection('devices'),

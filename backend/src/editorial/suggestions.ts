@@ -8,10 +8,14 @@ import {
 import { compact, groupBy, orderBy } from 'es-toolkit';
 import { parseDocuments } from '../db/badDocuments';
 import { refs } from '../db/refs';
-import { acceptDoubt, dismissDoubt, listDoubts } from '../news/doubts';
+import {
+  acceptSuggestedLink,
+  dismissSuggestedLink,
+  listSuggestedLinks,
+} from '../news/suggestedLinks';
 import { readRowsSince, readTopics } from '../news/readNews';
 import { rowOf } from '../news/shards/row';
-import type { Doubt } from '../topics/linkArticles';
+import type { SuggestedLink } from '../topics/linkArticles';
 import { RELATED_SIMILARITY, similarityTo } from '../topics/similarity';
 import { readTopicTitles } from './articles';
 import { tellFollowers } from './changeTopic';
@@ -28,7 +32,7 @@ async function readNewest(field: Grouping, id: string, count: number) {
   return parseDocuments((await newest.get()).docs, articleSchema);
 }
 
-async function suggestionOf({ kind, id, topicId }: Doubt): Promise<Suggestion | undefined> {
+async function suggestionOf({ kind, id, topicId }: SuggestedLink): Promise<Suggestion | undefined> {
   if (kind === 'merge') {
     const [topic, other] = await readTopics([topicId, id]);
     return topic && other && { kind, id, topic, other };
@@ -41,14 +45,14 @@ async function suggestionOf({ kind, id, topicId }: Doubt): Promise<Suggestion | 
 }
 
 export async function listSuggestions() {
-  const doubts = await listDoubts();
-  const suggestions = compact(await Promise.all(doubts.slice(0, SHOWN).map(suggestionOf)));
-  return { suggestions, count: doubts.length };
+  const suggestedLinks = await listSuggestedLinks();
+  const suggestions = compact(await Promise.all(suggestedLinks.slice(0, SHOWN).map(suggestionOf)));
+  return { suggestions, count: suggestedLinks.length };
 }
 
-export async function answerSuggestion({ isAccepted, ...doubt }: SuggestionAnswer, now: number) {
-  await (isAccepted ? acceptDoubt : dismissDoubt)(doubt, now);
-  if (isAccepted && doubt.kind === 'join') await tellFollowers(doubt.topicId, now);
+export async function answerSuggestion({ isAccepted, ...link }: SuggestionAnswer, now: number) {
+  await (isAccepted ? acceptSuggestedLink : dismissSuggestedLink)(link, now);
+  if (isAccepted && link.kind === 'join') await tellFollowers(link.topicId, now);
   return null;
 }
 

@@ -10,7 +10,7 @@ import { dataOf, expectConsistentNews, storedArticle, storedTopic } from '../../
 import { refs } from '../db/refs';
 import { articleTermsOf } from '../topics/articleTerms';
 import { linkArticles } from '../topics/linkArticles';
-import { acceptDoubt, dismissDoubt, listDoubts } from './doubts';
+import { acceptSuggestedLink, dismissSuggestedLink, listSuggestedLinks } from './suggestedLinks';
 import { editArticle, joinEvents, partReport, removeArticle } from './editArticles';
 import { addToTopic, mergeTopics, renameTopic, takeEventOutOfTopic } from './editTopics';
 import { storeDrafts } from './storeDrafts';
@@ -145,7 +145,7 @@ describe('two topics that turn out to be one matter', () => {
     expect(await storedTopic(topicId)).toMatchObject({ articleCount: 5, eventCount: 2 });
     const { changes } = await dataOf(refs.changeList);
     expect(changes.at(-1)).toMatchObject({ kind: 'updated', topicId });
-    expect(await listDoubts()).toEqual([]);
+    expect(await listSuggestedLinks()).toEqual([]);
     await expectConsistentNews(NOW);
   });
 
@@ -153,24 +153,24 @@ describe('two topics that turn out to be one matter', () => {
     await renameTopic(ids[named], 'Prvi snijeg', NOW);
     await nextReport();
     expect(await mergedInto()).toEqual([null, null]);
-    const doubts = await listDoubts();
-    expect(doubts).toMatchObject([{ kind: 'merge' }]);
+    const suggestedLinks = await listSuggestedLinks();
+    expect(suggestedLinks).toMatchObject([{ kind: 'merge' }]);
 
-    await acceptDoubt(doubts[0], NOW);
+    await acceptSuggestedLink(suggestedLinks[0], NOW);
     expect(await storedTopic(ids[named])).toMatchObject({ title: 'Prvi snijeg', articleCount: 5 });
-    expect(await listDoubts()).toEqual([]);
+    expect(await listSuggestedLinks()).toEqual([]);
   });
 
   test('are neither merged nor suggested once an editor has dismissed it', async () => {
-    await dismissDoubt({ id: ids[0], topicId: ids[1] }, NOW);
+    await dismissSuggestedLink({ id: ids[0], topicId: ids[1] }, NOW);
     await refs.manifest.delete();
     await nextReport();
     expect(await mergedInto()).toEqual([null, null]);
-    expect(await listDoubts()).toEqual([]);
+    expect(await listSuggestedLinks()).toEqual([]);
   });
 
   test.each([0, 1])('stay dismissed when number %i is merged into a third', async (merged) => {
-    await dismissDoubt({ id: ids[0], topicId: ids[1] }, NOW);
+    await dismissSuggestedLink({ id: ids[0], topicId: ids[1] }, NOW);
     const [thirdId] = await fieldOf(
       'topicId',
       await store(report('ice', 'una'), report('ice', 'drina')),

@@ -1,7 +1,7 @@
 import { mergeContent, mergeRepeats, type ArticleDraft } from '../feeds/draft';
 import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import { batchesOf } from './batches';
-import { editorChoicesOf, keepDoubts } from './doubts';
+import { editorChoicesOf, keepSuggestedLinks } from './suggestedLinks';
 import { mergeTopics } from './editTopics';
 import { contentHashOf, type Row } from './shards/row';
 import { isExpired, MissingError } from './stored';
@@ -37,7 +37,7 @@ export async function storeDrafts(
     // A long topic can take several writes to move.
     for (const [id, intoId] of result.links.merges)
       await mergeTopics(id, intoId, now).catch(unlessGone);
-    await keepDoubts(result.links.doubts);
+    await keepSuggestedLinks(result.links.suggestedLinks);
   }
 
   // Batched again by their stored times, which decide the shards and can be far from the feed's.

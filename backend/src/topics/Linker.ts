@@ -13,7 +13,7 @@ import {
 import { isCopy, isDailyColumn, mayStartTopic, verdictOf } from './rules';
 
 /** The likelihood that each step needs. docs/topics.md has what they give on labelled days. */
-const NEEDED = { fold: 0.56, unite: 0.64, doubt: 0.5 };
+const NEEDED = { fold: 0.56, unite: 0.64, suggest: 0.5 };
 
 /** Texts that share no more have only a person or a place in common, which is no matter. */
 const WORDS_IN_A_NAME = 2;
@@ -81,7 +81,7 @@ export class Linker {
   readonly storedTopics = new Map<string, Group>();
   /** The events that gained a report or a topic. */
   readonly changedEvents = new Set<Group>();
-  readonly doubts: { own: Group; other: Group; likelihood: number }[] = [];
+  readonly suggestedLinks: { own: Group; other: Group; likelihood: number }[] = [];
 
   constructor(
     private readonly news: RecentNews,
@@ -154,12 +154,12 @@ export class Linker {
       const own = event.whole;
       if (other.whole === own || (!canBeTopic(own) && !canBeTopic(other))) continue;
       const likelihood = this.#likelihoodOfOneMatter(arrival, other);
-      if (likelihood < NEEDED.doubt || this.areKeptApart(own, other)) {
+      if (likelihood < NEEDED.suggest || this.areKeptApart(own, other)) {
         if (++refusals === MOST_REFUSALS) break;
       } else if (likelihood >= neededToUnite(own, other) && this.#mayUnite(own, other)) {
         this.#unite([own, other], report);
       } else {
-        this.doubts.push({ own, other, likelihood });
+        this.suggestedLinks.push({ own, other, likelihood });
       }
     }
     if (!event.topicId && canBeTopic(event)) this.#unite([event], report);
@@ -174,7 +174,7 @@ export class Linker {
     const { report } = arrival;
     if (report.words.filter((word) => other.uses.has(word)).length <= WORDS_IN_A_NAME) return 0;
     const likelihood = this.#ask('sameMatter', arrival, other);
-    if (likelihood < NEEDED.doubt) return likelihood;
+    if (likelihood < NEEDED.suggest) return likelihood;
     const closest = membersOf(other, arrival)[0]?.report ?? report;
     if (isDailyColumn(report) || isDailyColumn(closest)) return 0;
     // The event's first report has its say, so that a vague headline cannot bridge two places.

@@ -99,7 +99,7 @@ describe('a topic', () => {
       topicIds: new Map([[stored.id, 'most']]),
       newTopicIds: [],
       merges: new Map(),
-      doubts: [],
+      suggestedLinks: [],
     });
   });
 
@@ -176,19 +176,19 @@ describe('two topics of one matter', () => {
       topicIds: new Map([['talks', 'large']]),
       merges: new Map([['small', 'large']]),
       newTopicIds: [],
-      doubts: [],
+      suggestedLinks: [],
     });
   });
 
-  test.each(['small', 'large'])('are only a doubt when an editor made the %s one', (id) => {
-    const { merges, doubts } = link({ topicIds: new Set([id]) });
+  test.each(['small', 'large'])('are only suggested when an editor made the %s one', (id) => {
+    const { merges, suggestedLinks } = link({ topicIds: new Set([id]) });
     expect(merges.size).toBe(0);
-    expect(doubts).toMatchObject([{ kind: 'merge', id: 'small', topicId: 'large' }]);
+    expect(suggestedLinks).toMatchObject([{ kind: 'merge', id: 'small', topicId: 'large' }]);
   });
 
-  test('stay apart, and are no doubt, once an editor has dismissed it', () => {
-    const { merges, doubts } = link({ dismissed: [{ id: 'large', topicId: 'small' }] });
-    expect([merges.size, doubts]).toEqual([0, []]);
+  test('stay apart, and are not suggested, once an editor has dismissed it', () => {
+    const { merges, suggestedLinks } = link({ dismissed: [{ id: 'large', topicId: 'small' }] });
+    expect([merges.size, suggestedLinks]).toEqual([0, []]);
   });
 
   test('keep the id that another dismissal names', () => {
@@ -215,7 +215,7 @@ describe('an event that an editor kept out of a topic', () => {
     ]);
   });
 
-  test('by dismissing a doubt stays out, also once it has a topic of its own', () => {
+  test('by dismissing a suggestion stays out, also once it has a topic of its own', () => {
     const loose = strike('talks', 26);
     const dismissed = choices({ dismissed: [{ id: loose.id, topicId: 'strike' }] });
     const rows = [27, 28].reduce(

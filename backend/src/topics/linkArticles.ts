@@ -9,7 +9,7 @@ export { LINK_WINDOW } from './RecentNews';
 export type { EditorChoices, FreshRow, StoredRow };
 
 /** A link that was not sure enough to make, or that only an editor may make. */
-export interface Doubt {
+export interface SuggestedLink {
   readonly kind: 'merge' | 'join';
   /** The topic that may merge, or the loose event that may join. */
   readonly id: string;
@@ -26,25 +26,30 @@ export interface Links {
   /** For each stored topic that merges, the stored topic that it ends in. */
   readonly merges: ReadonlyMap<string, string>;
   /** The likeliest first. */
-  readonly doubts: readonly Doubt[];
+  readonly suggestedLinks: readonly SuggestedLink[];
 }
 
 const topicIdsOf = (groups: Iterable<Group>) =>
   new Map([...groups].filter((it) => it.whole !== it).map(({ id, whole }) => [id, whole.id]));
 
-/** Later articles of the run may have settled a doubt, or moved its two sides into topics. */
-function openDoubtsOf(linker: Linker): Doubt[] {
-  const doubts = linker.doubts.flatMap(({ own, other, likelihood }): Doubt[] => {
-    const [group, topic] = sortBy(
-      [own.whole, other.whole],
-      ['kind', (it) => it.reports.length, 'id'],
-    );
-    if (!group || topic?.kind !== 'topic') return [];
-    if (group === topic || linker.areKeptApart(group, topic)) return [];
-    const kind = group.kind === 'topic' ? 'merge' : 'join';
-    return [{ kind, id: group.id, topicId: topic.id, likelihood }];
-  });
-  return uniqBy(orderBy(doubts, ['likelihood'], ['desc']), ({ id, topicId }) => `${id} ${topicId}`);
+/** Later articles of the run may have settled a suggestion, or moved its two sides into topics. */
+function openSuggestedLinksOf(linker: Linker): SuggestedLink[] {
+  const suggestedLinks = linker.suggestedLinks.flatMap(
+    ({ own, other, likelihood }): SuggestedLink[] => {
+      const [group, topic] = sortBy(
+        [own.whole, other.whole],
+        ['kind', (it) => it.reports.length, 'id'],
+      );
+      if (!group || topic?.kind !== 'topic') return [];
+      if (group === topic || linker.areKeptApart(group, topic)) return [];
+      const kind = group.kind === 'topic' ? 'merge' : 'join';
+      return [{ kind, id: group.id, topicId: topic.id, likelihood }];
+    },
+  );
+  return uniqBy(
+    orderBy(suggestedLinks, ['likelihood'], ['desc']),
+    ({ id, topicId }) => `${id} ${topicId}`,
+  );
 }
 
 /**
@@ -67,6 +72,6 @@ export function linkArticles(
     topicIds,
     newTopicIds: uniq([...topicIds.values()]).filter((id) => !linker.storedTopics.has(id)),
     merges: topicIdsOf(linker.storedTopics.values()),
-    doubts: openDoubtsOf(linker),
+    suggestedLinks: openSuggestedLinksOf(linker),
   };
 }

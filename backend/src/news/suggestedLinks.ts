@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { db } from '../db/firestore';
 import { pack, unpack } from '../db/packed';
 import { refs } from '../db/refs';
-import { LINK_WINDOW, type Doubt } from '../topics/linkArticles';
+import { LINK_WINDOW, type SuggestedLink } from '../topics/linkArticles';
 import { addToTopic, keepOut, mergeTopics } from './editTopics';
 import { readRowsSince } from './readNews';
 import { readManifest, type Manifest } from './shards/manifest';
@@ -21,7 +21,7 @@ const doubtsSchema = z.array(
 );
 
 /** `id` is a topic to merge into `topicId`, or an event to join it. */
-type Pair = Pick<Doubt, 'id' | 'topicId'>;
+type Pair = Pick<SuggestedLink, 'id' | 'topicId'>;
 
 /** A merge is the same question whichever way it is put. */
 const keyOf = ({ id, topicId }: Pair) => [id, topicId].sort().join();
@@ -39,20 +39,20 @@ export function editorChoicesOf({ topicChoices }: Manifest) {
 }
 
 /** The latest first. They are only suggestions, so a damaged document starts again empty. */
-async function readDoubts(): Promise<Doubt[]> {
-  const snapshot = await refs.doubts.get();
+async function readSuggestedLinks(): Promise<SuggestedLink[]> {
+  const snapshot = await refs.suggestedLinks.get();
   return attempt(() => unpack(snapshot, doubtsSchema))[1] ?? [];
 }
 
-export async function keepDoubts(raised: readonly Doubt[]): Promise<void> {
+export async function keepSuggestedLinks(raised: readonly SuggestedLink[]): Promise<void> {
   if (raised.length === 0) return;
-  const doubts = uniqBy([...raised, ...(await readDoubts())], keyOf);
-  await refs.doubts.set(pack(doubts.slice(0, DOUBTS_KEPT)));
+  const suggestedLinks = uniqBy([...raised, ...(await readSuggestedLinks())], keyOf);
+  await refs.suggestedLinks.set(pack(suggestedLinks.slice(0, DOUBTS_KEPT)));
 }
 
 /** What the linker was unsure of and nobody has decided since, the likeliest first. */
-export async function listDoubts(): Promise<Doubt[]> {
-  const [doubts, manifest] = await Promise.all([readDoubts(), readManifest(db)]);
+export async function listSuggestedLinks(): Promise<SuggestedLink[]> {
+  const [suggestedLinks, manifest] = await Promise.all([readSuggestedLinks(), readManifest(db)]);
   const newest = manifest?.shards.at(-1)?.newest;
   if (!manifest || newest === undefined) return [];
   const rows = await readRowsSince(newest - LINK_WINDOW);
@@ -60,15 +60,18 @@ export async function listDoubts(): Promise<Doubt[]> {
   const loose = rows.filter(({ topicId, isKeptApart }) => topicId === null && !isKeptApart);
   const looseIds = new Set(loose.map(({ eventId }) => eventId));
   const dismissed = new Set(editorChoicesOf(manifest).dismissed.map(keyOf));
-  const isOpen = (doubt: Doubt) =>
-    topicIds.has(doubt.topicId) &&
-    (doubt.kind === 'merge' ? topicIds : looseIds).has(doubt.id) &&
-    !dismissed.has(keyOf(doubt));
-  return orderBy(doubts.filter(isOpen), ['likelihood'], ['desc']);
+  const isOpen = (link: SuggestedLink) =>
+    topicIds.has(link.topicId) &&
+    (link.kind === 'merge' ? topicIds : looseIds).has(link.id) &&
+    !dismissed.has(keyOf(link));
+  return orderBy(suggestedLinks.filter(isOpen), ['likelihood'], ['desc']);
 }
 
-export async function acceptDoubt(doubt: Omit<Doubt, 'likelihood'>, now: number): Promise<void> {
-  const { kind, id, topicId } = doubt;
+export async function acceptSuggestedLink(
+  link: Omit<SuggestedLink, 'likelihood'>,
+  now: number,
+): Promise<void> {
+  const { kind, id, topicId } = link;
   if (kind === 'join') {
     const { docs } = await refs.articles.where('eventId', '==', id).select().limit(1).get();
     return addToTopic(
@@ -86,6 +89,6 @@ export async function acceptDoubt(doubt: Omit<Doubt, 'likelihood'>, now: number)
 }
 
 /** For good: the linker neither does it nor asks again. */
-export async function dismissDoubt({ id, topicId }: Pair, now: number): Promise<void> {
+export async function dismissSuggestedLink({ id, topicId }: Pair, now: number): Promise<void> {
   await writeNews(now, (edit) => keepOut(edit, topicId, [id]));
 }
