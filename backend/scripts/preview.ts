@@ -5,16 +5,18 @@ import { categoriseFeed } from '../src/feeds/readFeed';
 import { FeedError } from '../src/http/FeedError';
 import { articlesOf, asJsonLines, asReport } from './preview/output';
 import { parseOptions, USAGE, type PreviewOptions } from './preview/options';
-import { readSource, type SourceFeed } from './preview/readSource';
+import { isUrl, readSource, type SourceFeed } from './preview/readSource';
 import { startLinker } from './preview/startLinker';
 
-const PARALLEL_READS = 8;
+const DOWNLOADS_AT_ONCE = 8;
+/** With more, they would all be parsed before the first reached the linker. */
+const FILES_AT_ONCE = 2;
 
 async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void> {
   const linker = startLinker();
   const sources = [];
   const attempts = pMapIterable(addresses, (address) => tryToRead(address, now), {
-    concurrency: PARALLEL_READS,
+    concurrency: addresses.some(isUrl) ? DOWNLOADS_AT_ONCE : FILES_AT_ONCE,
   });
   for await (const source of attempts) {
     if (!source) continue;
@@ -29,7 +31,7 @@ async function preview({ addresses, asJson, now }: PreviewOptions): Promise<void
     ...categoriseFeed(feed, context),
   }));
   const drafts = mergeRepeats(readings.flatMap((reading) => reading.drafts));
-  const articles = articlesOf(drafts, await grouping, now);
+  const articles = await articlesOf(drafts, grouping, now);
   Readable.from(asJson ? asJsonLines(articles) : asReport(readings, articles)).pipe(process.stdout);
 }
 

@@ -1,5 +1,6 @@
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import { oldestFirst } from '@vrelo/core';
+import { groupBy } from 'es-toolkit';
 import { Linker } from '../../src/topics/Linker';
 import { judgeBy, REGRESSIONS, VOCABULARY } from '../../src/topics/model';
 import { RecentNews, type FreshRow, type Report } from '../../src/topics/RecentNews';
@@ -13,9 +14,12 @@ function linkAll(): Grouping {
   const linker = new Linker(news, judgeBy(REGRESSIONS));
   const sorted = [...reports.values()].sort(oldestFirst);
   for (const report of sorted) linker.link(report);
-  return new Map(
-    sorted.map(({ id, event }) => [id, { eventId: event.id, topicId: event.topicId }]),
-  );
+  return Object.values(groupBy(sorted, ({ event }) => event.whole.id)).map((story) => ({
+    topicId: story[0]?.event.topicId ?? null,
+    events: Object.values(groupBy(story, ({ event }) => event.id)).map((it) =>
+      it.map(({ id }) => id),
+    ),
+  }));
 }
 
 fromStemmer.on('message', (rows: FreshRow[] | 'end') => {

@@ -1,5 +1,5 @@
 import { HOME_TIME_ZONE, importanceOf, type Article } from '@vrelo/core';
-import { groupBy, mapValues, uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { eventCategoryOf } from '../../src/categories/categorise';
 import type { ArticleDraft } from '../../src/feeds/draft';
 import type { FeedReading } from '../../src/feeds/readFeed';
@@ -14,51 +14,57 @@ export interface PreviewArticle extends Omit<
   ingestedAt: string;
 }
 
-/** The articles that one ingestion run would put into an empty database. */
-export function articlesOf(
-  drafts: readonly ArticleDraft[],
-  grouping: Grouping,
-  now: number,
-): PreviewArticle[] {
-  const linked = drafts.map((draft) => {
-    const { eventId = draft.id, topicId = null } = grouping.get(draft.id) ?? {};
-    return { draft, eventId, topicId };
-  });
-  const categories = mapValues(
-    groupBy(linked, ({ eventId }) => eventId),
-    (reports) => eventCategoryOf(reports.map(({ draft }) => draft.categoryScores ?? [])),
-  );
-  const sourceCounts = mapValues(
-    groupBy(linked, ({ topicId }) => topicId ?? ''),
-    (members) => uniqBy(members, ({ draft }) => draft.sourceId).length,
-  );
+function unlinkedArticleOf(draft: ArticleDraft, ingestedAt: string): PreviewArticle {
+  const { id, url, sourceId, title, summary, imageUrl, videoUrl, category, publishedAt } = draft;
+  return {
+    id,
+    url,
+    sourceId,
+    title,
+    summary,
+    imageUrl,
+    videoUrl,
+    category,
+    eventId: id,
+    topicId: null,
+    isBreaking: false,
+    isTop: false,
+    importance: 0,
+    publishedAt: new Date(publishedAt).toISOString(),
+    ingestedAt,
+  };
+}
 
+/** The articles that one ingestion run would put into an empty database. */
+export async function articlesOf(
+  drafts: readonly ArticleDraft[],
+  grouping: Promise<Grouping>,
+  now: number,
+): Promise<PreviewArticle[]> {
   const ingestedAt = new Date(now).toISOString();
-  return linked.map(({ draft, eventId, topicId }) => {
-    const { id, url, sourceId, title, summary, imageUrl, videoUrl, publishedAt } = draft;
-    const sourceCount = (topicId && sourceCounts[topicId]) || 1;
-    const importance = importanceOf(
-      { isBreaking: false, isTop: false, sourceCount, publishedAt },
-      now,
-    );
-    return {
-      id,
-      url,
-      sourceId,
-      title,
-      summary,
-      imageUrl,
-      videoUrl,
-      category: categories[eventId] ?? draft.category,
-      eventId,
-      topicId,
-      isBreaking: false,
-      isTop: false,
-      importance,
-      publishedAt: new Date(publishedAt).toISOString(),
-      ingestedAt,
-    };
-  });
+  const all = drafts.map((draft) => ({ draft, article: unlinkedArticleOf(draft, ingestedAt) }));
+  const byId = new Map(all.map((it) => [it.draft.id, it]));
+
+  for (const { topicId, events } of await grouping) {
+    const reportsByEvent = events.map((ids) => compact(ids.map((id) => byId.get(id))));
+    const sources = uniqBy(reportsByEvent.flat(), ({ draft }) => draft.sourceId);
+    const sourceCount = topicId ? sources.length : 1;
+    for (const reports of reportsByEvent) {
+      const category = eventCategoryOf(reports.map(({ draft }) => draft.categoryScores ?? []));
+      const eventId = reports[0]?.draft.id;
+      for (const { draft, article } of reports) {
+        const { publishedAt } = draft;
+        const facts = { isBreaking: false, isTop: false, sourceCount, publishedAt };
+        Object.assign(article, {
+          category,
+          eventId,
+          topicId,
+          importance: importanceOf(facts, now),
+        });
+      }
+    }
+  }
+  return all.map(({ article }) => article);
 }
 
 const LINES_PER_WRITE = 50;

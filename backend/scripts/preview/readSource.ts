@@ -10,7 +10,7 @@ import { catalogueEntryOn } from '../../src/sources/catalogue';
 const ID_MAX_LENGTH = 64;
 const FILE_CHUNK_BYTES = 1024 * 1024;
 
-const isUrl = (address: string) => /^https?:/i.test(address);
+export const isUrl = (address: string) => /^https?:/i.test(address);
 
 export interface SourceFeed {
   address: string;

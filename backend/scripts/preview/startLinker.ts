@@ -1,10 +1,9 @@
 import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
-import type { Article } from '@vrelo/core';
 import { mergeInto } from '../../src/feeds/draft';
 import type { CleanItem } from '../../src/feeds/readFeed';
 
-/** By the articles' ids. */
-export type Grouping = ReadonlyMap<string, Pick<Article, 'eventId' | 'topicId'>>;
+/** Each story's events, as their reports' ids. The first is also the event's. */
+export type Grouping = { topicId: string | null; events: string[][] }[];
 export type ArticleText = Pick<CleanItem, 'id' | 'sourceId' | 'publishedAt' | 'title' | 'summary'>;
 
 interface Linker {

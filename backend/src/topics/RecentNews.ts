@@ -1,5 +1,4 @@
 import { DAY, TOPIC_LINK_WINDOW } from '@vrelo/core';
-import { compact } from 'es-toolkit';
 import type { ArticleTerms } from './articleTerms';
 import { Group } from './Group';
 import { keyOf, mayBeName, splitStems, type DetailKind, type Key } from './keys';
@@ -155,11 +154,12 @@ export class RecentNews {
     };
 
     const titleSquare = this.#share(title, TITLE_WEIGHT, met);
-    const lookalikes = compact(
-      met
-        .filter((place) => (shared[place] ?? 0) >= LOOKALIKE_SHARE * titleSquare)
-        .map((place) => reportWithin(TOPIC_LINK_WINDOW, place)),
-    );
+    const lookalikes = [];
+    for (const place of met) {
+      const isAlike = (shared[place] ?? 0) >= LOOKALIKE_SHARE * titleSquare;
+      const other = isAlike && reportWithin(TOPIC_LINK_WINDOW, place);
+      if (other) lookalikes.push(other);
+    }
 
     const length = Math.sqrt(titleSquare + this.#share(words.slice(title.length), 1, met));
     const neighbours = [];
