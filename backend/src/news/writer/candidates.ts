@@ -26,6 +26,8 @@ const CARDS_PER_STORY = 4;
 const RUNNERS_UP = 20;
 /** A phone ranks the page again as it ages. */
 const LATER = [HOUR, 3 * HOUR, 6 * HOUR];
+/** No story further down is likely to reach the top ten by ageing better. */
+const STORIES_RANKED_AGAIN = 300;
 const SPARES_PER_READ = 4;
 
 type Contender = Row & Rankable;
@@ -63,8 +65,10 @@ export function pickCandidates(contenders: readonly Contender[], now: number): P
   const ranked = rankStories(contenders, now);
   const top = ranked.slice(0, TOP_STORY_COUNT);
   const next = ranked.slice(TOP_STORY_COUNT, TOP_STORY_COUNT + RUNNERS_UP);
+  const leadingIds = new Set(ranked.slice(0, STORIES_RANKED_AGAIN).map(storyIdOf));
+  const leading = contenders.filter((it) => leadingIds.has(storyIdOf(it)));
   const later = LATER.flatMap((delay) =>
-    rankStories(contenders, now + delay)
+    rankStories(leading, now + delay)
       .slice(0, TOP_STORY_COUNT)
       .map(
         (card) =>
@@ -81,7 +85,7 @@ export function pickCandidates(contenders: readonly Contender[], now: number): P
     ...choice(3, top),
     ...choice(0, next),
     // The digest fills a quiet day with further articles of the same stories.
-    ...rankByImportance(contenders, now).slice(0, DIGEST_MIN_ARTICLES),
+    ...rankByImportance(leading, now).slice(0, DIGEST_MIN_ARTICLES),
   ];
   return uniq([...needed, ...spares]).map((card) => {
     const place = typicalOf(card.eventId).indexOf(card);
