@@ -47,6 +47,15 @@ it("takes a description that different articles share for the portal's motto", a
   expect(Object.values(contents)).toMatchObject([{ summary: '' }, { summary: '' }]);
 });
 
+it.each([
+  ['Najnovije vijesti iz BiH, regije i svijeta.', false],
+  ['Први информативни портал у Крајини.', false],
+  ['Dobre vijesti za vozače: most je otvoren.', true],
+])('on a page read alone, "%s" is a summary: %s', async (description, isSummary) => {
+  const { contents } = await visit({ '/a': pageWith(description, '/most.jpg') });
+  expect(contents['/a'].summary).toBe(isSummary ? description : '');
+});
+
 it.each(['*', 'vrelo'])(
   'asks for nothing that robots.txt denies to %s, redirected or not',
   async (name) => {

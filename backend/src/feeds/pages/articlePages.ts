@@ -1,6 +1,8 @@
-import { isSameSite, SECOND } from '@vrelo/core';
-import { delay, memoize } from 'es-toolkit';
+import { isSameSite, SECOND, SUMMARY_MAX_LENGTH } from '@vrelo/core';
+import { delay, intersection, memoize } from 'es-toolkit';
 import { FeedError } from '../../http/FeedError';
+import { foldText } from '../../text/fold';
+import { stemsOf } from '../../text/stem';
 import type { ArticleDraft } from '../draft';
 import { bestPicture } from '../media/chooseMedia';
 import { isGarbled } from '../parse/decode';
@@ -18,6 +20,7 @@ const PAGE_DEADLINE = 8 * SECOND;
 /** What a portal gives every article that has no picture. */
 const STAND_IN_PICTURE =
   /\/(?:[a-z]+[-_])?(?:logo|default|placeholder|no-?image)(?:[-_][a-z]+)?\.\w+$/i;
+const MOTTO_WORD = /\b(?:v(?:ij)?esti|novosti|portal|informativni)\b/;
 const TOO_BUSY = /^HTTP (?:429|503)$/;
 
 export type ArticlePage = Pick<ArticleDraft, 'id' | 'url' | 'title'>;
@@ -105,12 +108,19 @@ function openGraphOf(head: PageHead | null) {
   };
 }
 
+/** A portal's motto stands in for the description of every article that has none. */
+function hasMotto({ title, description }: VisitedPage, pages: readonly VisitedPage[]): boolean {
+  if (pages.some((it) => it.description === description && it.title !== title)) return true;
+  const start = description.slice(0, SUMMARY_MAX_LENGTH);
+  const shared = intersection(stemsOf(title), stemsOf(start));
+  return MOTTO_WORD.test(foldText(start)) && shared.every((stem) => stem.length <= 3);
+}
+
 function contentsOf(pages: readonly VisitedPage[]): Map<string, PageContent> {
   const cut = cutAtFeedLimit(pages.map(({ description }) => description));
-  const contents = pages.map(({ id, title, description, imageUrl }) => {
-    // A portal's motto stands in for the description of every article that has none.
-    const isMotto = pages.some((it) => it.description === description && it.title !== title);
-    const text = isMotto ? '' : readHtml(description).text;
+  const contents = pages.map((page) => {
+    const { id, title, description, imageUrl } = page;
+    const text = hasMotto(page, pages) ? '' : readHtml(description).text;
     return [id, { summary: cleanSummary(text, title, cut.has(description)), imageUrl }] as const;
   });
   return new Map(contents);
