@@ -1,11 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { processColor, View } from 'react-native';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { ChipTab } from '@/components/chips/ChipTab';
 import { Button } from '@/components/ui/Button';
+import '@/i18n/i18n';
 import { FONTS, PALETTES, RADII, TINT_OPACITY } from './tokens';
 
 const APP_DIR = join(__dirname, '../..');
@@ -77,4 +79,15 @@ it('draws a button, and shows that it is pressed', () => {
 
   fireEvent(button, 'pressOut');
   expect(button.props.style.transform).toBeUndefined();
+});
+
+it('greys a chip while it is pressed', async () => {
+  act(() => colorScheme.set('light'));
+  const ground = () => processColor(screen.toJSON().children[0].props.style.backgroundColor);
+  const onPress = jest.fn(ground);
+  render(<ChipTab chip="sport" isChosen={false} hasNews={false} onPress={onPress} />);
+
+  await userEvent.longPress(screen.getByLabelText('Sport'));
+  expect(onPress).toHaveReturnedWith(processColor(PALETTES.light.line));
+  await waitFor(() => expect(ground()).toBe(processColor(PALETTES.light.card)));
 });

@@ -59,36 +59,40 @@ export const ChipTab = memo(function ChipTab({
       aria-selected={isChosen}
       {...tabStop(isChosen)}
       unstable_pressDelay={PRESS_DELAY_MS}
-      className="group min-h-touch justify-center rounded-full"
+      className="min-h-touch justify-center rounded-full"
       onPress={() => onPress(chip)}
     >
-      <ChipPill {...look} isFilled={isChosen}>
-        {hasNews && (
-          <View
-            testID="news-dot"
-            className="aspect-square rounded-full bg-accent"
-            style={{ width: DOT_SIZE * scale }}
-          />
-        )}
-      </ChipPill>
+      {({ pressed }) => (
+        <ChipPill {...look} isFilled={isChosen} isPressed={pressed}>
+          {hasNews && (
+            <View
+              testID="news-dot"
+              className="aspect-square rounded-full bg-accent"
+              style={{ width: DOT_SIZE * scale }}
+            />
+          )}
+        </ChipPill>
+      )}
     </Pressable>
   );
 });
 
 interface ChipPillProps extends ChipLook {
   isFilled?: boolean;
+  isPressed?: boolean;
   children?: ReactNode;
 }
 
-export function ChipPill({ name, icon, tone, isFilled = false, children }: ChipPillProps) {
+export function ChipPill({ name, icon, tone, isFilled, isPressed, children }: ChipPillProps) {
+  const grounds = isFilled ? { idle: tone, pressed: 'muted' } : { idle: 'card', pressed: 'line' };
+  const ground = isPressed ? grounds.pressed : grounds.idle;
   const scale = useTextScale();
   return (
     <View
       className={clsx(
         'max-w-[280px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-[7.5px]',
-        isFilled
-          ? `bg-${tone} border-${tone} group-active:bg-muted`
-          : 'border-line bg-card group-active:bg-line',
+        isFilled ? `border-${tone}` : 'border-line',
+        `bg-${ground}`,
       )}
     >
       <Icon name={icon} size={ICON_SIZE * scale} tone={isFilled ? 'on-accent' : tone} />
