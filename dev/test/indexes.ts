@@ -1,4 +1,4 @@
-import declared from '../../firestore.indexes.json' with { type: 'json' };
+import { INDEXES } from '../../backend/scripts/doctor/indexes';
 import { loopbackOrigin, PROJECT_ID } from '../stack/project';
 
 function describeIndex({ collectionGroup, queryScope = 'COLLECTION', fields }) {
@@ -8,11 +8,7 @@ function describeIndex({ collectionGroup, queryScope = 'COLLECTION', fields }) {
   return `${queryScope} ${collectionGroup} (${parts.join(', ')})`;
 }
 
-const singleFieldIndexes = declared.fieldOverrides.flatMap(
-  ({ collectionGroup, fieldPath, indexes }) =>
-    indexes.map((index) => ({ ...index, collectionGroup, fields: [{ ...index, fieldPath }] })),
-);
-const declaredIndexes = new Set([...declared.indexes, ...singleFieldIndexes].map(describeIndex));
+const declaredIndexes = new Set(INDEXES.map(describeIndex));
 
 /** The emulator enforces no index, but it lists those that the queries run so far would need. */
 export async function missingIndexes({ ports }, projectId = PROJECT_ID) {

@@ -3,13 +3,13 @@ import { attemptAsync, compact, uniq } from 'es-toolkit';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import * as lite from 'firebase/firestore/lite';
 import { GrpcStatus, type Query } from 'firebase-admin/firestore';
-import * as z from 'zod';
-import declared from '../../../firestore.indexes.json' with { type: 'json' };
+import type * as z from 'zod';
 import { listBadDocuments, parseDocument } from '../../src/db/badDocuments';
 import { db } from '../../src/db/firestore';
 import { refs } from '../../src/db/refs';
 import { selfCheckContract } from '../../src/doctor/selfCheck';
 import type { Client } from './client';
+import { INDEXES, type Index } from './indexes';
 
 const { FUNCTIONS_REGION, MINUTE, PATHS } = core;
 
@@ -115,24 +115,8 @@ const checkLists: Check = async (client) => {
   return finding('a reader gets the front page and the articles.', await Promise.all(faults));
 };
 
-const indexedFieldSchema = z.object({ fieldPath: z.string(), order: z.string().optional() });
-const indexSchema = z.object({
-  collectionGroup: z.string(),
-  queryScope: z.string(),
-  fields: z.array(indexedFieldSchema),
-});
-
-const INDEXES = z
-  .array(indexSchema)
-  .parse([
-    ...declared.indexes,
-    ...declared.fieldOverrides.flatMap(({ indexes, ...field }) =>
-      indexes.map((index: object) => ({ ...field, ...index, fields: [{ ...field, ...index }] })),
-    ),
-  ]);
-
 /** A query that only this index can answer. A field with no order is an array's. */
-function queryNeeding({ collectionGroup, queryScope, fields }: z.infer<typeof indexSchema>) {
+function queryNeeding({ collectionGroup, queryScope, fields }: Index) {
   return fields.reduce<Query>(
     (query, { fieldPath, order }) =>
       order
