@@ -55,8 +55,7 @@ export function mergeInto<Draft extends Identified>(seen: Map<string, Draft>, dr
   const known = names.map((name) => seen.get(name)).find(Boolean);
   const first = known && seen.get(known.id);
   const merged = first ? { ...first, ...mergeContent(first, draft) } : draft;
-  if (first) names.push(first.id);
-  for (const name of names) seen.set(name, merged);
+  for (const name of [merged.id, ...names]) seen.set(name, merged);
   return merged;
 }
 
