@@ -7,14 +7,14 @@ import { Sheet } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-export interface FilterChoiceProps {
+interface FilterChoiceProps {
   label: string;
   symbol: ReactNode;
   isChosen: boolean;
   onPress: () => void;
 }
 
-export function FilterChoice({ label, symbol, isChosen, onPress }: FilterChoiceProps) {
+function FilterChoice({ label, symbol, isChosen, onPress }: FilterChoiceProps) {
   return (
     <Touchable
       role="radio"
