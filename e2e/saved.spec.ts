@@ -91,7 +91,7 @@ test('a long swipe removes a save, and undo puts it back in its place', async ({
   const expectClosed = (title) =>
     expect.poll(async () => (await headline(page, title).boundingBox()).x).toBe(x);
 
-  await drag(page, { x: 250, y }, { x: 200, y }, { holdMs: 100 });
+  await drag(page, { x: 250, y }, { x: 200, y });
   await expectClosed('Vijest 1');
   await drag(page, { x: 250, y }, { x: 60, y });
   await expectSaved(page, ['Vijest 3', 'Vijest 2']);
@@ -99,6 +99,8 @@ test('a long swipe removes a save, and undo puts it back in its place', async ({
   await expectSaved(page, all);
   for (const title of all) await expectClosed(title);
 
+  // The list takes no touch for a moment after a removal, and only a locator waits that out.
+  await headline(page, 'Vijest 1').hover();
   await page.mouse.move(250, y);
   await page.mouse.down();
   await page.mouse.move(60, y, { steps: 12 });
