@@ -79,6 +79,25 @@ it('reaches every other device when one has lost its language', async () => {
   expect(await listBadDocuments()).toMatchObject([{ path: damaged.ref.path }]);
 });
 
+it.each([
+  ['damaged', (ref) => ref.update({ status: 'poslano' })],
+  ['emptied', (ref) => ref.set({})],
+  ['deleted', (ref) => ref.delete()],
+])(
+  "reaches those who missed an article although its first send's record was %s",
+  async (_, damage) => {
+    const [id] = await storeArticles(1);
+    const sender = aSender();
+    const sendTo = (token) => register({ token }).then(() => send(id, sender));
+    const first = await sendTo('a');
+    await sendTo('b');
+    await damage(refs.pushes.doc(first.id));
+
+    expect(await sendTo('c')).toMatchObject({ recipients: 1, heldBack: { alreadySent: 2 } });
+    expect(sender.tokens()).toEqual(['a', 'b', 'c']);
+  },
+);
+
 it('sends once when several editors click at the same moment', async () => {
   const [id] = await storeArticles(1);
   const tokens = await addDevices(5, {}, NOW);

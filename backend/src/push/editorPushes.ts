@@ -11,7 +11,7 @@ import {
   type PushRefusal,
 } from '@vrelo/core';
 import { delay, maxBy, sum } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { parseDocument, parseDocuments } from '../db/badDocuments';
 import { inPages, inTransaction } from '../db/firestore';
@@ -49,9 +49,10 @@ async function requirePushable(articleId: string, now: number): Promise<SourcedA
   return article;
 }
 
-async function readSendsOf(articleId: string): Promise<PushRecord[]> {
-  const { docs } = await refs.pushes.where('articleId', '==', articleId).get();
-  return (await parseDocuments(docs, pushRecordSchema)).filter(({ kind }) => kind === 'breaking');
+/** Their ids are the article's and a number, by which a damaged one is found too. */
+async function readSendsOf(articleId: string) {
+  const byId = refs.pushes.orderBy(FieldPath.documentId());
+  return (await byId.startAt(`${articleId}.`).endAt(`${articleId}.~`).get()).docs;
 }
 
 /** Gives the judge for the article as it is at any moment of a send. */
@@ -121,11 +122,13 @@ function nobodyToReach(heldBack: HeldBack): Refusal {
 /** An article can be pushed again, to the devices that missed it. That replaces a paused send. */
 async function openRecord(order: PushOrder, now: number): Promise<PushRecord> {
   const [earlier, audience] = await Promise.all([readSendsOf(order.articleId), countAudience()]);
-  const unfinished = earlier.filter(({ status }) => status === 'sending');
+  const records = await parseDocuments(earlier, pushRecordSchema);
+  const unfinished = records.filter(({ status }) => status === 'sending');
   if (unfinished.some(({ isPaused }) => !isPaused)) throw new Refusal('alreadySent');
 
   // Editors who click at the same moment arrive at the same id, and only one can create it.
-  const ref = refs.pushes.doc(`${order.articleId}.${earlier.length + 1}`);
+  const last = Math.max(0, ...earlier.map(({ id }) => Number(id.split('.').at(-1)) || 0));
+  const ref = refs.pushes.doc(`${order.articleId}.${last + 1}`);
   const record = pushRecordSchema.parse({
     ...order,
     ...totalsOf([]),
