@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@vrelo/core';
 import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { clearStack } from '../../../dev/stack/clearStack';
@@ -95,7 +96,7 @@ test("release 1.0's articles are followed to a new domain, and its removed ones 
   await ingest(first);
   await removeArticle(idOf(first[1]), NOW);
   await refs.tombstones.doc(idOf(first[1])).set({ buriedAt: NOW });
-  await refs.articles.doc(idOf(first[0])).update({ aliases: [], revision: 0 });
+  await refs.articles.doc(idOf(first[0])).update({ aliases: FieldValue.delete(), revision: 0 });
   await refs.manifest.delete();
   await runUpkeep(NOW);
 

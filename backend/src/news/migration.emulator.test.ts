@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { CATEGORIES, DAY, MINUTE } from '@vrelo/core';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, omit, range, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { NOW } from '../../../core/test/builders';
 import { addSources, aDraft } from '../../test/drafts';
-import { expectConsistentNews, storedArticle, storedTopic } from '../../test/newsState';
+import { dataOf, expectConsistentNews, storedArticle, storedTopic } from '../../test/newsState';
 import { pack } from '../db/packed';
 import { refs } from '../db/refs';
+import { aliasesOfStored } from '../feeds/aliases';
 import { runUpkeep } from '../upkeep/runUpkeep';
+import { editArticle, removeArticle } from './editArticles';
+import { ARTICLES_PER_STEP } from './rebuildSteps';
 import { storeDrafts } from './storeDrafts';
 
 /** Reports of one story as release 1.0 stored them, a minute apart. */
 function reportsOf(story, age, reports) {
   return reports.map((fields, index) => ({
-    ...aDraft({ story, publishedAt: NOW - age - (reports.length - index) * MINUTE }),
+    ...omit(aDraft({ story, publishedAt: NOW - age - (reports.length - index) * MINUTE }), [
+      'aliases',
+    ]),
     ...{ topicId: null, isBreaking: false, isTop: false, importance: 5, sourceCount: 1 },
     ingestedAt: NOW - age,
     ...fields,
@@ -22,7 +27,7 @@ function reportsOf(story, age, reports) {
 
 async function storeAsRelease1(articles, { keptApart = [], topicNames = {} } = {}) {
   await addSources();
-  for (const article of articles) await refs.articles.doc(article.id).set(article);
+  await Promise.all(articles.map((article) => refs.articles.doc(article.id).set(article)));
   const byTopic = groupBy(articles, ({ topicId }) => topicId ?? '');
   for (const id of compact(Object.keys(byTopic))) {
     await refs.topics.doc(id).set({
@@ -85,6 +90,18 @@ test.each([0, 40 * DAY])(
     await expectConsistentNews(NOW);
   },
 );
+
+test('articles that are edited or removed before the upgrade reaches them get their aliases', async () => {
+  const [edited, removed] = ['snow', 'rain'].flatMap((story) => reportsOf(story, 40 * DAY, [{}]));
+  const firstStep = range(ARTICLES_PER_STEP).flatMap((story) => reportsOf(story, 9 * DAY, [{}]));
+  await storeAsRelease1([edited, removed, ...firstStep]);
+
+  await editArticle(edited.id, { category: 'sport' }, NOW);
+  await removeArticle(removed.id, NOW);
+
+  expect((await storedArticle(edited)).aliases).toEqual(aliasesOfStored(edited));
+  expect((await dataOf(refs.tombstones.doc(removed.id))).aliases).toEqual(aliasesOfStored(removed));
+});
 
 test("a new report does not outvote 1.0's category, which an editor may have chosen", async () => {
   const [old] = reportsOf('snow', 0, [{ sourceId: 'una', category: 'world' }]);

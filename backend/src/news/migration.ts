@@ -5,7 +5,6 @@ import * as z from 'zod';
 import { db, readAll } from '../db/firestore';
 import { unpack } from '../db/packed';
 import { refs } from '../db/refs';
-import { aliasesOfStored } from '../feeds/aliases';
 import { LINK_WINDOW, linkArticles } from '../topics/linkArticles';
 import type { Row } from './shards/row';
 import type { StoredArticle } from './stored';
@@ -55,10 +54,7 @@ export async function upgradeArticles(
   const { articles, manifest } = edit;
   for (const article of met.filter(({ revision }) => revision === 0)) {
     const { id, publishedAt } = article;
-    await articles.update(id, {
-      revision: manifest.revision + 1,
-      aliases: aliasesOfStored(article),
-    });
+    await articles.update(id, { revision: manifest.revision + 1 });
     const { from = publishedAt, to = publishedAt } = manifest.unlinked ?? {};
     manifest.unlinked = { from: Math.min(from, publishedAt), to: Math.max(to, publishedAt) };
   }

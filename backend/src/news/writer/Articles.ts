@@ -3,6 +3,7 @@ import { union } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { refs } from '../../db/refs';
+import { aliasesOfStored } from '../../feeds/aliases';
 import type { ArticleDraft } from '../../feeds/draft';
 import { rowOf, type Row } from '../shards/row';
 import { MissingError, storedArticleSchema, type StoredArticle } from '../stored';
@@ -21,6 +22,9 @@ export interface ArticleChange {
 
 /** Any document keeps its article out, whatever it holds. */
 const tombstoneSchema = z.looseObject({});
+
+/** An article of release 1.0 gets them at its first change, which may come before the upgrade's. */
+const knownAliasesOf = (article: StoredArticle) => article.aliases ?? aliasesOfStored(article);
 
 /** The articles of one write. Each change reaches the article's document and its row. */
 export class Articles {
@@ -79,7 +83,7 @@ export class Articles {
   async update(id: string, patch: ArticlePatch): Promise<void> {
     const [article] = await this.find([id]);
     if (!article) throw new MissingError('article', id);
-    await this.put({ ...article, ...patch });
+    await this.put({ ...article, aliases: knownAliasesOf(article), ...patch });
   }
 
   /** Passes over those that are gone. */
@@ -97,7 +101,10 @@ export class Articles {
     await this.find([id]);
     this.rows.delete(id);
     this.documents.delete(id);
-    this.tombstones.put(id, { removedAt: this.now, aliases: article?.aliases ?? [] });
+    this.tombstones.put(id, {
+      removedAt: this.now,
+      aliases: article ? knownAliasesOf(article) : [],
+    });
   }
 
   /** Makes the rows of these articles again from their documents. */
