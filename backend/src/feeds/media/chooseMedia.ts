@@ -45,7 +45,7 @@ const SIZE_IN_ADDRESS =
 const THUMBNAIL_PATH = /[-_/](?:thumb(?:nail)?s?|small)[./_]/i;
 /** A phone's width in pixels. */
 const SHARP_WIDTH = 720;
-/** What a picture that states no width is taken for, and one that its address calls a thumbnail. */
+/** What a picture that states no width is taken for, and one that is called a thumbnail. */
 const USUAL_WIDTH = 400;
 const THUMBNAIL_WIDTH = 320;
 
@@ -80,7 +80,8 @@ export function bestPicture(
 function withSizeIn({ pathname, search }: URL, file: MediaFile): MediaFile {
   const [, width, height, loneWidth = width] = SIZE_IN_ADDRESS.exec(pathname + search) ?? [];
   if (loneWidth) return { ...file, width: Number(loneWidth), height: Number(height) || null };
-  return !file.width && THUMBNAIL_PATH.test(pathname) ? { ...file, width: THUMBNAIL_WIDTH } : file;
+  const isThumbnail = THUMBNAIL_PATH.test(pathname) || file.isThumbnail;
+  return !file.width && isThumbnail ? { ...file, width: THUMBNAIL_WIDTH } : file;
 }
 
 export const isVideoFile = ({ pathname }: URL): boolean => VIDEO_FILE.test(pathname);

@@ -91,6 +91,8 @@ it.each([
 
 it.each([
   ['<media:thumbnail url="s.jpg" width="150"/>', '<img src="a.jpg" width="1200">', 'a.jpg'],
+  ['<media:thumbnail url="s.jpg"/>', '<img src="a.jpg" width="1200">', 'a.jpg'],
+  ['<enclosure url="a.jpg"/>', '<img src="dokument.jpg" width="1200">', 'a.jpg'],
   ['<enclosure url="s-150x150.jpg"/>', '<img src="a.jpg">', 'a.jpg'],
   ['<enclosure url="s.jpg?w=150"/>', '<img src="a.jpg">', 'a.jpg'],
   ['<enclosure url="s-150x150.jpg"/>', '<img src="a.jpg" width="100">', 's-150x150.jpg'],

@@ -42,5 +42,6 @@ function attachmentOf(element: XmlElement, impliedType: string): MediaFile {
     type: type || medium,
     width: size(width),
     height: size(height),
+    isThumbnail: element.name.endsWith('thumbnail'),
   };
 }

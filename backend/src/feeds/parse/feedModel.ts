@@ -43,4 +43,5 @@ export interface MediaFile {
   type: string;
   width: number | null;
   height: number | null;
+  isThumbnail?: boolean;
 }
