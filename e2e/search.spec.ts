@@ -1,12 +1,13 @@
 import { createServer } from 'node:http';
 import { DAY, HOUR, SECOND } from '@vrelo/core';
 import sharp from 'sharp';
+import { createTopic } from '../backend/src/news/editTopics';
 import { currentStack, portalsOrigin } from '../dev/stack/environment';
 import { serve } from '../dev/stack/service';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { headline, readDownTo, storePreferences } from './support/lists';
-import { publish, series } from './support/newsroom';
+import { idsOf, publish, series } from './support/newsroom';
 import { button, openTab } from './support/screen';
 
 const CALLS = /europe-west3\/search$/;
@@ -106,6 +107,14 @@ test("another spelling finds the same news, and a question its nearest query's",
   await expect(page.getByText("Showing results for 'Jajcu'")).toBeVisible();
   await expect(page.getByTestId('highlight')).toHaveText(['Jajce']);
   await expectAccessible(page);
+});
+
+test("the empty screen offers a current topic under the editor's title", async ({ page }) => {
+  const articles = await publish([{ title: 'Sajam meda' }]);
+  await createTopic({ id: 'sajam', title: 'Jesenji sajmovi' }, idsOf(articles), Date.now());
+  await openSearch(page);
+  await page.getByTestId('topic-tile').getByText('Jesenji sajmovi').click();
+  await expect(page).toHaveURL('/topic/sajam');
 });
 
 test('search says when only a hidden source has a match, and leads to the sources', async ({

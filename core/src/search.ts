@@ -81,6 +81,8 @@ const searchPageSchema = z.object({
   isPrefix: z.boolean().optional(),
   /** Nothing was found, but a source that the reader hides has a match. */
   isHidden: z.boolean().optional(),
+  /** Nothing was found, but a rebuild has yet to bring some days back. */
+  isRebuilding: z.boolean().optional(),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 

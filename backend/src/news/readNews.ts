@@ -38,10 +38,16 @@ export async function readFrontPage(): Promise<FrontPage> {
 
 /** What one reader can search now, at the price of one read. Shards are newest first. */
 export async function openNews(hiddenSourceIds?: readonly string[] | null, cache = shardCache) {
-  const { shards = [], enabledSourceIds = [], topicChoices = {} } = (await readManifest(db)) ?? {};
+  const manifest = await readManifest(db);
+  const { shards = [], enabledSourceIds = [], topicChoices = {} } = manifest ?? {};
   cache.keepNewest(shards);
   const shownSourceIds = new Set(difference(enabledSourceIds, hiddenSourceIds ?? []));
-  return { shards: shards.toReversed(), shownSourceIds, topicNames: namesOf(topicChoices) };
+  return {
+    shards: shards.toReversed(),
+    shownSourceIds,
+    topicNames: namesOf(topicChoices),
+    isRebuilding: manifest?.rebuildBefore !== null,
+  };
 }
 
 /** By topic id, the stems of each title that an editor gave. The latest is last. */

@@ -97,7 +97,12 @@ export async function searchNews(
   const typed = new Query(text ?? '', { isFinished: true });
   if (text && !typed.hasWords) return EMPTY_PAGE;
 
-  const { shards, shownSourceIds: enabledIds, topicNames } = await openNews(null, cache);
+  const {
+    shards,
+    shownSourceIds: enabledIds,
+    topicNames,
+    isRebuilding,
+  } = await openNews(null, cache);
   const [hiddenIds, shownIds] = partition(
     [...enabledIds],
     (id) => filters?.hiddenSourceIds?.includes(id) ?? false,
@@ -124,6 +129,7 @@ export async function searchNews(
     isFirstPage ? findTopics({ ...search, query, scan }) : [],
   ]);
   if (isNothing(scan) && topics.length === 0) {
+    if (isRebuilding) return { ...EMPTY_PAGE, isRebuilding };
     if (!isFirstPage || hiddenIds.length === 0) return EMPTY_PAGE;
     const hidden = await find(query, { ...search, scope: scopeOf(hiddenIds) });
     return { ...EMPTY_PAGE, isHidden: hidden.page.length > 0 };

@@ -211,15 +211,20 @@ test('a rebuild brings the newest back first, stops at its deadline, and goes on
   );
   await storeDrafts(backlog, NOW);
   await refs.manifest.delete();
+  const searchForOldest = () => searchNews({ query: wordsFor(60 * DAY, 3), exact: true }, NOW);
+  expect(await search()).toMatchObject({ hits: [], isRebuilding: true });
 
   const deadline = Date.now() + DAY;
   const onProgress = () => vi.setSystemTime(deadline);
   await continueRebuild(NOW, { deadline, onProgress }).finally(() => vi.useRealTimers());
   expect(await foundIds()).toEqual(idsOf(ALL.slice(0, -1)));
+  expect(await searchForOldest()).toMatchObject({ hits: [], isRebuilding: true });
 
   const { reads } = await countOperations(() => continueRebuild(NOW));
   expect(reads).toBeLessThan(50);
   expect(await foundIds()).toEqual(idsOf(ALL));
+  expect((await searchForOldest()).hits).toHaveLength(1);
+  expect(await search('xqzw')).toEqual({ topics: [], hits: [], next: null });
 });
 
 test('whatever happens to derived documents, upkeep ends with the same search and front page', async () => {

@@ -3,17 +3,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { fetchSearchPage, warmSearch } from '@/api/search';
+import { fetchTopics } from '@/api/topics';
 import { IconDisc } from '@/components/ui/Icon';
 import { useNetwork } from '@/store/network';
 import { frontPageQuery } from '@/lists/frontPage';
 import { setSources } from '@/lists/sources';
 import { setPreferences, setSourceHidden } from '@/store/preferences';
 import { useRecentQueries } from '@/store/recentQueries';
-import { anArticle, aSource, NOW } from '../../../core/test/builders';
+import { anArticle, aSource, aTopic, NOW } from '../../../core/test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 
 jest.mock('@/api/search');
+jest.mock('@/api/topics');
 jest.mock('@/platform/textScale', () => ({ useTextScale: () => 1 }));
 jest.useFakeTimers({ now: NOW });
 
@@ -46,6 +48,9 @@ async function searchFor(text) {
 beforeEach(async () => {
   warmSearch.mockReset().mockResolvedValue(pageOf([]));
   fetchSearchPage.mockReset().mockImplementation(async ({ query }) => pageOf([`About ${query}`]));
+  fetchTopics.mockImplementation(async (ids) =>
+    ids.map((id) => aTopic(undefined, { id, title: `Topic ${id}` })),
+  );
   setSources([aSource(), aSource({ id: 'una' })]);
   useNetwork.setState({ isConnected: true });
   setPreferences({ hiddenSourceIds: [] });
@@ -170,6 +175,14 @@ it('names the nearest query, and asks for its later pages', async () => {
   expect(fetchSearchPage.mock.lastCall).toMatchObject([{ query: 'Jajcu', after: CURSOR }]);
 });
 
+it('says that a rebuild is why nothing is found, and finds it at a retry', async () => {
+  fetchSearchPage.mockResolvedValueOnce({ ...pageOf([]), isRebuilding: true });
+  await searchFor('most');
+  expect(screen.getByText(/Search is being updated/)).toBeOnTheScreen();
+  await press('Retry');
+  expect(screen.getByText('About most')).toBeOnTheScreen();
+});
+
 it('shows an event once, unless no "+1" would lead to its other report', async () => {
   const reports = (eventId, eventSourceIds) =>
     ['newer', 'older'].map((age) => ({
@@ -196,7 +209,7 @@ it("offers the front page's topics from shown sources while the field is empty",
     setSourceHidden('una', true);
   });
   await pass(10);
-  expect(screen.getByTestId('topic-tile')).toHaveTextContent(/Poplava/);
+  expect(screen.getByTestId('topic-tile')).toHaveTextContent(/Topic flood/);
   await searchFor('most');
   expect(screen.queryByTestId('topic-tile')).toBeNull();
 });

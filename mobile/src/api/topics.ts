@@ -1,6 +1,15 @@
 import { idSchema, PATHS, topicSchema, type Topic } from '@vrelo/core';
 import chunk from 'es-toolkit/compat/chunk';
-import { collection, doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore/lite';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore/lite';
 import { publicFirestore } from './backend';
 
 /** The most values that Firestore takes in an `in` filter. */
@@ -15,21 +24,25 @@ export async function fetchTopic(id: string): Promise<Topic | null> {
   return topic?.mergedInto ? fetchTopic(topic.mergedInto) : topic;
 }
 
-async function mergedAmong(ids: string[]): Promise<string[]> {
-  const merged = query(
-    collection(publicFirestore, PATHS.topics),
-    where('id', 'in', ids),
-    where('mergedInto', '!=', null),
-    limit(IDS_PER_QUERY),
+async function topicsAmong(ids: string[], condition: QueryConstraint): Promise<Topic[]> {
+  const topics = collection(publicFirestore, PATHS.topics);
+  const answers = await Promise.all(
+    chunk(ids, IDS_PER_QUERY).map((some) =>
+      getDocs(query(topics, where('id', 'in', some), condition, limit(IDS_PER_QUERY))),
+    ),
   );
-  return (await getDocs(merged)).docs.map(({ id }) => id);
+  return answers
+    .flatMap(({ docs }) => docs)
+    .flatMap((it) => topicSchema.safeParse(it.data()).data ?? []);
 }
+
+/** In no order, and without those that were merged. */
+export const fetchTopics = (ids: string[]) => topicsAmong(ids, where('mergedInto', '==', null));
 
 /** The successor of each of these topics that was merged. The others are not downloaded. */
 export async function fetchSuccessors(ids: string[]): Promise<Map<string, Topic>> {
-  const mergedIds = await Promise.all(chunk(ids, IDS_PER_QUERY).map(mergedAmong));
   const successors = new Map<string, Topic>();
-  for (const id of mergedIds.flat()) {
+  for (const { id } of await topicsAmong(ids, where('mergedInto', '!=', null))) {
     const successor = await fetchTopic(id);
     if (successor) successors.set(id, successor);
   }

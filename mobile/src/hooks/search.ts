@@ -9,10 +9,13 @@ import {
   type ArticleHit,
   type SearchFilters,
   type SearchRequest,
+  type Topic,
 } from '@vrelo/core';
 import uniqBy from 'es-toolkit/compat/uniqBy';
 import { useEffect, useMemo, useState } from 'react';
+import { readInTime } from '@/api/queryClient';
 import { fetchSearchPage, warmSearch } from '@/api/search';
+import { fetchTopics } from '@/api/topics';
 import { candidatesOf, frontPageQuery } from '@/lists/frontPage';
 import { useKnownSources } from '@/lists/sources';
 import type { ListSummary } from '@/lists/listState';
@@ -92,7 +95,14 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
   });
   const pages = answer.data?.pages;
   const hits = useMemo(() => uniqBy(pages?.flatMap((page) => page.hits) ?? [], cardIdOf), [pages]);
-  const { topics = [], request: answered, nearestQuery, isPrefix, isHidden } = pages?.[0] ?? {};
+  const {
+    topics = [],
+    request: answered,
+    nearestQuery,
+    isPrefix,
+    isHidden,
+    isRebuilding,
+  } = pages?.[0] ?? {};
 
   function statusOf() {
     const isAnswered = isValid && pages !== undefined && !answer.isPlaceholderData;
@@ -122,6 +132,7 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     hits,
     topics,
     isHidden,
+    isRebuilding,
     /** What was asked, and what was found instead. */
     correction: nearestQuery && answered?.query ? { query: answered.query, nearestQuery } : null,
     /** What an own chip would show these results for. */
@@ -134,7 +145,8 @@ export function useSearchHits(query: string, chosen: SearchFilters) {
     key: JSON.stringify(answered),
     loadMore: () => void answer.fetchNextPage({ cancelRefetch: false }),
     renew: () => {
-      if (answer.isStale || answer.isError) void answer.refetch({ cancelRefetch: false });
+      if (answer.isStale || answer.isError || isRebuilding)
+        void answer.refetch({ cancelRefetch: false });
     },
   } as const;
 }
@@ -149,15 +161,22 @@ export function useWarmSearch(): void {
   });
 }
 
-/** The cards of the day's most important topics, from the front page that the app already holds. */
-export function useCurrentTopics() {
+/** The day's most important topics, chosen from the front page that the app already holds. */
+export function useCurrentTopics(): Topic[] {
   const { data: page } = useQuery({ ...frontPageQuery, enabled: false });
   const filter = useKnownSources((state) => state.filter);
-  return useMemo(() => {
+  const ids = useMemo(() => {
     if (!page || !filter) return [];
     const shown = candidatesAsShown(candidatesOf(page), (id) => filter.shown.has(id));
     return rankStories(shown, page.builtAt)
-      .flatMap(({ topicId, ...card }) => (topicId ? { ...card, topicId } : []))
+      .flatMap(({ topicId }) => topicId ?? [])
       .slice(0, CURRENT_TOPIC_COUNT);
   }, [page, filter]);
+  const { data: topics = [] } = useQuery({
+    queryKey: ['currentTopics', [...ids].sort()],
+    queryFn: readInTime(() => fetchTopics(ids)),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return ids.flatMap((id) => topics.find((topic) => topic.id === id) ?? []);
 }

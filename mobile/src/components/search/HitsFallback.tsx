@@ -17,15 +17,21 @@ export function HitsFallback({ results, query, onRemoveFilters }: HitsFallbackPr
   const { t } = useTranslation(['search', 'common', 'feed']);
   const navigation = useRootNavigation();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const { status, more, isHidden, renew, loadMore } = results;
+  const { status, more, isHidden, isRebuilding, renew, loadMore } = results;
 
   function reasonOf(): NoticeProps {
     if (status === 'offline') {
       return { icon: 'cloud-offline', title: t('offline'), detail: t('offlineDetail') };
     }
-    if (status === 'failed') {
-      const action = { label: t('common:retry'), onPress: renew };
-      return { icon: 'cloud-offline', title: t('failed'), action };
+    const retry = { label: t('common:retry'), onPress: renew };
+    if (status === 'failed') return { icon: 'cloud-offline', title: t('failed'), action: retry };
+    if (isRebuilding) {
+      return {
+        icon: 'search',
+        title: t('rebuilding'),
+        detail: t('rebuildingDetail'),
+        action: retry,
+      };
     }
     if (more === 'manual') {
       const action = { label: t('searchOlder'), onPress: loadMore };

@@ -1,7 +1,6 @@
-import type { Candidate } from '@vrelo/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TopicTile } from '@/components/topic/TopicTile';
+import { TopicProgress, TopicTile } from '@/components/topic/TopicTile';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
@@ -12,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsKeyboardOpen } from '@/hooks/device';
 import { useCurrentTopics } from '@/hooks/search';
-import { useRelativeTime } from '@/hooks/time';
 import { forgetQueries, useRecentQueries } from '@/store/recentQueries';
 import { offerUndo } from '@/store/toast';
 
@@ -42,23 +40,18 @@ export function Suggestions({ onChoose }: SuggestionsProps) {
       {topics.length > 0 && (
         <View className="gap-2 px-4 pb-4 pt-2">
           <GroupLabel label={t('currentTopics')} />
-          {topics.map((card) => (
+          {topics.map((topic) => (
             <TopicTile
-              key={card.topicId}
-              id={card.topicId}
-              title={card.title}
-              caption={<TopicCaption {...card} />}
+              key={topic.id}
+              id={topic.id}
+              title={topic.title}
+              caption={<TopicProgress topic={topic} />}
             />
           ))}
         </View>
       )}
     </DoubleTapGuard>
   );
-}
-
-function TopicCaption({ category, publishedAt, storyLastAt = publishedAt }: Candidate) {
-  const { t } = useTranslation('news');
-  return `${t(`category.${category}`)} · ${useRelativeTime(storyLastAt)}`;
 }
 
 function RecentQueries({ onChoose }: SuggestionsProps) {

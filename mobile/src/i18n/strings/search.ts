@@ -17,6 +17,8 @@ export const search = inBothLanguages({
     nothingFromSource: 'Nothing found from this source',
     nothingSoFar: 'Nothing found in the newer stories',
     searchOlder: 'Search older stories',
+    rebuilding: 'Nothing found yet',
+    rebuildingDetail: 'Search is being updated and lacks some stories. Try again in a few minutes.',
     offline: 'Search needs a connection.',
     offlineDetail: 'Your saved articles open without one.',
     failed: "Couldn't search. Check your connection.",
@@ -51,6 +53,9 @@ export const search = inBothLanguages({
     nothingFromSource: 'Nema rezultata iz ovog izvora',
     nothingSoFar: 'Među novijim vijestima nema rezultata',
     searchOlder: 'Pretraži starije vijesti',
+    rebuilding: 'Zasad nema rezultata',
+    rebuildingDetail:
+      'Pretraga se ažurira pa neke vijesti nedostaju. Pokušajte ponovo za nekoliko minuta.',
     offline: 'Za pretragu je potrebna internetska veza.',
     offlineDetail: 'Sačuvane članke možete čitati i bez nje.',
     failed: 'Pretraga nije uspjela. Provjerite internetsku vezu.',
