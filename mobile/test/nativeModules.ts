@@ -10,6 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@preeternal/react-native-cookie-manager', () => ({
+  clearAllStores: jest.fn(async () => true),
+}));
 jest.mock('expo-video', () => require('./expoVideo'));
 jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('expo-localization', () => ({

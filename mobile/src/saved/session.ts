@@ -6,6 +6,7 @@ import {
   watchUser,
   type Credentials,
 } from '@/api/account';
+import { clearCookies } from '@/config/cookies';
 import { i18n } from '@/i18n/i18n';
 import { accountRecord, clearAccount, setAccount, useAccount } from '@/store/account';
 import { whileOnline } from '@/store/device';
@@ -31,7 +32,7 @@ function watchAuth(uid: string): void {
 /** The account's record goes last, so that a kill halfway leaves the reader signed in. */
 async function forgetReader(scope: EraseScope, endedElsewhere: boolean): Promise<void> {
   stopWatching?.();
-  await Promise.all([forgetPersonalData(), saved.eraseAccount(scope)]);
+  await Promise.all([forgetPersonalData(), clearCookies(), saved.eraseAccount(scope)]);
   await clearAccount(endedElsewhere);
 }
 

@@ -1,3 +1,4 @@
+import CookieManager from '@preeternal/react-native-cookie-manager';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE } from '@vrelo/core';
 import { useEffect } from 'react';
@@ -94,6 +95,17 @@ test('signing out asks nothing when everything has synced', async () => {
   expect(closeSession).toHaveBeenCalled();
   expect(await accountRecord.read()).toEqual({ status: 'absent' });
   expect(showToast).not.toHaveBeenCalled();
+});
+
+test("signing out clears the portals' cookies, and finishes on a phone that refuses to", async () => {
+  CookieManager.clearAllStores.mockRejectedValueOnce(new Error('No WebView installed'));
+  flushSaved.mockResolvedValue(true);
+  await launch();
+  expect(CookieManager.clearAllStores).not.toHaveBeenCalled();
+
+  await press('Sign out');
+  expect(CookieManager.clearAllStores).toHaveBeenCalledTimes(1);
+  expect(invitation()).toBeVisible();
 });
 
 test.each([

@@ -15,6 +15,7 @@ vi.mock('@/api/articles', () => ({}));
 vi.mock('@/api/publicDocuments', () => ({}));
 vi.mock('@/api/search', () => ({}));
 vi.mock('@/api/topics', () => ({}));
+vi.mock('@/config/cookies', () => ({ clearCookies: vi.fn() }));
 vi.mock('@react-native-community/netinfo', () => ({}));
 vi.mock('../device', () => ({}));
 vi.mock('../toast', () => ({ showToast: vi.fn(), hideToast: vi.fn() }));

@@ -1,0 +1,2 @@
+/** Expo Go lacks the cookie library's native code. */
+export const clearCookies = () => Promise.resolve();
