@@ -14,7 +14,7 @@ export const TYPE_SCALE = {
   section: [20, 26],
   lead: [19, 25],
   headline: [16, 22],
-  compact: [15, 20],
+  compact: [15, 19],
   body: [16, 24],
   detail: [14, 21],
   caption: [12, 16],

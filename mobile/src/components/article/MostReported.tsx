@@ -18,16 +18,13 @@ export function MostReported({ articles }: { articles: readonly Article[] }) {
 
   return (
     <View className="px-4">
-      <View
-        testID="most-reported"
-        className="rounded-control bg-accent-tint/70 px-2.5 pb-0.5 pt-2.5"
-      >
+      <View testID="most-reported" className="rounded-control bg-accent-tint/70 px-2.5 pb-1 pt-2">
         <GroupLabel label={t('mostReported')} tone="accent" />
         {articles.map((article, index) => (
           <RankedStory key={article.id} article={article} rank={index + 1} />
         ))}
       </View>
-      <GroupLabel label={t('home:latest')} className="pb-1.5 pt-2.5" />
+      <GroupLabel label={t('home:latest')} className="pb-1 pt-2" />
     </View>
   );
 }
@@ -44,7 +41,7 @@ function RankedStory({ article, rank }: { article: Article; rank: number }) {
   return (
     <Touchable
       spokenAs={`${article.title}, ${source.name} ${andOthers}`}
-      className={clsx('mx-1 min-h-touch flex-row py-1.5', rank > 1 && 'border-t border-ink/10')}
+      className={clsx('mx-1 min-h-touch flex-row py-1', rank > 1 && 'border-t border-ink/10')}
       onPress={open}
     >
       {!hasLargeText && (

@@ -94,7 +94,7 @@ export const NewsCard = memo(function NewsCard({
           {picture}
         </View>
       )}
-      <View className="flex-row gap-3 px-3.5 pt-2.5">
+      <View className="flex-row gap-2 px-3.5 pt-2">
         <View className="flex-1 gap-0.5">
           {isStacked ? (
             <View className="flex-row flex-wrap items-center gap-x-2 py-1">

@@ -21,7 +21,7 @@ export function ListSkeleton(props: ListSkeletonProps) {
 /** The skeleton's shapes, standing still. */
 export function BlankRows({ asTimeline }: ListSkeletonProps) {
   return (
-    <View className={clsx(!asTimeline && 'gap-2 px-4 pb-2')}>
+    <View className={clsx(!asTimeline && 'gap-1.5 px-4 pb-1.5')}>
       {Array.from({ length: CARDS_TO_FILL_A_SCREEN }, (_, place) =>
         asTimeline ? <TimelineEventSkeleton key={place} /> : <NewsCardSkeleton key={place} />,
       )}

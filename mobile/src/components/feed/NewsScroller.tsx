@@ -52,7 +52,7 @@ export const NewsScroller = memo(function NewsScroller({ ref, ...props }: NewsSc
           {row.kind === 'gap' && <GapDivider />}
           {row.kind === 'event' && <TimelineEvent article={row.article} />}
           {row.kind === 'card' && (
-            <View className="px-4 pb-2">
+            <View className="px-4 pb-1.5">
               <NewsCard article={row.article} showsCategory={showsCategory} />
             </View>
           )}

@@ -20,7 +20,7 @@ function withHeldEvent(article: Article): Article {
 export const SavedArticleRow = memo(function SavedArticleRow({ save }: { save: Save }) {
   const { article, source } = openSave(save);
   return (
-    <View className="pb-2">
+    <View className="pb-1.5">
       <SwipeToRemove id={article.id} onRemove={() => unsave(article.id)}>
         <NewsCard article={withHeldEvent(article)} source={source} />
       </SwipeToRemove>

@@ -24,7 +24,7 @@ export const KEYBOARD_SCROLL_PROPS = {
 const keyOf = ({ article }: ArticleHit) => article.id;
 
 const renderHit: ListRenderItem<ArticleHit> = ({ item }) => (
-  <View className="px-4 pb-2">
+  <View className="px-4 pb-1.5">
     <NewsCard {...item} />
   </View>
 );

@@ -34,7 +34,7 @@ const VARIANTS = {
   compactTitle: { size: 'text-headline tracking-[-0.5px]', face: 'display' },
   lead: { size: 'text-lead', face: 'bold' },
   headline: { size: 'text-headline', face: 'bold' },
-  compactHeadline: { size: 'text-compact', face: 'bold' },
+  compactHeadline: { size: 'text-compact tracking-[-0.3px]', face: 'bold' },
   body: { size: 'text-body', face: 'regular' },
   detail: { size: 'text-detail', face: 'regular' },
   caption: { size: 'text-caption', face: 'regular' },
