@@ -72,7 +72,10 @@ export function ArticleFrame(props: ArticleFrameProps) {
       >
         {props.children}
         <View
-          className={clsx('flex-row pl-3.5 pt-1.5', hasLargeText ? 'pb-touch pr-3.5' : 'pb-3 pr-10')}
+          className={clsx(
+            'flex-row pl-3.5 pt-1.5',
+            hasLargeText ? 'pb-touch pr-3.5' : 'pb-3 pr-10',
+          )}
         >
           <Byline
             source={source}
