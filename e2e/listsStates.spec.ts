@@ -91,27 +91,34 @@ test('new stories, late ones too, wait behind a button', async ({ page }) => {
   await expect.poll(() => scrollOffset(page)).toBe(0);
 });
 
-test('neither a removal further up nor the offline strip moves the rows', async ({
-  page,
-  context,
-}) => {
-  const [first] = await publish(sport(20));
-  await openSport(page);
-  await scrollBy(page, 1000);
-  const place = await headlinesInView(page);
+for (const [where, distance] of Object.entries({ middle: 600, end: 6000 })) {
+  test(`neither a removal further up nor the offline strip moves a list's ${where}`, async ({
+    page,
+    context,
+  }) => {
+    const [first] = await publish(sport(20));
+    await openSport(page);
+    await scrollBy(page, distance);
+    const place = await headlinesInView(page);
 
-  await removeArticle(first.id, Date.now());
-  await publish([{ category: 'sport' }]);
-  await passAMinute(page);
-  await expect(page.getByRole('button', { name: '1 new story' })).toBeVisible();
-  expect(await headlinesInView(page)).toEqual(place);
+    await removeArticle(first.id, Date.now());
+    await publish([{ category: 'sport' }]);
+    await passAMinute(page);
+    await expect(page.getByRole('button', { name: '1 new story' })).toBeVisible();
+    expect(await headlinesInView(page)).toEqual(place);
 
-  await context.setOffline(true);
-  await passAMinute(page);
-  await expect(page.getByRole('alert')).toHaveText(OFFLINE);
-  await scrollBy(page, 0);
-  expect(await headlinesInView(page)).toEqual(place);
-});
+    await context.setOffline(true);
+    await passAMinute(page);
+    await expect(page.getByRole('alert')).toHaveText(OFFLINE);
+    await scrollBy(page, 0);
+    expect(await headlinesInView(page)).toEqual(place);
+
+    await context.setOffline(false);
+    await expect(page.getByRole('alert')).toBeHidden();
+    await scrollBy(page, 0);
+    expect(await headlinesInView(page)).toEqual(place);
+  });
+}
 
 test('the web, which cannot pull, refreshes by a button', async ({ page }) => {
   await publish(sport(8));

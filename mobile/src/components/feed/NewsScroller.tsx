@@ -69,7 +69,8 @@ export const NewsScroller = memo(function NewsScroller({ ref, ...props }: NewsSc
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
-      contentContainerStyle={GROW}
+      // At the list's end, a browser needs as much room below to scroll the inset out of sight.
+      contentContainerStyle={{ ...GROW, paddingBottom: topInset }}
       ListFooterComponent={props.footer}
       ListFooterComponentStyle={GROW}
       onEndReached={props.onNearEnd}
