@@ -129,6 +129,8 @@ test('pictures that a dead connection left blank load after Retry', async ({ pag
   await publish(sport(1, { imageUrl }));
   await page.route(imageUrl, serve);
   await open(page, '/category/sport');
+  const picture = shownList(page).locator(`img[src="${imageUrl}"]`);
+  await expect(picture).toHaveJSProperty('naturalWidth', 9);
 
   const waiting = [];
   await cutOffBackend(page);
@@ -136,8 +138,8 @@ test('pictures that a dead connection left blank load after Retry', async ({ pag
   await page.reload({ waitUntil: 'domcontentloaded' });
   await expect(strip(page)).toBeVisible();
   await expect.poll(() => waiting).not.toEqual([]);
+  await page.route(imageUrl, FAULTS.lost);
   await Promise.all(waiting.map(FAULTS.lost));
-  const picture = shownList(page).locator(`img[src="${imageUrl}"]`);
   await expect(picture).toBeHidden();
 
   await reachBackend(page);
