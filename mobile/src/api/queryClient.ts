@@ -61,14 +61,24 @@ export function tryQuery<T, Key extends QueryKey>(
 export const hasFailed = ({ queryKey }: { queryKey: QueryKey }) =>
   queryClient.getQueryState(queryKey)?.status === 'error';
 
-/** Calls `listener` whenever an answer, timely or late, has changed the query's data. */
-export function onNewData({ queryKey }: { queryKey: QueryKey }, listener: () => void): void {
+/** Calls `listener` with the query's data after each answer, timely or late. */
+export function onAnswer(
+  { queryKey }: { queryKey: QueryKey },
+  listener: (data: unknown) => void,
+): void {
   const hash = hashKey(queryKey);
-  let known: unknown;
   queryClient.getQueryCache().subscribe((event) => {
     const isAnswer = event.type === 'updated' && event.action.type === 'success';
-    if (!isAnswer || event.query.queryHash !== hash || event.query.state.data === known) return;
-    known = event.query.state.data;
+    if (isAnswer && event.query.queryHash === hash) listener(event.query.state.data);
+  });
+}
+
+/** As `onAnswer`, for the answers that change the data. */
+export function onNewData(query: { queryKey: QueryKey }, listener: () => void): void {
+  let known: unknown;
+  onAnswer(query, (data) => {
+    if (data === known) return;
+    known = data;
     listener();
   });
 }

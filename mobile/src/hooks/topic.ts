@@ -1,8 +1,8 @@
-import { matchQuery, queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { topicAsShown, topicSummaryOf, type Article, type Topic } from '@vrelo/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { hasFailed, onNewData, queryClient, readInTime } from '@/api/queryClient';
+import { hasFailed, onAnswer, onNewData, queryClient, readInTime } from '@/api/queryClient';
 import { fetchTopic } from '@/api/topics';
 import { changeLogQuery, freshChangesOf, getLog } from '@/lists/changeLog';
 import { heldArticles } from '@/lists/listQuery';
@@ -62,10 +62,8 @@ export function useListedSourceIds({ topicId, eventId }: Article): string[] {
 }
 
 // A check for news that succeeds shows that the server is back.
-queryClient.getQueryCache().subscribe((event) => {
-  const isAnswer = event.type === 'updated' && event.action.type === 'success';
-  if (isAnswer && matchQuery({ queryKey: changeLogQuery.queryKey }, event.query))
-    void queryClient.invalidateQueries({ queryKey: ['topic'], predicate: hasFailed });
+onAnswer(changeLogQuery, () => {
+  void queryClient.invalidateQueries({ queryKey: ['topic'], predicate: hasFailed });
 });
 
 // Otherwise a topic is read again only when it gains or loses an article, or changes were missed.
