@@ -9,9 +9,9 @@ import { readRowsSince } from './readNews';
 import { readManifest, type Manifest } from './shards/manifest';
 import { writeNews } from './writeNews';
 
-const DOUBTS_KEPT = 300;
+const LINKS_KEPT = 300;
 
-const doubtsSchema = z.array(
+const suggestedLinksSchema = z.array(
   z.object({
     kind: z.enum(['merge', 'join']),
     id: z.string(),
@@ -41,13 +41,13 @@ export function editorChoicesOf({ topicChoices }: Manifest) {
 /** The latest first. They are only suggestions, so a damaged document starts again empty. */
 async function readSuggestedLinks(): Promise<SuggestedLink[]> {
   const snapshot = await refs.suggestedLinks.get();
-  return attempt(() => unpack(snapshot, doubtsSchema))[1] ?? [];
+  return attempt(() => unpack(snapshot, suggestedLinksSchema))[1] ?? [];
 }
 
 export async function keepSuggestedLinks(raised: readonly SuggestedLink[]): Promise<void> {
   if (raised.length === 0) return;
   const suggestedLinks = uniqBy([...raised, ...(await readSuggestedLinks())], keyOf);
-  await refs.suggestedLinks.set(pack(suggestedLinks.slice(0, DOUBTS_KEPT)));
+  await refs.suggestedLinks.set(pack(suggestedLinks.slice(0, LINKS_KEPT)));
 }
 
 /** What the linker was unsure of and nobody has decided since, the likeliest first. */
